@@ -1,0 +1,32 @@
+const ES_MODULE_PACKAGES = [
+  '(jest-)?react-native',
+  '@react-native',
+  '@react-navigation',
+  '@exodus/bytes',
+  '@gorhom',
+  '@shopify/flash-list',
+  'jschardet',
+  'lucide-react-native',
+  'uuid',
+];
+
+const sharedOptions = {
+  roots: ['<rootDir>/src', '<rootDir>/packages', '<rootDir>/dev'],
+  transformIgnorePatterns: [`node_modules/(?!${ES_MODULE_PACKAGES.join('|')})`],
+};
+
+module.exports = {
+  projects: [
+    {
+      ...sharedOptions,
+      displayName: 'logic',
+      testMatch: ['**/__tests__/**/*.test.ts'],
+    },
+    {
+      ...sharedOptions,
+      displayName: 'components',
+      preset: '@react-native/jest-preset',
+      testMatch: ['**/__tests__/**/*.test.tsx'],
+    },
+  ],
+};
