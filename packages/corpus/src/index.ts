@@ -1,0 +1,7 @@
+export * from './batches';
+export * from './lemmaKey';
+export * from './limits';
+export * from './lookup';
+export * from './records';
+export * from './sync';
+export * from './tables';

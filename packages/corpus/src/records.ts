@@ -1,0 +1,190 @@
+/**
+ * The records that sync between the phone and the server. Timestamps are Unix
+ * milliseconds, offsets count UTF-16 code units and ids are UUIDv7.
+ */
+
+export const SORT_MODES = ['added', 'title', 'lastOpened'] as const;
+export type SortMode = (typeof SORT_MODES)[number];
+
+export const SOURCE_TYPES = [
+  'video',
+  'podcast',
+  'epub',
+  'pdf',
+  'text',
+  'audiobook',
+] as const;
+export type SourceType = (typeof SOURCE_TYPES)[number];
+
+export const SOURCE_STATUSES = [
+  'queued',
+  'transcribing',
+  'extracting',
+  'ready',
+  'failed',
+] as const;
+export type SourceStatus = (typeof SOURCE_STATUSES)[number];
+
+export const PHRASE_KINDS = [
+  'word',
+  'phrasalVerb',
+  'idiom',
+  'expression',
+  'snippet',
+] as const;
+export type PhraseKind = (typeof PHRASE_KINDS)[number];
+
+export const PHRASE_STATES = ['suggested', 'saved', 'known'] as const;
+export type PhraseState = (typeof PHRASE_STATES)[number];
+
+export const PHRASE_ORIGINS = ['auto', 'manual', 'imported'] as const;
+export type PhraseOrigin = (typeof PHRASE_ORIGINS)[number];
+
+export const CARD_MODES = ['recall', 'cloze'] as const;
+export type CardMode = (typeof CARD_MODES)[number];
+
+export const EXPLANATION_LANGUAGES = ['zh', 'en'] as const;
+export type ExplanationLanguage = (typeof EXPLANATION_LANGUAGES)[number];
+
+/** 1 is Again, 2 is Hard, 3 is Good and 4 is Easy. */
+export type Grade = 1 | 2 | 3 | 4;
+
+/** The half-open range [charStart, charEnd) in a Sentence's text. */
+export type Span = [charStart: number, charEnd: number];
+
+export interface FolderRecord {
+  id: string;
+  name: string;
+  sortMode: SortMode;
+  createdAt: number;
+}
+
+/** A chapter, or any run of Sentences that the Reader loads at once. */
+export interface Section {
+  title: string | null;
+  firstSentenceIndex: number;
+}
+
+export interface Position {
+  sentenceIndex: number;
+  /** The offset in the Sentence at which the page begins. */
+  charOffset: number;
+  /** From 0 to 1. */
+  progress: number;
+  movedAt: number;
+}
+
+export interface SourceRecord {
+  id: string;
+  folderId: string | null;
+  type: SourceType;
+  title: string;
+  status: SourceStatus;
+  /** The cause of status `failed`. The app translates it for display. */
+  errorCode: string | null;
+  /** Written after the last Sentence, so 0 means that the import is incomplete. */
+  sentenceCount: number;
+  wordCount: number;
+  sections: Section[];
+  position: Position | null;
+  createdAt: number;
+  lastOpenedAt: number | null;
+}
+
+export interface SentenceRecord {
+  id: string;
+  sourceId: string;
+  sentenceIndex: number;
+  /** Sentences of one paragraph share this index, which is unique in the Source. */
+  paragraphIndex: number;
+  isHeading: boolean;
+  text: string;
+  translation: string | null;
+  startMs: number | null;
+  endMs: number | null;
+  page: number | null;
+}
+
+export interface PhraseRecord {
+  id: string;
+  /** The form in which it was first met, or the full text of a snippet. */
+  text: string;
+  /** A result of `createLemmaKey`, unique in the account. */
+  lemma: string;
+  kind: PhraseKind;
+  /** IPA, without slashes. */
+  reading: string | null;
+  definitionZh: string;
+  definitionEn: string;
+  state: PhraseState;
+  origin: PhraseOrigin;
+  isFavorite: boolean;
+  createdAt: number;
+  updatedAt: number;
+}
+
+/** Unique by `phraseId`, `sentenceId` and `charStart`. */
+export interface OccurrenceRecord {
+  id: string;
+  phraseId: string;
+  sentenceId: string;
+  sourceId: string;
+  charStart: number;
+  /** One span, or several when other words separate the Phrase's words. */
+  spans: Span[];
+  meaningZh: string | null;
+  meaningEn: string | null;
+}
+
+/** A Card's copy of the Occurrence that it was saved from. It outlives the Source. */
+export interface CardContext {
+  sourceId: string;
+  sourceTitle: string;
+  sentenceId: string;
+  sentenceIndex: number;
+  previousText: string | null;
+  text: string;
+  nextText: string | null;
+  translation: string | null;
+  spans: Span[];
+  meaningZh: string | null;
+  meaningEn: string | null;
+}
+
+/** A Phrase has at most one Card. Its schedule is derived from its ReviewLogs. */
+export interface CardRecord {
+  id: string;
+  phraseId: string;
+  mode: CardMode;
+  context: CardContext | null;
+  isSuspended: boolean;
+  /** The time of "Add to review now". A later ReviewLog ends its effect. */
+  prioritizedAt: number | null;
+  createdAt: number;
+}
+
+export interface ReviewLogRecord {
+  id: string;
+  cardId: string;
+  grade: Grade;
+  reviewedAt: number;
+  /** The local date of the review, in days since 1970-01-01. It turns at 04:00. */
+  studyDay: number;
+  durationMs: number;
+}
+
+export interface RecordsByEntity {
+  folder: FolderRecord;
+  source: SourceRecord;
+  phrase: PhraseRecord;
+  card: CardRecord;
+  reviewLog: ReviewLogRecord;
+  sentence: SentenceRecord;
+  occurrence: OccurrenceRecord;
+}
+
+export type EntityName = keyof RecordsByEntity;
+
+export type RecordFields<Entity extends EntityName> = Partial<
+  Omit<RecordsByEntity[Entity], 'id'>
+>;

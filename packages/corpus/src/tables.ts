@@ -1,0 +1,150 @@
+import type {EntityName, RecordsByEntity} from './records';
+
+export type SqlValue = string | number | null;
+export type SqlRow = Record<string, SqlValue>;
+
+type FieldEncoding = 'scalar' | 'boolean' | 'json';
+
+export interface Column {
+  field: string;
+  name: string;
+  encoding: FieldEncoding;
+}
+
+export interface Table<Name extends string = string> {
+  name: Name;
+  columns: Column[];
+}
+
+type FieldEncodings<Entity extends EntityName> = Record<
+  keyof RecordsByEntity[Entity],
+  FieldEncoding
+>;
+
+function defineTable<Name extends string>(
+  name: Name,
+  encodings: Record<string, FieldEncoding>,
+): Table<Name> {
+  const columns = Object.entries(encodings).map(([field, encoding]) => ({
+    field,
+    name: field.replace(/[A-Z]/g, letter => `_${letter.toLowerCase()}`),
+    encoding,
+  }));
+  return {name, columns};
+}
+
+/** The SQLite table and columns of each entity, the same on both sides. */
+export const TABLES = {
+  folder: defineTable('folders', {
+    id: 'scalar',
+    name: 'scalar',
+    sortMode: 'scalar',
+    createdAt: 'scalar',
+  } satisfies FieldEncodings<'folder'>),
+  source: defineTable('sources', {
+    id: 'scalar',
+    folderId: 'scalar',
+    type: 'scalar',
+    title: 'scalar',
+    status: 'scalar',
+    errorCode: 'scalar',
+    sentenceCount: 'scalar',
+    wordCount: 'scalar',
+    sections: 'json',
+    position: 'json',
+    createdAt: 'scalar',
+    lastOpenedAt: 'scalar',
+  } satisfies FieldEncodings<'source'>),
+  phrase: defineTable('phrases', {
+    id: 'scalar',
+    text: 'scalar',
+    lemma: 'scalar',
+    kind: 'scalar',
+    reading: 'scalar',
+    definitionZh: 'scalar',
+    definitionEn: 'scalar',
+    state: 'scalar',
+    origin: 'scalar',
+    isFavorite: 'boolean',
+    createdAt: 'scalar',
+    updatedAt: 'scalar',
+  } satisfies FieldEncodings<'phrase'>),
+  card: defineTable('cards', {
+    id: 'scalar',
+    phraseId: 'scalar',
+    mode: 'scalar',
+    context: 'json',
+    isSuspended: 'boolean',
+    prioritizedAt: 'scalar',
+    createdAt: 'scalar',
+  } satisfies FieldEncodings<'card'>),
+  reviewLog: defineTable('review_logs', {
+    id: 'scalar',
+    cardId: 'scalar',
+    grade: 'scalar',
+    reviewedAt: 'scalar',
+    studyDay: 'scalar',
+    durationMs: 'scalar',
+  } satisfies FieldEncodings<'reviewLog'>),
+  sentence: defineTable('sentences', {
+    id: 'scalar',
+    sourceId: 'scalar',
+    sentenceIndex: 'scalar',
+    paragraphIndex: 'scalar',
+    isHeading: 'boolean',
+    text: 'scalar',
+    translation: 'scalar',
+    startMs: 'scalar',
+    endMs: 'scalar',
+    page: 'scalar',
+  } satisfies FieldEncodings<'sentence'>),
+  occurrence: defineTable('occurrences', {
+    id: 'scalar',
+    phraseId: 'scalar',
+    sentenceId: 'scalar',
+    sourceId: 'scalar',
+    charStart: 'scalar',
+    spans: 'json',
+    meaningZh: 'scalar',
+    meaningEn: 'scalar',
+  } satisfies FieldEncodings<'occurrence'>),
+} satisfies Record<EntityName, Table>;
+
+/** Returns the columns of `entity` for which `fields` has a value. */
+export function getPresentColumns(
+  entity: EntityName,
+  fields: object,
+): Column[] {
+  return TABLES[entity].columns.filter(
+    column => Reflect.get(fields, column.field) !== undefined,
+  );
+}
+
+/** Returns the SQL parameter for each of `columns`, read from `fields`. */
+export function encodeFields(columns: Column[], fields: object): SqlValue[] {
+  return columns.map(({field, encoding}) => {
+    const value: unknown = Reflect.get(fields, field);
+    if (value === null || encoding === 'scalar') {
+      return value as SqlValue;
+    }
+    return encoding === 'boolean' ? Number(value) : JSON.stringify(value);
+  });
+}
+
+/** Converts a row to its record. Columns that do not sync are ignored. */
+export function decodeRow<Entity extends EntityName>(
+  entity: Entity,
+  row: SqlRow,
+): RecordsByEntity[Entity] {
+  const record: Record<string, unknown> = {};
+  for (const {field, name, encoding} of TABLES[entity].columns) {
+    const value = row[name] ?? null;
+    if (value === null || encoding === 'scalar') {
+      record[field] = value;
+    } else {
+      record[field] =
+        encoding === 'boolean' ? value === 1 : JSON.parse(String(value));
+    }
+  }
+  return record as unknown as RecordsByEntity[Entity];
+}

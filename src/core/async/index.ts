@@ -1,0 +1,1 @@
+export {createTimeSlicer} from './timeSlicer';

@@ -1,0 +1,6 @@
+export type {Database, Queryable, Transaction} from './database';
+export {openDatabase} from './openDatabase';
+export * from './records';
+export * from './syncedWrites';
+export type {TableName} from './tableNames';
+export {v7 as createId} from 'uuid';

@@ -1,0 +1,21 @@
+/**
+ * For each table, the tables that a write to it can also change, through a
+ * foreign key or a trigger, without a statement of their own.
+ */
+const DEPENDENT_TABLES = {
+  folders: ['sources'],
+  sources: [],
+  sentences: [],
+  phrases: ['sources', 'occurrences', 'cards', 'review_logs'],
+  occurrences: ['sources', 'phrases'],
+  cards: ['review_logs'],
+  review_logs: [],
+  changes: [],
+  sync_state: [],
+} as const;
+
+export type TableName = keyof typeof DEPENDENT_TABLES;
+
+export function getAffectedTables(table: TableName): TableName[] {
+  return [table, ...DEPENDENT_TABLES[table]];
+}

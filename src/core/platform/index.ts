@@ -1,0 +1,36 @@
+import type {ComponentType} from 'react';
+
+import type {DatabaseDriver} from './database';
+import type {
+  Clipboard,
+  Connectivity,
+  Haptics,
+  KeyValueStore,
+  SpeechSynthesizer,
+} from './device';
+import type {FilePicker, FileStore} from './files';
+import type {WebViewProps} from './webView';
+
+export type * from './database';
+export type * from './device';
+export type * from './files';
+export type * from './webView';
+
+/** Every native capability that the app uses. The entry point passes one to `App`. */
+export interface Platform {
+  apiBaseUrl: string;
+  databases: DatabaseDriver;
+  files: FileStore;
+  filePicker: FilePicker;
+  /** AsyncStorage: settings and the request queue. */
+  storage: KeyValueStore;
+  /** The keychain: tokens. */
+  secureStorage: KeyValueStore;
+  connectivity: Connectivity;
+  speech: SpeechSynthesizer;
+  haptics: Haptics;
+  clipboard: Clipboard;
+  WebView: ComponentType<WebViewProps>;
+  /** Returns the phone's BCP 47 language tags in order of preference. */
+  getLanguageTags(): string[];
+}
