@@ -1,0 +1,42 @@
+import {readdirSync, readFileSync} from 'node:fs';
+import {join} from 'node:path';
+
+import Sqlite from 'better-sqlite3';
+
+import {SERVER_DIRECTORY} from '../paths';
+import {createDatabase, type Database} from './database';
+
+const MIGRATIONS_DIRECTORY = join(SERVER_DIRECTORY, 'migrations');
+
+function applyMigrations(connection: Sqlite.Database): void {
+  const fileNames = readdirSync(MIGRATIONS_DIRECTORY)
+    .filter(fileName => fileName.endsWith('.sql'))
+    .sort();
+  const storedVersion = Number(
+    connection.pragma('user_version', {simple: true}),
+  );
+  if (storedVersion > fileNames.length) {
+    throw new Error(
+      `Database schema version ${storedVersion} is newer than the supported version ${fileNames.length}`,
+    );
+  }
+  for (const [offset, fileName] of fileNames.slice(storedVersion).entries()) {
+    connection.transaction(() => {
+      connection.exec(
+        readFileSync(join(MIGRATIONS_DIRECTORY, fileName), 'utf8'),
+      );
+      connection.pragma(`user_version = ${storedVersion + offset + 1}`);
+    })();
+  }
+}
+
+/** Opens the user database at `filePath` and applies the migrations that it lacks. */
+export function openDatabase(filePath: string): Database {
+  const connection = new Sqlite(filePath);
+  connection.pragma('journal_mode = WAL');
+  // FULL syncs the log on each commit, so an acknowledged change survives a power cut.
+  connection.pragma('synchronous = FULL');
+  connection.pragma('foreign_keys = ON');
+  applyMigrations(connection);
+  return createDatabase(connection);
+}

@@ -1,0 +1,14 @@
+import {AUTH_ROUTES} from './auth/routes';
+import {EXPLANATION_ROUTES} from './explanation/routes';
+import type {Route} from './http/route';
+import {LEXICON_ROUTES} from './lexicon/routes';
+import {SYNC_ROUTES} from './sync/routes';
+import {USER_ROUTES} from './users/routes';
+
+export const ROUTES: readonly Route[] = [
+  ...AUTH_ROUTES,
+  ...USER_ROUTES,
+  ...SYNC_ROUTES,
+  ...LEXICON_ROUTES,
+  ...EXPLANATION_ROUTES,
+];
