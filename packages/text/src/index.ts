@@ -1,1 +1,1 @@
-export {};
+export {findTokenAt, type Token, tokenize} from './tokenize';

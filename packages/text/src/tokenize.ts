@@ -1,0 +1,35 @@
+import {LATIN_LETTERS} from './characters';
+
+/** A word and its half-open range [start, end) in UTF-16 code units. */
+export interface Token {
+  text: string;
+  start: number;
+  end: number;
+}
+
+const COMBINING_MARKS = '\\u0300-\\u036F';
+const WORD_PART = `[${LATIN_LETTERS}0-9][${COMBINING_MARKS}${LATIN_LETTERS}0-9]*`;
+/** An apostrophe, a hyphen or a soft hyphen. */
+const CONNECTOR = "['\\u2019\\-\\u2010\\u2011\\u00AD]";
+
+const WORD = new RegExp(`${WORD_PART}(?:${CONNECTOR}${WORD_PART})*`, 'g');
+const LETTER = new RegExp(`[${LATIN_LETTERS}]`);
+
+/** Returns the words in Latin script. "3rd" and "MP3" are words; "1999" is not. */
+export function tokenize(text: string): Token[] {
+  const tokens: Token[] = [];
+  for (let match = WORD.exec(text); match; match = WORD.exec(text)) {
+    if (LETTER.test(match[0])) {
+      tokens.push({text: match[0], start: match.index, end: WORD.lastIndex});
+    }
+  }
+  return tokens;
+}
+
+/** Returns the word that contains the code unit at `offset`. */
+export function findTokenAt(text: string, offset: number): Token | null {
+  return (
+    tokenize(text).find(({start, end}) => start <= offset && offset < end) ??
+    null
+  );
+}
