@@ -1,0 +1,53 @@
+import {createHash} from 'node:crypto';
+import {createReadStream, existsSync, statSync} from 'node:fs';
+import {
+  mkdir,
+  open,
+  readdir,
+  readFile,
+  rename,
+  rm,
+  writeFile,
+} from 'node:fs/promises';
+import {dirname, join} from 'node:path';
+
+import type {FileStore} from '@core/platform';
+
+import {downloadFile} from '../shared/downloadFile';
+
+export function createNodeFileStore(documentDirectory: string): FileStore {
+  const resolvePath = (path: string) => join(documentDirectory, path);
+
+  async function prepareWritablePath(path: string) {
+    await mkdir(dirname(resolvePath(path)), {recursive: true});
+    return resolvePath(path);
+  }
+
+  return {
+    async getSize(path) {
+      const stats = statSync(resolvePath(path), {throwIfNoEntry: false});
+      return stats?.isFile() ? stats.size : null;
+    },
+    async computeSha256(path) {
+      const hash = createHash('sha256');
+      for await (const chunk of createReadStream(resolvePath(path))) {
+        hash.update(chunk);
+      }
+      return hash.digest('hex');
+    },
+    listDirectory: async path =>
+      existsSync(resolvePath(path)) ? readdir(resolvePath(path)) : [],
+    // A plain Uint8Array, as on a phone: Buffer's `slice` and `toString` differ.
+    readBytes: async path => new Uint8Array(await readFile(resolvePath(path))),
+    readText: path => readFile(resolvePath(path), 'utf8'),
+    writeText: async (path, text) =>
+      writeFile(await prepareWritablePath(path), text),
+    move: async (sourcePath, targetPath) =>
+      rename(resolvePath(sourcePath), await prepareWritablePath(targetPath)),
+    delete: path => rm(resolvePath(path), {recursive: true, force: true}),
+    download: request =>
+      downloadFile(request, async path =>
+        open(await prepareWritablePath(path), 'w'),
+      ),
+  };
+}

@@ -1,0 +1,42 @@
+import type {DownloadRequest} from '@core/platform';
+
+interface WritableFile {
+  write(chunk: Uint8Array<ArrayBuffer>): Promise<unknown>;
+  close(): Promise<void>;
+}
+
+function getTotalBytes({headers}: Response): number | null {
+  // The Content-Length of an encoded response does not count the decoded bytes.
+  return headers.has('Content-Length') && !headers.has('Content-Encoding')
+    ? Number(headers.get('Content-Length'))
+    : null;
+}
+
+/**
+ * Implements `FileStore.download` with `fetch`, for Node and the browser. As on
+ * a phone, only a 2xx response is written, and a failure leaves a partial file.
+ */
+export async function downloadFile(
+  {url, path, headers, signal, onProgress}: DownloadRequest,
+  openFile: (path: string) => Promise<WritableFile>,
+): Promise<{statusCode: number}> {
+  const response = await fetch(url, {headers, signal});
+  if (!response.ok) {
+    await response.body?.cancel();
+    return {statusCode: response.status};
+  }
+
+  const totalBytes = getTotalBytes(response);
+  const file = await openFile(path);
+  let receivedBytes = 0;
+  try {
+    for await (const chunk of response.body ?? []) {
+      await file.write(chunk);
+      receivedBytes += chunk.byteLength;
+      onProgress?.(receivedBytes, totalBytes);
+    }
+  } finally {
+    await file.close();
+  }
+  return {statusCode: response.status};
+}

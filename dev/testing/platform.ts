@@ -1,0 +1,64 @@
+import {mkdtempSync, rmSync} from 'node:fs';
+import {tmpdir} from 'node:os';
+import {join} from 'node:path';
+
+import type {Platform} from '@core/platform';
+
+import {createNodeDatabaseDriver} from '../node/databaseDriver';
+import {createNodeFileStore} from '../node/fileStore';
+import {
+  createFakeConnectivity,
+  createFakeFilePicker,
+  createFakeHaptics,
+  createFakeSpeechSynthesizer,
+  createMemoryClipboard,
+  createMemoryKeyValueStore,
+} from './platformFakes';
+
+/** Defined by Jest, and by vitest with `globals`. */
+declare const afterAll: ((hook: () => void) => void) | undefined;
+
+const documentDirectories: string[] = [];
+
+function deleteDocumentDirectories() {
+  for (const directory of documentDirectories.splice(0)) {
+    rmSync(directory, {recursive: true, force: true, maxRetries: 3});
+  }
+}
+
+// A test runner's sandbox does not deliver the process's `exit` event.
+if (typeof afterAll === 'function') {
+  afterAll(deleteDocumentDirectories);
+} else {
+  process.once('exit', deleteDocumentDirectories);
+}
+
+/**
+ * Creates one device: real SQLite and real files in a temporary directory that
+ * is deleted after the test file, and in-memory fakes for the rest.
+ */
+export function createTestPlatform<Overrides extends Partial<Platform> = {}>(
+  overrides?: Overrides,
+) {
+  const documentDirectory = mkdtempSync(join(tmpdir(), 'phrasetrail-device-'));
+  documentDirectories.push(documentDirectory);
+
+  const defaults = {
+    // No HTTP client supports this scheme, so a request fails without a socket.
+    apiBaseUrl: 'unreachable://api',
+    databases: createNodeDatabaseDriver(documentDirectory),
+    files: createNodeFileStore(documentDirectory),
+    filePicker: createFakeFilePicker(documentDirectory),
+    storage: createMemoryKeyValueStore(),
+    secureStorage: createMemoryKeyValueStore(),
+    connectivity: createFakeConnectivity(),
+    speech: createFakeSpeechSynthesizer(),
+    haptics: createFakeHaptics(),
+    clipboard: createMemoryClipboard(),
+    WebView: () => null,
+    getLanguageTags: () => ['en-US'],
+  } satisfies Platform;
+  return {...defaults, ...(overrides as Overrides), documentDirectory};
+}
+
+export type TestPlatform = ReturnType<typeof createTestPlatform<{}>>;

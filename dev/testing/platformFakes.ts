@@ -1,0 +1,116 @@
+import {mkdir, writeFile} from 'node:fs/promises';
+import {dirname, join} from 'node:path';
+
+import type {
+  Clipboard,
+  Connectivity,
+  FilePicker,
+  HapticEffect,
+  Haptics,
+  KeyValueStore,
+  SpeechSynthesizer,
+  Voice,
+} from '@core/platform';
+
+export function createMemoryKeyValueStore(): KeyValueStore {
+  const items = new Map<string, string>();
+  return {
+    getItem: async key => items.get(key) ?? null,
+    async setItem(key, value) {
+      items.set(key, value);
+    },
+    async removeItem(key) {
+      items.delete(key);
+    },
+  };
+}
+
+interface FakeConnectivity extends Connectivity {
+  /** Notifies the listeners. It does not block requests. */
+  setConnected(isConnected: boolean): void;
+}
+
+export function createFakeConnectivity(): FakeConnectivity {
+  const listeners = new Set<(isConnected: boolean) => void>();
+  let currentState = true;
+  return {
+    subscribe(listener) {
+      listeners.add(listener);
+      listener(currentState);
+      return () => listeners.delete(listener);
+    },
+    setConnected(isConnected) {
+      currentState = isConnected;
+      listeners.forEach(listener => listener(isConnected));
+    },
+  };
+}
+
+interface FakeSpeechSynthesizer extends SpeechSynthesizer {
+  /** Every `speak` call. An utterance ends immediately. */
+  utterances: {text: string; voice: Voice}[];
+}
+
+export function createFakeSpeechSynthesizer(): FakeSpeechSynthesizer {
+  const utterances: FakeSpeechSynthesizer['utterances'] = [];
+  return {
+    utterances,
+    async speak(text, voice) {
+      utterances.push({text, voice});
+    },
+    stop: async () => undefined,
+  };
+}
+
+export function createFakeHaptics(): Haptics & {effects: HapticEffect[]} {
+  const effects: HapticEffect[] = [];
+  return {effects, trigger: effect => effects.push(effect)};
+}
+
+export function createMemoryClipboard(): Clipboard {
+  let currentText = '';
+  return {
+    getText: async () => currentText,
+    setText(text) {
+      currentText = text;
+    },
+  };
+}
+
+interface PickableFile {
+  name: string;
+  content: string | Uint8Array;
+  /** The size that the picker reports. It defaults to the size of `content`. */
+  size?: number | null;
+}
+
+interface FakeFilePicker extends FilePicker {
+  /** Sets the result of `pickFile`. With null, the learner cancels. */
+  setFile(file: PickableFile | null): void;
+}
+
+export function createFakeFilePicker(
+  documentDirectory: string,
+): FakeFilePicker {
+  let currentFile: PickableFile | null = null;
+  return {
+    setFile(file) {
+      currentFile = file;
+    },
+    async pickFile() {
+      if (!currentFile) {
+        return null;
+      }
+      const {name, content, size = Buffer.byteLength(content)} = currentFile;
+      return {
+        name,
+        size,
+        async copyTo(path) {
+          const filePath = join(documentDirectory, path);
+          await mkdir(dirname(filePath), {recursive: true});
+          await writeFile(filePath, content);
+        },
+      };
+    },
+  };
+}
