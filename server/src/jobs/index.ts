@@ -1,0 +1,6 @@
+export {
+  createJobQueue,
+  enqueueExtraction,
+  enqueueLemmaSearch,
+  type JobQueue,
+} from './jobQueue';

@@ -1,0 +1,136 @@
+import {setImmediate} from 'node:timers/promises';
+
+import type {Logger} from 'pino';
+
+import type {Database} from '../database/database';
+import {
+  addToAttemptCounts,
+  deleteJobs,
+  listOldestJobs,
+  listUserIdsWithJobs,
+} from './repository';
+import type {JobFunctions, JobHandler} from './types';
+import type {WorkerPool} from './workerPool';
+
+export const MAX_ATTEMPTS = 3;
+
+export interface JobRunnerOptions<Functions extends JobFunctions> {
+  database: Database;
+  logger: Logger;
+  getTime(): number;
+  pool: WorkerPool<Functions>;
+  handlers: JobHandler<Functions>[];
+  maxConcurrentUsers: number;
+}
+
+export interface JobRunner {
+  start(): void;
+  /** Looks for jobs of `userId` once the current transaction has ended. */
+  scheduleUser(userId: string): void;
+  waitUntilIdle(): Promise<void>;
+  close(): Promise<void>;
+}
+
+/**
+ * Runs the jobs of `handlers` on one pool. Users are served round-robin, and
+ * each user's jobs run one after another, oldest first.
+ */
+export function createJobRunner<Functions extends JobFunctions>({
+  database,
+  logger,
+  getTime,
+  pool,
+  handlers,
+  maxConcurrentUsers,
+}: JobRunnerOptions<Functions>): JobRunner {
+  const kinds = handlers.map(handler => handler.kind);
+  const waitingUserIds = new Set<string>();
+  const runsByUserId = new Map<string, Promise<void>>();
+  const shutdown = new AbortController();
+  const {signal} = shutdown;
+  let isStarted = false;
+
+  async function runBatch(userId: string, handler: JobHandler<Functions>) {
+    const {kind, maxBatchSize} = handler;
+    const batch = listOldestJobs(database, userId, [kind], maxBatchSize);
+    const exhaustedJobs = batch.filter(job => job.attemptCount >= MAX_ATTEMPTS);
+    const jobs = exhaustedJobs.length > 0 ? exhaustedJobs : batch;
+    const subjectIds = jobs.map(job => job.subjectId);
+    const context = {database, getTime, userId, subjectIds, signal};
+    if (exhaustedJobs.length > 0) {
+      database.write(() => {
+        handler.recordFailure?.(context);
+        deleteJobs(database, jobs);
+      });
+      return;
+    }
+    // Counted first, so that a job that crashes the whole process is bounded too.
+    addToAttemptCounts(database, jobs, 1);
+    try {
+      await handler.run(context, pool.run);
+      deleteJobs(database, jobs);
+    } catch (error) {
+      if (signal.aborted) {
+        addToAttemptCounts(database, jobs, -1);
+      } else {
+        logger.error({err: error, kind, userId}, 'Job attempt failed');
+      }
+    }
+  }
+
+  async function runNextBatch(userId: string): Promise<void> {
+    await setImmediate();
+    const [oldestJob] = listOldestJobs(database, userId, kinds, 1);
+    const handler = handlers.find(({kind}) => kind === oldestJob?.kind);
+    if (handler && !signal.aborted) {
+      await runBatch(userId, handler);
+      waitingUserIds.delete(userId);
+      waitingUserIds.add(userId);
+    }
+  }
+
+  function dispatchUsers(): void {
+    for (const userId of waitingUserIds) {
+      if (!isStarted || runsByUserId.size >= maxConcurrentUsers) {
+        return;
+      }
+      if (!runsByUserId.has(userId)) {
+        waitingUserIds.delete(userId);
+        const run = runNextBatch(userId)
+          .catch(error => logger.error({err: error}, 'Job queue failed'))
+          .finally(() => {
+            runsByUserId.delete(userId);
+            dispatchUsers();
+          });
+        runsByUserId.set(userId, run);
+      }
+    }
+  }
+
+  function scheduleUser(userId: string): void {
+    waitingUserIds.add(userId);
+    dispatchUsers();
+  }
+
+  async function waitUntilIdle(): Promise<void> {
+    while (runsByUserId.size > 0) {
+      await Promise.all(runsByUserId.values());
+    }
+  }
+
+  return {
+    scheduleUser,
+    waitUntilIdle,
+    start() {
+      isStarted = true;
+      pool.start();
+      listUserIdsWithJobs(database).forEach(scheduleUser);
+    },
+    async close() {
+      isStarted = false;
+      shutdown.abort();
+      await waitUntilIdle();
+      await pool.close();
+    },
+  };
+}

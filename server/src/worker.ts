@@ -1,0 +1,3 @@
+import {createTaskHandler} from './jobs/workerTask';
+
+export default createTaskHandler({});
