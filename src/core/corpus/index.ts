@@ -1,0 +1,2 @@
+export {refreshSchedules} from './review/cards';
+export {purgeDeletedSources} from './sources/deletion';

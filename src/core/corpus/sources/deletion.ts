@@ -1,0 +1,50 @@
+import {BATCH_SIZE} from '@phrasetrail/corpus';
+
+import {createTimeSlicer} from '@core/async';
+import {type Database, deleteRecord} from '@core/db';
+import type {FileStore} from '@core/platform';
+
+/** Returns the FileStore directory that holds every file of a Source. */
+export function getSourceDirectory(sourceId: string): string {
+  return `sources/${sourceId}`;
+}
+
+async function purgeSentences(
+  database: Database,
+  sourceId: string,
+): Promise<void> {
+  const yieldIfDue = createTimeSlicer();
+  let deletedRows;
+  do {
+    deletedRows = await database.write(transaction =>
+      transaction.modify(
+        'sentences',
+        `DELETE FROM sentences
+        WHERE rowid IN (SELECT rowid FROM sentences WHERE source_id = ? LIMIT ${BATCH_SIZE})
+        RETURNING 1`,
+        [sourceId],
+      ),
+    );
+    await yieldIfDue();
+  } while (deletedRows.length === BATCH_SIZE);
+}
+
+/**
+ * Removes the files and rows of every Source that is marked as deleted. The
+ * Source's own row goes last, so the next call resumes an interrupted purge.
+ */
+export async function purgeDeletedSources(
+  database: Database,
+  files: FileStore,
+): Promise<void> {
+  const sources = await database.selectAll<{id: string}>(
+    'SELECT id FROM sources WHERE is_deleted = 1',
+  );
+  for (const {id} of sources) {
+    await files.delete(getSourceDirectory(id));
+    await purgeSentences(database, id);
+    await database.write(transaction =>
+      deleteRecord(transaction, 'source', id),
+    );
+  }
+}
