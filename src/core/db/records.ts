@@ -25,10 +25,12 @@ export async function findRecord<Entity extends EntityName>(
   return row && decodeRow(entity, row);
 }
 
+/** `conflictClause` is an SQL `ON CONFLICT` clause. Without one, a duplicate id is an error. */
 export async function insertRecords<Entity extends EntityName>(
   transaction: Transaction,
   entity: Entity,
   records: readonly RecordsByEntity[Entity][],
+  conflictClause = '',
 ): Promise<void> {
   const {name, columns} = TABLES[entity];
   const columnNames = columns.map(column => column.name).join(', ');
@@ -36,10 +38,29 @@ export async function insertRecords<Entity extends EntityName>(
   for (const batch of splitIntoBatches(records)) {
     await transaction.modify(
       name,
-      `INSERT INTO ${name} (${columnNames}) VALUES ${batch.map(() => placeholders).join(', ')}`,
+      `INSERT INTO ${name} (${columnNames}) VALUES ${batch.map(() => placeholders).join(', ')} ${conflictClause}`,
       batch.flatMap(record => encodeFields(columns, record)),
     );
   }
+}
+
+/** Inserts or overwrites `records`. An identical row is not written, so no trigger fires. */
+export function upsertRecords<Entity extends EntityName>(
+  transaction: Transaction,
+  entity: Entity,
+  records: readonly RecordsByEntity[Entity][],
+): Promise<void> {
+  const names = TABLES[entity].columns
+    .map(column => column.name)
+    .filter(name => name !== 'id');
+  const stored = `(${names.join(', ')})`;
+  const incoming = `(${names.map(name => `excluded.${name}`).join(', ')})`;
+  return insertRecords(
+    transaction,
+    entity,
+    records,
+    `ON CONFLICT (id) DO UPDATE SET ${stored} = ${incoming} WHERE ${stored} IS NOT ${incoming}`,
+  );
 }
 
 export async function updateRecord<Entity extends EntityName>(
@@ -58,11 +79,20 @@ export async function updateRecord<Entity extends EntityName>(
   );
 }
 
-export async function deleteRecord(
+/** A Source is only marked, because its rows are too many for one transaction. */
+export async function deleteRecords(
   transaction: Transaction,
   entity: EntityName,
-  id: string,
+  ids: readonly string[],
 ): Promise<void> {
   const {name} = TABLES[entity];
-  await transaction.modify(name, `DELETE FROM ${name} WHERE id = ?`, [id]);
+  const action =
+    entity === 'source'
+      ? 'UPDATE sources SET is_deleted = 1'
+      : `DELETE FROM ${name}`;
+  await transaction.modify(
+    name,
+    `${action} WHERE id IN (SELECT value FROM json_each(?))`,
+    [JSON.stringify(ids)],
+  );
 }

@@ -1,23 +1,45 @@
-import type {
-  EntityName,
-  RecordFields,
-  RecordsByEntity,
+import {
+  BATCH_SIZE,
+  decodeRow,
+  type EntityName,
+  type RecordFields,
+  type RecordsByEntity,
+  splitIntoBatches,
 } from '@phrasetrail/corpus';
 
-import type {Transaction} from './database';
-import {deleteRecord, insertRecords, updateRecord} from './records';
+import {createTimeSlicer} from '@core/async';
+
+import {appendChange} from './changeLog';
+import type {Database, Transaction} from './database';
+import {deleteRecords, insertRecords, updateRecord} from './records';
 
 /** Each function writes a record and its change-log row in the same transaction. */
 
-async function appendChange(
+/**
+ * The server may have pruned an extracted Phrase that this device still has.
+ * Sending it ahead of a change that names it restores it in that case.
+ */
+async function logExtractedPhrases(
   transaction: Transaction,
-  change: object,
+  phraseIds: string[],
 ): Promise<void> {
-  await transaction.modify(
-    'changes',
-    'INSERT INTO changes (payload) VALUES (?)',
-    [JSON.stringify(change)],
+  if (phraseIds.length === 0) {
+    return;
+  }
+  const rows = await transaction.selectAll(
+    'SELECT * FROM phrases WHERE id IN (SELECT value FROM json_each(?))',
+    [JSON.stringify(phraseIds)],
   );
+  const records = rows
+    .map(row => decodeRow('phrase', row))
+    .filter(phrase => phrase.origin === 'auto');
+  if (records.length > 0) {
+    await appendChange(transaction, {
+      operation: 'insert',
+      entity: 'phrase',
+      records,
+    });
+  }
 }
 
 export async function insertSyncedRecords<Entity extends EntityName>(
@@ -25,25 +47,78 @@ export async function insertSyncedRecords<Entity extends EntityName>(
   entity: Entity,
   records: RecordsByEntity[Entity][],
 ): Promise<void> {
-  await insertRecords(transaction, entity, records);
-  await appendChange(transaction, {operation: 'insert', entity, records});
+  for (const batch of splitIntoBatches(records)) {
+    await logExtractedPhrases(
+      transaction,
+      batch.flatMap(record => ('phraseId' in record ? [record.phraseId] : [])),
+    );
+    await insertRecords(transaction, entity, batch);
+    await appendChange(transaction, {
+      operation: 'insert',
+      entity,
+      records: batch,
+    });
+  }
 }
 
+/** To change the lemma of a Phrase, use `renameSyncedPhrase`. */
 export async function updateSyncedRecord<Entity extends EntityName>(
   transaction: Transaction,
   entity: Entity,
   id: string,
   fields: RecordFields<Entity>,
 ): Promise<void> {
+  await logExtractedPhrases(transaction, entity === 'phrase' ? [id] : []);
   await updateRecord(transaction, entity, id, fields);
   await appendChange(transaction, {operation: 'update', entity, id, fields});
 }
 
-export async function deleteSyncedRecord(
+async function deleteSyncedBatch(
+  transaction: Transaction,
+  entity: EntityName,
+  ids: string[],
+): Promise<void> {
+  await logExtractedPhrases(transaction, entity === 'phrase' ? ids : []);
+  await deleteRecords(transaction, entity, ids);
+  await transaction.modify(
+    'deletions',
+    'INSERT OR IGNORE INTO deletions (entity, id) SELECT ?, value FROM json_each(?)',
+    [entity, JSON.stringify(ids)],
+  );
+  await appendChange(transaction, {operation: 'delete', entity, ids});
+}
+
+/** For a Source this sets `is_deleted`, and `purgeDeletedSources` removes the rows. */
+export function deleteSyncedRecord(
   transaction: Transaction,
   entity: EntityName,
   id: string,
 ): Promise<void> {
-  await deleteRecord(transaction, entity, id);
-  await appendChange(transaction, {operation: 'delete', entity, id});
+  return deleteSyncedBatch(transaction, entity, [id]);
+}
+
+/** Deletes the Sentences of `sourceId` with their Occurrences, one batch per transaction. */
+export async function deleteSyncedSentences(
+  database: Database,
+  sourceId: string,
+): Promise<void> {
+  const yieldIfDue = createTimeSlicer();
+  let deletedCount;
+  do {
+    deletedCount = await database.write(async transaction => {
+      const rows = await transaction.selectAll<{id: string}>(
+        'SELECT id FROM sentences WHERE source_id = ? ORDER BY sentence_index DESC LIMIT ?',
+        [sourceId, BATCH_SIZE],
+      );
+      if (rows.length > 0) {
+        await deleteSyncedBatch(
+          transaction,
+          'sentence',
+          rows.map(row => row.id),
+        );
+      }
+      return rows.length;
+    });
+    await yieldIfDue();
+  } while (deletedCount === BATCH_SIZE);
 }

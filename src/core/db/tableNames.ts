@@ -11,6 +11,8 @@ const DEPENDENT_TABLES = {
   cards: ['review_logs'],
   review_logs: [],
   changes: [],
+  rejected_changes: [],
+  deletions: [],
   sync_state: [],
 } as const;
 

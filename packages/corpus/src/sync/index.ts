@@ -1,1 +1,2 @@
-export {};
+export * from './changes';
+export * from './phraseMerge';

@@ -1,0 +1,68 @@
+import {BATCH_SIZE} from '../batches';
+import type {EntityName, RecordFields, RecordsByEntity} from '../records';
+
+/** For a record that exists, `insert` has no effect and `upsert` overwrites its fields. */
+export interface RecordsChange<
+  Entity extends EntityName = EntityName,
+  Operation = 'insert' | 'upsert',
+> {
+  operation: Operation;
+  entity: Entity;
+  records: RecordsByEntity[Entity][];
+}
+
+export interface UpdateChange<Entity extends EntityName = EntityName> {
+  operation: 'update';
+  entity: Entity;
+  id: string;
+  fields: RecordFields<Entity>;
+}
+
+export interface DeleteChange {
+  operation: 'delete';
+  entity: EntityName;
+  ids: string[];
+}
+
+/** A write that a phone sends. It holds at most `BATCH_SIZE` records or ids. */
+export type Change =
+  | {
+      [Entity in EntityName]: RecordsChange<Entity> | UpdateChange<Entity>;
+    }[EntityName]
+  | DeleteChange;
+
+/** The server's current state of some records. */
+export type PulledChange =
+  | {[Entity in EntityName]: RecordsChange<Entity, 'upsert'>}[EntityName]
+  | DeleteChange;
+
+export function getRecordIds(change: Change): string[] {
+  switch (change.operation) {
+    case 'update':
+      return [change.id];
+    case 'delete':
+      return change.ids;
+    default:
+      return change.records.map(record => record.id);
+  }
+}
+
+/** Groups consecutive changes into transactions of about `rowCount` rows. */
+export function groupIntoTransactions<Item extends Change>(
+  changes: readonly Item[],
+  rowCount = BATCH_SIZE,
+): Item[][] {
+  const groups: Item[][] = [];
+  let group: Item[] = [];
+  let groupRowCount = Infinity;
+  for (const change of changes) {
+    if (groupRowCount >= rowCount) {
+      group = [];
+      groupRowCount = 0;
+      groups.push(group);
+    }
+    group.push(change);
+    groupRowCount += getRecordIds(change).length;
+  }
+  return groups;
+}
