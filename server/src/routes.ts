@@ -1,11 +1,13 @@
 import {AUTH_ROUTES} from './auth/routes';
 import {EXPLANATION_ROUTES} from './explanation/routes';
+import {HEALTH_ROUTES} from './health/routes';
 import type {Route} from './http/route';
 import {LEXICON_ROUTES} from './lexicon/routes';
 import {SYNC_ROUTES} from './sync/routes';
 import {USER_ROUTES} from './users/routes';
 
 export const ROUTES: readonly Route[] = [
+  ...HEALTH_ROUTES,
   ...AUTH_ROUTES,
   ...USER_ROUTES,
   ...SYNC_ROUTES,

@@ -1,3 +1,80 @@
-import type {Route} from '../http/route';
+import {z} from 'zod';
 
-export const AUTH_ROUTES: Route[] = [];
+import {defineRoute} from '../http/route';
+import {findOrCreateUser} from '../users/repository';
+import {consumeCode, sendCode} from './codeService';
+import {
+  codeReceiptSchema,
+  codeRequestSchema,
+  codeVerificationSchema,
+  credentialsSchema,
+  refreshTokenSchema,
+  tokenPairSchema,
+} from './schemas';
+import {refreshSession, revokeSession, startSession} from './sessionService';
+
+export const AUTH_ROUTES = [
+  defineRoute({
+    operationId: 'requestCode',
+    method: 'post',
+    path: '/auth/code/request',
+    summary: 'Mail a sign-in code.',
+    access: 'public',
+    maxRequestsPerMinute: 10,
+    maxRequestsPerHour: 60,
+    body: codeRequestSchema,
+    response: codeReceiptSchema,
+    errors: {
+      429: '`resend_too_soon`, `too_many_codes` or `rate_limited`, with a Retry-After header.',
+      503: '`mail_not_sent`.',
+    },
+    handle: ({body}, dependencies) =>
+      sendCode(dependencies, body.email, body.lang),
+  }),
+  defineRoute({
+    operationId: 'verifyCode',
+    method: 'post',
+    path: '/auth/code/verify',
+    summary: 'Sign in with a code. The first sign-in creates the account.',
+    access: 'public',
+    maxRequestsPerMinute: 30,
+    body: codeVerificationSchema,
+    response: credentialsSchema,
+    errors: {
+      400: '`code_incorrect`, `code_expired`, `too_many_attempts` or `invalid_request`.',
+    },
+    async handle({body}, dependencies) {
+      const {database, getTime} = dependencies;
+      consumeCode(dependencies, body.email, body.code);
+      const user = findOrCreateUser(database, body.email, getTime());
+      return {...(await startSession(dependencies, user.id)), user};
+    },
+  }),
+  defineRoute({
+    operationId: 'refreshSession',
+    method: 'post',
+    path: '/auth/refresh',
+    summary: 'Exchange a refresh token for a new pair of tokens.',
+    access: 'public',
+    maxRequestsPerMinute: 120,
+    body: refreshTokenSchema,
+    response: tokenPairSchema,
+    errors: {401: '`session_expired` or `token_reused`.'},
+    handle: ({body}, dependencies) =>
+      refreshSession(dependencies, body.refreshToken),
+  }),
+  defineRoute({
+    operationId: 'signOut',
+    method: 'post',
+    path: '/auth/sign-out',
+    summary: 'Revoke the session of a refresh token, if it exists.',
+    access: 'public',
+    maxRequestsPerMinute: 60,
+    body: refreshTokenSchema,
+    response: z.object({}),
+    handle({body}, {database}) {
+      revokeSession(database, body.refreshToken);
+      return {};
+    },
+  }),
+];

@@ -17,3 +17,14 @@ export class ApiError extends Error {
     super(message);
   }
 }
+
+/** A 429 response with a Retry-After header. */
+export class RateLimitError extends ApiError {
+  constructor(
+    code: string,
+    message: string,
+    readonly retryAfterSeconds: number,
+  ) {
+    super(429, code, message);
+  }
+}

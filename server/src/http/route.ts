@@ -28,6 +28,7 @@ export interface Route<
   access: RouteAccess;
   /** Counted per user, or per IP address on a public route. */
   maxRequestsPerMinute: number;
+  maxRequestsPerHour?: number;
   params?: Params;
   body?: Body;
   /** The limit of the JSON body after decompression. The default is 64 KiB. */

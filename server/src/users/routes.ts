@@ -1,3 +1,28 @@
-import type {Route} from '../http/route';
+import {defineRoute} from '../http/route';
+import {getUser, updateSettings} from './repository';
+import {settingsUpdateSchema, userSchema} from './schemas';
 
-export const USER_ROUTES: Route[] = [];
+export const USER_ROUTES = [
+  defineRoute({
+    operationId: 'getCurrentUser',
+    method: 'get',
+    path: '/me',
+    summary: 'Get the signed-in user and their study settings.',
+    access: 'user',
+    maxRequestsPerMinute: 120,
+    response: userSchema,
+    handle: ({userId}, {database}) => getUser(database, userId),
+  }),
+  defineRoute({
+    operationId: 'updateSettings',
+    method: 'patch',
+    path: '/me',
+    summary: 'Change the study settings that the body names.',
+    access: 'user',
+    maxRequestsPerMinute: 120,
+    body: settingsUpdateSchema,
+    response: userSchema,
+    handle: ({userId, body}, {database}) =>
+      updateSettings(database, userId, body),
+  }),
+];

@@ -1,0 +1,58 @@
+import type {Database} from '../database/database';
+
+export interface StoredCode {
+  id: number;
+  codeHash: string;
+  failedAttemptCount: number;
+  createdAt: number;
+}
+
+/** Returns the codes of `email`, newest first. */
+export function listCodes(database: Database, email: string): StoredCode[] {
+  return database.selectAll<StoredCode>(
+    `SELECT id, code_hash AS codeHash,
+       failed_attempt_count AS failedAttemptCount, created_at AS createdAt
+     FROM sign_in_codes WHERE email = ? ORDER BY id DESC`,
+    [email],
+  );
+}
+
+export function insertCode(
+  database: Database,
+  email: string,
+  codeHash: string,
+  createdAt: number,
+): void {
+  database.modify(
+    'INSERT INTO sign_in_codes (email, code_hash, created_at) VALUES (?, ?, ?)',
+    [email, codeHash, createdAt],
+  );
+}
+
+export function recordFailedAttempt(database: Database, codeId: number): void {
+  database.modify(
+    'UPDATE sign_in_codes SET failed_attempt_count = failed_attempt_count + 1 WHERE id = ?',
+    [codeId],
+  );
+}
+
+export function deleteCode(
+  database: Database,
+  email: string,
+  codeHash: string,
+): void {
+  database.modify(
+    'DELETE FROM sign_in_codes WHERE email = ? AND code_hash = ?',
+    [email, codeHash],
+  );
+}
+
+export function deleteCodesOfEmail(database: Database, email: string): void {
+  database.modify('DELETE FROM sign_in_codes WHERE email = ?', [email]);
+}
+
+export function deleteCodesUpTo(database: Database, createdAt: number): void {
+  database.modify('DELETE FROM sign_in_codes WHERE created_at <= ?', [
+    createdAt,
+  ]);
+}

@@ -1,0 +1,46 @@
+import {once} from 'node:events';
+import {createServer, type RequestListener} from 'node:http';
+import {type AddressInfo, isIPv6} from 'node:net';
+
+import {SECOND_MS} from '../time';
+
+const SHUTDOWN_TIMEOUT_MS = 10 * SECOND_MS;
+const IDLE_CHECK_INTERVAL_MS = 50;
+// Longer than the 60 s after which common reverse proxies drop an idle connection.
+const KEEP_ALIVE_TIMEOUT_MS = 65 * SECOND_MS;
+
+export interface HttpServer {
+  url: string;
+  /** Stops accepting connections and gives active requests 10 s to finish. */
+  close(): Promise<void>;
+}
+
+export async function startHttpServer(
+  listener: RequestListener,
+  {host, port}: {host: string; port: number},
+): Promise<HttpServer> {
+  const server = createServer(
+    {keepAliveTimeout: KEEP_ALIVE_TIMEOUT_MS},
+    listener,
+  );
+  await once(server.listen(port, host), 'listening');
+  const address = server.address() as AddressInfo;
+
+  return {
+    url: `http://${isIPv6(host) ? `[${host}]` : host}:${address.port}`,
+    async close() {
+      // `server.close` alone keeps a connection open that becomes idle later.
+      const idleCheck = setInterval(
+        () => server.closeIdleConnections(),
+        IDLE_CHECK_INTERVAL_MS,
+      );
+      const timeout = setTimeout(
+        () => server.closeAllConnections(),
+        SHUTDOWN_TIMEOUT_MS,
+      );
+      await once(server.close(), 'close');
+      clearInterval(idleCheck);
+      clearTimeout(timeout);
+    },
+  };
+}

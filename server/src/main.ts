@@ -1,0 +1,11 @@
+import {parseConfig} from './config';
+import {startServer} from './server';
+import {waitForShutdownSignal} from './shutdown';
+
+const server = await startServer(parseConfig(process.env));
+const {logger} = server.dependencies;
+logger.info({url: server.url}, 'Server ready');
+
+const signal = await waitForShutdownSignal();
+logger.info({signal}, 'Shutting down');
+await server.close();

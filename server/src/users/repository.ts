@@ -1,0 +1,64 @@
+import {DEFAULT_DAILY_NEW_LIMIT} from '@phrasetrail/corpus';
+import {v7 as createUuid} from 'uuid';
+
+import type {Database} from '../database/database';
+import type {StudySettings, User} from './schemas';
+
+type UserRow = Omit<User, 'autoPronounce'> & {autoPronounce: number};
+
+/** Throws if there is no user with `userId`. */
+export function getUser(database: Database, userId: string): User {
+  const row = database.selectOne<UserRow>(
+    `SELECT id, email, explanation_lang AS explanationLang,
+       auto_pronounce AS autoPronounce, voice, daily_new_limit AS dailyNewLimit
+     FROM users WHERE id = ?`,
+    [userId],
+  );
+  if (!row) {
+    throw new Error(`No user with id ${userId}`);
+  }
+  return {...row, autoPronounce: row.autoPronounce === 1};
+}
+
+export function findOrCreateUser(
+  database: Database,
+  email: string,
+  now: number,
+): User {
+  const existingUser = database.selectOne<{id: string}>(
+    'SELECT id FROM users WHERE email = ?',
+    [email],
+  );
+  if (existingUser) {
+    return getUser(database, existingUser.id);
+  }
+  const userId = createUuid();
+  database.modify(
+    `INSERT INTO users
+       (id, email, explanation_lang, auto_pronounce, voice, daily_new_limit, created_at)
+     VALUES (?, ?, 'zh', 0, 'en-US', ?, ?)`,
+    [userId, email, DEFAULT_DAILY_NEW_LIMIT, now],
+  );
+  return getUser(database, userId);
+}
+
+export function updateSettings(
+  database: Database,
+  userId: string,
+  changes: Partial<StudySettings>,
+): User {
+  const user = {...getUser(database, userId), ...changes};
+  database.modify(
+    `UPDATE users
+     SET explanation_lang = ?, auto_pronounce = ?, voice = ?, daily_new_limit = ?
+     WHERE id = ?`,
+    [
+      user.explanationLang,
+      Number(user.autoPronounce),
+      user.voice,
+      user.dailyNewLimit,
+      userId,
+    ],
+  );
+  return user;
+}

@@ -1,0 +1,23 @@
+import {MAX_DAILY_NEW_LIMIT, MIN_DAILY_NEW_LIMIT} from '@phrasetrail/corpus';
+import {z} from 'zod';
+
+export const languageSchema = z.enum(['zh', 'en']);
+
+const studySettingsSchema = z.object({
+  explanationLang: languageSchema,
+  autoPronounce: z.boolean(),
+  voice: z.enum(['en-US', 'en-GB']),
+  dailyNewLimit: z.int().min(MIN_DAILY_NEW_LIMIT).max(MAX_DAILY_NEW_LIMIT),
+});
+
+export const settingsUpdateSchema = studySettingsSchema
+  .partial()
+  .meta({id: 'SettingsUpdate'});
+
+export const userSchema = z
+  .object({id: z.string(), email: z.string(), ...studySettingsSchema.shape})
+  .meta({id: 'User'});
+
+export type Language = z.output<typeof languageSchema>;
+export type StudySettings = z.output<typeof studySettingsSchema>;
+export type User = z.output<typeof userSchema>;
