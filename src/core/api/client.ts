@@ -1,0 +1,38 @@
+import type {Platform} from '@core/platform';
+
+import {createAuthorizer} from './authorizer';
+import {
+  createTransport,
+  type UntypedDownload,
+  type UntypedRequest,
+} from './transport';
+import type {ApiClient, CredentialStore, Method, SendRequest} from './types';
+
+export function createApiClient(
+  platform: Pick<Platform, 'apiBaseUrl' | 'files'>,
+  credentials: CredentialStore,
+): ApiClient {
+  const {sendRequest, downloadFile} = createTransport(platform);
+  // The casts apply the generated types. Responses are not validated at run time.
+  const requestPublic = sendRequest as SendRequest;
+  const sendAsUser = createAuthorizer(credentials, requestPublic);
+
+  function createClient(getUserId: () => string | null): ApiClient {
+    const request = (method: Method, path: string, options?: UntypedRequest) =>
+      sendAsUser(getUserId(), accessToken =>
+        sendRequest(method, path, options, accessToken),
+      );
+    const download = (path: string, options: UntypedDownload) =>
+      sendAsUser(getUserId(), accessToken =>
+        downloadFile(path, options, accessToken),
+      );
+    return {
+      request: request as SendRequest,
+      requestPublic,
+      download: download as ApiClient['download'],
+      forUser: userId => createClient(() => userId),
+    };
+  }
+
+  return createClient(credentials.getUserId);
+}

@@ -1,0 +1,14 @@
+export {createApiClient} from './client';
+export {
+  ApiError,
+  NetworkError,
+  RequestAbortedError,
+  SignInRequiredError,
+} from './errors';
+export type {
+  ApiClient,
+  ApiSchemas,
+  RequestBody,
+  ResponseBody,
+  TokenPair,
+} from './types';

@@ -1,0 +1,141 @@
+import axios, {type AxiosResponse} from 'axios';
+import {gzipSync, strToU8} from 'fflate';
+
+import type {Platform} from '@core/platform';
+
+import {ApiError, NetworkError, RequestAbortedError} from './errors';
+import type {
+  ApiSchemas,
+  DownloadOptions,
+  Method,
+  RequestOptions,
+} from './types';
+
+const DEFAULT_TIMEOUT_MS = 15_000;
+// Compression blocks the JavaScript thread, so speed matters more than size.
+const GZIP_LEVEL = 1;
+/** The code of an error response that has none, such as the page of a proxy. */
+const UNKNOWN_ERROR_CODE = 'http_error';
+
+type PathParams = Record<string, string | number>;
+export type UntypedRequest = RequestOptions & {
+  params?: PathParams;
+  body?: unknown;
+};
+export type UntypedDownload = DownloadOptions & {params?: PathParams};
+
+function createAuthorizationHeader(
+  accessToken?: string,
+): Record<string, string> {
+  return accessToken ? {Authorization: `Bearer ${accessToken}`} : {};
+}
+
+function encodeBody({body, compressBody}: UntypedRequest) {
+  if (body === undefined) {
+    return {};
+  }
+  const json = JSON.stringify(body);
+  const headers = {'Content-Type': 'application/json'};
+  if (!compressBody) {
+    return {data: json, headers};
+  }
+  // `slice` gives the bytes an ArrayBuffer of exactly their length.
+  const bytes = gzipSync(strToU8(json), {level: GZIP_LEVEL}).slice();
+  return {
+    data: bytes.buffer,
+    headers: {...headers, 'Content-Encoding': 'gzip'},
+  };
+}
+
+function readResponse({status, data, headers}: AxiosResponse<unknown>): object {
+  const json = typeof data === 'object' ? data : null;
+  if (status >= 400) {
+    const error: Partial<ApiSchemas['Error']> = json ?? {};
+    throw new ApiError(
+      status,
+      error.code ?? UNKNOWN_ERROR_CODE,
+      error.message ?? `Request failed with status ${status}`,
+      Number(headers['retry-after']) || null,
+    );
+  }
+  if (status !== 200 || json === null) {
+    // A captive portal answered, or the body was truncated.
+    throw new NetworkError(`Response with status ${status} has no JSON body`);
+  }
+  return json;
+}
+
+/** Keeps only the message of `error`, because an axios error holds the token and the body. */
+function convertFailure(error: unknown, signal?: AbortSignal): Error {
+  if (signal?.aborted) {
+    return new RequestAbortedError();
+  }
+  return new NetworkError(
+    error instanceof Error ? error.message : String(error),
+  );
+}
+
+/** Makes single HTTP requests, without refreshing tokens or retrying. */
+export function createTransport({
+  apiBaseUrl,
+  files,
+}: Pick<Platform, 'apiBaseUrl' | 'files'>) {
+  const http = axios.create({transformRequest: [], validateStatus: null});
+
+  function buildUrl(path: string, params: PathParams = {}): string {
+    const resolvedPath = path.replace(/\{(\w+)\}/g, (_match, name: string) =>
+      encodeURIComponent(String(params[name])),
+    );
+    return apiBaseUrl.replace(/\/$/, '') + resolvedPath;
+  }
+
+  async function sendRequest(
+    method: Method,
+    path: string,
+    request: UntypedRequest = {},
+    accessToken?: string,
+  ): Promise<unknown> {
+    const {data, headers} = encodeBody(request);
+    const response = await http
+      .request<unknown>({
+        method,
+        url: buildUrl(path, request.params),
+        data,
+        headers: {...headers, ...createAuthorizationHeader(accessToken)},
+        signal: request.signal,
+        timeout: request.timeoutMs ?? DEFAULT_TIMEOUT_MS,
+      })
+      .catch((error: unknown) => {
+        throw convertFailure(error, request.signal);
+      });
+    return readResponse(response);
+  }
+
+  async function downloadFile(
+    path: string,
+    {params, filePath, signal, onProgress}: UntypedDownload,
+    accessToken: string,
+  ): Promise<void> {
+    try {
+      const {statusCode} = await files.download({
+        url: buildUrl(path, params),
+        path: filePath,
+        headers: createAuthorizationHeader(accessToken),
+        signal,
+        onProgress,
+      });
+      if (statusCode !== 200) {
+        throw new ApiError(
+          statusCode,
+          UNKNOWN_ERROR_CODE,
+          `Download failed with status ${statusCode}`,
+        );
+      }
+    } catch (error) {
+      await files.delete(filePath);
+      throw error instanceof ApiError ? error : convertFailure(error, signal);
+    }
+  }
+
+  return {sendRequest, downloadFile};
+}

@@ -1,0 +1,101 @@
+import type {DownloadRequest} from '@core/platform';
+
+import type {components, paths} from './schema.generated';
+
+export type ApiSchemas = components['schemas'];
+export type TokenPair = ApiSchemas['TokenPair'];
+
+export type Method = 'get' | 'post' | 'put' | 'patch' | 'delete';
+
+type JsonContent<Value> = {content: {'application/json': Value}};
+type BinaryContent = {content: {'application/octet-stream': unknown}};
+
+/** The paths whose operation `M` answers with `Content`. */
+type PathOf<M extends Method, Content> = {
+  [P in keyof paths]: paths[P][M] extends {responses: {200: Content}}
+    ? P
+    : never;
+}[keyof paths];
+
+export type RequestBody<
+  M extends Method,
+  P extends keyof paths,
+> = paths[P][M] extends {requestBody: JsonContent<infer Body>} ? Body : never;
+
+export type ResponseBody<
+  M extends Method,
+  P extends keyof paths,
+> = paths[P][M] extends {responses: {200: JsonContent<infer Body>}}
+  ? Body
+  : never;
+
+type ParamsOption<Operation> = Operation extends {
+  parameters: {path: infer Params};
+}
+  ? {params: Params}
+  : {params?: never};
+
+type BodyOption<Operation> = Operation extends {
+  requestBody: JsonContent<infer Body>;
+}
+  ? {body: Body}
+  : {body?: never};
+
+/** Makes the argument optional if `Options` has no required field. */
+type OptionsArgument<Options> =
+  Partial<Options> extends Options ? [options?: Options] : [options: Options];
+
+export interface RequestOptions {
+  signal?: AbortSignal;
+  /** The limit of each attempt. The default is 15 s. */
+  timeoutMs?: number;
+  /** Sends the body with gzip. */
+  compressBody?: boolean;
+}
+
+export interface DownloadOptions extends Pick<
+  DownloadRequest,
+  'signal' | 'onProgress'
+> {
+  /** The destination in the FileStore. It is deleted if the download fails. */
+  filePath: string;
+}
+
+export type SendRequest = <
+  M extends Method,
+  P extends PathOf<M, JsonContent<unknown>>,
+>(
+  method: M,
+  path: P,
+  ...options: OptionsArgument<
+    RequestOptions & ParamsOption<paths[P][M]> & BodyOption<paths[P][M]>
+  >
+) => Promise<ResponseBody<M, P>>;
+
+export interface ApiClient {
+  /** Calls a route as the signed-in user. */
+  request: SendRequest;
+  /** Calls a route that needs no user. */
+  requestPublic: SendRequest;
+  /** Stores a file response, as the signed-in user. */
+  download<P extends PathOf<'get', BinaryContent>>(
+    path: P,
+    options: DownloadOptions & ParamsOption<paths[P]['get']>,
+  ): Promise<void>;
+  /**
+   * Returns a client whose calls fail with `SignInRequiredError` unless
+   * `userId` is signed in. Work that can outlive a sign-out must use one.
+   */
+  forUser(userId: string): ApiClient;
+}
+
+/** The client's view of the session. */
+export interface CredentialStore {
+  /** Returns the same object until the tokens change, and null without a user. */
+  getTokens(): TokenPair | null;
+  getUserId(): string | null;
+  /** Has no effect unless `oldTokens` are still the current ones. */
+  replaceTokens(oldTokens: TokenPair, newTokens: TokenPair): Promise<void>;
+  /** Has no effect unless `refusedTokens` are still the current ones. */
+  forceSignOut(refusedTokens: TokenPair): Promise<void>;
+}

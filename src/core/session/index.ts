@@ -1,0 +1,2 @@
+export {createSession} from './session';
+export type {Session, SessionState, User} from './types';

@@ -1,0 +1,47 @@
+import {type ApiClient, createApiClient} from '@core/api';
+import type {Platform} from '@core/platform';
+
+import {createSessionStore} from './sessionStore';
+import type {Session} from './types';
+
+export function createSession(
+  platform: Pick<
+    Platform,
+    'apiBaseUrl' | 'files' | 'storage' | 'secureStorage'
+  >,
+): {api: ApiClient; session: Session} {
+  const sessionStore = createSessionStore(platform);
+  const api = createApiClient(platform, sessionStore);
+  const {store, restore, continueAsGuest, updateUser} = sessionStore;
+
+  const session: Session = {
+    store,
+    restore,
+    continueAsGuest,
+    updateUser,
+
+    requestCode: (email, lang) =>
+      api.requestPublic('post', '/auth/code/request', {body: {email, lang}}),
+
+    async verifyCode(email, code) {
+      const {user, ...tokens} = await api.requestPublic(
+        'post',
+        '/auth/code/verify',
+        {body: {email, code}},
+      );
+      await sessionStore.signIn(user, tokens);
+    },
+
+    async signOut() {
+      const refreshToken = sessionStore.getTokens()?.refreshToken;
+      await sessionStore.signOut();
+      if (refreshToken) {
+        // If this fails, the server's session expires unused: its tokens are deleted.
+        api
+          .requestPublic('post', '/auth/sign-out', {body: {refreshToken}})
+          .catch(() => undefined);
+      }
+    },
+  };
+  return {api, session};
+}

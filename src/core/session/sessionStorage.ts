@@ -1,0 +1,70 @@
+import type {TokenPair} from '@core/api';
+import type {KeyValueStore, Platform} from '@core/platform';
+
+import type {RestoredState} from './types';
+
+const STATE_KEY = 'session.state';
+const TOKENS_KEY = 'session.tokens';
+
+type StoredTokens = {userId: string; tokens: TokenPair};
+
+/** Resolves with null if the value is missing or corrupt. Rejects if `store` cannot be read. */
+async function readJson<Value>(
+  store: KeyValueStore,
+  key: string,
+): Promise<Value | null> {
+  const json = await store.getItem(key);
+  try {
+    return json === null ? null : (JSON.parse(json) as Value);
+  } catch {
+    return null;
+  }
+}
+
+/**
+ * Keeps the state in `storage` and the tokens in `secureStorage`. The state
+ * decides who is signed in, because iOS keeps the keychain after an uninstall.
+ */
+export function createSessionStorage({
+  storage,
+  secureStorage,
+}: Pick<Platform, 'storage' | 'secureStorage'>) {
+  /** Never rejects: leftover tokens are not used, and the next start deletes them. */
+  async function deleteTokens(): Promise<void> {
+    await secureStorage.removeItem(TOKENS_KEY).catch(() => undefined);
+  }
+
+  async function loadSession(): Promise<{
+    state: RestoredState;
+    tokens: TokenPair | null;
+  }> {
+    const state = (await readJson<RestoredState>(storage, STATE_KEY)) ?? {
+      status: 'signedOut',
+      isForced: false,
+      lastEmail: null,
+    };
+    if (state.status !== 'signedIn') {
+      await deleteTokens();
+      return {state, tokens: null};
+    }
+    const stored = await readJson<StoredTokens>(secureStorage, TOKENS_KEY);
+    if (stored?.userId !== state.user.id) {
+      // A backup restored on another phone has the state but not the keychain.
+      const lastEmail = state.user.email;
+      return {
+        state: {status: 'signedOut', isForced: true, lastEmail},
+        tokens: null,
+      };
+    }
+    return {state, tokens: stored.tokens};
+  }
+
+  return {
+    loadSession,
+    deleteTokens,
+    saveState: (state: RestoredState) =>
+      storage.setItem(STATE_KEY, JSON.stringify(state)),
+    saveTokens: (stored: StoredTokens) =>
+      secureStorage.setItem(TOKENS_KEY, JSON.stringify(stored)),
+  };
+}

@@ -1,0 +1,105 @@
+import {createStore} from 'zustand/vanilla';
+
+import type {TokenPair} from '@core/api';
+import type {Platform} from '@core/platform';
+
+import {createSessionStorage} from './sessionStorage';
+import type {RestoredState, SessionState, User} from './types';
+
+/** The session's state and its persisted transitions, which run one at a time. */
+export function createSessionStore(
+  platform: Pick<Platform, 'storage' | 'secureStorage'>,
+) {
+  const storage = createSessionStorage(platform);
+  const store = createStore<SessionState>(() => ({status: 'loading'}));
+  // Kept outside `store`, so that no screen or crash report sees them.
+  let tokens: TokenPair | null = null;
+  let lastTransition: Promise<void> = Promise.resolve();
+
+  function runTransition(transition: () => Promise<void>): Promise<void> {
+    lastTransition = lastTransition.then(transition, transition);
+    return lastTransition;
+  }
+
+  function getUser(): User | null {
+    const state = store.getState();
+    return state.status === 'signedIn' ? state.user : null;
+  }
+
+  function setSession(state: RestoredState, newTokens: TokenPair | null): void {
+    tokens = newTokens;
+    store.setState(state, true);
+  }
+
+  async function saveSession(
+    state: RestoredState,
+    newTokens: TokenPair | null,
+  ): Promise<void> {
+    await storage.saveState(state);
+    setSession(state, newTokens);
+  }
+
+  async function endSession(isForced: boolean): Promise<void> {
+    const lastEmail = getUser()?.email ?? null;
+    await storage.deleteTokens();
+    await saveSession({status: 'signedOut', isForced, lastEmail}, null);
+  }
+
+  return {
+    store,
+    getTokens: () => tokens,
+    getUserId: () => getUser()?.id ?? null,
+
+    restore: () =>
+      runTransition(async () => {
+        if (store.getState().status === 'loading') {
+          const stored = await storage.loadSession();
+          setSession(stored.state, stored.tokens);
+        }
+      }),
+
+    signIn: (user: User, newTokens: TokenPair) =>
+      runTransition(async () => {
+        await storage.saveTokens({userId: user.id, tokens: newTokens});
+        await saveSession({status: 'signedIn', user}, newTokens);
+      }),
+
+    continueAsGuest: () =>
+      runTransition(async () => {
+        if (!getUser()) {
+          await saveSession({status: 'guest'}, null);
+        }
+      }),
+
+    updateUser: (user: User) =>
+      runTransition(async () => {
+        if (getUser()?.id === user.id) {
+          await saveSession({status: 'signedIn', user}, tokens);
+        }
+      }),
+
+    replaceTokens: (oldTokens: TokenPair, newTokens: TokenPair) =>
+      runTransition(async () => {
+        const user = getUser();
+        if (!user || tokens !== oldTokens) {
+          return;
+        }
+        try {
+          await storage.saveTokens({userId: user.id, tokens: newTokens});
+          tokens = newTokens;
+        } catch {
+          // Using the unsaved refresh token would invalidate the one in the keychain.
+          tokens = {...oldTokens, accessToken: newTokens.accessToken};
+        }
+      }),
+
+    forceSignOut: (refusedTokens: TokenPair) =>
+      runTransition(async () => {
+        if (tokens === refusedTokens) {
+          await endSession(true);
+        }
+      }),
+
+    signOut: () => runTransition(() => endSession(false)),
+  };
+}

@@ -1,0 +1,38 @@
+import type {StoreApi} from 'zustand/vanilla';
+
+import type {ApiSchemas} from '@core/api';
+
+export type User = ApiSchemas['User'];
+
+export type SessionState =
+  | {status: 'loading'}
+  | {
+      status: 'signedOut';
+      /** True if the session ended without the learner asking for it. */
+      isForced: boolean;
+      lastEmail: string | null;
+    }
+  | {status: 'guest'}
+  | {status: 'signedIn'; user: User};
+
+export type RestoredState = Exclude<SessionState, {status: 'loading'}>;
+
+export interface Session {
+  store: Omit<StoreApi<SessionState>, 'setState'>;
+  /**
+   * Loads the stored session, without the network. If the keychain cannot be
+   * read, it rejects and the status stays `loading`: call it again when the app
+   * becomes active, or `signOut` to start over. Otherwise a repeat has no effect.
+   */
+  restore(): Promise<void>;
+  requestCode(
+    email: string,
+    lang: 'zh' | 'en',
+  ): Promise<{resendAfterSeconds: number}>;
+  verifyCode(email: string, code: string): Promise<void>;
+  continueAsGuest(): Promise<void>;
+  /** Stores a newer copy of the signed-in user. Any other user is ignored. */
+  updateUser(user: User): Promise<void>;
+  /** Works offline, and does not wait for the server to revoke the tokens. */
+  signOut(): Promise<void>;
+}
