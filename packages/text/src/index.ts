@@ -1,1 +1,8 @@
+export {buildDocument} from './document/buildDocument';
+export type {Block} from './document/types';
+export {hasHyphenatedEnd, joinLines} from './joinLines';
+export {detectLanguage} from './language';
+export {truncateText} from './limitLength';
+export {normalizeText} from './normalizeText';
+export {splitSentences, type TextRange} from './sentences/splitSentences';
 export {findTokenAt, type Token, tokenize} from './tokenize';

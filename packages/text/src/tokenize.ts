@@ -8,11 +8,16 @@ export interface Token {
 }
 
 const COMBINING_MARKS = '\\u0300-\\u036F';
-const WORD_PART = `[${LATIN_LETTERS}0-9][${COMBINING_MARKS}${LATIN_LETTERS}0-9]*`;
+const WORD_CHARACTER = `[${COMBINING_MARKS}${LATIN_LETTERS}0-9]`;
 /** An apostrophe, a hyphen or a soft hyphen. */
 const CONNECTOR = "['\\u2019\\-\\u2010\\u2011\\u00AD]";
+const WORD_REST = `${WORD_CHARACTER}*(?:${CONNECTOR}${WORD_CHARACTER}+)*`;
 
-const WORD = new RegExp(`${WORD_PART}(?:${CONNECTOR}${WORD_PART})*`, 'g');
+const WORD = new RegExp(`[${LATIN_LETTERS}0-9]${WORD_REST}`, 'g');
+const WORD_FROM_FIRST_LETTER = new RegExp(
+  `[${LATIN_LETTERS}]${WORD_REST}`,
+  'g',
+);
 const LETTER = new RegExp(`[${LATIN_LETTERS}]`);
 
 /** Returns the words in Latin script. "3rd" and "MP3" are words; "1999" is not. */
@@ -32,4 +37,9 @@ export function findTokenAt(text: string, offset: number): Token | null {
     tokenize(text).find(({start, end}) => start <= offset && offset < end) ??
     null
   );
+}
+
+/** Equals `tokenize(text).length`, without allocating the tokens. */
+export function countWords(text: string): number {
+  return text.match(WORD_FROM_FIRST_LETTER)?.length ?? 0;
 }

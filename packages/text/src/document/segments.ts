@@ -1,0 +1,48 @@
+import {detectLanguage, type Language} from '../language';
+import {splitByLength} from '../limitLength';
+import {splitSentences} from '../sentences/splitSentences';
+import {countWords} from '../tokenize';
+import type {Block, DocumentOptions} from './types';
+
+/** Consecutive sentences of one block that are in the same language. */
+export interface Segment {
+  block: Block;
+  language: Language;
+  sentences: string[];
+  wordCount: number;
+}
+
+/** The most code units that are split into sentences without yielding. */
+const MAX_CHUNK_LENGTH = 30_000;
+
+/** Returns null as soon as the sentence count exceeds `maxSentenceCount`. */
+export async function splitIntoSegments(
+  blocks: Block[],
+  {maxSentenceCount, maxSentenceLength, yieldIfDue}: DocumentOptions,
+): Promise<Segment[] | null> {
+  const segments: Segment[] = [];
+  let segment: Segment | undefined;
+  let sentenceCount = 0;
+  for (const block of blocks) {
+    for (const chunk of splitByLength(block.text, MAX_CHUNK_LENGTH)) {
+      const sentences = splitSentences(chunk).flatMap(({start, end}) =>
+        splitByLength(chunk.slice(start, end), maxSentenceLength),
+      );
+      sentenceCount += sentences.length;
+      if (sentenceCount > maxSentenceCount) {
+        return null;
+      }
+      for (const sentence of sentences) {
+        const language = detectLanguage(sentence);
+        if (segment?.block !== block || segment.language !== language) {
+          segment = {block, language, sentences: [], wordCount: 0};
+          segments.push(segment);
+        }
+        segment.sentences.push(sentence);
+        segment.wordCount += countWords(sentence);
+      }
+      await yieldIfDue();
+    }
+  }
+  return segments;
+}

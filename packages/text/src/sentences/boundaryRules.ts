@@ -1,0 +1,147 @@
+import {HAN_CHARACTERS, LATIN_LETTERS} from '../characters';
+import {
+  ABBREVIATIONS,
+  CONNECTIVE_ABBREVIATIONS,
+  NUMBER_ABBREVIATIONS,
+  REPORTING_VERBS,
+  SENTENCE_STARTERS,
+  TITLES,
+} from './wordLists';
+
+/** Punctuation that may end a sentence, with a bounded context on each side. */
+export interface BoundaryCandidate {
+  /** The current sentence up to `terminator`. */
+  before: string;
+  terminator: string;
+  /** Closing quotation marks and brackets after `terminator`. */
+  closers: string;
+  /** Whether whitespace or a dash precedes `after`. */
+  hasSeparator: boolean;
+  after: string;
+}
+
+const CHINESE_TERMINATOR = /[。！？]/;
+const CHINESE_START = new RegExp(`^[“‘「《（(]?[${HAN_CHARACTERS}]`);
+const LOWERCASE_START = /^[([]?[a-zß-öø-ÿ](?![A-Z])/;
+const CONTINUATION_START = /^(?:[,;:，；：、)\]]|[.!?](?!\w))/;
+const UPPERCASE_START = /^["'“‘([]*[A-ZÀ-ÖØ-Þ]/;
+const PRONOUN_I_START = /^I\b/;
+const FIRST_WORD = new RegExp(`^["'“‘([]*([${LATIN_LETTERS}]+)(['’]t)?(.?)`);
+const WORD_PREFIX = /^.*["“‘([\-–—/,;:]|^'/;
+const LIST_MARKER = /(?:^[^\w\s]?\s?|:\s)(?:\d{1,3}(?:\.\d+)*|[a-z]|[IVX]+)$/;
+const INITIALS = /^(?:[A-Za-z]|(?:[A-Za-z]{1,2}\.)+[A-Za-z]|[BM]\.Sc)$/;
+const INTRODUCTORY_PHRASE =
+  /^(?:At|After|Around|Before|By|From|In|On|Since|Until)(?:\s\S+){1,3}$/;
+const CAPITALIZED_SUBJECT = /^(?:[A-Z][A-Za-z.]*\s){1,3}([a-z]+)/;
+
+function getLastWord(text: string): string {
+  return text.slice(text.lastIndexOf(' ') + 1).replace(WORD_PREFIX, '');
+}
+
+/** Whether the first word of `text` is capitalized without being a name. */
+function hasSentenceStarter(text: string): boolean {
+  const [, word = '', negation, nextCharacter] = FIRST_WORD.exec(text) ?? [];
+  if (negation) {
+    return UPPERCASE_START.test(word);
+  }
+  return nextCharacter === '.'
+    ? TITLES.has(word)
+    : SENTENCE_STARTERS.has(word) && !/[-@/\d]/.test(nextCharacter ?? '');
+}
+
+/** Matches the text after the quotation in `"Why?" Tom asked.` */
+function hasReportingClause(text: string): boolean {
+  const verb = CAPITALIZED_SUBJECT.exec(text)?.[1] ?? '';
+  return REPORTING_VERBS.has(verb) && !/^(?:He|She|They|We|Then)\s/.test(text);
+}
+
+function isInsideParentheses({before, closers, after}: BoundaryCandidate) {
+  // A parenthesis at index 0 encloses whole sentences, which are split.
+  const openingIndex = before.lastIndexOf('(');
+  return (
+    openingIndex > 0 &&
+    !(before + closers).includes(')', openingIndex) &&
+    /^[^(]*\)/.test(after)
+  );
+}
+
+function isAbbreviation(word: string, before: string): boolean {
+  if (word === 'I') {
+    // An initial follows a name or a title; the pronoun follows other words.
+    return UPPERCASE_START.test(getLastWord(before.slice(0, -2)));
+  }
+  return (
+    ABBREVIATIONS.has(word) ||
+    ABBREVIATIONS.has(word.toLowerCase()) ||
+    INITIALS.test(word)
+  );
+}
+
+function isPeriodBoundary({before, after}: BoundaryCandidate): boolean {
+  const word = getLastWord(before);
+  const lowercaseWord = word.toLowerCase();
+  if (
+    before.length <= 1 ||
+    TITLES.has(word) ||
+    CONNECTIVE_ABBREVIATIONS.has(lowercaseWord) ||
+    (NUMBER_ABBREVIATIONS.has(lowercaseWord) &&
+      /^(?:[#(]?\d|[IVX]{2,}\b)/.test(after)) ||
+    LIST_MARKER.test(before.slice(-word.length - 3))
+  ) {
+    return false;
+  }
+  if (isAbbreviation(word, before)) {
+    return CHINESE_START.test(after)
+      ? CHINESE_TERMINATOR.test(after)
+      : hasSentenceStarter(after) && !INTRODUCTORY_PHRASE.test(before);
+  }
+  return true;
+}
+
+/** Accepts "It rained.We left", but no address, file name or number. */
+function isMissingSpace({before, closers, after}: BoundaryCandidate): boolean {
+  return (
+    closers === '' &&
+    /^[A-Za-z'’]*[a-z]$/.test(before.slice(before.lastIndexOf(' ') + 1)) &&
+    hasSentenceStarter(after)
+  );
+}
+
+export function isSentenceBoundary(candidate: BoundaryCandidate): boolean {
+  const {before, terminator, closers, hasSeparator, after} = candidate;
+  if (
+    before === '' ||
+    CONTINUATION_START.test(after) ||
+    isInsideParentheses(candidate)
+  ) {
+    return false;
+  }
+  if (
+    !hasSeparator &&
+    !CHINESE_TERMINATOR.test(terminator) &&
+    !CHINESE_START.test(after) &&
+    !isMissingSpace(candidate)
+  ) {
+    return false;
+  }
+  if (closers !== '') {
+    // "[...]" and "(!)" are editorial marks inside a sentence.
+    const isEditorialMark = before.endsWith('[') || before.endsWith('(');
+    return (
+      !isEditorialMark &&
+      !LOWERCASE_START.test(after) &&
+      (terminator === '.' || !hasReportingClause(after))
+    );
+  }
+  if (terminator === '.') {
+    return isPeriodBoundary(candidate);
+  }
+  if (terminator === '!') {
+    // "Alas! he was gone" is one sentence, unless the writer uses no capitals.
+    return !LOWERCASE_START.test(after) || LOWERCASE_START.test(before);
+  }
+  const isEllipsis = /^[.… ]+$/.test(terminator);
+  return (
+    !isEllipsis || (UPPERCASE_START.test(after) && !PRONOUN_I_START.test(after))
+  );
+}

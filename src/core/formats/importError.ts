@@ -1,0 +1,26 @@
+export type ImportErrorCode =
+  /** The input has no visible characters. */
+  | 'empty'
+  /** The input has no English words, or almost none. */
+  | 'noEnglish'
+  /** The content is binary data. */
+  | 'notText'
+  /** The text is garbled. Saving the file as UTF-8 solves it. */
+  | 'unknownEncoding'
+  /** The extension or the content belongs to a format that has no parser. */
+  | 'unsupportedFormat'
+  /** The input exceeds `MAX_TEXT_BYTES`. */
+  | 'tooLarge'
+  /** The input exceeds `MAX_SENTENCES_PER_SOURCE`. */
+  | 'tooManySentences';
+
+/** Input that cannot be imported. The app translates `code` for display. */
+export class ImportError extends Error {
+  readonly code: ImportErrorCode;
+
+  constructor(code: ImportErrorCode, message: string) {
+    super(message);
+    this.name = 'ImportError';
+    this.code = code;
+  }
+}

@@ -1,0 +1,24 @@
+import {decodeText} from './decodeText';
+import {getExtension} from './fileName';
+import {ImportError} from './importError';
+import {assertTextSize} from './limits';
+import type {ParsedDocument} from './parsedDocument';
+import {parseText} from './plainText/parseText';
+
+const TEXT_EXTENSIONS = ['txt', 'text', ''];
+
+/** Parses a file by its extension. Rejects with an `ImportError` for bad input. */
+export async function parseFile(
+  fileName: string,
+  bytes: Uint8Array,
+): Promise<ParsedDocument> {
+  const extension = getExtension(fileName);
+  if (!TEXT_EXTENSIONS.includes(extension)) {
+    throw new ImportError(
+      'unsupportedFormat',
+      `The file extension ".${extension}" is not supported.`,
+    );
+  }
+  assertTextSize(bytes.length);
+  return parseText(decodeText(bytes), {fileName});
+}

@@ -1,0 +1,27 @@
+import {createTimeSlicer} from '@core/async';
+
+import {assertTextSize} from '../limits';
+import {createParsedDocument, type ParsedDocument} from '../parsedDocument';
+import {assertPlainText} from './assertPlainText';
+import {createBlocks} from './blocks';
+import {extractGutenbergBook} from './gutenberg';
+import {readLines} from './lines';
+import {readParagraphs} from './paragraphs';
+import {chooseTitle} from './title';
+
+/** Parses pasted or decoded text. Rejects with an `ImportError` for bad input. */
+export async function parseText(
+  text: string,
+  {fileName}: {fileName?: string} = {},
+): Promise<ParsedDocument> {
+  const yieldIfDue = createTimeSlicer();
+  assertTextSize(text.length);
+  assertPlainText(text);
+
+  const book = extractGutenbergBook(text);
+  const lines = await readLines(book?.body ?? text, yieldIfDue);
+  const paragraphs = await readParagraphs(lines, yieldIfDue);
+  const blocks = await createBlocks(paragraphs, yieldIfDue);
+  const title = book?.title ?? chooseTitle(blocks, fileName);
+  return createParsedDocument(title, blocks, yieldIfDue);
+}
