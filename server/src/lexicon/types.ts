@@ -24,22 +24,22 @@ export type MultiWordEntry = Pick<
 
 /** A WordNet concept. */
 export interface Synset {
-  id: string;
   partOfSpeech: PartOfSpeech;
   /** The synonyms, as lemma keys. */
   lemmas: string[];
   definition: string;
-  examples: string[];
-  /** Hypernyms, or the similar synsets of an adjective. */
-  broaderIds: string[];
-  /** Hyponyms, parts, wholes, derivations and topics. */
-  relatedIds: string[];
+  /** The content words of the synonyms, the definition and the examples. */
+  keywords: string[];
+  /** The content words of the synsets that this one links to. */
+  relatedKeywords: string[];
 }
 
 export interface WordSense {
   synset: Synset;
   /** How often the lemma has this sense in WordNet's tagged corpus. */
   tagCount: number;
+  /** The one or two Chinese glosses that match the synset best. */
+  meaningZh: string | null;
 }
 
 export interface CoreManifest {
@@ -59,7 +59,6 @@ export interface Lexicon {
   findInflections(lemma: string): string[];
   /** Returns the WordNet senses, the most frequent first. */
   findWordSenses(lemma: string): WordSense[];
-  findSynset(id: string): Synset | null;
   /** Lists the entries of several words, without names and technical terms. */
   listMultiWordEntries(): MultiWordEntry[];
   /** The subset that phones download. */

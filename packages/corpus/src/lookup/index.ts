@@ -1,1 +1,5 @@
 export * from './entry';
+export * from './entryRow';
+export * from './lemmaCandidates';
+export * from './lookupForms';
+export * from './meanings';

@@ -1,0 +1,117 @@
+import {createHash} from 'node:crypto';
+import {readFileSync, writeFileSync} from 'node:fs';
+import {join} from 'node:path';
+
+import {CORE_LEXICON_VERSION, encodeEntryRow} from '@phrasetrail/corpus';
+
+import {CORE_FILE_NAME, MANIFEST_FILE_NAME} from '../files';
+import type {CoreManifest, LexiconEntry} from '../types';
+import {getFrequencyRank} from './ecdict';
+import type {BuiltEntry, Sources} from './entries';
+import {ENTRY_COLUMNS} from './lexiconTables';
+import {writeSqliteFile} from './sqliteFile';
+
+/** `forms.lemmas` is tab-separated, the most likely first. */
+const CORE_SCHEMA = `
+  CREATE TABLE entries (${ENTRY_COLUMNS}) WITHOUT ROWID;
+  CREATE TABLE forms (form TEXT PRIMARY KEY, lemmas TEXT NOT NULL) WITHOUT ROWID;`;
+
+const MAX_PHRASE_WORD_COUNT = 4;
+const MAX_PHRASE_WORD_RANK = 3000;
+const MAX_FUNCTION_WORD_RANK = 100;
+/** An inflected form that is rarer as a headword is usually the inflection. */
+const MAX_PREFERRED_HEADWORD_RANK = 5000;
+const MIN_PREFERRED_BASE_RANK_RATIO = 5;
+
+/** Set phrases are short, have common words only, and have a function word. */
+function isCommonPhrase(lemma: string, {rows}: Sources): boolean {
+  const ranks = lemma
+    .replaceAll("one's", 'one')
+    .split(' ')
+    .map(word => getFrequencyRank(rows.get(word)) ?? Infinity);
+  return (
+    ranks.length <= MAX_PHRASE_WORD_COUNT &&
+    Math.max(...ranks) <= MAX_PHRASE_WORD_RANK &&
+    Math.min(...ranks) <= MAX_FUNCTION_WORD_RANK
+  );
+}
+
+export function isCoreEntry(built: BuiltEntry, sources: Sources): boolean {
+  const {entry, senses} = built;
+  if (
+    entry.frequencyRank !== null ||
+    entry.examTags.length > 0 ||
+    entry.collinsStars > 0 ||
+    entry.isOxfordCore ||
+    sources.rows.get(entry.lemma)?.revision
+  ) {
+    return true;
+  }
+  if (entry.isProperName || entry.isTechnical || entry.sensesZh.length === 0) {
+    return false;
+  }
+  const isCompound = /[ -]/.test(entry.lemma);
+  return (
+    entry.kind === 'phrasalVerb' ||
+    senses.some(
+      ({tagCount, synset}) =>
+        tagCount > 0 || (isCompound && synset.partOfSpeech !== 'n'),
+    ) ||
+    isCommonPhrase(entry.lemma, sources)
+  );
+}
+
+/** "Said" is far more often "say" than the adjective; "building" is usually the noun. */
+function isUsuallyInflection(
+  headword: LexiconEntry,
+  baseEntry: LexiconEntry,
+): boolean {
+  const rank = headword.frequencyRank ?? Infinity;
+  return (
+    !headword.isOxfordCore &&
+    rank > MAX_PREFERRED_HEADWORD_RANK &&
+    rank > (baseEntry.frequencyRank ?? Infinity) * MIN_PREFERRED_BASE_RANK_RATIO
+  );
+}
+
+/** Writes the phone's subset and its manifest. */
+export function writeCoreLexicon(
+  outputDirectory: string,
+  entries: Map<string, LexiconEntry>,
+  sources: Sources,
+): void {
+  const filePath = join(outputDirectory, CORE_FILE_NAME);
+  writeSqliteFile(filePath, CORE_SCHEMA, database => {
+    for (const entry of entries.values()) {
+      database.modify(
+        'INSERT INTO entries VALUES (?, ?, ?, ?, ?, ?)',
+        Object.values(encodeEntryRow(entry)),
+      );
+    }
+    for (const [form, baseForms] of sources.baseForms) {
+      const [baseEntry] = baseForms.flatMap(lemma => entries.get(lemma) ?? []);
+      const headword = entries.get(form);
+      if (baseEntry) {
+        const lemmas =
+          headword && !isUsuallyInflection(headword, baseEntry)
+            ? [form, ...baseForms]
+            : baseForms;
+        database.modify('INSERT INTO forms VALUES (?, ?)', [
+          form,
+          lemmas.join('\t'),
+        ]);
+      }
+    }
+  });
+  const bytes = readFileSync(filePath);
+  const manifest: CoreManifest = {
+    version: CORE_LEXICON_VERSION,
+    size: bytes.length,
+    sha256: createHash('sha256').update(bytes).digest('hex'),
+  };
+  writeFileSync(
+    join(outputDirectory, MANIFEST_FILE_NAME),
+    JSON.stringify(manifest),
+    {flush: true},
+  );
+}

@@ -1,0 +1,50 @@
+import {getFrequencyRank} from './ecdict';
+import type {Sources} from './entries';
+import type {SourceSynset} from './wordNet';
+
+/** More frequent words occur beside every sense. */
+const MIN_KEYWORD_RANK = 110;
+const MAX_LINKED_SYNSETS = 12;
+const DEFINITION_FILLERS = new Set(
+  'especially usually something someone somebody etc often such'.split(' '),
+);
+
+export function listLinkedSynsets(
+  ids: number[],
+  {wordNet}: Sources,
+): SourceSynset[] {
+  return ids
+    .slice(0, MAX_LINKED_SYNSETS)
+    .flatMap(id => wordNet.synsets.get(id) ?? []);
+}
+
+export type KeywordExtractor = (text: string) => string[];
+
+/** Returns a function that lists the base forms of a text's content words. */
+export function createKeywordExtractor(sources: Sources): KeywordExtractor {
+  const keywordsByWord = new Map<string, string[]>();
+
+  function listWordKeywords(word: string): string[] {
+    const lemmas = [word, ...(sources.baseForms.get(word)?.slice(0, 1) ?? [])];
+    const isStopWord = lemmas.some(
+      lemma =>
+        DEFINITION_FILLERS.has(lemma) ||
+        (getFrequencyRank(sources.rows.get(lemma)) ?? Infinity) <
+          MIN_KEYWORD_RANK,
+    );
+    return isStopWord
+      ? []
+      : lemmas.filter(lemma => sources.wordNet.sensesByLemma.has(lemma));
+  }
+
+  return text => {
+    const keywords = new Set<string>();
+    for (const word of text.toLowerCase().match(/[a-z]{3,}/g) ?? []) {
+      if (!keywordsByWord.has(word)) {
+        keywordsByWord.set(word, listWordKeywords(word));
+      }
+      keywordsByWord.get(word)?.forEach(keyword => keywords.add(keyword));
+    }
+    return [...keywords];
+  };
+}

@@ -1,0 +1,118 @@
+import {encodeEntryRow} from '@phrasetrail/corpus';
+
+import type {Database} from '../../database/database';
+import type {LexiconEntry} from '../types';
+import type {BuiltEntry, Sources} from './entries';
+import {createGlossAligner} from './glossAlignment';
+import {type KeywordExtractor, listLinkedSynsets} from './keywords';
+
+/** In the order of `encodeEntryRow`'s fields. */
+export const ENTRY_COLUMNS = `
+  lemma TEXT PRIMARY KEY, headword TEXT, kind TEXT NOT NULL, reading TEXT,
+  senses_zh TEXT NOT NULL, senses_en TEXT NOT NULL`;
+
+/** Lists are tab-separated. */
+export const LEXICON_SCHEMA = `
+  CREATE TABLE entries (
+    ${ENTRY_COLUMNS}, frequency_rank INTEGER, exam_tags TEXT,
+    collins_stars INTEGER, is_oxford_core INTEGER, is_in_wordnet INTEGER,
+    is_proper_name INTEGER, is_technical INTEGER
+  ) WITHOUT ROWID;
+  CREATE INDEX multi_word_entries ON entries (lemma, kind, is_in_wordnet)
+    WHERE kind != 'word' AND is_proper_name = 0 AND is_technical = 0;
+  CREATE TABLE inflections (
+    form TEXT, position INTEGER, lemma TEXT, PRIMARY KEY (form, position)
+  ) WITHOUT ROWID;
+  CREATE INDEX inflections_by_lemma ON inflections (lemma);
+  CREATE TABLE synsets (
+    id INTEGER PRIMARY KEY, part_of_speech TEXT, lemmas TEXT, definition TEXT,
+    keywords TEXT, related_keywords TEXT
+  );
+  CREATE TABLE senses (
+    lemma TEXT, position INTEGER, synset_id INTEGER, tag_count INTEGER,
+    meaning_zh TEXT, PRIMARY KEY (lemma, position)
+  ) WITHOUT ROWID;`;
+
+const MAX_RELATED_KEYWORDS = 60;
+
+export function insertEntry(database: Database, entry: LexiconEntry): void {
+  database.modify(
+    'INSERT INTO entries VALUES (?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?)',
+    [
+      ...Object.values(encodeEntryRow(entry)),
+      entry.frequencyRank,
+      entry.examTags.join('\t'),
+      entry.collinsStars,
+      Number(entry.isOxfordCore),
+      Number(entry.isInWordNet),
+      Number(entry.isProperName),
+      Number(entry.isTechnical),
+    ],
+  );
+}
+
+export function insertInflections(database: Database, sources: Sources): void {
+  for (const [form, lemmas] of sources.baseForms) {
+    for (const [position, lemma] of lemmas.entries()) {
+      database.modify('INSERT INTO inflections VALUES (?, ?, ?)', [
+        form,
+        position,
+        lemma,
+      ]);
+    }
+  }
+}
+
+export function insertSynsets(
+  database: Database,
+  sources: Sources,
+  extractKeywords: KeywordExtractor,
+): void {
+  const {synsets, sensesByLemma} = sources.wordNet;
+  const keywordsById = new Map<number, string[]>();
+  for (const {id, lemmas, definition, examples} of synsets.values()) {
+    keywordsById.set(id, extractKeywords(`${lemmas} ${definition} ${examples}`));
+  }
+  for (const synset of synsets.values()) {
+    const keywords = keywordsById.get(synset.id) ?? [];
+    // Keywords only tell the senses of one word apart.
+    const isAmbiguous = synset.lemmas.some(
+      lemma => (sensesByLemma.get(lemma)?.length ?? 0) > 1,
+    );
+    const linkedIds = isAmbiguous
+      ? [...synset.broaderIds, ...synset.relatedIds]
+      : [];
+    const relatedKeywords = listLinkedSynsets(linkedIds, sources)
+      .flatMap(({id}) => keywordsById.get(id) ?? [])
+      .filter(keyword => !keywords.includes(keyword));
+    database.modify('INSERT INTO synsets VALUES (?, ?, ?, ?, ?, ?)', [
+      synset.id,
+      synset.partOfSpeech,
+      synset.lemmas.join('\t'),
+      synset.definition,
+      keywords.join('\t'),
+      [...new Set(relatedKeywords)].slice(0, MAX_RELATED_KEYWORDS).join('\t'),
+    ]);
+  }
+}
+
+export function insertSenses(
+  database: Database,
+  entries: Map<string, BuiltEntry>,
+  sources: Sources,
+  extractKeywords: KeywordExtractor,
+): void {
+  const alignGlosses = createGlossAligner(entries, sources, extractKeywords);
+  for (const [lemma, built] of entries) {
+    const meanings = alignGlosses(built);
+    for (const [position, {synset, tagCount}] of built.senses.entries()) {
+      database.modify('INSERT INTO senses VALUES (?, ?, ?, ?, ?)', [
+        lemma,
+        position,
+        synset.id,
+        tagCount,
+        meanings[position] ?? null,
+      ]);
+    }
+  }
+}

@@ -1,0 +1,131 @@
+import {existsSync, readFileSync} from 'node:fs';
+import {join, resolve} from 'node:path';
+
+import {
+  decodeEntryRow,
+  type EntryRow,
+  type PartOfSpeech,
+} from '@phrasetrail/corpus';
+import Sqlite from 'better-sqlite3';
+
+import {createDatabase} from '../database/database';
+import {
+  CORE_FILE_NAME,
+  getBuildDirectory,
+  LEXICON_FILE_NAME,
+  MANIFEST_FILE_NAME,
+} from './files';
+import type {Lexicon, LexiconEntry, WordSense} from './types';
+
+interface LexiconRow extends EntryRow {
+  frequency_rank: number | null;
+  exam_tags: string;
+  collins_stars: number;
+  is_oxford_core: number;
+  is_in_wordnet: number;
+  is_proper_name: number;
+  is_technical: number;
+}
+
+interface SenseRow {
+  tag_count: number;
+  meaning_zh: string | null;
+  part_of_speech: PartOfSpeech;
+  lemmas: string;
+  definition: string;
+  keywords: string;
+  related_keywords: string;
+}
+
+function splitList(text: string): string[] {
+  return text === '' ? [] : text.split('\t');
+}
+
+function decodeLexiconRow(row: LexiconRow): LexiconEntry {
+  return Object.assign(decodeEntryRow(row), {
+    frequencyRank: row.frequency_rank,
+    examTags: splitList(row.exam_tags),
+    collinsStars: row.collins_stars,
+    isOxfordCore: row.is_oxford_core === 1,
+    isInWordNet: row.is_in_wordnet === 1,
+    isProperName: row.is_proper_name === 1,
+    isTechnical: row.is_technical === 1,
+  });
+}
+
+function decodeSenseRow(row: SenseRow): WordSense {
+  return {
+    tagCount: row.tag_count,
+    meaningZh: row.meaning_zh,
+    synset: {
+      partOfSpeech: row.part_of_speech,
+      lemmas: splitList(row.lemmas),
+      definition: row.definition,
+      keywords: splitList(row.keywords),
+      relatedKeywords: splitList(row.related_keywords),
+    },
+  };
+}
+
+/** Opens the lexicon that `ensureLexiconBuilt` wrote under `directory`. */
+export function openLexicon(directory: string): Lexicon {
+  const buildDirectory = resolve(getBuildDirectory(directory));
+  if (!existsSync(buildDirectory)) {
+    throw new Error(
+      `No current lexicon in ${directory}. Run "npm run build:lexicon" in server/.`,
+    );
+  }
+  const database = createDatabase(
+    new Sqlite(join(buildDirectory, LEXICON_FILE_NAME), {readonly: true}),
+  );
+  const selectValues = (sql: string, key: string) =>
+    database.selectAll<{value: string}>(sql, [key]).map(row => row.value);
+
+  return {
+    findEntry(lemma) {
+      const row = database.selectOne<LexiconRow>(
+        'SELECT * FROM entries WHERE lemma = ?',
+        [lemma],
+      );
+      return row && decodeLexiconRow(row);
+    },
+    findBaseForms: form =>
+      selectValues(
+        'SELECT lemma AS value FROM inflections WHERE form = ? ORDER BY position',
+        form,
+      ),
+    findInflections: lemma =>
+      selectValues(
+        'SELECT form AS value FROM inflections WHERE lemma = ?',
+        lemma,
+      ),
+    findWordSenses: lemma =>
+      database
+        .selectAll<SenseRow>(
+          `SELECT tag_count, meaning_zh, part_of_speech, lemmas, definition,
+             keywords, related_keywords
+           FROM senses JOIN synsets ON synsets.id = senses.synset_id
+           WHERE lemma = ? ORDER BY position`,
+          [lemma],
+        )
+        .map(decodeSenseRow),
+    listMultiWordEntries: () =>
+      database
+        .selectAll<Pick<LexiconRow, 'lemma' | 'kind' | 'is_in_wordnet'>>(
+          `SELECT lemma, kind, is_in_wordnet FROM entries
+           WHERE kind != 'word' AND is_proper_name = 0 AND is_technical = 0`,
+        )
+        .map(row => ({
+          lemma: row.lemma,
+          kind: row.kind,
+          isInWordNet: row.is_in_wordnet === 1,
+        })),
+    coreFile: {
+      filePath: join(buildDirectory, CORE_FILE_NAME),
+      manifest: JSON.parse(
+        readFileSync(join(buildDirectory, MANIFEST_FILE_NAME), 'utf8'),
+      ),
+    },
+    close: database.close,
+  };
+}
