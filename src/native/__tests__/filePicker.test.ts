@@ -1,0 +1,98 @@
+import {keepLocalCopy, pick} from '@react-native-documents/picker';
+
+import {filePicker} from '../filePicker';
+import {fileStore} from '../fileStore';
+import {getFileUrl} from '../paths';
+
+jest.mock('@dr.pogodin/react-native-fs', () =>
+  require('@dev/testing/reactNativeFs').createFakeReactNativeFs(),
+);
+jest.mock('@react-native-documents/picker', () => ({
+  errorCodes: {OPERATION_CANCELED: 'OPERATION_CANCELED'},
+  isErrorWithCode: error => 'code' in error,
+  keepLocalCopy: jest.fn(),
+  pick: jest.fn(),
+  types: {plainText: 'text/plain'},
+}));
+
+function pickDocument(overrides = {}) {
+  pick.mockResolvedValue([
+    {uri: 'content://documents/7', name: 'notes.txt', size: 4, ...overrides},
+  ]);
+  return filePicker.pickFile('text');
+}
+
+async function mockLocalCopy(path) {
+  await fileStore.writeText(path, 'text');
+  keepLocalCopy.mockResolvedValue([
+    {status: 'success', localUri: getFileUrl(path)},
+  ]);
+}
+
+afterEach(() => fileStore.delete(''));
+
+test('resolves with null when the learner cancels', async () => {
+  pick.mockRejectedValue({code: 'OPERATION_CANCELED'});
+
+  expect(await filePicker.pickFile('text')).toBeNull();
+});
+
+test('rejects with any other picker error', async () => {
+  pick.mockRejectedValue({code: 'NULL_PRESENTER'});
+
+  await expect(filePicker.pickFile('text')).rejects.toEqual({
+    code: 'NULL_PRESENTER',
+  });
+});
+
+test('keeps %, # and Chinese in the name', async () => {
+  const file = await pickDocument({name: '第1课 100% #2.txt'});
+
+  expect(file.name).toBe('第1课 100% #2.txt');
+});
+
+test('gives an unnamed file the extension of its kind', async () => {
+  const file = await pickDocument({name: null});
+
+  expect(file.name).toMatch(/\.txt$/);
+});
+
+test('stores the copy that a percent-encoded URL names', async () => {
+  await mockLocalCopy('缓存 #1/document');
+  const file = await pickDocument();
+
+  await file.copyTo('sources/1.txt');
+
+  expect(await fileStore.readText('sources/1.txt')).toBe('text');
+});
+
+test('deletes the temporary directory of the copy', async () => {
+  await mockLocalCopy('caches/unique/document');
+  const file = await pickDocument();
+
+  await file.copyTo('sources/1.txt');
+
+  expect(await fileStore.listDirectory('caches')).toEqual([]);
+});
+
+test('stores an empty file although Android reports its copy as failed', async () => {
+  keepLocalCopy.mockResolvedValue([
+    {status: 'error', copyError: 'No data was copied'},
+  ]);
+  const file = await pickDocument({size: 0});
+
+  await file.copyTo('sources/1.txt');
+
+  expect(await fileStore.getSize('sources/1.txt')).toBe(0);
+});
+
+test('rejects with the cause of a failed copy', async () => {
+  keepLocalCopy.mockResolvedValue([
+    {status: 'error', copyError: 'Permission denied'},
+  ]);
+  const file = await pickDocument();
+
+  await expect(file.copyTo('sources/1.txt')).rejects.toThrow(
+    'Permission denied',
+  );
+});

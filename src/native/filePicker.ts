@@ -1,0 +1,68 @@
+import {unlink} from '@dr.pogodin/react-native-fs';
+import {
+  type DocumentPickerResponse,
+  errorCodes,
+  isErrorWithCode,
+  keepLocalCopy,
+  pick,
+  types,
+} from '@react-native-documents/picker';
+
+import type {FileKind, FilePicker} from '@core/platform';
+
+import {fileStore, moveIntoStore} from './fileStore';
+import {parseFileUrl, splitPath} from './paths';
+
+/** `fallbackName` is for an Android provider that reports no name. */
+const FILE_KINDS: Record<FileKind, {type: string[]; fallbackName: string}> = {
+  text: {type: [types.plainText], fallbackName: 'Text.txt'},
+};
+
+async function copyDocument(
+  document: DocumentPickerResponse,
+  path: string,
+): Promise<void> {
+  const [copy] = await keepLocalCopy({
+    files: [{uri: document.uri, fileName: 'document'}],
+    destination: 'cachesDirectory',
+  });
+  if (copy.status === 'error') {
+    // Android reports a copy of 0 bytes as an error.
+    if (document.size === 0) {
+      return fileStore.writeText(path, '');
+    }
+    throw new Error(
+      `Cannot copy the picked file to ${path}: ${copy.copyError}`,
+    );
+  }
+
+  const copyPath = parseFileUrl(copy.localUri);
+  try {
+    await moveIntoStore(copyPath, path);
+  } finally {
+    // keepLocalCopy creates a directory for each call.
+    await unlink(splitPath(copyPath).directory);
+  }
+}
+
+export const filePicker: FilePicker = {
+  async pickFile(kind) {
+    const {type, fallbackName} = FILE_KINDS[kind];
+    try {
+      const [document] = await pick({mode: 'import', type});
+      return {
+        name: document.name ?? fallbackName,
+        size: document.size ?? null,
+        copyTo: path => copyDocument(document, path),
+      };
+    } catch (error) {
+      if (
+        isErrorWithCode(error) &&
+        error.code === errorCodes.OPERATION_CANCELED
+      ) {
+        return null;
+      }
+      throw error;
+    }
+  },
+};

@@ -1,0 +1,37 @@
+import {createAsyncStorage} from '@react-native-async-storage/async-storage';
+import Clipboard from '@react-native-clipboard/clipboard';
+import {getLocales} from 'react-native-localize';
+
+import type {Platform} from '@core/platform';
+
+import {getApiBaseUrl} from './apiBaseUrl';
+import {createConnectivity} from './connectivity';
+import {databaseDriver} from './databaseDriver';
+import {filePicker} from './filePicker';
+import {fileStore} from './fileStore';
+import {haptics} from './haptics';
+import {NativeWebView} from './NativeWebView';
+import {secureStorage} from './secureStorage';
+import {createSpeechSynthesizer} from './speechSynthesizer';
+
+export function createNativePlatform(): Platform {
+  return {
+    apiBaseUrl: getApiBaseUrl(),
+    databases: databaseDriver,
+    files: fileStore,
+    filePicker,
+    storage: createAsyncStorage('phrasetrail'),
+    secureStorage,
+    connectivity: createConnectivity(),
+    speech: createSpeechSynthesizer(),
+    haptics,
+    clipboard: {
+      getText: () => Clipboard.getString(),
+      setText: text => Clipboard.setString(text),
+    },
+    WebView: NativeWebView,
+    getLanguageTags: () => getLocales().map(locale => locale.languageTag),
+    // React Native gzips a string body itself when Content-Encoding is gzip.
+    encodeGzipBody: text => text,
+  };
+}
