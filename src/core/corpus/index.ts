@@ -1,2 +1,102 @@
-export {refreshSchedules} from './review/cards';
-export {purgeDeletedSources} from './sources/deletion';
+export {CorpusError, type CorpusErrorCode} from './corpusError';
+export type {Page} from './page';
+export {QUERY_TABLES} from './queryTables';
+export {resumeInterruptedWork} from './resumeWork';
+
+// Library
+export {
+  createFolder,
+  deleteFolder,
+  type Folder,
+  listFolders,
+  renameFolder,
+  setFolderSortMode,
+} from './folders/folders';
+export {
+  createImporter,
+  type Importer,
+  type ImportRequest,
+} from './importing/importer';
+export {deleteSource, purgeDeletedSources} from './sources/deletion';
+export {
+  markSourceOpened,
+  moveSource,
+  renameSource,
+  savePosition,
+} from './sources/editing';
+export {
+  type ContinueReading,
+  countSources,
+  getContinueReading,
+  getSource,
+  listSources,
+  type Source,
+  type SourceErrorCode,
+  type SourceQuery,
+  type SourceSummary,
+} from './sources/queries';
+
+// Reading
+export {
+  getSentence,
+  listSectionSentences,
+  type Mark,
+  type MarkedSentence,
+  type SentenceDetail,
+  type SentenceOccurrence,
+} from './reading/sentences';
+export {
+  findOccurrencesAt,
+  splitIntoSegments,
+  type TextSegment,
+} from './reading/spans';
+export {findSectionIndex, getSectionRange} from './sources/sections';
+
+// Phrases
+export type {PhraseFilter} from './phrases/conditions';
+export type {ContextMeaning, PhraseContext} from './phrases/context';
+export {
+  commitPhraseDeletion,
+  commitPhraseDeletions,
+  deletePhrase,
+  undoPhraseDeletion,
+} from './phrases/deletion';
+export {
+  findPhraseByLemma,
+  getPhrase,
+  type Phrase,
+  type PhraseDetail,
+} from './phrases/details';
+export {
+  editPhrase,
+  type PhraseEdit,
+  setContextMeaning,
+  setPhraseFavorite,
+} from './phrases/editing';
+export {
+  countPhrases,
+  listPhrases,
+  PHRASE_SORT_MODES,
+  type PhraseCursor,
+  type PhraseListItem,
+  type PhraseQuery,
+  type PhraseSortMode,
+} from './phrases/list';
+export {
+  listOccurrences,
+  type OccurrenceCursor,
+  type PhraseOccurrence,
+} from './phrases/occurrences';
+export {addToReviewNow, type PhraseInput, savePhrase} from './phrases/saving';
+export {saveSnippet, type SnippetSelection} from './phrases/snippets';
+
+// Review
+export {type Card, refreshSchedules} from './review/cards';
+export {type Answer, gradeCard, undoGrade} from './review/grading';
+export {
+  getNextCard,
+  getReviewCard,
+  getReviewSummary,
+  type ReviewCard,
+  type ReviewSummary,
+} from './review/queue';

@@ -1,7 +1,7 @@
 import {BATCH_SIZE} from '@phrasetrail/corpus';
 
 import {createTimeSlicer} from '@core/async';
-import {type Database, deleteRecord} from '@core/db';
+import {type Database, deleteSyncedRecord} from '@core/db';
 import type {FileStore} from '@core/platform';
 
 /** Returns the FileStore directory that holds every file of a Source. */
@@ -44,7 +44,23 @@ export async function purgeDeletedSources(
     await files.delete(getSourceDirectory(id));
     await purgeSentences(database, id);
     await database.write(transaction =>
-      deleteRecord(transaction, 'source', id),
+      transaction.modify('sources', 'DELETE FROM sources WHERE id = ?', [id]),
     );
   }
+}
+
+/**
+ * Resolves once no query returns the Source or counts its Occurrences. Its rows
+ * and files are then purged in the background, and its import stops.
+ */
+export async function deleteSource(
+  database: Database,
+  files: FileStore,
+  sourceId: string,
+): Promise<void> {
+  await database.write(transaction =>
+    deleteSyncedRecord(transaction, 'source', sourceId),
+  );
+  // The Source stays marked after a failure, so the next start purges it.
+  purgeDeletedSources(database, files).catch(() => undefined);
 }

@@ -1,0 +1,125 @@
+import {BATCH_SIZE} from '@phrasetrail/corpus';
+
+import {createTimeSlicer} from '@core/async';
+import {
+  createId,
+  type Database,
+  deleteSyncedSentences,
+  findRecord,
+  insertSyncedRecords,
+  type Transaction,
+  updateSyncedRecord,
+} from '@core/db';
+import type {ParsedDocument} from '@core/formats';
+
+import {selectCount} from '../selectCount';
+import type {SourceErrorCode} from '../sources/queries';
+
+export interface NewSource {
+  id: string;
+  title: string;
+  folderId: string | null;
+  createdAt: number;
+}
+
+/** Runs `work` and resolves with true, unless the Source is deleted. */
+function writeUnlessDeleted(
+  database: Database,
+  sourceId: string,
+  work: (transaction: Transaction) => Promise<void>,
+): Promise<boolean> {
+  return database.write(async transaction => {
+    const sourceCount = await selectCount(
+      transaction,
+      'sources WHERE id = ? AND is_deleted = 0',
+      [sourceId],
+    );
+    if (sourceCount === 0) {
+      return false;
+    }
+    await work(transaction);
+    return true;
+  });
+}
+
+export function insertQueuedSource(
+  database: Database,
+  source: NewSource,
+): Promise<void> {
+  return database.write(async transaction => {
+    // Another device may have deleted the Folder since the learner chose it.
+    const folder = source.folderId
+      ? await findRecord(transaction, 'folder', source.folderId)
+      : null;
+    await insertSyncedRecords(transaction, 'source', [
+      {
+        ...source,
+        folderId: folder?.id ?? null,
+        type: 'text',
+        status: 'queued',
+        errorCode: null,
+        sentenceCount: 0,
+        wordCount: 0,
+        sections: [],
+        position: null,
+        lastOpenedAt: null,
+      },
+    ]);
+  });
+}
+
+/** Sets status `failed` with `errorCode`, or status `queued` if that is null. */
+export async function setSourceError(
+  database: Database,
+  sourceId: string,
+  errorCode: SourceErrorCode | null,
+): Promise<void> {
+  await writeUnlessDeleted(database, sourceId, transaction =>
+    updateSyncedRecord(transaction, 'source', sourceId, {
+      status: errorCode ? 'failed' : 'queued',
+      errorCode,
+    }),
+  );
+}
+
+/**
+ * Replaces the Source's Sentences, one batch per transaction, and writes its
+ * totals last. Resolves with false if `signal` aborts or the Source is deleted.
+ */
+export async function storeDocument(
+  database: Database,
+  sourceId: string,
+  {sentences, sections, wordCount}: ParsedDocument,
+  {
+    signal,
+    onProgress,
+  }: {signal: AbortSignal; onProgress(progress: number): void},
+): Promise<boolean> {
+  await deleteSyncedSentences(database, sourceId);
+  const yieldIfDue = createTimeSlicer();
+  const sentenceCount = sentences.length;
+  for (let start = 0; start < sentenceCount; start += BATCH_SIZE) {
+    const records = sentences
+      .slice(start, start + BATCH_SIZE)
+      .map((sentence, offset) => ({
+        ...sentence,
+        id: createId(),
+        sourceId,
+        sentenceIndex: start + offset,
+      }));
+    const isWritten =
+      !signal.aborted &&
+      (await writeUnlessDeleted(database, sourceId, transaction =>
+        insertSyncedRecords(transaction, 'sentence', records),
+      ));
+    if (!isWritten) {
+      return false;
+    }
+    onProgress((start + records.length) / sentenceCount);
+    await yieldIfDue();
+  }
+  const totals = {sentenceCount, wordCount, sections};
+  return writeUnlessDeleted(database, sourceId, transaction =>
+    updateSyncedRecord(transaction, 'source', sourceId, totals),
+  );
+}

@@ -1,0 +1,138 @@
+import {
+  decodeRow,
+  type SortMode,
+  type SourceRecord,
+  type SqlRow,
+  TABLES,
+} from '@phrasetrail/corpus';
+
+import type {Queryable} from '@core/db';
+
+import {selectCount} from '../selectCount';
+import {findSectionIndex, getSectionRange} from './sections';
+
+const SOURCE_ERROR_CODES = ['importFailed', 'extractionFailed'] as const;
+
+/** `unknown` stands for any code that only a newer app or server writes. */
+export type SourceErrorCode = (typeof SOURCE_ERROR_CODES)[number] | 'unknown';
+
+export interface Source extends SourceRecord {
+  /** Null unless `status` is `failed`. */
+  errorCode: SourceErrorCode | null;
+  phraseCount: number;
+  /** The reading progress, from 0 to 1. */
+  progress: number;
+  /** True while the server refuses the Source because the account is at its limit. */
+  isRefused: boolean;
+  /** True while rows of a Source from another device may still arrive, whatever its `status`. */
+  isDownloading: boolean;
+  /** True once this device has all Sentences. Reading does not wait for extraction. */
+  isReadable: boolean;
+}
+
+export type SourceSummary = Omit<Source, 'sections'>;
+
+export interface SourceQuery {
+  /** Without a Folder, the list has every Source. */
+  folderId?: string | null;
+  sortMode: SortMode;
+}
+
+export interface ContinueReading {
+  source: Source;
+  sectionIndex: number;
+  /** The number of distinct saved Phrases in that Section, without snippets. */
+  savedPhraseCount: number;
+}
+
+/** Sentences are stored in order, so the last one implies the others. */
+const IS_READABLE = `EXISTS (
+  SELECT 1 FROM sentences WHERE source_id = sources.id AND sentence_index = sentence_count - 1
+)`;
+
+const SUMMARY_COLUMNS = `
+  ${TABLES.source.columns
+    .map(column => column.name)
+    .filter(name => name !== 'sections')
+    .join(', ')},
+  is_refused, is_downloading, ${IS_READABLE} AS is_readable,
+  phrase_count - (
+    SELECT count(*) FROM source_phrases
+    WHERE source_id = sources.id
+      AND phrase_rowid IN (SELECT rowid FROM phrases WHERE is_pending_deletion = 1)
+  ) AS phrase_count`;
+
+function decodeSource(row: SqlRow): Source {
+  const record = decodeRow('source', row);
+  const errorCode = SOURCE_ERROR_CODES.find(code => code === record.errorCode);
+  return {
+    ...record,
+    errorCode: record.status === 'failed' ? (errorCode ?? 'unknown') : null,
+    phraseCount: Number(row.phrase_count),
+    progress: record.position?.progress ?? 0,
+    isRefused: row.is_refused === 1,
+    isDownloading: row.is_downloading === 1,
+    isReadable: row.is_readable === 1,
+  };
+}
+
+export async function listSources(
+  queryable: Queryable,
+  {folderId, sortMode}: SourceQuery,
+): Promise<SourceSummary[]> {
+  const rows = await queryable.selectAll(
+    `SELECT ${SUMMARY_COLUMNS} FROM sources
+    WHERE is_deleted = 0 ${folderId ? 'AND folder_id = ?' : ''}
+    ORDER BY ${sortMode === 'lastOpened' ? 'last_opened_at DESC,' : ''} created_at DESC, id DESC`,
+    folderId ? [folderId] : [],
+  );
+  const sources = rows.map(decodeSource);
+  if (sortMode === 'title') {
+    // SQLite has no collation that puts "Lesson 2" before "Lesson 10".
+    const collator = new Intl.Collator(undefined, {numeric: true});
+    sources.sort((a, b) => collator.compare(a.title, b.title));
+  }
+  return sources;
+}
+
+export function countSources(queryable: Queryable): Promise<number> {
+  return selectCount(queryable, 'sources WHERE is_deleted = 0');
+}
+
+export async function getSource(
+  queryable: Queryable,
+  sourceId: string,
+): Promise<Source | null> {
+  const row = await queryable.selectOne(
+    `SELECT ${SUMMARY_COLUMNS}, sections FROM sources WHERE id = ? AND is_deleted = 0`,
+    [sourceId],
+  );
+  return row && decodeSource(row);
+}
+
+/** Resolves with the most recently opened Source that is not finished. */
+export async function getContinueReading(
+  queryable: Queryable,
+): Promise<ContinueReading | null> {
+  const row = await queryable.selectOne<{id: string}>(
+    `SELECT id FROM sources
+    WHERE is_deleted = 0 AND last_opened_at IS NOT NULL AND ${IS_READABLE}
+      AND coalesce(position ->> 'progress', 0) < 1
+    ORDER BY last_opened_at DESC LIMIT 1`,
+  );
+  const source = row && (await getSource(queryable, row.id));
+  if (!source) {
+    return null;
+  }
+  const sentenceIndex = source.position?.sentenceIndex ?? 0;
+  const sectionIndex = findSectionIndex(source.sections, sentenceIndex);
+  const savedPhraseCount = await selectCount(
+    queryable,
+    `phrases WHERE state = 'saved' AND kind <> 'snippet' AND is_pending_deletion = 0 AND id IN (
+      SELECT phrase_id FROM sentences JOIN occurrences ON sentence_id = sentences.id
+      WHERE sentences.source_id = ? AND sentence_index >= ? AND sentence_index < ?
+    )`,
+    [source.id, ...getSectionRange(source, sectionIndex)],
+  );
+  return {source, sectionIndex, savedPhraseCount};
+}
