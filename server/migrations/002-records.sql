@@ -7,7 +7,7 @@ INSERT INTO sync_epoch VALUES (lower(hex(randomblob(8))));
 CREATE TABLE revisions (
   user_id TEXT PRIMARY KEY REFERENCES users (id) ON DELETE CASCADE,
   revision INTEGER NOT NULL,
-  -- The value of revision when the current epoch began.
+  -- The newest revision of the previous epoch whose edits the server holds.
   epoch_revision INTEGER NOT NULL DEFAULT 0
 ) WITHOUT ROWID;
 
@@ -41,6 +41,7 @@ CREATE TABLE sources (
   FOREIGN KEY (user_id, folder_id) REFERENCES folders (user_id, id)
 );
 CREATE INDEX sources_by_revision ON sources (user_id, revision);
+CREATE INDEX sources_by_status ON sources (user_id, status);
 
 -- source_id is not a foreign key: the Sentences of a deleted Source stay until
 -- they have been purged in batches (see source_purges).

@@ -15,3 +15,5 @@ export const MAX_DAILY_NEW_LIMIT = 200;
 export const DEFAULT_DAILY_NEW_LIMIT = 20;
 
 export const SIGN_IN_CODE_LENGTH = 6;
+
+export const MAX_CHANGES_PER_REQUEST = 500;

@@ -138,10 +138,11 @@ export interface OccurrenceRecord {
 
 /** A Card's copy of the Occurrence that it was saved from. It outlives the Source. */
 export interface CardContext {
-  sourceId: string;
-  sourceTitle: string;
-  sentenceId: string;
-  sentenceIndex: number;
+  /** This and the next three fields are null if `text` is not a stored Sentence. */
+  sourceId: string | null;
+  sourceTitle: string | null;
+  sentenceId: string | null;
+  sentenceIndex: number | null;
   previousText: string | null;
   text: string;
   nextText: string | null;

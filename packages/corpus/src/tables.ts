@@ -33,7 +33,7 @@ function defineTable<Name extends string>(
   return {name, columns};
 }
 
-/** The SQLite table and columns of each entity, the same on both sides. */
+/** The SQLite table and columns of each entity, the same on both sides. Parents come first. */
 export const TABLES = {
   folder: defineTable('folders', {
     id: 'scalar',
@@ -109,6 +109,8 @@ export const TABLES = {
     meaningEn: 'scalar',
   } satisfies FieldEncodings<'occurrence'>),
 } satisfies Record<EntityName, Table>;
+
+export const ENTITY_NAMES = Object.keys(TABLES) as EntityName[];
 
 /** Returns the columns of `entity` for which `fields` has a value. */
 export function getPresentColumns(

@@ -12,16 +12,16 @@ import type {Transaction} from './database';
 export async function appendChange<Entity extends EntityName>(
   transaction: Transaction,
   change: RecordsChange<Entity> | UpdateChange<Entity> | DeleteChange,
+  changeId = createId(),
 ): Promise<void> {
   const isUpdate = change.operation === 'update';
   const isDestructive =
     change.operation === 'delete' || (isUpdate && 'lemma' in change.fields);
-  const changeId = createId();
-  const payload = JSON.stringify({changeId, ...change});
+  const payload = JSON.stringify(change);
   await transaction.modify(
     'changes',
     `INSERT INTO changes (change_id, is_destructive, updated_id, payload_length, payload)
-     VALUES (?, ?, ?, ?, ?)`,
+     VALUES (?, ?, ?, ?, ?) ON CONFLICT (change_id) DO NOTHING`,
     [
       changeId,
       Number(isDestructive),

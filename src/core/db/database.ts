@@ -18,9 +18,9 @@ export interface Queryable {
 }
 
 export interface Transaction extends Queryable {
-  /** Runs a statement that modifies `table` and resolves with its RETURNING rows. */
+  /** Runs a statement that modifies `tables` and resolves with its RETURNING rows. */
   modify<Row = SqlRow>(
-    table: TableName,
+    tables: TableName | TableName[],
     sql: string,
     parameters?: SqlParameters,
   ): Promise<Row[]>;
@@ -70,8 +70,11 @@ export function createDatabase(connection: SqlConnection): Database {
     );
     const transaction: Transaction = {
       ...queryable,
-      modify(table, sql, parameters) {
-        getAffectedTables(table).forEach(name => changedTables.add(name));
+      modify(tables, sql, parameters) {
+        [tables]
+          .flat()
+          .flatMap(getAffectedTables)
+          .forEach(name => changedTables.add(name));
         return queryable.selectAll(sql, parameters);
       },
     };

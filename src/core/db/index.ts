@@ -2,7 +2,7 @@ export {appendChange} from './changeLog';
 export type {Database, Queryable, Transaction} from './database';
 export {openDatabase} from './openDatabase';
 export * from './records';
-export {renameSyncedPhrase} from './renamePhrase';
+export {moveOccurrences, renameSyncedPhrase} from './renamePhrase';
 export * from './syncedWrites';
 export type {TableName} from './tableNames';
 export {v7 as createId} from 'uuid';

@@ -10,6 +10,7 @@ import {
 } from '@phrasetrail/corpus';
 
 import type {Queryable, Transaction} from './database';
+import {getTablesAffectedByDelete} from './tableNames';
 
 /** Record access that bypasses the change log. A learner's edit goes through `syncedWrites`. */
 
@@ -91,7 +92,7 @@ export async function deleteRecords(
       ? 'UPDATE sources SET is_deleted = 1'
       : `DELETE FROM ${name}`;
   await transaction.modify(
-    name,
+    getTablesAffectedByDelete(name),
     `${action} WHERE id IN (SELECT value FROM json_each(?))`,
     [JSON.stringify(ids)],
   );

@@ -1,6 +1,8 @@
 import {
+  type CardRecord,
   createLemmaKey,
   decodeRow,
+  mergeCardFields,
   mergePhraseFields,
   type PhraseRecord,
 } from '@phrasetrail/corpus';
@@ -9,15 +11,53 @@ import type {Transaction} from './database';
 import {deleteRecords, findRecord, updateRecord} from './records';
 import {updateSyncedRecord} from './syncedWrites';
 
-async function findCardId(
+async function findCard(
   transaction: Transaction,
   phraseId: string,
-): Promise<string | null> {
-  const row = await transaction.selectOne<{id: string}>(
-    'SELECT id FROM cards WHERE phrase_id = ?',
+): Promise<CardRecord | null> {
+  const row = await transaction.selectOne(
+    'SELECT * FROM cards WHERE phrase_id = ? ORDER BY id',
     [phraseId],
   );
-  return row?.id ?? null;
+  return row && decodeRow('card', row);
+}
+
+async function moveCard(
+  transaction: Transaction,
+  phraseId: string,
+  targetId: string,
+): Promise<void> {
+  const card = await findCard(transaction, phraseId);
+  const targetCard = await findCard(transaction, targetId);
+  if (card && targetCard) {
+    await transaction.modify(
+      'review_logs',
+      'UPDATE review_logs SET card_id = ? WHERE card_id = ?',
+      [targetCard.id, card.id],
+    );
+    await updateRecord(
+      transaction,
+      'card',
+      targetCard.id,
+      mergeCardFields(targetCard, card),
+    );
+  } else if (card) {
+    await updateRecord(transaction, 'card', card.id, {phraseId: targetId});
+  }
+}
+
+/** Gives the Phrase `targetId` each Occurrence of `phraseId` that it lacks. Logs nothing. */
+export async function moveOccurrences(
+  transaction: Transaction,
+  phraseId: string,
+  targetId: string,
+): Promise<void> {
+  await transaction.modify(
+    'occurrences',
+    `UPDATE occurrences SET phrase_id = ? WHERE phrase_id = ? AND (sentence_id, char_start)
+     NOT IN (SELECT sentence_id, char_start FROM occurrences WHERE phrase_id = ?)`,
+    [targetId, phraseId, targetId],
+  );
 }
 
 /** Logs nothing: the server performs the same merge when it receives the new lemma. */
@@ -26,26 +66,8 @@ async function mergePhrases(
   target: PhraseRecord,
   duplicate: PhraseRecord,
 ): Promise<void> {
-  const targetCardId = await findCardId(transaction, target.id);
-  if (targetCardId === null) {
-    await transaction.modify(
-      'cards',
-      'UPDATE cards SET phrase_id = ? WHERE phrase_id = ?',
-      [target.id, duplicate.id],
-    );
-  } else {
-    await transaction.modify(
-      'review_logs',
-      'UPDATE review_logs SET card_id = ? WHERE card_id IN (SELECT id FROM cards WHERE phrase_id = ?)',
-      [targetCardId, duplicate.id],
-    );
-  }
-  await transaction.modify(
-    'occurrences',
-    `UPDATE occurrences SET phrase_id = ? WHERE phrase_id = ? AND (sentence_id, char_start)
-     NOT IN (SELECT sentence_id, char_start FROM occurrences WHERE phrase_id = ?)`,
-    [target.id, duplicate.id, target.id],
-  );
+  await moveCard(transaction, duplicate.id, target.id);
+  await moveOccurrences(transaction, duplicate.id, target.id);
   await deleteRecords(transaction, 'phrase', [duplicate.id]);
   await updateRecord(
     transaction,
@@ -82,5 +104,6 @@ export async function renameSyncedPhrase(
       );
     }
   }
-  return {phraseId, cardId: await findCardId(transaction, phraseId)};
+  const card = await findCard(transaction, phraseId);
+  return {phraseId, cardId: card?.id ?? null};
 }

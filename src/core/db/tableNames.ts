@@ -21,3 +21,10 @@ export type TableName = keyof typeof DEPENDENT_TABLES;
 export function getAffectedTables(table: TableName): TableName[] {
   return [table, ...DEPENDENT_TABLES[table]];
 }
+
+/** A delete of a Source or a Sentence reaches tables that other writes to them do not. */
+export function getTablesAffectedByDelete(table: TableName): TableName[] {
+  return table === 'sources' || table === 'sentences'
+    ? ['sources', 'sentences', 'occurrences']
+    : [table];
+}

@@ -27,18 +27,30 @@ export interface DeleteChange {
 /** A write that a phone sends. It holds at most `BATCH_SIZE` records or ids. */
 export type Change =
   | {
-      [Entity in EntityName]: RecordsChange<Entity> | UpdateChange<Entity>;
+      [Entity in EntityName]:
+        | RecordsChange<Entity, 'insert'>
+        | RecordsChange<Entity, 'upsert'>
+        | UpdateChange<Entity>;
     }[EntityName]
   | DeleteChange;
+
+export interface MergeChange {
+  operation: 'merge';
+  entity: 'phrase';
+  id: string;
+  targetId: string;
+}
 
 /** The server's current state of some records. */
 export type PulledChange =
   | {[Entity in EntityName]: RecordsChange<Entity, 'upsert'>}[EntityName]
+  | MergeChange
   | DeleteChange;
 
-export function getRecordIds(change: Change): string[] {
+export function getRecordIds(change: Change | PulledChange): string[] {
   switch (change.operation) {
     case 'update':
+    case 'merge':
       return [change.id];
     case 'delete':
       return change.ids;
@@ -48,7 +60,7 @@ export function getRecordIds(change: Change): string[] {
 }
 
 /** Groups consecutive changes into transactions of about `rowCount` rows. */
-export function groupIntoTransactions<Item extends Change>(
+export function groupIntoTransactions<Item extends Change | PulledChange>(
   changes: readonly Item[],
   rowCount = BATCH_SIZE,
 ): Item[][] {

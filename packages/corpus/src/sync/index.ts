@@ -1,2 +1,3 @@
+export * from './cardMerge';
 export * from './changes';
 export * from './phraseMerge';

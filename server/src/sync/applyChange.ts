@@ -1,0 +1,145 @@
+import type {
+  Change,
+  EntityName,
+  RecordFields,
+  RecordsByEntity,
+} from '@phrasetrail/corpus';
+
+import {
+  findRecord,
+  hasRecord,
+  insertRecords,
+  updateRecord,
+} from '../records/repository';
+import {
+  deleteTombstone,
+  findTombstone,
+  replaceWithTombstone,
+  resolveId,
+} from '../records/tombstones';
+import {ENTITY_RULES} from './rules';
+import type {SyncContext} from './rules/types';
+
+function getParents(entity: EntityName): [field: string, parent: EntityName][] {
+  return Object.entries(ENTITY_RULES[entity].parents ?? {});
+}
+
+/** Returns `record` with the current ids of its parents, or null if one of them is gone. */
+function resolveParents<Entity extends EntityName>(
+  context: SyncContext,
+  entity: Entity,
+  record: RecordsByEntity[Entity],
+): RecordsByEntity[Entity] | null {
+  const parentIds: Record<string, string> = {};
+  for (const [field, parent] of getParents(entity)) {
+    const parentId = resolveId(
+      context,
+      parent,
+      String(Reflect.get(record, field)),
+    );
+    if (parentId === null) {
+      return null;
+    }
+    parentIds[field] = parentId;
+  }
+  return {...record, ...parentIds};
+}
+
+/** Distinguishes a deleted parent from one that the server never had, such as a refused Source. */
+function hasDeletedParent(
+  context: SyncContext,
+  entity: EntityName,
+  record: object,
+): boolean {
+  return getParents(entity).some(([field, parent]) => {
+    const parentId = String(Reflect.get(record, field));
+    return (
+      findTombstone(context, parent, parentId) &&
+      !resolveId(context, parent, parentId)
+    );
+  });
+}
+
+function applyInsert<Entity extends EntityName>(
+  context: SyncContext,
+  entity: Entity,
+  sentRecord: RecordsByEntity[Entity],
+): void {
+  const {id} = sentRecord;
+  const tombstone = findTombstone(context, entity, id);
+  if (tombstone?.cause === 'pruned') {
+    deleteTombstone(context, entity, id);
+  } else if (tombstone) {
+    return;
+  }
+
+  const {insert} = ENTITY_RULES[entity];
+  const record = resolveParents(context, entity, sentRecord);
+  if (record && insert) {
+    insert(context, record);
+  } else if (record) {
+    insertRecords(context, entity, [record]);
+  } else if (hasDeletedParent(context, entity, sentRecord)) {
+    replaceWithTombstone(context, entity, id, {cause: 'deleted'});
+  }
+}
+
+function applyUpdate<Entity extends EntityName>(
+  context: SyncContext,
+  entity: Entity,
+  sentId: string,
+  sentFields: RecordFields<Entity>,
+): void {
+  const {parents = {}, update, dropUpdate} = ENTITY_RULES[entity];
+  const fields = Object.fromEntries(
+    Object.entries(sentFields).filter(
+      ([field]) => field !== 'id' && !(field in parents),
+    ),
+  ) as RecordFields<Entity>;
+  const id = resolveId(context, entity, sentId);
+  const stored = id && findRecord(context, entity, id);
+  if (!stored) {
+    dropUpdate?.(context, fields);
+  } else if (update) {
+    update(context, stored, fields);
+  } else {
+    updateRecord(context, entity, stored.id, fields);
+  }
+}
+
+function applyDelete<Entity extends EntityName>(
+  context: SyncContext,
+  entity: Entity,
+  id: string,
+): void {
+  // This also drops the delete of a merged id, whose target holds another device's work.
+  if (findTombstone(context, entity, id)) {
+    return;
+  }
+  const stored = findRecord(context, entity, id);
+  if (stored) {
+    ENTITY_RULES[entity].prepareDelete?.(context, stored);
+  }
+  // An unknown id gets a tombstone too: after a restore, another device may yet send it.
+  replaceWithTombstone(context, entity, id, {cause: 'deleted'});
+}
+
+export function applyChange(context: SyncContext, change: Change): void {
+  const {entity} = change;
+  switch (change.operation) {
+    case 'update':
+      applyUpdate(context, entity, change.id, change.fields);
+      break;
+    case 'delete':
+      change.ids.forEach(id => applyDelete(context, entity, id));
+      break;
+    default:
+      for (const record of change.records) {
+        if (!hasRecord(context, entity, record.id)) {
+          applyInsert(context, entity, record);
+        } else if (change.operation === 'upsert') {
+          applyUpdate(context, entity, record.id, record);
+        }
+      }
+  }
+}

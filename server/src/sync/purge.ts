@@ -1,0 +1,77 @@
+import {setImmediate as yieldToEventLoop} from 'node:timers/promises';
+
+import {BATCH_SIZE} from '@phrasetrail/corpus';
+
+import {replaceWithTombstone} from '../records/tombstones';
+import type {UserScope} from '../records/userScope';
+import {IS_SUGGESTION} from './suggestions';
+
+/** Deletes the Occurrences in `sentenceIds`, and the suggestions that have no other. */
+export function deleteOccurrencesAndPrune(
+  scope: UserScope,
+  sentenceIds: string[],
+): void {
+  const {database, userId} = scope;
+  const occurrences = database.selectAll<{phraseId: string}>(
+    `DELETE FROM occurrences
+     WHERE user_id = ? AND sentence_id IN (SELECT value FROM json_each(?))
+     RETURNING phrase_id AS phraseId`,
+    [userId, JSON.stringify(sentenceIds)],
+  );
+  const orphans = database.selectAll<{id: string}>(
+    `SELECT id FROM phrases
+     WHERE user_id = ? AND id IN (SELECT value FROM json_each(?)) AND ${IS_SUGGESTION}
+       AND NOT EXISTS (SELECT 1 FROM occurrences
+         WHERE occurrences.user_id = phrases.user_id AND phrase_id = phrases.id)`,
+    [userId, JSON.stringify(occurrences.map(({phraseId}) => phraseId))],
+  );
+  for (const {id} of orphans) {
+    replaceWithTombstone(scope, 'phrase', id, {cause: 'pruned'});
+  }
+}
+
+export function enqueuePurge(
+  {database, userId}: UserScope,
+  sourceId: string,
+): void {
+  database.modify(
+    'INSERT INTO source_purges (user_id, source_id) VALUES (?, ?)',
+    [userId, sourceId],
+  );
+}
+
+function purgeBatch(scope: UserScope, sourceId: string): void {
+  const {database, userId} = scope;
+  const sentenceIds = database
+    .selectAll<{id: string}>(
+      `SELECT id FROM sentences WHERE user_id = ? AND source_id = ? LIMIT ${BATCH_SIZE}`,
+      [userId, sourceId],
+    )
+    .map(({id}) => id);
+  deleteOccurrencesAndPrune(scope, sentenceIds);
+  database.modify(
+    'DELETE FROM sentences WHERE user_id = ? AND id IN (SELECT value FROM json_each(?))',
+    [userId, JSON.stringify(sentenceIds)],
+  );
+  if (sentenceIds.length < BATCH_SIZE) {
+    database.modify(
+      'DELETE FROM source_purges WHERE user_id = ? AND source_id = ?',
+      [userId, sourceId],
+    );
+  }
+}
+
+/** Removes the rows of the user's deleted Sources, also after an interrupted purge. */
+export async function purgeDeletedSources(scope: UserScope): Promise<void> {
+  while (true) {
+    const purge = scope.database.selectOne<{sourceId: string}>(
+      'SELECT source_id AS sourceId FROM source_purges WHERE user_id = ?',
+      [scope.userId],
+    );
+    if (!purge) {
+      return;
+    }
+    scope.database.write(() => purgeBatch(scope, purge.sourceId));
+    await yieldToEventLoop();
+  }
+}

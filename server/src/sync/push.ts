@@ -1,0 +1,113 @@
+import {setImmediate as yieldToEventLoop} from 'node:timers/promises';
+
+import {type Change, groupIntoTransactions} from '@phrasetrail/corpus';
+import Sqlite from 'better-sqlite3';
+
+import {getRevision} from '../records/revisions';
+import {applyChange} from './applyChange';
+import type {Cursor} from './cursor';
+import {startExtractions} from './rules/sources';
+import type {SyncContext} from './rules/types';
+import {changeSchema, type SyncRequest} from './schemas';
+
+/** More than on the phone, because each commit waits for the disk. */
+const TRANSACTION_ROW_COUNT = 200;
+
+type IdentifiedChange = Change & {changeId: string};
+
+function rejectChange(
+  context: SyncContext,
+  changeId: string,
+  cause: string,
+): void {
+  context.rejectedChangeIds.push(changeId);
+  context.logger.warn(
+    {userId: context.userId, changeId, cause},
+    'Change rejected',
+  );
+}
+
+function parseChanges(
+  context: SyncContext,
+  envelopes: SyncRequest['changes'],
+): IdentifiedChange[] {
+  return envelopes.flatMap(({changeId, change}) => {
+    const result = changeSchema.safeParse(change);
+    if (result.success) {
+      return [{...result.data, changeId}];
+    }
+    const [issue] = result.error.issues;
+    rejectChange(context, changeId, `${issue?.path.join('.')}: ${issue?.code}`);
+    return [];
+  });
+}
+
+/** Records `changeId` as applied. Returns false if it already was. */
+function markApplied(
+  {database, userId}: SyncContext,
+  changeId: string,
+): boolean {
+  const insertedRowCount = database.modify(
+    'INSERT OR IGNORE INTO applied_changes (user_id, change_id) VALUES (?, ?)',
+    [userId, changeId],
+  );
+  return insertedRowCount === 1;
+}
+
+function applyOnce(context: SyncContext, change: IdentifiedChange): void {
+  const isIdempotent =
+    change.operation === 'insert' || change.operation === 'delete';
+  try {
+    context.database.write(() => {
+      if (isIdempotent || markApplied(context, change.changeId)) {
+        applyChange(context, change);
+      }
+    });
+  } catch (error) {
+    // A constraint fails on every retry. Any other error, such as a full disk, fails the request.
+    if (
+      error instanceof Sqlite.SqliteError &&
+      error.code.startsWith('SQLITE_CONSTRAINT')
+    ) {
+      rejectChange(context, change.changeId, error.code);
+    } else {
+      throw error;
+    }
+  }
+}
+
+function hasAllSentences(
+  {database, userId}: SyncContext,
+  cursor: Cursor,
+): boolean {
+  const row = database.selectOne(
+    'SELECT 1 FROM sentences WHERE user_id = ? AND revision > ?',
+    [userId, cursor.revisions.sentence ?? 0],
+  );
+  return row === null;
+}
+
+/**
+ * Applies the changes in order. The returned cursor skips the Sentences that
+ * they wrote, unless the device has yet to pull earlier ones.
+ */
+export async function pushChanges(
+  context: SyncContext,
+  envelopes: SyncRequest['changes'],
+  startCursor: Cursor,
+): Promise<Cursor> {
+  const cursor = structuredClone(startCursor);
+  const changes = parseChanges(context, envelopes);
+  for (const group of groupIntoTransactions(changes, TRANSACTION_ROW_COUNT)) {
+    context.database.write(() => {
+      const canSkipSentences = hasAllSentences(context, cursor);
+      group.forEach(change => applyOnce(context, change));
+      startExtractions(context);
+      if (canSkipSentences) {
+        cursor.revisions.sentence = getRevision(context);
+      }
+    });
+    await yieldToEventLoop();
+  }
+  return cursor;
+}

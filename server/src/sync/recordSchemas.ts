@@ -1,0 +1,157 @@
+import {
+  CARD_MODES,
+  createLemmaKey,
+  type EntityName,
+  MAX_DEFINITION_LENGTH,
+  MAX_FOLDER_NAME_LENGTH,
+  MAX_SECTIONS_PER_SOURCE,
+  MAX_SENTENCE_LENGTH,
+  MAX_SENTENCES_PER_SOURCE,
+  MAX_SNIPPET_LENGTH,
+  MAX_TITLE_LENGTH,
+  PHRASE_KINDS,
+  PHRASE_ORIGINS,
+  PHRASE_STATES,
+  type RecordsByEntity,
+  SORT_MODES,
+  SOURCE_STATUSES,
+  SOURCE_TYPES,
+} from '@phrasetrail/corpus';
+import {z} from 'zod';
+
+/** The context of a snippet includes the whole of its first and last Sentence. */
+const MAX_CONTEXT_LENGTH = MAX_SNIPPET_LENGTH + 2 * MAX_SENTENCE_LENGTH;
+const MAX_SPAN_COUNT = 50;
+const MAX_ERROR_CODE_LENGTH = 60;
+/** `createLemmaKey` can lengthen a snippet: it turns an ellipsis into three periods. */
+const MAX_LEMMA_KEY_LENGTH = 3 * MAX_SNIPPET_LENGTH;
+
+export const idSchema = z.uuid();
+const timeSchema = z.int();
+const countSchema = z.int().nonnegative();
+const sentenceIndexSchema = countSchema.max(MAX_SENTENCES_PER_SOURCE - 1);
+const titleSchema = z.string().max(MAX_TITLE_LENGTH);
+const sentenceTextSchema = z.string().max(MAX_SENTENCE_LENGTH);
+const contextTextSchema = z.string().max(MAX_CONTEXT_LENGTH);
+const definitionSchema = z.string().max(MAX_DEFINITION_LENGTH);
+const spansSchema = z
+  .array(z.tuple([countSchema, countSchema]))
+  .max(MAX_SPAN_COUNT);
+
+const folderSchema = z.object({
+  id: idSchema,
+  name: z.string().min(1).max(MAX_FOLDER_NAME_LENGTH),
+  sortMode: z.enum(SORT_MODES),
+  createdAt: timeSchema,
+});
+
+const sectionSchema = z
+  .object({
+    title: titleSchema.nullable(),
+    firstSentenceIndex: sentenceIndexSchema,
+  })
+  .meta({id: 'Section'});
+
+const positionSchema = z.object({
+  sentenceIndex: sentenceIndexSchema,
+  charOffset: countSchema,
+  progress: z.number().min(0).max(1),
+  movedAt: timeSchema,
+});
+
+const sourceSchema = z.object({
+  id: idSchema,
+  folderId: idSchema.nullable(),
+  type: z.enum(SOURCE_TYPES),
+  title: titleSchema,
+  status: z.enum(SOURCE_STATUSES),
+  errorCode: z.string().max(MAX_ERROR_CODE_LENGTH).nullable(),
+  sentenceCount: countSchema.max(MAX_SENTENCES_PER_SOURCE),
+  wordCount: countSchema,
+  sections: z.array(sectionSchema).max(MAX_SECTIONS_PER_SOURCE),
+  position: positionSchema.nullable(),
+  createdAt: timeSchema,
+  lastOpenedAt: timeSchema.nullable(),
+});
+
+const sentenceSchema = z.object({
+  id: idSchema,
+  sourceId: idSchema,
+  sentenceIndex: sentenceIndexSchema,
+  paragraphIndex: countSchema,
+  isHeading: z.boolean(),
+  text: sentenceTextSchema,
+  translation: sentenceTextSchema.nullable(),
+  startMs: countSchema.nullable(),
+  endMs: countSchema.nullable(),
+  page: countSchema.nullable(),
+});
+
+const phraseSchema = z.object({
+  id: idSchema,
+  text: z.string().min(1).max(MAX_SNIPPET_LENGTH),
+  lemma: z.string().overwrite(createLemmaKey).min(1).max(MAX_LEMMA_KEY_LENGTH),
+  kind: z.enum(PHRASE_KINDS),
+  reading: definitionSchema.nullable(),
+  definitionZh: definitionSchema,
+  definitionEn: definitionSchema,
+  state: z.enum(PHRASE_STATES),
+  origin: z.enum(PHRASE_ORIGINS),
+  isFavorite: z.boolean(),
+  createdAt: timeSchema,
+  updatedAt: timeSchema,
+});
+
+const occurrenceSchema = z.object({
+  id: idSchema,
+  phraseId: idSchema,
+  sentenceId: idSchema,
+  sourceId: idSchema,
+  charStart: countSchema,
+  spans: spansSchema,
+  meaningZh: definitionSchema.nullable(),
+  meaningEn: definitionSchema.nullable(),
+});
+
+const cardContextSchema = z.object({
+  sourceId: idSchema.nullable(),
+  sourceTitle: titleSchema.nullable(),
+  sentenceId: idSchema.nullable(),
+  sentenceIndex: sentenceIndexSchema.nullable(),
+  previousText: sentenceTextSchema.nullable(),
+  text: contextTextSchema,
+  nextText: sentenceTextSchema.nullable(),
+  translation: contextTextSchema.nullable(),
+  spans: spansSchema,
+  meaningZh: definitionSchema.nullable(),
+  meaningEn: definitionSchema.nullable(),
+});
+
+const cardSchema = z.object({
+  id: idSchema,
+  phraseId: idSchema,
+  mode: z.enum(CARD_MODES),
+  context: cardContextSchema.nullable(),
+  isSuspended: z.boolean(),
+  prioritizedAt: timeSchema.nullable(),
+  createdAt: timeSchema,
+});
+
+const reviewLogSchema = z.object({
+  id: idSchema,
+  cardId: idSchema,
+  grade: z.literal([1, 2, 3, 4]),
+  reviewedAt: timeSchema,
+  studyDay: z.int(),
+  durationMs: countSchema,
+});
+
+export const RECORD_SCHEMAS = {
+  folder: folderSchema.meta({id: 'Folder'}),
+  source: sourceSchema.meta({id: 'Source'}),
+  phrase: phraseSchema.meta({id: 'Phrase'}),
+  card: cardSchema.meta({id: 'Card'}),
+  reviewLog: reviewLogSchema.meta({id: 'ReviewLog'}),
+  sentence: sentenceSchema.meta({id: 'Sentence'}),
+  occurrence: occurrenceSchema.meta({id: 'Occurrence'}),
+} satisfies {[Entity in EntityName]: z.ZodType<RecordsByEntity[Entity]>};

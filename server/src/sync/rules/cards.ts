@@ -1,0 +1,43 @@
+import {type CardRecord, mergeCardFields} from '@phrasetrail/corpus';
+
+import {
+  findRecords,
+  insertRecords,
+  touchRecord,
+  updateRecord,
+} from '../../records/repository';
+import {replaceWithTombstone} from '../../records/tombstones';
+import type {UserScope} from '../../records/userScope';
+import type {EntityRules} from './types';
+
+/** Merges `card` into the Card that the Phrase `phraseId` has. Returns false if it has none. */
+export function mergeIntoExistingCard(
+  scope: UserScope,
+  card: CardRecord,
+  phraseId: string,
+): boolean {
+  const [target] = findRecords(scope, 'card', {phraseId});
+  if (!target) {
+    return false;
+  }
+  for (const log of findRecords(scope, 'reviewLog', {cardId: card.id})) {
+    updateRecord(scope, 'reviewLog', log.id, {cardId: target.id});
+  }
+  replaceWithTombstone(scope, 'card', card.id, {
+    cause: 'merged',
+    targetId: target.id,
+  });
+  updateRecord(scope, 'card', target.id, mergeCardFields(target, card));
+  return true;
+}
+
+export const CARD_RULES: EntityRules<'card'> = {
+  parents: {phraseId: 'phrase'},
+  insert(context, card) {
+    if (!mergeIntoExistingCard(context, card, card.phraseId)) {
+      // The Card moves a suggestion to the stream that devices pull before Cards.
+      touchRecord(context, 'phrase', card.phraseId);
+      insertRecords(context, 'card', [card]);
+    }
+  },
+};

@@ -1,0 +1,17 @@
+import type {EntityName} from '@phrasetrail/corpus';
+
+import {CARD_RULES} from './cards';
+import {OCCURRENCE_RULES} from './occurrences';
+import {PHRASE_RULES} from './phrases';
+import {FOLDER_RULES, SENTENCE_RULES, SOURCE_RULES} from './sources';
+import type {EntityRules} from './types';
+
+export const ENTITY_RULES: {[Entity in EntityName]: EntityRules<Entity>} = {
+  folder: FOLDER_RULES,
+  source: SOURCE_RULES,
+  phrase: PHRASE_RULES,
+  card: CARD_RULES,
+  reviewLog: {parents: {cardId: 'card'}},
+  sentence: SENTENCE_RULES,
+  occurrence: OCCURRENCE_RULES,
+};

@@ -1,0 +1,136 @@
+import {
+  type EntityName,
+  mergePhraseFields,
+  type PhraseRecord,
+  type RecordFields,
+} from '@phrasetrail/corpus';
+
+import {enqueueLemmaSearch} from '../../jobs';
+import {findPhraseByLemma, redirectLemmas} from '../../records/lemmas';
+import {
+  findRecords,
+  insertRecords,
+  touchRecord,
+  updateRecord,
+} from '../../records/repository';
+import {replaceWithTombstone} from '../../records/tombstones';
+import type {UserScope} from '../../records/userScope';
+import {mergeIntoExistingCard} from './cards';
+import {mergeIntoExistingOccurrence} from './occurrences';
+import type {EntityRules, SyncContext} from './types';
+
+/**
+ * An offline device may have merged a Phrase into another, which moves these
+ * records there. Renaming or deleting the Phrase therefore names each of them.
+ */
+function findDescendants(
+  scope: UserScope,
+  phraseId: string,
+): {entity: EntityName; id: string}[] {
+  const cards = findRecords(scope, 'card', {phraseId});
+  const logs = cards.flatMap(card =>
+    findRecords(scope, 'reviewLog', {cardId: card.id}),
+  );
+  const occurrences = findRecords(scope, 'occurrence', {phraseId});
+  return [
+    ...logs.map(({id}) => ({entity: 'reviewLog' as const, id})),
+    ...cards.map(({id}) => ({entity: 'card' as const, id})),
+    ...occurrences.map(({id}) => ({entity: 'occurrence' as const, id})),
+  ];
+}
+
+function touchWithDescendants(scope: UserScope, phraseId: string): void {
+  touchRecord(scope, 'phrase', phraseId);
+  for (const {entity, id} of findDescendants(scope, phraseId)) {
+    touchRecord(scope, entity, id);
+  }
+}
+
+function mergeInto(
+  scope: UserScope,
+  duplicate: PhraseRecord,
+  targetId: string,
+): void {
+  const filter = {phraseId: duplicate.id};
+  for (const card of findRecords(scope, 'card', filter)) {
+    if (!mergeIntoExistingCard(scope, card, targetId)) {
+      updateRecord(scope, 'card', card.id, {phraseId: targetId});
+    }
+  }
+  for (const occurrence of findRecords(scope, 'occurrence', filter)) {
+    if (!mergeIntoExistingOccurrence(scope, occurrence, targetId)) {
+      updateRecord(scope, 'occurrence', occurrence.id, {phraseId: targetId});
+    }
+  }
+  redirectLemmas(scope, duplicate, targetId);
+  replaceWithTombstone(scope, 'phrase', duplicate.id, {
+    cause: 'merged',
+    targetId,
+  });
+}
+
+/** Frees `lemma` for `phrase`, and returns the fields that it gains from a merge. */
+function prepareRename(
+  scope: UserScope,
+  phrase: PhraseRecord,
+  lemma: string,
+): RecordFields<'phrase'> {
+  const duplicate = findPhraseByLemma(scope, lemma);
+  if (duplicate) {
+    mergeInto(scope, duplicate, phrase.id);
+  }
+  redirectLemmas(scope, phrase, phrase.id);
+  touchWithDescendants(scope, phrase.id);
+  return duplicate ? mergePhraseFields(phrase, duplicate) : {};
+}
+
+function updatePhrase(
+  context: SyncContext,
+  phrase: PhraseRecord,
+  fields: RecordFields<'phrase'>,
+): void {
+  const {lemma = phrase.lemma} = fields;
+  const isRenamed = lemma !== phrase.lemma;
+  const newFields = {
+    ...(isRenamed && prepareRename(context, phrase, lemma)),
+    ...fields,
+  };
+  updateRecord(context, 'phrase', phrase.id, newFields);
+
+  const {state = phrase.state} = newFields;
+  if (state === 'saved' && (isRenamed || phrase.state !== 'saved')) {
+    enqueueLemmaSearch(context.jobQueue, context.userId, phrase.id);
+  }
+}
+
+export const PHRASE_RULES: EntityRules<'phrase'> = {
+  insert(context, phrase) {
+    const target = findPhraseByLemma(context, phrase.lemma);
+    if (target) {
+      replaceWithTombstone(context, 'phrase', phrase.id, {
+        cause: 'merged',
+        targetId: target.id,
+      });
+      updatePhrase(context, target, mergePhraseFields(target, phrase));
+      return;
+    }
+    insertRecords(context, 'phrase', [phrase]);
+    if (phrase.state === 'saved') {
+      enqueueLemmaSearch(context.jobQueue, context.userId, phrase.id);
+    }
+  },
+  update: updatePhrase,
+  dropUpdate(context, {lemma}) {
+    // The device has merged this Phrase into one that no longer exists.
+    const duplicate = lemma && findPhraseByLemma(context, lemma);
+    if (duplicate) {
+      touchWithDescendants(context, duplicate.id);
+    }
+  },
+  prepareDelete(context, phrase) {
+    redirectLemmas(context, phrase, null);
+    for (const {entity, id} of findDescendants(context, phrase.id)) {
+      replaceWithTombstone(context, entity, id, {cause: 'deleted'});
+    }
+  },
+};

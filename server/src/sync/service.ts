@@ -1,0 +1,62 @@
+import type {Dependencies} from '../dependencies';
+import {getUser} from '../users/repository';
+import {decodeCursor, encodeCursor} from './cursor';
+import {beginRecovery, createInitialCursor, isCursorValid} from './epoch';
+import {type Page, pullPage} from './pull';
+import {purgeDeletedSources} from './purge';
+import {pushChanges} from './push';
+import type {SyncContext} from './rules/types';
+import type {SyncRequest, SyncResponse} from './schemas';
+import {getRemainingSourceCount} from './sourceLimit';
+
+function createResponse(
+  context: SyncContext,
+  page: Page,
+  recovery: SyncResponse['recovery'] = null,
+): SyncResponse {
+  return {
+    recovery,
+    changes: page.changes,
+    cursor: encodeCursor(page.cursor),
+    hasMore: page.hasMore,
+    hasPendingJobs: context.jobQueue.hasPendingJobs(context.userId),
+    rejectedChangeIds: context.rejectedChangeIds,
+    refusedSourceIds: context.refusedSourceIds,
+    remainingSourceCount: getRemainingSourceCount(context),
+    user: getUser(context.database, context.userId),
+  };
+}
+
+export async function exchangeChanges(
+  dependencies: Dependencies,
+  userId: string,
+  request: SyncRequest,
+): Promise<SyncResponse> {
+  const context: SyncContext = {
+    ...dependencies,
+    userId,
+    refusedSourceIds: [],
+    rejectedChangeIds: [],
+  };
+  const initialCursor = createInitialCursor(context.database);
+  const sentCursor =
+    request.cursor === null ? initialCursor : decodeCursor(request.cursor);
+  if (!sentCursor || !isCursorValid(context, sentCursor)) {
+    return createResponse(
+      context,
+      {changes: [], cursor: initialCursor, hasMore: true},
+      sentCursor
+        ? beginRecovery(context, sentCursor.revisions.phrase ?? 0)
+        : 'insert',
+    );
+  }
+
+  const cursor = await pushChanges(context, request.changes, sentCursor);
+  await purgeDeletedSources(context);
+  return createResponse(
+    context,
+    request.shouldPull
+      ? pullPage(context, cursor)
+      : {changes: [], cursor, hasMore: true},
+  );
+}

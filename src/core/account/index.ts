@@ -1,0 +1,2 @@
+export {type Account, openAccount} from './openAccount';
+export type {RequestHandlers, RequestQueue} from './requestQueue';

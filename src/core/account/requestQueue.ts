@@ -1,0 +1,132 @@
+import {
+  type ApiClient,
+  ApiError,
+  NetworkError,
+  SignInRequiredError,
+} from '@core/api';
+import type {Database} from '@core/db';
+import type {Platform} from '@core/platform';
+import {createTaskLoop} from '@core/sync';
+
+import {
+  appendRequest,
+  loadRequests,
+  type QueuedRequest,
+  saveRequests,
+} from './requestStorage';
+
+const RETRYABLE_CLIENT_STATUS_CODES = [401, 408, 429];
+
+interface RequestContext {
+  api: ApiClient;
+  database: Database;
+  signal: AbortSignal;
+}
+
+/**
+ * `Requests` maps each kind of request to its parameters: ids and small JSON
+ * values. A handler may run more than once for one request.
+ */
+export type RequestHandlers<Requests> = {
+  [Kind in keyof Requests]: (
+    parameters: Requests[Kind],
+    context: RequestContext,
+  ) => Promise<void>;
+};
+
+/** Requests that wait for a connection. They run in order and survive a restart. */
+export interface RequestQueue<Requests> {
+  /** Resolves when the request is stored. */
+  enqueue<Kind extends keyof Requests & string>(
+    kind: Kind,
+    parameters: Requests[Kind],
+  ): Promise<void>;
+  hasPending(kind: keyof Requests): boolean;
+  /** Resolves after one attempt to send all requests. It never rejects. */
+  flush(): Promise<void>;
+  stop(): Promise<void>;
+}
+
+interface RequestQueueOptions<Requests> {
+  platform: Pick<Platform, 'storage' | 'connectivity'>;
+  userId: string | null;
+  /** Null for a guest, whose requests stay queued. */
+  api: ApiClient | null;
+  database: Database;
+  handlers: RequestHandlers<Requests>;
+  /** Receives the error of each request that is dropped. */
+  onError(error: unknown): void;
+}
+
+function isRetryable(error: unknown): boolean {
+  if (error instanceof ApiError) {
+    return (
+      error.statusCode >= 500 ||
+      RETRYABLE_CLIENT_STATUS_CODES.includes(error.statusCode)
+    );
+  }
+  return error instanceof NetworkError || error instanceof SignInRequiredError;
+}
+
+export async function createRequestQueue<Requests>({
+  platform: {storage, connectivity},
+  userId,
+  api,
+  database,
+  handlers,
+  onError,
+}: RequestQueueOptions<Requests>): Promise<RequestQueue<Requests>> {
+  let requests = await loadRequests(storage, userId);
+  let lastSave = Promise.resolve();
+
+  function replaceRequests(newRequests: QueuedRequest[]): Promise<void> {
+    requests = newRequests;
+    const save = () => saveRequests(storage, userId, newRequests);
+    lastSave = lastSave.then(save, save);
+    return lastSave;
+  }
+
+  async function sendRequest(
+    request: QueuedRequest,
+    context: RequestContext,
+  ): Promise<void> {
+    try {
+      const kind = request.kind as keyof Requests;
+      await handlers[kind](
+        request.parameters as Requests[typeof kind],
+        context,
+      );
+    } catch (error) {
+      if (context.signal.aborted || isRetryable(error)) {
+        throw error;
+      }
+      onError(error);
+    }
+    await replaceRequests(requests.filter(other => other !== request));
+  }
+
+  const loop = createTaskLoop(async signal => {
+    while (api && requests[0] && !signal.aborted) {
+      await sendRequest(requests[0], {api, database, signal});
+    }
+  });
+  loop.start();
+  const unsubscribe = connectivity.subscribe(isConnected => {
+    if (isConnected) {
+      loop.resume();
+    }
+  });
+
+  return {
+    async enqueue(kind, parameters) {
+      await replaceRequests(appendRequest(requests, {kind, parameters}));
+      loop.scheduleRun(0);
+    },
+    hasPending: kind => requests.some(request => request.kind === kind),
+    flush: loop.runNow,
+    stop() {
+      unsubscribe();
+      return loop.stop();
+    },
+  };
+}
