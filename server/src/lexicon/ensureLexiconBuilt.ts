@@ -1,5 +1,6 @@
+import {randomUUID} from 'node:crypto';
 import {existsSync} from 'node:fs';
-import {mkdir, mkdtemp, readdir, rename, rm, stat} from 'node:fs/promises';
+import {mkdir, readdir, rename, rm, stat} from 'node:fs/promises';
 import {join} from 'node:path';
 
 import type {BuildProgress} from './builder/buildLexicon';
@@ -35,9 +36,8 @@ export async function publishBuild(
   if (existsSync(buildDirectory)) {
     return;
   }
-  await mkdir(directory, {recursive: true});
-  await deleteStaleBuilds(directory);
-  const temporaryDirectory = await mkdtemp(`${buildDirectory}.partial-`);
+  const temporaryDirectory = `${buildDirectory}.partial-${randomUUID()}`;
+  await mkdir(temporaryDirectory, {recursive: true});
   try {
     await writeFiles(temporaryDirectory);
     await rename(temporaryDirectory, buildDirectory);
@@ -47,6 +47,7 @@ export async function publishBuild(
       throw error;
     }
   }
+  await deleteStaleBuilds(directory);
 }
 
 /** Builds the lexicon under `directory`, unless it is current. */

@@ -1,13 +1,12 @@
 import {createHash} from 'node:crypto';
-import {readdirSync, readFileSync} from 'node:fs';
-import {join} from 'node:path';
+import {existsSync, readdirSync, readFileSync, statSync} from 'node:fs';
+import {join, resolve} from 'node:path';
 
+import {readExpressions} from '../extraction/expressionData';
 import {SERVER_DIRECTORY} from '../paths';
 
 /** Raise it with each change to the builder's output or to a data package. */
 const BUILDER_VERSION = 1;
-
-const GLOSSES_DIRECTORY = join(SERVER_DIRECTORY, 'data', 'glosses');
 
 export const LEXICON_DIRECTORY = join(SERVER_DIRECTORY, '.data', 'lexicon');
 export const BUILD_DIRECTORY_PREFIX = 'lexicon-build-';
@@ -15,25 +14,47 @@ export const LEXICON_FILE_NAME = 'lexicon.sqlite';
 export const CORE_FILE_NAME = 'core.sqlite';
 export const MANIFEST_FILE_NAME = 'core.json';
 
-/** Returns the lines of every file of revised glosses. */
+const BUILD_NAME = new RegExp(
+  `^${BUILD_DIRECTORY_PREFIX}${BUILDER_VERSION}-[0-9a-f]+$`,
+);
+
 export function readGlossLines(): string[] {
-  return readdirSync(GLOSSES_DIRECTORY)
-    .filter(fileName => fileName.endsWith('.tsv'))
-    .sort()
-    .flatMap(fileName =>
-      readFileSync(join(GLOSSES_DIRECTORY, fileName), 'utf8').split(/\r?\n/),
-    )
+  return readFileSync(join(SERVER_DIRECTORY, 'data', 'glosses.tsv'), 'utf8')
+    .split(/\r?\n/)
     .filter(line => line !== '' && !line.startsWith('#'));
 }
 
-/** Returns the subdirectory of `directory` that the current builder and glosses produce. */
+/** Returns the subdirectory of `directory` that the current builder and data produce. */
 export function getBuildDirectory(directory: string): string {
-  const glossesHash = createHash('sha256')
+  const dataHash = createHash('sha256')
     .update(readGlossLines().join('\n'))
+    .update(
+      JSON.stringify(readExpressions(), [
+        'lemma',
+        'kind',
+        'senses',
+        'zh',
+        'en',
+      ]),
+    )
     .digest('hex')
     .slice(0, 8);
-  return join(
+  return resolve(
     directory,
-    `${BUILD_DIRECTORY_PREFIX}${BUILDER_VERSION}-${glossesHash}`,
+    `${BUILD_DIRECTORY_PREFIX}${BUILDER_VERSION}-${dataHash}`,
   );
+}
+
+/**
+ * Returns the current build, or else the newest one of this builder, so that
+ * the workers of a running server still start after a data file is edited.
+ */
+export function findBuildDirectory(directory: string): string | null {
+  const names = existsSync(directory) ? readdirSync(directory) : [];
+  const builds = names
+    .filter(name => BUILD_NAME.test(name))
+    .map(name => resolve(directory, name))
+    .sort((left, right) => statSync(right).mtimeMs - statSync(left).mtimeMs);
+  const currentBuild = getBuildDirectory(directory);
+  return builds.includes(currentBuild) ? currentBuild : (builds[0] ?? null);
 }

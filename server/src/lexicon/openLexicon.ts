@@ -1,5 +1,5 @@
-import {existsSync, readFileSync} from 'node:fs';
-import {join, resolve} from 'node:path';
+import {readFileSync} from 'node:fs';
+import {join} from 'node:path';
 
 import {
   decodeEntryRow,
@@ -11,7 +11,7 @@ import Sqlite from 'better-sqlite3';
 import {createDatabase} from '../database/database';
 import {
   CORE_FILE_NAME,
-  getBuildDirectory,
+  findBuildDirectory,
   LEXICON_FILE_NAME,
   MANIFEST_FILE_NAME,
 } from './files';
@@ -30,7 +30,7 @@ interface LexiconRow extends EntryRow {
 interface SenseRow {
   tag_count: number;
   meaning_zh: string | null;
-  part_of_speech: PartOfSpeech;
+  part_of_speech: PartOfSpeech | null;
   lemmas: string;
   definition: string;
   keywords: string;
@@ -69,10 +69,10 @@ function decodeSenseRow(row: SenseRow): WordSense {
 
 /** Opens the lexicon that `ensureLexiconBuilt` wrote under `directory`. */
 export function openLexicon(directory: string): Lexicon {
-  const buildDirectory = resolve(getBuildDirectory(directory));
-  if (!existsSync(buildDirectory)) {
+  const buildDirectory = findBuildDirectory(directory);
+  if (!buildDirectory) {
     throw new Error(
-      `No current lexicon in ${directory}. Run "npm run build:lexicon" in server/.`,
+      `No lexicon in ${directory}. Run "npm run build:lexicon" in server/.`,
     );
   }
   const database = createDatabase(

@@ -2,6 +2,8 @@ import {createLemmaKey} from '@phrasetrail/corpus';
 import model from 'wink-eng-lite-web-model';
 import createWinkNlp, {type ItsFunction, type WinkMethods} from 'wink-nlp';
 
+import {memoize} from './memoize';
+
 export interface TaggedToken {
   text: string;
   start: number;
@@ -12,27 +14,39 @@ export interface TaggedToken {
   lemma: string;
 }
 
+const SOFT_HYPHEN = '\u00ad';
+
+const getLemmaKey = memoize(createLemmaKey);
+
 // The model keeps global state, so a thread has one instance.
 let nlp: WinkMethods | undefined;
+
+/** Lists the offset in `text` of each code unit that is not a soft hyphen. */
+function listVisibleOffsets(text: string): number[] {
+  return text
+    .split('')
+    .flatMap((codeUnit, offset) => (codeUnit === SOFT_HYPHEN ? [] : offset));
+}
 
 /** Tags the words and punctuation of `text`. Hyphens and clitics split a word. */
 export function tagSentence(text: string): TaggedToken[] {
   nlp ??= createWinkNlp(model, ['pos']);
-  // The model knows ASCII apostrophes only. The replacement keeps offsets.
-  const input = text.replaceAll('\u2019', "'");
+  // The model knows ASCII apostrophes only, and splits a word at a soft hyphen.
+  const input = text.replaceAll('\u2019', "'").replaceAll(SOFT_HYPHEN, '');
+  const offsets = input.length < text.length ? listVisibleOffsets(text) : [];
   const tokens = nlp.readDoc(input).tokens();
   const tags = tokens.out(nlp.its.pos);
   const lemmas = tokens.out(nlp.its.lemma as ItsFunction<string>);
-  let end = 0;
+  let last = -1;
   return tokens.out().map((tokenText, index) => {
-    const start = Math.max(input.indexOf(tokenText, end), end);
-    end = start + tokenText.length;
+    const first = Math.max(input.indexOf(tokenText, last + 1), last + 1);
+    last = first + tokenText.length - 1;
     return {
       text: tokenText,
-      start,
-      end,
+      start: offsets[first] ?? first,
+      end: (offsets[last] ?? last) + 1,
       tag: tags[index] ?? 'X',
-      lemma: createLemmaKey(lemmas[index] ?? tokenText),
+      lemma: getLemmaKey(lemmas[index] ?? tokenText),
     };
   });
 }

@@ -22,9 +22,9 @@ export type MultiWordEntry = Pick<
   'lemma' | 'kind' | 'isInWordNet'
 >;
 
-/** A WordNet concept. */
+/** A WordNet concept, or a sense of one of the project's own expressions. */
 export interface Synset {
-  partOfSpeech: PartOfSpeech;
+  partOfSpeech: PartOfSpeech | null;
   /** The synonyms, as lemma keys. */
   lemmas: string[];
   definition: string;

@@ -14,6 +14,7 @@ import {
   insertSynsets,
   LEXICON_SCHEMA,
 } from './lexiconTables';
+import {applyRevisions} from './revisions';
 import {writeSqliteFile} from './sqliteFile';
 import {readWordNet} from './wordNet';
 
@@ -33,6 +34,7 @@ export async function buildLexicon(
   const rows = await readEcdict();
   onProgress({step: 'Reading WordNet', fraction: 0.15});
   const wordNet = readWordNet();
+  applyRevisions(rows, wordNet);
   onProgress({step: 'Collecting inflections', fraction: 0.25});
   const sources = {rows, wordNet, baseForms: collectBaseForms(rows, wordNet)};
 

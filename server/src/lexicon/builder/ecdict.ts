@@ -1,10 +1,10 @@
 import {createReadStream} from 'node:fs';
 import {createRequire} from 'node:module';
 
-import {createLemmaKey} from '@phrasetrail/corpus';
+import {createLemmaKey, type PhraseKind} from '@phrasetrail/corpus';
 import Papa from 'papaparse';
 
-import {readGlossLines} from '../files';
+import type {SourceSense} from './wordNet';
 
 export interface EcdictRow {
   word: string;
@@ -17,8 +17,8 @@ export interface EcdictRow {
   frq: string;
   /** Inflections, such as "p:went/d:gone". "0:go" names the base form. */
   exchange: string;
-  /** Present on a row whose translation comes from data/glosses. */
-  revision?: {definitionEn: string};
+  /** Present on a row whose translation is the project's own. */
+  revision?: {definitionEn?: string; kind?: PhraseKind; senses?: SourceSense[]};
 }
 
 export function createEmptyRow(word: string): EcdictRow {
@@ -39,16 +39,7 @@ export function getFrequencyRank(row: EcdictRow | undefined): number | null {
   return Number(row?.frq) || Number(row?.bnc) || null;
 }
 
-function applyRevisedGlosses(rows: Map<string, EcdictRow>): void {
-  for (const line of readGlossLines()) {
-    const [word = '', translation = '', definitionEn = ''] = line.split('\t');
-    const lemma = createLemmaKey(word);
-    const row = rows.get(lemma) ?? createEmptyRow(word);
-    rows.set(lemma, {...row, word, translation, revision: {definitionEn}});
-  }
-}
-
-/** Reads ECDICT by lemma key, with the revised glosses in place of its own. */
+/** Reads ECDICT by lemma key. */
 export async function readEcdict(): Promise<Map<string, EcdictRow>> {
   const filePath = createRequire(import.meta.url).resolve(
     'ecdict/assets/ecdict.csv',
@@ -67,6 +58,5 @@ export async function readEcdict(): Promise<Map<string, EcdictRow>> {
       error: reject,
     });
   });
-  applyRevisedGlosses(rows);
   return rows;
 }

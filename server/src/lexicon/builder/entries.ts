@@ -26,8 +26,8 @@ const isCapitalized = (word: string) => /^[A-Z]/.test(word);
 
 /** WordNet has "OR" for Oregon and "Bush" for a president, which do not explain the common words. */
 function selectSenses(row: EcdictRow, senses: SourceSense[]): SourceSense[] {
-  if (row.revision?.definitionEn) {
-    return [];
+  if (row.revision?.senses || row.revision?.definitionEn) {
+    return row.revision.senses ?? [];
   }
   const isCommonWord =
     senses.some(({word}) => !isCapitalized(word)) ||
@@ -41,7 +41,7 @@ function selectSenses(row: EcdictRow, senses: SourceSense[]): SourceSense[] {
 }
 
 function groupEnglishSenses(senses: SourceSense[]): SenseGroup[] {
-  const groups = new Map<PartOfSpeech, string[]>();
+  const groups = new Map<PartOfSpeech | null, string[]>();
   for (const {synset} of senses) {
     const glosses = groups.get(synset.partOfSpeech) ?? [];
     groups.set(synset.partOfSpeech, [...glosses, synset.definition]);
@@ -109,7 +109,7 @@ function buildEntry(
   const entry: LexiconEntry = {
     lemma,
     headword: (isProperName ? nameSpelling : row.word).trim(),
-    kind: classifyLemma(lemma, wordNet),
+    kind: row.revision?.kind ?? classifyLemma(lemma, wordNet),
     reading,
     sensesZh: translation.senses,
     sensesEn: definitionEn

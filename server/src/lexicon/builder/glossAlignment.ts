@@ -22,7 +22,9 @@ const MAX_MEANING_LENGTH = 12;
 
 /** Removes notes and the affixes that only mark a part of speech. */
 function getGlossStem(gloss: string): string {
-  return gloss.replace(/（.*?）|〈.*?〉|…|^使(?=..)|(?<=.)[的地]$/g, '') || gloss;
+  return (
+    gloss.replace(/（.*?）|〈.*?〉|…|^使(?=..)|(?<=.)[的地]$/g, '') || gloss
+  );
 }
 
 function scoreGloss(gloss: string, evidence: Evidence[]): number {
@@ -118,7 +120,10 @@ export function createGlossAligner(
   }
 
   return function alignGlosses({entry, senses}: BuiltEntry): (string | null)[] {
-    return senses.map(({synset}) => {
+    return senses.map(({synset, meaningZh}) => {
+      if (meaningZh) {
+        return meaningZh;
+      }
       const ownGlosses = listGlosses(entry.sensesZh, synset);
       const glosses =
         ownGlosses.length > 0 ? ownGlosses : listSynonymGlosses(synset);

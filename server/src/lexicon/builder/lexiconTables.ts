@@ -71,7 +71,10 @@ export function insertSynsets(
   const {synsets, sensesByLemma} = sources.wordNet;
   const keywordsById = new Map<number, string[]>();
   for (const {id, lemmas, definition, examples} of synsets.values()) {
-    keywordsById.set(id, extractKeywords(`${lemmas} ${definition} ${examples}`));
+    keywordsById.set(
+      id,
+      extractKeywords(`${lemmas} ${definition} ${examples}`),
+    );
   }
   for (const synset of synsets.values()) {
     const keywords = keywordsById.get(synset.id) ?? [];

@@ -5,7 +5,7 @@ import {createLemmaKey, type PartOfSpeech} from '@phrasetrail/corpus';
 
 export interface SourceSynset {
   id: number;
-  partOfSpeech: PartOfSpeech;
+  partOfSpeech: PartOfSpeech | null;
   /** The synonyms with their capitals. `lemmas` has their keys, in the same order. */
   words: string[];
   lemmas: string[];
@@ -23,6 +23,8 @@ export interface SourceSense {
   word: string;
   senseNumber: number;
   tagCount: number;
+  /** Present on the project's own senses, which need no alignment. */
+  meaningZh?: string;
 }
 
 export interface WordNet {
@@ -54,7 +56,9 @@ function readLines(fileName: string): string[] {
 }
 
 function createSynsetId(offset = '', typeLetter = ''): number {
-  return Number(offset) * 4 + TYPE_LETTERS.indexOf(typeLetter.replace('s', 'a'));
+  return (
+    Number(offset) * 4 + TYPE_LETTERS.indexOf(typeLetter.replace('s', 'a'))
+  );
 }
 
 /** Parses "offset file type wordCount (word id)… pointerCount (symbol offset type words)… | gloss". */

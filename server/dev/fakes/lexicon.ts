@@ -1,0 +1,45 @@
+import {createHash} from 'node:crypto';
+import {devNull} from 'node:os';
+
+import type {Lexicon, LexiconEntry} from '../../src/lexicon/types';
+
+type FakeEntry = Pick<LexiconEntry, 'lemma'> & Partial<LexiconEntry>;
+
+function completeEntry(entry: FakeEntry): LexiconEntry {
+  return {
+    headword: entry.lemma,
+    kind: entry.lemma.includes(' ') ? 'expression' : 'word',
+    reading: null,
+    sensesZh: [],
+    sensesEn: [],
+    frequencyRank: null,
+    examTags: [],
+    collinsStars: 0,
+    isOxfordCore: false,
+    isInWordNet: false,
+    isProperName: false,
+    isTechnical: false,
+    ...entry,
+  };
+}
+
+/** Has only `fakeEntries`, and a core file of a version that no phone downloads. */
+export function createFakeLexicon(fakeEntries: FakeEntry[] = []): Lexicon {
+  const entries = fakeEntries.map(completeEntry);
+  return {
+    findEntry: lemma => entries.find(entry => entry.lemma === lemma) ?? null,
+    findBaseForms: () => [],
+    findInflections: () => [],
+    findWordSenses: () => [],
+    listMultiWordEntries: () => entries.filter(({kind}) => kind !== 'word'),
+    coreFile: {
+      filePath: devNull,
+      manifest: {
+        version: 0,
+        size: 0,
+        sha256: createHash('sha256').digest('hex'),
+      },
+    },
+    close() {},
+  };
+}

@@ -1,0 +1,120 @@
+import {
+  type ContextMeaning,
+  createLemmaKey,
+  createPhraseFields,
+  type ExplanationLanguage,
+  getMeaningText,
+  type Span,
+} from '@phrasetrail/corpus';
+import {tokenize} from '@phrasetrail/text';
+
+import {resolveEntries} from '../lexicon/service';
+import {type TaggedToken, tagSentence} from '../lexicon/tagger';
+import type {Lexicon, LexiconEntry} from '../lexicon/types';
+import type {Explanation, ExplanationRequest} from './schemas';
+import {createSenseRanker} from './senseRanker';
+import {type Component, joinComponents, splitAffix} from './wordFormation';
+
+export interface Explainer {
+  /** Resolves with null if no part of `request.text` is known. */
+  explainText(request: ExplanationRequest): Promise<Explanation | null>;
+}
+
+/** Splits at hyphens too. The replacement keeps offsets. */
+function listWords(text: string) {
+  return tokenize(text.replace(/[-\u2010\u2011]/g, ' '));
+}
+
+/** Returns the start of `text` in `context`, or the end of `context` if it is absent. */
+function findStart({text, context, offset}: ExplanationRequest): number {
+  const keys = listWords(text).map(word => createLemmaKey(word.text));
+  const words = listWords(context);
+  const contextKeys = words.map(word => createLemmaKey(word.text));
+  const firstMatch = words.find((_, start) =>
+    keys.every((key, index) => key === contextKeys[start + index]),
+  );
+  return offset ?? firstMatch?.start ?? context.length;
+}
+
+/** Returns the first text in `language`, or else the first in the other language. */
+function selectText(
+  meanings: Omit<ContextMeaning, 'partOfSpeech'>[],
+  language: ExplanationLanguage,
+): string {
+  const texts = [
+    ...meanings.map(meaning => getMeaningText(meaning, language)),
+    ...meanings.map(meaning => meaning.meaningZh || meaning.meaningEn),
+  ];
+  return texts.find(Boolean) ?? '';
+}
+
+export function createExplainer(lexicon: Lexicon): Explainer {
+  const {rankSenses} = createSenseRanker(lexicon);
+
+  /** The tagger's lemma decides between "saw" and "see". */
+  function selectEntry(
+    text: string,
+    tokens: TaggedToken[],
+    start: number,
+  ): LexiconEntry | undefined {
+    const entries = resolveEntries(lexicon, text);
+    const token = tokens.find(
+      candidate =>
+        candidate.start === start && candidate.end === start + text.length,
+    );
+    return entries.find(({lemma}) => lemma === token?.lemma) ?? entries[0];
+  }
+
+  function listComponents(
+    text: string,
+    tokens: TaggedToken[],
+    start: number,
+  ): Component[] {
+    return listWords(text).flatMap(word => {
+      const spans: Span[] = [[start + word.start, start + word.end]];
+      function describeLemma(lemma: string): Component {
+        const [{meaningZh = null, meaningEn = null} = {}] = rankSenses({
+          lemma,
+          tokens,
+          spans,
+        });
+        return {label: lemma, meaningZh, meaningEn};
+      }
+      const entry = selectEntry(word.text, tokens, start + word.start);
+      return entry
+        ? describeLemma(entry.lemma)
+        : splitAffix(lexicon, createLemmaKey(word.text), describeLemma);
+    });
+  }
+
+  return {
+    async explainText(request) {
+      const {text, lang, lemma} = request;
+      const tokens = tagSentence(request.context);
+      const start = findStart(request);
+      const entry =
+        (lemma && lexicon.findEntry(createLemmaKey(lemma))) ||
+        selectEntry(text, tokens, start);
+      if (entry) {
+        const spans: Span[] = [[start, start + text.length]];
+        const senses = rankSenses({lemma: entry.lemma, tokens, spans});
+        const {definitionZh, definitionEn} = createPhraseFields(entry);
+        return {
+          definition: selectText(
+            [{meaningZh: definitionZh, meaningEn: definitionEn}],
+            lang,
+          ),
+          contextMeaning: selectText(senses, lang),
+          senses,
+        };
+      }
+      const components = listComponents(text, tokens, start);
+      if (components.length === 0) {
+        return null;
+      }
+      const senses = [joinComponents(components)];
+      const definition = selectText(senses, lang);
+      return {definition, contextMeaning: definition, senses};
+    },
+  };
+}
