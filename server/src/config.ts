@@ -19,6 +19,7 @@ const configSchema = z
     DATA_DIRECTORY: z.string().default(DEFAULT_DATA_DIRECTORY),
     TRUSTED_PROXY_COUNT: integerSchema.default(0),
     RATE_LIMIT_MULTIPLIER: integerSchema.min(1).default(1),
+    IP_RATE_LIMIT_MULTIPLIER: integerSchema.min(1).default(1),
     MAX_SOURCES_PER_USER: integerSchema.min(1).default(5000),
     LOG_LEVEL: z.enum(['info', 'warn', 'error', 'silent']).default('info'),
   })
@@ -31,6 +32,7 @@ const configSchema = z
     dataDirectory: variables.DATA_DIRECTORY,
     trustedProxyCount: variables.TRUSTED_PROXY_COUNT,
     rateLimitMultiplier: variables.RATE_LIMIT_MULTIPLIER,
+    ipRateLimitMultiplier: variables.IP_RATE_LIMIT_MULTIPLIER,
     maxSourcesPerUser: variables.MAX_SOURCES_PER_USER,
     logLevel: variables.LOG_LEVEL,
   }));

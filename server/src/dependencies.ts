@@ -6,6 +6,11 @@ import {type Logger, pino} from 'pino';
 import type {Config} from './config';
 import type {Database} from './database/database';
 import {openDatabase} from './database/openDatabase';
+import {createExplainer, type Explainer} from './explanation/explainer';
+import {createJobQueue, type JobQueue} from './jobs';
+import {LEXICON_DIRECTORY} from './lexicon/files';
+import {openLexicon} from './lexicon/openLexicon';
+import type {Lexicon} from './lexicon/types';
 import {createSmtpMailer, type Mailer} from './mail/mailer';
 
 /** What the routes need. */
@@ -14,6 +19,9 @@ export interface Dependencies {
   database: Database;
   logger: Logger;
   mailer: Mailer;
+  lexicon: Lexicon;
+  explainer: Explainer;
+  jobQueue: JobQueue;
   /** Returns the current time in Unix milliseconds. */
   getTime(): number;
 }
@@ -31,6 +39,23 @@ export function createDependencies(
     logger = pino({level: config.logLevel}),
     database = openDatabase(join(config.dataDirectory, 'phrasetrail.sqlite')),
     mailer = createSmtpMailer(config),
+    lexicon = openLexicon(LEXICON_DIRECTORY),
+    explainer = createExplainer(lexicon),
+    jobQueue = createJobQueue({
+      database,
+      logger,
+      getTime,
+      lexiconDirectory: LEXICON_DIRECTORY,
+    }),
   } = overrides;
-  return {config, database, logger, mailer, getTime};
+  return {
+    config,
+    database,
+    logger,
+    mailer,
+    lexicon,
+    explainer,
+    jobQueue,
+    getTime,
+  };
 }

@@ -11,18 +11,28 @@ export interface RunningServer extends HttpServer {
   dependencies: Dependencies;
 }
 
+export interface ServerOptions extends DependencyOverrides {
+  /** If false, jobs stay queued until `jobQueue.start` is called. */
+  startJobs?: boolean;
+}
+
 /** Starts the server for production, development and tests alike. */
 export async function startServer(
   config: Config,
-  overrides: DependencyOverrides = {},
+  {startJobs = true, ...overrides}: ServerOptions = {},
 ): Promise<RunningServer> {
   const dependencies = createDependencies(config, overrides);
   const httpServer = await startHttpServer(createApp(dependencies), config);
+  if (startJobs) {
+    dependencies.jobQueue.start();
+  }
   return {
     url: httpServer.url,
     dependencies,
     async close() {
       await httpServer.close();
+      await dependencies.jobQueue.close();
+      dependencies.lexicon.close();
       dependencies.database.close();
     },
   };

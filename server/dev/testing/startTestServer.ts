@@ -7,10 +7,9 @@ import type {z} from 'zod';
 
 import type {credentialsSchema} from '../../src/auth/schemas';
 import {type Config, parseConfig} from '../../src/config';
-import type {DependencyOverrides} from '../../src/dependencies';
 import type {Mail} from '../../src/mail/mailer';
-import {startServer} from '../../src/server';
-import {findLatestCode} from '../findLatestCode';
+import {type ServerOptions, startServer} from '../../src/server';
+import {findCode} from '../findCode';
 
 // Shared by all servers of a test file, so that tokens stay valid across a restart.
 const TEST_CONFIG = parseConfig({
@@ -28,7 +27,7 @@ export type TestServer = Awaited<ReturnType<typeof startTestServer>>;
 export async function startTestServer({
   config,
   ...overrides
-}: DependencyOverrides & {config?: Partial<Config>} = {}) {
+}: ServerOptions & {config?: Partial<Config>} = {}) {
   const dataDirectory = mkdtempSync(join(tmpdir(), 'phrasetrail-server-'));
   const mails: Mail[] = [];
   const mailer = {
@@ -54,7 +53,8 @@ export async function startTestServer({
   }
 
   function readCode(email: string): string {
-    const code = findLatestCode(mails, email);
+    const mail = mails.findLast(({to}) => to === email.toLowerCase());
+    const code = findCode(mail?.text ?? '');
     if (code === null) {
       throw new Error(`No sign-in code was sent to ${email}`);
     }

@@ -35,10 +35,13 @@ function createRateLimiters(
   route: Route,
   {config}: Dependencies,
 ): RequestHandler[] {
+  const multiplier =
+    config.rateLimitMultiplier *
+    (route.access === 'public' ? config.ipRateLimitMultiplier : 1);
   const createRateLimiter = (windowMs: number, maxRequestCount: number) =>
     rateLimit({
       windowMs,
-      limit: maxRequestCount * config.rateLimitMultiplier,
+      limit: maxRequestCount * multiplier,
       standardHeaders: 'draft-7',
       legacyHeaders: false,
       keyGenerator: (request, response: RouteResponse) =>

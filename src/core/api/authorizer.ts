@@ -1,4 +1,4 @@
-import {isUnauthorizedError, SignInRequiredError} from './errors';
+import {isUnauthorizedError, NetworkError, SignInRequiredError} from './errors';
 import type {CredentialStore, SendRequest, TokenPair} from './types';
 
 /** Returns a function that runs a request with a user's access token. */
@@ -9,9 +9,15 @@ export function createAuthorizer(
   const pendingRefreshes = new Map<TokenPair, Promise<void>>();
 
   function requireTokens(userId: string | null): TokenPair {
-    const tokens = credentials.getTokens();
-    if (!tokens || credentials.getUserId() !== userId) {
+    if (userId === null || credentials.getUserId() !== userId) {
       throw new SignInRequiredError();
+    }
+    const tokens = credentials.getTokens();
+    if (!tokens) {
+      // Callers retry after a NetworkError, which suits this temporary failure.
+      throw new NetworkError(
+        'Tokens are unavailable while the keychain is locked',
+      );
     }
     return tokens;
   }
@@ -42,6 +48,9 @@ export function createAuthorizer(
     userId: string | null,
     send: (accessToken: string) => Promise<Result>,
   ): Promise<Result> {
+    if (userId !== null && !credentials.getTokens()) {
+      await credentials.reloadTokens();
+    }
     const tokens = requireTokens(userId);
     try {
       return await send(tokens.accessToken);

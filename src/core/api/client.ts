@@ -1,15 +1,19 @@
-import type {Platform} from '@core/platform';
-
 import {createAuthorizer} from './authorizer';
 import {
   createTransport,
   type UntypedDownload,
   type UntypedRequest,
 } from './transport';
-import type {ApiClient, CredentialStore, Method, SendRequest} from './types';
+import type {
+  ApiClient,
+  ApiPlatform,
+  CredentialStore,
+  Method,
+  SendRequest,
+} from './types';
 
 export function createApiClient(
-  platform: Pick<Platform, 'apiBaseUrl' | 'files'>,
+  platform: ApiPlatform,
   credentials: CredentialStore,
 ): ApiClient {
   const {sendRequest, downloadFile} = createTransport(platform);

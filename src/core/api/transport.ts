@@ -1,10 +1,8 @@
 import axios, {type AxiosResponse} from 'axios';
-import {gzipSync, strToU8} from 'fflate';
-
-import type {Platform} from '@core/platform';
 
 import {ApiError, NetworkError, RequestAbortedError} from './errors';
 import type {
+  ApiPlatform,
   ApiSchemas,
   DownloadOptions,
   Method,
@@ -12,8 +10,6 @@ import type {
 } from './types';
 
 const DEFAULT_TIMEOUT_MS = 15_000;
-// Compression blocks the JavaScript thread, so speed matters more than size.
-const GZIP_LEVEL = 1;
 /** The code of an error response that has none, such as the page of a proxy. */
 const UNKNOWN_ERROR_CODE = 'http_error';
 
@@ -28,23 +24,6 @@ function createAuthorizationHeader(
   accessToken?: string,
 ): Record<string, string> {
   return accessToken ? {Authorization: `Bearer ${accessToken}`} : {};
-}
-
-function encodeBody({body, compressBody}: UntypedRequest) {
-  if (body === undefined) {
-    return {};
-  }
-  const json = JSON.stringify(body);
-  const headers = {'Content-Type': 'application/json'};
-  if (!compressBody) {
-    return {data: json, headers};
-  }
-  // `slice` gives the bytes an ArrayBuffer of exactly their length.
-  const bytes = gzipSync(strToU8(json), {level: GZIP_LEVEL}).slice();
-  return {
-    data: bytes.buffer,
-    headers: {...headers, 'Content-Encoding': 'gzip'},
-  };
 }
 
 function readResponse({status, data, headers}: AxiosResponse<unknown>): object {
@@ -79,7 +58,8 @@ function convertFailure(error: unknown, signal?: AbortSignal): Error {
 export function createTransport({
   apiBaseUrl,
   files,
-}: Pick<Platform, 'apiBaseUrl' | 'files'>) {
+  encodeGzipBody,
+}: ApiPlatform) {
   const http = axios.create({transformRequest: [], validateStatus: null});
 
   function buildUrl(path: string, params: PathParams = {}): string {
@@ -87,6 +67,20 @@ export function createTransport({
       encodeURIComponent(String(params[name])),
     );
     return apiBaseUrl.replace(/\/$/, '') + resolvedPath;
+  }
+
+  function encodeBody({body, compressBody}: UntypedRequest) {
+    if (body === undefined) {
+      return {};
+    }
+    const json = JSON.stringify(body);
+    const headers = {'Content-Type': 'application/json'};
+    return compressBody && encodeGzipBody
+      ? {
+          data: encodeGzipBody(json),
+          headers: {...headers, 'Content-Encoding': 'gzip'},
+        }
+      : {data: json, headers};
   }
 
   async function sendRequest(

@@ -1,6 +1,11 @@
-import type {DownloadRequest} from '@core/platform';
+import type {DownloadRequest, Platform} from '@core/platform';
 
 import type {components, paths} from './schema.generated';
+
+export type ApiPlatform = Pick<
+  Platform,
+  'apiBaseUrl' | 'files' | 'encodeGzipBody'
+>;
 
 export type ApiSchemas = components['schemas'];
 export type TokenPair = ApiSchemas['TokenPair'];
@@ -91,9 +96,11 @@ export interface ApiClient {
 
 /** The client's view of the session. */
 export interface CredentialStore {
-  /** Returns the same object until the tokens change, and null without a user. */
+  /** Returns the same object until the tokens change, and null if none are loaded. */
   getTokens(): TokenPair | null;
   getUserId(): string | null;
+  /** Reads the keychain again, if it was locked when the session was restored. */
+  reloadTokens(): Promise<void>;
   /** Has no effect unless `oldTokens` are still the current ones. */
   replaceTokens(oldTokens: TokenPair, newTokens: TokenPair): Promise<void>;
   /** Has no effect unless `refusedTokens` are still the current ones. */

@@ -4,12 +4,10 @@ import type {Platform} from '@core/platform';
 import {createSessionStore} from './sessionStore';
 import type {Session} from './types';
 
-export function createSession(
-  platform: Pick<
-    Platform,
-    'apiBaseUrl' | 'files' | 'storage' | 'secureStorage'
-  >,
-): {api: ApiClient; session: Session} {
+export function createSession(platform: Platform): {
+  api: ApiClient;
+  session: Session;
+} {
   const sessionStore = createSessionStore(platform);
   const api = createApiClient(platform, sessionStore);
   const {store, restore, continueAsGuest, updateUser} = sessionStore;

@@ -29,42 +29,18 @@ export function createSessionStorage({
   storage,
   secureStorage,
 }: Pick<Platform, 'storage' | 'secureStorage'>) {
-  /** Never rejects: leftover tokens are not used, and the next start deletes them. */
-  async function deleteTokens(): Promise<void> {
-    await secureStorage.removeItem(TOKENS_KEY).catch(() => undefined);
-  }
-
-  async function loadSession(): Promise<{
-    state: RestoredState;
-    tokens: TokenPair | null;
-  }> {
-    const state = (await readJson<RestoredState>(storage, STATE_KEY)) ?? {
-      status: 'signedOut',
-      isForced: false,
-      lastEmail: null,
-    };
-    if (state.status !== 'signedIn') {
-      await deleteTokens();
-      return {state, tokens: null};
-    }
-    const stored = await readJson<StoredTokens>(secureStorage, TOKENS_KEY);
-    if (stored?.userId !== state.user.id) {
-      // A backup restored on another phone has the state but not the keychain.
-      const lastEmail = state.user.email;
-      return {
-        state: {status: 'signedOut', isForced: true, lastEmail},
-        tokens: null,
-      };
-    }
-    return {state, tokens: stored.tokens};
-  }
-
   return {
-    loadSession,
-    deleteTokens,
+    loadState: () => readJson<RestoredState>(storage, STATE_KEY),
+    async loadTokens(userId: string): Promise<TokenPair | null> {
+      const stored = await readJson<StoredTokens>(secureStorage, TOKENS_KEY);
+      return stored?.userId === userId ? stored.tokens : null;
+    },
     saveState: (state: RestoredState) =>
       storage.setItem(STATE_KEY, JSON.stringify(state)),
     saveTokens: (stored: StoredTokens) =>
       secureStorage.setItem(TOKENS_KEY, JSON.stringify(stored)),
+    /** Never rejects: leftover tokens are not used, and the next start deletes them. */
+    deleteTokens: () =>
+      secureStorage.removeItem(TOKENS_KEY).catch(() => undefined),
   };
 }

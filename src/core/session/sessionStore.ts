@@ -6,6 +6,12 @@ import type {Platform} from '@core/platform';
 import {createSessionStorage} from './sessionStorage';
 import type {RestoredState, SessionState, User} from './types';
 
+const FIRST_START_STATE: RestoredState = {
+  status: 'signedOut',
+  isForced: false,
+  lastEmail: null,
+};
+
 /** The session's state and its persisted transitions, which run one at a time. */
 export function createSessionStore(
   platform: Pick<Platform, 'storage' | 'secureStorage'>,
@@ -39,10 +45,36 @@ export function createSessionStore(
     setSession(state, newTokens);
   }
 
-  async function endSession(isForced: boolean): Promise<void> {
-    const lastEmail = getUser()?.email ?? null;
+  async function endSession(
+    isForced: boolean,
+    user = getUser(),
+  ): Promise<void> {
+    const state: RestoredState = {
+      status: 'signedOut',
+      isForced,
+      lastEmail: user?.email ?? null,
+    };
+    // Set before it is saved, so that a full disk cannot keep the learner signed in.
+    setSession(state, null);
     await storage.deleteTokens();
-    await saveSession({status: 'signedOut', isForced, lastEmail}, null);
+    await storage.saveState(state);
+  }
+
+  async function resumeSession(user: User): Promise<void> {
+    let storedTokens: TokenPair | null;
+    try {
+      storedTokens = await storage.loadTokens(user.id);
+    } catch {
+      // The keychain is locked. Local data needs no token, and `reloadTokens` retries.
+      setSession({status: 'signedIn', user}, null);
+      return;
+    }
+    if (storedTokens) {
+      setSession({status: 'signedIn', user}, storedTokens);
+    } else {
+      // A backup restored on another phone has the state but not the keychain.
+      await endSession(true, user);
+    }
   }
 
   return {
@@ -52,9 +84,23 @@ export function createSessionStore(
 
     restore: () =>
       runTransition(async () => {
-        if (store.getState().status === 'loading') {
-          const stored = await storage.loadSession();
-          setSession(stored.state, stored.tokens);
+        if (store.getState().status !== 'loading') {
+          return;
+        }
+        const state = (await storage.loadState()) ?? FIRST_START_STATE;
+        if (state.status === 'signedIn') {
+          await resumeSession(state.user);
+        } else {
+          setSession(state, null);
+          await storage.deleteTokens();
+        }
+      }),
+
+    reloadTokens: () =>
+      runTransition(async () => {
+        const user = getUser();
+        if (user && !tokens) {
+          await resumeSession(user);
         }
       }),
 

@@ -19,11 +19,7 @@ export type RestoredState = Exclude<SessionState, {status: 'loading'}>;
 
 export interface Session {
   store: Omit<StoreApi<SessionState>, 'setState'>;
-  /**
-   * Loads the stored session, without the network. If the keychain cannot be
-   * read, it rejects and the status stays `loading`: call it again when the app
-   * becomes active, or `signOut` to start over. Otherwise a repeat has no effect.
-   */
+  /** Loads the stored session, without the network. A repeat has no effect. */
   restore(): Promise<void>;
   requestCode(
     email: string,

@@ -1,0 +1,38 @@
+import {DEFAULT_DATA_DIRECTORY, parseConfig, portSchema} from '../src/config';
+import {ensureLexiconBuilt} from '../src/lexicon/ensureLexiconBuilt';
+import {LEXICON_DIRECTORY} from '../src/lexicon/files';
+import {startServer} from '../src/server';
+import {waitForShutdownSignal} from '../src/shutdown';
+import {startInbox} from './inbox/inbox';
+import {loadAuthSecret} from './loadAuthSecret';
+
+await ensureLexiconBuilt(LEXICON_DIRECTORY, ({step, fraction}) => {
+  console.log(`Building the lexicon, ${Math.round(fraction * 100)}%: ${step}`);
+});
+
+const inbox = await startInbox({
+  port: portSchema.default(3001).parse(process.env.INBOX_PORT),
+  onMessage: ({to, code}) => console.log(`Sign-in code for ${to}: ${code}`),
+});
+
+const server = await startServer(
+  parseConfig({
+    // Browser tests sign in hundreds of times from one IP address.
+    IP_RATE_LIMIT_MULTIPLIER: '1000',
+    LOG_LEVEL: 'warn',
+    ...process.env,
+    AUTH_SECRET: loadAuthSecret(
+      process.env.DATA_DIRECTORY || DEFAULT_DATA_DIRECTORY,
+    ),
+    SMTP_URL: inbox.smtpUrl,
+    MAIL_FROM: 'Phrasetrail <sign-in@phrasetrail.test>',
+  }),
+);
+
+console.log(`Server ready at ${server.url}, inbox at ${inbox.url}`);
+// A parent process with an IPC channel learns the ports from this message.
+process.send?.({serverUrl: server.url, inboxUrl: inbox.url});
+
+await waitForShutdownSignal();
+await server.close();
+await inbox.close();

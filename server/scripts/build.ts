@@ -1,0 +1,27 @@
+import {rmSync} from 'node:fs';
+import {join} from 'node:path';
+
+import {build} from 'esbuild';
+
+import packageJson from '../package.json';
+import {SERVER_DIRECTORY} from '../src/paths';
+
+const outputDirectory = join(SERVER_DIRECTORY, 'dist');
+
+rmSync(outputDirectory, {recursive: true, force: true});
+await build({
+  absWorkingDir: SERVER_DIRECTORY,
+  // The output must be flat, because src/paths.ts resolves paths from its own location.
+  entryPoints: {main: 'src/main.ts', worker: 'src/worker.ts'},
+  outdir: outputDirectory,
+  bundle: true,
+  // The shared packages are TypeScript sources, so they go into the bundle.
+  external: Object.keys(packageJson.dependencies).filter(
+    name => !name.startsWith('@phrasetrail/'),
+  ),
+  platform: 'node',
+  format: 'esm',
+  target: 'node20',
+  sourcemap: true,
+  logLevel: 'info',
+});
