@@ -1,0 +1,57 @@
+import type {FileStore} from '@core/platform';
+
+import {downloadFile} from '../../shared/downloadFile';
+import {
+  getDirectoryHandle,
+  getFile,
+  getFileHandle,
+  ignoreMissingEntry,
+  openWritableFile,
+  readFileBytes,
+  splitPath,
+  writeFile,
+} from './opfs';
+
+declare global {
+  // Browsers implement `move`, but TypeScript's DOM library omits it.
+  interface FileSystemFileHandle {
+    move(directory: FileSystemDirectoryHandle, name: string): Promise<void>;
+  }
+}
+
+export const fileStore: FileStore = {
+  getSize: async path =>
+    (await ignoreMissingEntry(getFile(path)))?.size ?? null,
+  async computeSha256(path) {
+    const content = await (await getFile(path)).arrayBuffer();
+    const digest = await crypto.subtle.digest('SHA-256', content);
+    return [...new Uint8Array(digest)]
+      .map(byte => byte.toString(16).padStart(2, '0'))
+      .join('');
+  },
+  async listDirectory(path) {
+    const directory = await ignoreMissingEntry(getDirectoryHandle(path));
+    const names = [];
+    for await (const name of directory?.keys() ?? []) {
+      names.push(name);
+    }
+    return names;
+  },
+  readBytes: readFileBytes,
+  readText: async path => (await getFile(path)).text(),
+  writeText: (path, text) => writeFile(path, new Blob([text])),
+  async move(sourcePath, targetPath) {
+    const {parentPath, name} = splitPath(targetPath);
+    const file = await getFileHandle(sourcePath);
+    await file.move(await getDirectoryHandle(parentPath, {create: true}), name);
+  },
+  async delete(path) {
+    const {parentPath, name} = splitPath(path);
+    await ignoreMissingEntry(
+      getDirectoryHandle(parentPath).then(directory =>
+        directory.removeEntry(name, {recursive: true}),
+      ),
+    );
+  },
+  download: request => downloadFile(request, openWritableFile),
+};

@@ -1,0 +1,18 @@
+const URL_PREFIX = '/file-store/';
+const WEB_VIEW_PARAMETER = 'webview';
+
+export function getWebViewPageUrl(path: string): string {
+  const encodedPath = path.split('/').map(encodeURIComponent).join('/');
+  return `${URL_PREFIX}${encodedPath}?${WEB_VIEW_PARAMETER}`;
+}
+
+/** Returns null if `url` does not address the FileStore. */
+export function parseFileUrl(url: URL) {
+  if (url.origin !== location.origin || !url.pathname.startsWith(URL_PREFIX)) {
+    return null;
+  }
+  return {
+    path: decodeURIComponent(url.pathname.slice(URL_PREFIX.length)),
+    isWebViewPage: url.searchParams.has(WEB_VIEW_PARAMETER),
+  };
+}

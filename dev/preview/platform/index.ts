@@ -1,0 +1,30 @@
+import type {Platform} from '@core/platform';
+
+import {filePicker} from '../files/filePicker';
+import {fileStore} from '../files/fileStore';
+import {createDatabaseDriver} from '../sqlite/databaseDriver';
+import {
+  clipboard,
+  connectivity,
+  createLocalStorageStore,
+  haptics,
+  speech,
+} from './device';
+import {IframeWebView} from './IframeWebView';
+
+export function createPreviewPlatform(): Platform {
+  return {
+    apiBaseUrl: `${location.origin}/api`,
+    databases: createDatabaseDriver(),
+    files: fileStore,
+    filePicker,
+    storage: createLocalStorageStore('storage'),
+    secureStorage: createLocalStorageStore('keychain'),
+    connectivity,
+    speech,
+    haptics,
+    clipboard,
+    WebView: IframeWebView,
+    getLanguageTags: () => [...navigator.languages],
+  };
+}

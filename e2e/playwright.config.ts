@@ -1,0 +1,8 @@
+import {defineConfig} from '@playwright/test';
+
+import {baseConfig} from './support/baseConfig';
+
+export default defineConfig(baseConfig, {
+  testDir: 'flows',
+  testMatch: '*.spec.ts',
+});

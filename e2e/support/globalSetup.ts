@@ -1,0 +1,66 @@
+import {mkdtemp, rm} from 'node:fs/promises';
+import {tmpdir} from 'node:os';
+import {join} from 'node:path';
+
+import {getLocalUrl, startServer, startVite} from '@dev/node/projectServices';
+import {findFreePort, type Service} from '@dev/node/services';
+
+async function startServices(runDirectory: string, services: Service[]) {
+  const [serverPort, inboxPort, previewPort] = await Promise.all([
+    findFreePort(),
+    findFreePort(),
+    findFreePort(),
+  ]);
+  const serverUrl = getLocalUrl(serverPort);
+  const outputArgument = `--outDir=${join(runDirectory, 'preview')}`;
+
+  const server = startServer({
+    environment: {
+      PORT: String(serverPort),
+      INBOX_PORT: String(inboxPort),
+      DATA_DIRECTORY: join(runDirectory, 'data'),
+      // Every test signs in from the same IP address.
+      RATE_LIMIT_MULTIPLIER: '1000',
+    },
+    standardOutput: 'ignore',
+  });
+  const build = startVite(
+    ['build', outputArgument, '--emptyOutDir'],
+    serverUrl,
+  );
+  services.push(server, build);
+  const buildResult = await build.exit;
+  if (!buildResult.isSuccess) {
+    throw new Error(`The preview failed to build. ${buildResult.message}`);
+  }
+
+  const preview = startVite(
+    ['preview', outputArgument, `--port=${previewPort}`],
+    serverUrl,
+  );
+  services.push(preview);
+  await preview.waitUntilReady(getLocalUrl(previewPort));
+  await server.waitUntilReady(`${serverUrl}/health`);
+
+  process.env.E2E_PREVIEW_URL = getLocalUrl(previewPort);
+  process.env.E2E_INBOX_URL = getLocalUrl(inboxPort);
+}
+
+/** Gives this run its own build of the preview, its own server and its own data. */
+export default async function setUpRun() {
+  const runDirectory = await mkdtemp(join(tmpdir(), 'phrasetrail-e2e-'));
+  const services: Service[] = [];
+
+  async function tearDownRun() {
+    await Promise.all(services.map(service => service.stop()));
+    await rm(runDirectory, {recursive: true, force: true});
+  }
+
+  try {
+    await startServices(runDirectory, services);
+  } catch (error) {
+    await tearDownRun();
+    throw error;
+  }
+  return tearDownRun;
+}

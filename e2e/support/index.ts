@@ -1,0 +1,13 @@
+export {expect} from '@playwright/test';
+
+export {
+  getWebView,
+  goOffline,
+  goOnline,
+  pickFile,
+  pressAndroidBack,
+} from './device';
+export {test, type Translate} from './fixtures';
+export {longPress, swipe} from './gestures';
+export {readSignInCode, signIn} from './signIn';
+export {finishUtterances, getUtterances} from './speech';
