@@ -8,6 +8,7 @@ import {tokenize} from '@phrasetrail/text';
 
 import {findPhraseByLemma} from '@core/corpus';
 import {type Database, insertRecords, type Transaction} from '@core/db';
+import type {LocalTime} from '@core/scheduler';
 
 import {
   buildOccurrence,
@@ -108,4 +109,17 @@ export function seedSource(
     }
     return {source, sentences, phrases};
   });
+}
+
+/** Resolves with the number of rows in `rowsSql`: a table name and an optional WHERE clause. */
+export async function countRows(database: Database, rowsSql: string) {
+  return (await database.selectAll(`SELECT 1 FROM ${rowsSql}`)).length;
+}
+
+/** Parses an ISO 8601 time with a whole-hour offset, such as 2027-03-10T07:30+08:00. */
+export function parseLocalTime(isoTime: string): LocalTime {
+  return {
+    now: Date.parse(isoTime),
+    utcOffsetMinutes: Number(isoTime.slice(-6, -3)) * 60,
+  };
 }

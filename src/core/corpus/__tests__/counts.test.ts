@@ -1,0 +1,84 @@
+import fc from 'fast-check';
+
+import {deleteRecords, insertRecords} from '@core/db';
+import {seedSource} from '@dev/testing/corpus';
+import {openTestDatabase} from '@dev/testing/database';
+import {buildOccurrence, buildPhrase} from '@dev/testing/records';
+
+async function pickRow(transaction, table, index) {
+  const rows = await transaction.selectAll(`SELECT * FROM ${table}`);
+  return rows[index % rows.length];
+}
+
+async function insertOccurrence(transaction, index, otherIndex) {
+  const phrase = await pickRow(transaction, 'phrases', index);
+  const row = await pickRow(transaction, 'sentences', otherIndex);
+  if (phrase && row) {
+    const sentence = {id: row.id, sourceId: row.source_id};
+    const record = buildOccurrence(phrase.id, sentence, [[0, 1]]);
+    await insertRecords(
+      transaction,
+      'occurrence',
+      [record],
+      'ON CONFLICT DO NOTHING',
+    );
+  }
+}
+
+async function moveOccurrences(transaction, index, otherIndex) {
+  const origin = await pickRow(transaction, 'phrases', index);
+  const target = await pickRow(transaction, 'phrases', otherIndex);
+  await transaction.modify(
+    'occurrences',
+    'UPDATE OR IGNORE occurrences SET phrase_id = ? WHERE phrase_id = ?',
+    [target?.id ?? null, origin?.id ?? null],
+  );
+}
+
+const createDeletion = entity => async (transaction, index) => {
+  const row = await pickRow(transaction, `${entity}s`, index);
+  await deleteRecords(transaction, entity, row ? [row.id] : []);
+};
+
+const operation = fc.oneof(
+  {weight: 8, arbitrary: fc.constant(insertOccurrence)},
+  {weight: 1, arbitrary: fc.constant(moveOccurrences)},
+  {
+    weight: 2,
+    arbitrary: fc
+      .constantFrom('occurrence', 'sentence', 'phrase', 'source')
+      .map(createDeletion),
+  },
+);
+
+const SELECT_WRONG_COUNTS = `
+  WITH counted AS (
+    SELECT * FROM occurrences WHERE source_id IN (SELECT id FROM sources WHERE is_deleted = 0)
+  )
+  SELECT id FROM phrases
+  WHERE occurrence_count <> (SELECT count(*) FROM counted WHERE phrase_id = phrases.id)
+  UNION ALL
+  SELECT id FROM sources
+  WHERE phrase_count <> (SELECT count(DISTINCT phrase_id) FROM counted WHERE source_id = sources.id)`;
+
+test('stored counts equal the Occurrences after any sequence of writes', async () => {
+  const step = fc.tuple(operation, fc.nat(20), fc.nat(20));
+  await fc.assert(
+    fc.asyncProperty(fc.array(step, {minLength: 30}), async steps => {
+      const database = await openTestDatabase();
+      for (const lemma of ['tide', 'mast', 'keel']) {
+        await seedSource(database, {sentences: ['One.', 'Two.', 'Three.']});
+        await database.write(transaction =>
+          insertRecords(transaction, 'phrase', [buildPhrase({lemma})]),
+        );
+      }
+      for (const [applyOperation, ...indexes] of steps) {
+        await database.write(transaction =>
+          applyOperation(transaction, ...indexes),
+        );
+        expect(await database.selectAll(SELECT_WRONG_COUNTS)).toEqual([]);
+      }
+    }),
+    {numRuns: 25},
+  );
+});
