@@ -1,0 +1,176 @@
+import {
+  type DictionaryEntry,
+  listEntryMeanings,
+  listLemmaCandidates,
+  listLookupForms,
+  type LookupForm,
+  selectEntries,
+} from '@phrasetrail/corpus';
+
+import type {ApiClient} from '@core/api';
+
+import {orderEntries} from './matchOrder';
+import {createServerLookup, getUnavailableStatus} from './serverLookup';
+import type {
+  ContextMeanings,
+  DictionaryProvider,
+  LookupContext,
+  LookupMatch,
+  LookupRequest,
+  LookupResult,
+  LookupSource,
+} from './types';
+
+export interface LookupService {
+  /** Asks the server only if no dictionary on the phone has the text or a part of it. */
+  lookUpText(request: LookupRequest): Promise<LookupResult>;
+  /** Resolves with the entry of exactly `lemma`, such as a Phrase's. */
+  lookUpLemma(lemma: string): Promise<LookupResult>;
+  /** Falls back to the entry's own glosses, so that the learner can always pick one. */
+  getContextMeanings(
+    entry: DictionaryEntry,
+    context: LookupContext,
+  ): Promise<ContextMeanings>;
+}
+
+interface LookupDependencies {
+  api: Pick<ApiClient, 'request'>;
+  /** Returns the phone's dictionaries in order of priority. */
+  getProviders(): readonly DictionaryProvider[];
+}
+
+interface Answer {
+  source: LookupSource;
+  entries: DictionaryEntry[];
+}
+
+async function findProviderEntries(
+  provider: DictionaryProvider,
+  form: string,
+): Promise<DictionaryEntry[]> {
+  const candidates = listLemmaCandidates(
+    form,
+    await provider.findLemmas?.(form),
+  );
+  const entries = await provider.findEntries([
+    ...candidates.known,
+    ...candidates.guessed,
+  ]);
+  return selectEntries(candidates, lemma =>
+    entries.find(entry => entry.lemma === lemma),
+  );
+}
+
+async function collectMatches(
+  forms: LookupForm[],
+  findAnswer: (form: string) => Promise<Answer | null>,
+  context?: LookupContext,
+): Promise<LookupMatch[]> {
+  const textStart = context?.span[0] ?? 0;
+  const matches = new Map<string, LookupMatch>();
+  for (const {
+    form,
+    span: [start, end],
+  } of forms) {
+    const answer = await findAnswer(form);
+    for (const entry of orderEntries(answer?.entries ?? [], form, context)) {
+      if (answer && !matches.has(entry.lemma)) {
+        matches.set(entry.lemma, {
+          entry,
+          source: answer.source,
+          span: [textStart + start, textStart + end],
+        });
+      }
+    }
+  }
+  return [...matches.values()];
+}
+
+/** Runs `steps` in order until one has matches. */
+async function runSteps(
+  steps: (() => Promise<LookupMatch[]>)[],
+): Promise<LookupResult> {
+  try {
+    for (const findMatches of steps) {
+      const matches = await findMatches();
+      if (matches.length > 0) {
+        return {status: 'found', matches};
+      }
+    }
+    return {status: 'notFound', matches: []};
+  } catch (error) {
+    return {status: getUnavailableStatus(error), matches: []};
+  }
+}
+
+export function createLookupService({
+  api,
+  getProviders,
+}: LookupDependencies): LookupService {
+  const server = createServerLookup(api);
+
+  async function askProviders(
+    form: string,
+    findEntries = findProviderEntries,
+  ): Promise<Answer | null> {
+    for (const provider of getProviders()) {
+      const entries = await findEntries(provider, form);
+      if (entries.length > 0) {
+        return {source: provider.source, entries};
+      }
+    }
+    return null;
+  }
+
+  async function askServer(form: string): Promise<Answer> {
+    return {source: 'server', entries: await server.fetchEntries(form)};
+  }
+
+  return {
+    lookUpText({text, offset, context}) {
+      const {wholeForms, partForms} = listLookupForms(text, offset);
+      // The server removes possessives and contractions itself.
+      const serverForms = wholeForms.slice(0, 1);
+      const askExplainer = async (form: string): Promise<Answer> => ({
+        source: 'explanation',
+        entries: await server.fetchExplainedEntries(
+          form,
+          context ?? {sentence: form, span: [0, form.length]},
+        ),
+      });
+      return runSteps([
+        () => collectMatches(wholeForms, askProviders, context),
+        () => collectMatches(partForms, askProviders, context),
+        () => collectMatches(serverForms, askServer, context),
+        () => collectMatches(partForms, askServer, context),
+        () => collectMatches(serverForms, askExplainer, context),
+      ]);
+    },
+    lookUpLemma(lemma) {
+      const forms = listLookupForms(lemma).wholeForms.slice(0, 1);
+      return runSteps([
+        () =>
+          collectMatches(forms, () =>
+            askProviders(lemma, provider => provider.findEntries([lemma])),
+          ),
+        async () => {
+          const matches = await collectMatches(forms, askServer);
+          return matches.filter(({entry}) => entry.lemma === lemma);
+        },
+      ]);
+    },
+    async getContextMeanings(entry, context) {
+      try {
+        const meanings = await server.fetchMeanings(context, entry.lemma);
+        return meanings.length > 0
+          ? {status: 'ranked', meanings}
+          : {status: 'unranked', meanings: listEntryMeanings(entry)};
+      } catch (error) {
+        return {
+          status: getUnavailableStatus(error),
+          meanings: listEntryMeanings(entry),
+        };
+      }
+    },
+  };
+}

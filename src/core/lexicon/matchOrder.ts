@@ -1,0 +1,26 @@
+import {createLemmaKey, type DictionaryEntry} from '@phrasetrail/corpus';
+
+import type {LookupContext} from './types';
+
+const NOUN_CUE = /\b(?:a|an|the|my|your|his|its|our|their|very)$/;
+const VERB_CUE = /\b(?:i|you|he|she|we|they|who|have|has|had|having)$/;
+
+/**
+ * Orders the entries of one form. The headword is first in "the saw" and when
+ * it is typed; the base form is first in "she saw". Otherwise the order stays.
+ */
+export function orderEntries(
+  entries: DictionaryEntry[],
+  form: string,
+  context: LookupContext | undefined,
+): DictionaryEntry[] {
+  const headwords = entries.filter(({lemma}) => lemma === form);
+  const baseForms = entries.filter(({lemma}) => lemma !== form);
+  const precedingText = createLemmaKey(
+    context?.sentence.slice(0, context.span[0]) ?? '',
+  );
+  if (!context || NOUN_CUE.test(precedingText) || form.includes("'")) {
+    return [...headwords, ...baseForms];
+  }
+  return VERB_CUE.test(precedingText) ? [...baseForms, ...headwords] : entries;
+}

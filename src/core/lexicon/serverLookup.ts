@@ -1,0 +1,91 @@
+import {
+  type ContextMeaning,
+  type DictionaryEntry,
+  MAX_LEMMA_LENGTH,
+  MAX_SNIPPET_LENGTH,
+  type SenseGroup,
+} from '@phrasetrail/corpus';
+
+import {
+  type ApiClient,
+  ApiError,
+  NetworkError,
+  SignInRequiredError,
+} from '@core/api';
+
+import type {LookupContext, UnavailableStatus} from './types';
+
+/** The learner is waiting, so a stalled connection fails early. */
+const TIMEOUT_MS = 6000;
+
+function ignoreNotFound(error: unknown): null {
+  if (error instanceof ApiError && error.code === 'word_not_found') {
+    return null;
+  }
+  throw error;
+}
+
+/** Rethrows `error` unless it is a failed request. */
+export function getUnavailableStatus(error: unknown): UnavailableStatus {
+  if (error instanceof SignInRequiredError) {
+    return 'needsSignIn';
+  }
+  if (error instanceof NetworkError || error instanceof ApiError) {
+    return 'needsConnection';
+  }
+  throw error;
+}
+
+function createSenseGroups(gloss: string | null): SenseGroup[] {
+  return gloss ? [{partOfSpeech: null, glosses: [gloss]}] : [];
+}
+
+/** Each function resolves with an empty list if the server does not know the text. */
+export function createServerLookup(api: Pick<ApiClient, 'request'>) {
+  async function fetchMeanings(
+    {sentence, span: [start, end]}: LookupContext,
+    lemma: string,
+  ): Promise<ContextMeaning[]> {
+    const explanation = await api
+      .request('post', '/explain', {
+        body: {
+          text: sentence.slice(start, Math.min(end, start + MAX_LEMMA_LENGTH)),
+          context: sentence.slice(0, MAX_SNIPPET_LENGTH),
+          offset: start,
+          lemma,
+          // `senses` has both languages whatever the value.
+          lang: 'zh',
+        },
+        timeoutMs: TIMEOUT_MS,
+      })
+      .catch(ignoreNotFound);
+    return explanation?.senses ?? [];
+  }
+
+  return {
+    fetchMeanings,
+    async fetchEntries(word: string): Promise<DictionaryEntry[]> {
+      const result = await api
+        .request('get', '/lexicon/{word}', {
+          params: {word},
+          timeoutMs: TIMEOUT_MS,
+        })
+        .catch(ignoreNotFound);
+      return result?.entries ?? [];
+    },
+    async fetchExplainedEntries(
+      form: string,
+      context: LookupContext,
+    ): Promise<DictionaryEntry[]> {
+      const meanings = await fetchMeanings(context, form);
+      return meanings.slice(0, 1).map(({meaningZh, meaningEn}) => ({
+        lemma: form,
+        headword: form,
+        kind: form.includes(' ') ? 'expression' : 'word',
+        reading: null,
+        sensesZh: createSenseGroups(meaningZh),
+        sensesEn: createSenseGroups(meaningEn),
+      }));
+    },
+  };
+}
