@@ -16,6 +16,8 @@ export async function startApp() {
   }
 
   const platform = createPreviewPlatform();
+  // For the browser's console and for tests of the stand-ins.
+  Object.assign(window, {platform});
   await registerFileServiceWorker();
   AppRegistry.registerComponent('Phrasetrail', () => App);
   AppRegistry.runApplication('Phrasetrail', {

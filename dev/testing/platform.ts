@@ -6,6 +6,7 @@ import type {Platform} from '@core/platform';
 
 import {createNodeDatabaseDriver} from '../node/databaseDriver';
 import {createNodeFileStore} from '../node/fileStore';
+import {encodeGzipBody} from '../shared/encodeGzipBody';
 import {
   createFakeConnectivity,
   createFakeFilePicker,
@@ -56,6 +57,7 @@ export function createTestPlatform<Overrides extends Partial<Platform> = {}>(
     haptics: createFakeHaptics(),
     clipboard: createMemoryClipboard(),
     WebView: () => null,
+    encodeGzipBody,
     getLanguageTags: () => ['en-US'],
   } satisfies Platform;
   return {...defaults, ...(overrides as Overrides), documentDirectory};

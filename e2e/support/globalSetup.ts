@@ -19,8 +19,6 @@ async function startServices(runDirectory: string, services: Service[]) {
       PORT: String(serverPort),
       INBOX_PORT: String(inboxPort),
       DATA_DIRECTORY: join(runDirectory, 'data'),
-      // Every test signs in from the same IP address.
-      RATE_LIMIT_MULTIPLIER: '1000',
     },
     standardOutput: 'ignore',
   });

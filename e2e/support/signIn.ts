@@ -3,10 +3,11 @@ import {expect, type Page} from '@playwright/test';
 /** Returns the latest code in the local inbox for `email`. */
 export async function readSignInCode(email: string): Promise<string> {
   const response = await fetch(
-    `${process.env.E2E_INBOX_URL}/codes/${encodeURIComponent(email)}`,
+    `${process.env.E2E_INBOX_URL}/messages?to=${encodeURIComponent(email)}`,
   );
-  expect(response.status, `inbox status for ${email}`).toBe(200);
-  return (await response.json()).code;
+  const [latestMessage] = await response.json();
+  expect(latestMessage, `a message to ${email}`).toBeDefined();
+  return latestMessage.code;
 }
 
 /** Goes from the sign-in screen to the Library. */

@@ -1,5 +1,6 @@
 import type {Platform} from '@core/platform';
 
+import {encodeGzipBody} from '../../shared/encodeGzipBody';
 import {filePicker} from '../files/filePicker';
 import {fileStore} from '../files/fileStore';
 import {createDatabaseDriver} from '../sqlite/databaseDriver';
@@ -25,6 +26,7 @@ export function createPreviewPlatform(): Platform {
     haptics,
     clipboard,
     WebView: IframeWebView,
+    encodeGzipBody,
     getLanguageTags: () => [...navigator.languages],
   };
 }

@@ -22,9 +22,11 @@ export async function startSqliteEngine(): Promise<SqliteEngine> {
       );
       const database = new pool.OpfsSAHPoolDb(`/${name}`);
       // The pool has no shared memory, so WAL works only with exclusive locking.
+      // Without syncs, a commit survives a reload or a browser crash, but not a power cut.
       database.exec(`
         PRAGMA locking_mode = EXCLUSIVE;
-        PRAGMA synchronous = NORMAL;
+        PRAGMA synchronous = OFF;
+        PRAGMA temp_store = MEMORY;
       `);
       return database;
     },
