@@ -25,7 +25,11 @@ export async function splitIntoSegments(
   let sentenceCount = 0;
   for (const block of blocks) {
     for (const chunk of splitByLength(block.text, MAX_CHUNK_LENGTH)) {
-      const sentences = splitSentences(chunk).flatMap(({start, end}) =>
+      const ranges =
+        block.kind === 'paragraph'
+          ? splitSentences(chunk)
+          : [{start: 0, end: chunk.length}];
+      const sentences = ranges.flatMap(({start, end}) =>
         splitByLength(chunk.slice(start, end), maxSentenceLength),
       );
       sentenceCount += sentences.length;

@@ -15,8 +15,8 @@ export interface BoundaryCandidate {
   terminator: string;
   /** Closing quotation marks and brackets after `terminator`. */
   closers: string;
-  /** Whether whitespace or a dash precedes `after`. */
-  hasSeparator: boolean;
+  /** The dash and the spaces that precede `after`. */
+  separator: string;
   after: string;
 }
 
@@ -25,10 +25,12 @@ const CHINESE_START = new RegExp(`^[“‘「《（(]?[${HAN_CHARACTERS}]`);
 const LOWERCASE_START = /^[([]?[a-zß-öø-ÿ](?![A-Z])/;
 const CONTINUATION_START = /^(?:[,;:，；：、)\]]|[.!?](?!\w))/;
 const UPPERCASE_START = /^["'“‘([]*[A-ZÀ-ÖØ-Þ]/;
+const CONJUNCTION_START = /^(?:and|but|for|n?or) /;
 const PRONOUN_I_START = /^I\b/;
 const FIRST_WORD = new RegExp(`^["'“‘([]*([${LATIN_LETTERS}]+)(['’]t)?(.?)`);
 const WORD_PREFIX = /^.*["“‘([\-–—/,;:]|^'/;
-const LIST_MARKER = /(?:^[^\w\s]?\s?|:\s)(?:\d{1,3}(?:\.\d+)*|[a-z]|[IVX]+)$/;
+const LIST_LABEL =
+  /^(?:Chapter|Figure|Step|Table|[^\w\s])?\s?(?:\d{1,3}(?:\.\d+)*|[A-Za-z]|[IVX]+)$/;
 const INITIALS = /^(?:[A-Za-z]|(?:[A-Za-z]{1,2}\.)+[A-Za-z]|[BM]\.Sc)$/;
 const INTRODUCTORY_PHRASE =
   /^(?:At|After|Around|Before|By|From|In|On|Since|Until)(?:\s\S+){1,3}$/;
@@ -65,6 +67,10 @@ function isInsideParentheses({before, closers, after}: BoundaryCandidate) {
   );
 }
 
+function endsWithListLabel(text: string): boolean {
+  return LIST_LABEL.test(text) || text.endsWith(': 1');
+}
+
 function isAbbreviation(word: string, before: string): boolean {
   if (word === 'I') {
     // An initial follows a name or a title; the pronoun follows other words.
@@ -81,12 +87,10 @@ function isPeriodBoundary({before, after}: BoundaryCandidate): boolean {
   const word = getLastWord(before);
   const lowercaseWord = word.toLowerCase();
   if (
-    before.length <= 1 ||
     TITLES.has(word) ||
     CONNECTIVE_ABBREVIATIONS.has(lowercaseWord) ||
     (NUMBER_ABBREVIATIONS.has(lowercaseWord) &&
-      /^(?:[#(]?\d|[IVX]{2,}\b)/.test(after)) ||
-    LIST_MARKER.test(before.slice(-word.length - 3))
+      /^(?:[#(]?\d|[IVX]{2,}\b)/.test(after))
   ) {
     return false;
   }
@@ -100,24 +104,29 @@ function isPeriodBoundary({before, after}: BoundaryCandidate): boolean {
 
 /** Accepts "It rained.We left", but no address, file name or number. */
 function isMissingSpace({before, closers, after}: BoundaryCandidate): boolean {
+  const word = before.slice(before.lastIndexOf(' ') + 1);
+  if (closers !== '' || !/^[A-Za-z'’,]*[a-z]$/.test(word)) {
+    return false;
+  }
   return (
-    closers === '' &&
-    /^[A-Za-z'’]*[a-z]$/.test(before.slice(before.lastIndexOf(' ') + 1)) &&
-    hasSentenceStarter(after)
+    hasSentenceStarter(after) ||
+    (LOWERCASE_START.test(word) && /^[A-Z][a-z]+[ ,'’]/.test(after))
   );
 }
 
 export function isSentenceBoundary(candidate: BoundaryCandidate): boolean {
-  const {before, terminator, closers, hasSeparator, after} = candidate;
+  const {before, terminator, closers, separator, after} = candidate;
   if (
     before === '' ||
     CONTINUATION_START.test(after) ||
+    (separator.trim() !== '' && LOWERCASE_START.test(after)) ||
+    (terminator === '.' && endsWithListLabel(before)) ||
     isInsideParentheses(candidate)
   ) {
     return false;
   }
   if (
-    !hasSeparator &&
+    separator === '' &&
     !CHINESE_TERMINATOR.test(terminator) &&
     !CHINESE_START.test(after) &&
     !isMissingSpace(candidate)
@@ -135,6 +144,9 @@ export function isSentenceBoundary(candidate: BoundaryCandidate): boolean {
   }
   if (terminator === '.') {
     return isPeriodBoundary(candidate);
+  }
+  if (terminator === '?') {
+    return !CONJUNCTION_START.test(after);
   }
   if (terminator === '!') {
     // "Alas! he was gone" is one sentence, unless the writer uses no capitals.

@@ -35,7 +35,7 @@ function findSentenceStarts(text: string): number[] {
       before: text.slice(contextStart, match.index),
       terminator: match[1] ?? '',
       closers: match[2] ?? '',
-      hasSeparator: match[3] !== '',
+      separator: match[3] ?? '',
       after: text.slice(end, end + CONTEXT_LENGTH),
     };
     if (end < text.length && isSentenceBoundary(candidate)) {

@@ -10,7 +10,7 @@ export const TITLES = createWordSet(`
 
 /** Introduce the words after them, so they never end a sentence. */
 export const CONNECTIVE_ABBREVIATIONS = createWordSet(`
-  a.k.a cf e.g eg esp excl i.e ie incl n.b p.p.s p.s v viz vs
+  a.k.a cf e.g eg esp excl i.e ie incl n.b p.p.s p.s ps v viz vs
 `);
 
 /** Abbreviations only before a number: "No. 5", but "She said no." */
@@ -26,7 +26,7 @@ export const NUMBER_ABBREVIATIONS = createWordSet(`
 export const ABBREVIATIONS = createWordSet(`
   adj adv al approx assn assoc asst ave avg bldg blvd bros co conj corp dept ed
   eds esq etc ft govt hr hrs ibid inc intl jr lb lbs ltd min mins misc ms mt oz
-  pl prep pron pt rd sb sq sr st sth tbsp tsp univ vi vt yd yr yrs
+  pl prep pron pt pvt rd sb sq sr st sth tbsp tsp univ vi vt yd yr yrs
   jan feb Mar apr jun jul aug sep sept oct nov dec
   mon tue tues Wed thu thur thurs fri Sat Sun
   Ala Ariz Calif Colo Conn Fla Ga Ill Ky Mass Md Mich Minn Okla Pa Tenn Va Wash

@@ -4,17 +4,17 @@ const SAMPLE_LENGTH = 50_000;
 const OTHER_FORMAT_SIGNATURE =
   /^\s*(%PDF-|\{\\rtf|<!doctype html|<html|<\?xml)/i;
 const CONTROL_CHARACTERS = /[^\s -\uFFFF]/g;
-/** Replacement characters, and GBK punctuation decoded as Windows-1252. */
-const GARBLED_CHARACTERS = /\uFFFD|[¡£][¡-¿]/g;
+/** Replacement characters, and GBK or UTF-8 punctuation decoded as Windows-1252. */
+const GARBLED_CHARACTERS = /\uFFFD|[¡£][¡-¿]|â€/g;
 
 /** Real text has a few stray characters, such as a DOS end-of-file mark. */
-const MAX_STRAY_COUNT = 2;
+const MAX_STRAY_COUNT = 5;
 const MAX_CONTROL_RATIO = 0.01;
 const MAX_GARBLED_RATIO = 0.0002;
 
-function exceedsRatio(sample: string, pattern: RegExp, maxRatio: number) {
-  const matchCount = sample.match(pattern)?.length ?? 0;
-  return matchCount > Math.max(MAX_STRAY_COUNT, sample.length * maxRatio);
+function exceedsRatio(text: string, pattern: RegExp, maxRatio: number) {
+  const matchCount = text.match(pattern)?.length ?? 0;
+  return matchCount > Math.max(MAX_STRAY_COUNT, text.length * maxRatio);
 }
 
 /** Throws an `ImportError` if `text` is another format, binary or garbled. */
@@ -30,7 +30,7 @@ export function assertPlainText(text: string): void {
   if (exceedsRatio(sample, CONTROL_CHARACTERS, MAX_CONTROL_RATIO)) {
     throw new ImportError('notText', 'The content is binary data, not text.');
   }
-  if (exceedsRatio(sample, GARBLED_CHARACTERS, MAX_GARBLED_RATIO)) {
+  if (exceedsRatio(text, GARBLED_CHARACTERS, MAX_GARBLED_RATIO)) {
     throw new ImportError(
       'unknownEncoding',
       'The text has garbled characters. Save the file with the encoding UTF-8.',

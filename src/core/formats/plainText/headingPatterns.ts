@@ -6,7 +6,7 @@ const DIVISION =
 const NUMBER_WORD =
   'one|two|three|four|five|six|seven|eight|nine|ten|eleven|twelve|[a-z]+teen|(?:twen|thir|for|fif|six|seven|eigh|nine)ty(?:-[a-z]+)?|(?:the )?(?:first|second|third|(?:four|fif|six|seven|eigh|nin|ten)th|last)';
 const DIVISION_LABEL = new RegExp(
-  `^(${DIVISION}) ?(\\d+|\\b(?:[ivxlc]+|[a-d]|${NUMBER_WORD}))\\b`,
+  `^(${DIVISION}) ?(\\d+|\\b(?:[ivxlc]+|[a-d](?! \\w)|${NUMBER_WORD}))\\b`,
   'i',
 );
 const CHINESE_LABEL =
@@ -21,11 +21,11 @@ const NUMERAL_HEADING = /^(?:[IVXL]+|\d{1,3})(?:\.|\.? [A-Z][^a-z]{3,})?$/;
 
 const HEADLINE_START = /^["'“‘《【]?[A-ZÀ-Þ\d\u4E00-\u9FFF]/;
 const CLAUSE_END = /[.,;:\-–—…。，；：、！？]["'”’)\]]*$/;
-const QUOTED_END = /[!?]["'”’]$/;
+const QUOTATION = /(?:^["'“‘].*|[!?])["'”’]$/;
 const LOWERCASE_CONTENT_WORD =
   / (?!(?:an?|and|as|at|but|by|for|from|in|into|of|on|or|the|to|with) )[a-z]/;
 
-export interface ChapterLabel {
+interface ChapterLabel {
   division: string;
   number: string;
 }
@@ -63,7 +63,7 @@ export function isHeadline(text: string): boolean {
     text.length > MAX_HEADING_LENGTH ||
     !HEADLINE_START.test(text) ||
     CLAUSE_END.test(text.slice(-4)) ||
-    QUOTED_END.test(text.slice(-2))
+    QUOTATION.test(text)
   ) {
     return false;
   }

@@ -31,7 +31,8 @@ const LIST_ITEM =
   /^(?:[•‣⁃◦▪●]|(?:[-*+·]|#{1,6}|\(?(?:\d{1,3}|[a-hA-D])[.)])\s)/;
 const LOWERCASE_START = /^["'“‘(_]?[a-z]/;
 const OPEN_END = /[\w,;\-\u2010\u00AD—]$/;
-const FUNCTION_WORD_END = /\s(?:an?|the|of|and|Mrs?\.|Dr\.)$/;
+const FUNCTION_WORD_END =
+  /\s(?:an?|the|and|at|by|for|from|in|of|to|with|Mrs?\.|Dr\.)$/;
 const FUNCTION_WORD_LENGTH = 5;
 
 export function isListItem(text: string): boolean {

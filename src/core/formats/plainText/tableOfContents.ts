@@ -2,6 +2,8 @@ import type {Block} from '@phrasetrail/text';
 
 import {parseChapterLabel} from './headingPatterns';
 
+const BACK_MATTER = /^(?:epilogue|afterword|appendix)/i;
+
 /** Returns how many of the consecutive `headings` are entries of a table of contents. */
 function countEntries(headings: Block[]): number {
   const labels = headings.flatMap(({text}, index) => {
@@ -26,7 +28,14 @@ function countEntries(headings: Block[]): number {
     return restart.index;
   }
   // Two entries are more likely an empty chapter and the one after it.
-  return labels.length > 2 ? last.index + 1 : 0;
+  if (labels.length <= 2) {
+    return 0;
+  }
+  let entryCount = last.index + 1;
+  while (BACK_MATTER.test(headings[entryCount]?.text ?? '')) {
+    entryCount++;
+  }
+  return entryCount;
 }
 
 /** Turns the entries of each table of contents into paragraphs. */

@@ -9,7 +9,7 @@ import {removeExtension} from '../fileName';
 import {isChapterHeading, isNumeralHeading} from './headingPatterns';
 
 const MAX_EXCERPT_LENGTH = 48;
-const LETTER = /[A-Za-z\u4E00-\u9FFF]/;
+const LETTER = /[A-Za-z]/;
 
 function findTitleLine([firstBlock]: Block[]): string | null {
   return firstBlock &&
@@ -27,7 +27,7 @@ function getFirstWords(blocks: Block[]): string {
     .filter(({end}) => end <= MAX_EXCERPT_LENGTH)
     .pop();
   return lastWholeSentence
-    ? opening.slice(0, lastWholeSentence.end).replace(/([a-z]{2})\.$/, '$1')
+    ? opening.slice(0, lastWholeSentence.end).replace(/([a-z]{2})[.,;:]$/, '$1')
     : truncateText(opening, MAX_EXCERPT_LENGTH);
 }
 

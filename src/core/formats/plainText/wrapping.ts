@@ -1,10 +1,15 @@
+import {hasHyphenatedEnd} from '@phrasetrail/text';
+
+import {isChapterHeading} from './headingPatterns';
 import {isListItem, type Line} from './lines';
 
 /** The layout of a hard-wrapped text, in columns. */
-export interface Wrapping {
+interface Wrapping {
   width: number;
   /** The indent of a paragraph's second and later lines. */
   indent: number;
+  /** Whether a blank line follows every line. */
+  isDoubleSpaced: boolean;
 }
 
 const MAX_SAMPLE_COUNT = 2000;
@@ -72,10 +77,23 @@ export function detectWrapping(lines: Line[]): Wrapping | null {
   ).length;
   const isWrapped =
     width >= MIN_WIDTH &&
+    // Where the writer uses no capitals, a lowercase line start means nothing.
+    lineBreaks.some(({line}) => /[A-Z]/.test(line.text)) &&
     wrappedCount > continued.length / 2 &&
     wrappedCount >= full.length * MIN_CONTINUED_RATIO;
   const indents = continued.map(({nextLine}) => nextLine.indent);
-  return isWrapped ? {width, indent: getPercentile(indents, 0.5)} : null;
+  const blankCounts = continued.map(
+    ({nextLine}) => nextLine.precedingBlankCount,
+  );
+  return isWrapped
+    ? {
+        width,
+        indent: getPercentile(indents, 0.5),
+        isDoubleSpaced:
+          continued.length > lineBreaks.length * MIN_CONTINUED_RATIO &&
+          getPercentile(blankCounts, 0.25) === 1,
+      }
+    : null;
 }
 
 function hasSentenceEnd(line: Line): boolean {
@@ -87,6 +105,7 @@ function hasParagraphStart(line: Line, nextLine: Line, wrapping: Wrapping) {
     hasSentenceEnd(line) &&
     (nextLine.indent >= wrapping.indent + MIN_PARAGRAPH_INDENT ||
       SPEAKER_LABEL.test(nextLine.text) ||
+      isChapterHeading(nextLine.text) ||
       (QUOTATION_END.test(line.text.slice(-1)) &&
         QUOTATION_START.test(nextLine.text)))
   );
@@ -101,7 +120,11 @@ function isWrappedEnglish(
     ? getExtendedLength(line, nextLine) / wrapping.width
     : 0;
   if (nextLine.continuesSentence) {
-    return line.text.length >= LONG_LINE_LENGTH || fill >= MIN_CONTINUED_FILL;
+    return (
+      hasHyphenatedEnd(line.text) ||
+      line.text.length >= LONG_LINE_LENGTH ||
+      fill >= MIN_CONTINUED_FILL
+    );
   }
   return (
     wrapping !== null &&
@@ -126,8 +149,8 @@ export function isWrappedBreak(
   nextLine: Line,
   wrapping: Wrapping | null,
 ): boolean {
-  // In double-spaced text, a sentence continues after a blank line.
-  const maxBlankCount = nextLine.continuesSentence ? 1 : 0;
+  const maxBlankCount =
+    nextLine.continuesSentence || wrapping?.isDoubleSpaced ? 1 : 0;
   if (
     nextLine.precedingBlankCount > maxBlankCount ||
     line.isChinese !== nextLine.isChinese ||

@@ -1,0 +1,50 @@
+import fc from 'fast-check';
+
+import {countWords, findTokenAt, tokenize} from '../tokenize';
+
+describe('tokenize', () => {
+  test.each([
+    ['keeps inner apostrophes', "don't o’clock", ["don't", 'o’clock']],
+    ['excludes quotation marks', `‘go’ 'on' "now"`, ['go', 'on', 'now']],
+    [
+      'keeps inner hyphens',
+      'a-b c\u2010d e\u2011f',
+      ['a-b', 'c\u2010d', 'e\u2011f'],
+    ],
+    ['excludes outer hyphens', 'pre- -ish', ['pre', 'ish']],
+    ['separates at dashes', 'a—b–c--d', ['a', 'b', 'c', 'd']],
+    [
+      'keeps soft hyphens',
+      're\u00ADmark\u00ADable.',
+      ['re\u00ADmark\u00ADable'],
+    ],
+    ['keeps accented letters', 'naïve cafe\u0301', ['naïve', 'cafe\u0301']],
+    ['skips Chinese and emoji', '打开Excel吧😀', ['Excel']],
+    ['skips numbers without letters', '1999 3rd COVID-19', ['3rd', 'COVID-19']],
+  ])('%s', (_name, text, expected) => {
+    expect(tokenize(text).map(token => token.text)).toEqual(expected);
+  });
+
+  test('counts offsets in UTF-16 code units', () => {
+    expect(tokenize('😀 ran')).toEqual([{text: 'ran', start: 3, end: 6}]);
+  });
+});
+
+describe('findTokenAt', () => {
+  test('returns the whole word from an offset after its apostrophe', () => {
+    expect(findTokenAt('six o’clock.’', 8)?.text).toBe('o’clock');
+  });
+
+  test('returns null between words', () => {
+    expect(findTokenAt('six o’clock', 3)).toBeNull();
+  });
+});
+
+test('countWords equals the number of tokens', () => {
+  const unit = fc.constantFrom(..."ab1é-'’ —好\u00AD\u0301");
+  fc.assert(
+    fc.property(fc.string({unit, maxLength: 30}), text => {
+      expect(countWords(text)).toBe(tokenize(text).length);
+    }),
+  );
+});
