@@ -30,8 +30,6 @@ const server = await startServer(
 );
 
 console.log(`Server ready at ${server.url}, inbox at ${inbox.url}`);
-// A parent process with an IPC channel learns the ports from this message.
-process.send?.({serverUrl: server.url, inboxUrl: inbox.url});
 
 await waitForShutdownSignal();
 await server.close();

@@ -12,7 +12,11 @@ rmSync(outputDirectory, {recursive: true, force: true});
 await build({
   absWorkingDir: SERVER_DIRECTORY,
   // The output must be flat, because src/paths.ts resolves paths from its own location.
-  entryPoints: {main: 'src/main.ts', worker: 'src/worker.ts'},
+  entryPoints: {
+    main: 'src/main.ts',
+    worker: 'src/worker.ts',
+    rotateEpoch: 'src/rotateEpoch.ts',
+  },
   outdir: outputDirectory,
   bundle: true,
   // The shared packages are TypeScript sources, so they go into the bundle.

@@ -36,13 +36,14 @@ export function recordFailedAttempt(database: Database, codeId: number): void {
   );
 }
 
-export function deleteCode(
+/** Keeps a code that has failed attempts, so that it counts toward the daily limit. */
+export function deleteUnattemptedCode(
   database: Database,
   email: string,
   codeHash: string,
 ): void {
   database.modify(
-    'DELETE FROM sign_in_codes WHERE email = ? AND code_hash = ?',
+    'DELETE FROM sign_in_codes WHERE email = ? AND code_hash = ? AND failed_attempt_count = 0',
     [email, codeHash],
   );
 }

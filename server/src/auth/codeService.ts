@@ -8,9 +8,9 @@ import {DAY_MS, MINUTE_MS, SECOND_MS} from '../time';
 import type {Language} from '../users/schemas';
 import {createCodeMail} from './codeMail';
 import {
-  deleteCode,
   deleteCodesOfEmail,
   deleteCodesUpTo,
+  deleteUnattemptedCode,
   insertCode,
   listCodes,
   recordFailedAttempt,
@@ -77,7 +77,7 @@ export async function sendCode(
       ...createCodeMail(code, CODE_LIFETIME_MINUTES, language),
     });
   } catch (error) {
-    deleteCode(database, email, codeHash);
+    deleteUnattemptedCode(database, email, codeHash);
     logger.error(
       {reason: String(error).replaceAll(email, '[email]')},
       'Sending a sign-in code failed',

@@ -1,9 +1,5 @@
 import {createAuthorizer} from './authorizer';
-import {
-  createTransport,
-  type UntypedDownload,
-  type UntypedRequest,
-} from './transport';
+import {createTransport, type UntypedRequest} from './transport';
 import type {
   ApiClient,
   ApiPlatform,
@@ -16,7 +12,7 @@ export function createApiClient(
   platform: ApiPlatform,
   credentials: CredentialStore,
 ): ApiClient {
-  const {sendRequest, downloadFile} = createTransport(platform);
+  const sendRequest = createTransport(platform);
   // The casts apply the generated types. Responses are not validated at run time.
   const requestPublic = sendRequest as SendRequest;
   const sendAsUser = createAuthorizer(credentials, requestPublic);
@@ -26,14 +22,9 @@ export function createApiClient(
       sendAsUser(getUserId(), accessToken =>
         sendRequest(method, path, options, accessToken),
       );
-    const download = (path: string, options: UntypedDownload) =>
-      sendAsUser(getUserId(), accessToken =>
-        downloadFile(path, options, accessToken),
-      );
     return {
       request: request as SendRequest,
       requestPublic,
-      download: download as ApiClient['download'],
       forUser: userId => createClient(() => userId),
     };
   }

@@ -5,10 +5,4 @@ export {
   RequestAbortedError,
   SignInRequiredError,
 } from './errors';
-export type {
-  ApiClient,
-  ApiSchemas,
-  RequestBody,
-  ResponseBody,
-  TokenPair,
-} from './types';
+export type {ApiClient, ApiSchemas, TokenPair} from './types';

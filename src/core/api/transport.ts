@@ -1,13 +1,7 @@
 import axios, {type AxiosResponse} from 'axios';
 
 import {ApiError, NetworkError, RequestAbortedError} from './errors';
-import type {
-  ApiPlatform,
-  ApiSchemas,
-  DownloadOptions,
-  Method,
-  RequestOptions,
-} from './types';
+import type {ApiPlatform, ApiSchemas, Method, RequestOptions} from './types';
 
 const DEFAULT_TIMEOUT_MS = 15_000;
 /** The code of an error response that has none, such as the page of a proxy. */
@@ -18,13 +12,6 @@ export type UntypedRequest = RequestOptions & {
   params?: PathParams;
   body?: unknown;
 };
-export type UntypedDownload = DownloadOptions & {params?: PathParams};
-
-function createAuthorizationHeader(
-  accessToken?: string,
-): Record<string, string> {
-  return accessToken ? {Authorization: `Bearer ${accessToken}`} : {};
-}
 
 function readResponse({status, data, headers}: AxiosResponse<unknown>): object {
   const json = typeof data === 'object' ? data : null;
@@ -54,12 +41,8 @@ function convertFailure(error: unknown, signal?: AbortSignal): Error {
   );
 }
 
-/** Makes single HTTP requests, without refreshing tokens or retrying. */
-export function createTransport({
-  apiBaseUrl,
-  files,
-  encodeGzipBody,
-}: ApiPlatform) {
+/** Returns a function that makes one HTTP request, without refreshing tokens or retrying. */
+export function createTransport({apiBaseUrl, encodeGzipBody}: ApiPlatform) {
   const http = axios.create({transformRequest: [], validateStatus: null});
 
   function buildUrl(path: string, params: PathParams = {}): string {
@@ -75,7 +58,7 @@ export function createTransport({
     }
     const json = JSON.stringify(body);
     const headers = {'Content-Type': 'application/json'};
-    return compressBody && encodeGzipBody
+    return compressBody
       ? {
           data: encodeGzipBody(json),
           headers: {...headers, 'Content-Encoding': 'gzip'},
@@ -83,7 +66,7 @@ export function createTransport({
       : {data: json, headers};
   }
 
-  async function sendRequest(
+  return async function sendRequest(
     method: Method,
     path: string,
     request: UntypedRequest = {},
@@ -95,7 +78,10 @@ export function createTransport({
         method,
         url: buildUrl(path, request.params),
         data,
-        headers: {...headers, ...createAuthorizationHeader(accessToken)},
+        headers: {
+          ...headers,
+          Authorization: accessToken && `Bearer ${accessToken}`,
+        },
         signal: request.signal,
         timeout: request.timeoutMs ?? DEFAULT_TIMEOUT_MS,
       })
@@ -103,33 +89,5 @@ export function createTransport({
         throw convertFailure(error, request.signal);
       });
     return readResponse(response);
-  }
-
-  async function downloadFile(
-    path: string,
-    {params, filePath, signal, onProgress}: UntypedDownload,
-    accessToken: string,
-  ): Promise<void> {
-    try {
-      const {statusCode} = await files.download({
-        url: buildUrl(path, params),
-        path: filePath,
-        headers: createAuthorizationHeader(accessToken),
-        signal,
-        onProgress,
-      });
-      if (statusCode !== 200) {
-        throw new ApiError(
-          statusCode,
-          UNKNOWN_ERROR_CODE,
-          `Download failed with status ${statusCode}`,
-        );
-      }
-    } catch (error) {
-      await files.delete(filePath);
-      throw error instanceof ApiError ? error : convertFailure(error, signal);
-    }
-  }
-
-  return {sendRequest, downloadFile};
+  };
 }

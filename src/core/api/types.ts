@@ -1,11 +1,8 @@
-import type {DownloadRequest, Platform} from '@core/platform';
+import type {Platform} from '@core/platform';
 
 import type {components, paths} from './schema.generated';
 
-export type ApiPlatform = Pick<
-  Platform,
-  'apiBaseUrl' | 'files' | 'encodeGzipBody'
->;
+export type ApiPlatform = Pick<Platform, 'apiBaseUrl' | 'encodeGzipBody'>;
 
 export type ApiSchemas = components['schemas'];
 export type TokenPair = ApiSchemas['TokenPair'];
@@ -13,21 +10,17 @@ export type TokenPair = ApiSchemas['TokenPair'];
 export type Method = 'get' | 'post' | 'put' | 'patch' | 'delete';
 
 type JsonContent<Value> = {content: {'application/json': Value}};
-type BinaryContent = {content: {'application/octet-stream': unknown}};
 
-/** The paths whose operation `M` answers with `Content`. */
-type PathOf<M extends Method, Content> = {
-  [P in keyof paths]: paths[P][M] extends {responses: {200: Content}}
+/** The paths whose operation `M` answers with JSON. */
+type PathOf<M extends Method> = {
+  [P in keyof paths]: paths[P][M] extends {
+    responses: {200: JsonContent<unknown>};
+  }
     ? P
     : never;
 }[keyof paths];
 
-export type RequestBody<
-  M extends Method,
-  P extends keyof paths,
-> = paths[P][M] extends {requestBody: JsonContent<infer Body>} ? Body : never;
-
-export type ResponseBody<
+type ResponseBody<
   M extends Method,
   P extends keyof paths,
 > = paths[P][M] extends {responses: {200: JsonContent<infer Body>}}
@@ -58,18 +51,7 @@ export interface RequestOptions {
   compressBody?: boolean;
 }
 
-export interface DownloadOptions extends Pick<
-  DownloadRequest,
-  'signal' | 'onProgress'
-> {
-  /** The destination in the FileStore. It is deleted if the download fails. */
-  filePath: string;
-}
-
-export type SendRequest = <
-  M extends Method,
-  P extends PathOf<M, JsonContent<unknown>>,
->(
+export type SendRequest = <M extends Method, P extends PathOf<M>>(
   method: M,
   path: P,
   ...options: OptionsArgument<
@@ -82,11 +64,6 @@ export interface ApiClient {
   request: SendRequest;
   /** Calls a route that needs no user. */
   requestPublic: SendRequest;
-  /** Stores a file response, as the signed-in user. */
-  download<P extends PathOf<'get', BinaryContent>>(
-    path: P,
-    options: DownloadOptions & ParamsOption<paths[P]['get']>,
-  ): Promise<void>;
   /**
    * Returns a client whose calls fail with `SignInRequiredError` unless
    * `userId` is signed in. Work that can outlive a sign-out must use one.

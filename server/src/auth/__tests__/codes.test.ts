@@ -105,6 +105,18 @@ describe('requesting a code', () => {
     });
     expect((await requestCode()).status).toBe(200);
   });
+
+  test('an SMTP failure does not reset the attempts made meanwhile', async () => {
+    vi.spyOn(server.dependencies.mailer, 'send').mockImplementationOnce(
+      async mail => {
+        server.mails.push(mail);
+        await sendIncorrectCodes(1);
+        throw new Error('Timeout');
+      },
+    );
+    await requestCode();
+    expect((await requestCode()).body.code).toBe('resend_too_soon');
+  });
 });
 
 describe('verifying a code', () => {
