@@ -1,8 +1,6 @@
 import {ensureLexiconBuilt} from '../src/lexicon/ensureLexiconBuilt';
 import {LEXICON_DIRECTORY} from '../src/lexicon/files';
 
-await ensureLexiconBuilt(
-  process.env.LEXICON_DIRECTORY || LEXICON_DIRECTORY,
-  ({step, fraction}) =>
-    console.error(`Lexicon ${Math.round(fraction * 100)}%: ${step}`),
+await ensureLexiconBuilt(LEXICON_DIRECTORY, ({step, fraction}) =>
+  console.error(`Lexicon ${Math.round(fraction * 100)}%: ${step}`),
 );

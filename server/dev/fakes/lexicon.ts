@@ -29,7 +29,6 @@ export function createFakeLexicon(fakeEntries: FakeEntry[] = []): Lexicon {
   return {
     findEntry: lemma => entries.find(entry => entry.lemma === lemma) ?? null,
     findBaseForms: () => [],
-    findInflections: () => [],
     findWordSenses: () => [],
     listMultiWordEntries: () => entries.filter(({kind}) => kind !== 'word'),
     coreFile: {

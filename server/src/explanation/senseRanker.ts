@@ -30,14 +30,14 @@ interface Candidate {
 }
 
 /** Scores are on the scale of the logarithm of a sense's frequency. */
-const PART_OF_SPEECH_SCORE = 4;
-const KEYWORD_SCORE = 2.4;
-const RELATED_KEYWORD_SCORE = 1.2;
+const PART_OF_SPEECH_SCORE = 5;
+const KEYWORD_SCORE = 5;
+const RELATED_KEYWORD_SCORE = 2.5;
 const SENSE_ORDER_PENALTY = 0.3;
 const UNALIGNED_GLOSS_SCORE = -1.5;
 const MISSING_CHINESE_PENALTY = 3;
 /** A word this many tokens away counts half as much as an adjacent one. */
-const HALF_WEIGHT_DISTANCE = 10;
+const HALF_WEIGHT_DISTANCE = 6;
 
 const NO_KEYWORDS = new Set<string>();
 const CONTENT_TAGS = new Set(['NOUN', 'PROPN', 'VERB', 'ADJ', 'ADV']);

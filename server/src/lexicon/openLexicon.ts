@@ -78,8 +78,6 @@ export function openLexicon(directory: string): Lexicon {
   const database = createDatabase(
     new Sqlite(join(buildDirectory, LEXICON_FILE_NAME), {readonly: true}),
   );
-  const selectValues = (sql: string, key: string) =>
-    database.selectAll<{value: string}>(sql, [key]).map(row => row.value);
 
   return {
     findEntry(lemma) {
@@ -90,15 +88,12 @@ export function openLexicon(directory: string): Lexicon {
       return row && decodeLexiconRow(row);
     },
     findBaseForms: form =>
-      selectValues(
-        'SELECT lemma AS value FROM inflections WHERE form = ? ORDER BY position',
-        form,
-      ),
-    findInflections: lemma =>
-      selectValues(
-        'SELECT form AS value FROM inflections WHERE lemma = ?',
-        lemma,
-      ),
+      database
+        .selectAll<{lemma: string}>(
+          'SELECT lemma FROM inflections WHERE form = ? ORDER BY position',
+          [form],
+        )
+        .map(row => row.lemma),
     findWordSenses: lemma =>
       database
         .selectAll<SenseRow>(

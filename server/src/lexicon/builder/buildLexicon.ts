@@ -32,16 +32,16 @@ export async function buildLexicon(
 ): Promise<void> {
   onProgress({step: 'Reading ECDICT', fraction: 0});
   const rows = await readEcdict();
-  onProgress({step: 'Reading WordNet', fraction: 0.15});
+  onProgress({step: 'Reading WordNet', fraction: 0.1});
   const wordNet = readWordNet();
   applyRevisions(rows, wordNet);
-  onProgress({step: 'Collecting inflections', fraction: 0.25});
+  onProgress({step: 'Collecting inflections', fraction: 0.15});
   const sources = {rows, wordNet, baseForms: collectBaseForms(rows, wordNet)};
 
   const coreEntries = new Map<string, LexiconEntry>();
   const filePath = join(outputDirectory, LEXICON_FILE_NAME);
   writeSqliteFile(filePath, LEXICON_SCHEMA, database => {
-    onProgress({step: 'Writing entries', fraction: 0.3});
+    onProgress({step: 'Writing entries', fraction: 0.2});
     const wordNetEntries = new Map<string, BuiltEntry>();
     for (const built of buildEntries(sources)) {
       insertEntry(database, built.entry);
@@ -53,10 +53,10 @@ export async function buildLexicon(
       }
     }
     insertInflections(database, sources);
-    onProgress({step: 'Indexing English senses', fraction: 0.7});
+    onProgress({step: 'Indexing English senses', fraction: 0.55});
     const extractKeywords = createKeywordExtractor(sources);
     insertSynsets(database, sources, extractKeywords);
-    onProgress({step: 'Aligning Chinese senses', fraction: 0.8});
+    onProgress({step: 'Aligning Chinese senses', fraction: 0.7});
     insertSenses(database, wordNetEntries, sources, extractKeywords);
   });
   onProgress({step: 'Writing the core lexicon', fraction: 0.95});

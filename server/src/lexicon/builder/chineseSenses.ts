@@ -41,7 +41,7 @@ const LABEL = Object.keys(PARTS_OF_SPEECH_BY_LABEL).join('|');
 const LEADING_LABELS = new RegExp(
   `^(${LABEL})\\.(?:[\\s&,/]*(?:${LABEL})\\.)*\\s*`,
 );
-const DOMAIN_LABEL = /^\[(?![俚口美英古谚喻贬俗方罕])[^\]]*\]\s*/;
+export const DOMAIN_LABEL = /^\[(?![俚口美英古谚喻贬俗方罕])[^\]]*\]\s*/;
 const NAME_NOTE = /人名|地名|姓氏|[男女]子?名|\(姓\)/;
 const GRAMMAR_TERM =
   '(?:过去式|过去时|过去分词|现在分词|现在[式时]|第[一二三]人称|[单复]数|名词复数|比较级|最高级|ing形式)';
@@ -123,8 +123,13 @@ export function parseTranslation(column: string): Translation {
     })
     .split('\n')
     .map(line => line.replace(/^\s*\(\s*\)/, '').trim());
+  const domainStart = lines.findIndex(line => DOMAIN_LABEL.test(line));
+  // An unlabelled line after a domain line continues it.
   const generalSenses = parseLines(
-    lines.filter(line => !DOMAIN_LABEL.test(line)),
+    lines.filter(
+      (line, index) =>
+        domainStart === -1 || index < domainStart || LEADING_LABELS.test(line),
+    ),
   );
   const hasGeneralSenses = generalSenses.length > 0;
   const [firstLine = ''] = lines;

@@ -3,6 +3,7 @@ import {readFileSync, writeFileSync} from 'node:fs';
 import {join} from 'node:path';
 
 import {CORE_LEXICON_VERSION, encodeEntryRow} from '@phrasetrail/corpus';
+import Sqlite from 'better-sqlite3';
 
 import {CORE_FILE_NAME, MANIFEST_FILE_NAME} from '../files';
 import type {CoreManifest, LexiconEntry} from '../types';
@@ -103,6 +104,7 @@ export function writeCoreLexicon(
       }
     }
   });
+  new Sqlite(filePath).exec('VACUUM').close();
   const bytes = readFileSync(filePath);
   const manifest: CoreManifest = {
     version: CORE_LEXICON_VERSION,

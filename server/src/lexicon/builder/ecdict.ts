@@ -4,6 +4,7 @@ import {createRequire} from 'node:module';
 import {createLemmaKey, type PhraseKind} from '@phrasetrail/corpus';
 import Papa from 'papaparse';
 
+import {DOMAIN_LABEL} from './chineseSenses';
 import type {SourceSense} from './wordNet';
 
 export interface EcdictRow {
@@ -21,6 +22,8 @@ export interface EcdictRow {
   revision?: {definitionEn?: string; kind?: PhraseKind; senses?: SourceSense[]};
 }
 
+const MAX_TERM_WORD_RANK = 8000;
+
 export function createEmptyRow(word: string): EcdictRow {
   return {
     word,
@@ -37,6 +40,23 @@ export function createEmptyRow(word: string): EcdictRow {
 
 export function getFrequencyRank(row: EcdictRow | undefined): number | null {
   return Number(row?.frq) || Number(row?.bnc) || null;
+}
+
+/** Much of ECDICT is compounds such as "ammonium arsenate", whose words have entries. */
+function isJargon(
+  lemma: string,
+  row: EcdictRow,
+  rows: Map<string, EcdictRow>,
+): boolean {
+  if (!lemma.includes(' ') || !DOMAIN_LABEL.test(row.translation.trimStart())) {
+    return false;
+  }
+  return lemma
+    .split(' ')
+    .some(
+      word =>
+        (getFrequencyRank(rows.get(word)) ?? Infinity) > MAX_TERM_WORD_RANK,
+    );
 }
 
 /** Reads ECDICT by lemma key. */
@@ -58,5 +78,10 @@ export async function readEcdict(): Promise<Map<string, EcdictRow>> {
       error: reject,
     });
   });
+  for (const [lemma, row] of rows) {
+    if (isJargon(lemma, row, rows)) {
+      rows.delete(lemma);
+    }
+  }
   return rows;
 }

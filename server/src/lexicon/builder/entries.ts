@@ -1,5 +1,6 @@
 import type {PartOfSpeech, PhraseKind, SenseGroup} from '@phrasetrail/corpus';
 
+import {memoize} from '../memoize';
 import type {LexiconEntry} from '../types';
 import {parseTranslation} from './chineseSenses';
 import {createEmptyRow, type EcdictRow, getFrequencyRank} from './ecdict';
@@ -52,6 +53,28 @@ function groupEnglishSenses(senses: SourceSense[]): SenseGroup[] {
   }));
 }
 
+/** ECDICT tends to list nouns first, which would open "hide" with 兽皮. */
+function orderChineseSenses(
+  groups: SenseGroup[],
+  senses: SourceSense[],
+): SenseGroup[] {
+  if (groups[0]?.partOfSpeech !== 'n') {
+    return groups;
+  }
+  const tagCounts = new Map<PartOfSpeech | null, number>();
+  for (const {synset, tagCount} of senses) {
+    tagCounts.set(
+      synset.partOfSpeech,
+      (tagCounts.get(synset.partOfSpeech) ?? 0) + tagCount,
+    );
+  }
+  return groups.toSorted(
+    (left, right) =>
+      (tagCounts.get(right.partOfSpeech) ?? 0) -
+      (tagCounts.get(left.partOfSpeech) ?? 0),
+  );
+}
+
 function classifyLemma(lemma: string, wordNet: WordNet): PhraseKind {
   if (!lemma.includes(' ')) {
     return 'word';
@@ -69,21 +92,18 @@ function classifyLemma(lemma: string, wordNet: WordNet): PhraseKind {
 }
 
 function createReadingFinder(rows: Sources['rows']) {
-  const wordReadings = new Map<string, string | null>();
   const readWord = (word: string) =>
     findWordReading(word, rows.get(word)?.phonetic ?? '');
+  const readPhraseWord = memoize(readWord);
 
   return function findReading(lemma: string): string | null {
     const words = lemma.split(/[ -]/);
     if (words.length === 1) {
       return readWord(lemma);
     }
-    const readings = words.map(word => {
-      if (!wordReadings.has(word)) {
-        wordReadings.set(word, word === 'a' ? 'ə' : readWord(word));
-      }
-      return wordReadings.get(word);
-    });
+    const readings = words.map(word =>
+      word === 'a' ? 'ə' : readPhraseWord(word),
+    );
     return readings.every(Boolean) ? readings.join(' ') : null;
   };
 }
@@ -111,7 +131,7 @@ function buildEntry(
     headword: (isProperName ? nameSpelling : row.word).trim(),
     kind: row.revision?.kind ?? classifyLemma(lemma, wordNet),
     reading,
-    sensesZh: translation.senses,
+    sensesZh: orderChineseSenses(translation.senses, senses),
     sensesEn: definitionEn
       ? [{partOfSpeech: null, glosses: [definitionEn]}]
       : groupEnglishSenses(senses),

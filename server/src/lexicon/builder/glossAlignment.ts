@@ -11,6 +11,9 @@ interface Evidence {
   weight: number;
 }
 
+type GlossScores = Map<string, number>;
+
+const WORDNET_CLASSES = new Set<string | null>(['n', 'v', 'adj', 'adv']);
 const WEIGHTS = {synonym: 1, definition: 0.7, broader: 0.5, related: 0.5};
 const SUBSTRING_SIMILARITY = 0.6;
 const CHARACTER_SIMILARITY = 0.4;
@@ -45,32 +48,42 @@ function scoreGloss(gloss: string, evidence: Evidence[]): number {
 }
 
 function listGlosses(groups: SenseGroup[], synset: SourceSynset): string[] {
-  return groups
-    .filter(({partOfSpeech}) =>
-      [synset.partOfSpeech, 'abbr', null].includes(partOfSpeech),
-    )
-    .flatMap(({glosses}) => glosses);
+  const matching = groups.filter(
+    ({partOfSpeech}) => partOfSpeech === synset.partOfSpeech,
+  );
+  // WordNet files numerals, interjections and the like under its four classes.
+  const unclassified = groups.filter(
+    ({partOfSpeech}) => !WORDNET_CLASSES.has(partOfSpeech),
+  );
+  return (matching.length > 0 ? matching : unclassified).flatMap(
+    ({glosses}) => glosses,
+  );
 }
 
+/** Senses compete: a gloss counts less where another sense has more evidence for it. */
 function selectGlosses(
-  glosses: string[],
-  evidence: Evidence[],
-  orderWeight: number,
+  scores: GlossScores,
+  allScores: GlossScores[],
 ): string | null {
-  const [best, second] = glosses
-    .map((gloss, index) => ({
+  const [best, second] = [...scores]
+    .map(([gloss, score]) => ({
       gloss,
-      score: scoreGloss(gloss, evidence) + orderWeight / (index + 1),
+      score:
+        score *
+        Math.sqrt(
+          score / Math.max(...allScores.map(other => other.get(gloss) ?? 0)),
+        ),
     }))
     .sort((left, right) => right.score - left.score);
   if (!best || !second) {
     return best?.gloss ?? null;
   }
   const pair = `${best.gloss}，${second.gloss}`;
-  return second.score >= best.score * MIN_SECOND_GLOSS_SHARE &&
-    pair.length <= MAX_MEANING_LENGTH
-    ? pair
-    : best.gloss;
+  const isSecondUseful =
+    second.score >= best.score * MIN_SECOND_GLOSS_SHARE &&
+    pair.length <= MAX_MEANING_LENGTH &&
+    getGlossStem(second.gloss) !== getGlossStem(best.gloss);
+  return isSecondUseful ? pair : best.gloss;
 }
 
 /**
@@ -119,22 +132,35 @@ export function createGlossAligner(
     );
   }
 
-  return function alignGlosses({entry, senses}: BuiltEntry): (string | null)[] {
-    return senses.map(({synset, meaningZh}) => {
-      if (meaningZh) {
-        return meaningZh;
-      }
-      const ownGlosses = listGlosses(entry.sensesZh, synset);
-      const glosses =
-        ownGlosses.length > 0 ? ownGlosses : listSynonymGlosses(synset);
-      const firstSense = senses.find(
-        sense => sense.synset.partOfSpeech === synset.partOfSpeech,
-      );
-      return selectGlosses(
-        glosses,
-        glosses.length > 1 ? collectEvidence(entry.lemma, synset) : [],
-        firstSense?.synset === synset ? FIRST_SENSE_ORDER_WEIGHT : ORDER_WEIGHT,
-      );
-    });
+  function scoreGlosses(
+    {entry, senses}: BuiltEntry,
+    synset: SourceSynset,
+  ): GlossScores {
+    const ownGlosses = listGlosses(entry.sensesZh, synset);
+    const glosses =
+      ownGlosses.length > 0 ? ownGlosses : listSynonymGlosses(synset);
+    const evidence =
+      glosses.length > 1 ? collectEvidence(entry.lemma, synset) : [];
+    const firstSense = senses.find(
+      sense => sense.synset.partOfSpeech === synset.partOfSpeech,
+    );
+    const orderWeight =
+      firstSense?.synset === synset ? FIRST_SENSE_ORDER_WEIGHT : ORDER_WEIGHT;
+    return new Map(
+      glosses.map((gloss, index) => [
+        gloss,
+        scoreGloss(gloss, evidence) + orderWeight / (index + 1),
+      ]),
+    );
+  }
+
+  return function alignGlosses(built: BuiltEntry): (string | null)[] {
+    const allScores = built.senses.map(({synset}) =>
+      scoreGlosses(built, synset),
+    );
+    return allScores.map(
+      (scores, index) =>
+        built.senses[index]?.meaningZh ?? selectGlosses(scores, allScores),
+    );
   };
 }

@@ -7,6 +7,7 @@ import type {WordNet} from './wordNet';
 /** Past, past participle, -ing, third person, plural, comparative, superlative. */
 const INFLECTION_CODE = /^[pdi3srt]$/;
 const UNRANKED = 1_000_000;
+const MAX_PARTICIPLE_RANK = 30_000;
 /** A base form this many times rarer than another reading of the form is noise. */
 const MAX_RANK_RATIO = 20;
 
@@ -33,10 +34,18 @@ function listRowInflections(key: string, row: EcdictRow): Inflection[] {
   return inflections;
 }
 
-/** ECDICT inflects mechanically: "is" is the plural of "i", and "his" of "hi". */
+/** ECDICT inflects mechanically: "his" is the plural of "hi", and "feed" the past of "fee". */
 function isPlausible([form, lemma, code]: Inflection, rows: Rows): boolean {
   const isLetterPlural = lemma.length <= 2 && form === `${lemma}s` && !!code;
-  return form !== lemma && form !== '' && rows.has(lemma) && !isLetterPlural;
+  const isFalsePast =
+    form.endsWith('eed') && !!rows.get(form)?.exchange.includes(`3:${form}s`);
+  return (
+    form !== lemma &&
+    form !== '' &&
+    rows.has(lemma) &&
+    !isLetterPlural &&
+    !isFalsePast
+  );
 }
 
 /** Whether an inflected form is also a word of its own, as "saw" and "glasses" are. */
@@ -49,7 +58,12 @@ export function isHeadword(
     return true;
   }
   const isMarked = Number(row.collins) > 0 || Number(row.oxford) > 0;
-  if (!isMarked && !wordNet.sensesByLemma.has(form)) {
+  // WordNet lists most participles as adjectives, but few plurals as nouns.
+  const isEstablished =
+    form.endsWith('s') ||
+    row.tag !== '' ||
+    (Number(row.frq) || UNRANKED) <= MAX_PARTICIPLE_RANK;
+  if (!isMarked && !(isEstablished && wordNet.sensesByLemma.has(form))) {
     return false;
   }
   const {isTechnical, isName, baseForms} = parseTranslation(row.translation);

@@ -1,3 +1,4 @@
+import {memoize} from '../memoize';
 import {getFrequencyRank} from './ecdict';
 import type {Sources} from './entries';
 import type {SourceSynset} from './wordNet';
@@ -22,7 +23,7 @@ export type KeywordExtractor = (text: string) => string[];
 
 /** Returns a function that lists the base forms of a text's content words. */
 export function createKeywordExtractor(sources: Sources): KeywordExtractor {
-  const keywordsByWord = new Map<string, string[]>();
+  const getWordKeywords = memoize(listWordKeywords);
 
   function listWordKeywords(word: string): string[] {
     const lemmas = [word, ...(sources.baseForms.get(word)?.slice(0, 1) ?? [])];
@@ -40,10 +41,9 @@ export function createKeywordExtractor(sources: Sources): KeywordExtractor {
   return text => {
     const keywords = new Set<string>();
     for (const word of text.toLowerCase().match(/[a-z]{3,}/g) ?? []) {
-      if (!keywordsByWord.has(word)) {
-        keywordsByWord.set(word, listWordKeywords(word));
+      for (const keyword of getWordKeywords(word)) {
+        keywords.add(keyword);
       }
-      keywordsByWord.get(word)?.forEach(keyword => keywords.add(keyword));
     }
     return [...keywords];
   };

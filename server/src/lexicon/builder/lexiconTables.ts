@@ -23,7 +23,6 @@ export const LEXICON_SCHEMA = `
   CREATE TABLE inflections (
     form TEXT, position INTEGER, lemma TEXT, PRIMARY KEY (form, position)
   ) WITHOUT ROWID;
-  CREATE INDEX inflections_by_lemma ON inflections (lemma);
   CREATE TABLE synsets (
     id INTEGER PRIMARY KEY, part_of_speech TEXT, lemmas TEXT, definition TEXT,
     keywords TEXT, related_keywords TEXT
@@ -76,7 +75,9 @@ export function insertSynsets(
       extractKeywords(`${lemmas} ${definition} ${examples}`),
     );
   }
-  for (const synset of synsets.values()) {
+  for (const synset of [...synsets.values()].sort(
+    (left, right) => left.id - right.id,
+  )) {
     const keywords = keywordsById.get(synset.id) ?? [];
     // Keywords only tell the senses of one word apart.
     const isAmbiguous = synset.lemmas.some(

@@ -15,7 +15,7 @@ const IPA_WORD = /^[a-zæɑɒɔəɜɪʊʌðŋʃʒθɡˈˌː]+$/;
 
 /** Converts ARPAbet, such as "HH EH1 Z AH0 T EY2 T", to the IPA of learners' dictionaries. */
 export function convertArpabetToIpa(arpabet: string): string {
-  const phones = arpabet.replace(/ #.*/, '').split(' ');
+  const phones = arpabet.replace(/ #.*/, '').replace(/IY2$/, 'IY0').split(' ');
   const isMonosyllable = phones.filter(phone => /\d/.test(phone)).length === 1;
   const primaryIndex = phones.findLastIndex(phone => phone.endsWith('1'));
   let ipa = '';
@@ -48,7 +48,8 @@ function convertEcdictPhonetic(phonetic: string): string | null {
     .replace(/ɒ(?=[ːi])/g, 'ɔ')
     .replace(/ɔ(?![ːiɪ])/g, 'ɒ')
     .replace(/(?<=[aeɔ])i|i(?!ː|$)/g, 'ɪ')
-    .replace(/u(?!ː)/g, 'ʊ');
+    .replace(/u(?!ː)/g, 'ʊ')
+    .replace(/(?<![aeɔ])ɪ$/, 'i');
   return IPA_WORD.test(ipa) ? ipa : null;
 }
 
