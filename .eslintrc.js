@@ -13,10 +13,6 @@ const restrictions = {
     group: ['**/native/**', '!@*/native/**'],
     message: 'Only index.js imports src/native. Use the Platform interfaces.',
   },
-  iconIndex: {
-    group: ['lucide-react-native'],
-    message: 'Register the icon in src/ui/icons.',
-  },
   app: {group: ['@app/*'], message: 'Imports go app → features → ui → core.'},
   features: {
     group: ['@features/*'],
@@ -34,18 +30,26 @@ const restrictions = {
   },
 };
 
+const ICON_INDEX = {
+  name: 'lucide-react-native',
+  message:
+    'The index bundles every icon. Import lucide-react-native/icons/NAME.',
+};
+
 function restrictImports(files, restrictionNames) {
   const patterns = restrictionNames.map(name => restrictions[name]);
   return {
     files,
     excludedFiles: TEST_FILES,
-    rules: {'no-restricted-imports': ['error', {patterns}]},
+    rules: {
+      'no-restricted-imports': ['error', {patterns, paths: [ICON_INDEX]}],
+    },
   };
 }
 
 const APP_LAYER = ['development', 'server', 'native', 'featureInternals'];
 const UI_LAYER = [...APP_LAYER, 'app', 'features'];
-const CORE_LAYER = [...UI_LAYER, 'ui', 'iconIndex'];
+const CORE_LAYER = [...UI_LAYER, 'ui'];
 
 module.exports = {
   root: true,
@@ -108,8 +112,8 @@ module.exports = {
     },
     restrictImports(['dev/**'], ['server']),
     restrictImports(['src/native/**'], ['development', 'server', 'features']),
-    restrictImports(['src/app/**'], [...APP_LAYER, 'iconIndex']),
-    restrictImports(['src/features/**'], [...APP_LAYER, 'app', 'iconIndex']),
+    restrictImports(['src/app/**'], APP_LAYER),
+    restrictImports(['src/features/**'], [...APP_LAYER, 'app']),
     restrictImports(['src/ui/**'], UI_LAYER),
     restrictImports(['src/core/**'], CORE_LAYER),
     restrictImports(

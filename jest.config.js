@@ -11,11 +11,17 @@ const ES_MODULE_PACKAGES = [
 ];
 
 const sharedOptions = {
-  roots: ['<rootDir>/src', '<rootDir>/packages', '<rootDir>/dev'],
+  roots: [
+    '<rootDir>/src',
+    '<rootDir>/packages',
+    '<rootDir>/dev',
+    '<rootDir>/scripts',
+  ],
   transformIgnorePatterns: [`node_modules/(?!${ES_MODULE_PACKAGES.join('|')})`],
 };
 
 module.exports = {
+  testTimeout: 60_000,
   projects: [
     {
       ...sharedOptions,
@@ -26,6 +32,9 @@ module.exports = {
       ...sharedOptions,
       displayName: 'components',
       preset: '@react-native/jest-preset',
+      resolver: 'react-native-reanimated/jest/resolver',
+      transform: {'\\.mjs$': 'babel-jest'},
+      setupFilesAfterEnv: ['<rootDir>/dev/testing/setUpComponents.ts'],
       testMatch: ['**/__tests__/**/*.test.tsx'],
     },
   ],

@@ -33,4 +33,6 @@ export interface Platform {
   WebView: ComponentType<WebViewProps>;
   /** Returns the phone's BCP 47 language tags in order of preference. */
   getLanguageTags(): string[];
+  /** Returns the body to give XMLHttpRequest for `text` under `Content-Encoding: gzip`. */
+  encodeGzipBody(text: string): string | ArrayBuffer;
 }

@@ -1,0 +1,21 @@
+import auth from './auth.json';
+import common from './common.json';
+import importing from './import.json';
+import library from './library.json';
+import lookup from './lookup.json';
+import phrases from './phrases.json';
+import reader from './reader.json';
+import review from './review.json';
+import settings from './settings.json';
+
+export const en = {
+  auth,
+  common,
+  import: importing,
+  library,
+  lookup,
+  phrases,
+  reader,
+  review,
+  settings,
+};

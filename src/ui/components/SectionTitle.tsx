@@ -1,0 +1,21 @@
+import type {PropsWithChildren} from 'react';
+import {View} from 'react-native';
+
+import {useTheme} from '../theme';
+import {Text} from './Text';
+
+/** The heading above a group. `children` follow it on the same line. */
+export function SectionTitle({
+  title,
+  children,
+}: PropsWithChildren<{title: string}>) {
+  const {tw} = useTheme();
+  return (
+    <View style={tw`flex-row items-center gap-2 px-1`}>
+      <Text role="heading" variant="subheading" style={tw`flex-1`}>
+        {title}
+      </Text>
+      {children}
+    </View>
+  );
+}

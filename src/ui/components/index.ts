@@ -1,0 +1,31 @@
+export {Button} from './Button';
+export {Card, PressableCard} from './Card';
+export {EmptyState} from './EmptyState';
+export {ErrorState} from './ErrorState';
+export {ErrorText} from './ErrorText';
+export {FormInput} from './FormInput';
+export {StackHeader, TabHeader} from './Header';
+export {Icon, type IconComponent} from './Icon';
+export {IconBadge} from './IconBadge';
+export {Input} from './Input';
+export {ListGroup, ListGroupItem} from './ListGroup';
+export {ListRow} from './ListRow';
+export {LoadingState} from './LoadingState';
+export {Notice} from './Notice';
+export {Pill} from './Pill';
+export {ProgressBar} from './ProgressBar';
+export {QueryFallback} from './QueryFallback';
+export {RoundButton} from './RoundButton';
+export {
+  Screen,
+  ScreenFooter,
+  ScreenScrollView,
+  useBottomPadding,
+} from './Screen';
+export {SearchInput} from './SearchInput';
+export {SectionTitle} from './SectionTitle';
+export {SwitchRow} from './SwitchRow';
+export {Tag} from './Tag';
+export {Text, type TextVariant} from './Text';
+export {Touchable} from './Touchable';
+export {TrailIllustration} from './TrailIllustration';

@@ -1,0 +1,129 @@
+import BottomSheet, {
+  BottomSheetBackdrop,
+  type BottomSheetBackdropProps,
+  BottomSheetScrollView,
+} from '@gorhom/bottom-sheet';
+import X from 'lucide-react-native/icons/x';
+import {
+  createContext,
+  type PropsWithChildren,
+  use,
+  useCallback,
+  useEffect,
+  useRef,
+} from 'react';
+import {useTranslation} from 'react-i18next';
+import {Keyboard, View} from 'react-native';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+
+import {RoundButton, Text} from '../components';
+import {useTheme} from '../theme';
+import {Overlay} from './Overlay';
+
+const ANIMATION = {duration: 200};
+const TOP_MARGIN = 24;
+
+/** Slides the Sheet out, calls its `onClose` and then calls `onClosed`. */
+type CloseSheet = (onClosed?: () => void) => void;
+
+const CloseSheetContext = createContext<CloseSheet>(() => {
+  throw new Error('useCloseSheet requires a Sheet ancestor');
+});
+
+export function useCloseSheet(): CloseSheet {
+  return use(CloseSheetContext);
+}
+
+function Backdrop(props: BottomSheetBackdropProps) {
+  const {t} = useTranslation();
+  return (
+    <BottomSheetBackdrop
+      {...props}
+      accessibilityLabel={t('dismiss')}
+      accessibilityHint=""
+      appearsOnIndex={0}
+      disappearsOnIndex={-1}
+      opacity={0.3}
+    />
+  );
+}
+
+function Handle() {
+  const {tw} = useTheme();
+  return (
+    <View style={tw`my-2.5 h-1 w-10 self-center rounded-full bg-divider`} />
+  );
+}
+
+interface Props {
+  title?: string;
+  /** Called after the Sheet has slid out. The parent then unmounts it. */
+  onClose(): void;
+}
+
+/** A bottom sheet that opens when it mounts, fits its content and scrolls if it is too tall. */
+export function Sheet({title, onClose, children}: PropsWithChildren<Props>) {
+  const {tw} = useTheme();
+  const {t} = useTranslation();
+  const insets = useSafeAreaInsets();
+  const sheetRef = useRef<BottomSheet>(null);
+  const onClosedRef = useRef<() => void>(undefined);
+
+  const closeSheet = useCallback<CloseSheet>(onClosed => {
+    onClosedRef.current = onClosed;
+    sheetRef.current?.forceClose();
+  }, []);
+
+  useEffect(() => Keyboard.dismiss(), []);
+
+  return (
+    <Overlay onRequestClose={() => closeSheet()}>
+      <BottomSheet
+        ref={sheetRef}
+        accessible={false}
+        enablePanDownToClose
+        animationConfigs={ANIMATION}
+        topInset={insets.top + TOP_MARGIN}
+        backdropComponent={Backdrop}
+        handleComponent={Handle}
+        backgroundStyle={tw`rounded-t-xl bg-surface`}
+        onClose={() => {
+          onClose();
+          onClosedRef.current?.();
+        }}
+      >
+        <BottomSheetScrollView>
+          <View
+            style={[
+              tw`gap-3 px-5 pb-3`,
+              {
+                marginBottom: insets.bottom,
+                marginLeft: insets.left,
+                marginRight: insets.right,
+              },
+            ]}
+          >
+            {title !== undefined && (
+              <View style={tw`-mr-2 flex-row items-center gap-2`}>
+                <Text
+                  role="heading"
+                  variant="heading"
+                  numberOfLines={2}
+                  style={tw`flex-1`}
+                >
+                  {title}
+                </Text>
+                <RoundButton
+                  icon={X}
+                  label={t('close')}
+                  onPress={() => closeSheet()}
+                />
+              </View>
+            )}
+            <CloseSheetContext value={closeSheet}>{children}</CloseSheetContext>
+          </View>
+        </BottomSheetScrollView>
+      </BottomSheet>
+    </Overlay>
+  );
+}
