@@ -1,0 +1,38 @@
+import {createNativeStackNavigator} from '@react-navigation/native-stack';
+
+import {SignInScreen, VerifyCodeScreen} from '@features/auth';
+import {ImportScreen, PasteTextScreen} from '@features/import';
+import {EditPhraseScreen, WordDetailScreen} from '@features/phrases';
+import {ReaderScreen} from '@features/reader';
+import {ReviewSessionScreen} from '@features/review';
+import {SettingsScreen} from '@features/settings';
+import type {StackRoutes} from '@core/navigation';
+
+import {TabNavigator} from './TabNavigator';
+
+const Stack = createNativeStackNavigator<StackRoutes>();
+
+/**
+ * No screen uses a modal `presentation`: iOS would draw it above the sheets
+ * and dialogs, which are siblings of this navigator.
+ */
+export function RootNavigator({hasAccount}: {hasAccount: boolean}) {
+  return (
+    <Stack.Navigator screenOptions={{headerShown: false}}>
+      {hasAccount && (
+        <>
+          <Stack.Screen name="Tabs" component={TabNavigator} />
+          <Stack.Screen name="Import" component={ImportScreen} />
+          <Stack.Screen name="PasteText" component={PasteTextScreen} />
+          <Stack.Screen name="Reader" component={ReaderScreen} />
+          <Stack.Screen name="WordDetail" component={WordDetailScreen} />
+          <Stack.Screen name="EditPhrase" component={EditPhraseScreen} />
+          <Stack.Screen name="ReviewSession" component={ReviewSessionScreen} />
+          <Stack.Screen name="Settings" component={SettingsScreen} />
+        </>
+      )}
+      <Stack.Screen name="SignIn" component={SignInScreen} />
+      <Stack.Screen name="VerifyCode" component={VerifyCodeScreen} />
+    </Stack.Navigator>
+  );
+}

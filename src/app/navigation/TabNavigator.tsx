@@ -1,0 +1,27 @@
+import {
+  type BottomTabBarProps,
+  createBottomTabNavigator,
+} from '@react-navigation/bottom-tabs';
+
+import {LibraryScreen} from '@features/library';
+import {PhrasesScreen} from '@features/phrases';
+import {ReviewScreen} from '@features/review';
+import type {TabRoutes} from '@core/navigation';
+
+import {FloatingTabBar} from './FloatingTabBar';
+
+const Tab = createBottomTabNavigator<TabRoutes>();
+
+function renderTabBar(props: BottomTabBarProps) {
+  return <FloatingTabBar {...props} />;
+}
+
+export function TabNavigator() {
+  return (
+    <Tab.Navigator tabBar={renderTabBar} screenOptions={{headerShown: false}}>
+      <Tab.Screen name="Library" component={LibraryScreen} />
+      <Tab.Screen name="Phrases" component={PhrasesScreen} />
+      <Tab.Screen name="Review" component={ReviewScreen} />
+    </Tab.Navigator>
+  );
+}

@@ -1,0 +1,27 @@
+import {createPronouncer} from '@core/audio';
+import {createCoreLexicon, createLookupService} from '@core/lexicon';
+import type {Platform} from '@core/platform';
+import type {AppServices} from '@core/services';
+import {createSession} from '@core/session';
+import {createSettings} from '@core/settings';
+
+export function createAppServices(platform: Platform): AppServices {
+  const {api, session} = createSession(platform);
+  const settings = createSettings(platform.storage);
+  const coreLexicon = createCoreLexicon(platform, api);
+  return {
+    platform,
+    api,
+    session,
+    settings,
+    coreLexicon,
+    lookupService: createLookupService({
+      api,
+      getProviders: () => [coreLexicon],
+    }),
+    pronouncer: createPronouncer(
+      platform.speech,
+      () => settings.store.getState().voice,
+    ),
+  };
+}

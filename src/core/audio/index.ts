@@ -1,0 +1,1 @@
+export {createPronouncer, type Pronouncer} from './pronouncer';

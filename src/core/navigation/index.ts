@@ -1,0 +1,50 @@
+import {
+  type NavigatorScreenParams,
+  StackActions,
+  useNavigation,
+} from '@react-navigation/native';
+import type {NativeStackScreenProps} from '@react-navigation/native-stack';
+import {useCallback} from 'react';
+
+export type TabRoutes = {
+  Library: undefined;
+  /** `sourceId` filters the list to one Source. */
+  Phrases: {sourceId: string} | undefined;
+  Review: undefined;
+};
+
+export type StackRoutes = {
+  Tabs: NavigatorScreenParams<TabRoutes> | undefined;
+  SignIn: undefined;
+  VerifyCode: {email: string; resendAt: number};
+  Import: {folderId: string | null};
+  PasteText: {folderId: string | null};
+  /** With `sentenceId`, highlights that Sentence and leaves the reading position alone. */
+  Reader: {sourceId: string; sentenceId?: string};
+  WordDetail: {phraseId: string};
+  EditPhrase: {phraseId: string};
+  ReviewSession: undefined;
+  Settings: undefined;
+};
+
+export type ScreenProps<Name extends keyof StackRoutes> =
+  NativeStackScreenProps<StackRoutes, Name>;
+
+declare global {
+  namespace ReactNavigation {
+    interface RootParamList extends StackRoutes {}
+  }
+}
+
+/**
+ * Returns a function that pushes a screen even if one of that name is on top.
+ * Unlike `navigation.push`, it also works inside a sheet.
+ */
+export function usePushScreen() {
+  const navigation = useNavigation();
+  return useCallback(
+    <Name extends keyof StackRoutes>(name: Name, params: StackRoutes[Name]) =>
+      navigation.dispatch(StackActions.push(name, params)),
+    [navigation],
+  );
+}

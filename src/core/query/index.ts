@@ -1,0 +1,3 @@
+export {useDatabaseQuery, usePagedDatabaseQuery} from './hooks';
+export {invalidateQueriesOnCommit} from './invalidation';
+export {createQueryClient, subscribeToUnhandledErrors} from './queryClient';

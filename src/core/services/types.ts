@@ -1,0 +1,29 @@
+import type {Account} from '@core/account';
+import type {ApiClient} from '@core/api';
+import type {Pronouncer} from '@core/audio';
+import type {Importer} from '@core/corpus';
+import type {CoreLexicon, LookupService} from '@core/lexicon';
+import type {Platform} from '@core/platform';
+import type {Session} from '@core/session';
+import type {Settings, StudySettings} from '@core/settings';
+
+/** The services that live as long as the app. */
+export interface AppServices {
+  platform: Platform;
+  api: ApiClient;
+  session: Session;
+  settings: Settings;
+  pronouncer: Pronouncer;
+  coreLexicon: CoreLexicon;
+  lookupService: LookupService;
+}
+
+/** The parameters of each kind of request that can wait for a connection. */
+export interface QueuedRequests {
+  updateUser: Partial<StudySettings>;
+}
+
+/** The services of the signed-in user or of the guest. */
+export interface AccountServices extends Account<QueuedRequests> {
+  importer: Importer;
+}

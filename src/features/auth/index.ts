@@ -1,0 +1,2 @@
+export {SignInScreen} from './screens/SignInScreen';
+export {VerifyCodeScreen} from './screens/VerifyCodeScreen';

@@ -1,0 +1,2 @@
+export {ImportScreen} from './screens/ImportScreen';
+export {PasteTextScreen} from './screens/PasteTextScreen';

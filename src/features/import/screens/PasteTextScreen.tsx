@@ -1,0 +1,5 @@
+import {Screen} from '@ui/components';
+
+export function PasteTextScreen() {
+  return <Screen testID="paste-text-screen" />;
+}

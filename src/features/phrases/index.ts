@@ -1,0 +1,3 @@
+export {EditPhraseScreen} from './screens/EditPhraseScreen';
+export {PhrasesScreen} from './screens/PhrasesScreen';
+export {WordDetailScreen} from './screens/WordDetailScreen';

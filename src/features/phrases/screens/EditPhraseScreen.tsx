@@ -1,0 +1,5 @@
+import {Screen} from '@ui/components';
+
+export function EditPhraseScreen() {
+  return <Screen testID="edit-phrase-screen" />;
+}

@@ -1,0 +1,5 @@
+import {Screen} from '@ui/components';
+
+export function PhrasesScreen() {
+  return <Screen testID="phrases-screen" />;
+}

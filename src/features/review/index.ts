@@ -1,0 +1,2 @@
+export {ReviewScreen} from './screens/ReviewScreen';
+export {ReviewSessionScreen} from './screens/ReviewSessionScreen';

@@ -1,0 +1,5 @@
+import {Screen} from '@ui/components';
+
+export function ReviewScreen() {
+  return <Screen testID="review-screen" />;
+}

@@ -1,0 +1,5 @@
+import {Screen} from '@ui/components';
+
+export function SettingsScreen() {
+  return <Screen testID="settings-screen" />;
+}
