@@ -163,6 +163,14 @@ CREATE TABLE applied_changes (
   PRIMARY KEY (user_id, change_id)
 ) WITHOUT ROWID;
 
+-- The fields that a learner has edited in the current epoch.
+CREATE TABLE edited_fields (
+  user_id TEXT NOT NULL REFERENCES users (id) ON DELETE CASCADE,
+  record_id TEXT NOT NULL,
+  field TEXT NOT NULL,
+  PRIMARY KEY (user_id, record_id, field)
+) WITHOUT ROWID;
+
 -- Deleted Sources that still have Sentences.
 CREATE TABLE source_purges (
   user_id TEXT NOT NULL REFERENCES users (id) ON DELETE CASCADE,

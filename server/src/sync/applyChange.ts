@@ -5,18 +5,14 @@ import type {
   RecordsByEntity,
 } from '@phrasetrail/corpus';
 
-import {
-  findRecord,
-  hasRecord,
-  insertRecords,
-  updateRecord,
-} from '../records/repository';
+import {findRecord, insertRecords, updateRecord} from '../records/repository';
 import {
   deleteTombstone,
   findTombstone,
   replaceWithTombstone,
   resolveId,
 } from '../records/tombstones';
+import {getEditedFields, markFieldsEdited} from './editedFields';
 import {ENTITY_RULES} from './rules';
 import type {SyncContext} from './rules/types';
 
@@ -84,26 +80,41 @@ function applyInsert<Entity extends EntityName>(
   }
 }
 
+/** Writes `sentFields`, except for ids and `ignoredFields`. */
+function writeFields<Entity extends EntityName>(
+  context: SyncContext,
+  entity: Entity,
+  stored: RecordsByEntity[Entity],
+  sentFields: object,
+  ignoredFields: string[] = [],
+): void {
+  const {parents = {}, update} = ENTITY_RULES[entity];
+  const omittedFields = ['id', ...Object.keys(parents), ...ignoredFields];
+  const fields = Object.fromEntries(
+    Object.entries(sentFields).filter(
+      ([field]) => !omittedFields.includes(field),
+    ),
+  ) as RecordFields<Entity>;
+  if (update) {
+    update(context, stored, fields);
+  } else {
+    updateRecord(context, entity, stored.id, fields);
+  }
+}
+
 function applyUpdate<Entity extends EntityName>(
   context: SyncContext,
   entity: Entity,
   sentId: string,
-  sentFields: RecordFields<Entity>,
+  fields: RecordFields<Entity>,
 ): void {
-  const {parents = {}, update, dropUpdate} = ENTITY_RULES[entity];
-  const fields = Object.fromEntries(
-    Object.entries(sentFields).filter(
-      ([field]) => field !== 'id' && !(field in parents),
-    ),
-  ) as RecordFields<Entity>;
   const id = resolveId(context, entity, sentId);
   const stored = id && findRecord(context, entity, id);
-  if (!stored) {
-    dropUpdate?.(context, fields);
-  } else if (update) {
-    update(context, stored, fields);
+  if (stored) {
+    writeFields(context, entity, stored, fields);
+    markFieldsEdited(context, stored.id, Object.keys(fields));
   } else {
-    updateRecord(context, entity, stored.id, fields);
+    ENTITY_RULES[entity].dropUpdate?.(context, fields);
   }
 }
 
@@ -135,10 +146,12 @@ export function applyChange(context: SyncContext, change: Change): void {
       break;
     default:
       for (const record of change.records) {
-        if (!hasRecord(context, entity, record.id)) {
+        const stored = findRecord(context, entity, record.id);
+        if (!stored) {
           applyInsert(context, entity, record);
         } else if (change.operation === 'upsert') {
-          applyUpdate(context, entity, record.id, record);
+          const editedFields = getEditedFields(context, record.id);
+          writeFields(context, entity, stored, record, editedFields);
         }
       }
   }

@@ -13,6 +13,7 @@ export function rotateEpoch(database: Database): void {
   database.write(() => {
     database.modify('UPDATE sync_epoch SET epoch = lower(hex(randomblob(8)))');
     database.modify('UPDATE revisions SET epoch_revision = revision');
+    database.modify('DELETE FROM edited_fields');
   });
 }
 

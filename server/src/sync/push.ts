@@ -4,6 +4,7 @@ import {type Change, groupIntoTransactions} from '@phrasetrail/corpus';
 import Sqlite from 'better-sqlite3';
 
 import {getRevision} from '../records/revisions';
+import {resolveId} from '../records/tombstones';
 import {applyChange} from './applyChange';
 import type {Cursor} from './cursor';
 import {startExtractions} from './rules/sources';
@@ -54,15 +55,25 @@ function markApplied(
   return insertedRowCount === 1;
 }
 
+/** A replay has no effect, except on a record that the server refused the first time. */
 function applyOnce(context: SyncContext, change: IdentifiedChange): void {
-  const isIdempotent =
-    change.operation === 'insert' || change.operation === 'delete';
+  const {changeId} = change;
+  if (change.operation === 'upsert' && !markApplied(context, changeId)) {
+    applyChange(context, {...change, operation: 'insert'});
+    return;
+  }
+  const isReplayedUpdate =
+    change.operation === 'update' &&
+    resolveId(context, change.entity, change.id) !== null &&
+    !markApplied(context, changeId);
+  if (!isReplayedUpdate) {
+    applyChange(context, change);
+  }
+}
+
+function applyOrReject(context: SyncContext, change: IdentifiedChange): void {
   try {
-    context.database.write(() => {
-      if (isIdempotent || markApplied(context, change.changeId)) {
-        applyChange(context, change);
-      }
-    });
+    context.database.write(() => applyOnce(context, change));
   } catch (error) {
     // A constraint fails on every retry. Any other error, such as a full disk, fails the request.
     if (
@@ -101,7 +112,7 @@ export async function pushChanges(
   for (const group of groupIntoTransactions(changes, TRANSACTION_ROW_COUNT)) {
     context.database.write(() => {
       const canSkipSentences = hasAllSentences(context, cursor);
-      group.forEach(change => applyOnce(context, change));
+      group.forEach(change => applyOrReject(context, change));
       startExtractions(context);
       if (canSkipSentences) {
         cursor.revisions.sentence = getRevision(context);

@@ -15,6 +15,7 @@ import {
 } from '../../records/repository';
 import {replaceWithTombstone} from '../../records/tombstones';
 import type {UserScope} from '../../records/userScope';
+import {markFieldsEdited} from '../editedFields';
 import {mergeIntoExistingCard} from './cards';
 import {mergeIntoExistingOccurrence} from './occurrences';
 import type {EntityRules, SyncContext} from './types';
@@ -99,6 +100,8 @@ function updatePhrase(
 
   const {state = phrase.state} = newFields;
   if (state === 'saved' && (isRenamed || phrase.state !== 'saved')) {
+    // A save that arrives through a merge is an edit too.
+    markFieldsEdited(context, phrase.id, ['state', 'origin']);
     enqueueLemmaSearch(context.jobQueue, context.userId, phrase.id);
   }
 }
