@@ -3,6 +3,8 @@ import {join} from 'node:path';
 import type {Logger} from 'pino';
 
 import type {Database} from '../database/database';
+import type {ExtractionFunctions} from '../extraction/jobFunctions';
+import {extractionHandler, lemmaSearchHandler} from '../extraction/jobHandlers';
 import {SERVER_DIRECTORY} from '../paths';
 import {createJobRunner} from './jobRunner';
 import {hasJobs, insertJob} from './repository';
@@ -39,9 +41,9 @@ export function createJobQueue({
   const {database, logger} = dependencies;
   // Each runner has its own pool, so its jobs never delay those of another.
   const runners = [
-    createJobRunner({
+    createJobRunner<ExtractionFunctions>({
       ...dependencies,
-      handlers: [],
+      handlers: [extractionHandler, lemmaSearchHandler],
       // These jobs send one page at a time, so several share a thread evenly.
       maxConcurrentUsers: 4,
       pool: createWorkerPool({

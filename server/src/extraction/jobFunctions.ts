@@ -1,0 +1,116 @@
+import {setImmediate} from 'node:timers/promises';
+
+import {
+  BATCH_SIZE,
+  createPhraseFields,
+  type OccurrenceRecord,
+  type PhraseFields,
+} from '@phrasetrail/corpus';
+
+import {createSenseRanker} from '../explanation/senseRanker';
+import type {JobControls} from '../jobs/types';
+import type {Lexicon} from '../lexicon/types';
+import {memoize} from '../memoize';
+import type {WordMatch} from './expressionMatcher';
+import {createExtractor, getSpans} from './extractor';
+import type {SavedLemma} from './lemmaMatcher';
+import {getDifficulty, isAboveLevel, type Level} from './level';
+import type {Word} from './matching/sentenceAnalyzer';
+
+export type ExtractionFunctions = ReturnType<typeof createExtractionFunctions>;
+
+interface SearchInput {
+  texts: string[];
+  savedLemmas: SavedLemma[];
+}
+
+export interface FoundOccurrence extends Pick<
+  OccurrenceRecord,
+  'spans' | 'meaningZh' | 'meaningEn'
+> {
+  /** The index of the sentence in the input's `texts`. */
+  textIndex: number;
+  lemma: string;
+}
+
+export interface PageResult {
+  occurrences: FoundOccurrence[];
+  /** The lemmas that may become new Phrases. */
+  suggestions: Map<string, PhraseFields>;
+}
+
+export function createExtractionFunctions(lexicon: Lexicon) {
+  const extractor = createExtractor(lexicon);
+  const senseRanker = createSenseRanker(lexicon);
+  const getCachedDifficulty = memoize(lemma => getDifficulty(lexicon, lemma));
+
+  function findInText(
+    text: string,
+    matchWords: (words: Word[]) => WordMatch[],
+  ) {
+    const {words, tokens} = extractor.analyzeSentence(text);
+    return matchWords(words).map(({lemma, wordIndexes}) => {
+      const spans = getSpans(words, wordIndexes);
+      const [meaning] = senseRanker.rankSenses({lemma, tokens, spans});
+      const {meaningZh = null, meaningEn = null} = meaning ?? {};
+      return {lemma, spans, meaningZh, meaningEn};
+    });
+  }
+
+  async function findInTexts(
+    texts: string[],
+    {signal, reportProgress}: JobControls,
+    findOccurrences: (text: string) => Omit<FoundOccurrence, 'textIndex'>[],
+  ): Promise<FoundOccurrence[]> {
+    const occurrences: FoundOccurrence[] = [];
+    for (const [textIndex, text] of texts.entries()) {
+      if (textIndex % BATCH_SIZE === 0) {
+        reportProgress(textIndex / texts.length);
+        await setImmediate();
+        signal.throwIfAborted();
+      }
+      for (const occurrence of findOccurrences(text)) {
+        occurrences.push({...occurrence, textIndex});
+      }
+    }
+    return occurrences;
+  }
+
+  return {
+    /** Finds the saved lemmas, and everything above `level`. */
+    async extractPhrases(
+      {texts, savedLemmas, level}: SearchInput & {level: Level},
+      controls: JobControls,
+    ): Promise<PageResult> {
+      const {matchLemmas} = extractor.createLemmaMatcher(savedLemmas);
+      const isSuggested = ({lemma}: {lemma: string}) =>
+        isAboveLevel(getCachedDifficulty(lemma), level);
+      const occurrences = await findInTexts(texts, controls, text =>
+        findInText(text, words => [
+          ...extractor.matchPhrases(words).filter(isSuggested),
+          ...matchLemmas(words),
+        ]),
+      );
+      const newLemmas = new Set(occurrences.map(({lemma}) => lemma));
+      savedLemmas.forEach(({lemma}) => newLemmas.delete(lemma));
+      const suggestions = new Map(
+        [...newLemmas]
+          .flatMap(lemma => lexicon.findEntry(lemma) ?? [])
+          .map(entry => [entry.lemma, createPhraseFields(entry)]),
+      );
+      return {occurrences, suggestions};
+    },
+
+    /** Finds the saved lemmas only. */
+    async searchLemmas(
+      {texts, savedLemmas}: SearchInput,
+      controls: JobControls,
+    ): Promise<PageResult> {
+      const {canMatch, matchLemmas} = extractor.createLemmaMatcher(savedLemmas);
+      const occurrences = await findInTexts(texts, controls, text =>
+        canMatch(text) ? findInText(text, matchLemmas) : [],
+      );
+      return {occurrences, suggestions: new Map()};
+    },
+  };
+}

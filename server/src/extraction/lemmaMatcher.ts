@@ -1,0 +1,138 @@
+import type {Lexicon} from '../lexicon/types';
+import {memoize} from '../memoize';
+import type {Expression} from './expressionData';
+import type {WordMatch} from './expressionMatcher';
+import {derivePattern, splitLemma} from './matching/derivePattern';
+import {matchPattern} from './matching/matchPattern';
+import {
+  getRequiredElements,
+  parsePattern,
+  type Pattern,
+} from './matching/pattern';
+import type {SentenceAnalyzer, Word} from './matching/sentenceAnalyzer';
+import {FUNCTION_WORDS} from './wordLists';
+import {listLemmaCandidates, type PhraseRecord} from '@phrasetrail/corpus';
+import {tokenize} from '@phrasetrail/text';
+
+const MAX_SKIPPED_IMPORT_RANK = 2000;
+
+export type SavedLemma = Pick<PhraseRecord, 'lemma' | 'origin'>;
+
+export interface LemmaMatcher {
+  /** False only if `text` has none of the lemmas. It does not tag. */
+  canMatch(text: string): boolean;
+  matchLemmas(words: Word[]): WordMatch[];
+}
+
+interface Query {
+  lemma: string;
+  /** Null for a single word. */
+  pattern: Pattern | null;
+  /** Every match has one of these words or an inflection of one. */
+  anchors: string[];
+}
+
+/** The longest word stands in for the rarest. */
+function selectAnchors(pattern: Pattern): string[] {
+  const getScore = ([word = '']: string[]) =>
+    FUNCTION_WORDS.has(word) ? 0 : word.length;
+  const [anchors = []] = getRequiredElements(pattern)
+    .map(element => element.keys)
+    .sort((left, right) => getScore(right) - getScore(left));
+  return anchors;
+}
+
+/**
+ * A regular inflection counts as itself and as its base ("obliged", "oblige").
+ * An irregular one is one or the other, by its tag ("saw", "see").
+ */
+function isFormOf(word: Word, lemma: string): boolean {
+  const isRegularBase = (baseForm: string) =>
+    listLemmaCandidates(word.bareKey).guessed.includes(baseForm);
+  if (lemma === word.lemma) {
+    return true;
+  }
+  if (lemma === word.key || lemma === word.bareKey) {
+    return word.defaultLemma !== lemma || isRegularBase(word.lemma);
+  }
+  return word.lemma === word.bareKey && isRegularBase(lemma);
+}
+
+/** Returns a function that creates the matcher for one learner's saved lemmas. */
+export function createLemmaMatcherFactory(
+  lexicon: Lexicon,
+  expressions: Expression[],
+  {getWordForm}: SentenceAnalyzer,
+): (savedLemmas: SavedLemma[]) => LemmaMatcher {
+  const patternsByLemma = new Map(
+    expressions.map(({lemma, patterns}) => [lemma, patterns]),
+  );
+
+  const isFrequent = memoize(lemma => {
+    const rank = lexicon.findEntry(lemma)?.frequencyRank ?? Infinity;
+    return rank <= MAX_SKIPPED_IMPORT_RANK;
+  });
+
+  const getQueries = memoize((lemma): Query[] => {
+    if (splitLemma(lemma).length < 2) {
+      return [{lemma, pattern: null, anchors: [lemma]}];
+    }
+    return (patternsByLemma.get(lemma) ?? [derivePattern(lexicon, lemma)])
+      .map(parsePattern)
+      .map(pattern => ({lemma, pattern, anchors: selectAnchors(pattern)}));
+  });
+
+  const listForms = memoize(text => {
+    const {key, bareKey, baseForms} = getWordForm(text);
+    return [...new Set([key, bareKey, ...baseForms])];
+  });
+
+  return savedLemmas => {
+    const queriesByAnchor = new Map<string, Query[]>();
+    const queries = savedLemmas
+      .filter(({lemma}) => !FUNCTION_WORDS.has(lemma))
+      .filter(({lemma, origin}) => origin !== 'imported' || !isFrequent(lemma))
+      .flatMap(({lemma}) => getQueries(lemma));
+    for (const query of queries) {
+      for (const anchor of query.anchors) {
+        queriesByAnchor.set(anchor, [
+          ...(queriesByAnchor.get(anchor) ?? []),
+          query,
+        ]);
+      }
+    }
+
+    function matchLemmas(words: Word[]): WordMatch[] {
+      const matches: WordMatch[] = [];
+      const lemmasByPattern = new Map<Pattern, string>();
+      for (const [index, word] of words.entries()) {
+        for (const form of listForms(word.text)) {
+          for (const {lemma, pattern} of queriesByAnchor.get(form) ?? []) {
+            if (pattern) {
+              lemmasByPattern.set(pattern, lemma);
+            } else if (isFormOf(word, lemma)) {
+              matches.push({lemma, wordIndexes: [index]});
+            }
+          }
+        }
+      }
+      for (const [pattern, lemma] of lemmasByPattern) {
+        for (const index of words.keys()) {
+          const wordIndexes = matchPattern(pattern, words, index);
+          if (wordIndexes) {
+            matches.push({lemma, wordIndexes});
+          }
+        }
+      }
+      return matches;
+    }
+
+    return {
+      matchLemmas,
+      canMatch: text =>
+        tokenize(text).some(token =>
+          listForms(token.text).some(form => queriesByAnchor.has(form)),
+        ),
+    };
+  };
+}

@@ -1,0 +1,133 @@
+import type {Lexicon, LexiconEntry, MultiWordEntry} from '../lexicon/types';
+import {
+  derivePattern,
+  isSlot,
+  isVerbPhrase,
+  splitLemma,
+  startsWithPreposition,
+} from './matching/derivePattern';
+import {
+  ADVERBIAL_PARTICLES,
+  isParticle,
+  PREPOSITIONS,
+} from './matching/wordClasses';
+import {FUNCTION_WORDS} from './wordLists';
+
+/** A rarer verb selects its preposition ("dispose of"); a commoner one takes any ("shop at"). */
+const MIN_PREPOSITIONAL_VERB_RANK = 2500;
+
+/** With these a particle is a direction ("walk in"), except where the data files say otherwise. */
+const MOTION_VERBS = new Set(
+  'come go get walk run drive ride move climb jump stay'.split(' '),
+);
+const ASPECTUAL_PARTICLES = new Set(['up', 'out', 'off', 'down']);
+
+function getGlossCharacters(entry: LexiconEntry | null): string[] {
+  const glosses = entry?.sensesZh.flatMap(group => group.glosses) ?? [];
+  return glosses.join('').match(/(?![的地得某人])\p{Script=Han}/gu) ?? [];
+}
+
+/** "open the door" (开门) translates "door" (门), whereas "hit the sack" (睡觉) has no sack. */
+function isLiteral(lexicon: Lexicon, entry: LexiconEntry, word: string) {
+  const wordCharacters = [word, ...lexicon.findBaseForms(word)].flatMap(lemma =>
+    getGlossCharacters(lexicon.findEntry(lemma)),
+  );
+  return getGlossCharacters(entry).some(character =>
+    wordCharacters.includes(character),
+  );
+}
+
+function isContentWord(word: string): boolean {
+  return !FUNCTION_WORDS.has(word) && !isSlot(word);
+}
+
+function deriveTwoWordVerbPattern(
+  lexicon: Lexicon,
+  [verb = '', complement = '']: string[],
+): string | null {
+  if (verb === 'be' || (MOTION_VERBS.has(verb) && isParticle(complement))) {
+    return null;
+  }
+  if (ADVERBIAL_PARTICLES.has(complement)) {
+    return `${verb}~ * ${complement}`;
+  }
+  const rank = lexicon.findEntry(verb)?.frequencyRank ?? Infinity;
+  if (rank >= MIN_PREPOSITIONAL_VERB_RANK) {
+    return `${verb}~ ${isParticle(complement) ? '* ' : ''}${complement}`;
+  }
+  if (isParticle(complement)) {
+    return `${verb}~ * ${complement} <intr>`;
+  }
+  return PREPOSITIONS.has(complement) ? null : `${verb}~ ${complement}`;
+}
+
+/** Judges an entry that only ECDICT has: most of those are free combinations. */
+function isIdiomatic(lexicon: Lexicon, entry: LexiconEntry): boolean {
+  const words = splitLemma(entry.lemma);
+  const contentWords = words.filter(isContentWord);
+  const isVerb = isVerbPhrase(lexicon, entry.lemma);
+  if (words.length === 2) {
+    return isVerb && ASPECTUAL_PARTICLES.has(words[1] ?? '');
+  }
+  const isFigurative = (word: string) => !isLiteral(lexicon, entry, word);
+  if (isVerb || startsWithPreposition(words) || words[0] === 'as') {
+    return contentWords.slice(1).some(isFigurative);
+  }
+  return (
+    words.length > 3 &&
+    contentWords.length > 1 &&
+    contentWords.every(isFigurative)
+  );
+}
+
+/**
+ * Returns the word under which to index an entry, or null if its spelling
+ * rules it out. It reads nothing, because it runs on every entry at start.
+ */
+export function findAnchor({
+  lemma,
+  isInWordNet,
+}: MultiWordEntry): string | null {
+  const words = lemma.replace(/\b(sb|sth)\./g, '$1').split(' ');
+  const lastWord = words.at(-1) ?? '';
+  if (
+    !isInWordNet &&
+    words.length === 2 &&
+    !ASPECTUAL_PARTICLES.has(lastWord)
+  ) {
+    return null;
+  }
+  if (EXCLUDED_LEMMAS.has(lemma) || words.some(word => /[^a-z'-]/.test(word))) {
+    return null;
+  }
+  const fixedWords = words.slice(1).filter(word => !isSlot(word));
+  const canEndWithAnchor = isInWordNet || words.length === 2;
+  return (
+    fixedWords.findLast(isContentWord) ??
+    (canEndWithAnchor ? fixedWords.at(-1) : null) ??
+    null
+  );
+}
+
+/** Returns the pattern of a multi-word entry, or null without evidence that it is an expression. */
+export function findLexiconPattern(
+  lexicon: Lexicon,
+  entry: LexiconEntry,
+): string | null {
+  const words = splitLemma(entry.lemma);
+  if (
+    !words.some(isContentWord) ||
+    !(entry.isInWordNet || isIdiomatic(lexicon, entry))
+  ) {
+    return null;
+  }
+  if (isVerbPhrase(lexicon, entry.lemma)) {
+    return words.length === 2
+      ? deriveTwoWordVerbPattern(lexicon, words)
+      : derivePattern(lexicon, entry.lemma);
+  }
+  if (entry.sensesEn[0]?.partOfSpeech === 'n') {
+    return entry.collinsStars > 0 ? derivePattern(lexicon, entry.lemma) : null;
+  }
+  return `${words.join(' ')} !of`;
+}

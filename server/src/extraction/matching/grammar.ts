@@ -1,0 +1,148 @@
+import type {Word} from './sentenceAnalyzer';
+import {
+  ADVERBIAL_NOUNS,
+  DAY_ADVERBS,
+  DETERMINERS,
+  OBJECT_PRONOUNS,
+  OTHER_PRONOUNS,
+  PATH_NOUNS,
+  POSSESSIVES,
+  SUBJECT_PRONOUNS,
+} from './wordClasses';
+
+const NOMINAL_TAGS = new Set(['DET', 'PRON', 'NOUN', 'PROPN', 'NUM']);
+
+/** Returns the word before `index`, unless punctuation separates the two. */
+export function getPreviousWord(words: Word[], index: number): Word | null {
+  const word = words[index - 1];
+  return word?.separator === '' ? word : null;
+}
+
+/** Returns at most `count` words after `index`, up to the next punctuation. */
+export function getNextWords(
+  words: Word[],
+  index: number,
+  count: number,
+): Word[] {
+  let lastIndex = index;
+  while (lastIndex < index + count && words[lastIndex]?.separator === '') {
+    lastIndex++;
+  }
+  return words.slice(index + 1, lastIndex + 1);
+}
+
+function isSubjectPronoun({key}: Word): boolean {
+  return SUBJECT_PRONOUNS.has(key) || /'(m|re|ve|ll|d)$|^it's$/.test(key);
+}
+
+function isPossessive({key}: Word): boolean {
+  return POSSESSIVES.has(key) || key.endsWith("'s");
+}
+
+export function isCapitalized({text}: Word): boolean {
+  return /^\p{Lu}/u.test(text) && !/^I(['’]|$)/.test(text);
+}
+
+export function isName(words: Word[], index: number): boolean {
+  const word = words[index];
+  if (!word || !isCapitalized(word)) {
+    return false;
+  }
+  const previous = words[index - 1];
+  const startsSentence =
+    !previous ||
+    (/[.!?:"“‘]/.test(previous.separator) && !isCapitalized(previous));
+  const [next] = getNextWords(words, index, 1);
+  if (!startsSentence || (next && isCapitalized(next))) {
+    return true;
+  }
+  // The tagger marks most rare words as names here, as in "Meticulous planning".
+  return word.tag === 'PROPN' && next?.tag !== 'NOUN' && next?.tag !== 'DET';
+}
+
+/** The tagger often mistakes verbs for nouns, so the previous word decides too. */
+export function canBeVerb(words: Word[], index: number): boolean {
+  const word = words[index];
+  const previous = getPreviousWord(words, index);
+  if (!word || !previous) {
+    return true;
+  }
+  if (DETERMINERS.has(previous.key)) {
+    return false;
+  }
+  if (word.tag === 'VERB' || word.tag === 'AUX' || previous.key === 'to') {
+    return true;
+  }
+  return (
+    word.key.endsWith('ing') ||
+    (!['ADJ', 'ADP', 'NUM', 'DET'].includes(previous.tag) &&
+      !isCapitalized(word))
+  );
+}
+
+export function isPassive(words: Word[], index: number): boolean {
+  return (
+    getPreviousWord(words, index)?.lemma === 'be' &&
+    !words[index]?.key.endsWith('ing')
+  );
+}
+
+export function isFollowedByObject(words: Word[], index: number): boolean {
+  const [first, second] = getNextWords(words, index, 2);
+  if (!first) {
+    return /^[\d$£“‘]/.test(words[index]?.separator ?? '');
+  }
+  const isGerund = first.key.endsWith('ing') && first.baseForms.length > 0;
+  const isAdverbial =
+    DAY_ADVERBS.has(first.key) ||
+    (first.key !== 'the' && ADVERBIAL_NOUNS.has(second?.key ?? ''));
+  if (isGerund || isAdverbial || isSubjectPronoun(first)) {
+    return false;
+  }
+  return first.tag === 'ADJ'
+    ? ['ADJ', 'NOUN', 'PROPN'].includes(second?.tag ?? '')
+    : NOMINAL_TAGS.has(first.tag);
+}
+
+export function isFollowedByPath(words: Word[], index: number): boolean {
+  const [first, second] = getNextWords(words, index, 2);
+  return first?.key === 'the' && PATH_NOUNS.has(second?.key ?? '');
+}
+
+export function isNounPhrase(words: Word[]): boolean {
+  return words.every((word, index) => {
+    const previous = words[index - 1];
+    const isLast = index === words.length - 1;
+    if (isSubjectPronoun(word) || (isLast && DETERMINERS.has(word.key))) {
+      return false;
+    }
+    if (!previous || ['of', 'all', 'both'].includes(previous.key)) {
+      return (
+        NOMINAL_TAGS.has(word.tag) ||
+        OTHER_PRONOUNS.has(word.key) ||
+        (word.tag === 'ADJ' && !isLast)
+      );
+    }
+    if (OBJECT_PRONOUNS.has(previous.key)) {
+      return word.key === 'all' || word.key === 'both';
+    }
+    if (word.key === 'of') {
+      return !isLast;
+    }
+    return (
+      DETERMINERS.has(previous.key) ||
+      ['NOUN', 'PROPN', 'NUM'].includes(word.tag) ||
+      (word.tag === 'ADJ' && !isLast)
+    );
+  });
+}
+
+/** Accepts "my", "Tom's" and "her old friend's". */
+export function isPossessorPhrase(words: Word[]): boolean {
+  const lastWord = words.at(-1);
+  return (
+    lastWord !== undefined &&
+    isPossessive(lastWord) &&
+    (words.length === 1 || isNounPhrase(words))
+  );
+}

@@ -1,0 +1,49 @@
+function createWordSet(words: string): ReadonlySet<string> {
+  return new Set(words.split(' '));
+}
+
+export const POSSESSIVES = createWordSet("my your his her its our their one's");
+export const REFLEXIVES = createWordSet(
+  'myself yourself himself herself itself ourselves yourselves themselves oneself',
+);
+export const SUBJECT_PRONOUNS = createWordSet('i he she we they there who');
+export const OBJECT_PRONOUNS = createWordSet('me you him it us them');
+
+/** Pronouns that the tagger often mistakes for other words. */
+export const OTHER_PRONOUNS = createWordSet(
+  'that this everything something anything nothing everyone someone anyone',
+);
+
+/** Words that only a noun or its modifiers can follow. */
+export const DETERMINERS = createWordSet(
+  'a an the my your his its our their every no',
+);
+
+/** Particles that are usually adverbs. */
+export const ADVERBIAL_PARTICLES = createWordSet(
+  'up out off down away back apart aside forward forth together ahead',
+);
+/** Particles that are usually prepositions. */
+export const AMBIGUOUS_PARTICLES = createWordSet(
+  'in on over through around round about along across by behind',
+);
+export const PREPOSITIONS = createWordSet(
+  'at to for from of with without into onto upon against after under beyond within between',
+);
+
+/** Words that can come between a verb and its particle: "pick it right up". */
+export const PARTICLE_MODIFIERS = createWordSet('right straight back all way');
+
+export const DAY_ADVERBS = createWordSet('today tonight tomorrow yesterday');
+/** Nouns that end an adverbial, which is not an object: "last night", "a bit". */
+export const ADVERBIAL_NOUNS = createWordSet(
+  'morning afternoon evening night day week weekend month year time bit lot little while',
+);
+/** Nouns after which a particle gives a direction: "look up the street". */
+export const PATH_NOUNS = createWordSet(
+  'street road lane path avenue stairs steps staircase ladder hill mountain slope river stream hall hallway corridor aisle chimney window',
+);
+
+export function isParticle(word: string): boolean {
+  return ADVERBIAL_PARTICLES.has(word) || AMBIGUOUS_PARTICLES.has(word);
+}
