@@ -39,7 +39,8 @@ export function CodeInput({code, hasError, onChange}: Props) {
           </View>
         ))}
       </View>
-      <TextInput accessibilityLabel="Text input field"
+      <TextInput
+        accessibilityLabel="Text input field"
         testID="code-input"
         aria-label={t('codeLabel')}
         autoFocus

@@ -88,15 +88,19 @@ export function VerifyCodeScreen({
         {error && (
           <ErrorText message={t(`errors.${getSignInErrorKey(error)}`)} />
         )}
-        {verifyCode.isPending ? (
-          <Button isLoading label={t('signingIn')} />
+        {verifyCode.isPending && <Button isLoading label={t('signingIn')} />}
+        {isCountingDown ? (
+          <Text
+            variant="label"
+            color="text-secondary"
+            style={tw`py-4 text-center`}
+          >
+            {t('resendCountdown', {seconds})}
+          </Text>
         ) : (
           <Button
             variant="secondary"
-            label={
-              isCountingDown ? t('resendCountdown', {seconds}) : t('resend')
-            }
-            disabled={isCountingDown}
+            label={t('resend')}
             isLoading={requestCode.isPending}
             onPress={resendCode}
           />
