@@ -1,8 +1,12 @@
 import type {StoreApi} from 'zustand/vanilla';
 
 import {createId, type Database} from '@core/db';
-import {type ParsedDocument, parseFile, parseText} from '@core/formats';
-import {assertTextSize} from '@core/formats/limits';
+import {
+  assertTextSize,
+  type ParsedDocument,
+  parseFile,
+  parseText,
+} from '@core/formats';
 import type {FileStore, PickedFile} from '@core/platform';
 
 import {CorpusError, requireFound} from '../corpusError';

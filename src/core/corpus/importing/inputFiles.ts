@@ -1,5 +1,9 @@
-import {type ParsedDocument, parseFile, parseText} from '@core/formats';
-import {getExtension} from '@core/formats/fileName';
+import {
+  getExtension,
+  type ParsedDocument,
+  parseFile,
+  parseText,
+} from '@core/formats';
 import type {FileStore} from '@core/platform';
 
 import {getSourceDirectory} from '../sources/deletion';

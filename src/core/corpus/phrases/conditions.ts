@@ -1,9 +1,8 @@
-import {
-  createLemmaKey,
-  MAX_LEMMA_LENGTH,
-  type PhraseState,
-  type SqlValue,
-} from '@phrasetrail/corpus';
+import type {PhraseState, SqlValue} from '@phrasetrail/corpus';
+
+import type {Queryable} from '@core/db';
+
+import {selectCount} from '../selectCount';
 
 /** The criteria combine with AND. One that is absent, null or false does not filter. */
 export interface PhraseFilter {
@@ -21,11 +20,8 @@ export interface Condition {
   parameters?: SqlValue[];
 }
 
-/** The same range that the search index splits into one token per character. */
-const HAN_CHARACTER = /[\u3400-\u9fff]/g;
-const SEARCHABLE_CHARACTER = /[\p{L}\p{N}]/u;
-/** One or two letters begin a word in nearly every English definition. */
-const SHORT_ENGLISH_PREFIX = /^[a-z]{1,2}$/;
+/** Up to this many rows, reading and sorting them all is faster than scanning a sort index. */
+const MAX_SORTED_ROW_COUNT = 1500;
 
 export function combineConditions(
   conditions: Condition[],
@@ -37,57 +33,55 @@ export function combineConditions(
 }
 
 /**
- * The unary plus makes SQLite scan the sort index and stop at the end of the
- * page, instead of reading and sorting every row that `subquery` selects.
+ * Restricts the Phrases to the rowids of `subquery`. SQLite cannot estimate their
+ * number, so this picks the plan. `scanSql` is an equivalent condition that allows
+ * no rowid lookup, so SQLite scans the sort index and stops at the end of the page.
  */
-function createRowidCondition(subquery: string, parameter: string): Condition {
-  return {sql: `+phrases.rowid IN (${subquery})`, parameters: [parameter]};
-}
-
-function createMatchCondition(ftsQuery: string): Condition {
-  return createRowidCondition(
-    'SELECT rowid FROM phrase_search WHERE phrase_search MATCH ?',
-    ftsQuery,
+export async function createRowidCondition(
+  queryable: Queryable,
+  subquery: string,
+  parameter: string,
+  scanSql = `+phrases.rowid IN (${subquery})`,
+): Promise<Condition> {
+  const parameters = [parameter];
+  const rowCount = await selectCount(
+    queryable,
+    `(${subquery} LIMIT ${MAX_SORTED_ROW_COUNT + 1})`,
+    parameters,
   );
+  const isScan = rowCount > MAX_SORTED_ROW_COUNT;
+  return {sql: isScan ? scanSql : `phrases.rowid IN (${subquery})`, parameters};
 }
 
-/** Quotes each word as an FTS5 prefix phrase, so that no input is read as query syntax. */
-function createFtsQueries(searchKey: string) {
-  const terms = searchKey
-    .split(/[ \0]/)
-    .filter(word => SEARCHABLE_CHARACTER.test(word))
-    .map(word => word.replace(/"/g, ' ').replace(HAN_CHARACTER, ' $& '));
-  const allColumns = `("${terms.join('"* "')}"*)`;
-  const headwordQuery = `({lemma text}: ${allColumns})`;
-  return {
-    headwordQuery,
-    fullQuery: SHORT_ENGLISH_PREFIX.test(searchKey)
-      ? headwordQuery
-      : allColumns,
-  };
-}
+const SELECT_FOLDER_ROWIDS = `SELECT phrase_rowid FROM source_phrases
+  WHERE source_id IN (SELECT id FROM sources WHERE folder_id = ?)`;
 
-function createSearchKey({searchText = ''}: PhraseFilter): string {
-  return createLemmaKey(searchText).slice(0, MAX_LEMMA_LENGTH);
-}
+/** Probes once per Phrase, which suits a page but not a count. */
+const IS_IN_FOLDER = `EXISTS (
+  SELECT 1 FROM source_phrases
+  WHERE phrase_rowid = +phrases.rowid AND +source_id IN (SELECT id FROM sources WHERE folder_id = ?)
+)`;
 
 /** Returns the conditions for every criterion except `searchText`. */
-export function createFilterConditions(filter: PhraseFilter): Condition[] {
+export async function createFilterConditions(
+  queryable: Queryable,
+  filter: PhraseFilter,
+  resultType: 'page' | 'count',
+): Promise<Condition[]> {
   const conditions: Condition[] = [{sql: 'is_visible = 1'}];
   if (filter.sourceId) {
-    conditions.push(
-      createRowidCondition(
-        'SELECT phrase_rowid FROM source_phrases WHERE source_id = ?',
-        filter.sourceId,
-      ),
-    );
+    conditions.push({
+      sql: 'phrases.rowid IN (SELECT phrase_rowid FROM source_phrases WHERE source_id = ?)',
+      parameters: [filter.sourceId],
+    });
   }
   if (filter.folderId) {
     conditions.push(
-      createRowidCondition(
-        `SELECT phrase_rowid FROM source_phrases
-        WHERE source_id IN (SELECT id FROM sources WHERE folder_id = ?)`,
+      await createRowidCondition(
+        queryable,
+        SELECT_FOLDER_ROWIDS,
         filter.folderId,
+        resultType === 'page' ? IS_IN_FOLDER : undefined,
       ),
     );
   }
@@ -101,31 +95,4 @@ export function createFilterConditions(filter: PhraseFilter): Condition[] {
     conditions.push({sql: "kind = 'snippet'"});
   }
   return conditions;
-}
-
-export function createSearchConditions(filter: PhraseFilter): Condition[] {
-  const searchKey = createSearchKey(filter);
-  return searchKey === ''
-    ? []
-    : [createMatchCondition(createFtsQueries(searchKey).fullQuery)];
-}
-
-/**
- * Partitions the matches of `searchText` by relevance: the exact lemma, other
- * matches in the lemma or text, and matches in the definitions.
- */
-export function createSearchTiers(filter: PhraseFilter): Condition[][] {
-  const searchKey = createSearchKey(filter);
-  if (searchKey === '') {
-    return [[]];
-  }
-  const {headwordQuery, fullQuery} = createFtsQueries(searchKey);
-  return [
-    [{sql: 'lemma = ?', parameters: [searchKey]}],
-    [
-      createMatchCondition(headwordQuery),
-      {sql: 'lemma <> ?', parameters: [searchKey]},
-    ],
-    [createMatchCondition(`${fullQuery} NOT ${headwordQuery}`)],
-  ];
 }

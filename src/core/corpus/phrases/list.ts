@@ -8,11 +8,10 @@ import {
   combineConditions,
   type Condition,
   createFilterConditions,
-  createSearchConditions,
-  createSearchTiers,
   type PhraseFilter,
 } from './conditions';
 import {decodePhrase, type Phrase} from './details';
+import {createSearchConditions, createSearchTiers} from './search';
 
 export const PHRASE_SORT_MODES = ['count', 'recent', 'alphabetical'] as const;
 export type PhraseSortMode = (typeof PHRASE_SORT_MODES)[number];
@@ -37,7 +36,7 @@ const PAGE_SIZE = 50;
 function selectRows(
   queryable: Queryable,
   query: PhraseQuery,
-  tier: Condition[],
+  rowConditions: Condition[],
   cursor: PhraseCursor | null,
 ): Promise<SqlRow[]> {
   const {sourceId, sortMode} = query;
@@ -51,7 +50,7 @@ function selectRows(
   }[sortMode];
   const [direction, comparison] =
     sortMode === 'alphabetical' ? ['ASC', '>'] : ['DESC', '<'];
-  const conditions = [...createFilterConditions(query), ...tier];
+  const conditions = [...rowConditions];
   if (cursor) {
     conditions.push({
       sql: `(${sortColumn}, id) ${comparison} (?, ?)`,
@@ -59,11 +58,13 @@ function selectRows(
     });
   }
   const {sql, parameters} = combineConditions(conditions);
+  // The subquery sorts keys only, so that whole rows are read just for the page.
   return queryable.selectAll(
-    `SELECT *, ${sortColumn} AS sort_value FROM (
-      SELECT *, ${countSql} AS filtered_count FROM phrases WHERE ${sql}
+    `SELECT phrases.*, filtered_count, ${sortColumn} AS sort_value FROM (
+      SELECT rowid AS page_rowid, ${countSql} AS filtered_count FROM phrases WHERE ${sql}
       ORDER BY ${sortColumn} ${direction}, id ${direction} LIMIT ${PAGE_SIZE + 1}
-    )`,
+    ) CROSS JOIN phrases ON phrases.rowid = page_rowid
+    ORDER BY sort_value ${direction}, id ${direction}`,
     sourceId ? [sourceId, ...parameters] : parameters,
   );
 }
@@ -76,10 +77,17 @@ export async function listPhrases(
 ): Promise<Page<PhraseListItem, PhraseCursor>> {
   const items: PhraseListItem[] = [];
   let lastCursor = cursor;
-  const tiers = [...createSearchTiers(query).entries()];
-  for (const [tierIndex, tier] of tiers.slice(cursor?.tierIndex)) {
+  const filterConditions = await createFilterConditions(
+    queryable,
+    query,
+    'page',
+  );
+  const tiers = [...createSearchTiers(queryable, query).entries()];
+  for (const [tierIndex, createTier] of tiers.slice(cursor?.tierIndex)) {
+    const conditions = [...filterConditions, ...(await createTier())];
     const tierCursor = cursor?.tierIndex === tierIndex ? cursor : null;
-    for (const row of await selectRows(queryable, query, tier, tierCursor)) {
+    const rows = await selectRows(queryable, query, conditions, tierCursor);
+    for (const row of rows) {
       if (items.length === PAGE_SIZE) {
         return {items, nextCursor: lastCursor};
       }
@@ -95,13 +103,13 @@ export async function listPhrases(
   return {items, nextCursor: null};
 }
 
-export function countPhrases(
+export async function countPhrases(
   queryable: Queryable,
   filter: PhraseFilter = {},
 ): Promise<number> {
   const {sql, parameters} = combineConditions([
-    ...createFilterConditions(filter),
-    ...createSearchConditions(filter),
+    ...(await createFilterConditions(queryable, filter, 'count')),
+    ...(await createSearchConditions(queryable, filter)),
   ]);
   return selectCount(queryable, `phrases WHERE ${sql}`, parameters);
 }
