@@ -5,7 +5,7 @@ import {tokenize} from './tokenize';
 type WordPredicate = (word: string) => boolean;
 
 const HYPHENATED_END = /[^\s-][-\u2010]$/;
-const UNSPACED_END = /(?:\S—|\S--|\u00AD)$/;
+const UNSPACED_END = /\S(?:—|--)$/;
 const UNSPACED_START = /^(?:—|--)\S/;
 const CHINESE_PAIR = new RegExp(
   `^[${HAN_CHARACTERS}\\u3001-\\u301F\\uFF01-\\uFF1F]{2}$`,
@@ -65,7 +65,7 @@ function appendSeparator(
 }
 
 /**
- * Joins the trimmed lines of a wrapped paragraph. A hyphen at the end of a line
+ * Joins the normalized lines of a wrapped paragraph. A hyphen at the end of a line
  * stays in a compound ("self-taught") and is removed from a split word.
  */
 export function joinLines(lines: string[], isWord: WordPredicate): string {

@@ -9,8 +9,10 @@ import {
 } from './wordLists';
 
 /** Punctuation that may end a sentence, with a bounded context on each side. */
-export interface BoundaryCandidate {
-  /** The current sentence up to `terminator`. */
+interface BoundaryCandidate {
+  /** The text from the start of the current sentence. */
+  opening: string;
+  /** The end of the current sentence, up to `terminator`. */
   before: string;
   terminator: string;
   /** Closing quotation marks and brackets after `terminator`. */
@@ -115,7 +117,7 @@ function isMissingSpace({before, closers, after}: BoundaryCandidate): boolean {
 }
 
 export function isSentenceBoundary(candidate: BoundaryCandidate): boolean {
-  const {before, terminator, closers, separator, after} = candidate;
+  const {opening, before, terminator, closers, separator, after} = candidate;
   if (
     before === '' ||
     CONTINUATION_START.test(after) ||
@@ -150,7 +152,7 @@ export function isSentenceBoundary(candidate: BoundaryCandidate): boolean {
   }
   if (terminator === '!') {
     // "Alas! he was gone" is one sentence, unless the writer uses no capitals.
-    return !LOWERCASE_START.test(after) || LOWERCASE_START.test(before);
+    return !LOWERCASE_START.test(after) || LOWERCASE_START.test(opening);
   }
   const isEllipsis = /^[.… ]+$/.test(terminator);
   return (

@@ -32,6 +32,7 @@ function findSentenceStarts(text: string): number[] {
     const end = SENTENCE_ENDING.lastIndex;
     const contextStart = Math.max(sentenceStart, match.index - CONTEXT_LENGTH);
     const candidate = {
+      opening: text.slice(sentenceStart, sentenceStart + CONTEXT_LENGTH),
       before: text.slice(contextStart, match.index),
       terminator: match[1] ?? '',
       closers: match[2] ?? '',

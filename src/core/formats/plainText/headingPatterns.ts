@@ -17,7 +17,7 @@ const LABEL_SUFFIX =
 const UNNUMBERED_DIVISION =
   /^(?:preface|foreword|prologue|epilogue|afterword|appendix(?: \w)?|(?:table of )?contents)[.:]?$/i;
 /** "IV", "IV." or "IV. THE STORM", and the same with an Arabic number. */
-const NUMERAL_HEADING = /^(?:[IVXL]+|\d{1,3})(?:\.|\.? [A-Z][^a-z]{3,})?$/;
+const NUMERAL_HEADING = /^(?:[IVXL]+|\d{1,3})(?:\.|\. [A-Z][^a-z]{3,})?$/;
 
 const HEADLINE_START = /^["'“‘《【]?[A-ZÀ-Þ\d\u4E00-\u9FFF]/;
 const CLAUSE_END = /[.,;:\-–—…。，；：、！？]["'”’)\]]*$/;

@@ -1,11 +1,11 @@
 import {MAX_SENTENCES_PER_SOURCE} from '@phrasetrail/corpus';
-import {detectLanguage} from '@phrasetrail/text';
+import {detectLanguage, normalizeText} from '@phrasetrail/text';
 
 import {createSentenceLimitError} from '../limits';
 
 /** A line that is not blank. */
 export interface Line {
-  /** Without surrounding whitespace. */
+  /** A result of `normalizeText`. */
   text: string;
   /** In columns. */
   indent: number;
@@ -25,12 +25,13 @@ const LINE_WITH_LEADING_WHITESPACE =
 const LINE_BREAK = /\r{0,2}\n|[\r\v\f\u2028\u2029]/;
 /** Longer runs of whitespace say nothing more about the layout. */
 const MAX_WHITESPACE_LENGTH = 500;
+const FINAL_SOFT_HYPHEN = /\u00AD$/;
 const WIDE_SPACE = /[\t\u3000]/g;
 
 const LIST_ITEM =
   /^(?:[•‣⁃◦▪●]|(?:[-*+·]|#{1,6}|\(?(?:\d{1,3}|[a-hA-D])[.)])\s)/;
 const LOWERCASE_START = /^["'“‘(_]?[a-z]/;
-const OPEN_END = /[\w,;\-\u2010\u00AD—]$/;
+const OPEN_END = /[\wÀ-ɏ%,;\-\u2010—]$/;
 const FUNCTION_WORD_END =
   /\s(?:an?|the|and|at|by|for|from|in|of|to|with|Mrs?\.|Dr\.)$/;
 const FUNCTION_WORD_LENGTH = 5;
@@ -55,7 +56,9 @@ export async function readLines(
   const lines: Line[] = [];
   let previousText = '';
   for (const match of content.matchAll(LINE_WITH_LEADING_WHITESPACE)) {
-    const text = (match[2] ?? '').trimEnd();
+    const text = normalizeText(
+      (match[2] ?? '').replace(FINAL_SOFT_HYPHEN, '-'),
+    );
     if (text === '') {
       continue;
     }

@@ -1,11 +1,7 @@
-import {
-  hasHyphenatedEnd,
-  joinLines,
-  normalizeText,
-  tokenize,
-} from '@phrasetrail/text';
+import {hasHyphenatedEnd, joinLines} from '@phrasetrail/text';
 
 import {type Line, LINES_PER_BATCH} from './lines';
+import {createWordPredicate} from './vocabulary';
 import {detectWrapping, isWrappedBreak} from './wrapping';
 
 /** A paragraph of prose, a heading, a line of verse or a list item. */
@@ -22,23 +18,6 @@ function removeEmphasis(text: string): string {
   return text.includes('_') || text.includes('**')
     ? text.replace(UNDERSCORE_EMPHASIS, '$1$2').replace(ASTERISK_EMPHASIS, '$1')
     : text;
-}
-
-/** Collects the text's own words, which show how a word split by a hyphen is spelled. */
-async function collectWords(lines: Line[], yieldIfDue: () => Promise<void>) {
-  const words = new Set<string>();
-  let startsInsideWord = false;
-  for (const [index, {text}] of lines.entries()) {
-    const endsInsideWord = hasHyphenatedEnd(text);
-    tokenize(text.toLowerCase())
-      .slice(startsInsideWord ? 1 : 0, endsInsideWord ? -1 : undefined)
-      .forEach(token => words.add(token.text));
-    startsInsideWord = endsInsideWord;
-    if (index % LINES_PER_BATCH === 0) {
-      await yieldIfDue();
-    }
-  }
-  return words;
 }
 
 async function groupLines(lines: Line[], yieldIfDue: () => Promise<void>) {
@@ -67,14 +46,14 @@ export async function readParagraphs(
   yieldIfDue: () => Promise<void>,
 ): Promise<Paragraph[]> {
   const {groups, hasSplitWords} = await groupLines(lines, yieldIfDue);
-  const words = await collectWords(hasSplitWords ? lines : [], yieldIfDue);
+  const isWord = await createWordPredicate(
+    hasSplitWords ? lines : [],
+    yieldIfDue,
+  );
   const paragraphs: Paragraph[] = [];
   for (const {texts, precedingBlankCount} of groups) {
-    const joinedText = joinLines(texts, word => words.has(word));
-    const text = removeEmphasis(normalizeText(joinedText));
-    if (text !== '') {
-      paragraphs.push({text, precedingBlankCount});
-    }
+    const text = removeEmphasis(joinLines(texts, isWord));
+    paragraphs.push({text, precedingBlankCount});
     await yieldIfDue();
   }
   return paragraphs;

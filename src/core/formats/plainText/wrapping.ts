@@ -104,6 +104,7 @@ function hasParagraphStart(line: Line, nextLine: Line, wrapping: Wrapping) {
   return (
     hasSentenceEnd(line) &&
     (nextLine.indent >= wrapping.indent + MIN_PARAGRAPH_INDENT ||
+      line.text.length > wrapping.width * MAX_FULL_FILL ||
       SPEAKER_LABEL.test(nextLine.text) ||
       isChapterHeading(nextLine.text) ||
       (QUOTATION_END.test(line.text.slice(-1)) &&
@@ -129,7 +130,6 @@ function isWrappedEnglish(
   return (
     wrapping !== null &&
     fill >= MIN_FULL_FILL &&
-    line.text.length <= wrapping.width * MAX_FULL_FILL &&
     !hasParagraphStart(line, nextLine, wrapping)
   );
 }

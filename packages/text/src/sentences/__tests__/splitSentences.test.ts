@@ -17,6 +17,10 @@ test.each([
   ['keeps a title before a no-break space', 'Ask Mr.\u00A0Wu.\u00A0|He knows.'],
   ['keeps a title before a surname that is a word', 'We met Dr. He there.'],
   ['keeps an abbreviation before a name', 'She joined the U.N. Assembly.'],
+  [
+    'keeps an exclamation late in a long sentence',
+    `We ran ${'and ran '.repeat(20)}but alas! it left.`,
+  ],
   ['keeps initials', 'The map by J. A. Okafor is old.'],
   ['splits after the pronoun I', 'Nobody knew but I. |Martha left.'],
   ['keeps an abbreviation before its number', 'See Fig. 3 in No. 12.'],

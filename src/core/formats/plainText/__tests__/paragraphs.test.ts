@@ -109,3 +109,18 @@ test('keeps underscores in names and blanks', async () => {
   const text = 'Set max_row_count to ____ or __.';
   expect(await getParagraphs(text)).toEqual([text]);
 });
+
+test('keeps every hyphen in text that breaks only in compounds', async () => {
+  const text = `${'The co-op is a co-\nop.\n\n'.repeat(3)}An ash-\nbox.`;
+  expect((await getParagraphs(text)).pop()).toBe('An ash-box.');
+});
+
+test('joins a word that is split at a soft hyphen', async () => {
+  expect(await getParagraphs('The har\u00AD\nbor.')).toEqual(['The harbor.']);
+});
+
+test('reflows lines that end in invisible characters', async () => {
+  expect(await getParagraphs(SECOND_LINES.join('\u200B\n'))).toEqual([
+    PARAGRAPHS[1],
+  ]);
+});
