@@ -23,9 +23,11 @@ export async function startSqliteEngine(): Promise<SqliteEngine> {
       const database = new pool.OpfsSAHPoolDb(`/${name}`);
       // The pool has no shared memory, so WAL works only with exclusive locking.
       // Without syncs, a commit survives a reload or a browser crash, but not a power cut.
+      // Each OPFS write has a high fixed cost, so large pages make commits cheaper.
       database.exec(`
         PRAGMA locking_mode = EXCLUSIVE;
         PRAGMA synchronous = OFF;
+        PRAGMA page_size = 32768;
         PRAGMA temp_store = MEMORY;
       `);
       return database;
