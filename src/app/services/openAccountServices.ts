@@ -1,5 +1,6 @@
 import {type Account, openAccount} from '@core/account';
 import {createImporter, resumeInterruptedWork} from '@core/corpus';
+import {handleExplainRequest} from '@core/lexicon';
 import type {
   AccountServices,
   AppServices,
@@ -34,6 +35,7 @@ export async function openAccountServices(
     api,
     userId,
     requestHandlers: {
+      explain: handleExplainRequest,
       async updateUser(body, context) {
         await context.api.request('patch', '/me', {
           body,

@@ -56,6 +56,12 @@ export {findSectionIndex, getSectionRange} from './sources/sections';
 export type {PhraseFilter} from './phrases/conditions';
 export type {ContextMeaning, PhraseContext} from './phrases/context';
 export {
+  fillPhrase,
+  findPhraseInContext,
+  listContextOccurrences,
+  selectContextMeaning,
+} from './phrases/contextMeanings';
+export {
   commitPhraseDeletion,
   commitPhraseDeletions,
   deletePhrase,

@@ -3,5 +3,10 @@ export {
   type CoreLexiconState,
   createCoreLexicon,
 } from './coreLexicon';
+export {
+  createLookupContext,
+  type ExplainRequest,
+  handleExplainRequest,
+} from './explainRequest';
 export {createLookupService, type LookupService} from './lookupService';
 export type * from './types';

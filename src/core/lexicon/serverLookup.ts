@@ -41,7 +41,10 @@ function createSenseGroups(gloss: string | null): SenseGroup[] {
 }
 
 /** Each function resolves with an empty list if the server does not know the text. */
-export function createServerLookup(api: Pick<ApiClient, 'request'>) {
+export function createServerLookup(
+  api: Pick<ApiClient, 'request'>,
+  signal?: AbortSignal,
+) {
   async function fetchMeanings(
     {sentence, span: [start, end]}: LookupContext,
     lemma: string,
@@ -57,6 +60,7 @@ export function createServerLookup(api: Pick<ApiClient, 'request'>) {
           lang: 'zh',
         },
         timeoutMs: TIMEOUT_MS,
+        signal,
       })
       .catch(ignoreNotFound);
     return explanation?.senses ?? [];
@@ -69,6 +73,7 @@ export function createServerLookup(api: Pick<ApiClient, 'request'>) {
         .request('get', '/lexicon/{word}', {
           params: {word},
           timeoutMs: TIMEOUT_MS,
+          signal,
         })
         .catch(ignoreNotFound);
       return result?.entries ?? [];

@@ -2,7 +2,7 @@ import type {Account} from '@core/account';
 import type {ApiClient} from '@core/api';
 import type {Pronouncer} from '@core/audio';
 import type {Importer} from '@core/corpus';
-import type {CoreLexicon, LookupService} from '@core/lexicon';
+import type {CoreLexicon, ExplainRequest, LookupService} from '@core/lexicon';
 import type {Platform} from '@core/platform';
 import type {Session} from '@core/session';
 import type {Settings, StudySettings} from '@core/settings';
@@ -20,6 +20,7 @@ export interface AppServices {
 
 /** The parameters of each kind of request that can wait for a connection. */
 export interface QueuedRequests {
+  explain: ExplainRequest;
   updateUser: Partial<StudySettings>;
 }
 

@@ -1,6 +1,7 @@
 import {
   type CardContext,
   decodeRow,
+  type PhraseFields,
   type PhraseRecord,
   type RecordFields,
 } from '@phrasetrail/corpus';
@@ -23,12 +24,26 @@ export type PhraseContent = Pick<
   'text' | 'lemma' | 'kind' | 'reading' | 'definitionZh' | 'definitionEn'
 >;
 
+/** Returns the dictionary fields that `content` has and `phrase` lacks. */
+export function getMissingFields(
+  phrase: PhraseRecord,
+  content: PhraseFields,
+): RecordFields<'phrase'> {
+  const fields: RecordFields<'phrase'> = {};
+  for (const field of ['reading', 'definitionZh', 'definitionEn'] as const) {
+    if (!phrase[field] && content[field]) {
+      fields[field] = content[field];
+    }
+  }
+  return fields;
+}
+
 /** Returns the fields that a save changes. It fills empty fields and overwrites no edit. */
 function getSaveChanges(
   phrase: PhraseRecord,
   content: PhraseContent,
 ): RecordFields<'phrase'> {
-  const fields: RecordFields<'phrase'> = {};
+  const fields = getMissingFields(phrase, content);
   if (phrase.state !== 'saved') {
     fields.state = 'saved';
   }
@@ -37,11 +52,6 @@ function getSaveChanges(
   }
   if (phrase.kind === 'snippet' && content.kind !== 'snippet') {
     fields.kind = content.kind;
-  }
-  for (const field of ['reading', 'definitionZh', 'definitionEn'] as const) {
-    if (!phrase[field] && content[field]) {
-      fields[field] = content[field];
-    }
   }
   return fields;
 }

@@ -1,0 +1,96 @@
+import type {ExplanationLanguage} from '@phrasetrail/corpus';
+import type {UseQueryResult} from '@tanstack/react-query';
+import {type ReactNode, useRef, useState} from 'react';
+import {View} from 'react-native';
+import {ScrollView} from 'react-native-gesture-handler';
+
+import {useTheme} from '@ui/theme';
+import type {PhraseContext} from '@core/corpus';
+import type {LookupResult} from '@core/lexicon';
+
+import type {Candidate} from '../logic/candidates';
+import {selectDefinition} from '../logic/explanations';
+import {useContentHeight} from '../logic/useContentHeight';
+import {useEntry} from '../logic/useEntry';
+import {useMeanings} from '../logic/useMeanings';
+import {Definition} from './Definition';
+import {Headword} from './Headword';
+import {MeaningPicker} from './MeaningPicker';
+import {MissingDefinition} from './MissingDefinition';
+import {OccurrenceSummary} from './OccurrenceSummary';
+import {SaveButtons} from './SaveButtons';
+
+interface Props {
+  candidate: Candidate;
+  context: PhraseContext | null;
+  textQuery: UseQueryResult<LookupResult>;
+  language: ExplanationLanguage;
+  /** Shown below the headword. */
+  toolbar: ReactNode;
+}
+
+/** One candidate's entry, which scrolls above its actions. */
+export function EntryView({
+  candidate,
+  context,
+  textQuery,
+  language,
+  toolbar,
+}: Props) {
+  const {tw} = useTheme();
+  const scrollViewRef = useRef<ScrollView>(null);
+  const [isPickerOpen, setIsPickerOpen] = useState(false);
+  const [isDefinitionExpanded, setIsDefinitionExpanded] = useState(false);
+  const entry = useEntry(candidate, context, textQuery);
+  const meanings = useMeanings(entry, isPickerOpen);
+  const height = useContentHeight(isPickerOpen || isDefinitionExpanded);
+
+  return (
+    <View testID="lookup-sheet" style={{height}}>
+      <ScrollView
+        ref={scrollViewRef}
+        nestedScrollEnabled
+        alwaysBounceVertical={false}
+        style={tw`-mx-5 flex-1`}
+        contentContainerStyle={tw`grow gap-2 px-5 pb-3`}
+      >
+        <Headword
+          headword={entry.headword}
+          reading={entry.fields.reading}
+          kind={entry.fields.kind}
+        />
+        {toolbar}
+        {context && (entry.match || meanings.current) && (
+          <View style={tw`mb-1`}>
+            <MeaningPicker
+              meanings={meanings}
+              language={language}
+              isOpen={isPickerOpen}
+              onOpenChange={isOpen => {
+                setIsPickerOpen(isOpen);
+                if (!isOpen) {
+                  scrollViewRef.current?.scrollTo({y: 0, animated: false});
+                }
+              }}
+            />
+          </View>
+        )}
+        {selectDefinition(entry.fields, language) ? (
+          <Definition
+            entry={entry}
+            language={language}
+            isExpanded={isDefinitionExpanded}
+            onExpandedChange={setIsDefinitionExpanded}
+          />
+        ) : (
+          <MissingDefinition
+            status={entry.isPhraseLoading ? 'loading' : entry.status}
+            onRetry={entry.retry}
+          />
+        )}
+      </ScrollView>
+      <OccurrenceSummary entry={entry} />
+      <SaveButtons entry={entry} meaning={meanings.current} />
+    </View>
+  );
+}

@@ -1,0 +1,41 @@
+import type {PhraseKind} from '@phrasetrail/corpus';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+
+import {Text} from '@ui/components';
+import {useTheme} from '@ui/theme';
+
+import {PronounceButton} from './PronounceButton';
+
+/** A longer headword takes the smaller type size. */
+const MAX_TITLE_LENGTH = 16;
+
+interface Props {
+  headword: string;
+  /** IPA, without slashes. */
+  reading?: string | null;
+  kind?: PhraseKind;
+}
+
+export function Headword({headword, reading, kind}: Props) {
+  const {tw} = useTheme();
+  const {t} = useTranslation();
+  const details = [reading && `/${reading}/`, kind && t(`phraseKind.${kind}`)];
+  return (
+    <View style={tw`flex-row items-center gap-3`}>
+      <View style={tw`flex-1`}>
+        <Text
+          testID="headword"
+          role="heading"
+          variant={headword.length > MAX_TITLE_LENGTH ? 'heading' : 'title'}
+        >
+          {headword}
+        </Text>
+        <Text color="text-secondary" style={tw`min-h-5.5`}>
+          {details.filter(Boolean).join(' · ')}
+        </Text>
+      </View>
+      <PronounceButton text={headword} />
+    </View>
+  );
+}

@@ -1,0 +1,106 @@
+import type {Span} from '@phrasetrail/corpus';
+import {useEffect, useEffectEvent, useState} from 'react';
+import {View} from 'react-native';
+
+import {Pill} from '@ui/components';
+import {Sheet} from '@ui/overlays';
+import {useTheme} from '@ui/theme';
+import {useSetting} from '@core/services';
+
+import {
+  type Candidate,
+  createContext,
+  type LookupTarget,
+} from '../logic/candidates';
+import {useAutoPronounce} from '../logic/pronunciation';
+import {useCandidates} from '../logic/useCandidates';
+import {useContentHeight} from '../logic/useContentHeight';
+import {EntryView} from './EntryView';
+import {LanguageSwitch} from './LanguageSwitch';
+import {MissingDefinition} from './MissingDefinition';
+
+/** Why there is no candidate, by the status of the query for Occurrences. */
+const EMPTY_STATUSES = {
+  pending: 'loading',
+  error: 'failed',
+  success: 'invalidText',
+} as const;
+
+interface Props {
+  target: LookupTarget;
+  onClose(): void;
+  /** Receives the spans in `target.text` of the entry on show. */
+  onSpansChange?(spans: Span[]): void;
+}
+
+function getLabel({match, lemma}: Candidate): string {
+  return match?.entry.headword ?? lemma;
+}
+
+function LookupContent({target, onSpansChange}: Omit<Props, 'onClose'>) {
+  const {tw} = useTheme();
+  const height = useContentHeight();
+  const [language, setLanguage] = useState(useSetting('explanationLang'));
+  const [selectedIndex, setSelectedIndex] = useState(0);
+  const {candidates = [], occurrencesQuery, textQuery} = useCandidates(target);
+  const candidate = candidates[selectedIndex] ?? candidates[0];
+
+  const isProvisional = candidate?.origin === 'text' && textQuery.isPending;
+  useAutoPronounce(
+    candidate && !isProvisional ? getLabel(candidate) : undefined,
+  );
+
+  const reportSpans = useEffectEvent(() =>
+    onSpansChange?.(candidate?.spans ?? [target.span]),
+  );
+  const spansKey = candidate?.spans.join();
+  useEffect(() => {
+    reportSpans();
+  }, [spansKey]);
+
+  if (!candidate) {
+    return (
+      <View style={{height}}>
+        <MissingDefinition
+          status={EMPTY_STATUSES[occurrencesQuery.status]}
+          onRetry={() => void occurrencesQuery.refetch()}
+        />
+      </View>
+    );
+  }
+  return (
+    <EntryView
+      key={candidate.lemma}
+      candidate={candidate}
+      context={createContext(target, candidate.spans)}
+      textQuery={textQuery}
+      language={language}
+      toolbar={
+        <View style={tw`flex-row items-start gap-2`}>
+          <View style={tw`flex-1 flex-row flex-wrap gap-x-1.5`}>
+            {candidates.map((option, index) => (
+              <Pill
+                key={option.lemma}
+                testID="lookup-candidate"
+                label={getLabel(option)}
+                isSelected={option === candidate}
+                style={tw`max-w-full`}
+                onPress={() => setSelectedIndex(index)}
+              />
+            ))}
+          </View>
+          <LanguageSwitch value={language} onChange={setLanguage} />
+        </View>
+      }
+    />
+  );
+}
+
+/** Explains a tapped word, a selection or typed words, and saves them to the corpus. */
+export function LookupSheet({onClose, ...props}: Props) {
+  return (
+    <Sheet onClose={onClose}>
+      <LookupContent key={JSON.stringify(props.target)} {...props} />
+    </Sheet>
+  );
+}
