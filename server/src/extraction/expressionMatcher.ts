@@ -59,7 +59,15 @@ function createIndex(
   for (const entry of lexicon.listMultiWordEntries()) {
     const {lemma, isInWordNet} = entry;
     const anchor = findAnchor(entry);
-    if (anchor && !dataFileLemmas.has(lemma)) {
+    // ECDICT's "give way to" would otherwise displace "give way".
+    const coreLemma = isInWordNet
+      ? lemma
+      : lemma.replace(/ (to|of|with|for|in|on|at)$/, '');
+    if (
+      anchor &&
+      !dataFileLemmas.has(lemma) &&
+      !dataFileLemmas.has(coreLemma)
+    ) {
       const priority = isInWordNet ? PRIORITIES.wordNet : PRIORITIES.ecdict;
       addCandidate(lemma.slice(0, lemma.indexOf(' ')), anchor, {
         lemma,
@@ -108,43 +116,37 @@ export function createExpressionMatcher(
     return candidate.pattern;
   }
 
-  function findCandidates(
+  function collectMatches(
     words: Word[],
     index: number,
-    head: string,
-  ): Candidate[] {
-    const candidatesByAnchor = candidateIndex.get(head);
-    const candidates: Candidate[] = [];
-    if (!candidatesByAnchor) {
-      return candidates;
+    candidates: Candidate[] | undefined,
+    matches: RankedMatch[],
+  ) {
+    if (!candidates) {
+      return;
     }
-    for (const {key, lemma} of getNextWords(
-      words,
-      index,
-      MAX_ANCHOR_DISTANCE,
-    )) {
-      const keyCandidates = candidatesByAnchor.get(key);
-      const lemmaCandidates = lemma !== key && candidatesByAnchor.get(lemma);
-      if (keyCandidates) {
-        candidates.push(...keyCandidates);
-      }
-      if (lemmaCandidates) {
-        candidates.push(...lemmaCandidates);
+    for (const candidate of candidates) {
+      const pattern = getPattern(candidate);
+      const wordIndexes = pattern && matchPattern(pattern, words, index);
+      if (wordIndexes && !endsWithName(words, wordIndexes)) {
+        const {lemma, priority} = candidate;
+        matches.push({lemma, priority, wordIndexes});
       }
     }
-    return candidates;
   }
 
   return function matchExpressions(words: Word[]): WordMatch[] {
     const matches: RankedMatch[] = [];
     words.forEach((word, index) => {
-      for (const head of [word.key, ...word.baseForms]) {
-        for (const candidate of findCandidates(words, index, head)) {
-          const pattern = getPattern(candidate);
-          const wordIndexes = pattern && matchPattern(pattern, words, index);
-          if (wordIndexes && !endsWithName(words, wordIndexes)) {
-            const {lemma, priority} = candidate;
-            matches.push({lemma, priority, wordIndexes});
+      for (const head of word.forms) {
+        const byAnchor = candidateIndex.get(head);
+        if (!byAnchor) {
+          continue;
+        }
+        for (const next of getNextWords(words, index, MAX_ANCHOR_DISTANCE)) {
+          collectMatches(words, index, byAnchor.get(next.key), matches);
+          if (next.lemma !== next.key) {
+            collectMatches(words, index, byAnchor.get(next.lemma), matches);
           }
         }
       }

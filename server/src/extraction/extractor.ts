@@ -1,7 +1,7 @@
 import type {Span} from '@phrasetrail/corpus';
 
+import {memoize} from '../lexicon/memoize';
 import type {Lexicon} from '../lexicon/types';
-import {memoize} from '../memoize';
 import {readExpressions} from './expressionData';
 import {createExpressionMatcher, type WordMatch} from './expressionMatcher';
 import {createLemmaMatcherFactory} from './lemmaMatcher';

@@ -9,8 +9,9 @@ import {
 
 import {createSenseRanker} from '../explanation/senseRanker';
 import type {JobControls} from '../jobs/types';
+import {memoize} from '../lexicon/memoize';
 import type {Lexicon} from '../lexicon/types';
-import {memoize} from '../memoize';
+import {readExpressions} from './expressionData';
 import type {WordMatch} from './expressionMatcher';
 import {createExtractor, getSpans} from './extractor';
 import type {SavedLemma} from './lemmaMatcher';
@@ -74,6 +75,11 @@ export function createExtractionFunctions(lexicon: Lexicon) {
       }
     }
     return occurrences;
+  }
+
+  // Loads the tagger, compiles the hot code and caches common words before the first job.
+  for (const {lemma, senses} of readExpressions()) {
+    extractor.extractPhrases(`${lemma}: ${senses[0]?.en}`);
   }
 
   return {

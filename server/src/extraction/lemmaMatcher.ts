@@ -1,8 +1,15 @@
+import {listLemmaCandidates, type PhraseRecord} from '@phrasetrail/corpus';
+import {tokenize} from '@phrasetrail/text';
+
+import {memoize} from '../lexicon/memoize';
 import type {Lexicon} from '../lexicon/types';
-import {memoize} from '../memoize';
 import type {Expression} from './expressionData';
 import type {WordMatch} from './expressionMatcher';
-import {derivePattern, splitLemma} from './matching/derivePattern';
+import {
+  derivePattern,
+  derivePlainPattern,
+  splitLemma,
+} from './matching/derivePattern';
 import {matchPattern} from './matching/matchPattern';
 import {
   getRequiredElements,
@@ -11,8 +18,6 @@ import {
 } from './matching/pattern';
 import type {SentenceAnalyzer, Word} from './matching/sentenceAnalyzer';
 import {FUNCTION_WORDS} from './wordLists';
-import {listLemmaCandidates, type PhraseRecord} from '@phrasetrail/corpus';
-import {tokenize} from '@phrasetrail/text';
 
 const MAX_SKIPPED_IMPORT_RANK = 2000;
 
@@ -73,18 +78,21 @@ export function createLemmaMatcherFactory(
     return rank <= MAX_SKIPPED_IMPORT_RANK;
   });
 
+  // The plain form covers a noun phrase whose first word is also a verb: "paper cup".
+  function derivePatterns(lemma: string): string[] {
+    const pattern = derivePattern(lexicon, lemma);
+    return splitLemma(lemma).some(word => FUNCTION_WORDS.has(word))
+      ? [pattern]
+      : [...new Set([pattern, derivePlainPattern(lemma)])];
+  }
+
   const getQueries = memoize((lemma): Query[] => {
     if (splitLemma(lemma).length < 2) {
       return [{lemma, pattern: null, anchors: [lemma]}];
     }
-    return (patternsByLemma.get(lemma) ?? [derivePattern(lexicon, lemma)])
+    return (patternsByLemma.get(lemma) ?? derivePatterns(lemma))
       .map(parsePattern)
       .map(pattern => ({lemma, pattern, anchors: selectAnchors(pattern)}));
-  });
-
-  const listForms = memoize(text => {
-    const {key, bareKey, baseForms} = getWordForm(text);
-    return [...new Set([key, bareKey, ...baseForms])];
   });
 
   return savedLemmas => {
@@ -106,7 +114,7 @@ export function createLemmaMatcherFactory(
       const matches: WordMatch[] = [];
       const lemmasByPattern = new Map<Pattern, string>();
       for (const [index, word] of words.entries()) {
-        for (const form of listForms(word.text)) {
+        for (const form of word.forms) {
           for (const {lemma, pattern} of queriesByAnchor.get(form) ?? []) {
             if (pattern) {
               lemmasByPattern.set(pattern, lemma);
@@ -131,7 +139,7 @@ export function createLemmaMatcherFactory(
       matchLemmas,
       canMatch: text =>
         tokenize(text).some(token =>
-          listForms(token.text).some(form => queriesByAnchor.has(form)),
+          getWordForm(token.text).forms.some(form => queriesByAnchor.has(form)),
         ),
     };
   };

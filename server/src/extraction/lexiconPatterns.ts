@@ -11,7 +11,7 @@ import {
   isParticle,
   PREPOSITIONS,
 } from './matching/wordClasses';
-import {FUNCTION_WORDS} from './wordLists';
+import {EXCLUDED_LEMMAS, FUNCTION_WORDS} from './wordLists';
 
 /** A rarer verb selects its preposition ("dispose of"); a commoner one takes any ("shop at"). */
 const MIN_PREPOSITIONAL_VERB_RANK = 2500;
@@ -38,7 +38,7 @@ function isLiteral(lexicon: Lexicon, entry: LexiconEntry, word: string) {
 }
 
 function isContentWord(word: string): boolean {
-  return !FUNCTION_WORDS.has(word) && !isSlot(word);
+  return !FUNCTION_WORDS.has(word) && !isSlot(word) && !isParticle(word);
 }
 
 function deriveTwoWordVerbPattern(
@@ -129,5 +129,7 @@ export function findLexiconPattern(
   if (entry.sensesEn[0]?.partOfSpeech === 'n') {
     return entry.collinsStars > 0 ? derivePattern(lexicon, entry.lemma) : null;
   }
-  return `${words.join(' ')} !of`;
+  // An adjective such as "turned on" takes no object.
+  const condition = isParticle(words.at(-1) ?? '') ? '<intr>' : '!of';
+  return `${words.join(' ')} ${condition}`;
 }

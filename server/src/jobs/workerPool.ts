@@ -31,9 +31,17 @@ export function createWorkerPool<Functions extends JobFunctions>({
 }: WorkerPoolOptions): WorkerPool<Functions> {
   let piscina: Piscina | null = null;
 
+  function handleError(error: Error): void {
+    logger.error({err: error}, 'Worker failed');
+    // Piscina neither replaces workers that failed to initialize nor rejects its queue.
+    if (piscina?.threads.length === 0) {
+      void piscina.destroy();
+      piscina = null;
+    }
+  }
+
   function ensureStarted(): Piscina {
-    // Piscina does not replace workers that failed to initialize.
-    if (piscina === null || piscina.threads.length === 0) {
+    if (piscina === null) {
       piscina = new Piscina({
         filename: entryPointPath,
         execArgv: entryPointPath.endsWith('.ts') ? ['--import', 'tsx'] : [],
@@ -41,7 +49,7 @@ export function createWorkerPool<Functions extends JobFunctions>({
         minThreads: threadCount,
         maxThreads: threadCount,
       });
-      piscina.on('error', error => logger.error({err: error}, 'Worker failed'));
+      piscina.on('error', handleError);
     }
     return piscina;
   }

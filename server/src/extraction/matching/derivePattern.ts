@@ -48,11 +48,18 @@ export function isVerbPhrase(lexicon: Lexicon, lemma: string): boolean {
   );
 }
 
+/** Matches the words in a row. The last word of a noun phrase can inflect. */
+export function derivePlainPattern(lemma: string): string {
+  const words = splitLemma(lemma);
+  const isFixed = startsWithPreposition(words) || isSlot(words.at(-1) ?? '');
+  return words.join(' ') + (isFixed ? '' : '+');
+}
+
 /** Returns a pattern for a multi-word `lemma` that the data files lack. */
 export function derivePattern(lexicon: Lexicon, lemma: string): string {
   const words = splitLemma(lemma);
   if (!isVerbPhrase(lexicon, lemma)) {
-    return words.join(' ') + (startsWithPreposition(words) ? '' : '+');
+    return derivePlainPattern(lemma);
   }
   const [verb, ...otherWords] = words;
   const complement = otherWords.join(' ');

@@ -1,9 +1,9 @@
 import {createLemmaKey, listLemmaCandidates} from '@phrasetrail/corpus';
 import {type Token, tokenize} from '@phrasetrail/text';
 
+import {memoize} from '../../lexicon/memoize';
 import {type TaggedToken, tagSentence} from '../../lexicon/tagger';
 import type {Lexicon} from '../../lexicon/types';
-import {memoize} from '../../memoize';
 
 const CONTRACTED_BE =
   /'(re|m)$|^(he|she|it|that|there|who|what)'s$|^(is|are|was|were)n't$/;
@@ -15,6 +15,8 @@ interface WordForm {
   bareKey: string;
   /** Every lemma that `bareKey` can be an inflection of. */
   baseForms: string[];
+  /** `key`, `bareKey` and `baseForms`, without repeats. */
+  forms: string[];
   /** The likeliest lemma without context. */
   defaultLemma: string;
 }
@@ -42,14 +44,18 @@ export interface SentenceAnalyzer {
 function createWordForm(lexicon: Lexicon, text: string): WordForm {
   const key = createLemmaKey(text);
   const bareKey = key.replace(/'s$/, '');
-  const baseForms = CONTRACTED_BE.test(key)
+  const listedForms = CONTRACTED_BE.test(key)
     ? ['be']
     : lexicon.findBaseForms(bareKey);
-  const defaultLemma = lexicon.findEntry(bareKey) ? bareKey : baseForms[0];
+  const defaultLemma = lexicon.findEntry(bareKey) ? bareKey : listedForms[0];
+  const baseForms = defaultLemma
+    ? listedForms
+    : listLemmaCandidates(bareKey).guessed;
   return {
     key,
     bareKey,
-    baseForms: defaultLemma ? baseForms : listLemmaCandidates(bareKey).guessed,
+    baseForms,
+    forms: [...new Set([key, bareKey, ...baseForms])],
     defaultLemma: defaultLemma ?? bareKey,
   };
 }
@@ -81,6 +87,7 @@ export function createSentenceAnalyzer(lexicon: Lexicon): SentenceAnalyzer {
         key: form.key,
         bareKey: form.bareKey,
         baseForms: form.baseForms,
+        forms: form.forms,
         defaultLemma: form.defaultLemma,
         // The tagger splits a compound, and its first part says little about the whole.
         tag: form.key.includes('-') ? 'NOUN' : (token?.tag ?? 'X'),

@@ -1,0 +1,91 @@
+import type {EntityName, PhraseRecord} from '@phrasetrail/corpus';
+import pino from 'pino';
+import {v7 as createId} from 'uuid';
+
+import {openDatabase} from '../../src/database/openDatabase';
+import {createJobQueue} from '../../src/jobs';
+import {LEXICON_DIRECTORY} from '../../src/lexicon/files';
+import {findRecords, insertRecords} from '../../src/records/repository';
+import {findOrCreateUser} from '../../src/users/repository';
+
+/** Starts the real job queue on the database at `filePath`, without an HTTP server. */
+export function createExtractionFixture(filePath: string) {
+  const database = openDatabase(filePath);
+  const jobQueue = createJobQueue({
+    database,
+    logger: pino({level: 'error'}),
+    getTime: Date.now,
+    lexiconDirectory: LEXICON_DIRECTORY,
+  });
+  jobQueue.start();
+
+  function createAccount() {
+    const email = `${createId()}@phrasetrail.test`;
+    const scope = {database, userId: findOrCreateUser(database, email, 0).id};
+
+    function insertSource(texts: string[]): string {
+      const sourceId = createId();
+      insertRecords(scope, 'source', [
+        {
+          id: sourceId,
+          folderId: null,
+          type: 'text',
+          title: 'Untitled',
+          status: 'queued',
+          errorCode: null,
+          sentenceCount: texts.length,
+          wordCount: 0,
+          sections: [],
+          position: null,
+          createdAt: 0,
+          lastOpenedAt: null,
+        },
+      ]);
+      const sentences = texts.map((text, sentenceIndex) => ({
+        id: createId(),
+        sourceId,
+        sentenceIndex,
+        paragraphIndex: 0,
+        isHeading: false,
+        text,
+        translation: null,
+        startMs: null,
+        endMs: null,
+        page: null,
+      }));
+      database.write(() => insertRecords(scope, 'sentence', sentences));
+      return sourceId;
+    }
+
+    function insertPhrase(lemma: string, fields: Partial<PhraseRecord> = {}) {
+      const phrase: PhraseRecord = {
+        id: createId(),
+        text: lemma,
+        lemma,
+        kind: 'word',
+        reading: null,
+        definitionZh: '',
+        definitionEn: '',
+        state: 'saved',
+        origin: 'manual',
+        isFavorite: false,
+        createdAt: 0,
+        updatedAt: 0,
+        ...fields,
+      };
+      insertRecords(scope, 'phrase', [phrase]);
+      return phrase;
+    }
+
+    const listRecords = <Entity extends EntityName>(entity: Entity) =>
+      findRecords(scope, entity, {});
+    return {...scope, insertSource, insertPhrase, listRecords};
+  }
+
+  async function close() {
+    await jobQueue.close();
+    database.close();
+  }
+
+  return {jobQueue, createAccount, close};
+}

@@ -1,0 +1,49 @@
+import {join} from 'node:path';
+
+import pino from 'pino';
+
+import {SERVER_DIRECTORY} from '../../paths';
+import {createWorkerPool} from '../workerPool';
+
+const {signal} = new AbortController();
+let pool;
+
+function createPool(overrides = {}) {
+  return createWorkerPool({
+    logger: pino({level: 'silent'}),
+    entryPointPath: join(SERVER_DIRECTORY, 'dev/testing/jobWorker.ts'),
+    workerData: null,
+    threadCount: 1,
+    progressTimeoutMs: 60_000,
+    ...overrides,
+  });
+}
+
+afterEach(() => pool.close());
+
+test('replaces a worker that exits during a task', async () => {
+  pool = createPool();
+  await expect(pool.run('exitThread', null, signal)).rejects.toThrow('exited');
+  expect(await pool.run('returnInput', 7, signal)).toBe(7);
+});
+
+test('passes an abort to the signal of the job function', async () => {
+  pool = createPool();
+  const controller = new AbortController();
+  const result = pool.run('waitForAbort', null, controller.signal);
+  controller.abort();
+  expect(await result).toBe('aborted');
+});
+
+test('rejects a task that reports no progress', async () => {
+  pool = createPool({progressTimeoutMs: 50});
+  await expect(pool.run('blockThread', null, signal)).rejects.toMatchObject({
+    cause: 'blockThread reported no progress for 50 ms',
+  });
+});
+
+test('rejects every task when the worker cannot initialize', async () => {
+  pool = createPool({entryPointPath: join(SERVER_DIRECTORY, 'missing.js')});
+  await expect(pool.run('returnInput', 1, signal)).rejects.toThrow('worker');
+  await expect(pool.run('returnInput', 2, signal)).rejects.toThrow('worker');
+});
