@@ -86,7 +86,7 @@ export function Sheet({title, onClose, children}: PropsWithChildren<Props>) {
         topInset={insets.top + TOP_MARGIN}
         backdropComponent={Backdrop}
         handleComponent={Handle}
-        backgroundStyle={tw`rounded-t-xl bg-surface`}
+        backgroundStyle={tw`rounded-t-xl rounded-b-none bg-surface`}
         onClose={() => {
           onClose();
           onClosedRef.current?.();

@@ -69,6 +69,7 @@ export function createTailwindConfig(colorScheme: ColorScheme): TwConfig {
     theme: {
       colors: COLORS[colorScheme],
       borderRadius: {
+        none: '0px',
         sm: '8px',
         tile: '12px',
         md: '18px',
