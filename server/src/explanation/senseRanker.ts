@@ -25,8 +25,8 @@ export interface SenseRanker {
 interface Candidate {
   meaning: ContextMeaning;
   priorScore: number;
-  keywords: Set<string>;
-  relatedKeywords: Set<string>;
+  keywords: string;
+  relatedKeywords: string;
 }
 
 /** Scores are on the scale of the logarithm of a sense's frequency. */
@@ -39,7 +39,6 @@ const MISSING_CHINESE_PENALTY = 3;
 /** A word this many tokens away counts half as much as an adjacent one. */
 const HALF_WEIGHT_DISTANCE = 6;
 
-const NO_KEYWORDS = new Set<string>();
 const CONTENT_TAGS = new Set(['NOUN', 'PROPN', 'VERB', 'ADJ', 'ADV']);
 const PARTS_OF_SPEECH_BY_TAG: Record<string, (PartOfSpeech | null)[]> = {
   NOUN: ['n'],
@@ -70,8 +69,8 @@ function listCandidates(lexicon: Lexicon, lemma: string): Candidate[] {
         Math.log(tagCount + 1) -
         SENSE_ORDER_PENALTY * Math.log(index + 1) -
         (meaningZh ? 0 : MISSING_CHINESE_PENALTY),
-      keywords: new Set(synset.keywords),
-      relatedKeywords: new Set(synset.relatedKeywords),
+      keywords: synset.keywords,
+      relatedKeywords: synset.relatedKeywords,
     }));
   const alignedGlosses = new Set(
     aligned.flatMap(({meaning}) => [
@@ -88,17 +87,26 @@ function listCandidates(lexicon: Lexicon, lemma: string): Candidate[] {
     .map(meaning => ({
       meaning,
       priorScore: UNALIGNED_GLOSS_SCORE,
-      keywords: NO_KEYWORDS,
-      relatedKeywords: NO_KEYWORDS,
+      keywords: '',
+      relatedKeywords: '',
     }));
   return [...aligned, ...unaligned];
 }
 
+/** Most senses are scored only a few times, so a search is faster than building a Set. */
+function hasKeyword(keywords: string, keyword: string): boolean {
+  return (
+    keywords.includes(keyword) && `\t${keywords}\t`.includes(`\t${keyword}\t`)
+  );
+}
+
 function scoreKeyword(candidate: Candidate, keyword: string): number {
-  if (candidate.keywords.has(keyword)) {
+  if (hasKeyword(candidate.keywords, keyword)) {
     return KEYWORD_SCORE;
   }
-  return candidate.relatedKeywords.has(keyword) ? RELATED_KEYWORD_SCORE : 0;
+  return hasKeyword(candidate.relatedKeywords, keyword)
+    ? RELATED_KEYWORD_SCORE
+    : 0;
 }
 
 function overlapsSpans(token: TaggedToken, spans: readonly Span[]): boolean {

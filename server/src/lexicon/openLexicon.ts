@@ -15,6 +15,7 @@ import {
   LEXICON_FILE_NAME,
   MANIFEST_FILE_NAME,
 } from './files';
+import {memoize} from './memoize';
 import type {Lexicon, LexiconEntry, WordSense} from './types';
 
 interface LexiconRow extends EntryRow {
@@ -36,6 +37,8 @@ interface SenseRow {
   keywords: string;
   related_keywords: string;
 }
+
+const MAX_MAPPED_BYTES = 256 * 1024 * 1024;
 
 function splitList(text: string): string[] {
   return text === '' ? [] : text.split('\t');
@@ -61,8 +64,8 @@ function decodeSenseRow(row: SenseRow): WordSense {
       partOfSpeech: row.part_of_speech,
       lemmas: splitList(row.lemmas),
       definition: row.definition,
-      keywords: splitList(row.keywords),
-      relatedKeywords: splitList(row.related_keywords),
+      keywords: row.keywords,
+      relatedKeywords: row.related_keywords,
     },
   };
 }
@@ -75,25 +78,30 @@ export function openLexicon(directory: string): Lexicon {
       `No lexicon in ${directory}. Run "npm run build:lexicon" in server/.`,
     );
   }
-  const database = createDatabase(
-    new Sqlite(join(buildDirectory, LEXICON_FILE_NAME), {readonly: true}),
-  );
+  const connection = new Sqlite(join(buildDirectory, LEXICON_FILE_NAME), {
+    readonly: true,
+  });
+  // On a read-only connection this keeps the shared lock between queries.
+  connection.pragma('locking_mode = EXCLUSIVE');
+  connection.pragma(`mmap_size = ${MAX_MAPPED_BYTES}`);
+  const database = createDatabase(connection);
 
   return {
-    findEntry(lemma) {
+    findEntry: memoize(lemma => {
       const row = database.selectOne<LexiconRow>(
         'SELECT * FROM entries WHERE lemma = ?',
         [lemma],
       );
       return row && decodeLexiconRow(row);
-    },
-    findBaseForms: form =>
+    }),
+    findBaseForms: memoize(form =>
       database
         .selectAll<{lemma: string}>(
           'SELECT lemma FROM inflections WHERE form = ? ORDER BY position',
           [form],
         )
         .map(row => row.lemma),
+    ),
     findWordSenses: lemma =>
       database
         .selectAll<SenseRow>(

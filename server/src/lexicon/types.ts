@@ -28,10 +28,10 @@ export interface Synset {
   /** The synonyms, as lemma keys. */
   lemmas: string[];
   definition: string;
-  /** The content words of the synonyms, the definition and the examples. */
-  keywords: string[];
-  /** The content words of the synsets that this one links to. */
-  relatedKeywords: string[];
+  /** The tab-separated content words of the synonyms, the definition and the examples. */
+  keywords: string;
+  /** The tab-separated content words of the synsets that this one links to. */
+  relatedKeywords: string;
 }
 
 export interface WordSense {
@@ -50,7 +50,10 @@ export interface CoreManifest {
   sha256: string;
 }
 
-/** The bundled dictionary. Every `lemma` and `form` is a result of `createLemmaKey`. */
+/**
+ * The bundled dictionary. Every `lemma` and `form` is a result of
+ * `createLemmaKey`. Results are cached, so callers must not modify them.
+ */
 export interface Lexicon {
   /** A form that is only an inflection, such as "went", has no entry. */
   findEntry(lemma: string): LexiconEntry | null;

@@ -19,7 +19,9 @@ export function orderEntries(
   const precedingText = createLemmaKey(
     context?.sentence.slice(0, context.span[0]) ?? '',
   );
-  if (!context || NOUN_CUE.test(precedingText) || form.includes("'")) {
+  // A plural's base form is a noun too, so "the years" tells nothing.
+  const hasNounCue = NOUN_CUE.test(precedingText) && !form.endsWith('s');
+  if (!context || hasNounCue || form.includes("'")) {
     return [...headwords, ...baseForms];
   }
   return VERB_CUE.test(precedingText) ? [...baseForms, ...headwords] : entries;

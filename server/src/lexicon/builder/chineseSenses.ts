@@ -69,6 +69,7 @@ function formatGloss(gloss: string): string {
   }
   return text
     .replace(/\(\s*(?:=|等于)[^)]*\)|\([\s,;]*\)/g, '')
+    .replace(/(?<=^[^(]+)：.*/, '')
     .replace(/\.{2,}|…+/g, '…')
     .replace(/<<(.*?)>>/g, '《$1》')
     .replace(/[<[]([^>\]]*)[>\]]\s*/g, '〈$1〉')

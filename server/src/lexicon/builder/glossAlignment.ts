@@ -20,7 +20,9 @@ const CHARACTER_SIMILARITY = 0.4;
 /** Both dictionaries list common senses first. */
 const ORDER_WEIGHT = 0.12;
 const FIRST_SENSE_ORDER_WEIGHT = 0.6;
-const MIN_SECOND_GLOSS_SHARE = 0.7;
+const MIN_SECOND_GLOSS_SHARE = 0.92;
+/** A gloss that shares a character with the best one is likely its synonym. */
+const MIN_SIMILAR_GLOSS_SHARE = 0.65;
 const MAX_MEANING_LENGTH = 12;
 
 /** Removes notes and the affixes that only mark a part of speech. */
@@ -79,10 +81,15 @@ function selectGlosses(
     return best?.gloss ?? null;
   }
   const pair = `${best.gloss}，${second.gloss}`;
+  const bestStem = getGlossStem(best.gloss);
+  const secondStem = getGlossStem(second.gloss);
+  const minShare = [...secondStem].some(char => bestStem.includes(char))
+    ? MIN_SIMILAR_GLOSS_SHARE
+    : MIN_SECOND_GLOSS_SHARE;
   const isSecondUseful =
-    second.score >= best.score * MIN_SECOND_GLOSS_SHARE &&
+    second.score >= best.score * minShare &&
     pair.length <= MAX_MEANING_LENGTH &&
-    getGlossStem(second.gloss) !== getGlossStem(best.gloss);
+    secondStem !== bestStem;
   return isSecondUseful ? pair : best.gloss;
 }
 

@@ -15,7 +15,11 @@ const IPA_WORD = /^[a-zæɑɒɔəɜɪʊʌðŋʃʒθɡˈˌː]+$/;
 
 /** Converts ARPAbet, such as "HH EH1 Z AH0 T EY2 T", to the IPA of learners' dictionaries. */
 export function convertArpabetToIpa(arpabet: string): string {
-  const phones = arpabet.replace(/ #.*/, '').replace(/IY2$/, 'IY0').split(' ');
+  const phones = arpabet
+    .replace(/ #.*/, '')
+    .replace(/^HH W/, 'W')
+    .replace(/IY2$/, 'IY0')
+    .split(' ');
   const isMonosyllable = phones.filter(phone => /\d/.test(phone)).length === 1;
   const primaryIndex = phones.findLastIndex(phone => phone.endsWith('1'));
   let ipa = '';
