@@ -4,7 +4,7 @@ import {buildReviewLog} from '@dev/testing/records';
 
 import {computeSchedule, GRADES, previewInterval} from '..';
 
-const {again, hard, good, easy} = GRADES;
+const {again, good, easy} = GRADES;
 const getNoon = studyDay => (studyDay + 0.5) * 86_400_000;
 
 /** Each review is [studyDay, grade]. */
