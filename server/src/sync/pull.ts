@@ -62,7 +62,7 @@ function convertTombstones(rows: SqlRow[]): PulledChange[] {
 }
 
 /** Parents come before their children, and what review needs before the bulk. */
-const STREAMS: Record<string, Stream> = {
+const STREAMS: Record<EntityName | 'tombstone' | 'suggestion', Stream> = {
   tombstone: {
     tableName: 'tombstones',
     condition: 'TRUE',

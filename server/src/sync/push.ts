@@ -12,7 +12,7 @@ import type {SyncContext} from './rules/types';
 import {changeSchema, type SyncRequest} from './schemas';
 
 /** More than on the phone, because each commit waits for the disk. */
-const TRANSACTION_ROW_COUNT = 200;
+const TRANSACTION_ROW_COUNT = 400;
 
 type IdentifiedChange = Change & {changeId: string};
 

@@ -116,14 +116,16 @@ export async function createSyncEngine(
     const status = await readStatus();
     store.setState(status);
     if (status.pendingChangeCount > 0) {
-      // The change may start a short job while a long one is running.
-      jobsPendingSince = null;
       loop.scheduleRun(PUSH_DELAY_MS);
     }
   }
 
   const subscriptions = [
     database.subscribe(changedTables => {
+      if (changedTables.has('sentences')) {
+        // An import may start a short job while a long one is running.
+        jobsPendingSince = null;
+      }
       if (changedTables.has('changes')) {
         handleLogChange().catch(onError);
       }
