@@ -1,7 +1,12 @@
 import {createPhraseFields} from '@phrasetrail/corpus';
 
 import type {ApiClient} from '@core/api';
-import {fillPhrase, getPhrase, type PhraseContext} from '@core/corpus';
+import {
+  fillPhrase,
+  findPhraseByLemma,
+  getPhrase,
+  type PhraseContext,
+} from '@core/corpus';
 import type {Database} from '@core/db';
 
 import {createServerLookup} from './serverLookup';
@@ -10,6 +15,8 @@ import type {LookupContext} from './types';
 /** Asks for what a Phrase lacked when it was saved. */
 export interface ExplainRequest {
   phraseId: string;
+  /** Finds the Phrase if a merge has replaced its id. */
+  savedLemma: string;
   context: PhraseContext | null;
 }
 
@@ -24,14 +31,16 @@ export function createLookupContext({
 
 /** Fetches the definition and the meaning in context, and overwrites neither. */
 export async function handleExplainRequest(
-  {phraseId, context}: ExplainRequest,
+  {phraseId, savedLemma, context}: ExplainRequest,
   {
     api,
     database,
     signal,
   }: {api: ApiClient; database: Database; signal: AbortSignal},
 ): Promise<void> {
-  const phrase = await getPhrase(database, phraseId);
+  const phrase =
+    (await getPhrase(database, phraseId)) ??
+    (await findPhraseByLemma(database, savedLemma));
   if (!phrase) {
     return;
   }

@@ -63,7 +63,7 @@ function LookupContent({target, onSpansChange}: Omit<Props, 'onClose'>) {
       <View style={{height}}>
         <MissingDefinition
           status={EMPTY_STATUSES[occurrencesQuery.status]}
-          onRetry={() => void occurrencesQuery.refetch()}
+          onRetry={() => occurrencesQuery.refetch()}
         />
       </View>
     );

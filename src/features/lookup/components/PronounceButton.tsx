@@ -21,7 +21,7 @@ export function PronounceButton({text}: {text: string}) {
       icon={Volume2}
       label={t('pronounce')}
       tone={isSpeaking ? 'primary' : 'accent'}
-      onPress={() => void pronounce(text)}
+      onPress={() => pronounce(text)}
     />
   );
 }

@@ -28,5 +28,10 @@ export function useAutoPronounce(text: string | undefined): void {
     }
   }, [isEnabled, pronouncer, text]);
 
-  useEffect(() => () => void pronouncer.stop(), [pronouncer]);
+  useEffect(
+    () => () => {
+      void pronouncer.stop();
+    },
+    [pronouncer],
+  );
 }

@@ -67,6 +67,6 @@ export function useEntry(
     isSaved:
       phrase?.state === 'saved' && (!context || Boolean(isContextStored)),
     status: getStatus(dictionaryQuery),
-    retry: () => void dictionaryQuery.refetch(),
+    retry: () => dictionaryQuery.refetch(),
   };
 }

@@ -21,7 +21,11 @@ export function useSaveEntry(
       platform.haptics.trigger('success');
       AccessibilityInfo.announceForAccessibility(announcement);
       if (!match || (context && !meaning)) {
-        await requestQueue.enqueue('explain', {phraseId, context});
+        await requestQueue.enqueue('explain', {
+          phraseId,
+          savedLemma: fields.lemma,
+          context,
+        });
       }
     },
   });
