@@ -1,4 +1,4 @@
-import type {Lexicon} from '../lexicon/types';
+import type {Lexicon, MultiWordEntry} from '../lexicon/types';
 import type {Expression} from './expressionData';
 import {findAnchor, findLexiconPattern} from './lexiconPatterns';
 import {getNextWords, isName} from './matching/grammar';
@@ -9,6 +9,7 @@ import {
   type Pattern,
 } from './matching/pattern';
 import type {Word} from './matching/sentenceAnalyzer';
+import {FUNCTION_WORDS} from './wordLists';
 
 const MAX_ANCHOR_DISTANCE = 10;
 const PRIORITIES = {dataFile: 2, wordNet: 1, ecdict: 0};
@@ -30,6 +31,15 @@ type RankedMatch = WordMatch & Pick<Candidate, 'priority'>;
 
 /** Candidates by their first word, then by an anchor: a later word that every match has. */
 type CandidateIndex = Map<string, Map<string, Candidate[]>>;
+
+/** ECDICT's "give way to" and "catch one's eye" would displace the shorter matches of the data files. */
+function isCoveredBy(lemmas: Set<string>, entry: MultiWordEntry): boolean {
+  const {lemma, isInWordNet} = entry;
+  const variant = lemma
+    .replace(/ (to|of|with|for|in|on|at)$/, '')
+    .replace(" one's ", " someone's ");
+  return lemmas.has(lemma) || (!isInWordNet && lemmas.has(variant));
+}
 
 function createIndex(
   lexicon: Lexicon,
@@ -59,15 +69,7 @@ function createIndex(
   for (const entry of lexicon.listMultiWordEntries()) {
     const {lemma, isInWordNet} = entry;
     const anchor = findAnchor(entry);
-    // ECDICT's "give way to" would otherwise displace "give way".
-    const coreLemma = isInWordNet
-      ? lemma
-      : lemma.replace(/ (to|of|with|for|in|on|at)$/, '');
-    if (
-      anchor &&
-      !dataFileLemmas.has(lemma) &&
-      !dataFileLemmas.has(coreLemma)
-    ) {
+    if (anchor && !isCoveredBy(dataFileLemmas, entry)) {
       const priority = isInWordNet ? PRIORITIES.wordNet : PRIORITIES.ecdict;
       addCandidate(lemma.slice(0, lemma.indexOf(' ')), anchor, {
         lemma,
@@ -79,7 +81,10 @@ function createIndex(
 }
 
 function endsWithName(words: Word[], wordIndexes: number[]): boolean {
-  return isName(words, Math.max(...wordIndexes));
+  const lastIndex = Math.max(...wordIndexes);
+  return (
+    !FUNCTION_WORDS.has(words[lastIndex]?.key ?? '') && isName(words, lastIndex)
+  );
 }
 
 /** The longer match wins. */

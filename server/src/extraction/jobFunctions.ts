@@ -79,7 +79,7 @@ export function createExtractionFunctions(lexicon: Lexicon) {
 
   // Loads the tagger, compiles the hot code and caches common words before the first job.
   for (const {lemma, senses} of readExpressions()) {
-    extractor.extractPhrases(`${lemma}: ${senses[0]?.en}`);
+    findInText(`“${lemma}”: ${senses[0]?.en}.`, extractor.matchPhrases);
   }
 
   return {

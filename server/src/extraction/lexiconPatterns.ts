@@ -22,19 +22,16 @@ const MOTION_VERBS = new Set(
 );
 const ASPECTUAL_PARTICLES = new Set(['up', 'out', 'off', 'down']);
 
-function getGlossCharacters(entry: LexiconEntry | null): string[] {
-  const glosses = entry?.sensesZh.flatMap(group => group.glosses) ?? [];
-  return glosses.join('').match(/(?![的地得某人])\p{Script=Han}/gu) ?? [];
+function listGlosses(entry: LexiconEntry | null): string[] {
+  return entry?.sensesZh.flatMap(group => group.glosses) ?? [];
 }
 
 /** "open the door" (开门) translates "door" (门), whereas "hit the sack" (睡觉) has no sack. */
 function isLiteral(lexicon: Lexicon, entry: LexiconEntry, word: string) {
-  const wordCharacters = [word, ...lexicon.findBaseForms(word)].flatMap(lemma =>
-    getGlossCharacters(lexicon.findEntry(lemma)),
-  );
-  return getGlossCharacters(entry).some(character =>
-    wordCharacters.includes(character),
-  );
+  const translation = listGlosses(entry).join();
+  return [word, ...lexicon.findBaseForms(word)]
+    .flatMap(lemma => listGlosses(lexicon.findEntry(lemma)))
+    .some(gloss => translation.includes(gloss.replace(/(?<=.)[的地]$/, '')));
 }
 
 function isContentWord(word: string): boolean {
@@ -69,14 +66,27 @@ function isIdiomatic(lexicon: Lexicon, entry: LexiconEntry): boolean {
   if (words.length === 2) {
     return isVerb && ASPECTUAL_PARTICLES.has(words[1] ?? '');
   }
-  const isFigurative = (word: string) => !isLiteral(lexicon, entry, word);
-  if (isVerb || startsWithPreposition(words) || words[0] === 'as') {
-    return contentWords.slice(1).some(isFigurative);
+  // An infinitive such as "to ask sb for sth" repeats the entry without "to".
+  if (words[0] === 'to' && isContentWord(words[1] ?? '')) {
+    return false;
   }
+  const isFigurative = (word: string) => !isLiteral(lexicon, entry, word);
+  if (!isVerb && !startsWithPreposition(words) && words[0] !== 'as') {
+    return (
+      words.length > 3 &&
+      contentWords.length > 1 &&
+      contentWords.every(isFigurative)
+    );
+  }
+  // With three content words or slots, a chance combination is unlikely.
+  if (contentWords.length + words.filter(isSlot).length >= 3) {
+    return true;
+  }
+  // "be ready to" and "in the field" are too short to tell from ordinary grammar.
+  const isLongEnough =
+    words[0] === 'be' ? contentWords.length > 1 : isVerb || words.length > 3;
   return (
-    words.length > 3 &&
-    contentWords.length > 1 &&
-    contentWords.every(isFigurative)
+    isLongEnough && words.slice(1).filter(isContentWord).some(isFigurative)
   );
 }
 

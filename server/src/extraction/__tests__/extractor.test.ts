@@ -60,6 +60,8 @@ describe('expressions', () => {
     'The young man said the same.',
     'She opened the door and walked in.',
     'The bus came on Monday.',
+    'It took over 40 minutes.',
+    'They were able to swim.',
   ])('finds none in "%s"', text => {
     expect(listLemmas(text).filter(lemma => lemma.includes(' '))).toEqual([]);
   });

@@ -20,6 +20,12 @@ import {
 
 const MAX_GAP_LENGTH = 5;
 
+interface Attempt {
+  pattern: Pattern;
+  words: Word[];
+  startIndex: number;
+}
+
 function matchesWord({keys, lemmas}: WordElement, word: Word): boolean {
   return (
     keys.includes(word.key) ||
@@ -40,9 +46,7 @@ function isModifier(previous: Word, word: Word, next: Word): boolean {
 
 /** Tells whether the particle at `endIndex` starts a prepositional phrase instead. */
 function isPreposition(
-  {isSeparable}: Pattern,
-  words: Word[],
-  startIndex: number,
+  {pattern, words, startIndex}: Attempt,
   endIndex: number,
 ): boolean {
   const particle = words[endIndex]?.key ?? '';
@@ -53,23 +57,21 @@ function isPreposition(
   if (particle === 'out' && nextKey === 'of') {
     return true;
   }
-  if (!isSeparable || !isFollowedByObject(words, endIndex)) {
+  if (!pattern.isSeparable || !isFollowedByObject(words, endIndex)) {
     return false;
   }
   // A verb has one object, and a pronoun object precedes the particle.
   return (
     endIndex > startIndex + 1 ||
     (AMBIGUOUS_PARTICLES.has(particle) &&
-      (OBJECT_PRONOUNS.has(nextKey) || isPassive(words, startIndex)))
+      (OBJECT_PRONOUNS.has(nextKey) ||
+        /^\d/.test(words[endIndex]?.separator ?? '') ||
+        isPassive(words, startIndex)))
   );
 }
 
-function canEndAt(
-  pattern: Pattern,
-  words: Word[],
-  startIndex: number,
-  endIndex: number,
-): boolean {
+function canEndAt(attempt: Attempt, endIndex: number): boolean {
+  const {pattern, words} = attempt;
   const [next] = getNextWords(words, endIndex, 1);
   if (next && pattern.mustEndClause) {
     return false;
@@ -82,7 +84,7 @@ function canEndAt(
   }
   const lastKey = words[endIndex]?.key ?? '';
   if (pattern.startsWithVerb && isParticle(lastKey)) {
-    return !isPreposition(pattern, words, startIndex, endIndex);
+    return !isPreposition(attempt, endIndex);
   }
   // The last word must not modify a noun, as in "in public schools".
   return (
@@ -92,74 +94,90 @@ function canEndAt(
   );
 }
 
+/** A match cannot cross punctuation, so there is no word after it. */
+function getWord({words, startIndex}: Attempt, index: number) {
+  const isJoined = index === startIndex || words[index - 1]?.separator === '';
+  return isJoined ? words[index] : undefined;
+}
+
+function canSkipWord(attempt: Attempt, index: number): boolean {
+  if (!attempt.pattern.startsWithVerb || index === attempt.startIndex) {
+    return false;
+  }
+  const previous = getWord(attempt, index - 1);
+  const word = getWord(attempt, index);
+  const next = getWord(attempt, index + 1);
+  return Boolean(previous && word && next && isModifier(previous, word, next));
+}
+
+function matchWord(
+  attempt: Attempt,
+  element: WordElement,
+  elementIndex: number,
+  index: number,
+) {
+  const word = getWord(attempt, index);
+  if (!word || !matchesWord(element, word)) {
+    return null;
+  }
+  const laterIndexes = matchElements(attempt, elementIndex + 1, index + 1);
+  return laterIndexes && [index, ...laterIndexes];
+}
+
+function matchGap(
+  attempt: Attempt,
+  {type}: GapElement,
+  elementIndex: number,
+  index: number,
+) {
+  const canFillGap = type === 'object' ? isNounPhrase : isPossessorPhrase;
+  const maxEnd = index + MAX_GAP_LENGTH;
+  for (let end = index + 1; end <= maxEnd && getWord(attempt, end - 1); end++) {
+    const indexes = matchElements(attempt, elementIndex + 1, end);
+    if (indexes && canFillGap(attempt.words.slice(index, end))) {
+      return indexes;
+    }
+  }
+  return null;
+}
+
+function matchElements(
+  attempt: Attempt,
+  elementIndex: number,
+  index: number,
+): number[] | null {
+  const element = attempt.pattern.elements[elementIndex];
+  if (!element) {
+    return canEndAt(attempt, index - 1) ? [] : null;
+  }
+  const matchWithoutElement = element.isOptional
+    ? matchElements(attempt, elementIndex + 1, index)
+    : null;
+  if (element.type !== 'word') {
+    return (
+      matchWithoutElement ?? matchGap(attempt, element, elementIndex, index)
+    );
+  }
+  return (
+    matchWord(attempt, element, elementIndex, index) ??
+    matchWithoutElement ??
+    (canSkipWord(attempt, index)
+      ? matchWord(attempt, element, elementIndex, index + 1)
+      : null)
+  );
+}
+
 /** Returns the indexes of the words that match `pattern` from `startIndex`, without its gaps. */
 export function matchPattern(
   pattern: Pattern,
   words: Word[],
   startIndex: number,
 ): number[] | null {
-  function getWord(index: number): Word | undefined {
-    const isJoined = index === startIndex || words[index - 1]?.separator === '';
-    return isJoined ? words[index] : undefined;
-  }
-
-  function matchWord(element: WordElement, position: number, index: number) {
-    const word = getWord(index);
-    if (!word || !matchesWord(element, word)) {
-      return null;
-    }
-    const laterIndexes = matchElements(position + 1, index + 1);
-    return laterIndexes && [index, ...laterIndexes];
-  }
-
-  function canSkipWord(index: number): boolean {
-    const previous = words[index - 1];
-    const word = getWord(index);
-    const next = getWord(index + 1);
-    return Boolean(
-      pattern.startsWithVerb &&
-      index > startIndex &&
-      previous &&
-      word &&
-      next &&
-      isModifier(previous, word, next),
-    );
-  }
-
-  function matchGap({type}: GapElement, position: number, index: number) {
-    const canFillGap = type === 'object' ? isNounPhrase : isPossessorPhrase;
-    const maxEnd = index + MAX_GAP_LENGTH;
-    for (let end = index + 1; end <= maxEnd && getWord(end - 1); end++) {
-      const indexes = matchElements(position + 1, end);
-      if (indexes && canFillGap(words.slice(index, end))) {
-        return indexes;
-      }
-    }
-    return null;
-  }
-
-  function matchElements(position: number, index: number): number[] | null {
-    const element = pattern.elements[position];
-    if (!element) {
-      return canEndAt(pattern, words, startIndex, index - 1) ? [] : null;
-    }
-    const skipElement = () =>
-      element.isOptional ? matchElements(position + 1, index) : null;
-    if (element.type !== 'word') {
-      return skipElement() ?? matchGap(element, position, index);
-    }
-    return (
-      matchWord(element, position, index) ??
-      skipElement() ??
-      (canSkipWord(index) ? matchWord(element, position, index + 1) : null)
-    );
-  }
-
   if (pattern.mustStartClause && getPreviousWord(words, startIndex)) {
     return null;
   }
   if (pattern.startsWithVerb && !canBeVerb(words, startIndex)) {
     return null;
   }
-  return matchElements(0, startIndex);
+  return matchElements({pattern, words, startIndex}, 0, startIndex);
 }
