@@ -1,5 +1,88 @@
-import {Screen} from '@ui/components';
+import {zodResolver} from '@hookform/resolvers/zod';
+import {MAX_TITLE_LENGTH} from '@phrasetrail/corpus';
+import {useController, useForm} from 'react-hook-form';
+import {useTranslation} from 'react-i18next';
+import {z} from 'zod';
 
-export function PasteTextScreen() {
-  return <Screen testID="paste-text-screen" />;
+import {
+  Button,
+  FormInput,
+  Screen,
+  ScreenFooter,
+  ScreenScrollView,
+  StackHeader,
+} from '@ui/components';
+import {UnsavedChangesGuard} from '@ui/overlays';
+import {useTheme} from '@ui/theme';
+import type {ScreenProps} from '@core/navigation';
+
+import {PastedTextField} from '../components/PastedTextField';
+import {useImportSource} from '../logic/useImportSource';
+
+function createFormSchema(longTitleMessage: string, blankTextMessage: string) {
+  return z.object({
+    title: z.string().trim().max(MAX_TITLE_LENGTH, longTitleMessage),
+    text: z.string().regex(/\S/, blankTextMessage),
+  });
+}
+
+export function PasteTextScreen({route}: ScreenProps<'PasteText'>) {
+  const {tw} = useTheme();
+  const {t} = useTranslation(['import', 'common']);
+  const {startImport, resetImport, isImporting, isImported, errorMessage} =
+    useImportSource(route.params.folderId);
+  const {control, handleSubmit, formState} = useForm({
+    defaultValues: {title: '', text: ''},
+    resolver: zodResolver(
+      createFormSchema(
+        t('paste.titleTooLong', {maxLength: MAX_TITLE_LENGTH}),
+        t('paste.textRequired'),
+      ),
+    ),
+  });
+  const {field, fieldState} = useController({control, name: 'text'});
+  const submitText = handleSubmit(({title, text}) =>
+    startImport({title, input: text}),
+  );
+
+  return (
+    <Screen testID="paste-text-screen">
+      <StackHeader title={t('formats.paste.title')}>
+        {isImporting && (
+          <Button
+            variant="text"
+            label={t('common:cancel')}
+            onPress={resetImport}
+          />
+        )}
+      </StackHeader>
+      <ScreenScrollView contentContainerStyle={tw`gap-3 pb-0`}>
+        <FormInput
+          testID="title-input"
+          control={control}
+          name="title"
+          label={t('paste.titleLabel')}
+          placeholder={t('paste.titlePlaceholder')}
+          returnKeyType="done"
+        />
+        <PastedTextField
+          text={field.value}
+          errorMessage={fieldState.error?.message ?? errorMessage}
+          onChange={text => {
+            resetImport();
+            field.onChange(text);
+          }}
+        />
+      </ScreenScrollView>
+      <ScreenFooter>
+        <Button
+          testID="submit-text-button"
+          label={t('paste.submit')}
+          isLoading={isImporting}
+          onPress={() => submitText()}
+        />
+      </ScreenFooter>
+      <UnsavedChangesGuard hasChanges={formState.isDirty && !isImported} />
+    </Screen>
+  );
 }

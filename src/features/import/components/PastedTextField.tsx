@@ -1,0 +1,92 @@
+import {countWords, truncateText} from '@phrasetrail/text';
+import {useMutation} from '@tanstack/react-query';
+import ClipboardPaste from 'lucide-react-native/icons/clipboard-paste';
+import Eraser from 'lucide-react-native/icons/eraser';
+import {useDeferredValue, useMemo} from 'react';
+import {useTranslation} from 'react-i18next';
+import {Keyboard, View} from 'react-native';
+
+import {Button, Input, Text} from '@ui/components';
+import {showSnackbar} from '@ui/overlays';
+import {useTheme} from '@ui/theme';
+import {useServices} from '@core/services';
+
+/** A native text field lays out all of its text on each change, so a book would freeze it. */
+const MAX_EDITABLE_LENGTH = 30_000;
+const PREVIEW_LENGTH = 2000;
+
+/** Dismisses the keyboard first, because it would cover the snackbar. */
+const showMessage: typeof showSnackbar = snackbar => {
+  Keyboard.dismiss();
+  showSnackbar(snackbar);
+};
+
+interface Props {
+  text: string;
+  errorMessage: string | undefined;
+  onChange(text: string): void;
+}
+
+export function PastedTextField({text, errorMessage, onChange}: Props) {
+  const {tw} = useTheme();
+  const {t} = useTranslation(['import', 'common']);
+  const {clipboard} = useServices().platform;
+  const deferredText = useDeferredValue(text);
+  const wordCount = useMemo(() => countWords(deferredText), [deferredText]);
+  const isEditable = text.length <= MAX_EDITABLE_LENGTH;
+  const pasteText = useMutation({
+    mutationFn: () => clipboard.getText(),
+    meta: {isErrorHandled: true},
+    onSettled: clipboardText =>
+      clipboardText
+        ? onChange(clipboardText)
+        : showMessage({message: t('paste.clipboardEmpty')}),
+  });
+
+  function clearText() {
+    onChange('');
+    showMessage({
+      message: t('paste.cleared'),
+      action: {label: t('common:undo'), onPress: () => onChange(text)},
+    });
+  }
+
+  return (
+    <View style={tw`grow`}>
+      <Input
+        testID="text-input"
+        multiline
+        label={t(isEditable ? 'paste.textLabel' : 'paste.previewLabel')}
+        placeholder={t('paste.textPlaceholder')}
+        value={isEditable ? text : truncateText(text, PREVIEW_LENGTH)}
+        readOnly={!isEditable}
+        autoCorrect={false}
+        errorMessage={errorMessage}
+        containerStyle={tw`min-h-36 grow basis-0`}
+        style={tw`font-study text-study`}
+        onChangeText={onChange}
+      />
+      <View style={tw`flex-row items-center justify-between gap-2 pl-1`}>
+        <Text variant="caption" color="text-muted">
+          {t('paste.wordCount', {count: wordCount})}
+        </Text>
+        {text === '' ? (
+          <Button
+            variant="text"
+            icon={ClipboardPaste}
+            label={t('paste.fromClipboard')}
+            style={tw`shrink`}
+            onPress={() => pasteText.mutate()}
+          />
+        ) : (
+          <Button
+            variant="text"
+            icon={Eraser}
+            label={t('paste.clear')}
+            onPress={clearText}
+          />
+        )}
+      </View>
+    </View>
+  );
+}

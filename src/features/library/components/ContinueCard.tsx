@@ -1,0 +1,80 @@
+import BookOpen from 'lucide-react-native/icons/book-open';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+import Svg, {Path} from 'react-native-svg';
+
+import {Icon, PressableCard, ProgressBar, Text} from '@ui/components';
+import {useTheme} from '@ui/theme';
+import type {ContinueReading} from '@core/corpus';
+
+import {useSourceNavigation} from '../logic/sourceActions';
+
+export function ContinueCard({
+  source,
+  sectionIndex,
+  savedPhraseCount,
+}: ContinueReading) {
+  const {tw, colors} = useTheme();
+  const {t} = useTranslation('library');
+  const {openReader} = useSourceNavigation(source);
+  const hasSections = source.sections.length > 1;
+  const details = [
+    hasSections
+      ? (source.sections[sectionIndex]?.title ??
+        t('continue.section', {number: sectionIndex + 1}))
+      : t('source.wordCount', {count: source.wordCount}),
+    savedPhraseCount > 0 &&
+      t(hasSections ? 'continue.savedInSection' : 'continue.savedInSource', {
+        count: savedPhraseCount,
+      }),
+  ];
+  return (
+    <PressableCard
+      testID="continue-card"
+      contentStyle={tw`bg-brand`}
+      onPress={openReader}
+    >
+      <View aria-hidden style={tw`absolute right-0 top-0`}>
+        <Svg width={96} height={82} viewBox="0 0 96 82">
+          <Path
+            d="M7 0h89v77c-20 8-44 0-63-9C3 54-4 28 7 0Z"
+            fill={colors.accent}
+          />
+        </Svg>
+        <View style={tw`absolute right-5 top-4`}>
+          <Icon icon={BookOpen} size={32} color="on-accent" />
+        </View>
+      </View>
+      <Text variant="captionStrong" color="on-brand-muted" style={tw`mr-21`}>
+        {t('continue.title')}
+      </Text>
+      <Text
+        variant="heading"
+        color="on-brand"
+        numberOfLines={2}
+        style={tw`mr-21`}
+      >
+        {source.title}
+      </Text>
+      <Text
+        variant="caption"
+        color="on-brand"
+        numberOfLines={2}
+        style={tw`mr-14 mt-0.5`}
+      >
+        {details.filter(Boolean).join(' · ')}
+      </Text>
+      <View style={tw`mt-4 flex-row items-center gap-2.5`}>
+        <ProgressBar
+          progress={source.progress}
+          label={t('continue.progress')}
+          color="yellow"
+          style={tw`flex-1 bg-on-brand/25`}
+        />
+        <Text variant="captionStrong" color="on-brand">
+          {Math.round(source.progress * 100)}%
+        </Text>
+      </View>
+    </PressableCard>
+  );
+}

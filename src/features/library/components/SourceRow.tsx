@@ -1,0 +1,85 @@
+import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical';
+import {memo} from 'react';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+
+import {RoundButton, SourceTypeIcon, Text, Touchable} from '@ui/components';
+import {useTheme} from '@ui/theme';
+import type {SourceSummary} from '@core/corpus';
+
+import type {ConnectionState} from '../logic/displayStatus';
+import {useSourceNavigation} from '../logic/sourceActions';
+import {SourceStatus} from './SourceStatus';
+
+function SourceDetails({source}: {source: SourceSummary}) {
+  const {t} = useTranslation(['library', 'common']);
+  const percent = Math.round(source.progress * 100);
+  const details = [
+    t(`common:sourceType.${source.type}`),
+    source.wordCount > 0 && t('source.wordCount', {count: source.wordCount}),
+    percent > 0 &&
+      t(source.progress === 1 ? 'source.finished' : 'source.percentRead', {
+        percent,
+      }),
+  ];
+  return (
+    <Text variant="caption" color="text-muted">
+      {details.filter(Boolean).join(' · ')}
+    </Text>
+  );
+}
+
+interface Props {
+  source: SourceSummary;
+  connection: ConnectionState;
+  onOpenMenu(source: SourceSummary): void;
+}
+
+export const SourceRow = memo(function SourceRowContent({
+  source,
+  connection,
+  onOpenMenu,
+}: Props) {
+  const {tw} = useTheme();
+  const {t} = useTranslation('library');
+  const {openReader} = useSourceNavigation(source);
+  const openMenu = () => onOpenMenu(source);
+  return (
+    // An accessible row would hide its buttons from screen readers, so the title has its actions.
+    <Touchable
+      testID="source-row"
+      accessible={false}
+      role="none"
+      style={tw`flex-row items-center pl-3.5`}
+      onPress={openReader}
+      onLongPress={openMenu}
+    >
+      <SourceTypeIcon type={source.type} size="large" />
+      <View style={tw`flex-1 gap-1 py-3 pl-3`}>
+        <View
+          accessible
+          role="button"
+          accessibilityActions={[
+            {name: 'activate'},
+            {name: 'longpress', label: t('source.menu')},
+          ]}
+          onAccessibilityAction={({nativeEvent}) =>
+            nativeEvent.actionName === 'activate' ? openReader() : openMenu()
+          }
+        >
+          <Text testID="source-title" variant="subheading" numberOfLines={2}>
+            {source.title}
+          </Text>
+          <SourceDetails source={source} />
+        </View>
+        <SourceStatus source={source} connection={connection} />
+      </View>
+      <RoundButton
+        icon={EllipsisVertical}
+        iconColor="text-muted"
+        label={t('source.menu')}
+        onPress={openMenu}
+      />
+    </Touchable>
+  );
+});

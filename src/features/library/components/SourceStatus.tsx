@@ -1,0 +1,119 @@
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import Clock from 'lucide-react-native/icons/clock';
+import CloudOff from 'lucide-react-native/icons/cloud-off';
+import {useTranslation} from 'react-i18next';
+import {ActivityIndicator, View} from 'react-native';
+import {useStore} from 'zustand';
+
+import {Button, Icon, ProgressBar, Tag, Text, Touchable} from '@ui/components';
+import {useTheme} from '@ui/theme';
+import type {SourceSummary} from '@core/corpus';
+import {useAccount} from '@core/services';
+
+import {type ConnectionState, getDisplayStatus} from '../logic/displayStatus';
+import {useRetrySource, useSourceNavigation} from '../logic/sourceActions';
+
+function PhraseCount({source}: {source: SourceSummary}) {
+  const {tw} = useTheme();
+  const {t} = useTranslation('library');
+  const {openPhrases} = useSourceNavigation(source);
+  if (source.phraseCount === 0) {
+    return <Tag label={t('source.noPhrases')} />;
+  }
+  return (
+    <Touchable
+      testID="phrase-count"
+      hitSlop={12}
+      style={tw`max-w-full flex-row items-center rounded-sm bg-yellow-soft py-1 pl-2 pr-1`}
+      onPress={openPhrases}
+    >
+      <Text variant="tag" color="yellow-text" style={tw`shrink`}>
+        {t('source.phraseCount', {count: source.phraseCount})}
+      </Text>
+      <Icon icon={ChevronRight} size={14} color="yellow-text" />
+    </Touchable>
+  );
+}
+
+function Failure({source}: {source: SourceSummary}) {
+  const {tw} = useTheme();
+  const {t} = useTranslation(['library', 'common']);
+  const retrySource = useRetrySource();
+  return (
+    <>
+      <Tag
+        tone="coral"
+        icon={CircleAlert}
+        label={t(`failure.${source.errorCode ?? 'unknown'}`)}
+      />
+      <Button
+        variant="text"
+        label={t('common:retry')}
+        style={tw`-my-3 -ml-2`}
+        onPress={() => retrySource.mutate(source.id)}
+      />
+    </>
+  );
+}
+
+interface Props {
+  source: SourceSummary;
+  connection: ConnectionState;
+}
+
+export function SourceStatus({source, connection}: Props) {
+  const {tw, colors} = useTheme();
+  const {t} = useTranslation('library');
+  const {progressStore} = useAccount().importer;
+  const progress = useStore(
+    progressStore,
+    progressById => progressById[source.id],
+  );
+  const status = getDisplayStatus(source, connection, progress !== undefined);
+
+  function renderContent() {
+    switch (status) {
+      case 'ready':
+        return <PhraseCount source={source} />;
+      case 'failed':
+        return <Failure source={source} />;
+      case 'refused':
+        return <Tag tone="coral" icon={CloudOff} label={t('status.refused')} />;
+      case 'storing':
+        return (
+          <>
+            <ProgressBar
+              progress={progress ?? 0}
+              label={t('status.storing')}
+              style={tw`flex-1`}
+            />
+            <Text variant="caption" color="text-muted">
+              {t('status.storing')} {Math.round((progress ?? 0) * 100)}%
+            </Text>
+          </>
+        );
+      case 'extracting':
+      case 'downloading':
+        return (
+          <>
+            <ActivityIndicator aria-hidden color={colors.primary} />
+            <Text variant="caption" color="primary" style={tw`flex-1`}>
+              {t(`status.${status}`)}
+            </Text>
+          </>
+        );
+      default:
+        return <Tag icon={Clock} label={t(`status.${status}`)} />;
+    }
+  }
+
+  return (
+    <View
+      testID={`source-status-${status}`}
+      style={tw`min-h-6 flex-row flex-wrap items-center gap-2`}
+    >
+      {renderContent()}
+    </View>
+  );
+}

@@ -1,0 +1,37 @@
+import type {SourceSummary} from '@core/corpus';
+
+/** The outcome of the last sync, or `guest` if there is no account to sync with. */
+export type ConnectionState = 'online' | 'offline' | 'failed' | 'guest';
+
+const WAITING_STATUSES = {
+  offline: 'waitingForConnection',
+  failed: 'waitingForSync',
+  guest: 'waitingForSignIn',
+} as const;
+
+/** Combines a Source's stored status with this device's import and sync state. */
+export function getDisplayStatus(
+  source: SourceSummary,
+  connection: ConnectionState,
+  isStoring: boolean,
+) {
+  if (isStoring) {
+    return 'storing';
+  }
+  if (source.status === 'failed') {
+    return 'failed';
+  }
+  if (source.isRefused) {
+    return 'refused';
+  }
+  if (source.status === 'ready' && !source.isDownloading) {
+    return 'ready';
+  }
+  if (connection !== 'online') {
+    return WAITING_STATUSES[connection];
+  }
+  if (source.isDownloading) {
+    return 'downloading';
+  }
+  return source.isReadable ? 'extracting' : 'waitingForText';
+}

@@ -1,0 +1,38 @@
+import {useNavigation} from '@react-navigation/native';
+import {useMutation} from '@tanstack/react-query';
+import {useTranslation} from 'react-i18next';
+
+import {showSnackbar} from '@ui/overlays';
+import {CorpusError, type SourceSummary} from '@core/corpus';
+import {useAccount} from '@core/services';
+
+export function useSourceNavigation({id: sourceId, isReadable}: SourceSummary) {
+  const {t} = useTranslation('library');
+  const navigation = useNavigation();
+  return {
+    openReader: () =>
+      isReadable
+        ? navigation.navigate('Reader', {sourceId})
+        : showSnackbar({message: t('source.notReadable')}),
+    openPhrases: () =>
+      navigation.navigate('Tabs', {screen: 'Phrases', params: {sourceId}}),
+  };
+}
+
+export function useRetrySource() {
+  const {t} = useTranslation(['library', 'common']);
+  const {importer} = useAccount();
+  return useMutation({
+    mutationFn: (sourceId: string) => importer.retrySource(sourceId),
+    meta: {isErrorHandled: true},
+    onError(error) {
+      const isInputMissing =
+        error instanceof CorpusError && error.code === 'inputMissing';
+      showSnackbar({
+        message: t(
+          isInputMissing ? 'source.inputMissing' : 'common:saveFailed',
+        ),
+      });
+    },
+  });
+}

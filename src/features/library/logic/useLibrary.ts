@@ -1,0 +1,48 @@
+import type {SortMode} from '@phrasetrail/corpus';
+
+import {
+  countSources,
+  getContinueReading,
+  listFolders,
+  listSources,
+  QUERY_TABLES,
+} from '@core/corpus';
+import type {Database} from '@core/db';
+import {useDatabaseQuery} from '@core/query';
+import {useSetting} from '@core/services';
+
+export type Library = Awaited<ReturnType<typeof readLibrary>>;
+
+async function readLibrary(
+  database: Database,
+  folderId: string | null,
+  librarySortMode: SortMode,
+) {
+  const folders = await listFolders(database);
+  const selectedFolder = folders.find(({id}) => id === folderId) ?? null;
+  const sortMode = selectedFolder?.sortMode ?? librarySortMode;
+  const [sources, totalSourceCount, continueReading] = await Promise.all([
+    listSources(database, {folderId: selectedFolder?.id, sortMode}),
+    countSources(database),
+    getContinueReading(database),
+  ]);
+  return {
+    folders,
+    selectedFolder,
+    sortMode,
+    sources,
+    totalSourceCount,
+    continueReading,
+  };
+}
+
+/** Lists every Source if `folderId` is null or its Folder was deleted. */
+export function useLibrary(folderId: string | null) {
+  const librarySortMode = useSetting('librarySortMode');
+  return useDatabaseQuery({
+    queryKey: ['library', folderId, librarySortMode],
+    tables: QUERY_TABLES.library,
+    keepsPreviousData: true,
+    read: database => readLibrary(database, folderId, librarySortMode),
+  });
+}
