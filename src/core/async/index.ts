@@ -1,1 +1,2 @@
+export {throwIfAborted} from './throwIfAborted';
 export {createTimeSlicer} from './timeSlicer';

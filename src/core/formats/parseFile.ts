@@ -11,6 +11,7 @@ const TEXT_EXTENSIONS = ['txt', 'text', ''];
 export async function parseFile(
   fileName: string,
   bytes: Uint8Array,
+  signal?: AbortSignal,
 ): Promise<ParsedDocument> {
   const extension = getExtension(fileName);
   if (!TEXT_EXTENSIONS.includes(extension)) {
@@ -20,5 +21,5 @@ export async function parseFile(
     );
   }
   assertTextSize(bytes.length);
-  return parseText(decodeText(bytes), {fileName});
+  return parseText(decodeText(bytes), {fileName, signal});
 }

@@ -1,5 +1,6 @@
 import type {StoreApi} from 'zustand/vanilla';
 
+import {throwIfAborted} from '@core/async';
 import {createId, type Database} from '@core/db';
 import {
   assertTextSize,
@@ -30,6 +31,8 @@ export interface ImportRequest {
   /** If it is blank, the title comes from the input. */
   title?: string;
   folderId?: string | null;
+  /** Cancels the import until its Source exists. */
+  signal?: AbortSignal;
 }
 
 export interface Importer {
@@ -57,11 +60,11 @@ export interface ImporterDependencies {
 /** Copies `input` to `path` and parses it. */
 async function stageInput(
   files: FileStore,
-  input: ImportRequest['input'],
+  {input, signal}: ImportRequest,
   path: string,
 ): Promise<{document: ParsedDocument; inputName: string}> {
   if (typeof input === 'string') {
-    const document = await parseText(input);
+    const document = await parseText(input, {signal});
     await files.writeText(path, input);
     return {document, inputName: PASTED_TEXT_NAME};
   }
@@ -69,7 +72,11 @@ async function stageInput(
   await input.copyTo(path);
   // A provider can report no size, or a wrong one.
   assertTextSize((await files.getSize(path)) ?? 0);
-  const document = await parseFile(input.name, await files.readBytes(path));
+  const document = await parseFile(
+    input.name,
+    await files.readBytes(path),
+    signal,
+  );
   return {document, inputName: getInputName(input.name)};
 }
 
@@ -80,13 +87,19 @@ export function createImporter({
 }: ImporterDependencies): Importer {
   const {startTask, ...taskControls} = createImportTasks(database, files);
 
-  async function importSource({input, title, folderId = null}: ImportRequest) {
+  async function importSource(request: ImportRequest) {
+    const {title, folderId = null, signal} = request;
     const chosenTitle = title?.trim() ? parseTitle(title) : null;
     const id = createId();
     const stagingPath = `${STAGING_DIRECTORY}/${id}`;
     try {
-      const {document, inputName} = await stageInput(files, input, stagingPath);
+      const {document, inputName} = await stageInput(
+        files,
+        request,
+        stagingPath,
+      );
       await files.move(stagingPath, `${getInputDirectory(id)}/${inputName}`);
+      throwIfAborted(signal);
       await insertQueuedSource(database, {
         id,
         title: chosenTitle ?? document.title,

@@ -12,9 +12,9 @@ import {chooseTitle} from './title';
 /** Parses pasted or decoded text. Rejects with an `ImportError` for bad input. */
 export async function parseText(
   text: string,
-  {fileName}: {fileName?: string} = {},
+  {fileName, signal}: {fileName?: string; signal?: AbortSignal} = {},
 ): Promise<ParsedDocument> {
-  const yieldIfDue = createTimeSlicer();
+  const yieldIfDue = createTimeSlicer(signal);
   assertTextSize(text.length);
   assertPlainText(text);
 
