@@ -5,3 +5,4 @@ export {PronounceButton} from './components/PronounceButton';
 export {TappableSentence} from './components/TappableSentence';
 export type {LookupTarget} from './logic/candidates';
 export {selectDefinition, selectMeaning} from './logic/explanations';
+export {useLookupSheetHeight} from './logic/sheetHeight';

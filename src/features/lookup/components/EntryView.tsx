@@ -10,7 +10,7 @@ import type {LookupResult} from '@core/lexicon';
 
 import type {Candidate} from '../logic/candidates';
 import {selectDefinition} from '../logic/explanations';
-import {useContentHeight} from '../logic/useContentHeight';
+import {useContentHeight} from '../logic/sheetHeight';
 import {useEntry} from '../logic/useEntry';
 import {useMeanings} from '../logic/useMeanings';
 import {Definition} from './Definition';

@@ -14,7 +14,7 @@ import {
 } from '../logic/candidates';
 import {useAutoPronounce} from '../logic/pronunciation';
 import {useCandidates} from '../logic/useCandidates';
-import {useContentHeight} from '../logic/useContentHeight';
+import {useContentHeight} from '../logic/sheetHeight';
 import {EntryView} from './EntryView';
 import {LanguageSwitch} from './LanguageSwitch';
 import {MissingDefinition} from './MissingDefinition';

@@ -1,0 +1,26 @@
+import {useWindowDimensions} from 'react-native';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+
+const DEFAULT_HEIGHT = 416;
+const EXPANDED_HEIGHT = 620;
+/** The part of the height that grows with the font scale. */
+const TEXT_HEIGHT = 240;
+/** The Sheet's handle and bottom padding. */
+const FRAME_HEIGHT = 36;
+const TOP_MARGIN = 28;
+
+/** The height does not depend on the content, so the sheet stays still while its parts load. */
+export function useContentHeight(isExpanded = false): number {
+  const {height, fontScale} = useWindowDimensions();
+  const {top, bottom} = useSafeAreaInsets();
+  const baseHeight = isExpanded ? EXPANDED_HEIGHT : DEFAULT_HEIGHT;
+  return Math.min(
+    baseHeight + TEXT_HEIGHT * Math.max(fontScale - 1, 0),
+    height - top - bottom - TOP_MARGIN - FRAME_HEIGHT,
+  );
+}
+
+/** Returns the height at which the sheet opens, without the bottom inset. */
+export function useLookupSheetHeight(): number {
+  return useContentHeight() + FRAME_HEIGHT;
+}
