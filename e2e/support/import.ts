@@ -1,5 +1,6 @@
 import {expect, type Page} from '@playwright/test';
 
+import {pickFile} from './device';
 import type {Translate} from './fixtures';
 
 interface PastedText {
@@ -37,6 +38,20 @@ export async function importText(
 ) {
   const rowCount = await page.getByTestId('source-row').count();
   await submitText(page, t, pastedText);
+  await expect(
+    page.getByTestId('source-status-ready').nth(rowCount),
+  ).toBeVisible();
+}
+
+/** Picks `file`, from the Library and back to it, and waits until every Source in view is ready. */
+export async function importFile(
+  page: Page,
+  t: Translate,
+  file: Parameters<typeof pickFile>[1],
+) {
+  const rowCount = await page.getByTestId('source-row').count();
+  await page.getByTestId('import-button').tap();
+  await pickFile(page.getByText(t('import:formats.textFile.title')), file);
   await expect(
     page.getByTestId('source-status-ready').nth(rowCount),
   ).toBeVisible();
