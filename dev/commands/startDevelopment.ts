@@ -1,6 +1,7 @@
 import {
   getLocalUrl,
   startMetro,
+  startReaderBuild,
   startServer,
   startVite,
 } from '../node/projectServices';
@@ -49,6 +50,7 @@ async function startDevelopment() {
   const metroPort = await readPort('RCT_METRO_PORT', 8081);
   const serverUrl = getLocalUrl(serverPort);
 
+  superviseService(startReaderBuild());
   const server = superviseService(
     startServer({
       environment: {PORT: String(serverPort), INBOX_PORT: String(inboxPort)},

@@ -50,6 +50,15 @@ export function startMetro(port: number): Service {
   });
 }
 
+export function startReaderBuild(): Service {
+  return startService({
+    name: "The Reader's build",
+    nodeArguments: ['--import', 'tsx', 'scripts/buildReader.ts', '--watch'],
+    workingDirectory: PROJECT_DIRECTORY,
+    standardOutput: 'inherit',
+  });
+}
+
 /** Runs a Vite command on the preview, which proxies /api to `serverUrl`. */
 export function startVite(viteArguments: string[], serverUrl: string): Service {
   return startService({

@@ -16,7 +16,10 @@ async function getCenter(locator: Locator) {
   return {x: x + width / 2, y: y + height / 2};
 }
 
-async function startTouch(page: Page, startPoint: {x: number; y: number}) {
+export async function startTouch(
+  page: Page,
+  startPoint: {x: number; y: number},
+) {
   const session = await page.context().newCDPSession(page);
   const dispatchTouch = (type, touchPoints) =>
     session.send('Input.dispatchTouchEvent', {type, touchPoints});

@@ -94,7 +94,11 @@ export {
   type PhraseOccurrence,
 } from './phrases/occurrences';
 export {addToReviewNow, type PhraseInput, savePhrase} from './phrases/saving';
-export {saveSnippet, type SnippetSelection} from './phrases/snippets';
+export {
+  joinSentences,
+  saveSnippet,
+  type SnippetSelection,
+} from './phrases/snippets';
 
 // Review
 export {type Card, refreshSchedules} from './review/cards';

@@ -19,8 +19,16 @@ export type StackRoutes = {
   VerifyCode: {email: string; resendAt: number};
   Import: {folderId: string | null};
   PasteText: {folderId: string | null};
-  /** With `sentenceId`, highlights that Sentence and leaves the reading position alone. */
-  Reader: {sourceId: string; sentenceId?: string};
+  Reader: {
+    sourceId: string;
+    /** Highlights that Sentence and leaves the reading position alone. */
+    sentenceId?: string;
+    /** Selects the page with this Phrase if the Sentence spans several. */
+    phraseId?: string;
+    /** The result of `ReaderContents`. */
+    selectedSectionIndex?: number;
+  };
+  ReaderContents: {sourceId: string; currentSectionIndex: number};
   WordDetail: {phraseId: string};
   EditPhrase: {phraseId: string};
   ReviewSession: undefined;

@@ -1,1 +1,2 @@
+export {ContentsScreen} from './screens/ContentsScreen';
 export {ReaderScreen} from './screens/ReaderScreen';

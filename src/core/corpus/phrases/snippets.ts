@@ -49,7 +49,9 @@ async function listSelectedSentences(
 }
 
 /** Separates Sentences with a space, and paragraphs with a line feed. */
-function joinSentences(sentences: SentenceRecord[]): string {
+export function joinSentences(
+  sentences: Pick<SentenceRecord, 'text' | 'paragraphIndex'>[],
+): string {
   return sentences
     .map(({text, paragraphIndex}, index) => {
       const next = sentences[index + 1];

@@ -1,0 +1,33 @@
+import {useEffect, useState} from 'react';
+
+import {LookupSheet, type LookupTarget} from '@features/lookup';
+
+import type {PageCommand} from '../bridge';
+import {FOOTER_HEIGHT} from './ReaderFooter';
+
+interface Props {
+  target: LookupTarget;
+  sendCommand(command: PageCommand): void;
+  onClose(): void;
+}
+
+/** The Lookup sheet, whose entry the page marks and keeps visible above it. */
+export function PageLookup({target, sendCommand, onClose}: Props) {
+  const [spans, setSpans] = useState([target.span]);
+  const coveredHeight = 452 - FOOTER_HEIGHT;
+  const {sentenceId} = target;
+
+  useEffect(() => {
+    const mark = sentenceId ? {sentenceId, spans, coveredHeight} : null;
+    sendCommand({type: 'setLookupMark', mark});
+  }, [sentenceId, spans, coveredHeight, sendCommand]);
+
+  useEffect(
+    () => () => sendCommand({type: 'setLookupMark', mark: null}),
+    [sendCommand],
+  );
+
+  return (
+    <LookupSheet target={target} onSpansChange={setSpans} onClose={onClose} />
+  );
+}

@@ -1,0 +1,71 @@
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+
+import type {LookupTarget} from '@features/lookup';
+import {useTheme} from '@ui/theme';
+import {useServices} from '@core/services';
+
+import {usePagePathQuery} from '../logic/queries';
+import type {PageBridge} from '../logic/usePageBridge';
+import {PageFallback} from './PageFallback';
+import {SectionLoader} from './SectionLoader';
+import {SelectionBar} from './SelectionBar';
+
+interface Props {
+  sourceId: string;
+  bridge: PageBridge;
+  highlightedSentenceIndex?: number;
+  onLookUp(target: LookupTarget): void;
+}
+
+/** The WebView, with its Sections, its selection bar and its loading and failure states. */
+export function PageView({bridge, onLookUp, ...sectionProps}: Props) {
+  const {tw} = useTheme();
+  const {t} = useTranslation('reader');
+  const {WebView} = useServices().platform;
+  const pagePathQuery = usePagePathQuery();
+  const [height, setHeight] = useState(0);
+  const {status, selection, sendCommand} = bridge;
+
+  return (
+    <View
+      style={tw`flex-1`}
+      onLayout={event => setHeight(event.nativeEvent.layout.height)}
+    >
+      {pagePathQuery.data !== undefined && status !== 'failed' && (
+        <WebView
+          key={bridge.restartCount}
+          ref={bridge.webViewRef}
+          pagePath={pagePathQuery.data}
+          accessibilityLabel={t('pageLabel')}
+          onMessage={bridge.handleMessage}
+          onProcessTerminated={bridge.restartPage}
+        />
+      )}
+      {status !== 'visible' && (
+        <PageFallback
+          isError={status === 'failed' || pagePathQuery.isError}
+          onRetry={() => pagePathQuery.refetch().then(bridge.restartPage)}
+        />
+      )}
+      {bridge.sectionIndexes.map(sectionIndex => (
+        <SectionLoader
+          key={sectionIndex}
+          {...sectionProps}
+          sectionIndex={sectionIndex}
+          sendCommand={sendCommand}
+        />
+      ))}
+      {selection && (
+        <SelectionBar
+          selection={selection}
+          pageHeight={height}
+          onLookUp={onLookUp}
+          onExpand={() => sendCommand({type: 'expandSelection'})}
+          onDismiss={() => sendCommand({type: 'clearSelection'})}
+        />
+      )}
+    </View>
+  );
+}

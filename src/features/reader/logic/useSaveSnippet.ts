@@ -1,0 +1,47 @@
+import {MAX_SNIPPET_LENGTH} from '@phrasetrail/corpus';
+import {useMutation} from '@tanstack/react-query';
+import {useTranslation} from 'react-i18next';
+
+import {showSnackbar} from '@ui/overlays';
+import {CorpusError, saveSnippet} from '@core/corpus';
+import {usePushScreen} from '@core/navigation';
+import {useAccount, useServices} from '@core/services';
+
+import type {PageSelection} from '../bridge';
+import {getSelectedText, getSnippetSelection} from './selection';
+
+/** Saves a selection and reports the outcome in a snackbar. */
+export function useSaveSnippet(onSaved: () => void) {
+  const {t} = useTranslation(['reader', 'common']);
+  const {database} = useAccount();
+  const {haptics} = useServices().platform;
+  const pushScreen = usePushScreen();
+
+  function describeError(error: Error, {parts}: PageSelection): string {
+    if (!(error instanceof CorpusError && error.code === 'invalidSnippet')) {
+      return t('common:saveFailed');
+    }
+    return getSelectedText(parts).length > MAX_SNIPPET_LENGTH
+      ? t('selection.snippetTooLong', {limit: MAX_SNIPPET_LENGTH})
+      : t('selection.snippetWithoutWords');
+  }
+
+  return useMutation({
+    meta: {isErrorHandled: true},
+    mutationFn: ({parts}: PageSelection) =>
+      saveSnippet(database, getSnippetSelection(parts), Date.now()),
+    onSuccess(phraseId) {
+      onSaved();
+      haptics.trigger('success');
+      showSnackbar({
+        message: t('selection.snippetSaved'),
+        action: {
+          label: t('selection.viewSnippet'),
+          onPress: () => pushScreen('WordDetail', {phraseId}),
+        },
+      });
+    },
+    onError: (error, selection) =>
+      showSnackbar({message: describeError(error, selection)}),
+  });
+}

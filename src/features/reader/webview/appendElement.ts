@@ -1,0 +1,12 @@
+/** Creates an element as the last child of `parent`. */
+export function appendElement(
+  parent: Element,
+  tagName: keyof HTMLElementTagNameMap,
+  className?: string,
+): HTMLElement {
+  const element = document.createElement(tagName);
+  if (className) {
+    element.className = className;
+  }
+  return parent.appendChild(element);
+}

@@ -1,0 +1,157 @@
+import type {PageLocation, PageSentence, TextPosition} from '../../bridge';
+import {appendElement} from '../appendElement';
+import type {Direction} from '../document/gestures';
+import type {VisiblePage} from '../document/textMap';
+import {createSectionView, type SectionView} from './sectionView';
+
+interface Target {
+  sectionIndex: number;
+  position: TextPosition;
+  isMove: boolean;
+}
+
+interface CurrentPage extends Omit<PageLocation, 'pageCount'> {
+  view: SectionView;
+}
+
+interface RendererListeners {
+  onSectionsRequest(sectionIndexes: number[]): void;
+  onLocationChange(location: PageLocation, isMove: boolean): void;
+}
+
+/**
+ * Shows one page of one Section. Once it is visible, the adjacent Sections are
+ * laid out beside it on a sliding track, so that a swipe runs into them.
+ */
+export function createTextRenderer(
+  container: HTMLElement,
+  {onSectionsRequest, onLocationChange}: RendererListeners,
+) {
+  const track = appendElement(container, 'div', 'track');
+  const views = new Map<number, SectionView>();
+  let pageWidth = 0;
+  let current: CurrentPage | null = null;
+  /** A navigation that waits for its Section. */
+  let pending: {sectionIndex: number; resume(): void} | null = null;
+
+  function getRestingX(): number {
+    return -(current?.pageIndex ?? 0) * pageWidth;
+  }
+
+  function moveTrack(offsetX: number): void {
+    track.classList.remove('animated');
+    track.style.transform = `translateX(${getRestingX() + offsetX}px)`;
+  }
+
+  function animateTrackToRest(): void {
+    // Reading the layout commits the transform from which the transition starts.
+    track.getBoundingClientRect();
+    track.classList.add('animated');
+    track.style.transform = `translateX(${getRestingX()}px)`;
+  }
+
+  function arrangeSections({sectionIndex, view: currentView}: CurrentPage) {
+    views.forEach((view, index) => {
+      const distance = index - sectionIndex;
+      const pageCount = (distance < 0 ? view : currentView).getPageCount();
+      view.element.style.transform = `translateX(${distance * pageCount * pageWidth}px)`;
+      view.element.setAttribute('aria-hidden', String(distance !== 0));
+      view.element.classList.toggle('visible', Math.abs(distance) <= 1);
+    });
+  }
+
+  function showPage(page: CurrentPage, isMove: boolean): void {
+    const {view, ...location} = page;
+    const {sectionIndex} = location;
+    current = page;
+    arrangeSections(page);
+    view.exposePage(page.pageIndex);
+    moveTrack(0);
+    onLocationChange({...location, pageCount: view.getPageCount()}, isMove);
+    if (!pending) {
+      const indexes = [sectionIndex, sectionIndex + 1, sectionIndex - 1];
+      onSectionsRequest(indexes.filter(index => index >= 0));
+    }
+  }
+
+  function showPosition(target: Target): void {
+    const {sectionIndex, position, isMove} = target;
+    const view = views.get(sectionIndex);
+    if (view) {
+      pending = null;
+      const pageIndex = view.findPageIndex(position);
+      showPage({view, sectionIndex, pageIndex, position}, isMove);
+    } else {
+      pending = {sectionIndex, resume: () => showPosition(target)};
+      onSectionsRequest([...views.keys(), sectionIndex]);
+    }
+  }
+
+  function turnPage(direction: Direction): void {
+    if (!current) {
+      return;
+    }
+    let {sectionIndex} = current;
+    let pageIndex = current.pageIndex + direction;
+    if (pageIndex < 0 || pageIndex >= current.view.getPageCount()) {
+      sectionIndex += direction;
+      const pageCount = views.get(sectionIndex)?.getPageCount() ?? 1;
+      pageIndex = direction > 0 ? 0 : pageCount - 1;
+    }
+    const view = views.get(sectionIndex);
+    if (view) {
+      pending = null;
+      const offsetX = track.getBoundingClientRect().left - getRestingX();
+      const position = view.findPageStart(pageIndex);
+      showPage({view, sectionIndex, pageIndex, position}, true);
+      moveTrack(offsetX + direction * pageWidth);
+    } else {
+      pending = {sectionIndex, resume: () => turnPage(direction)};
+    }
+    animateTrackToRest();
+  }
+
+  return {
+    showPosition,
+    turnPage,
+    /** Moves the page `offsetX` from where it rests, and ends any animation. */
+    dragPage: moveTrack,
+    releasePage: animateTrackToRest,
+
+    getPage: (): VisiblePage | null =>
+      current && current.view.getPage(current.pageIndex),
+
+    setSection(sectionIndex: number, sentences: PageSentence[]): void {
+      const view = views.get(sectionIndex);
+      if (view) {
+        return view.updateMarks(sentences);
+      }
+      views.set(sectionIndex, createSectionView(track, sentences));
+      if (pending?.sectionIndex === sectionIndex) {
+        pending.resume();
+      } else if (current) {
+        arrangeSections(current);
+      }
+    },
+
+    removeSection(sectionIndex: number): void {
+      // The learner may have returned to the Section since it was released.
+      if (sectionIndex !== current?.sectionIndex) {
+        views.get(sectionIndex)?.element.remove();
+        views.delete(sectionIndex);
+      }
+    },
+
+    /** Paginates again, and shows the page that now has the same position. */
+    updateLayout(): void {
+      // A whole number, because fractional column widths accumulate rounding errors.
+      pageWidth = container.clientWidth;
+      track.style.width = `${pageWidth}px`;
+      views.forEach(view => view.measureLayout());
+      if (current) {
+        const pageIndex = current.view.findPageIndex(current.position);
+        showPage({...current, pageIndex}, false);
+      }
+    },
+  };
+}
