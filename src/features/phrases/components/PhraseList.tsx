@@ -1,0 +1,113 @@
+import {useNavigation, useScrollToTop} from '@react-navigation/native';
+import {FlashList, type FlashListRef} from '@shopify/flash-list';
+import {
+  type Dispatch,
+  memo,
+  type ReactElement,
+  type SetStateAction,
+  useEffect,
+  useRef,
+  useState,
+} from 'react';
+
+import {ListGroupItem, useBottomPadding} from '@ui/components';
+import {useTheme} from '@ui/theme';
+import type {Phrase, PhraseListItem} from '@core/corpus';
+import {usePullToSync} from '@core/services';
+
+import {useDeletePhrase} from '../logic/useDeletePhrase';
+import {PhraseRow} from './PhraseRow';
+import {SwipeToDelete} from './SwipeToDelete';
+
+interface ItemProps {
+  phrase: PhraseListItem;
+  isFirst: boolean;
+  isLast: boolean;
+  isSwiped: boolean;
+  setSwipedId: Dispatch<SetStateAction<string | null>>;
+  onDelete(phrase: Phrase): void;
+}
+
+function Item({
+  phrase,
+  isSwiped,
+  setSwipedId,
+  onDelete,
+  ...position
+}: ItemProps) {
+  const navigation = useNavigation();
+  const closeRow = () => setSwipedId(id => (id === phrase.id ? null : id));
+  const openDetail = () => {
+    setSwipedId(null);
+    navigation.navigate('WordDetail', {phraseId: phrase.id});
+  };
+  return (
+    <ListGroupItem {...position}>
+      <SwipeToDelete
+        isOpen={isSwiped}
+        onOpenChange={isOpen => (isOpen ? setSwipedId(phrase.id) : closeRow())}
+        onDelete={() => onDelete(phrase)}
+      >
+        <PhraseRow
+          phrase={phrase}
+          onPress={isSwiped ? undefined : openDetail}
+          onDelete={() => onDelete(phrase)}
+        />
+      </SwipeToDelete>
+    </ListGroupItem>
+  );
+}
+
+const MemoizedItem = memo(Item);
+
+interface Props {
+  phrases: PhraseListItem[];
+  /** The list returns to its top when this changes. */
+  resetKey: string;
+  header: ReactElement;
+  onEndReached(): void;
+}
+
+export function PhraseList({phrases, resetKey, header, onEndReached}: Props) {
+  const {tw} = useTheme();
+  const paddingBottom = useBottomPadding();
+  const pullToSync = usePullToSync();
+  const deletePhrase = useDeletePhrase();
+  const listRef = useRef<FlashListRef<PhraseListItem>>(null);
+  const [swipedId, setSwipedId] = useState<string | null>(null);
+
+  useScrollToTop(listRef);
+  useEffect(() => {
+    setSwipedId(null);
+    listRef.current?.scrollToOffset({offset: 0, animated: false});
+  }, [resetKey]);
+
+  return (
+    <FlashList
+      {...pullToSync}
+      ref={listRef}
+      testID="phrase-list"
+      data={phrases}
+      keyExtractor={phrase => phrase.id}
+      renderItem={({item, index}) => (
+        <MemoizedItem
+          phrase={item}
+          isFirst={index === 0}
+          isLast={index === phrases.length - 1}
+          isSwiped={item.id === swipedId}
+          setSwipedId={setSwipedId}
+          onDelete={deletePhrase}
+        />
+      )}
+      ListHeaderComponent={header}
+      // Anchoring would scroll a restored or newly saved first row out of view.
+      maintainVisibleContentPosition={{disabled: true}}
+      keyboardDismissMode="on-drag"
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={[tw`px-4`, {paddingBottom}]}
+      onScrollBeginDrag={() => setSwipedId(null)}
+      onEndReachedThreshold={1.5}
+      onEndReached={onEndReached}
+    />
+  );
+}

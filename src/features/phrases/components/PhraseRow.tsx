@@ -1,0 +1,86 @@
+import Bookmark from 'lucide-react-native/icons/bookmark';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+
+import {selectDefinition} from '@features/lookup';
+import {Icon, Tag, Text, Touchable} from '@ui/components';
+import {useTheme} from '@ui/theme';
+import type {PhraseListItem} from '@core/corpus';
+import {useSetting} from '@core/services';
+
+import {getDisplayText} from '../logic/excerpt';
+import {FavoriteButton} from './FavoriteButton';
+
+interface Props {
+  phrase: PhraseListItem;
+  onPress?(): void;
+  onDelete(): void;
+}
+
+export function PhraseRow({phrase, onPress, onDelete}: Props) {
+  const {tw} = useTheme();
+  const {t} = useTranslation(['phrases', 'common']);
+  const language = useSetting('explanationLang');
+  const text = getDisplayText(phrase);
+  const definition = selectDefinition(phrase, language).replaceAll('\n', '  ');
+  const count = phrase.filteredOccurrenceCount;
+  const isSnippet = phrase.kind === 'snippet';
+  const isSaved = phrase.state === 'saved';
+  const labelParts = [
+    text,
+    definition,
+    t('occurrenceCount', {count}),
+    isSaved && t('filter.saved'),
+  ];
+
+  return (
+    <View testID="phrase-row" style={tw`flex-row items-center pr-0.5`}>
+      <Touchable
+        role="button"
+        aria-label={labelParts.filter(Boolean).join(', ')}
+        accessibilityActions={[{name: 'delete', label: t('common:delete')}]}
+        style={tw`min-h-17 flex-1 flex-row items-center gap-2 py-3 pl-3.5`}
+        onAccessibilityAction={({nativeEvent}) => {
+          if (nativeEvent.actionName === 'delete') {
+            onDelete();
+          }
+        }}
+        onPress={onPress}
+      >
+        <View style={tw`flex-1 gap-0.5`}>
+          <View style={tw`flex-row items-center gap-1.5`}>
+            <Text
+              testID="phrase-text"
+              variant={isSnippet ? 'study' : 'subheading'}
+              numberOfLines={isSnippet ? 3 : 2}
+              style={tw.style('shrink', isSnippet && 'text-body')}
+            >
+              {text}
+            </Text>
+            {isSaved && !isSnippet && (
+              <View testID="saved-mark">
+                <Icon icon={Bookmark} size={13} color="primary" isFilled />
+              </View>
+            )}
+          </View>
+          {definition !== '' && (
+            <Text
+              color="text-secondary"
+              numberOfLines={1}
+              style={tw`text-[14px] leading-5`}
+            >
+              {definition}
+            </Text>
+          )}
+        </View>
+        {isSnippet && (
+          <Tag tone="yellow" label={t('common:phraseKind.snippet')} />
+        )}
+        {!isSnippet && count > 0 && (
+          <Tag label={t('countTag', {value: count})} />
+        )}
+      </Touchable>
+      <FavoriteButton phrase={phrase} variant="row" />
+    </View>
+  );
+}

@@ -1,0 +1,48 @@
+import {useMutation} from '@tanstack/react-query';
+import BookmarkPlus from 'lucide-react-native/icons/bookmark-plus';
+import Zap from 'lucide-react-native/icons/zap';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+
+import {Button, ScreenFooter} from '@ui/components';
+import {showSnackbar} from '@ui/overlays';
+import {useTheme} from '@ui/theme';
+import {addToReviewNow, type Phrase, savePhrase} from '@core/corpus';
+import {useAccount, useServices} from '@core/services';
+
+/** The actions that give a Phrase its Card. */
+export function SaveFooter({phrase}: {phrase: Phrase}) {
+  const {tw} = useTheme();
+  const {t} = useTranslation(['phrases', 'common']);
+  const {platform} = useServices();
+  const {database} = useAccount();
+  const saving = useMutation({
+    async mutationFn({isPrioritized}: {isPrioritized: boolean}) {
+      const storePhrase = isPrioritized ? addToReviewNow : savePhrase;
+      await storePhrase(database, phrase, Date.now());
+      platform.haptics.trigger('success');
+      showSnackbar({
+        message: t(isPrioritized ? 'detail.addedToReview' : 'detail.saved'),
+      });
+    },
+  });
+  return (
+    <ScreenFooter>
+      <View style={tw`flex-row flex-wrap gap-2.5`}>
+        <Button
+          variant="outline"
+          icon={BookmarkPlus}
+          label={t('common:save')}
+          style={tw`grow`}
+          onPress={() => saving.mutate({isPrioritized: false})}
+        />
+        <Button
+          icon={Zap}
+          label={t('detail.addToReview')}
+          style={tw`max-w-full grow-[4]`}
+          onPress={() => saving.mutate({isPrioritized: true})}
+        />
+      </View>
+    </ScreenFooter>
+  );
+}

@@ -1,0 +1,65 @@
+import type {CardContext, Span} from '@phrasetrail/corpus';
+
+import type {Phrase} from '@core/corpus';
+
+const MAX_ADJACENT_LENGTH = 64;
+const MAX_QUOTED_LENGTH = 32;
+
+type SentenceContext = Pick<
+  CardContext,
+  'previousText' | 'text' | 'nextText' | 'spans'
+>;
+
+/** Keeps the first `maxLength` code points of `text`, without a partial English word. */
+export function truncateEnd(text: string, maxLength: number): string {
+  const characters = [...text];
+  if (characters.length <= maxLength) {
+    return text;
+  }
+  const head = characters.slice(0, maxLength).join('');
+  return `${head.replace(/[,;:.]?\s+[!-~‘’“”]*$/, '')}…`;
+}
+
+/** Keeps the last `maxLength` code points of `text`, without a partial word. */
+function truncateStart(text: string, maxLength: number): string {
+  const characters = [...text];
+  if (characters.length <= maxLength) {
+    return text;
+  }
+  const tail = characters.slice(-maxLength).join('');
+  return `…${tail.replace(/^\S*\s+/, '')}`;
+}
+
+/** Joins a sentence with the nearest words of the sentences around it. */
+export function createExcerpt({
+  previousText,
+  text,
+  nextText,
+  spans,
+}: SentenceContext) {
+  const prefix = previousText
+    ? `${truncateStart(previousText, MAX_ADJACENT_LENGTH)} `
+    : '';
+  const suffix = nextText
+    ? ` ${truncateEnd(nextText, MAX_ADJACENT_LENGTH)}`
+    : '';
+  const shiftSpan = ([start, end]: Span): Span => [
+    prefix.length + start,
+    prefix.length + end,
+  ];
+  return {
+    text: prefix + text + suffix,
+    focusSpan: shiftSpan([0, text.length]),
+    highlightedSpans: spans.map(shiftSpan),
+  };
+}
+
+/** A snippet's lemma is only its key: it has lost the case and line breaks of the text. */
+export function getDisplayText({kind, text, lemma}: Phrase): string {
+  return kind === 'snippet' ? text : lemma;
+}
+
+/** Returns the text by which a message quotes `phrase`. */
+export function getShortText(phrase: Phrase): string {
+  return truncateEnd(getDisplayText(phrase), MAX_QUOTED_LENGTH);
+}
