@@ -29,6 +29,7 @@ export function createFakeLexicon(fakeEntries: FakeEntry[] = []): Lexicon {
   return {
     findEntry: lemma => entries.find(entry => entry.lemma === lemma) ?? null,
     findBaseForms: () => [],
+    listInflections: () => [],
     findWordSenses: () => [],
     listMultiWordEntries: () => entries.filter(({kind}) => kind !== 'word'),
     coreFile: {

@@ -107,14 +107,19 @@ export function createExtractionFunctions(lexicon: Lexicon) {
       return {occurrences, suggestions};
     },
 
+    createPrefilter: async (savedLemmas: SavedLemma[]) =>
+      extractor.createLemmaMatcher(savedLemmas).createPrefilter(),
+
     /** Finds the saved lemmas only. */
     async searchLemmas(
-      {texts, savedLemmas}: SearchInput,
+      {texts, savedLemmas, prefilter}: SearchInput & {prefilter: RegExp},
       controls: JobControls,
     ): Promise<PageResult> {
       const {canMatch, matchLemmas} = extractor.createLemmaMatcher(savedLemmas);
       const occurrences = await findInTexts(texts, controls, text =>
-        canMatch(text) ? findInText(text, matchLemmas) : [],
+        prefilter.test(text) && canMatch(text)
+          ? findInText(text, matchLemmas)
+          : [],
       );
       return {occurrences, suggestions: new Map()};
     },

@@ -62,9 +62,11 @@ export const lemmaSearchHandler: JobHandler<ExtractionFunctions> = {
       .flatMap(id => findRecord(context, 'phrase', id) ?? [])
       .filter(phrase => phrase.kind !== 'snippet')
       .map(({lemma, origin}) => ({lemma, origin}));
-    if (savedLemmas.length > 0) {
+    const {signal} = context;
+    const prefilter = await runInWorker('createPrefilter', savedLemmas, signal);
+    if (prefilter) {
       await processSources(context, listSourceIds(context), texts =>
-        runInWorker('searchLemmas', {savedLemmas, texts}, context.signal),
+        runInWorker('searchLemmas', {savedLemmas, prefilter, texts}, signal),
       );
     }
   },

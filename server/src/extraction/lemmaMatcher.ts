@@ -20,10 +20,14 @@ import type {SentenceAnalyzer, Word} from './matching/sentenceAnalyzer';
 import {FUNCTION_WORDS} from './wordLists';
 
 const MAX_SKIPPED_IMPORT_RANK = 2000;
+/** Soft hyphens, accented letters and ligatures, which hide a word from the prefilter. */
+const NON_ASCII_WORD_CHARACTER = '[\\u00ad-\\u036f\\ufb00-\\ufb06]';
 
 export type SavedLemma = Pick<PhraseRecord, 'lemma' | 'origin'>;
 
 export interface LemmaMatcher {
+  /** A faster and looser test than `canMatch`. Null if all lemmas are skipped. */
+  createPrefilter(): RegExp | null;
   /** False only if `text` has none of the lemmas. It does not tag. */
   canMatch(text: string): boolean;
   matchLemmas(words: Word[]): WordMatch[];
@@ -61,6 +65,21 @@ function isFormOf(word: Word, lemma: string): boolean {
     return word.defaultLemma !== lemma || isRegularBase(word.lemma);
   }
   return word.lemma === word.bareKey && isRegularBase(lemma);
+}
+
+function createPrefilter(lexicon: Lexicon, anchors: string[]): RegExp | null {
+  if (anchors.length === 0) {
+    return null;
+  }
+  // Stems cover the regular inflections that the lexicon lacks.
+  const stems = anchors.map(anchor =>
+    anchor.replace(/(?<=..)(ie|fe|an|[efy])$/, ''),
+  );
+  const prefixes = [...stems, ...lexicon.listInflections(anchors)].map(form =>
+    form.replace(/[^a-z0-9].*/, ''),
+  );
+  const alternatives = [...new Set(prefixes)].sort().join('|');
+  return new RegExp(`\\b(?:${alternatives})|${NON_ASCII_WORD_CHARACTER}`, 'i');
 }
 
 /** Returns a function that creates the matcher for one learner's saved lemmas. */
@@ -137,6 +156,8 @@ export function createLemmaMatcherFactory(
 
     return {
       matchLemmas,
+      createPrefilter: () =>
+        createPrefilter(lexicon, [...queriesByAnchor.keys()]),
       canMatch: text =>
         tokenize(text).some(token =>
           getWordForm(token.text).forms.some(form => queriesByAnchor.has(form)),

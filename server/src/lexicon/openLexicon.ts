@@ -102,6 +102,13 @@ export function openLexicon(directory: string): Lexicon {
         )
         .map(row => row.lemma),
     ),
+    listInflections: lemmas =>
+      database
+        .selectAll<{form: string}>(
+          'SELECT form FROM inflections WHERE lemma IN (SELECT value FROM json_each(?))',
+          [JSON.stringify(lemmas)],
+        )
+        .map(row => row.form),
     findWordSenses: lemma =>
       database
         .selectAll<SenseRow>(

@@ -59,6 +59,8 @@ export interface Lexicon {
   findEntry(lemma: string): LexiconEntry | null;
   /** Returns the lemmas that `form` is an inflection of, the most frequent first. */
   findBaseForms(form: string): string[];
+  /** Returns the inflections of all `lemmas`. Each call scans a table. */
+  listInflections(lemmas: string[]): string[];
   /** Returns the WordNet senses, the most frequent first. */
   findWordSenses(lemma: string): WordSense[];
   /** Lists the entries of several words, without names and technical terms. */
