@@ -1,10 +1,11 @@
+import {useLayoutEffect} from 'react';
+
 import {QueryFallback, Screen, StackHeader} from '@ui/components';
 import type {ScreenProps} from '@core/navigation';
 
 import {SourceReader} from '../components/SourceReader';
 import {UnavailableSource} from '../components/UnavailableSource';
 import {useLinkedPositionQuery, useSourceQuery} from '../logic/queries';
-import {useLayoutEffect} from 'react';
 
 export function ReaderScreen({navigation, route}: ScreenProps<'Reader'>) {
   const {sourceId, sentenceId} = route.params;

@@ -1,0 +1,164 @@
+import {act, fireEvent, screen, waitFor} from '@testing-library/react-native';
+import {useImperativeHandle} from 'react';
+import {View} from 'react-native';
+
+import {deletePhrase, deleteSource, getSource} from '@core/corpus';
+import {seedSource} from '@dev/testing/corpus';
+import {createTestApp, renderApp} from '@dev/testing/renderApp';
+
+const STORED_POSITION = {
+  sentenceIndex: 1,
+  charOffset: 4,
+  progress: 0.25,
+  movedAt: 1,
+};
+const LAST_SENTENCE_START = {sentenceIndex: 3, charOffset: 0};
+
+/** Opens the Reader with a WebView that records its commands. */
+async function openReader({isLinked = false, ...sourceFields} = {}) {
+  const commands = [];
+  function WebView({ref, ...props}) {
+    useImperativeHandle(ref, () => ({
+      postMessage: data => commands.push(JSON.parse(data)),
+    }));
+    return <View testID="web-view" {...props} />;
+  }
+  const app = await createTestApp({WebView});
+  const {source, sentences, phrases} = await seedSource(app.database, {
+    sentences: [
+      'It was dawn.',
+      'The fog lifted.',
+      'Gulls cried.',
+      'We set off.',
+    ],
+    phrases: [{lemma: 'set off'}],
+    sections: [
+      {title: 'Dawn', firstSentenceIndex: 0},
+      {title: null, firstSentenceIndex: 2},
+    ],
+    position: STORED_POSITION,
+    ...sourceFields,
+  });
+  await renderApp(app).navigate('Reader', {
+    sourceId: source.id,
+    ...(isLinked && {sentenceId: sentences[3].id, phraseId: phrases[0].id}),
+  });
+  return {
+    ...app,
+    source,
+    phrase: phrases[0],
+    getLastCommand: type => commands.findLast(command => command.type === type),
+    // A transaction runs after the writes that have started.
+    readSource: () =>
+      app.database.write(transaction => getSource(transaction, source.id)),
+  };
+}
+
+async function postEvent(event) {
+  const webView = await screen.findByTestId('web-view');
+  await act(async () => webView.props.onMessage(JSON.stringify(event)));
+}
+
+function postLocation({isMove, position = LAST_SENTENCE_START}) {
+  const location = {sectionIndex: 1, pageIndex: 1, pageCount: 3, position};
+  return postEvent({type: 'locationChanged', location, isMove});
+}
+
+test('opening marks the Source opened and leaves its position alone', async () => {
+  const {readSource} = await openReader();
+  await postLocation({isMove: false});
+  expect(await readSource()).toMatchObject({
+    lastOpenedAt: expect.any(Number),
+    position: STORED_POSITION,
+  });
+});
+
+test('a page turn stores the position and the progress', async () => {
+  const {readSource} = await openReader();
+  await postLocation({isMove: true});
+  expect(await readSource()).toMatchObject({
+    position: LAST_SENTENCE_START,
+    progress: 0.75,
+  });
+});
+
+test('an invalid event is ignored', async () => {
+  const {readSource} = await openReader();
+  await postLocation({
+    isMove: true,
+    position: {sentenceIndex: -1, charOffset: 0},
+  });
+  expect((await readSource()).position).toEqual(STORED_POSITION);
+});
+
+test('an untitled Section shows the title of its chapter', async () => {
+  await openReader();
+  await postLocation({isMove: false});
+  expect(screen.getByTestId('reader-footer')).toHaveTextContent(/^Dawn/);
+});
+
+test('a link opens the page with its Phrase', async () => {
+  const {getLastCommand} = await openReader({isLinked: true});
+  await postEvent({type: 'ready'});
+  expect(getLastCommand('showPosition')).toMatchObject({
+    sectionIndex: 1,
+    position: {sentenceIndex: 3, charOffset: 3},
+  });
+});
+
+test('page turns after a link leave the position alone', async () => {
+  const {readSource} = await openReader({isLinked: true});
+  await postLocation({isMove: true});
+  expect((await readSource()).position).toEqual(STORED_POSITION);
+});
+
+test('"Read from here" stores the position of a link', async () => {
+  const {readSource} = await openReader({isLinked: true});
+  await postLocation({isMove: false});
+  await act(async () => fireEvent.press(screen.getByText('Read from here')));
+  expect((await readSource()).position).toMatchObject(LAST_SENTENCE_START);
+});
+
+test('deleting a Phrase removes its mark from the page', async () => {
+  const {database, phrase, getLastCommand} = await openReader();
+  const getMarks = () => getLastCommand('setSection').sentences[1].marks;
+  await postEvent({type: 'sectionsRequested', sectionIndexes: [1]});
+  await waitFor(() => expect(getMarks()).toHaveLength(1));
+  await act(() => deletePhrase(database, phrase.id));
+  await waitFor(() => expect(getMarks()).toEqual([]));
+});
+
+test('the page returns to its position after its process ends', async () => {
+  const {getLastCommand} = await openReader({isLinked: true});
+  await postLocation({isMove: true});
+  const webView = screen.getByTestId('web-view');
+  fireEvent(webView, 'processTerminated');
+  expect(screen.getByTestId('web-view') === webView).toBe(false);
+  await postEvent({type: 'ready'});
+  expect(getLastCommand('showPosition').position).toEqual(LAST_SENTENCE_START);
+});
+
+test('Retry loads a failed page again', async () => {
+  await openReader();
+  await postEvent({type: 'failed'});
+  expect(screen.queryByTestId('web-view')).toBeNull();
+  fireEvent.press(screen.getByText('Retry'));
+  expect(await screen.findByTestId('web-view')).toBeOnTheScreen();
+});
+
+test('a Source that is deleted while it is open says so', async () => {
+  const {database, platform, source} = await openReader();
+  await postLocation({isMove: false});
+  await act(() => deleteSource(database, platform.files, source.id));
+  expect(
+    await screen.findByText('This material was deleted'),
+  ).toBeOnTheScreen();
+});
+
+test.each([
+  ['queued', 'Getting the text ready'],
+  ['failed', 'The import didn’t finish'],
+])('a %s import explains why there is no text', async (status, title) => {
+  await openReader({status, sentenceCount: 0});
+  expect(await screen.findByText(title)).toBeOnTheScreen();
+});
