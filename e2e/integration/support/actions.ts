@@ -2,6 +2,7 @@ import {
   commitPhraseDeletion,
   createImporter,
   deletePhrase,
+  deleteSource,
   editPhrase,
   findPhraseByLemma,
   gradeCard,
@@ -68,4 +69,8 @@ export async function gradeLemma(
 
 export function getLemmas(records) {
   return records.phrase.map(phrase => phrase.lemma).sort();
+}
+
+export function removeSource({database, platform}, sourceId) {
+  return deleteSource(database, platform.files, sourceId);
 }

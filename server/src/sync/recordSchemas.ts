@@ -140,7 +140,7 @@ const cardSchema = z.object({
 const reviewLogSchema = z.object({
   id: idSchema,
   cardId: idSchema,
-  grade: z.literal([1, 2, 3, 4]),
+  grade: z.union([z.literal(1), z.literal(2), z.literal(3), z.literal(4)]),
   reviewedAt: timeSchema,
   studyDay: z.int(),
   durationMs: countSchema,

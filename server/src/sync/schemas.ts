@@ -22,7 +22,7 @@ function createEntityUnion(createShape: (entity: EntityName) => z.ZodRawShape) {
 
 function createRecordsSchema(operations: string[]) {
   return createEntityUnion(entity => ({
-    operation: z.literal(operations),
+    operation: z.enum(operations),
     records: z.array(RECORD_SCHEMAS[entity]).max(BATCH_SIZE),
   }));
 }
@@ -50,13 +50,11 @@ const mergeSchema = z.object({
 });
 
 // TypeScript cannot infer the unions that `createEntityUnion` builds from ENTITY_NAMES.
-export const changeSchema = z
-  .discriminatedUnion('operation', [
-    createRecordsSchema(['insert', 'upsert']),
-    updateSchema,
-    deleteSchema,
-  ])
-  .meta({id: 'Change'}) as z.ZodType as z.ZodType<Change>;
+export const changeSchema = z.discriminatedUnion('operation', [
+  createRecordsSchema(['insert', 'upsert']),
+  updateSchema,
+  deleteSchema,
+]) as z.ZodType as z.ZodType<Change>;
 
 const pulledChangeSchema = z
   .union([createRecordsSchema(['upsert']), mergeSchema, deleteSchema])
@@ -66,7 +64,7 @@ const envelopeSchema = z.object({
   changeId: idSchema,
   change: z.union([z.looseObject({}), changeSchema]).meta({
     description:
-      'A Change. Any other object is listed in rejectedChangeIds and blocks nothing.',
+      'An invalid change is listed in rejectedChangeIds and blocks nothing.',
   }),
 });
 
