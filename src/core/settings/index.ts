@@ -1,4 +1,8 @@
-import {DEFAULT_DAILY_NEW_LIMIT, type SortMode} from '@phrasetrail/corpus';
+import {
+  type CardMode,
+  DEFAULT_DAILY_NEW_LIMIT,
+  type SortMode,
+} from '@phrasetrail/corpus';
 import {createStore, type StoreApi} from 'zustand/vanilla';
 
 import type {ApiSchemas} from '@core/api';
@@ -15,6 +19,7 @@ export interface DeviceSettings {
   theme: 'system' | 'light' | 'dark';
   /** The order of "All" in the Library. Each Folder has its own. */
   librarySortMode: SortMode;
+  reviewMode: CardMode;
   readerFontSize: number;
   /** A multiple of the font size. */
   readerLineHeight: number;
@@ -30,6 +35,7 @@ const DEFAULT_VALUES: SettingValues = {
   interfaceLanguage: 'system',
   theme: 'system',
   librarySortMode: 'added',
+  reviewMode: 'cloze',
   readerFontSize: 19,
   readerLineHeight: 1.7,
 };
