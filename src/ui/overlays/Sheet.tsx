@@ -92,7 +92,7 @@ export function Sheet({title, onClose, children}: PropsWithChildren<Props>) {
           onClosedRef.current?.();
         }}
       >
-        <BottomSheetScrollView>
+        <BottomSheetScrollView keyboardShouldPersistTaps="handled">
           <View
             style={[
               tw`gap-3 px-5 pb-3`,
