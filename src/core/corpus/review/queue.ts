@@ -4,14 +4,11 @@ import type {Queryable} from '@core/db';
 import {getStudyDay, type LocalTime} from '@core/scheduler';
 
 import {decodePhrase, type Phrase} from '../phrases/details';
-import {findSentence} from '../reading/sentences';
 import {selectCount} from '../selectCount';
 import {type Card, decodeCard} from './cards';
 
 export interface ReviewCard extends Card {
   phrase: Phrase;
-  /** True if the Sentence of `context` is stored, so that the source link can open it. */
-  hasSourceSentence: boolean;
 }
 
 export interface ReviewSummary {
@@ -20,6 +17,8 @@ export interface ReviewSummary {
   dueCount: number;
   /** The sum of the three counts above. */
   remainingCount: number;
+  /** The new Cards that the daily limit keeps out of today's queue. */
+  waitingNewCount: number;
   /** The number of grades given on this study day. */
   reviewedCount: number;
   /** 0 if a Card remains today, 1 for tomorrow, and null if there is no Card. */
@@ -73,15 +72,7 @@ async function loadReviewCard(
     'SELECT * FROM phrases WHERE id = ?',
     [card.phraseId],
   );
-  const sentenceId = card.context?.sentenceId;
-  const sentence = sentenceId && (await findSentence(queryable, sentenceId));
-  return (
-    phraseRow && {
-      ...card,
-      phrase: decodePhrase(phraseRow),
-      hasSourceSentence: Boolean(sentence),
-    }
-  );
+  return phraseRow && {...card, phrase: decodePhrase(phraseRow)};
 }
 
 export async function getReviewCard(
@@ -155,9 +146,9 @@ export async function getReviewSummary(
     countCards("queue = 'prioritized' AND state = ?", state);
 
   const allowance = await getNewCardAllowance(queryable, today, dailyNewLimit);
+  const unstartedCount = await countCards("queue = 'new'");
   const newCount =
-    Math.min(await countCards("queue = 'new'"), allowance) +
-    (await countPrioritized('new'));
+    Math.min(unstartedCount, allowance) + (await countPrioritized('new'));
   const relearningCount =
     (await countCards("queue = 'learning'")) +
     (await countPrioritized('learning'));
@@ -170,6 +161,7 @@ export async function getReviewSummary(
     relearningCount,
     dueCount,
     remainingCount,
+    waitingNewCount: Math.max(unstartedCount - allowance, 0),
     reviewedCount: await selectCount(
       queryable,
       'review_logs WHERE study_day = ?',

@@ -1,5 +1,36 @@
-import {Screen} from '@ui/components';
+import {useTranslation} from 'react-i18next';
+
+import {ListGroup, Screen, ScreenScrollView, StackHeader} from '@ui/components';
+import {useSessionState} from '@core/services';
+
+import {AccountCard} from '../components/AccountCard';
+import {AppearanceGroup} from '../components/AppearanceGroup';
+import {DictionaryRow} from '../components/DictionaryRow';
+import {SignOutRow} from '../components/SignOutRow';
+import {StudySettingsGroup} from '../components/StudySettingsGroup';
+import {SyncRow} from '../components/SyncRow';
 
 export function SettingsScreen() {
-  return <Screen testID="settings-screen" />;
+  const {t} = useTranslation('settings');
+  const session = useSessionState();
+  const isSignedIn = session.status === 'signedIn';
+  return (
+    <Screen testID="settings-screen">
+      <StackHeader title={t('title')} />
+      <ScreenScrollView>
+        <AccountCard email={isSignedIn ? session.user.email : null} />
+        <StudySettingsGroup />
+        <AppearanceGroup />
+        <ListGroup>
+          {isSignedIn && <SyncRow />}
+          <DictionaryRow />
+        </ListGroup>
+        {isSignedIn && (
+          <ListGroup>
+            <SignOutRow />
+          </ListGroup>
+        )}
+      </ScreenScrollView>
+    </Screen>
+  );
 }

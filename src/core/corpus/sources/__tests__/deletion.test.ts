@@ -80,12 +80,11 @@ test.each([
   });
 });
 
-test('a Card keeps its context but not its source link', async () => {
+test('a Card keeps its context', async () => {
   await savePhrase(database, phrase, 1);
   await deleteWithoutPurge();
   expect(await getNextCard(database, getLocalTime(2), 20)).toMatchObject({
     context: {text: 'The tide rose.', sourceTitle: source.title},
-    hasSourceSentence: false,
   });
 });
 

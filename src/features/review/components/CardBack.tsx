@@ -1,0 +1,79 @@
+import {useTranslation} from 'react-i18next';
+import {ScrollView, useWindowDimensions, View} from 'react-native';
+
+import {
+  ContextMeaning,
+  Headword,
+  PronounceButton,
+  selectDefinition,
+  selectMeaning,
+} from '@features/lookup';
+import {Text} from '@ui/components';
+import {useTheme} from '@ui/theme';
+import type {Phrase, ReviewCard} from '@core/corpus';
+import {useSetting} from '@core/services';
+
+import {getSentenceLocation} from '../logic/queries';
+import {CardContextView} from './CardContextView';
+import {CardDefinition} from './CardDefinition';
+import {SourceLink} from './SourceLink';
+
+/** In a lower window, at font scale 1, the source link scrolls with the text. */
+const MIN_HEIGHT_FOR_FIXED_LINK = 640;
+
+function BackHeading({phrase}: {phrase: Phrase}) {
+  const {tw} = useTheme();
+  const {t} = useTranslation('review');
+  const {lemma, reading, kind} = phrase;
+  if (kind !== 'snippet') {
+    return <Headword headword={lemma} reading={reading} kind={kind} />;
+  }
+  return (
+    <View style={tw`flex-row items-center justify-between`}>
+      <Text role="heading" variant="heading">
+        {t('snippet')}
+      </Text>
+      <PronounceButton text={phrase.text} />
+    </View>
+  );
+}
+
+export function CardBack({card: {phrase, context}}: {card: ReviewCard}) {
+  const {tw} = useTheme();
+  const {t} = useTranslation('review');
+  const language = useSetting('explanationLang');
+  const {height, fontScale} = useWindowDimensions();
+  const isLinkFixed = height / fontScale >= MIN_HEIGHT_FOR_FIXED_LINK;
+
+  const meaning = context && selectMeaning(context, language);
+  const definition = selectDefinition(phrase, language);
+  const isUnexplained = !meaning && !definition && phrase.kind !== 'snippet';
+  const location = context && getSentenceLocation(context);
+  const sourceLink = location && (
+    <View style={tw`px-5 pb-5 pt-2`}>
+      <SourceLink
+        location={location}
+        phraseId={phrase.id}
+        savedTitle={context.sourceTitle}
+      />
+    </View>
+  );
+
+  return (
+    <>
+      <ScrollView testID="card-back" contentContainerStyle={tw`grow`}>
+        <View style={tw`grow gap-3 px-5 pb-3 pt-5`}>
+          <BackHeading phrase={phrase} />
+          {Boolean(meaning) && <ContextMeaning meaning={meaning} />}
+          {definition !== '' && definition !== meaning && (
+            <CardDefinition definition={definition} />
+          )}
+          {isUnexplained && <Text color="text-muted">{t('noDefinition')}</Text>}
+          {context && <CardContextView context={context} />}
+        </View>
+        {!isLinkFixed && sourceLink}
+      </ScrollView>
+      {isLinkFixed && sourceLink}
+    </>
+  );
+}

@@ -1,0 +1,39 @@
+import type {CardContext} from '@phrasetrail/corpus';
+import {View} from 'react-native';
+
+import {TappableSentence} from '@features/lookup';
+import {Text} from '@ui/components';
+import {useTheme} from '@ui/theme';
+
+import {getSentenceVariant} from '../logic/sentenceVariant';
+
+/** The original sentence with the Phrase highlighted, between its adjacent sentences. */
+export function CardContextView({context}: {context: CardContext}) {
+  const {tw} = useTheme();
+  const sentenceId = context.sentenceId ?? undefined;
+  const renderAdjacentSentence = (text: string | null) =>
+    text !== null && (
+      <TappableSentence
+        text={text}
+        sentenceId={sentenceId}
+        color="text-muted"
+      />
+    );
+  return (
+    <View style={tw`grow justify-center gap-3 py-1`}>
+      {renderAdjacentSentence(context.previousText)}
+      <View style={tw`gap-1`}>
+        <TappableSentence
+          text={context.text}
+          sentenceId={sentenceId}
+          highlightedSpans={context.spans}
+          variant={getSentenceVariant(context.text)}
+        />
+        {context.translation !== null && (
+          <Text color="text-secondary">{context.translation}</Text>
+        )}
+      </View>
+      {renderAdjacentSentence(context.nextText)}
+    </View>
+  );
+}

@@ -1,0 +1,93 @@
+import {CARD_MODES, type CardMode} from '@phrasetrail/corpus';
+import {useNavigation} from '@react-navigation/native';
+import {useMutation} from '@tanstack/react-query';
+import Play from 'lucide-react-native/icons/play';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+
+import {Button, Card, Pill, Tag, Text} from '@ui/components';
+import {useTheme} from '@ui/theme';
+import type {ReviewSummary} from '@core/corpus';
+import {useServices, useSetting} from '@core/services';
+
+import {formatTimeEstimate} from '../logic/labels';
+import {ProgressRing} from './ProgressRing';
+
+const COUNT_TAGS = [
+  {name: 'newCount', tone: 'accent'},
+  {name: 'relearningCount', tone: 'coral'},
+  {name: 'dueCount', tone: 'yellow'},
+] as const;
+/** A larger count fits the ring only in the smaller type size. */
+const MAX_TITLE_COUNT = 999;
+
+function ModeChoice() {
+  const {tw} = useTheme();
+  const {t} = useTranslation('review');
+  const {settings} = useServices();
+  const selectedMode = useSetting('reviewMode');
+  const selectMode = useMutation({
+    mutationFn: (reviewMode: CardMode) => settings.update({reviewMode}),
+  });
+  return (
+    <View style={tw`flex-row flex-wrap gap-x-2`}>
+      {CARD_MODES.map(mode => (
+        <Pill
+          key={mode}
+          label={t(`mode.${mode}`)}
+          isSelected={mode === selectedMode}
+          style={tw`max-w-full grow`}
+          onPress={() => selectMode.mutate(mode)}
+        />
+      ))}
+    </View>
+  );
+}
+
+/** Today's remaining Cards, with the mode choice and Start. */
+export function QueueCard({summary}: {summary: ReviewSummary}) {
+  const {tw} = useTheme();
+  const {t} = useTranslation('review');
+  const navigation = useNavigation();
+  const {remainingCount, reviewedCount} = summary;
+  return (
+    <Card contentStyle={tw`gap-2`}>
+      <View style={tw`flex-row items-center gap-4`}>
+        <ProgressRing
+          progress={reviewedCount / (reviewedCount + remainingCount)}
+        >
+          <Text
+            variant={remainingCount > MAX_TITLE_COUNT ? 'subheading' : 'title'}
+            allowFontScaling={false}
+          >
+            {remainingCount}
+          </Text>
+        </ProgressRing>
+        <View style={tw`flex-1`}>
+          <Text role="heading" variant="heading">
+            {t('today.remaining', {count: remainingCount})}
+          </Text>
+          <Text variant="caption" color="text-muted">
+            {formatTimeEstimate(t, summary)}
+          </Text>
+          <View style={tw`mt-2 flex-row flex-wrap gap-1.5`}>
+            {COUNT_TAGS.map(({name, tone}) => (
+              <Tag
+                key={name}
+                tone={tone}
+                label={t(`today.${name}`, {count: summary[name]})}
+              />
+            ))}
+          </View>
+        </View>
+      </View>
+      <ModeChoice />
+      <Button
+        testID="start-review-button"
+        label={t('today.start')}
+        icon={Play}
+        onPress={() => navigation.navigate('ReviewSession')}
+      />
+    </Card>
+  );
+}

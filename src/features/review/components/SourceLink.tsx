@@ -1,0 +1,69 @@
+import {useNavigation} from '@react-navigation/native';
+import BookOpen from 'lucide-react-native/icons/book-open';
+import BookX from 'lucide-react-native/icons/book-x';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import CloudDownload from 'lucide-react-native/icons/cloud-download';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+
+import {Icon, Notice, Text, Touchable} from '@ui/components';
+import {useTheme} from '@ui/theme';
+
+import {type SentenceLocation, useCardSource} from '../logic/queries';
+
+interface Props {
+  location: SentenceLocation;
+  phraseId: string;
+  /** The title at the time when the Card was saved. */
+  savedTitle: string | null;
+}
+
+export function SourceLink({location, phraseId, savedTitle}: Props) {
+  const {tw} = useTheme();
+  const {t} = useTranslation('review');
+  const navigation = useNavigation();
+  const {data} = useCardSource(location);
+  const title = data?.source?.title ?? savedTitle;
+
+  if (data && !data.source) {
+    return (
+      <Notice
+        tone="neutral"
+        icon={BookX}
+        message={t('source.deleted', {title})}
+      />
+    );
+  }
+  if (data && !data.hasSentence) {
+    return (
+      <Notice
+        tone="neutral"
+        icon={CloudDownload}
+        message={t('source.downloading', {title})}
+      />
+    );
+  }
+  return (
+    <Touchable
+      role="link"
+      testID="source-link"
+      style={tw`flex-row items-center gap-2.5 rounded-md bg-surface-muted p-2.5`}
+      onPress={() => navigation.navigate('Reader', {...location, phraseId})}
+    >
+      <View
+        style={tw`size-11 items-center justify-center rounded-full bg-primary`}
+      >
+        <Icon icon={BookOpen} color="on-primary" />
+      </View>
+      <View style={tw`flex-1`}>
+        <Text variant="label" color="primary">
+          {t('source.open')}
+        </Text>
+        <Text variant="caption" color="text-secondary" numberOfLines={1}>
+          {title}
+        </Text>
+      </View>
+      <Icon icon={ChevronRight} color="primary" />
+    </Touchable>
+  );
+}
