@@ -12,7 +12,11 @@ async function startServices(runDirectory: string, services: Service[]) {
     findFreePort(),
   ]);
   const serverUrl = getLocalUrl(serverPort);
-  const outputArgument = `--outDir=${join(runDirectory, 'preview')}`;
+  // Vite allows one process per project by default. Concurrent runs share no directory or port.
+  const runArguments = [
+    `--outDir=${join(runDirectory, 'preview')}`,
+    '--bypass-lock',
+  ];
 
   const server = startServer({
     environment: {
@@ -23,7 +27,7 @@ async function startServices(runDirectory: string, services: Service[]) {
     standardOutput: 'ignore',
   });
   const build = startVite(
-    ['build', outputArgument, '--emptyOutDir'],
+    ['build', ...runArguments, '--emptyOutDir'],
     serverUrl,
   );
   services.push(server, build);
@@ -33,7 +37,7 @@ async function startServices(runDirectory: string, services: Service[]) {
   }
 
   const preview = startVite(
-    ['preview', outputArgument, `--port=${previewPort}`],
+    ['preview', ...runArguments, `--port=${previewPort}`],
     serverUrl,
   );
   services.push(preview);
