@@ -35,6 +35,10 @@ export interface ResolvedContext {
 /** How far after `sentenceId` a sentence of a snippet is searched for. */
 const MAX_SENTENCE_DISTANCE = 100;
 
+function shiftSpans(spans: Span[], offset: number): Span[] {
+  return spans.map(([start, end]) => [start + offset, end + offset]);
+}
+
 /** Copies consecutive Sentences, from `first` to `last`, with the Sentence on each side. */
 export async function copySurroundings(
   queryable: Queryable,
@@ -79,8 +83,38 @@ function narrowToSentence({text, spans}: PhraseContext) {
     previousText: previousRange ? text.slice(...previousRange) : null,
     text: text.slice(offset, Math.max(spansEnd, ...boundaries)),
     nextText: nextRange ? text.slice(...nextRange) : null,
-    spans: spans.map(([start, end]): Span => [start - offset, end - offset]),
+    spans: shiftSpans(spans, -offset),
   };
+}
+
+/**
+ * Locates the spans in a text that is `anchor` between its adjacent Sentences.
+ * Those may be truncated at their far ends, which rules out splitting the text.
+ */
+function findLocationInExcerpt(
+  {text, spans}: PhraseContext,
+  anchor: SentenceRecord,
+  candidates: SentenceRecord[],
+): ResolvedContext['location'] {
+  const anchorOffset = text.indexOf(anchor.text);
+  for (const sentence of anchorOffset < 0 ? [] : candidates) {
+    const offset = [
+      anchorOffset - 1 - sentence.text.length,
+      anchorOffset,
+      anchorOffset + anchor.text.length + 1,
+    ][sentence.sentenceIndex - anchor.sentenceIndex + 1];
+    if (
+      offset !== undefined &&
+      spans.every(
+        ([start, end]) =>
+          start >= offset &&
+          sentence.text.startsWith(text.slice(start, end), start - offset),
+      )
+    ) {
+      return {sentence, spans: shiftSpans(spans, -offset)};
+    }
+  }
+  return null;
 }
 
 async function findLocation(
@@ -91,11 +125,15 @@ async function findLocation(
   if (anchor.text === context.text) {
     return {sentence: anchor, spans: context.spans};
   }
-  const {text, spans} = narrowToSentence(context);
   const candidates = await listSentences(queryable, anchor.sourceId, [
     anchor.sentenceIndex - 1,
     anchor.sentenceIndex + MAX_SENTENCE_DISTANCE,
   ]);
+  const location = findLocationInExcerpt(context, anchor, candidates);
+  if (location) {
+    return location;
+  }
+  const {text, spans} = narrowToSentence(context);
   // A snippet can begin or end inside a Sentence.
   const sentence =
     candidates.find(candidate => candidate.text === text) ??
@@ -103,11 +141,7 @@ async function findLocation(
   if (!sentence) {
     return null;
   }
-  const offset = sentence.text.indexOf(text);
-  return {
-    sentence,
-    spans: spans.map(([start, end]) => [start + offset, end + offset]),
-  };
+  return {sentence, spans: shiftSpans(spans, sentence.text.indexOf(text))};
 }
 
 /** Finds the stored Sentence of `context`, if there is one, and builds the Card's copy. */

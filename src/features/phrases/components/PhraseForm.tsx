@@ -16,6 +16,7 @@ import {
 import {UnsavedChangesGuard} from '@ui/overlays';
 import {useTheme} from '@ui/theme';
 import type {Phrase} from '@core/corpus';
+import type {ScreenProps} from '@core/navigation';
 
 import {getShortText} from '../logic/excerpt';
 import {
@@ -34,7 +35,7 @@ interface Props {
 export function PhraseForm({initialPhrase, phraseId}: Props) {
   const {tw} = useTheme();
   const {t} = useTranslation('phrases');
-  const navigation = useNavigation();
+  const navigation = useNavigation<ScreenProps<'EditPhrase'>['navigation']>();
   const {control, formState, handleSubmit, setFocus} = useForm({
     defaultValues: getFormValues(initialPhrase),
     resolver: zodResolver(createFormSchema(initialPhrase.kind, t)),
@@ -46,10 +47,10 @@ export function PhraseForm({initialPhrase, phraseId}: Props) {
 
   // An effect runs after the render that turns the guard off.
   useEffect(() => {
-    if (editing.isSuccess) {
-      navigation.goBack();
+    if (editing.data) {
+      navigation.popTo('WordDetail', {phraseId: editing.data});
     }
-  }, [editing.isSuccess, navigation]);
+  }, [editing.data, navigation]);
 
   return (
     <>

@@ -62,19 +62,18 @@ function getChanges(initialPhrase: Phrase, values: FormValues): PhraseEdit {
   return Object.fromEntries(changedNames.map(name => [name, values[name]]));
 }
 
-/** `phraseId` is null if the Phrase was deleted during the edit. Saving then creates it again. */
+/** `phraseId` is null if the Phrase was deleted during the edit. Saving then creates it under a new id. */
 export function useEditPhrase(initialPhrase: Phrase, phraseId: string | null) {
   const {database} = useAccount();
   return useMutation({
     async mutationFn(values: FormValues) {
       const now = Date.now();
-      if (phraseId) {
-        const changes = getChanges(initialPhrase, values);
-        return editPhrase(database, phraseId, changes, now);
-      }
-      const input = {...initialPhrase, ...values};
-      const savedId = await savePhrase(database, input, now);
-      return editPhrase(database, savedId, values, now);
+      const savedId =
+        phraseId ??
+        (await savePhrase(database, {...initialPhrase, ...values}, now));
+      const changes = phraseId ? getChanges(initialPhrase, values) : values;
+      await editPhrase(database, savedId, changes, now);
+      return savedId;
     },
   });
 }
