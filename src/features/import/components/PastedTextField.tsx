@@ -54,6 +54,8 @@ export function PastedTextField({text, errorMessage, onChange}: Props) {
   return (
     <View style={tw`grow`}>
       <Input
+        // A new field, so that the preview is scrolled to its start.
+        key={String(isEditable)}
         testID="text-input"
         multiline
         label={t(isEditable ? 'paste.textLabel' : 'paste.previewLabel')}

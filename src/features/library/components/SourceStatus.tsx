@@ -93,6 +93,7 @@ export function SourceStatus({source, connection}: Props) {
             </Text>
           </>
         );
+      case 'preparing':
       case 'extracting':
       case 'downloading':
         return (

@@ -33,5 +33,5 @@ export function getDisplayStatus(
   if (source.isDownloading) {
     return 'downloading';
   }
-  return source.isReadable ? 'extracting' : 'waitingForText';
+  return source.isReadable ? 'extracting' : 'preparing';
 }
