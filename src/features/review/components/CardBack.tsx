@@ -20,6 +20,7 @@ import {SourceLink} from './SourceLink';
 
 /** In a lower window, at font scale 1, the source link scrolls with the text. */
 const MIN_HEIGHT_FOR_FIXED_LINK = 640;
+const PART_OF_SPEECH_PREFIX = /^[a-z]+\. /;
 
 function BackHeading({phrase}: {phrase: Phrase}) {
   const {tw} = useTheme();
@@ -47,6 +48,7 @@ export function CardBack({card: {phrase, context}}: {card: ReviewCard}) {
 
   const meaning = context && selectMeaning(context, language);
   const definition = selectDefinition(phrase, language);
+  const isRedundant = definition.replace(PART_OF_SPEECH_PREFIX, '') === meaning;
   const isUnexplained = !meaning && !definition && phrase.kind !== 'snippet';
   const location = context && getSentenceLocation(context);
   const sourceLink = location && (
@@ -65,7 +67,7 @@ export function CardBack({card: {phrase, context}}: {card: ReviewCard}) {
         <View style={tw`grow gap-3 px-5 pb-3 pt-5`}>
           <BackHeading phrase={phrase} />
           {Boolean(meaning) && <ContextMeaning meaning={meaning} />}
-          {definition !== '' && definition !== meaning && (
+          {definition !== '' && !isRedundant && (
             <CardDefinition definition={definition} />
           )}
           {isUnexplained && <Text color="text-muted">{t('noDefinition')}</Text>}

@@ -1,4 +1,5 @@
 import type {CardContext} from '@phrasetrail/corpus';
+import {truncateText} from '@phrasetrail/text';
 import type {PropsWithChildren} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ScrollView, View} from 'react-native';
@@ -17,7 +18,8 @@ import {maskAnswer} from '../logic/cloze';
 import {getSentenceVariant} from '../logic/sentenceVariant';
 import {ClozeSentence} from './ClozeSentence';
 
-const MAX_HINT_LINE_COUNT = 4;
+/** A whole dictionary entry can stand in for a missing meaning in context. */
+const MAX_HINT_LENGTH = 120;
 
 function FrontLayout({
   label,
@@ -47,8 +49,10 @@ function ClozeFront({phrase, context}: {phrase: Phrase; context: CardContext}) {
   const {t} = useTranslation('review');
   const language = useSetting('explanationLang');
   const answer = {...context, lemma: phrase.lemma};
-  const hint =
-    selectMeaning(context, language) || selectDefinition(phrase, language);
+  const hint = truncateText(
+    selectMeaning(context, language) || selectDefinition(phrase, language),
+    MAX_HINT_LENGTH,
+  );
   return (
     <FrontLayout
       label={t('mode.cloze')}
@@ -56,7 +60,7 @@ function ClozeFront({phrase, context}: {phrase: Phrase; context: CardContext}) {
     >
       <ClozeSentence answer={answer} />
       {hint !== '' && (
-        <Text color="text-secondary" numberOfLines={MAX_HINT_LINE_COUNT}>
+        <Text color="text-secondary">
           {t('front.hint', {hint: maskAnswer(hint, answer)})}
         </Text>
       )}

@@ -23,13 +23,13 @@ export function DayOverview({summary}: {summary: ReviewSummary}) {
           icon={CheckCheck}
           tone="accent"
           label={t('overview.reviewed')}
-          value={t('cardCount', {count: reviewedCount})}
+          value={t('overview.reviewCount', {count: reviewedCount})}
         />
         <ListRow
           icon={Layers}
           tone="yellow"
           label={t('overview.dailyNewLimit')}
-          value={t('cardCount', {count: dailyNewLimit})}
+          value={t('overview.cardCount', {count: dailyNewLimit})}
           description={
             waitingNewCount > 0
               ? t('waitingNewCards', {count: waitingNewCount})

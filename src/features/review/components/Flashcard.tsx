@@ -30,7 +30,14 @@ export function Flashcard({card, isInitiallyRevealed, ...gradeProps}: Props) {
   const {pronouncer} = useServices();
   const [isRevealed, setIsRevealed] = useState(isInitiallyRevealed);
 
-  useFocusEffect(useCallback(() => () => void pronouncer.stop(), [pronouncer]));
+  useFocusEffect(
+    useCallback(
+      () => () => {
+        void pronouncer.stop();
+      },
+      [pronouncer],
+    ),
+  );
 
   return (
     <>

@@ -61,7 +61,7 @@ export function DailyLimitDialog({initialLimit, onSave, onClose}: Props) {
         inputMode="numeric"
         returnKeyType="done"
         selectTextOnFocus
-        onSubmitEditing={() => void submitLimit()}
+        onSubmitEditing={() => submitLimit()}
       />
     </Dialog>
   );

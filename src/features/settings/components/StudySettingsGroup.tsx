@@ -50,9 +50,7 @@ export function StudySettingsGroup() {
           values={VOICES}
           selectedValue={values.voice}
           getLabel={voice => t(`voice.${voice}`)}
-          onSelect={voice =>
-            updateSettings({voice}, {onSuccess: () => void speakSample()})
-          }
+          onSelect={voice => updateSettings({voice}, {onSuccess: speakSample})}
         />
         <ListRow
           label={t('dailyNewLimit.label')}

@@ -12,7 +12,12 @@ export function useVoiceSample() {
   const {t} = useTranslation('settings');
   const {pronouncer} = useServices();
 
-  useEffect(() => () => void pronouncer.stop(), [pronouncer]);
+  useEffect(
+    () => () => {
+      void pronouncer.stop();
+    },
+    [pronouncer],
+  );
 
   return async () => {
     await pronouncer.speak(SAMPLE_TEXT);

@@ -1,0 +1,45 @@
+import {fireEvent, screen, waitFor} from '@testing-library/react-native';
+
+import {getNextCard, gradeCard, savePhrase} from '@core/corpus';
+import {getLocalTime, GRADES} from '@core/scheduler';
+
+import {buildContext, seedSource} from './corpus';
+
+export const DAY_MS = 24 * 60 * 60_000;
+
+/** Saves `lemma` from `form` in `text`, which is the second of three Sentences. */
+export async function saveFromSentence(
+  database,
+  {text, lemma, form = lemma, meaningZh = null, title = 'Field Notes'},
+) {
+  const {source, sentences} = await seedSource(database, {
+    title,
+    sentences: ['It was late.', text, 'Nobody spoke.'],
+  });
+  const context = {...buildContext(sentences[1], form), meaningZh};
+  await savePhrase(database, {lemma, context}, Date.now());
+  return source;
+}
+
+/** Stores Cards with an interval of 4 days and an ease of 2.5, due in `daysUntilDue`. */
+export async function seedReviewCards(database, lemmas, daysUntilDue = 0) {
+  const today = getLocalTime(Date.now());
+  const time = {...today, now: today.now + (daysUntilDue - 4) * DAY_MS};
+  for (const lemma of lemmas) {
+    await savePhrase(database, {lemma}, time.now);
+    const card = await getNextCard(database, time, lemmas.length);
+    await gradeCard(database, {card, grade: GRADES.easy, durationMs: 0}, time);
+  }
+}
+
+/** Presses a button under the card as soon as it accepts touches. */
+export async function pressCardButton(testID) {
+  await screen.findByTestId(testID);
+  await waitFor(() =>
+    expect(screen.getByTestId('double-tap-guard')).toHaveProp(
+      'pointerEvents',
+      'auto',
+    ),
+  );
+  fireEvent.press(screen.getByTestId(testID));
+}
