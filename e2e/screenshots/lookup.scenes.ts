@@ -18,7 +18,11 @@ test('lookup', async ({page, t, email, captureScreenshot}) => {
   await captureScreenshot('lookup-word');
   await page.getByTestId('change-meaning-button').tap();
   await captureScreenshot('lookup-senses');
-  await page.getByTestId('meaning-option').first().tap();
+  await page
+    .getByTestId('meaning-option')
+    .filter({hasText: '弹簧'})
+    .first()
+    .tap();
   await page.getByTestId('explanation-language-en').tap();
   await captureScreenshot('lookup-english');
   await page.getByTestId('fold-definition-button').tap();

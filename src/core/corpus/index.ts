@@ -59,7 +59,7 @@ export {
   fillPhrase,
   findPhraseInContext,
   listContextOccurrences,
-  selectContextMeaning,
+  setContextMeaning,
 } from './phrases/contextMeanings';
 export {
   commitPhraseDeletion,
@@ -76,7 +76,6 @@ export {
 export {
   editPhrase,
   type PhraseEdit,
-  setContextMeaning,
   setPhraseFavorite,
 } from './phrases/editing';
 export {

@@ -107,7 +107,7 @@ async function storeMeaning(
 }
 
 /** Stores `meaning` in the Occurrence and the Card that hold `context`, if any do. */
-export function selectContextMeaning(
+export function setContextMeaning(
   database: Database,
   lemma: string,
   context: PhraseContext,

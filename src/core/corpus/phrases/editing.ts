@@ -120,18 +120,3 @@ export async function updateContextMeaning(
     });
   }
 }
-
-/** Sets an Occurrence's meaning in context, and the copy in the Card that was saved from it. */
-export function setContextMeaning(
-  database: Database,
-  occurrenceId: string,
-  meaning: ContextMeaning,
-): Promise<void> {
-  return database.write(async transaction => {
-    const occurrence = requireFound(
-      await findRecord(transaction, 'occurrence', occurrenceId),
-      occurrenceId,
-    );
-    await updateContextMeaning(transaction, occurrence, meaning);
-  });
-}

@@ -5,7 +5,7 @@ import {
   getPhrase,
   listOccurrences,
   savePhrase,
-  selectContextMeaning,
+  setContextMeaning,
 } from '@core/corpus';
 import {buildContext, seedSource} from '@dev/testing/corpus';
 import {openTestDatabase} from '@dev/testing/database';
@@ -72,7 +72,7 @@ it('keeps a definition that the learner wrote meanwhile', async () => {
 });
 
 it('keeps a meaning that the learner chose meanwhile', async () => {
-  await selectContextMeaning(database, 'spring', context, {
+  await setContextMeaning(database, 'spring', context, {
     meaningZh: '春天',
     meaningEn: null,
   });

@@ -31,12 +31,14 @@ export function ContextMeaning({
         <Text
           testID="context-meaning"
           variant="label"
-          style={tw`text-subheading`}
+          style={tw`text-study leading-6`}
         >
           {meaning}
         </Text>
       ) : (
-        <Text color="yellow-text">{placeholder}</Text>
+        <Text color="yellow-text" style={tw`leading-6`}>
+          {placeholder}
+        </Text>
       )}
       <View style={tw`absolute right-0 top-0`}>{action}</View>
       {children}

@@ -39,11 +39,20 @@ export function EntryView({
 }: Props) {
   const {tw} = useTheme();
   const scrollViewRef = useRef<ScrollView>(null);
+  const headerHeightRef = useRef(0);
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   const [isDefinitionExpanded, setIsDefinitionExpanded] = useState(false);
   const entry = useEntry(candidate, context, textQuery);
   const meanings = useMeanings(entry, isPickerOpen);
-  const height = useContentHeight(isPickerOpen || isDefinitionExpanded);
+  const height = useContentHeight();
+
+  /** An unfolded part takes the header's room. A taller sheet would hide the sentence. */
+  function scrollToUnfoldedPart(): void {
+    const isUnfolded = isPickerOpen || isDefinitionExpanded;
+    scrollViewRef.current?.scrollTo({
+      y: isUnfolded ? headerHeightRef.current : 0,
+    });
+  }
 
   return (
     <View testID="lookup-sheet" style={{height}}>
@@ -53,25 +62,28 @@ export function EntryView({
         alwaysBounceVertical={false}
         style={tw`-mx-5 flex-1`}
         contentContainerStyle={tw`grow gap-2 px-5 pb-3`}
+        onContentSizeChange={scrollToUnfoldedPart}
       >
-        <Headword
-          headword={entry.headword}
-          reading={entry.fields.reading}
-          kind={entry.fields.kind}
-        />
-        {toolbar}
+        <View
+          style={tw`gap-2`}
+          onLayout={event => {
+            headerHeightRef.current = event.nativeEvent.layout.height;
+          }}
+        >
+          <Headword
+            headword={entry.headword}
+            reading={entry.fields.reading}
+            kind={entry.fields.kind}
+          />
+          {toolbar}
+        </View>
         {context && (entry.match || meanings.current) && (
           <View style={tw`mb-1`}>
             <MeaningPicker
               meanings={meanings}
               language={language}
               isOpen={isPickerOpen}
-              onOpenChange={isOpen => {
-                setIsPickerOpen(isOpen);
-                if (!isOpen) {
-                  scrollViewRef.current?.scrollTo({y: 0, animated: false});
-                }
-              }}
+              onOpenChange={setIsPickerOpen}
             />
           </View>
         )}

@@ -13,8 +13,8 @@ import {
   type LookupTarget,
 } from '../logic/candidates';
 import {useAutoPronounce} from '../logic/pronunciation';
-import {useCandidates} from '../logic/useCandidates';
 import {useContentHeight} from '../logic/sheetHeight';
+import {useCandidates} from '../logic/useCandidates';
 import {EntryView} from './EntryView';
 import {LanguageSwitch} from './LanguageSwitch';
 import {MissingDefinition} from './MissingDefinition';

@@ -1,8 +1,7 @@
 import {useWindowDimensions} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
-const DEFAULT_HEIGHT = 416;
-const EXPANDED_HEIGHT = 620;
+const CONTENT_HEIGHT = 412;
 /** The part of the height that grows with the font scale. */
 const TEXT_HEIGHT = 240;
 /** The Sheet's handle and bottom padding. */
@@ -10,12 +9,11 @@ const FRAME_HEIGHT = 36;
 const TOP_MARGIN = 28;
 
 /** The height does not depend on the content, so the sheet stays still while its parts load. */
-export function useContentHeight(isExpanded = false): number {
+export function useContentHeight(): number {
   const {height, fontScale} = useWindowDimensions();
   const {top, bottom} = useSafeAreaInsets();
-  const baseHeight = isExpanded ? EXPANDED_HEIGHT : DEFAULT_HEIGHT;
   return Math.min(
-    baseHeight + TEXT_HEIGHT * Math.max(fontScale - 1, 0),
+    CONTENT_HEIGHT + TEXT_HEIGHT * Math.max(fontScale - 1, 0),
     height - top - bottom - TOP_MARGIN - FRAME_HEIGHT,
   );
 }

@@ -1,7 +1,7 @@
 import {listEntryMeanings} from '@phrasetrail/corpus';
 import {skipToken, useMutation, useQuery} from '@tanstack/react-query';
 
-import {type ContextMeaning, selectContextMeaning} from '@core/corpus';
+import {type ContextMeaning, setContextMeaning} from '@core/corpus';
 import {createLookupContext} from '@core/lexicon';
 import {useAccount, useServices} from '@core/services';
 
@@ -31,7 +31,7 @@ export function useMeanings(entry: Entry, isListOpen: boolean) {
     async mutationFn(meaning: ContextMeaning) {
       platform.haptics.trigger('selection');
       if (context) {
-        await selectContextMeaning(database, fields.lemma, context, meaning);
+        await setContextMeaning(database, fields.lemma, context, meaning);
       }
     },
   });

@@ -88,11 +88,11 @@ test.each([
 test("a Card's meaning follows only its own Occurrence", async () => {
   await savePhrase(database, otherPhrase, 1);
   const {items} = await listOccurrences(database, otherPhrase.id);
-  await setContextMeaning(database, items[0].id, {
+  await setContextMeaning(database, otherPhrase.lemma, items[0], {
     meaningZh: '放弃',
     meaningEn: null,
   });
-  await setContextMeaning(database, items[1].id, {
+  await setContextMeaning(database, otherPhrase.lemma, items[1], {
     meaningZh: '认输',
     meaningEn: null,
   });
