@@ -7,6 +7,7 @@ import {
   use,
   useEffect,
   useEffectEvent,
+  useId,
   useState,
 } from 'react';
 import {BackHandler, View} from 'react-native';
@@ -48,6 +49,8 @@ export function Overlay({
   children,
 }: PropsWithChildren<{onRequestClose(): void}>) {
   const {tw} = useTheme();
+  // The portal host renders by position. Without a key, a new Overlay would inherit the state of the one that it replaces.
+  const key = useId();
   const setOverlayCount = use(OverlayCountContext);
   const handleBackPress = useEffectEvent(() => {
     onRequestClose();
@@ -68,6 +71,7 @@ export function Overlay({
   return (
     <Portal>
       <View
+        key={key}
         role="dialog"
         aria-modal
         style={tw`absolute inset-0 overflow-hidden`}

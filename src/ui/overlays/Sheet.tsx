@@ -21,6 +21,7 @@ import {useTheme} from '../theme';
 import {Overlay} from './Overlay';
 
 const ANIMATION = {duration: 200};
+const BACKDROP_OPACITY = {light: 0.15, dark: 0.3};
 const TOP_MARGIN = 24;
 
 /** Slides the Sheet out, calls its `onClose` and then calls `onClosed`. */
@@ -35,6 +36,7 @@ export function useCloseSheet(): CloseSheet {
 }
 
 function Backdrop(props: BottomSheetBackdropProps) {
+  const {colorScheme} = useTheme();
   const {t} = useTranslation();
   return (
     <BottomSheetBackdrop
@@ -43,7 +45,7 @@ function Backdrop(props: BottomSheetBackdropProps) {
       accessibilityHint=""
       appearsOnIndex={0}
       disappearsOnIndex={-1}
-      opacity={0.3}
+      opacity={BACKDROP_OPACITY[colorScheme]}
     />
   );
 }
