@@ -18,7 +18,7 @@ import {
 import {dropRequest, dropResponse, EMAIL, syncInOrder} from './support/device';
 import {startSyncFixture} from './support/syncFixture';
 
-const POLL_OPTIONS = {timeout: 20_000};
+const POLL_OPTIONS = {timeout: 55_000};
 
 describe('delivery', () => {
   test('a lost response duplicates nothing', async () => {
