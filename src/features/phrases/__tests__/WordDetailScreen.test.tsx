@@ -13,6 +13,12 @@ import {getLocalTime, GRADES} from '@core/scheduler';
 import {buildContext, seedSource} from '@dev/testing/corpus';
 import {createTestApp, renderApp} from '@dev/testing/renderApp';
 
+// Jest loads the CommonJS build, whose gesture callbacks Babel cannot turn into worklets.
+jest.mock(
+  'react-native-gesture-handler/ReanimatedSwipeable',
+  () => 'Swipeable',
+);
+
 let app;
 let database;
 let source;
@@ -40,10 +46,13 @@ beforeEach(async () => {
 
 const openDetail = (phraseId = phrase.id) =>
   renderApp(app).navigate('WordDetail', {phraseId});
-const pressControl = async label =>
-  fireEvent.press(await screen.findByLabelText(label));
 const expectText = async text =>
   expect(await screen.findByText(text)).toBeOnTheScreen();
+
+async function pressControl(label) {
+  const control = await screen.findByLabelText(label);
+  await act(async () => fireEvent.press(control));
+}
 
 test.each([
   ['Save', 'Saved · new card'],
@@ -126,8 +135,10 @@ test('a Phrase that is merged elsewhere is replaced by the result', async () => 
 });
 
 describe('the editor', () => {
-  const typeText = async (label, text) =>
-    fireEvent.changeText(await screen.findByLabelText(label), text);
+  async function typeText(label, text) {
+    const input = await screen.findByLabelText(label);
+    await act(async () => fireEvent.changeText(input, text));
+  }
 
   beforeEach(async () => {
     await openDetail();

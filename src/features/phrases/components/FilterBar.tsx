@@ -3,7 +3,7 @@ import Folder from 'lucide-react-native/icons/folder';
 import Heart from 'lucide-react-native/icons/heart';
 import LibraryBig from 'lucide-react-native/icons/library-big';
 import X from 'lucide-react-native/icons/x';
-import {type PropsWithChildren, useState} from 'react';
+import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ScrollView, View} from 'react-native';
 
@@ -19,12 +19,8 @@ interface Props {
   library: Library;
 }
 
-/** The filter pills and the selected Source or Folder. `children` follow the pills. */
-export function FilterBar({
-  controls,
-  library,
-  children,
-}: PropsWithChildren<Props>) {
+/** The filter pills and the selected Source or Folder. */
+export function FilterBar({controls, library}: Props) {
   const {tw} = useTheme();
   const {t} = useTranslation('phrases');
   const [isPickerOpen, setIsPickerOpen] = useState(false);
@@ -42,42 +38,38 @@ export function FilterBar({
 
   return (
     <View style={tw`gap-1`}>
-      <View style={tw`flex-row items-center pr-1`}>
-        <ScrollView
-          horizontal
-          keyboardShouldPersistTaps="handled"
-          showsHorizontalScrollIndicator={false}
-          contentContainerStyle={tw`gap-2 pl-4 pr-2`}
-        >
-          <Pill
-            label={t('filter.all')}
-            isSelected={!hasFilter}
-            onPress={clearFilters}
-          />
-          {renderStatePill('saved')}
-          <Pill
-            isLabelHidden
-            icon={Heart}
-            label={t('filter.favorites')}
-            isSelected={Boolean(filter.isFavorite)}
-            onPress={() => updateFilter({isFavorite: !filter.isFavorite})}
-          />
-          <Pill
-            label={t('filter.source')}
-            trailingIcon={ChevronDown}
-            isSelected={scopeName !== undefined}
-            onPress={() => setIsPickerOpen(true)}
-          />
-          <Pill
-            label={t('filter.snippets')}
-            isSelected={Boolean(filter.isSnippet)}
-            onPress={() => updateFilter({isSnippet: !filter.isSnippet})}
-          />
-          {renderStatePill('suggested')}
-        </ScrollView>
-        <View style={tw`h-9 w-px bg-divider`} />
-        {children}
-      </View>
+      <ScrollView
+        horizontal
+        keyboardShouldPersistTaps="handled"
+        showsHorizontalScrollIndicator={false}
+        contentContainerStyle={tw`gap-2 px-4`}
+      >
+        <Pill
+          label={t('filter.all')}
+          isSelected={!hasFilter}
+          onPress={clearFilters}
+        />
+        {renderStatePill('saved')}
+        <Pill
+          isLabelHidden
+          icon={Heart}
+          label={t('filter.favorites')}
+          isSelected={Boolean(filter.isFavorite)}
+          onPress={() => updateFilter({isFavorite: !filter.isFavorite})}
+        />
+        <Pill
+          label={t('filter.source')}
+          trailingIcon={ChevronDown}
+          isSelected={scopeName !== undefined}
+          onPress={() => setIsPickerOpen(true)}
+        />
+        <Pill
+          label={t('filter.snippets')}
+          isSelected={Boolean(filter.isSnippet)}
+          onPress={() => updateFilter({isSnippet: !filter.isSnippet})}
+        />
+        {renderStatePill('suggested')}
+      </ScrollView>
       {scopeName !== undefined && (
         <View
           testID="source-filter"

@@ -38,10 +38,11 @@ function getFilterName({filter, scopeName}: FilterControls) {
 interface Props {
   controls: FilterControls;
   pendingStatus: PendingStatus | null;
+  isFetching: boolean;
 }
 
 /** Says why the list is empty, and offers a way out. */
-export function NoPhrases({controls, pendingStatus}: Props) {
+export function NoPhrases({controls, pendingStatus, isFetching}: Props) {
   const {t} = useTranslation(['phrases', 'common']);
   const navigation = useNavigation();
   const {filter, hasFilter, hasAttributeFilter} = controls;
@@ -87,7 +88,8 @@ export function NoPhrases({controls, pendingStatus}: Props) {
       </EmptyState>
     );
   }
-  return (
+  // An outdated empty result must not appear as an empty corpus.
+  return isFetching ? null : (
     <EmptyState
       illustration={<TrailIllustration />}
       title={t('empty.corpus.title')}

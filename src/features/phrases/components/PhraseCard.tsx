@@ -1,5 +1,6 @@
+import {useFocusEffect} from '@react-navigation/native';
 import Plus from 'lucide-react-native/icons/plus';
-import {useState} from 'react';
+import {useCallback, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 
@@ -12,7 +13,7 @@ import {
 import {Button, Card, Tag, Text, Touchable} from '@ui/components';
 import {useTheme} from '@ui/theme';
 import type {PhraseDetail} from '@core/corpus';
-import {useSetting} from '@core/services';
+import {useServices, useSetting} from '@core/services';
 
 import {truncateEnd} from '../logic/excerpt';
 import {ReviewStateTag} from './ReviewStateTag';
@@ -56,6 +57,11 @@ export function PhraseCard({phrase, onEdit}: Props) {
   const {t} = useTranslation('phrases');
   const definition = selectDefinition(phrase, useSetting('explanationLang'));
   const isSnippet = phrase.kind === 'snippet';
+  const {pronouncer} = useServices();
+
+  // A snippet can take minutes to read aloud.
+  useFocusEffect(useCallback(() => () => void pronouncer.stop(), [pronouncer]));
+
   return (
     <Card contentStyle={tw`gap-2.5`}>
       {isSnippet ? (

@@ -9,6 +9,7 @@ import {
   useRef,
   useState,
 } from 'react';
+import {Keyboard} from 'react-native';
 
 import {ListGroupItem, useBottomPadding} from '@ui/components';
 import {useTheme} from '@ui/theme';
@@ -39,6 +40,7 @@ function Item({
   const closeRow = () => setSwipedId(id => (id === phrase.id ? null : id));
   const openDetail = () => {
     setSwipedId(null);
+    Keyboard.dismiss();
     navigation.navigate('WordDetail', {phraseId: phrase.id});
   };
   return (

@@ -56,8 +56,6 @@ export function PhraseResults({controls, sortMode, sources, onLookUp}: Props) {
     return <QueryFallback query={query} />;
   }
   if (query.data.length === 0) {
-    // The previous filter's empty result must not flash up as an empty corpus.
-    const isOutdated = query.isPlaceholderData && filter.searchText === '';
     return (
       <ScreenScrollView
         keyboardDismissMode="on-drag"
@@ -65,9 +63,11 @@ export function PhraseResults({controls, sortMode, sources, onLookUp}: Props) {
         contentContainerStyle={tw`pt-0`}
       >
         {lookupRow}
-        {!isOutdated && (
-          <NoPhrases controls={controls} pendingStatus={pendingStatus} />
-        )}
+        <NoPhrases
+          controls={controls}
+          pendingStatus={pendingStatus}
+          isFetching={query.isFetching}
+        />
       </ScreenScrollView>
     );
   }

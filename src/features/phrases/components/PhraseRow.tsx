@@ -11,6 +11,8 @@ import {useSetting} from '@core/services';
 import {getDisplayText} from '../logic/excerpt';
 import {FavoriteButton} from './FavoriteButton';
 
+const EM_SPACE = '\u2003';
+
 interface Props {
   phrase: PhraseListItem;
   onPress?(): void;
@@ -22,7 +24,10 @@ export function PhraseRow({phrase, onPress, onDelete}: Props) {
   const {t} = useTranslation(['phrases', 'common']);
   const language = useSetting('explanationLang');
   const text = getDisplayText(phrase);
-  const definition = selectDefinition(phrase, language).replaceAll('\n', '  ');
+  const definition = selectDefinition(phrase, language).replaceAll(
+    '\n',
+    EM_SPACE,
+  );
   const count = phrase.filteredOccurrenceCount;
   const isSnippet = phrase.kind === 'snippet';
   const isSaved = phrase.state === 'saved';

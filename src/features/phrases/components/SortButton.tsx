@@ -18,6 +18,7 @@ export function SortButton({sortMode, onChange}: Props) {
     <>
       <RoundButton
         icon={ArrowDownWideNarrow}
+        tone="neutral"
         label={t('sort.title')}
         onPress={() => setIsOpen(true)}
       />

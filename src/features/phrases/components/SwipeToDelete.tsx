@@ -34,19 +34,25 @@ function DeleteAction({
     () => Math.max(-translation.get(), 0),
     width => visibleWidth.set(width),
   );
+  // Behind a closed row, the action would tint the group's rounded corners.
+  const visibilityStyle = useAnimatedStyle(() => ({
+    opacity: translation.get() < 0 ? 1 : 0,
+  }));
   return (
-    <Touchable
-      role="button"
-      aria-hidden={!isOpen}
-      focusable={isOpen}
-      style={tw`min-w-20 items-center justify-center gap-1 bg-danger px-3`}
-      onPress={onPress}
-    >
-      <Icon icon={Trash} color="on-danger" />
-      <Text variant="caption" color="on-danger">
-        {t('delete')}
-      </Text>
-    </Touchable>
+    <Animated.View style={[tw`flex-row`, visibilityStyle]}>
+      <Touchable
+        role="button"
+        aria-hidden={!isOpen}
+        focusable={isOpen}
+        style={tw`min-w-20 items-center justify-center gap-1 bg-danger px-3`}
+        onPress={onPress}
+      >
+        <Icon icon={Trash} color="on-danger" />
+        <Text variant="caption" color="on-danger">
+          {t('delete')}
+        </Text>
+      </Touchable>
+    </Animated.View>
   );
 }
 

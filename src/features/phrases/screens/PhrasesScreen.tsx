@@ -40,16 +40,19 @@ export function PhrasesScreen(props: PhrasesScreenProps) {
     <Screen testID="phrases-screen">
       <TabHeader title={t('title')}>
         {totalCount > 0 && (
-          <Text
-            testID="phrase-total"
-            variant="caption"
-            color="text-muted"
-            style={tw`max-w-[50%] pr-1 text-right`}
-          >
-            {isFiltered
-              ? t('matches', {matchCount, totalCount})
-              : t('total', {count: totalCount})}
-          </Text>
+          <>
+            <Text
+              testID="phrase-total"
+              variant="caption"
+              color="text-muted"
+              style={tw`max-w-[38%] pr-1 text-right`}
+            >
+              {isFiltered
+                ? t('matches', {matchCount, totalCount})
+                : t('total', {count: totalCount})}
+            </Text>
+            <SortButton sortMode={sortMode} onChange={setSortMode} />
+          </>
         )}
       </TabHeader>
       <View style={tw`gap-2 pb-2 pt-1`}>
@@ -61,9 +64,7 @@ export function PhrasesScreen(props: PhrasesScreenProps) {
           onChangeText={searchText => updateFilter({searchText})}
         />
         {library && (totalCount > 0 || hasFilter) && (
-          <FilterBar controls={controls} library={library}>
-            <SortButton sortMode={sortMode} onChange={setSortMode} />
-          </FilterBar>
+          <FilterBar controls={controls} library={library} />
         )}
       </View>
       {library ? (
