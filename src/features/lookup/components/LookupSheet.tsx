@@ -1,6 +1,7 @@
 import type {Span} from '@phrasetrail/corpus';
 import {useEffect, useEffectEvent, useState} from 'react';
 import {View} from 'react-native';
+import {ScrollView} from 'react-native-gesture-handler';
 
 import {Pill} from '@ui/components';
 import {Sheet} from '@ui/overlays';
@@ -76,8 +77,14 @@ function LookupContent({target, onSpansChange}: Omit<Props, 'onClose'>) {
       textQuery={textQuery}
       language={language}
       toolbar={
-        <View style={tw`flex-row items-start gap-2`}>
-          <View style={tw`flex-1 flex-row flex-wrap gap-x-1.5`}>
+        <View style={tw`flex-row items-center gap-2`}>
+          <ScrollView
+            horizontal
+            showsHorizontalScrollIndicator={false}
+            alwaysBounceHorizontal={false}
+            style={tw`flex-1`}
+            contentContainerStyle={tw`gap-1.5`}
+          >
             {candidates.map((option, index) => (
               <Pill
                 key={option.lemma}
@@ -88,7 +95,7 @@ function LookupContent({target, onSpansChange}: Omit<Props, 'onClose'>) {
                 onPress={() => setSelectedIndex(index)}
               />
             ))}
-          </View>
+          </ScrollView>
           <LanguageSwitch value={language} onChange={setLanguage} />
         </View>
       }

@@ -4,6 +4,8 @@ import {useSafeAreaInsets} from 'react-native-safe-area-context';
 const CONTENT_HEIGHT = 412;
 /** The part of the height that grows with the font scale. */
 const TEXT_HEIGHT = 240;
+/** Large text grows the content up to this share of the window's height. */
+const MAX_WINDOW_RATIO = 0.62;
 /** The Sheet's handle and bottom padding. */
 const FRAME_HEIGHT = 36;
 const TOP_MARGIN = 28;
@@ -14,6 +16,7 @@ export function useContentHeight(): number {
   const {top, bottom} = useSafeAreaInsets();
   return Math.min(
     CONTENT_HEIGHT + TEXT_HEIGHT * Math.max(fontScale - 1, 0),
+    Math.max(CONTENT_HEIGHT, height * MAX_WINDOW_RATIO),
     height - top - bottom - TOP_MARGIN - FRAME_HEIGHT,
   );
 }
