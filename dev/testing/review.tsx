@@ -10,11 +10,18 @@ export const DAY_MS = 24 * 60 * 60_000;
 /** Saves `lemma` from `form` in `text`, which is the second of three Sentences. */
 export async function saveFromSentence(
   database,
-  {text, lemma, form = lemma, meaningZh = null, title = 'Field Notes'},
+  {
+    text,
+    lemma,
+    form = lemma,
+    meaningZh = null,
+    title = 'Field Notes',
+    previousText = 'It was late.',
+  },
 ) {
   const {source, sentences} = await seedSource(database, {
     title,
-    sentences: ['It was late.', text, 'Nobody spoke.'],
+    sentences: [previousText, text, 'Nobody spoke.'],
   });
   const context = {...buildContext(sentences[1], form), meaningZh};
   await savePhrase(database, {lemma, context}, Date.now());

@@ -1,5 +1,5 @@
-import {expect, longPress, signIn, test} from '../support';
-import {getSourceRow, importText} from '../support/import';
+import {expect, signIn, test} from '../support';
+import {importText} from '../support/import';
 import {tapButton} from '../support/phrases';
 import {openSource, saveSentenceSnippet} from '../support/reader';
 import {
@@ -96,7 +96,7 @@ test('review of a long sentence', async ({
   await tapButton(page, t('close'));
 
   await page.getByRole('tab', {name: t('tabs.Library')}).tap();
-  await longPress(getSourceRow(page));
+  await tapButton(page, t('library:source.menu'));
   await tapButton(page, t('delete'));
   await expect(page.getByText(t('library:source.deleteMessage'))).toBeVisible();
   await tapButton(page, t('delete'));

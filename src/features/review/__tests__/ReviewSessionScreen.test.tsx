@@ -110,6 +110,16 @@ describe('the back', () => {
     expect(screen.getByLabelText('Nobody spoke.')).toBeVisible();
   });
 
+  test('expands a long previous sentence on request', async () => {
+    const previousText = `It was ${'very '.repeat(40)}late.`;
+    await saveFromSentence(database, {...RUN, previousText});
+    await openSession();
+    await showAnswer();
+    expect(screen.queryByLabelText(previousText)).toBeNull();
+    fireEvent.press(screen.getByText('Show earlier text'));
+    expect(screen.getByLabelText(previousText)).toBeVisible();
+  });
+
   test('says that the Source was deleted', async () => {
     const source = await saveFromSentence(database, RUN);
     await deleteSource(database, app.platform.files, source.id);

@@ -6,22 +6,17 @@ import {Text} from '@ui/components';
 import {useTheme} from '@ui/theme';
 
 import {getSentenceVariant} from '../logic/sentenceVariant';
+import {PreviousSentence} from './PreviousSentence';
 
 /** The original sentence with the Phrase highlighted, between its adjacent sentences. */
 export function CardContextView({context}: {context: CardContext}) {
   const {tw} = useTheme();
   const sentenceId = context.sentenceId ?? undefined;
-  const renderAdjacentSentence = (text: string | null) =>
-    text !== null && (
-      <TappableSentence
-        text={text}
-        sentenceId={sentenceId}
-        color="text-muted"
-      />
-    );
   return (
     <View style={tw`grow justify-center gap-3 py-1`}>
-      {renderAdjacentSentence(context.previousText)}
+      {context.previousText !== null && (
+        <PreviousSentence text={context.previousText} sentenceId={sentenceId} />
+      )}
       <View style={tw`gap-1`}>
         <TappableSentence
           text={context.text}
@@ -33,7 +28,13 @@ export function CardContextView({context}: {context: CardContext}) {
           <Text color="text-secondary">{context.translation}</Text>
         )}
       </View>
-      {renderAdjacentSentence(context.nextText)}
+      {context.nextText !== null && (
+        <TappableSentence
+          text={context.nextText}
+          sentenceId={sentenceId}
+          color="text-muted"
+        />
+      )}
     </View>
   );
 }

@@ -22,7 +22,7 @@ export function CardDefinition({definition}: {definition: string}) {
     <Touchable
       role="button"
       aria-expanded={isExpanded}
-      style={tw`min-h-12 flex-row gap-2`}
+      style={tw`min-h-12 flex-row items-start gap-2`}
       onPress={() => setIsExpanded(!isExpanded)}
     >
       <Text

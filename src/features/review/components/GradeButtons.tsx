@@ -21,7 +21,7 @@ const BUTTONS = [
   {name: 'easy', tone: 'accent', hapticEffect: 'success'},
 ] as const;
 /** Four labels must fit side by side at 320 pt. */
-const MAX_FONT_SCALE = 1.2;
+const MAX_FONT_SCALE = 1.15;
 
 interface Props {
   schedule: Schedule;

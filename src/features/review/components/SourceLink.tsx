@@ -1,3 +1,4 @@
+import {truncateText} from '@phrasetrail/text';
 import {useNavigation} from '@react-navigation/native';
 import BookOpen from 'lucide-react-native/icons/book-open';
 import BookX from 'lucide-react-native/icons/book-x';
@@ -11,6 +12,8 @@ import {useTheme} from '@ui/theme';
 
 import {type SentenceLocation, useCardSource} from '../logic/queries';
 
+const MAX_VISIBLE_TITLE_LENGTH = 40;
+
 interface Props {
   location: SentenceLocation;
   phraseId: string;
@@ -23,7 +26,10 @@ export function SourceLink({location, phraseId, savedTitle}: Props) {
   const {t} = useTranslation('review');
   const navigation = useNavigation();
   const {data} = useCardSource(location);
-  const title = data?.source?.title ?? savedTitle;
+  const title = truncateText(
+    data?.source?.title ?? savedTitle ?? '',
+    MAX_VISIBLE_TITLE_LENGTH,
+  );
 
   if (data && !data.source) {
     return (
