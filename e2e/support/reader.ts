@@ -22,6 +22,15 @@ export async function openSource(page: Page, title?: string) {
   await waitForReader(page);
 }
 
+/** Goes from any tab to the first Occurrence of `lemma` in the Reader. */
+export async function openOccurrence(page: Page, t: Translate, lemma: string) {
+  await page.getByRole('tab', {name: t('tabs.Phrases')}).tap();
+  await page.getByTestId('phrase-search-input').fill(lemma);
+  await page.getByTestId('phrase-text').filter({hasText: lemma}).tap();
+  await page.getByTestId('occurrence-link').first().tap();
+  await waitForReader(page);
+}
+
 /** Taps the first `word` of the visible page. It is case-sensitive and has no hyphen. */
 export async function tapWord(page: Page, word: string) {
   await waitForReader(page);

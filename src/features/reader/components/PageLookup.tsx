@@ -1,6 +1,10 @@
 import {useEffect, useState} from 'react';
 
-import {LookupSheet, type LookupTarget} from '@features/lookup';
+import {
+  LookupSheet,
+  type LookupTarget,
+  useLookupSheetHeight,
+} from '@features/lookup';
 
 import type {PageCommand} from '../bridge';
 import {FOOTER_HEIGHT} from './ReaderFooter';
@@ -14,7 +18,7 @@ interface Props {
 /** The Lookup sheet, whose entry the page marks and keeps visible above it. */
 export function PageLookup({target, sendCommand, onClose}: Props) {
   const [spans, setSpans] = useState([target.span]);
-  const coveredHeight = 452 - FOOTER_HEIGHT;
+  const coveredHeight = useLookupSheetHeight() - FOOTER_HEIGHT;
   const {sentenceId} = target;
 
   useEffect(() => {

@@ -12,7 +12,7 @@ const MAX_FONT_SCALE = 1.3;
 
 interface Props {
   location: PageLocation;
-  chapterTitle?: string | null;
+  chapterTitle: string | null;
   /** Of the whole Source, from 0 to 1. */
   progress: number;
   /** Replaces the progress bar with a button. */

@@ -92,7 +92,10 @@ export function SourceReader({source, linkedPosition}: Props) {
         {location && bridge.status === 'visible' && (
           <ReaderFooter
             location={location}
-            chapterTitle={findChapter(chapters, location.sectionIndex)?.title}
+            chapterTitle={
+              findChapter(chapters, location.sectionIndex)?.title ??
+              (chapters.length > 1 ? t('contents.beginning') : null)
+            }
             progress={computeProgress(source, location)}
             onReadFromHere={isReading ? undefined : startReading}
           />

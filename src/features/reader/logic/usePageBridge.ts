@@ -1,3 +1,4 @@
+import {useIsFocused} from '@react-navigation/native';
 import {useCallback, useEffect, useRef, useState} from 'react';
 
 import {findSectionIndex, type Source} from '@core/corpus';
@@ -60,12 +61,14 @@ export function usePageBridge({
     sendCommand({type: 'setAppearance', appearance});
   }, [appearance, sendCommand]);
 
+  // A page under another screen receives no Sections, so it cannot time out.
+  const isLoading = useIsFocused() && state.status === 'loading';
   useEffect(() => {
-    if (state.status === 'loading') {
+    if (isLoading) {
       const timer = setTimeout(() => setState(FAILED_STATE), LOAD_TIMEOUT_MS);
       return () => clearTimeout(timer);
     }
-  }, [state.status]);
+  }, [isLoading]);
 
   function updateState(changes: Partial<PageState>): void {
     setState(previousState => ({...previousState, ...changes}));

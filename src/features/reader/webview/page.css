@@ -100,6 +100,7 @@ h2 {
   font-size: 1.25rem;
   font-weight: 600;
   line-height: 1.5;
+  word-spacing: 0.08em;
   break-after: avoid;
 }
 
