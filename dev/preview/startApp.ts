@@ -19,6 +19,8 @@ export async function startApp() {
   // For the browser's console and for tests of the stand-ins.
   Object.assign(window, {platform});
   await registerFileServiceWorker();
+  // A phone has its fonts offline, and a browser would load each on first use.
+  await Promise.allSettled([...document.fonts].map(font => font.load()));
   AppRegistry.registerComponent('Phrasetrail', () => App);
   AppRegistry.runApplication('Phrasetrail', {
     rootTag: document.getElementById('root'),
