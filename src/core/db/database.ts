@@ -4,6 +4,9 @@ import type {SqlConnection, Unsubscribe} from '@core/platform';
 
 import {getAffectedTables, type TableName} from './tableNames';
 
+/** Rows per transaction of an import or a pull. Fewer cost more commits, and more delay other queries. */
+export const BULK_INSERT_ROW_COUNT = 400;
+
 type SqlParameters = readonly SqlValue[];
 
 export interface Queryable {

@@ -1,5 +1,10 @@
 export {appendChange} from './changeLog';
-export type {Database, Queryable, Transaction} from './database';
+export {
+  BULK_INSERT_ROW_COUNT,
+  type Database,
+  type Queryable,
+  type Transaction,
+} from './database';
 export {openDatabase} from './openDatabase';
 export * from './records';
 export {moveOccurrences, renameSyncedPhrase} from './renamePhrase';

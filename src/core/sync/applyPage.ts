@@ -6,7 +6,7 @@ import {
 
 import {createTimeSlicer} from '@core/async';
 import {refreshSchedules} from '@core/corpus';
-import type {Database, Transaction} from '@core/db';
+import {BULK_INSERT_ROW_COUNT, type Database, type Transaction} from '@core/db';
 
 import {applyChange} from './applyChange';
 
@@ -70,7 +70,7 @@ export async function applyPage(
   signal: AbortSignal,
 ): Promise<boolean> {
   const yieldIfDue = createTimeSlicer();
-  for (const group of groupIntoTransactions(changes)) {
+  for (const group of groupIntoTransactions(changes, BULK_INSERT_ROW_COUNT)) {
     if (
       signal.aborted ||
       !(await database.write(transaction => applyChanges(transaction, group)))

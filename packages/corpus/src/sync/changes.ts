@@ -1,4 +1,3 @@
-import {BATCH_SIZE} from '../batches';
 import type {EntityName, RecordFields, RecordsByEntity} from '../records';
 
 /** For a record that exists, `insert` has no effect and `upsert` overwrites its fields. */
@@ -62,7 +61,7 @@ export function getRecordIds(change: Change | PulledChange): string[] {
 /** Groups consecutive changes into transactions of about `rowCount` rows. */
 export function groupIntoTransactions<Item extends Change | PulledChange>(
   changes: readonly Item[],
-  rowCount = BATCH_SIZE,
+  rowCount: number,
 ): Item[][] {
   const groups: Item[][] = [];
   let group: Item[] = [];

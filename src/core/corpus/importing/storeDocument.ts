@@ -1,7 +1,6 @@
-import {BATCH_SIZE} from '@phrasetrail/corpus';
-
 import {createTimeSlicer} from '@core/async';
 import {
+  BULK_INSERT_ROW_COUNT,
   createId,
   type Database,
   deleteSyncedSentences,
@@ -98,9 +97,9 @@ export async function storeDocument(
   await deleteSyncedSentences(database, sourceId);
   const yieldIfDue = createTimeSlicer();
   const sentenceCount = sentences.length;
-  for (let start = 0; start < sentenceCount; start += BATCH_SIZE) {
+  for (let start = 0; start < sentenceCount; start += BULK_INSERT_ROW_COUNT) {
     const records = sentences
-      .slice(start, start + BATCH_SIZE)
+      .slice(start, start + BULK_INSERT_ROW_COUNT)
       .map((sentence, offset) => ({
         ...sentence,
         id: createId(),

@@ -71,7 +71,7 @@ test('progress rises to 1 and is then cleared', async () => {
   importer.progressStore.subscribe(state =>
     values.push(...Object.values(state)),
   );
-  await importAndWait({input: 'The tide rose. '.repeat(250)});
+  await importAndWait({input: 'The tide rose. '.repeat(1000)});
   expect(values).toEqual([0, 0.4, 0.8, 1, undefined]);
 });
 

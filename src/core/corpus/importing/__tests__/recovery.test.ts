@@ -33,7 +33,7 @@ const failInsertAt = sentenceIndex =>
   );
 
 async function importWithFailure(input) {
-  await failInsertAt(220);
+  await failInsertAt(880);
   const sourceId = await importer.importSource({input});
   await importer.waitUntilIdle();
   await database.selectAll('DROP TRIGGER fail_insert');
@@ -60,7 +60,7 @@ async function expectComplete(sourceId, sentenceCount) {
 }
 
 test('a failed import has status failed and no Sentences', async () => {
-  const sourceId = await importWithFailure(buildText(250));
+  const sourceId = await importWithFailure(buildText(1000));
   expect(await getSource(database, sourceId)).toMatchObject({
     status: 'failed',
     errorCode: 'importFailed',
@@ -69,33 +69,33 @@ test('a failed import has status failed and no Sentences', async () => {
 });
 
 test('Retry completes a failed import from the kept file', async () => {
-  filePicker.setFile({name: 'Tides.TXT', content: buildText(250)});
+  filePicker.setFile({name: 'Tides.TXT', content: buildText(1000)});
   const sourceId = await importWithFailure(await filePicker.pickFile('text'));
   await importer.retrySource(sourceId);
   await importer.waitUntilIdle();
-  await expectComplete(sourceId, 250);
+  await expectComplete(sourceId, 1000);
 });
 
 test('a double tap on Retry stores each Sentence once', async () => {
-  const sourceId = await importWithFailure(buildText(250));
+  const sourceId = await importWithFailure(buildText(1000));
   await Promise.all([sourceId, sourceId].map(importer.retrySource));
   await importer.waitUntilIdle();
-  await expectComplete(sourceId, 250);
+  await expectComplete(sourceId, 1000);
 });
 
 test('the next start completes a failed import', async () => {
-  const sourceId = await importWithFailure(buildText(250));
+  const sourceId = await importWithFailure(buildText(1000));
   await restartApp();
-  await expectComplete(sourceId, 250);
+  await expectComplete(sourceId, 1000);
 });
 
 test('the next start completes an interrupted import', async () => {
-  const sourceId = await importer.importSource({input: buildText(900)});
+  const sourceId = await importer.importSource({input: buildText(3600)});
   await waitForProgress();
   await importer.close();
   expect((await getSource(database, sourceId)).isReadable).toBe(false);
   await restartApp();
-  await expectComplete(sourceId, 900);
+  await expectComplete(sourceId, 3600);
 });
 
 test('the next start deletes an input that never became a Source', async () => {
@@ -130,7 +130,7 @@ test('Retry of a failed extraction queues the Source with its Sentences', async 
 });
 
 test('deleting the Source cancels its import', async () => {
-  const sourceId = await importer.importSource({input: buildText(2000)});
+  const sourceId = await importer.importSource({input: buildText(8000)});
   await waitForProgress();
   await deleteSource(database, files, sourceId);
   const changeCount = await countRows(database, 'changes');
