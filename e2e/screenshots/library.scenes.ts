@@ -1,5 +1,6 @@
 import {expect, goOffline, pickFile, signIn, test} from '../support';
-import {getSourceRow, importText, submitText} from '../support/import';
+import {importText, submitText} from '../support/import';
+import {openSource, turnPage} from '../support/reader';
 import {SAMPLE_TEXT, SAMPLE_TITLE} from '../support/sampleText';
 
 const SYNC_URL = '**/api/sync';
@@ -7,6 +8,7 @@ const LONG_TITLE =
   'Why We Put Things Off, and What a Year of Keeping a Diary Taught Me About It';
 
 test('library', async ({page, email, t, captureScreenshot}) => {
+  test.slow();
   const tapButton = (name: string) =>
     page.getByRole('button', {name, exact: true}).first().tap();
   await signIn(page, email);
@@ -18,8 +20,8 @@ test('library', async ({page, email, t, captureScreenshot}) => {
     title: SAMPLE_TITLE,
     text: `${SAMPLE_TEXT}\n\n`.repeat(4),
   });
-  await getSourceRow(page, SAMPLE_TITLE).tap();
-  await expect(page.getByTestId('continue-card')).toBeAttached();
+  await openSource(page, SAMPLE_TITLE);
+  await turnPage(page, 'next');
   await tapButton(t('back'));
   await captureScreenshot('library-list');
 
