@@ -3,7 +3,13 @@ import {delimiter, join} from 'node:path';
 
 import {defineConfig} from '@playwright/test';
 
-const CHROMIUM_COMMANDS = ['chromium', 'chromium-browser', 'google-chrome'];
+// The headless shell is preferred because it starts in half the time.
+const CHROMIUM_COMMANDS = [
+  'chromium-headless-shell',
+  'chromium',
+  'chromium-browser',
+  'google-chrome',
+];
 
 function findChromium(): string {
   const directories = process.env.PATH?.split(delimiter) ?? [];
