@@ -117,3 +117,40 @@ test('import as a guest', async ({page, email, t, captureScreenshot}) => {
   await expect(page.getByRole('dialog')).toBeVisible();
   await captureScreenshot('import-paste-unsaved');
 });
+
+test('source statuses', async ({page, email, t, captureScreenshot}) => {
+  await signIn(page, email);
+  await page.route(SYNC_URL, async route => {
+    const json = await (await route.fetch()).json();
+    const sources = json.changes
+      .filter(({entity}) => entity === 'source')
+      .flatMap(({records}) => records);
+    for (const source of sources) {
+      if (source.title === SAMPLE_TITLE) {
+        Object.assign(source, {
+          status: 'failed',
+          errorCode: 'extractionFailed',
+        });
+      } else {
+        json.refusedSourceIds.push(source.id);
+      }
+    }
+    await route.fulfill({json: {...json, remainingSourceCount: 0}});
+  });
+  await submitText(page, t, {title: SAMPLE_TITLE, text: SAMPLE_TEXT});
+  await submitText(page, t, {text: 'Cover letter tips'});
+  await expect(page.getByTestId('source-status-refused')).toBeVisible();
+  await captureScreenshot('library-failed-and-refused');
+  await page.unrouteAll({behavior: 'wait'});
+
+  await page.evaluate(
+    'platform.files.readBytes = () => new Promise(() => {}); null',
+  );
+  await page.getByTestId('import-button').tap();
+  await pickFile(page.getByText(t('import:formats.textFile.title')), {
+    name: `${SAMPLE_TITLE}.txt`,
+    content: SAMPLE_TEXT,
+  });
+  await expect(page.getByText(t('import:readingFile'))).toBeVisible();
+  await captureScreenshot('import-file-reading');
+});

@@ -24,6 +24,7 @@ function PhraseCount({source}: {source: SourceSummary}) {
   return (
     <Touchable
       testID="phrase-count"
+      role="button"
       hitSlop={12}
       style={tw`max-w-full flex-row items-center rounded-sm bg-yellow-soft py-1 pl-2 pr-1`}
       onPress={openPhrases}
