@@ -44,7 +44,8 @@ test.describe('with an imported text', () => {
   test('Undo restores a row that was deleted by a swipe', async ({page, t}) => {
     const row = getPhraseRow(page, 'give up');
     await swipe(row, 'left');
-    await tapButton(page, t('common:delete'));
+    // Chromium discards a tap that interrupts the swipe's fling, but not a click.
+    await page.getByRole('button', {name: t('common:delete')}).click();
     await expect(row).toBeHidden();
 
     await tapButton(page, t('common:undo'));
@@ -102,19 +103,25 @@ test('a word saved in two senses shows each sentence with its own meaning', asyn
   page,
   t,
 }) => {
-  const texts = [
-    {title: 'Repairs', text: 'The spring in the lock broke.', meaning: '弹簧'},
-    {title: 'Diary', text: 'We met last spring.', meaning: '春天'},
-  ];
-  for (const {title, text, meaning} of texts) {
+  async function lookUpSpring(title, text, expectedMeaning) {
     await importText(page, t, {title, text});
     await openSource(page, title);
     await tapWord(page, 'spring');
-    await expect(page.getByTestId('context-meaning')).toContainText(meaning);
-    await page.getByTestId('lookup-save-button').tap();
+    await expect(page.getByTestId('context-meaning')).toContainText(
+      expectedMeaning,
+    );
+  }
+  async function returnToLibrary() {
+    await expect(page.getByTestId('lookup-saved')).toBeVisible();
     await closeLookup(page);
     await tapButton(page, t('common:back'));
   }
+  await lookUpSpring('Repairs', 'The spring in the lock broke.', '弹簧');
+  await page.getByTestId('lookup-save-button').tap();
+  await returnToLibrary();
+  // Extraction attaches this sentence to the saved Phrase, so it needs no second save.
+  await lookUpSpring('Diary', 'We met last spring.', '春天');
+  await returnToLibrary();
 
   await openPhrasesTab(page, t);
   await openWordDetail(page, 'spring');

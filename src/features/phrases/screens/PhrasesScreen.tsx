@@ -45,11 +45,11 @@ export function PhrasesScreen(props: PhrasesScreenProps) {
               testID="phrase-total"
               variant="caption"
               color="text-muted"
-              style={tw`max-w-[38%] pr-1 text-right`}
+              style={tw`max-w-[28%] pr-1 text-right`}
             >
               {isFiltered
                 ? t('matches', {matchCount, totalCount})
-                : t('total', {count: totalCount})}
+                : t('totalCaption', {totalCount})}
             </Text>
             <SortButton sortMode={sortMode} onChange={setSortMode} />
           </>
