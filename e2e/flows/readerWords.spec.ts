@@ -37,7 +37,7 @@ test('a word at the edge answers a tap', async ({page}) => {
 test('a word at the bottom stays above the sheet', async ({page}) => {
   await tapWord(page, 'Nobody');
   const sheet = page.getByTestId('lookup-sheet');
-  await sheet.hover({trial: true});
+  await expect(sheet).toBeInViewport({ratio: 0.99});
   await pollMarks(page, 'lookup').toEqual(['Nobody']);
   const mark = getWebView(page).locator('[data-layer="lookup"] > div');
   const {y, height} = (await mark.boundingBox())!;
