@@ -1,9 +1,7 @@
 import type {Span} from '@phrasetrail/corpus';
 import {useEffect, useEffectEvent, useState} from 'react';
 import {View} from 'react-native';
-import {ScrollView} from 'react-native-gesture-handler';
 
-import {Pill} from '@ui/components';
 import {Sheet} from '@ui/overlays';
 import {useTheme} from '@ui/theme';
 import {useSetting} from '@core/services';
@@ -16,6 +14,7 @@ import {
 import {useAutoPronounce} from '../logic/pronunciation';
 import {useContentHeight} from '../logic/sheetHeight';
 import {useCandidates} from '../logic/useCandidates';
+import {CandidatePills} from './CandidatePills';
 import {EntryView} from './EntryView';
 import {LanguageSwitch} from './LanguageSwitch';
 import {MissingDefinition} from './MissingDefinition';
@@ -78,24 +77,11 @@ function LookupContent({target, onSpansChange}: Omit<Props, 'onClose'>) {
       language={language}
       toolbar={
         <View style={tw`flex-row items-center gap-2`}>
-          <ScrollView
-            horizontal
-            showsHorizontalScrollIndicator={false}
-            alwaysBounceHorizontal={false}
-            style={tw`flex-1`}
-            contentContainerStyle={tw`gap-1.5`}
-          >
-            {candidates.map((option, index) => (
-              <Pill
-                key={option.lemma}
-                testID="lookup-candidate"
-                label={getLabel(option)}
-                isSelected={option === candidate}
-                style={tw`max-w-full`}
-                onPress={() => setSelectedIndex(index)}
-              />
-            ))}
-          </ScrollView>
+          <CandidatePills
+            labels={candidates.map(getLabel)}
+            selectedIndex={candidates.indexOf(candidate)}
+            onSelect={setSelectedIndex}
+          />
           <LanguageSwitch value={language} onChange={setLanguage} />
         </View>
       }
