@@ -42,7 +42,7 @@ describe('pasted text', () => {
 
   test('comes from the clipboard with its word count', async () => {
     app.platform.clipboard.setText(TEXT);
-    await pressButton('Paste from clipboard');
+    await pressButton('Paste');
     expect(await screen.findByText('5 words')).toBeVisible();
     expect(getTextInput()).toHaveDisplayValue(TEXT);
   });
