@@ -3,9 +3,9 @@ import {importText} from '../support/import';
 import {tapButton} from '../support/phrases';
 import {
   getMarkedTexts,
-  openOccurrence,
   getPageNumber,
   getVisibleText,
+  openOccurrence,
   openSource,
   turnPage,
 } from '../support/reader';
