@@ -1,12 +1,4 @@
-import {
-  expect,
-  goOffline,
-  goOnline,
-  longPress,
-  signIn,
-  swipe,
-  test,
-} from '../support';
+import {expect, goOffline, goOnline, signIn, swipe, test} from '../support';
 import {getSourceRow, importText, submitText} from '../support/import';
 import {closeLookup} from '../support/lookup';
 import {
@@ -119,7 +111,11 @@ test('phrases with a snippet and a deleted source', async ({
   await tapButton(page, t('phrases:detail.addToReview'));
   await tapButton(page, t('common:back'));
   await page.getByRole('tab', {name: t('common:tabs.Library')}).tap();
-  await longPress(getSourceRow(page));
+  // The release of a touch could activate the menu row that opens under it.
+  await getSourceRow(page).hover();
+  await page.mouse.down();
+  await expect(page.getByRole('dialog')).toBeVisible();
+  await page.mouse.up();
   await tapButton(page, t('common:delete'));
   await expect(page.getByText(t('library:source.deleteMessage'))).toBeVisible();
   await tapButton(page, t('common:delete'));

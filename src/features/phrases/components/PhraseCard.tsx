@@ -60,7 +60,14 @@ export function PhraseCard({phrase, onEdit}: Props) {
   const {pronouncer} = useServices();
 
   // A snippet can take minutes to read aloud.
-  useFocusEffect(useCallback(() => () => void pronouncer.stop(), [pronouncer]));
+  useFocusEffect(
+    useCallback(
+      () => () => {
+        pronouncer.stop();
+      },
+      [pronouncer],
+    ),
+  );
 
   return (
     <Card contentStyle={tw`gap-2.5`}>
