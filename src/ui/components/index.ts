@@ -24,6 +24,7 @@ export {
 } from './Screen';
 export {SearchInput} from './SearchInput';
 export {SectionTitle} from './SectionTitle';
+export {Slider} from './Slider';
 export {SOURCE_TYPE_ICONS, SourceTypeIcon} from './SourceTypeIcon';
 export {SwitchRow} from './SwitchRow';
 export {Tag} from './Tag';
