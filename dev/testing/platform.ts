@@ -7,6 +7,7 @@ import type {Platform} from '@core/platform';
 import {createNodeDatabaseDriver} from '../node/databaseDriver';
 import {createNodeFileStore} from '../node/fileStore';
 import {encodeGzipBody} from '../shared/encodeGzipBody';
+import {createFakeVideo} from './fakeVideo';
 import {
   createFakeConnectivity,
   createFakeFilePicker,
@@ -56,6 +57,7 @@ export function createTestPlatform<Overrides extends Partial<Platform> = {}>(
     speech: createFakeSpeechSynthesizer(),
     haptics: createFakeHaptics(),
     clipboard: createMemoryClipboard(),
+    Video: createFakeVideo(),
     WebView: () => null,
     encodeGzipBody,
     getLanguageTags: () => ['en-US'],

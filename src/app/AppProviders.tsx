@@ -12,6 +12,8 @@ import {ThemeProvider} from '@ui/theme';
 import {createI18n, resolveLanguage} from '@core/i18n';
 import {type AppServices, AppServicesContext} from '@core/services';
 
+import {PlaybackHost} from './PlaybackHost';
+
 export function AppProviders({
   services,
   children,
@@ -38,6 +40,7 @@ export function AppProviders({
           <I18nextProvider i18n={i18n}>
             <ThemeProvider colorScheme={isDark ? 'dark' : 'light'}>
               <StatusBar barStyle={isDark ? 'light-content' : 'dark-content'} />
+              <PlaybackHost />
               {children}
             </ThemeProvider>
           </I18nextProvider>

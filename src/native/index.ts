@@ -10,6 +10,7 @@ import {databaseDriver} from './databaseDriver';
 import {filePicker} from './filePicker';
 import {fileStore} from './fileStore';
 import {haptics} from './haptics';
+import {NativeVideo} from './NativeVideo';
 import {NativeWebView} from './NativeWebView';
 import {secureStorage} from './secureStorage';
 import {createSpeechSynthesizer} from './speechSynthesizer';
@@ -29,6 +30,7 @@ export function createNativePlatform(): Platform {
       getText: () => Clipboard.getString(),
       setText: text => Clipboard.setString(text),
     },
+    Video: NativeVideo,
     WebView: NativeWebView,
     getLanguageTags: () => getLocales().map(locale => locale.languageTag),
     // React Native gzips a string body itself when Content-Encoding is gzip.

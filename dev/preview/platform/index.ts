@@ -11,6 +11,7 @@ import {
   haptics,
   speech,
 } from './device';
+import {HtmlVideo} from './HtmlVideo';
 import {IframeWebView} from './IframeWebView';
 
 export function createPreviewPlatform(): Platform {
@@ -25,6 +26,7 @@ export function createPreviewPlatform(): Platform {
     speech,
     haptics,
     clipboard,
+    Video: HtmlVideo,
     WebView: IframeWebView,
     encodeGzipBody,
     getLanguageTags: () => [...navigator.languages],

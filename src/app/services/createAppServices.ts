@@ -1,4 +1,4 @@
-import {createPronouncer} from '@core/audio';
+import {createPlayback, createPronouncer} from '@core/audio';
 import {createCoreLexicon, createLookupService} from '@core/lexicon';
 import type {Platform} from '@core/platform';
 import type {AppServices} from '@core/services';
@@ -9,6 +9,10 @@ export function createAppServices(platform: Platform): AppServices {
   const {api, session} = createSession(platform);
   const settings = createSettings(platform.storage);
   const coreLexicon = createCoreLexicon(platform, api);
+  const pronouncer = createPronouncer(
+    platform.speech,
+    () => settings.store.getState().voice,
+  );
   return {
     platform,
     api,
@@ -19,9 +23,7 @@ export function createAppServices(platform: Platform): AppServices {
       api,
       getProviders: () => [coreLexicon],
     }),
-    pronouncer: createPronouncer(
-      platform.speech,
-      () => settings.store.getState().voice,
-    ),
+    pronouncer,
+    playback: createPlayback(pronouncer),
   };
 }

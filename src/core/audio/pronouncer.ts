@@ -3,7 +3,7 @@ import {createStore, type StoreApi} from 'zustand/vanilla';
 import type {SpeechSynthesizer, Voice} from '@core/platform';
 
 export interface PronouncerState {
-  /** The text of the current utterance. */
+  /** The text of the current utterance, until the engine has stopped. */
   speakingText: string | null;
   /** True if the last utterance failed because the phone has no English speech engine. */
   isUnavailable: boolean;
@@ -28,7 +28,9 @@ export function createPronouncer(
 
   async function replaceUtterance(text: string | null): Promise<void> {
     const requestId = ++latestRequestId;
-    store.setState({speakingText: text});
+    if (text !== null) {
+      store.setState({speakingText: text});
+    }
     try {
       await speech.stop();
       if (text !== null && requestId === latestRequestId) {

@@ -9,11 +9,13 @@ import type {
   SpeechSynthesizer,
 } from './device';
 import type {FilePicker, FileStore} from './files';
+import type {VideoProps} from './video';
 import type {WebViewProps} from './webView';
 
 export type * from './database';
 export type * from './device';
 export type * from './files';
+export type * from './video';
 export type * from './webView';
 
 /** Every native capability that the app uses. The entry point passes one to `App`. */
@@ -30,6 +32,7 @@ export interface Platform {
   speech: SpeechSynthesizer;
   haptics: Haptics;
   clipboard: Clipboard;
+  Video: ComponentType<VideoProps>;
   WebView: ComponentType<WebViewProps>;
   /** Returns the phone's BCP 47 language tags in order of preference. */
   getLanguageTags(): string[];

@@ -1,6 +1,6 @@
 import type {Account} from '@core/account';
 import type {ApiClient} from '@core/api';
-import type {Pronouncer} from '@core/audio';
+import type {Playback, Pronouncer} from '@core/audio';
 import type {Importer} from '@core/corpus';
 import type {CoreLexicon, ExplainRequest, LookupService} from '@core/lexicon';
 import type {Platform} from '@core/platform';
@@ -14,6 +14,7 @@ export interface AppServices {
   session: Session;
   settings: Settings;
   pronouncer: Pronouncer;
+  playback: Playback;
   coreLexicon: CoreLexicon;
   lookupService: LookupService;
 }

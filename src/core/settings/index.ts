@@ -20,6 +20,7 @@ export interface DeviceSettings {
   /** The order of "All" in the Library. Each Folder has its own. */
   librarySortMode: SortMode;
   reviewMode: CardMode;
+  playbackRate: number;
   readerFontSize: number;
   /** A multiple of the font size. */
   readerLineHeight: number;
@@ -27,40 +28,61 @@ export interface DeviceSettings {
 
 export type SettingValues = StudySettings & DeviceSettings;
 
-const DEFAULT_VALUES: SettingValues = {
+const DEFAULT_STUDY_SETTINGS: StudySettings = {
   explanationLang: 'zh',
   autoPronounce: false,
   voice: 'en-US',
   dailyNewLimit: DEFAULT_DAILY_NEW_LIMIT,
+};
+
+const DEFAULT_DEVICE_SETTINGS: DeviceSettings = {
   interfaceLanguage: 'system',
   theme: 'system',
   librarySortMode: 'added',
   reviewMode: 'cloze',
+  playbackRate: 1,
   readerFontSize: 19,
   readerLineHeight: 1.7,
 };
 
 export interface Settings {
   store: Omit<StoreApi<SettingValues>, 'setState'>;
+  /** Loads the stored device settings. */
   restore(): Promise<void>;
-  /** Applies `changes` at once and resolves when they are stored. */
+  /** Applies `unsentChanges` over the server's copy, which is null for the guest. */
+  loadStudySettings(
+    serverSettings: StudySettings | null,
+    unsentChanges: Partial<StudySettings>[],
+  ): void;
+  /**
+   * Applies `changes` at once and resolves when the device settings are stored.
+   * A study setting persists only through an `updateUser` request.
+   */
   update(changes: Partial<SettingValues>): Promise<void>;
 }
 
 export function createSettings(storage: KeyValueStore): Settings {
-  const store = createStore(() => DEFAULT_VALUES);
+  const store = createStore<SettingValues>(() => ({
+    ...DEFAULT_STUDY_SETTINGS,
+    ...DEFAULT_DEVICE_SETTINGS,
+  }));
   return {
     store,
     async restore() {
       store.setState(JSON.parse((await storage.getItem(STORAGE_KEY)) ?? '{}'));
     },
-    async update(changes) {
-      const previousJson = JSON.stringify(store.getState());
+    loadStudySettings(serverSettings, unsentChanges) {
+      const {explanationLang, autoPronounce, voice, dailyNewLimit} =
+        serverSettings ?? DEFAULT_STUDY_SETTINGS;
+      const values = {explanationLang, autoPronounce, voice, dailyNewLimit};
+      store.setState(Object.assign(values, ...unsentChanges));
+    },
+    update(changes) {
       store.setState(changes);
-      const json = JSON.stringify(store.getState());
-      if (json !== previousJson) {
-        await storage.setItem(STORAGE_KEY, json);
-      }
+      return storage.setItem(
+        STORAGE_KEY,
+        JSON.stringify(store.getState(), Object.keys(DEFAULT_DEVICE_SETTINGS)),
+      );
     },
   };
 }

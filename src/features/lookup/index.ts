@@ -5,4 +5,5 @@ export {PronounceButton} from './components/PronounceButton';
 export {TappableSentence} from './components/TappableSentence';
 export type {LookupTarget} from './logic/candidates';
 export {selectDefinition, selectMeaning} from './logic/explanations';
+export {usePronounce} from './logic/pronunciation';
 export {useLookupSheetHeight} from './logic/sheetHeight';

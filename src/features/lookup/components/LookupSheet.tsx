@@ -4,7 +4,7 @@ import {View} from 'react-native';
 
 import {Sheet} from '@ui/overlays';
 import {useTheme} from '@ui/theme';
-import {useSetting} from '@core/services';
+import {useServices, useSetting} from '@core/services';
 
 import {
   type Candidate,
@@ -91,6 +91,9 @@ function LookupContent({target, onSpansChange}: Omit<Props, 'onClose'>) {
 
 /** Explains a tapped word, a selection or typed words, and saves them to the corpus. */
 export function LookupSheet({onClose, ...props}: Props) {
+  const {playback} = useServices();
+  useEffect(() => playback.suspend(), [playback]);
+
   return (
     <Sheet onClose={onClose}>
       <LookupContent key={JSON.stringify(props.target)} {...props} />

@@ -4,6 +4,7 @@ import importing from './import.json';
 import library from './library.json';
 import lookup from './lookup.json';
 import phrases from './phrases.json';
+import playback from './playback.json';
 import reader from './reader.json';
 import review from './review.json';
 import settings from './settings.json';
@@ -15,6 +16,7 @@ export const en = {
   library,
   lookup,
   phrases,
+  playback,
   reader,
   review,
   settings,
