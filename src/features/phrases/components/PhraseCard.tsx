@@ -63,7 +63,7 @@ export function PhraseCard({phrase, onEdit}: Props) {
   useFocusEffect(
     useCallback(
       () => () => {
-        pronouncer.stop();
+        void pronouncer.stop();
       },
       [pronouncer],
     ),
