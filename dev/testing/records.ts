@@ -41,7 +41,9 @@ export function buildSentence(
     translation: null,
     startMs: null,
     endMs: null,
+    audioPath: null,
     page: null,
+    locator: null,
     ...fields,
   };
 }

@@ -57,7 +57,9 @@ CREATE TABLE sentences (
   translation TEXT,
   start_ms INTEGER,
   end_ms INTEGER,
+  audio_path TEXT,
   page INTEGER,
+  locator TEXT,
   PRIMARY KEY (user_id, id)
 );
 CREATE INDEX sentences_by_revision ON sentences (user_id, revision);

@@ -63,6 +63,19 @@ export interface FolderRecord {
 export interface Section {
   title: string | null;
   firstSentenceIndex: number;
+  /** In an EPUB, the index of the Section's document in the spine. */
+  spineIndex?: number;
+  /** In an EPUB, the id of the element that its entry in the contents links to. */
+  fragment?: string;
+  /** The nesting level of its entry in the contents, from 0. */
+  depth?: number;
+}
+
+/** A Sentence's location in an EPUB. */
+export interface Locator {
+  spineIndex: number;
+  /** Offsets in the text of the document's body, without scripts and style sheets. */
+  ranges: Span[];
 }
 
 export interface Position {
@@ -101,8 +114,12 @@ export interface SentenceRecord {
   text: string;
   translation: string | null;
   startMs: number | null;
+  /** Null with a `startMs` means the end of the audio file. */
   endMs: number | null;
+  /** An audiobook's audio file, relative to the book's directory. */
+  audioPath: string | null;
   page: number | null;
+  locator: Locator | null;
 }
 
 export interface PhraseRecord {

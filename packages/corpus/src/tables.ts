@@ -96,7 +96,9 @@ export const TABLES = {
     translation: 'scalar',
     startMs: 'scalar',
     endMs: 'scalar',
+    audioPath: 'scalar',
     page: 'scalar',
+    locator: 'json',
   } satisfies FieldEncodings<'sentence'>),
   occurrence: defineTable('occurrences', {
     id: 'scalar',

@@ -1,5 +1,6 @@
+export {alignText} from './alignText';
 export {buildDocument} from './document/buildDocument';
-export type {Block} from './document/types';
+export type {Block, DocumentContent, DocumentSentence} from './document/types';
 export {hasHyphenatedEnd, joinLines} from './joinLines';
 export {detectLanguage} from './language';
 export {truncateText} from './limitLength';

@@ -51,7 +51,9 @@ export function createExtractionFixture(filePath: string) {
         translation: null,
         startMs: null,
         endMs: null,
+        audioPath: null,
         page: null,
+        locator: null,
       }));
       database.write(() => insertRecords(scope, 'sentence', sentences));
       return sourceId;

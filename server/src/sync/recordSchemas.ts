@@ -4,6 +4,7 @@ import {
   type EntityName,
   MAX_DEFINITION_LENGTH,
   MAX_FOLDER_NAME_LENGTH,
+  MAX_HREF_LENGTH,
   MAX_SECTIONS_PER_SOURCE,
   MAX_SENTENCE_LENGTH,
   MAX_SENTENCES_PER_SOURCE,
@@ -34,9 +35,9 @@ const titleSchema = z.string().max(MAX_TITLE_LENGTH);
 const sentenceTextSchema = z.string().max(MAX_SENTENCE_LENGTH);
 const contextTextSchema = z.string().max(MAX_CONTEXT_LENGTH);
 const definitionSchema = z.string().max(MAX_DEFINITION_LENGTH);
-const spansSchema = z
-  .array(z.tuple([countSchema, countSchema]))
-  .max(MAX_SPAN_COUNT);
+const hrefSchema = z.string().max(MAX_HREF_LENGTH);
+const spanSchema = z.tuple([countSchema, countSchema]);
+const spansSchema = z.array(spanSchema).max(MAX_SPAN_COUNT);
 
 const folderSchema = z.object({
   id: idSchema,
@@ -48,7 +49,10 @@ const folderSchema = z.object({
 const sectionSchema = z
   .object({
     title: titleSchema.nullable(),
-    firstSentenceIndex: sentenceIndexSchema,
+    firstSentenceIndex: countSchema.max(MAX_SENTENCES_PER_SOURCE),
+    spineIndex: countSchema.optional(),
+    fragment: hrefSchema.optional(),
+    depth: countSchema.optional(),
   })
   .meta({id: 'Section'});
 
@@ -74,6 +78,11 @@ const sourceSchema = z.object({
   lastOpenedAt: timeSchema.nullable(),
 });
 
+const locatorSchema = z.object({
+  spineIndex: countSchema,
+  ranges: z.array(spanSchema).max(MAX_SENTENCE_LENGTH),
+});
+
 const sentenceSchema = z.object({
   id: idSchema,
   sourceId: idSchema,
@@ -84,7 +93,9 @@ const sentenceSchema = z.object({
   translation: sentenceTextSchema.nullable(),
   startMs: countSchema.nullable(),
   endMs: countSchema.nullable(),
+  audioPath: hrefSchema.nullable(),
   page: countSchema.nullable(),
+  locator: locatorSchema.nullable(),
 });
 
 const phraseSchema = z.object({

@@ -8,6 +8,13 @@ import type {
   DocumentSentence,
 } from './types';
 
+function findPage({page, pageBreaks}: Block, offset: number): number | null {
+  const earlierBreaks = pageBreaks?.filter(
+    pageBreak => pageBreak.offset <= offset,
+  );
+  return earlierBreaks?.pop()?.page ?? page ?? null;
+}
+
 /**
  * Turns the blocks of any format into sentences and sections. Returns null if
  * there are more than `options.maxSentenceCount` sentences.
@@ -33,6 +40,7 @@ export async function buildDocument(
     }
     wordCount += segment.wordCount;
     for (const [index, text] of segment.sentences.entries()) {
+      const offset = segment.offsets[index] ?? 0;
       sentences.push({
         paragraphIndex,
         isHeading: segment.block.kind !== 'paragraph',
@@ -40,7 +48,10 @@ export async function buildDocument(
         translation: segment.translations?.[index] ?? null,
         startMs: null,
         endMs: null,
-        page: null,
+        audioPath: null,
+        page: findPage(segment.block, offset),
+        locator:
+          segment.block.getLocator?.([offset, offset + text.length]) ?? null,
       });
     }
     await options.yieldIfDue();

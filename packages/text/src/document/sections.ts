@@ -46,9 +46,20 @@ function findChapters(segments: Segment[], maxTitleLength: number) {
       headings.push(block);
     }
   }
-  return chapters[0]?.firstSentenceIndex === 0
-    ? chapters
-    : [{title: null, firstSentenceIndex: 0}, ...chapters];
+  return chapters;
+}
+
+function findTitledChapters(segments: Segment[], maxTitleLength: number) {
+  const chapters: DocumentSection[] = [];
+  let firstSentenceIndex = 0;
+  segments.forEach(({block, sentences}, index) => {
+    if (block.sectionTitle && block !== segments[index - 1]?.block) {
+      const title = truncateText(block.sectionTitle, maxTitleLength);
+      chapters.push({title, firstSentenceIndex});
+    }
+    firstSentenceIndex += sentences.length;
+  });
+  return chapters;
 }
 
 function findParagraphStart(sentences: DocumentSentence[], index: number) {
@@ -88,6 +99,11 @@ export function createSections(
 ): DocumentSection[] {
   // Half of the limit is reserved for the continuations of long chapters.
   const maxChapterCount = Math.ceil(maxSectionCount / 2);
-  const chapters = findChapters(segments, maxTitleLength);
+  const chapters = segments.some(({block}) => block.sectionTitle)
+    ? findTitledChapters(segments, maxTitleLength)
+    : findChapters(segments, maxTitleLength);
+  if (chapters[0]?.firstSentenceIndex !== 0) {
+    chapters.unshift({title: null, firstSentenceIndex: 0});
+  }
   return splitLongChapters(chapters.slice(0, maxChapterCount), sentences);
 }

@@ -9,6 +9,8 @@ export interface Segment {
   block: Block;
   language: Language;
   sentences: string[];
+  /** The offset in the block's text of each of `sentences`. */
+  offsets: number[];
   wordCount: number;
 }
 
@@ -24,6 +26,7 @@ export async function splitIntoSegments(
   let segment: Segment | undefined;
   let sentenceCount = 0;
   for (const block of blocks) {
+    let offset = 0;
     for (const chunk of splitByLength(block.text, MAX_CHUNK_LENGTH)) {
       const ranges =
         block.kind === 'paragraph'
@@ -39,10 +42,13 @@ export async function splitIntoSegments(
       for (const sentence of sentences) {
         const language = detectLanguage(sentence);
         if (segment?.block !== block || segment.language !== language) {
-          segment = {block, language, sentences: [], wordCount: 0};
+          segment = {block, language, sentences: [], offsets: [], wordCount: 0};
           segments.push(segment);
         }
+        offset = block.text.indexOf(sentence, offset);
         segment.sentences.push(sentence);
+        segment.offsets.push(offset);
+        offset += sentence.length;
         segment.wordCount += countWords(sentence);
       }
       await yieldIfDue();

@@ -29,7 +29,9 @@ export const CREATE_RECORDS = [
     translation TEXT,
     start_ms INTEGER,
     end_ms INTEGER,
-    page INTEGER
+    audio_path TEXT,
+    page INTEGER,
+    locator TEXT
   )`,
   'CREATE INDEX sentences_by_source ON sentences (source_id, sentence_index)',
   `CREATE TABLE phrases (
