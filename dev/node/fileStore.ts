@@ -1,19 +1,32 @@
 import {createHash} from 'node:crypto';
 import {createReadStream, existsSync, statSync} from 'node:fs';
 import {
+  copyFile,
   mkdir,
   open,
   readdir,
   readFile,
   rename,
   rm,
+  statfs,
   writeFile,
 } from 'node:fs/promises';
 import {dirname, join} from 'node:path';
+import {buffer} from 'node:stream/consumers';
+import {pathToFileURL} from 'node:url';
 
-import type {FileStore} from '@core/platform';
+import type {ByteRange, FileStore} from '@core/platform';
 
 import {downloadFile} from '../shared/downloadFile';
+import {uploadFile} from './uploadFile';
+
+async function readRange(filePath: string, {offset, length}: ByteRange) {
+  return length > 0
+    ? buffer(
+        createReadStream(filePath, {start: offset, end: offset + length - 1}),
+      )
+    : Buffer.alloc(0);
+}
 
 export function createNodeFileStore(documentDirectory: string): FileStore {
   const resolvePath = (path: string) => join(documentDirectory, path);
@@ -24,6 +37,11 @@ export function createNodeFileStore(documentDirectory: string): FileStore {
   }
 
   return {
+    getUri: path => pathToFileURL(resolvePath(path)).href,
+    async getFreeBytes() {
+      const {bavail, bsize} = await statfs(documentDirectory);
+      return bavail * bsize;
+    },
     async getSize(path) {
       const stats = statSync(resolvePath(path), {throwIfNoEntry: false});
       return stats?.isFile() ? stats.size : null;
@@ -38,13 +56,21 @@ export function createNodeFileStore(documentDirectory: string): FileStore {
     listDirectory: async path =>
       existsSync(resolvePath(path)) ? readdir(resolvePath(path)) : [],
     // A plain Uint8Array, as on a phone: Buffer's `slice` and `toString` differ.
-    readBytes: async path => new Uint8Array(await readFile(resolvePath(path))),
+    readBytes: async (path, range) =>
+      new Uint8Array(
+        await (range
+          ? readRange(resolvePath(path), range)
+          : readFile(resolvePath(path))),
+      ),
     readText: path => readFile(resolvePath(path), 'utf8'),
     writeText: async (path, text) =>
       writeFile(await prepareWritablePath(path), text),
     move: async (sourcePath, targetPath) =>
       rename(resolvePath(sourcePath), await prepareWritablePath(targetPath)),
+    copy: async (sourcePath, targetPath) =>
+      copyFile(resolvePath(sourcePath), await prepareWritablePath(targetPath)),
     delete: path => rm(resolvePath(path), {recursive: true, force: true}),
+    upload: request => uploadFile(request, resolvePath(request.path)),
     download: request =>
       downloadFile(request, async path =>
         open(await prepareWritablePath(path), 'w'),

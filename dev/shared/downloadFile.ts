@@ -1,4 +1,4 @@
-import type {DownloadRequest} from '@core/platform';
+import type {TransferRequest} from '@core/platform';
 
 interface WritableFile {
   write(chunk: Uint8Array<ArrayBuffer>): Promise<unknown>;
@@ -17,7 +17,7 @@ function getTotalBytes({headers}: Response): number | null {
  * a phone, only a 2xx response is written, and a failure leaves a partial file.
  */
 export async function downloadFile(
-  {url, path, headers, signal, onProgress}: DownloadRequest,
+  {url, path, headers, signal, onProgress}: TransferRequest,
   openFile: (path: string) => Promise<WritableFile>,
 ): Promise<{statusCode: number}> {
   const response = await fetch(url, {headers, signal});

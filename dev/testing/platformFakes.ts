@@ -85,32 +85,38 @@ interface PickableFile {
 }
 
 interface FakeFilePicker extends FilePicker {
-  /** Sets the result of `pickFile`. With null, the learner cancels. */
+  /** Sets what the learner picks. With null, the learner cancels. */
   setFile(file: PickableFile | null): void;
+  setFiles(files: PickableFile[]): void;
 }
 
 export function createFakeFilePicker(
   documentDirectory: string,
 ): FakeFilePicker {
-  let currentFile: PickableFile | null = null;
-  return {
-    setFile(file) {
-      currentFile = file;
-    },
-    async pickFile() {
-      if (!currentFile) {
-        return null;
-      }
-      const {name, content, size = Buffer.byteLength(content)} = currentFile;
-      return {
+  let currentFiles: PickableFile[] = [];
+
+  async function pickFiles() {
+    return currentFiles.map(
+      ({name, content, size = Buffer.byteLength(content)}) => ({
         name,
         size,
-        async copyTo(path) {
+        async copyTo(path: string) {
           const filePath = join(documentDirectory, path);
           await mkdir(dirname(filePath), {recursive: true});
           await writeFile(filePath, content);
         },
-      };
+      }),
+    );
+  }
+
+  return {
+    setFile(file) {
+      currentFiles = file ? [file] : [];
     },
+    setFiles(files) {
+      currentFiles = files;
+    },
+    pickFile: async () => (await pickFiles())[0] ?? null,
+    pickFiles,
   };
 }

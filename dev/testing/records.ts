@@ -26,6 +26,13 @@ export function buildSource(fields: Partial<SourceRecord> = {}): SourceRecord {
     position: null,
     createdAt: 0,
     lastOpenedAt: null,
+    author: null,
+    uri: null,
+    pageCount: null,
+    file: null,
+    cover: null,
+    isFileUploaded: false,
+    isCoverUploaded: false,
     ...fields,
   };
 }

@@ -37,6 +37,13 @@ CREATE TABLE sources (
   position TEXT,
   created_at INTEGER NOT NULL,
   last_opened_at INTEGER,
+  author TEXT,
+  uri TEXT,
+  page_count INTEGER,
+  file TEXT,
+  cover TEXT,
+  is_file_uploaded INTEGER NOT NULL,
+  is_cover_uploaded INTEGER NOT NULL,
   PRIMARY KEY (user_id, id),
   FOREIGN KEY (user_id, folder_id) REFERENCES folders (user_id, id)
 );

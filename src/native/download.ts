@@ -1,13 +1,13 @@
 import {downloadFile, mkdir, stopDownload} from '@dr.pogodin/react-native-fs';
 
-import type {DownloadRequest} from '@core/platform';
+import type {TransferRequest} from '@core/platform';
 
 import {getAbsolutePath, splitPath} from './paths';
 
 const IDLE_TIMEOUT_MS = 30_000;
 const PROGRESS_INTERVAL_MS = 200;
 
-function runDownloadJob(request: DownloadRequest): Promise<number> {
+function runDownloadJob(request: TransferRequest): Promise<number> {
   const {url, path, headers, signal, onProgress} = request;
   let abortJob: () => void;
 
@@ -47,7 +47,7 @@ function createAbortError(path: string): Error {
 
 /** Also excludes the target's subdirectory from iCloud backups, since it can be downloaded again. */
 export async function downloadToFile(
-  request: DownloadRequest,
+  request: TransferRequest,
 ): Promise<{statusCode: number}> {
   const {directory} = splitPath(request.path);
   if (directory !== '') {

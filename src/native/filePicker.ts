@@ -8,7 +8,7 @@ import {
   types,
 } from '@react-native-documents/picker';
 
-import type {FileKind, FilePicker} from '@core/platform';
+import type {FileKind, FilePicker, PickedFile} from '@core/platform';
 
 import {fileStore, moveIntoStore} from './fileStore';
 import {parseFileUrl, splitPath} from './paths';
@@ -16,6 +16,9 @@ import {parseFileUrl, splitPath} from './paths';
 /** `fallbackName` is for an Android provider that reports no name. */
 const FILE_KINDS: Record<FileKind, {type: string[]; fallbackName: string}> = {
   text: {type: [types.plainText], fallbackName: 'Text.txt'},
+  // Android providers label an EPUB as a ZIP, as binary data or as nothing.
+  epub: {type: [types.allFiles], fallbackName: 'Book.epub'},
+  pdf: {type: [types.pdf], fallbackName: 'Document.pdf'},
 };
 
 async function copyDocument(
@@ -45,24 +48,33 @@ async function copyDocument(
   }
 }
 
+async function pickDocuments(
+  kind: FileKind,
+  options: {allowMultiSelection: boolean},
+): Promise<PickedFile[]> {
+  const {type, fallbackName} = FILE_KINDS[kind];
+  try {
+    const documents = await pick({mode: 'import', type, ...options});
+    return documents.map(document => ({
+      name: document.name ?? fallbackName,
+      size: document.size ?? null,
+      copyTo: path => copyDocument(document, path),
+    }));
+  } catch (error) {
+    if (
+      isErrorWithCode(error) &&
+      error.code === errorCodes.OPERATION_CANCELED
+    ) {
+      return [];
+    }
+    throw error;
+  }
+}
+
 export const filePicker: FilePicker = {
   async pickFile(kind) {
-    const {type, fallbackName} = FILE_KINDS[kind];
-    try {
-      const [document] = await pick({mode: 'import', type});
-      return {
-        name: document.name ?? fallbackName,
-        size: document.size ?? null,
-        copyTo: path => copyDocument(document, path),
-      };
-    } catch (error) {
-      if (
-        isErrorWithCode(error) &&
-        error.code === errorCodes.OPERATION_CANCELED
-      ) {
-        return null;
-      }
-      throw error;
-    }
+    const [file] = await pickDocuments(kind, {allowMultiSelection: false});
+    return file ?? null;
   },
+  pickFiles: kind => pickDocuments(kind, {allowMultiSelection: true}),
 };

@@ -1,8 +1,11 @@
 import {
+  copyFile,
   exists,
+  getFSInfo,
   hash,
   mkdir,
   moveFile,
+  read,
   readdir,
   readFile,
   stat,
@@ -12,10 +15,11 @@ import {
 import {fromBase64, toBase64} from '@exodus/bytes/base64.js';
 import {utf8fromStringLoose, utf8toStringLoose} from '@exodus/bytes/utf8.js';
 
-import type {FileStore} from '@core/platform';
+import type {ByteRange, FileStore} from '@core/platform';
 
 import {downloadToFile} from './download';
-import {getAbsolutePath, splitPath} from './paths';
+import {getAbsolutePath, getFileUrl, splitPath} from './paths';
+import {uploadFromFile} from './upload';
 
 function createParentDirectory(path: string): Promise<void> {
   return mkdir(getAbsolutePath(splitPath(path).directory));
@@ -35,6 +39,18 @@ async function readBytes(path: string): Promise<Uint8Array> {
   return fromBase64(await readFile(getAbsolutePath(path), 'base64'));
 }
 
+async function readRange(
+  path: string,
+  {offset, length}: ByteRange,
+): Promise<Uint8Array> {
+  const absolutePath = getAbsolutePath(path);
+  const byteCount = Math.min(length, (await stat(absolutePath)).size - offset);
+  // Android rejects a read at the end of the file, and iOS reads everything for a length of 0.
+  return byteCount > 0
+    ? fromBase64(await read(absolutePath, byteCount, offset, 'base64'))
+    : new Uint8Array();
+}
+
 /** Moves a file to the FileStore's `targetPath`, replacing any file there. */
 export async function moveIntoStore(
   absoluteSourcePath: string,
@@ -49,6 +65,8 @@ export async function moveIntoStore(
 }
 
 export const fileStore: FileStore = {
+  getUri: getFileUrl,
+  getFreeBytes: async () => (await getFSInfo()).freeSpace,
   async getSize(path) {
     const absolutePath = getAbsolutePath(path);
     return (await exists(absolutePath))
@@ -60,7 +78,8 @@ export const fileStore: FileStore = {
     const absolutePath = getAbsolutePath(path);
     return (await exists(absolutePath)) ? readdir(absolutePath) : [];
   },
-  readBytes,
+  readBytes: (path, range) =>
+    range ? readRange(path, range) : readBytes(path),
   readText: async path => utf8toStringLoose(await readBytes(path)),
   async writeText(path, text) {
     await createParentDirectory(path);
@@ -69,6 +88,12 @@ export const fileStore: FileStore = {
   },
   move: (sourcePath, targetPath) =>
     moveIntoStore(getAbsolutePath(sourcePath), targetPath),
+  async copy(sourcePath, targetPath) {
+    await createParentDirectory(targetPath);
+    await deletePath(targetPath);
+    await copyFile(getAbsolutePath(sourcePath), getAbsolutePath(targetPath));
+  },
   delete: deletePath,
   download: downloadToFile,
+  upload: uploadFromFile,
 };

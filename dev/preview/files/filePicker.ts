@@ -1,19 +1,35 @@
-import type {FileKind, FilePicker} from '@core/platform';
+import type {FileKind, FilePicker, PickedFile} from '@core/platform';
 
 import {writeFile} from './opfs';
 
-const ACCEPTED_TYPES: Record<FileKind, string> = {text: '.txt,text/plain'};
+const ACCEPTED_TYPES: Record<FileKind, string> = {
+  text: '.txt,text/plain',
+  epub: '.epub,application/epub+zip',
+  pdf: '.pdf,application/pdf',
+};
 
-function openFileDialog(kind: FileKind): Promise<File | null> {
+function createPickedFile(file: File): PickedFile {
+  return {
+    name: file.name,
+    size: file.size,
+    copyTo: path => writeFile(path, file),
+  };
+}
+
+function openFileDialog(
+  kind: FileKind,
+  {multiple}: {multiple: boolean},
+): Promise<PickedFile[]> {
   const input = document.createElement('input');
   input.type = 'file';
   input.accept = ACCEPTED_TYPES[kind];
+  input.multiple = multiple;
   input.hidden = true;
   document.body.append(input);
   return new Promise(resolve => {
     function handleClose() {
       input.remove();
-      resolve(input.files?.[0] ?? null);
+      resolve(Array.from(input.files ?? [], createPickedFile));
     }
     input.addEventListener('change', handleClose);
     input.addEventListener('cancel', handleClose);
@@ -22,14 +38,7 @@ function openFileDialog(kind: FileKind): Promise<File | null> {
 }
 
 export const filePicker: FilePicker = {
-  async pickFile(kind) {
-    const file = await openFileDialog(kind);
-    return (
-      file && {
-        name: file.name,
-        size: file.size,
-        copyTo: path => writeFile(path, file),
-      }
-    );
-  },
+  pickFile: async kind =>
+    (await openFileDialog(kind, {multiple: false}))[0] ?? null,
+  pickFiles: kind => openFileDialog(kind, {multiple: true}),
 };

@@ -1,6 +1,7 @@
 import type {FileStore} from '@core/platform';
 
 import {downloadFile} from '../../shared/downloadFile';
+import {getFileUrl} from './fileUrls';
 import {
   getDirectoryHandle,
   getFile,
@@ -11,6 +12,7 @@ import {
   splitPath,
   writeFile,
 } from './opfs';
+import {uploadFile} from './uploadFile';
 
 declare global {
   // Browsers implement `move`, but TypeScript's DOM library omits it.
@@ -20,6 +22,11 @@ declare global {
 }
 
 export const fileStore: FileStore = {
+  getUri: getFileUrl,
+  async getFreeBytes() {
+    const {quota = Infinity, usage = 0} = await navigator.storage.estimate();
+    return quota - usage;
+  },
   getSize: async path =>
     (await ignoreMissingEntry(getFile(path)))?.size ?? null,
   async computeSha256(path) {
@@ -45,6 +52,8 @@ export const fileStore: FileStore = {
     const file = await getFileHandle(sourcePath);
     await file.move(await getDirectoryHandle(parentPath, {create: true}), name);
   },
+  copy: async (sourcePath, targetPath) =>
+    writeFile(targetPath, await getFile(sourcePath)),
   async delete(path) {
     const {parentPath, name} = splitPath(path);
     await ignoreMissingEntry(
@@ -54,4 +63,5 @@ export const fileStore: FileStore = {
     );
   },
   download: request => downloadFile(request, openWritableFile),
+  upload: uploadFile,
 };

@@ -1,9 +1,13 @@
 const URL_PREFIX = '/file-store/';
 const WEB_VIEW_PARAMETER = 'webview';
 
-export function getWebViewPageUrl(path: string): string {
+export function getFileUrl(path: string): string {
   const encodedPath = path.split('/').map(encodeURIComponent).join('/');
-  return `${URL_PREFIX}${encodedPath}?${WEB_VIEW_PARAMETER}`;
+  return `${location.origin}${URL_PREFIX}${encodedPath}`;
+}
+
+export function getWebViewPageUrl(path: string): string {
+  return `${getFileUrl(path)}?${WEB_VIEW_PARAMETER}`;
 }
 
 /** Returns null if `url` does not address the FileStore. */

@@ -1,3 +1,5 @@
+import type {ByteRange} from '@core/platform';
+
 /** The directory of the origin private file system (OPFS) that holds the FileStore. */
 const DOCUMENT_DIRECTORY = 'documents';
 
@@ -30,8 +32,15 @@ export async function getFile(path: string): Promise<File> {
   return (await getFileHandle(path)).getFile();
 }
 
-export async function readFileBytes(path: string): Promise<Uint8Array> {
-  return new Uint8Array(await (await getFile(path)).arrayBuffer());
+export async function readFileBytes(
+  path: string,
+  range?: ByteRange,
+): Promise<Uint8Array> {
+  const file = await getFile(path);
+  const blob = range
+    ? file.slice(range.offset, range.offset + range.length)
+    : file;
+  return new Uint8Array(await blob.arrayBuffer());
 }
 
 export async function openWritableFile(path: string) {

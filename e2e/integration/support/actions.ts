@@ -18,6 +18,7 @@ export const EASY = 4;
 
 export async function importText({database, platform}, input) {
   const importer = createImporter({
+    formats: [],
     database,
     files: platform.files,
     getTime: Date.now,

@@ -87,6 +87,15 @@ export interface Position {
   movedAt: number;
 }
 
+/** Identifies a file that travels beside sync, by upload and download. */
+export interface SourceFile {
+  /** Ends in the extension of the content's format. */
+  name: string;
+  size: number;
+  /** Lowercase hexadecimal. */
+  sha256: string;
+}
+
 export interface SourceRecord {
   id: string;
   folderId: string | null;
@@ -102,6 +111,16 @@ export interface SourceRecord {
   position: Position | null;
   createdAt: number;
   lastOpenedAt: number | null;
+  author: string | null;
+  /** The web address that the Source was imported from. */
+  uri: string | null;
+  pageCount: number | null;
+  /** Null for a text, which its Sentences describe completely. */
+  file: SourceFile | null;
+  cover: SourceFile | null;
+  /** Only the server writes these two fields. */
+  isFileUploaded: boolean;
+  isCoverUploaded: boolean;
 }
 
 export interface SentenceRecord {

@@ -54,6 +54,13 @@ export const TABLES = {
     position: 'json',
     createdAt: 'scalar',
     lastOpenedAt: 'scalar',
+    author: 'scalar',
+    uri: 'scalar',
+    pageCount: 'scalar',
+    file: 'json',
+    cover: 'json',
+    isFileUploaded: 'boolean',
+    isCoverUploaded: 'boolean',
   } satisfies FieldEncodings<'source'>),
   phrase: defineTable('phrases', {
     id: 'scalar',

@@ -39,6 +39,13 @@ export function createExtractionFixture(filePath: string) {
           position: null,
           createdAt: 0,
           lastOpenedAt: null,
+          author: null,
+          uri: null,
+          pageCount: null,
+          file: null,
+          cover: null,
+          isFileUploaded: false,
+          isCoverUploaded: false,
         },
       ]);
       const sentences = texts.map((text, sentenceIndex) => ({

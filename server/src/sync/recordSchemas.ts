@@ -2,7 +2,9 @@ import {
   CARD_MODES,
   createLemmaKey,
   type EntityName,
+  MAX_COVER_BYTES,
   MAX_DEFINITION_LENGTH,
+  MAX_FILE_BYTES,
   MAX_FOLDER_NAME_LENGTH,
   MAX_HREF_LENGTH,
   MAX_SECTIONS_PER_SOURCE,
@@ -10,6 +12,7 @@ import {
   MAX_SENTENCES_PER_SOURCE,
   MAX_SNIPPET_LENGTH,
   MAX_TITLE_LENGTH,
+  MAX_URI_LENGTH,
   PHRASE_KINDS,
   PHRASE_ORIGINS,
   PHRASE_STATES,
@@ -24,6 +27,7 @@ import {z} from 'zod';
 const MAX_CONTEXT_LENGTH = MAX_SNIPPET_LENGTH + 2 * MAX_SENTENCE_LENGTH;
 const MAX_SPAN_COUNT = 50;
 const MAX_ERROR_CODE_LENGTH = 60;
+const MAX_FILE_NAME_LENGTH = 255;
 /** `createLemmaKey` can lengthen a snippet: it turns an ellipsis into three periods. */
 const MAX_LEMMA_KEY_LENGTH = 3 * MAX_SNIPPET_LENGTH;
 
@@ -63,6 +67,14 @@ const positionSchema = z.object({
   movedAt: timeSchema,
 });
 
+function createFileSchema(maxBytes: number) {
+  return z.object({
+    name: z.string().max(MAX_FILE_NAME_LENGTH),
+    size: countSchema.max(maxBytes),
+    sha256: z.string().regex(/^[0-9a-f]{64}$/),
+  });
+}
+
 const sourceSchema = z.object({
   id: idSchema,
   folderId: idSchema.nullable(),
@@ -76,6 +88,13 @@ const sourceSchema = z.object({
   position: positionSchema.nullable(),
   createdAt: timeSchema,
   lastOpenedAt: timeSchema.nullable(),
+  author: titleSchema.nullable(),
+  uri: z.string().max(MAX_URI_LENGTH).nullable(),
+  pageCount: countSchema.nullable(),
+  file: createFileSchema(MAX_FILE_BYTES).nullable(),
+  cover: createFileSchema(MAX_COVER_BYTES).nullable(),
+  isFileUploaded: z.boolean(),
+  isCoverUploaded: z.boolean(),
 });
 
 const locatorSchema = z.object({

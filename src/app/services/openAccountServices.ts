@@ -1,5 +1,6 @@
 import {type Account, openAccount} from '@core/account';
 import {createImporter, resumeInterruptedWork} from '@core/corpus';
+import {createSourceFormats} from '@core/formats';
 import {handleExplainRequest} from '@core/lexicon';
 import type {
   AccountServices,
@@ -12,46 +13,51 @@ function logError(error: unknown): void {
   console.error(error);
 }
 
-/** Opens the data of `userId`, or of the guest if it is null, and resumes its background work. */
+/** Opens the data of `user`, or of the guest if it is null, and resumes its background work. */
 export async function openAccountServices(
   {platform, api, session, settings}: AppServices,
-  userId: string | null,
+  user: User | null,
 ): Promise<AccountServices> {
-  async function applyUser(user: User): Promise<void> {
-    if (!account.requestQueue.hasPending('updateUser')) {
-      const {explanationLang, autoPronounce, voice, dailyNewLimit} = user;
-      await settings.update({
-        explanationLang,
-        autoPronounce,
-        voice,
-        dailyNewLimit,
-      });
-    }
-    await session.updateUser(user);
+  function loadStudySettings(latestUser: User | null): void {
+    settings.loadStudySettings(
+      latestUser,
+      account.requestQueue.listPending('updateUser'),
+    );
   }
 
   const account: Account<QueuedRequests> = await openAccount<QueuedRequests>({
     platform,
     api,
-    userId,
+    userId: user?.id ?? null,
     requestHandlers: {
       explain: handleExplainRequest,
       async updateUser(body, context) {
-        await context.api.request('patch', '/me', {
+        const updatedUser = await context.api.request('patch', '/me', {
           body,
           signal: context.signal,
         });
         // A sync in flight still carries the old settings. It must end while this request is pending.
         await account.syncEngine.syncNow();
+        await session.updateUser(updatedUser);
       },
     },
-    onUser: user => applyUser(user).catch(logError),
+    onUser(latestUser) {
+      loadStudySettings(latestUser);
+      session.updateUser(latestUser).catch(logError);
+    },
     onError: logError,
   });
+  loadStudySettings(user);
 
   const {database} = account;
   const {files} = platform;
-  const importer = createImporter({database, files, getTime: Date.now});
+  const formats = createSourceFormats(platform);
+  const importer = createImporter({
+    database,
+    files,
+    formats,
+    getTime: Date.now,
+  });
   const resumedWork = resumeInterruptedWork(database, files, importer).catch(
     logError,
   );

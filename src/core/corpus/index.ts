@@ -12,11 +12,12 @@ export {
   renameFolder,
   setFolderSortMode,
 } from './folders/folders';
-export {
-  createImporter,
-  type Importer,
-  type ImportRequest,
-} from './importing/importer';
+export {assertFreeSpace, detectFullDisk} from './importing/diskSpace';
+export {DuplicateSourceError} from './importing/duplicates';
+export {createImporter, type Importer} from './importing/importer';
+export {assertSameFile, restoreSourceFile} from './importing/restoreFile';
+export type {FileDependencies, ImportRequest} from './importing/types';
+export {setCacheState, type TransferError} from './sources/cacheState';
 export {deleteSource, purgeDeletedSources} from './sources/deletion';
 export {
   markSourceOpened,
@@ -24,6 +25,7 @@ export {
   renameSource,
   savePosition,
 } from './sources/editing';
+export * from './sources/paths';
 export {
   type ContinueReading,
   countSources,

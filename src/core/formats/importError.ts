@@ -11,6 +11,14 @@ export type ImportErrorCode =
   | 'unsupportedFormat'
   /** The input exceeds `MAX_TEXT_BYTES`. */
   | 'tooLarge'
+  /** The file exceeds `MAX_FILE_BYTES`. */
+  | 'fileTooLarge'
+  /** A Source with the same content exists. */
+  | 'duplicate'
+  /** The file is not the one that its Source was imported from. */
+  | 'differentFile'
+  /** The phone has too little free space. */
+  | 'diskFull'
   /** The input exceeds `MAX_SENTENCES_PER_SOURCE`. */
   | 'tooManySentences';
 

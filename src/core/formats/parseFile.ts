@@ -7,12 +7,7 @@ import {parseText} from './plainText/parseText';
 
 const TEXT_EXTENSIONS = ['txt', 'text', ''];
 
-/** Parses a file by its extension. Rejects with an `ImportError` for bad input. */
-export async function parseFile(
-  fileName: string,
-  bytes: Uint8Array,
-  signal?: AbortSignal,
-): Promise<ParsedDocument> {
+export function assertTextExtension(fileName: string): void {
   const extension = getExtension(fileName);
   if (!TEXT_EXTENSIONS.includes(extension)) {
     throw new ImportError(
@@ -20,6 +15,15 @@ export async function parseFile(
       `The file extension ".${extension}" is not supported.`,
     );
   }
+}
+
+/** Parses a text file. Rejects with an `ImportError` for bad input. */
+export async function parseFile(
+  fileName: string,
+  bytes: Uint8Array,
+  signal?: AbortSignal,
+): Promise<ParsedDocument> {
+  assertTextExtension(fileName);
   assertTextSize(bytes.length);
   return parseText(decodeText(bytes), {fileName, signal});
 }

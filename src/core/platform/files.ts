@@ -1,9 +1,14 @@
-export interface DownloadRequest {
+export interface TransferRequest {
   url: string;
   path: string;
   headers?: Record<string, string>;
   signal?: AbortSignal;
-  onProgress?(receivedBytes: number, totalBytes: number | null): void;
+  onProgress?(transferredBytes: number, totalBytes: number | null): void;
+}
+
+export interface ByteRange {
+  offset: number;
+  length: number;
 }
 
 /**
@@ -11,22 +16,30 @@ export interface DownloadRequest {
  * directory, and parent directories are created on write.
  */
 export interface FileStore {
+  /** Returns the address for a native view. It can change at each start, so never store it. */
+  getUri(path: string): string;
+  getFreeBytes(): Promise<number>;
   /** Resolves with the size in bytes, or with null if there is no such file. */
   getSize(path: string): Promise<number | null>;
   /** Resolves with the lowercase hexadecimal SHA-256 of the file. */
   computeSha256(path: string): Promise<string>;
   /** Resolves with the entry names, or with none if there is no such directory. */
   listDirectory(path: string): Promise<string[]>;
-  readBytes(path: string): Promise<Uint8Array>;
+  /** A `range` that passes the end of the file gives fewer bytes. */
+  readBytes(path: string, range?: ByteRange): Promise<Uint8Array>;
   /** Reads a UTF-8 file that `writeText` wrote. */
   readText(path: string): Promise<string>;
   writeText(path: string, text: string): Promise<void>;
   /** Replaces any file at `targetPath`. */
   move(sourcePath: string, targetPath: string): Promise<void>;
+  /** Replaces any file at `targetPath`. */
+  copy(sourcePath: string, targetPath: string): Promise<void>;
   /** Deletes a file or a directory tree, if it exists. */
   delete(path: string): Promise<void>;
   /** Rejects on a network error or an abort, and resolves for any HTTP status. */
-  download(request: DownloadRequest): Promise<{statusCode: number}>;
+  download(request: TransferRequest): Promise<{statusCode: number}>;
+  /** Streams the file as the body of a PUT request. It settles as `download` does. */
+  upload(request: TransferRequest): Promise<{statusCode: number}>;
 }
 
 export interface PickedFile {
@@ -37,9 +50,11 @@ export interface PickedFile {
   copyTo(path: string): Promise<void>;
 }
 
-export type FileKind = 'text';
+export type FileKind = 'text' | 'epub' | 'pdf';
 
 export interface FilePicker {
   /** Resolves with null if the learner cancels. */
   pickFile(kind: FileKind): Promise<PickedFile | null>;
+  /** Lets the learner select several files. Resolves with none if they cancel. */
+  pickFiles(kind: FileKind): Promise<PickedFile[]>;
 }

@@ -4,6 +4,7 @@ import {filePicker} from '../filePicker';
 import {fileStore} from '../fileStore';
 import {getFileUrl} from '../paths';
 
+jest.mock('react-native-blob-util', () => ({}));
 jest.mock('@dr.pogodin/react-native-fs', () =>
   require('@dev/testing/reactNativeFs').createFakeReactNativeFs(),
 );

@@ -3,6 +3,7 @@ import {writeFileSync} from 'node:fs';
 import {fileStore} from '../fileStore';
 import {getAbsolutePath} from '../paths';
 
+jest.mock('react-native-blob-util', () => ({}));
 jest.mock('@dr.pogodin/react-native-fs', () =>
   require('@dev/testing/reactNativeFs').createFakeReactNativeFs(),
 );

@@ -1,47 +1,35 @@
 import type {StoreApi} from 'zustand/vanilla';
 
 import {throwIfAborted} from '@core/async';
-import {createId, type Database} from '@core/db';
-import {
-  assertTextSize,
-  type ParsedDocument,
-  parseFile,
-  parseText,
-} from '@core/formats';
-import type {FileStore, PickedFile} from '@core/platform';
+import {createId} from '@core/db';
+import {isParsedOnServer} from '@core/formats';
+import type {PickedFile} from '@core/platform';
 
 import {CorpusError, requireFound} from '../corpusError';
-import {getSourceDirectory} from '../sources/deletion';
 import {parseTitle} from '../sources/editing';
 import {getSource, type Source} from '../sources/queries';
+import {DuplicateSourceError} from './duplicates';
 import {createImportTasks, type ImportProgress} from './importTasks';
+import {findInputName, parseInput} from './inputFiles';
 import {
-  findInputName,
-  getInputDirectory,
-  getInputName,
-  parseInput,
-  PASTED_TEXT_NAME,
-  STAGING_DIRECTORY,
-} from './inputFiles';
+  copyPickedFile,
+  getStagedFilePath,
+  restoreSourceFile,
+} from './restoreFile';
+import {deleteAbandonedInputs, runStaging, stageInput} from './staging';
 import {insertQueuedSource, setSourceError} from './storeDocument';
-
-export interface ImportRequest {
-  /** Pasted text, or a picked file. */
-  input: string | PickedFile;
-  /** If it is blank, the title comes from the input. */
-  title?: string;
-  folderId?: string | null;
-  /** Cancels the import until its Source exists. */
-  signal?: AbortSignal;
-}
+import type {FileDependencies, ImportRequest, StagingContext} from './types';
 
 export interface Importer {
   progressStore: StoreApi<ImportProgress>;
   /**
    * Resolves with the id of a `queued` Source, whose Sentences are then stored in
-   * the background. Bad input rejects with an ImportError and leaves nothing behind.
+   * the background, or with the id of the Source whose missing file the input is.
+   * Bad input rejects with an ImportError and leaves nothing behind.
    */
   importSource(request: ImportRequest): Promise<string>;
+  /** Restores a Source's file. Any other content rejects with `differentFile`. */
+  reimportFile(sourceId: string, file: PickedFile): Promise<void>;
   /** Repeats the import or the extraction of a `failed` Source. */
   retrySource(sourceId: string): Promise<void>;
   /** Restarts this device's incomplete imports. */
@@ -51,80 +39,79 @@ export interface Importer {
   close(): Promise<void>;
 }
 
-export interface ImporterDependencies {
-  database: Database;
-  files: FileStore;
-  getTime(): number;
-}
-
-/** Copies `input` to `path` and parses it. */
-async function stageInput(
-  files: FileStore,
-  {input, signal}: ImportRequest,
-  path: string,
-): Promise<{document: ParsedDocument; inputName: string}> {
-  if (typeof input === 'string') {
-    const document = await parseText(input, {signal});
-    await files.writeText(path, input);
-    return {document, inputName: PASTED_TEXT_NAME};
-  }
-  assertTextSize(input.size ?? 0);
-  await input.copyTo(path);
-  // A provider can report no size, or a wrong one.
-  assertTextSize((await files.getSize(path)) ?? 0);
-  const document = await parseFile(
-    input.name,
-    await files.readBytes(path),
-    signal,
-  );
-  return {document, inputName: getInputName(input.name)};
+function isFileAbsent({file, cacheState}: Source): boolean {
+  return file !== null && (cacheState === 'none' || cacheState === 'failed');
 }
 
 export function createImporter({
-  database,
-  files,
   getTime,
-}: ImporterDependencies): Importer {
+  ...dependencies
+}: FileDependencies & {getTime(): number}): Importer {
+  const {database, files, formats} = dependencies;
   const {startTask, ...taskControls} = createImportTasks(database, files);
 
-  async function importSource(request: ImportRequest) {
-    const {title, folderId = null, signal} = request;
+  async function createSource(
+    context: StagingContext,
+    {input, title, uri, folderId = null}: ImportRequest,
+  ) {
+    const {id, signal} = context;
     const chosenTitle = title?.trim() ? parseTitle(title) : null;
-    const id = createId();
-    const stagingPath = `${STAGING_DIRECTORY}/${id}`;
-    try {
-      const {document, inputName} = await stageInput(
-        files,
-        request,
-        stagingPath,
-      );
-      await files.move(stagingPath, `${getInputDirectory(id)}/${inputName}`);
-      throwIfAborted(signal);
-      await insertQueuedSource(database, {
-        id,
-        title: chosenTitle ?? document.title,
-        folderId,
-        createdAt: getTime(),
-      });
+    const {fields, document} = await stageInput(context, input);
+    throwIfAborted(signal);
+    await insertQueuedSource(database, {
+      ...fields,
+      id,
+      title: chosenTitle ?? fields.title,
+      uri: uri ?? null,
+      folderId,
+      createdAt: getTime(),
+    });
+    if (document) {
       startTask(id, async () => document);
-      return id;
-    } catch (error) {
-      await files.delete(stagingPath);
-      await files.delete(getSourceDirectory(id));
-      throw error;
     }
+    return id;
+  }
+
+  function importSource(request: ImportRequest) {
+    const {signal} = request;
+    const context = {...dependencies, id: createId(), signal};
+    return runStaging(context, async () => {
+      try {
+        return await createSource(context, request);
+      } catch (error) {
+        if (!(
+          error instanceof DuplicateSourceError && isFileAbsent(error.source)
+        )) {
+          throw error;
+        }
+        const path = getStagedFilePath(context.id);
+        await restoreSourceFile(dependencies, error.source, path, signal);
+        return error.source.id;
+      }
+    });
+  }
+
+  async function reimportFile(sourceId: string, file: PickedFile) {
+    const source = requireFound(await getSource(database, sourceId), sourceId);
+    const context = {...dependencies, id: createId()};
+    await runStaging(context, async () => {
+      const path = getStagedFilePath(context.id);
+      await copyPickedFile(files, file, path);
+      await restoreSourceFile(dependencies, source, path);
+    });
   }
 
   /** Resolves with false if another device has the input. */
-  async function restartImport({id, status}: Pick<Source, 'id' | 'status'>) {
-    const inputName = await findInputName(files, id);
-    if (inputName === null) {
+  async function restartImport(sourceId: string) {
+    const inputName = await findInputName(files, sourceId);
+    const source = await getSource(database, sourceId);
+    if (inputName === null || !source) {
       return false;
     }
-    if (status === 'failed') {
-      await setSourceError(database, id, null);
+    if (source.status === 'failed') {
+      await setSourceError(database, sourceId, null);
     }
-    startTask(id, () => parseInput(files, id, inputName));
+    startTask(sourceId, () => parseInput(dependencies, source, inputName));
     return true;
   }
 
@@ -133,9 +120,9 @@ export function createImporter({
     if (source.status !== 'failed') {
       return;
     }
-    if (source.sentenceCount > 0) {
+    if (source.sentenceCount > 0 || isParsedOnServer(formats, source)) {
       await setSourceError(database, sourceId, null);
-    } else if (!(await restartImport(source))) {
+    } else if (!(await restartImport(sourceId))) {
       throw new CorpusError(
         'inputMissing',
         `This device has no input for Source ${sourceId}`,
@@ -144,14 +131,20 @@ export function createImporter({
   }
 
   async function resumeImports() {
-    await files.delete(STAGING_DIRECTORY);
-    const sources = await database.selectAll<Pick<Source, 'id' | 'status'>>(
-      'SELECT id, status FROM sources WHERE sentence_count = 0 AND is_deleted = 0',
+    await deleteAbandonedInputs(dependencies);
+    const sources = await database.selectAll<{id: string}>(
+      'SELECT id FROM sources WHERE sentence_count = 0 AND is_deleted = 0',
     );
-    for (const source of sources) {
-      await restartImport(source);
+    for (const {id} of sources) {
+      await restartImport(id);
     }
   }
 
-  return {...taskControls, importSource, retrySource, resumeImports};
+  return {
+    ...taskControls,
+    importSource,
+    reimportFile,
+    retrySource,
+    resumeImports,
+  };
 }

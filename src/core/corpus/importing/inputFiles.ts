@@ -1,26 +1,32 @@
+import type {SourceRecord} from '@phrasetrail/corpus';
+
 import {
-  getExtension,
+  findFormatByName,
   type ParsedDocument,
   parseFile,
   parseText,
 } from '@core/formats';
 import type {FileStore} from '@core/platform';
 
-import {getSourceDirectory} from '../sources/deletion';
+import {getSourceDirectory, getSourceFilePath} from '../sources/paths';
+import type {FileDependencies} from './types';
 
-/** Holds inputs that have no Source yet. Whatever an interrupted run leaves here is garbage. */
-export const STAGING_DIRECTORY = 'imports';
-
-export const PASTED_TEXT_NAME = 'pasted';
-
-/** Keeps only the extension, because a provider's file name can contain any character. */
-export function getInputName(fileName: string): string {
-  return `picked.${getExtension(fileName)}`;
-}
+/** The file in the input directory. Its name selects the parser. */
+export const INPUT_NAMES = {
+  pastedText: 'pasted',
+  textFile: 'picked.txt',
+  parsedDocument: 'document.json',
+  /** An empty marker: the input is the Source's own file. */
+  sourceFile: 'file',
+};
 
 /** Returns the directory that holds a Source's input until its Sentences are stored. */
 export function getInputDirectory(sourceId: string): string {
   return `${getSourceDirectory(sourceId)}/input`;
+}
+
+export function getInputPath(sourceId: string, inputName: string): string {
+  return `${getInputDirectory(sourceId)}/${inputName}`;
 }
 
 /** Resolves with null if this device has no input for the Source. */
@@ -33,12 +39,24 @@ export async function findInputName(
 }
 
 export async function parseInput(
-  files: FileStore,
-  sourceId: string,
+  {files, formats}: FileDependencies,
+  source: SourceRecord,
   inputName: string,
 ): Promise<ParsedDocument> {
-  const path = `${getInputDirectory(sourceId)}/${inputName}`;
-  return inputName === PASTED_TEXT_NAME
-    ? parseText(await files.readText(path))
-    : parseFile(inputName, await files.readBytes(path));
+  const format = source.file && findFormatByName(formats, source.file.name);
+  if (format?.loadDocument) {
+    return format.loadDocument({
+      filePath: getSourceFilePath(source),
+      directory: getSourceDirectory(source.id),
+    });
+  }
+  const path = getInputPath(source.id, inputName);
+  switch (inputName) {
+    case INPUT_NAMES.pastedText:
+      return parseText(await files.readText(path));
+    case INPUT_NAMES.parsedDocument:
+      return JSON.parse(await files.readText(path));
+    default:
+      return parseFile(inputName, await files.readBytes(path));
+  }
 }

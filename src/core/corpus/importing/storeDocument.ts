@@ -1,3 +1,10 @@
+import {
+  MAX_TITLE_LENGTH,
+  MAX_URI_LENGTH,
+  type SourceRecord,
+} from '@phrasetrail/corpus';
+import {truncateText} from '@phrasetrail/text';
+
 import {createTimeSlicer} from '@core/async';
 import {
   BULK_INSERT_ROW_COUNT,
@@ -13,13 +20,10 @@ import type {ParsedDocument} from '@core/formats';
 
 import {selectCount} from '../selectCount';
 import type {SourceErrorCode} from '../sources/queries';
+import type {StagedSource} from './types';
 
-export interface NewSource {
-  id: string;
-  title: string;
-  folderId: string | null;
-  createdAt: number;
-}
+type NewSource = StagedSource['fields'] &
+  Pick<SourceRecord, 'id' | 'uri' | 'folderId' | 'createdAt'>;
 
 /** Runs `work` and resolves with true, unless the Source is deleted. */
 function writeUnlessDeleted(
@@ -43,7 +47,16 @@ function writeUnlessDeleted(
 
 export function insertQueuedSource(
   database: Database,
-  source: NewSource,
+  {
+    type = 'text',
+    title,
+    author,
+    uri,
+    pageCount = null,
+    file = null,
+    cover = null,
+    ...source
+  }: NewSource,
 ): Promise<void> {
   return database.write(async transaction => {
     // Another device may have deleted the Folder since the learner chose it.
@@ -54,7 +67,15 @@ export function insertQueuedSource(
       {
         ...source,
         folderId: folder?.id ?? null,
-        type: 'text',
+        type,
+        title: truncateText(title, MAX_TITLE_LENGTH),
+        author: author ? truncateText(author, MAX_TITLE_LENGTH) : null,
+        uri: uri && uri.length <= MAX_URI_LENGTH ? uri : null,
+        pageCount,
+        file,
+        cover,
+        isFileUploaded: false,
+        isCoverUploaded: false,
         status: 'queued',
         errorCode: null,
         sentenceCount: 0,
@@ -64,6 +85,11 @@ export function insertQueuedSource(
         lastOpenedAt: null,
       },
     ]);
+    await transaction.modify(
+      'sources',
+      'UPDATE sources SET cache_state = ?, is_cover_cached = ? WHERE id = ?',
+      [file ? 'cached' : 'none', Number(cover !== null), source.id],
+    );
   });
 }
 

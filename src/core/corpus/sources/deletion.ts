@@ -4,10 +4,7 @@ import {createTimeSlicer} from '@core/async';
 import {type Database, deleteSyncedRecord} from '@core/db';
 import type {FileStore} from '@core/platform';
 
-/** Returns the FileStore directory that holds every file of a Source. */
-export function getSourceDirectory(sourceId: string): string {
-  return `sources/${sourceId}`;
-}
+import {getSourceDirectory} from './paths';
 
 async function purgeSentences(
   database: Database,

@@ -9,6 +9,7 @@ import {
 import type {Queryable} from '@core/db';
 
 import {selectCount} from '../selectCount';
+import type {CacheState, TransferError} from './cacheState';
 import {findSectionIndex, getSectionRange} from './sections';
 
 const SOURCE_ERROR_CODES = ['importFailed', 'extractionFailed'] as const;
@@ -28,6 +29,9 @@ export interface Source extends SourceRecord {
   isDownloading: boolean;
   /** True once this device has all Sentences. Reading does not wait for extraction. */
   isReadable: boolean;
+  cacheState: CacheState;
+  transferError: TransferError | null;
+  isCoverCached: boolean;
 }
 
 export type SourceSummary = Omit<Source, 'sections'>;
@@ -55,6 +59,7 @@ const SUMMARY_COLUMNS = `
     .map(column => column.name)
     .filter(name => name !== 'sections')
     .join(', ')},
+  cache_state, transfer_error, is_cover_cached,
   is_refused, is_downloading, ${IS_READABLE} AS is_readable,
   phrase_count - (
     SELECT count(*) FROM source_phrases
@@ -73,6 +78,9 @@ function decodeSource(row: SqlRow): Source {
     isRefused: row.is_refused === 1,
     isDownloading: row.is_downloading === 1,
     isReadable: row.is_readable === 1,
+    cacheState: row.cache_state as CacheState,
+    transferError: row.transfer_error as TransferError | null,
+    isCoverCached: row.is_cover_cached === 1,
   };
 }
 

@@ -17,7 +17,14 @@ export const CREATE_RECORDS = [
     sections TEXT NOT NULL,
     position TEXT,
     created_at INTEGER NOT NULL,
-    last_opened_at INTEGER
+    last_opened_at INTEGER,
+    author TEXT,
+    uri TEXT,
+    page_count INTEGER,
+    file TEXT,
+    cover TEXT,
+    is_file_uploaded INTEGER NOT NULL,
+    is_cover_uploaded INTEGER NOT NULL
   )`,
   `CREATE TABLE sentences (
     id TEXT PRIMARY KEY,

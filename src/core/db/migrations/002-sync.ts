@@ -27,4 +27,8 @@ export const CREATE_SYNC_STATE = [
   'ALTER TABLE sources ADD COLUMN is_deleted INTEGER NOT NULL DEFAULT 0',
   // 1 while Sentences or Occurrences of a pulled Source may still be on their way.
   'ALTER TABLE sources ADD COLUMN is_downloading INTEGER NOT NULL DEFAULT 0',
+  // The state of the Source's file and cover on this device.
+  "ALTER TABLE sources ADD COLUMN cache_state TEXT NOT NULL DEFAULT 'none'",
+  'ALTER TABLE sources ADD COLUMN transfer_error TEXT',
+  'ALTER TABLE sources ADD COLUMN is_cover_cached INTEGER NOT NULL DEFAULT 0',
 ];

@@ -57,7 +57,9 @@ export function useImportSource(folderId: string | null) {
     isImporting: isPending,
     isImported: isSuccess,
     fileName:
-      typeof variables?.input === 'object' ? variables.input.name : undefined,
+      typeof variables?.input === 'object' && 'name' in variables.input
+        ? variables.input.name
+        : undefined,
     errorMessage: error ? getImportErrorMessage(t, error) : undefined,
   };
 }

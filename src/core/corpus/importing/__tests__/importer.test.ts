@@ -18,7 +18,7 @@ let importer;
 beforeEach(async () => {
   database = await openTestDatabase();
   ({files, filePicker} = createTestPlatform());
-  importer = createImporter({database, files, getTime: () => 7});
+  importer = createImporter({database, files, formats: [], getTime: () => 7});
 });
 
 function pickFile(file) {

@@ -23,7 +23,7 @@ let importer;
 beforeEach(async () => {
   database = await openTestDatabase();
   ({files, filePicker} = createTestPlatform());
-  importer = createImporter({database, files, getTime: () => 7});
+  importer = createImporter({database, files, formats: [], getTime: () => 7});
 });
 
 const failInsertAt = sentenceIndex =>
@@ -45,7 +45,7 @@ const waitForProgress = () =>
 
 async function restartApp() {
   await importer.close();
-  importer = createImporter({database, files, getTime: () => 8});
+  importer = createImporter({database, files, formats: [], getTime: () => 8});
   await resumeInterruptedWork(database, files, importer);
   await importer.waitUntilIdle();
 }
@@ -102,6 +102,28 @@ test('the next start deletes an input that never became a Source', async () => {
   await files.writeText('imports/abandoned', 'text');
   await restartApp();
   expect(await files.listDirectory('imports')).toEqual([]);
+});
+
+test('the next start deletes the input of an import that stopped before its insert', async () => {
+  await new Promise(resolve => {
+    const stalledDatabase = {write: () => new Promise(() => resolve())};
+    const stalledImporter = createImporter({
+      database: stalledDatabase,
+      files,
+      formats: [],
+      getTime: () => 7,
+    });
+    stalledImporter.importSource({input: buildText(1)});
+  });
+  await restartApp();
+  expect(await files.listDirectory('sources')).toEqual([]);
+});
+
+test('the next start keeps the input of an import that stopped after its insert', async () => {
+  const sourceId = await importWithFailure(buildText(1000));
+  await files.writeText(`imports/${sourceId}/input`, '');
+  await restartApp();
+  await expectComplete(sourceId, 1000);
 });
 
 test("the next start leaves another device's running import unchanged", async () => {

@@ -1,0 +1,29 @@
+import type {SourceRecord} from '@phrasetrail/corpus';
+
+import {getExtension} from '@core/formats';
+
+/** These FileStore paths derive from a Source's id and extensions, so no row stores one. */
+
+export function getSourceDirectory(sourceId: string): string {
+  return `sources/${sourceId}`;
+}
+
+export function getSourceFilePath({
+  id,
+  file,
+}: Pick<SourceRecord, 'id' | 'file'>): string {
+  if (!file) {
+    throw new Error(`Source ${id} has no file`);
+  }
+  return `${getSourceDirectory(id)}/original.${getExtension(file.name)}`;
+}
+
+export function getSourceCoverPath({
+  id,
+  cover,
+}: Pick<SourceRecord, 'id' | 'cover'>): string {
+  if (!cover) {
+    throw new Error(`Source ${id} has no cover`);
+  }
+  return `${getSourceDirectory(id)}/cover.${getExtension(cover.name)}`;
+}
