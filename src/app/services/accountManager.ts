@@ -1,5 +1,6 @@
 import {createStore} from 'zustand/vanilla';
 
+import {createSerialQueue} from '@core/async';
 import type {AccountServices, AppServices} from '@core/services';
 import type {SessionState} from '@core/session';
 
@@ -18,15 +19,14 @@ function getSessionKey(session: SessionState): string {
 export function createAccountManager(services: AppServices) {
   const {session, settings} = services;
   const store = createStore<AccountState>(() => ({status: 'loading'}));
-  let lastTransition = Promise.resolve();
+  const enqueueTask = createSerialQueue();
 
   /** Transitions run one at a time, because an account must close before the next opens. */
   function enqueueTransition(transition: () => Promise<void>): Promise<void> {
-    lastTransition = lastTransition.then(transition).catch(error => {
+    return enqueueTask(transition).catch(error => {
       console.error(error);
       store.setState({status: 'failed'}, true);
     });
-    return lastTransition;
   }
 
   async function closeAccount(): Promise<void> {
@@ -45,12 +45,11 @@ export function createAccountManager(services: AppServices) {
       return;
     }
     await closeAccount();
-    const userId =
-      sessionState.status === 'signedIn' ? sessionState.user.id : null;
+    const user = sessionState.status === 'signedIn' ? sessionState.user : null;
     const account =
       sessionState.status === 'signedOut'
         ? null
-        : await openAccountServices(services, userId);
+        : await openAccountServices(services, user);
     store.setState({status: 'ready', sessionKey, account}, true);
   }
 

@@ -4,6 +4,7 @@ import {
   NetworkError,
   SignInRequiredError,
 } from '@core/api';
+import {createSerialQueue} from '@core/async';
 import type {Database} from '@core/db';
 import type {Platform} from '@core/platform';
 import {createTaskLoop} from '@core/sync';
@@ -41,7 +42,8 @@ export interface RequestQueue<Requests> {
     kind: Kind,
     parameters: Requests[Kind],
   ): Promise<void>;
-  hasPending(kind: keyof Requests): boolean;
+  /** Returns the parameters of the unfinished requests of `kind`, oldest first. */
+  listPending<Kind extends keyof Requests>(kind: Kind): Requests[Kind][];
   /** Resolves after one attempt to send all requests. It never rejects. */
   flush(): Promise<void>;
   stop(): Promise<void>;
@@ -77,13 +79,11 @@ export async function createRequestQueue<Requests>({
   onError,
 }: RequestQueueOptions<Requests>): Promise<RequestQueue<Requests>> {
   let requests = await loadRequests(storage, userId);
-  let lastSave = Promise.resolve();
+  const enqueueSave = createSerialQueue();
 
   function replaceRequests(newRequests: QueuedRequest[]): Promise<void> {
     requests = newRequests;
-    const save = () => saveRequests(storage, userId, newRequests);
-    lastSave = lastSave.then(save, save);
-    return lastSave;
+    return enqueueSave(() => saveRequests(storage, userId, newRequests));
   }
 
   async function sendRequest(
@@ -122,7 +122,10 @@ export async function createRequestQueue<Requests>({
       await replaceRequests(appendRequest(requests, {kind, parameters}));
       loop.scheduleRun(0);
     },
-    hasPending: kind => requests.some(request => request.kind === kind),
+    listPending: kind =>
+      requests
+        .filter(request => request.kind === kind)
+        .map(request => request.parameters as Requests[typeof kind]),
     flush: loop.runNow,
     stop() {
       unsubscribe();

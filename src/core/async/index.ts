@@ -1,2 +1,3 @@
+export {createSerialQueue} from './serialQueue';
 export {throwIfAborted} from './throwIfAborted';
 export {createTimeSlicer} from './timeSlicer';

@@ -1,5 +1,6 @@
 import type {SqlRow, SqlValue} from '@phrasetrail/corpus';
 
+import {createSerialQueue} from '@core/async';
 import type {SqlConnection, Unsubscribe} from '@core/platform';
 
 import {getAffectedTables, type TableName} from './tableNames';
@@ -56,13 +57,7 @@ function createQueryable(execute: SqlConnection['execute']): Queryable {
 /** Serializes all use of `connection`, so that no read sees an uncommitted write. */
 export function createDatabase(connection: SqlConnection): Database {
   const listeners = new Set<CommitListener>();
-  let lastTask: Promise<unknown> = Promise.resolve();
-
-  function enqueueTask<Result>(task: () => Promise<Result>): Promise<Result> {
-    const result = lastTask.then(task);
-    lastTask = result.catch(() => undefined);
-    return result;
-  }
+  const enqueueTask = createSerialQueue();
 
   async function runTransaction<Result>(
     work: (transaction: Transaction) => Promise<Result>,

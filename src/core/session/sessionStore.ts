@@ -1,6 +1,7 @@
 import {createStore} from 'zustand/vanilla';
 
 import type {TokenPair} from '@core/api';
+import {createSerialQueue} from '@core/async';
 import type {Platform} from '@core/platform';
 
 import {createSessionStorage} from './sessionStorage';
@@ -20,12 +21,7 @@ export function createSessionStore(
   const store = createStore<SessionState>(() => ({status: 'loading'}));
   // Kept outside `store`, so that no screen or crash report sees them.
   let tokens: TokenPair | null = null;
-  let lastTransition: Promise<void> = Promise.resolve();
-
-  function runTransition(transition: () => Promise<void>): Promise<void> {
-    lastTransition = lastTransition.then(transition, transition);
-    return lastTransition;
-  }
+  const runTransition = createSerialQueue();
 
   function getUser(): User | null {
     const state = store.getState();
@@ -119,7 +115,12 @@ export function createSessionStore(
 
     updateUser: (user: User) =>
       runTransition(async () => {
-        if (getUser()?.id === user.id) {
+        const storedUser = getUser();
+        // Every sync delivers the user, up to 10 times a second during a job.
+        if (
+          storedUser?.id === user.id &&
+          JSON.stringify(storedUser) !== JSON.stringify(user)
+        ) {
           await saveSession({status: 'signedIn', user}, tokens);
         }
       }),
