@@ -9,6 +9,7 @@ import {SERVER_DIRECTORY} from '../paths';
 const BUILDER_VERSION = 1;
 
 export const LEXICON_DIRECTORY = join(SERVER_DIRECTORY, '.data', 'lexicon');
+export const BASE_DIRECTORY_PREFIX = 'lexicon-base-';
 export const BUILD_DIRECTORY_PREFIX = 'lexicon-build-';
 export const LEXICON_FILE_NAME = 'lexicon.sqlite';
 export const CORE_FILE_NAME = 'core.sqlite';
@@ -24,25 +25,24 @@ export function readGlossLines(): string[] {
     .filter(line => line !== '' && !line.startsWith('#'));
 }
 
-/** Returns the subdirectory of `directory` that the current builder and data produce. */
+function getLayerVersion(data: unknown): string {
+  const hash = createHash('sha256').update(JSON.stringify(data)).digest('hex');
+  return `${BUILDER_VERSION}-${hash.slice(0, 8)}`;
+}
+
+/** Returns the subdirectory of `directory` for the dictionaries with the current glosses. */
+export function getBaseDirectory(directory: string): string {
+  const version = getLayerVersion(readGlossLines());
+  return resolve(directory, BASE_DIRECTORY_PREFIX + version);
+}
+
+/** Returns the subdirectory of `directory` for that base with the current expressions. */
 export function getBuildDirectory(directory: string): string {
-  const dataHash = createHash('sha256')
-    .update(readGlossLines().join('\n'))
-    .update(
-      JSON.stringify(readExpressions(), [
-        'lemma',
-        'kind',
-        'senses',
-        'zh',
-        'en',
-      ]),
-    )
-    .digest('hex')
-    .slice(0, 8);
-  return resolve(
-    directory,
-    `${BUILD_DIRECTORY_PREFIX}${BUILDER_VERSION}-${dataHash}`,
-  );
+  const version = getLayerVersion([
+    readGlossLines(),
+    readExpressions().map(({lemma, kind, senses}) => [lemma, kind, senses]),
+  ]);
+  return resolve(directory, BUILD_DIRECTORY_PREFIX + version);
 }
 
 /**

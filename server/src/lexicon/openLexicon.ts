@@ -8,7 +8,7 @@ import {
 } from '@phrasetrail/corpus';
 import Sqlite from 'better-sqlite3';
 
-import {createDatabase} from '../database/database';
+import {createDatabase, type Database} from '../database/database';
 import {
   CORE_FILE_NAME,
   findBuildDirectory,
@@ -18,7 +18,7 @@ import {
 import {memoize} from './memoize';
 import type {Lexicon, LexiconEntry, WordSense} from './types';
 
-interface LexiconRow extends EntryRow {
+export interface LexiconRow extends EntryRow {
   frequency_rank: number | null;
   exam_tags: string;
   collins_stars: number;
@@ -70,22 +70,9 @@ function decodeSenseRow(row: SenseRow): WordSense {
   };
 }
 
-/** Opens the lexicon that `ensureLexiconBuilt` wrote under `directory`. */
-export function openLexicon(directory: string): Lexicon {
-  const buildDirectory = findBuildDirectory(directory);
-  if (!buildDirectory) {
-    throw new Error(
-      `No lexicon in ${directory}. Run "npm run build:lexicon" in server/.`,
-    );
-  }
-  const connection = new Sqlite(join(buildDirectory, LEXICON_FILE_NAME), {
-    readonly: true,
-  });
-  // On a read-only connection this keeps the shared lock between queries.
-  connection.pragma('locking_mode = EXCLUSIVE');
-  connection.pragma(`mmap_size = ${MAX_MAPPED_BYTES}`);
-  const database = createDatabase(connection);
-
+export function createLexiconReader(
+  database: Database,
+): Omit<Lexicon, 'coreFile' | 'close'> {
   return {
     findEntry: memoize(lemma => {
       const row = database.selectOne<LexiconRow>(
@@ -130,6 +117,27 @@ export function openLexicon(directory: string): Lexicon {
           kind: row.kind,
           isInWordNet: row.is_in_wordnet === 1,
         })),
+  };
+}
+
+/** Opens the lexicon that `ensureLexiconBuilt` wrote under `directory`. */
+export function openLexicon(directory: string): Lexicon {
+  const buildDirectory = findBuildDirectory(directory);
+  if (!buildDirectory) {
+    throw new Error(
+      `No lexicon in ${directory}. Run "npm run build:lexicon" in server/.`,
+    );
+  }
+  const connection = new Sqlite(join(buildDirectory, LEXICON_FILE_NAME), {
+    readonly: true,
+  });
+  // On a read-only connection this keeps the shared lock between queries.
+  connection.pragma('locking_mode = EXCLUSIVE');
+  connection.pragma(`mmap_size = ${MAX_MAPPED_BYTES}`);
+  const database = createDatabase(connection);
+
+  return {
+    ...createLexiconReader(database),
     coreFile: {
       filePath: join(buildDirectory, CORE_FILE_NAME),
       manifest: JSON.parse(

@@ -3,11 +3,13 @@ import {readFileSync, writeFileSync} from 'node:fs';
 import {createRequire} from 'node:module';
 import {join} from 'node:path';
 
-import {CORE_LEXICON_VERSION, encodeEntryRow} from '@phrasetrail/corpus';
+import {CORE_LEXICON_VERSION} from '@phrasetrail/corpus';
 import Sqlite from 'better-sqlite3';
 
+import type {Database} from '../../database/database';
 import {CORE_FILE_NAME, MANIFEST_FILE_NAME} from '../files';
-import type {CoreManifest, LexiconEntry} from '../types';
+import type {LexiconRow} from '../openLexicon';
+import type {CoreManifest} from '../types';
 import {getFrequencyRank} from './ecdict';
 import type {BuiltEntry, Sources} from './entries';
 import {ENTRY_COLUMNS} from './lexiconTables';
@@ -73,23 +75,32 @@ export function isCoreEntry(built: BuiltEntry, sources: Sources): boolean {
 
 /** "Said" is far more often "say" than the adjective; "building" is usually the noun. */
 function isUsuallyInflection(
-  headword: LexiconEntry,
-  baseEntry: LexiconEntry,
+  headword: LexiconRow,
+  baseEntry: LexiconRow,
 ): boolean {
-  const rank = headword.frequencyRank ?? Infinity;
+  const rank = headword.frequency_rank ?? Infinity;
   return (
-    !headword.isOxfordCore &&
+    !headword.is_oxford_core &&
     rank > MAX_PREFERRED_HEADWORD_RANK &&
-    rank > (baseEntry.frequencyRank ?? Infinity) * MIN_PREFERRED_BASE_RANK_RATIO
+    rank >
+      (baseEntry.frequency_rank ?? Infinity) * MIN_PREFERRED_BASE_RANK_RATIO
   );
 }
 
-/** Writes the phone's subset and its manifest. */
+/** Writes the phone's subset of `lexicon` and its manifest. */
 export function writeCoreLexicon(
   outputDirectory: string,
-  entries: Map<string, LexiconEntry>,
-  sources: Sources,
+  lexicon: Database,
 ): void {
+  const entries = new Map(
+    lexicon
+      .selectAll<LexiconRow>('SELECT * FROM entries WHERE is_core')
+      .map(row => [row.lemma, row]),
+  );
+  const inflections = lexicon.selectAll<{form: string; lemmaList: string}>(
+    `SELECT form, group_concat(lemma, '\t' ORDER BY position) AS lemmaList
+     FROM inflections GROUP BY form`,
+  );
   const filePath = join(outputDirectory, CORE_FILE_NAME);
   writeSqliteFile(filePath, CORE_SCHEMA, database => {
     for (const licenseFile of LICENSE_FILES) {
@@ -100,13 +111,18 @@ export function writeCoreLexicon(
         ),
       ]);
     }
-    for (const entry of entries.values()) {
-      database.modify(
-        'INSERT INTO entries VALUES (?, ?, ?, ?, ?, ?)',
-        Object.values(encodeEntryRow(entry)),
-      );
+    for (const row of entries.values()) {
+      database.modify('INSERT INTO entries VALUES (?, ?, ?, ?, ?, ?)', [
+        row.lemma,
+        row.headword,
+        row.kind,
+        row.reading,
+        row.senses_zh,
+        row.senses_en,
+      ]);
     }
-    for (const [form, baseForms] of sources.baseForms) {
+    for (const {form, lemmaList} of inflections) {
+      const baseForms = lemmaList.split('\t');
       const [baseEntry] = baseForms.flatMap(lemma => entries.get(lemma) ?? []);
       const headword = entries.get(form);
       if (baseEntry) {

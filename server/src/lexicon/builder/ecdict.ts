@@ -1,11 +1,10 @@
 import {createReadStream} from 'node:fs';
 import {createRequire} from 'node:module';
 
-import {createLemmaKey, type PhraseKind} from '@phrasetrail/corpus';
+import {createLemmaKey} from '@phrasetrail/corpus';
 import Papa from 'papaparse';
 
 import {DOMAIN_LABEL} from './chineseSenses';
-import type {SourceSense} from './wordNet';
 
 export interface EcdictRow {
   word: string;
@@ -19,7 +18,7 @@ export interface EcdictRow {
   /** Inflections, such as "p:went/d:gone". "0:go" names the base form. */
   exchange: string;
   /** Present on a row whose translation is the project's own. */
-  revision?: {definitionEn?: string; kind?: PhraseKind; senses?: SourceSense[]};
+  revision?: {definitionEn?: string};
 }
 
 const MAX_TERM_WORD_RANK = 8000;

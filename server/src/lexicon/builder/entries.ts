@@ -1,11 +1,10 @@
 import type {PartOfSpeech, PhraseKind, SenseGroup} from '@phrasetrail/corpus';
 
-import {memoize} from '../memoize';
 import type {LexiconEntry} from '../types';
 import {parseTranslation} from './chineseSenses';
 import {createEmptyRow, type EcdictRow, getFrequencyRank} from './ecdict';
 import {isHeadword} from './inflections';
-import {findWordReading} from './pronunciation';
+import {createReadingFinder, findWordReading} from './pronunciation';
 import type {SourceSense, WordNet} from './wordNet';
 
 export interface Sources {
@@ -27,8 +26,8 @@ const isCapitalized = (word: string) => /^[A-Z]/.test(word);
 
 /** WordNet has "OR" for Oregon and "Bush" for a president, which do not explain the common words. */
 function selectSenses(row: EcdictRow, senses: SourceSense[]): SourceSense[] {
-  if (row.revision?.senses || row.revision?.definitionEn) {
-    return row.revision.senses ?? [];
+  if (row.revision?.definitionEn) {
+    return [];
   }
   const isCommonWord =
     senses.some(({word}) => !isCapitalized(word)) ||
@@ -91,23 +90,6 @@ function classifyLemma(lemma: string, wordNet: WordNet): PhraseKind {
   return isPhrasalVerb ? 'phrasalVerb' : 'expression';
 }
 
-function createReadingFinder(rows: Sources['rows']) {
-  const readWord = (word: string) =>
-    findWordReading(word, rows.get(word)?.phonetic ?? '');
-  const readPhraseWord = memoize(readWord);
-
-  return function findReading(lemma: string): string | null {
-    const words = lemma.split(/[ -]/);
-    if (words.length === 1) {
-      return readWord(lemma);
-    }
-    const readings = words.map(word =>
-      word === 'a' ? 'ə' : readPhraseWord(word),
-    );
-    return readings.every(Boolean) ? readings.join(' ') : null;
-  };
-}
-
 function buildEntry(
   lemma: string,
   row: EcdictRow,
@@ -129,7 +111,7 @@ function buildEntry(
   const entry: LexiconEntry = {
     lemma,
     headword: (isProperName ? nameSpelling : row.word).trim(),
-    kind: row.revision?.kind ?? classifyLemma(lemma, wordNet),
+    kind: classifyLemma(lemma, wordNet),
     reading,
     sensesZh: orderChineseSenses(translation.senses, senses),
     sensesEn: definitionEn
@@ -149,7 +131,9 @@ function buildEntry(
 /** Yields an entry for each headword of ECDICT and WordNet that has a sense. */
 export function* buildEntries(sources: Sources): Generator<BuiltEntry> {
   const {rows, wordNet, baseForms} = sources;
-  const findReading = createReadingFinder(rows);
+  const findReading = createReadingFinder(word =>
+    findWordReading(word, rows.get(word)?.phonetic ?? ''),
+  );
   const lemmas = [
     ...rows.keys(),
     ...[...wordNet.sensesByLemma.keys()].filter(lemma => !rows.has(lemma)),

@@ -165,9 +165,6 @@ export function createGlossAligner(
     const allScores = built.senses.map(({synset}) =>
       scoreGlosses(built, synset),
     );
-    return allScores.map(
-      (scores, index) =>
-        built.senses[index]?.meaningZh ?? selectGlosses(scores, allScores),
-    );
+    return allScores.map(scores => selectGlosses(scores, allScores));
   };
 }

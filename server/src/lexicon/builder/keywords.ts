@@ -1,5 +1,5 @@
 import {memoize} from '../memoize';
-import {getFrequencyRank} from './ecdict';
+import type {EntryAttributes} from '../types';
 import type {Sources} from './entries';
 import type {SourceSynset} from './wordNet';
 
@@ -21,21 +21,30 @@ export function listLinkedSynsets(
 
 export type KeywordExtractor = (text: string) => string[];
 
+interface Vocabulary {
+  findBaseForms(form: string): string[];
+  findEntry(
+    lemma: string,
+  ): Pick<EntryAttributes, 'frequencyRank' | 'isInWordNet'> | null;
+}
+
 /** Returns a function that lists the base forms of a text's content words. */
-export function createKeywordExtractor(sources: Sources): KeywordExtractor {
+export function createKeywordExtractor({
+  findBaseForms,
+  findEntry,
+}: Vocabulary): KeywordExtractor {
   const getWordKeywords = memoize(listWordKeywords);
 
   function listWordKeywords(word: string): string[] {
-    const lemmas = [word, ...(sources.baseForms.get(word)?.slice(0, 1) ?? [])];
+    const lemmas = [word, ...findBaseForms(word).slice(0, 1)];
     const isStopWord = lemmas.some(
       lemma =>
         DEFINITION_FILLERS.has(lemma) ||
-        (getFrequencyRank(sources.rows.get(lemma)) ?? Infinity) <
-          MIN_KEYWORD_RANK,
+        (findEntry(lemma)?.frequencyRank ?? Infinity) < MIN_KEYWORD_RANK,
     );
     return isStopWord
       ? []
-      : lemmas.filter(lemma => sources.wordNet.sensesByLemma.has(lemma));
+      : lemmas.filter(lemma => findEntry(lemma)?.isInWordNet);
   }
 
   return text => {

@@ -1,7 +1,7 @@
 import {encodeEntryRow} from '@phrasetrail/corpus';
 
 import type {Database} from '../../database/database';
-import type {LexiconEntry} from '../types';
+import type {LexiconEntry, Synset} from '../types';
 import type {BuiltEntry, Sources} from './entries';
 import {createGlossAligner} from './glossAlignment';
 import {type KeywordExtractor, listLinkedSynsets} from './keywords';
@@ -16,7 +16,7 @@ export const LEXICON_SCHEMA = `
   CREATE TABLE entries (
     ${ENTRY_COLUMNS}, frequency_rank INTEGER, exam_tags TEXT,
     collins_stars INTEGER, is_oxford_core INTEGER, is_in_wordnet INTEGER,
-    is_proper_name INTEGER, is_technical INTEGER
+    is_proper_name INTEGER, is_technical INTEGER, is_core INTEGER
   ) WITHOUT ROWID;
   CREATE INDEX multi_word_entries ON entries (lemma, kind, is_in_wordnet)
     WHERE kind != 'word' AND is_proper_name = 0 AND is_technical = 0;
@@ -34,9 +34,22 @@ export const LEXICON_SCHEMA = `
 
 const MAX_RELATED_KEYWORDS = 60;
 
-export function insertEntry(database: Database, entry: LexiconEntry): void {
+interface SenseRecord {
+  lemma: string;
+  position: number;
+  synsetId: number;
+  tagCount: number;
+  meaningZh: string | null;
+}
+
+/** Replaces any entry with the same lemma. `isCore` includes it in the phone's subset. */
+export function insertEntry(
+  database: Database,
+  entry: LexiconEntry,
+  isCore: boolean,
+): void {
   database.modify(
-    'INSERT INTO entries VALUES (?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?)',
+    'REPLACE INTO entries VALUES (?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?)',
     [
       ...Object.values(encodeEntryRow(entry)),
       entry.frequencyRank,
@@ -46,8 +59,34 @@ export function insertEntry(database: Database, entry: LexiconEntry): void {
       Number(entry.isInWordNet),
       Number(entry.isProperName),
       Number(entry.isTechnical),
+      Number(isCore),
     ],
   );
+}
+
+export function insertSynset(
+  database: Database,
+  id: number,
+  synset: Synset,
+): void {
+  database.modify('INSERT INTO synsets VALUES (?, ?, ?, ?, ?, ?)', [
+    id,
+    synset.partOfSpeech,
+    synset.lemmas.join('\t'),
+    synset.definition,
+    synset.keywords,
+    synset.relatedKeywords,
+  ]);
+}
+
+export function insertSense(database: Database, sense: SenseRecord): void {
+  database.modify('INSERT INTO senses VALUES (?, ?, ?, ?, ?)', [
+    sense.lemma,
+    sense.position,
+    sense.synsetId,
+    sense.tagCount,
+    sense.meaningZh,
+  ]);
 }
 
 export function insertInflections(database: Database, sources: Sources): void {
@@ -89,14 +128,13 @@ export function insertSynsets(
     const relatedKeywords = listLinkedSynsets(linkedIds, sources)
       .flatMap(({id}) => keywordsById.get(id) ?? [])
       .filter(keyword => !keywords.includes(keyword));
-    database.modify('INSERT INTO synsets VALUES (?, ?, ?, ?, ?, ?)', [
-      synset.id,
-      synset.partOfSpeech,
-      synset.lemmas.join('\t'),
-      synset.definition,
-      keywords.join('\t'),
-      [...new Set(relatedKeywords)].slice(0, MAX_RELATED_KEYWORDS).join('\t'),
-    ]);
+    insertSynset(database, synset.id, {
+      ...synset,
+      keywords: keywords.join('\t'),
+      relatedKeywords: [...new Set(relatedKeywords)]
+        .slice(0, MAX_RELATED_KEYWORDS)
+        .join('\t'),
+    });
   }
 }
 
@@ -110,13 +148,14 @@ export function insertSenses(
   for (const [lemma, built] of entries) {
     const meanings = alignGlosses(built);
     for (const [position, {synset, tagCount}] of built.senses.entries()) {
-      database.modify('INSERT INTO senses VALUES (?, ?, ?, ?, ?)', [
+      const meaningZh = meanings[position] ?? null;
+      insertSense(database, {
         lemma,
         position,
-        synset.id,
+        synsetId: synset.id,
         tagCount,
-        meanings[position] ?? null,
-      ]);
+        meaningZh,
+      });
     }
   }
 }

@@ -1,5 +1,7 @@
 import {dictionary} from 'cmu-pronouncing-dictionary';
 
+import {memoize} from '../memoize';
+
 /** A phone with a stress digit overrides the phone alone. Others are their lowercase. */
 const IPA_BY_PHONE = new Map(
   `AA:ɑː AE:æ AH:ʌ AH0:ə AO:ɔː AW:aʊ AY:aɪ EH:e ER:ɜːr ER0:ər EY:eɪ IH:ɪ IY:iː
@@ -80,4 +82,20 @@ export function findWordReading(word: string, phonetic: string): string | null {
     );
   }
   return variants[0] ?? reference;
+}
+
+/** Returns a function that joins the readings of a lemma's words, if all have one. */
+export function createReadingFinder(readWord: (word: string) => string | null) {
+  const readPhraseWord = memoize(readWord);
+
+  return function findReading(lemma: string): string | null {
+    const words = lemma.split(/[ -]/);
+    if (words.length === 1) {
+      return readWord(lemma);
+    }
+    const readings = words.map(word =>
+      word === 'a' ? 'ə' : readPhraseWord(word),
+    );
+    return readings.every(Boolean) ? readings.join(' ') : null;
+  };
 }

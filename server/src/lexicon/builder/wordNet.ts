@@ -23,8 +23,6 @@ export interface SourceSense {
   word: string;
   senseNumber: number;
   tagCount: number;
-  /** Present on the project's own senses, which need no alignment. */
-  meaningZh?: string;
 }
 
 export interface WordNet {
