@@ -1,10 +1,18 @@
+import {join} from 'node:path';
+import {pathToFileURL} from 'node:url';
 import {MessageChannel} from 'node:worker_threads';
 
 import type {Logger} from 'pino';
 import {Piscina} from 'piscina';
 
+import {SERVER_DIRECTORY} from '../paths';
 import type {JobFunctions, RunInWorker} from './types';
 import type {WorkerTask} from './workerTask';
+
+const TYPESCRIPT_EXEC_ARGV = [
+  '--import=tsx',
+  `--import=${pathToFileURL(join(SERVER_DIRECTORY, 'scripts/registerTsxHooks.js'))}`,
+];
 
 export interface WorkerPoolOptions {
   logger: Logger;
@@ -44,7 +52,7 @@ export function createWorkerPool<Functions extends JobFunctions>({
     if (piscina === null) {
       piscina = new Piscina({
         filename: entryPointPath,
-        execArgv: entryPointPath.endsWith('.ts') ? ['--import', 'tsx'] : [],
+        execArgv: entryPointPath.endsWith('.ts') ? TYPESCRIPT_EXEC_ARGV : [],
         workerData,
         minThreads: threadCount,
         maxThreads: threadCount,

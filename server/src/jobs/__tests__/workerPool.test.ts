@@ -42,8 +42,21 @@ test('rejects a task that reports no progress', async () => {
   });
 });
 
-test('rejects every task when the worker cannot initialize', async () => {
-  pool = createPool({entryPointPath: join(SERVER_DIRECTORY, 'missing.js')});
-  await expect(pool.run('returnInput', 1, signal)).rejects.toThrow('worker');
-  await expect(pool.run('returnInput', 2, signal)).rejects.toThrow('worker');
+describe('when the worker cannot initialize', () => {
+  beforeEach(() => {
+    pool = createPool({
+      entryPointPath: join(SERVER_DIRECTORY, 'dev/testing/failingWorker.ts'),
+    });
+  });
+
+  test('rejects with the error that the entry point throws', async () => {
+    await expect(pool.run('returnInput', 1, signal)).rejects.toThrow(
+      'Worker initialization failed',
+    );
+  });
+
+  test('rejects every task', async () => {
+    await expect(pool.run('returnInput', 1, signal)).rejects.toThrow(/worker/i);
+    await expect(pool.run('returnInput', 2, signal)).rejects.toThrow(/worker/i);
+  });
 });
