@@ -2,6 +2,8 @@ import {join} from 'node:path';
 
 import {defineConfig} from 'vite';
 
+import {createPdfjsPlugin} from './pdf/pdfjsPlugin.mts';
+import {createPublicUrlProxyPlugin} from './publicUrls/proxyPlugin.mts';
 import {
   APP_SOURCE,
   createWorkletsPlugin,
@@ -30,7 +32,11 @@ export default defineConfig(({mode}) => {
     appType: 'mpa',
     clearScreen: false,
     define,
-    plugins: [createWorkletsPlugin([APP_SOURCE, LIBRARY_SOURCE])],
+    plugins: [
+      createWorkletsPlugin([APP_SOURCE, LIBRARY_SOURCE]),
+      createPdfjsPlugin(),
+      createPublicUrlProxyPlugin(),
+    ],
     resolve: {
       extensions: EXTENSIONS,
       alias: [

@@ -1,6 +1,6 @@
 import type {TransferRequest} from '@core/platform';
 
-interface WritableFile {
+export interface WritableFile {
   write(chunk: Uint8Array<ArrayBuffer>): Promise<unknown>;
   close(): Promise<void>;
 }
@@ -10,6 +10,24 @@ function getTotalBytes({headers}: Response): number | null {
   return headers.has('Content-Length') && !headers.has('Content-Encoding')
     ? Number(headers.get('Content-Length'))
     : null;
+}
+
+/** Closes `file`, also after a failure. */
+export async function writeResponseBody(
+  response: Response,
+  file: WritableFile,
+  onProgress: (receivedBytes: number) => void,
+): Promise<void> {
+  let receivedBytes = 0;
+  try {
+    for await (const chunk of response.body ?? []) {
+      await file.write(chunk);
+      receivedBytes += chunk.byteLength;
+      onProgress(receivedBytes);
+    }
+  } finally {
+    await file.close();
+  }
 }
 
 /**
@@ -27,16 +45,8 @@ export async function downloadFile(
   }
 
   const totalBytes = getTotalBytes(response);
-  const file = await openFile(path);
-  let receivedBytes = 0;
-  try {
-    for await (const chunk of response.body ?? []) {
-      await file.write(chunk);
-      receivedBytes += chunk.byteLength;
-      onProgress?.(receivedBytes, totalBytes);
-    }
-  } finally {
-    await file.close();
-  }
+  await writeResponseBody(response, await openFile(path), receivedBytes =>
+    onProgress?.(receivedBytes, totalBytes),
+  );
   return {statusCode: response.status};
 }

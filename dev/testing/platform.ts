@@ -6,6 +6,7 @@ import type {Platform} from '@core/platform';
 
 import {createNodeDatabaseDriver} from '../node/databaseDriver';
 import {createNodeFileStore} from '../node/fileStore';
+import {createNodePublicDownload} from '../node/publicDownload';
 import {encodeGzipBody} from '../shared/encodeGzipBody';
 import {createFakeVideo} from './fakeVideo';
 import {
@@ -59,6 +60,8 @@ export function createTestPlatform<Overrides extends Partial<Platform> = {}>(
     clipboard: createMemoryClipboard(),
     Video: createFakeVideo(),
     WebView: () => null,
+    PdfView: () => null,
+    downloadPublicUrl: createNodePublicDownload(documentDirectory),
     encodeGzipBody,
     getLanguageTags: () => ['en-US'],
   } satisfies Platform;

@@ -10,8 +10,10 @@ import {databaseDriver} from './databaseDriver';
 import {filePicker} from './filePicker';
 import {fileStore} from './fileStore';
 import {haptics} from './haptics';
+import {NativePdfView} from './NativePdfView';
 import {NativeVideo} from './NativeVideo';
 import {NativeWebView} from './NativeWebView';
+import {downloadPublicUrl} from './publicDownload';
 import {secureStorage} from './secureStorage';
 import {createSpeechSynthesizer} from './speechSynthesizer';
 
@@ -32,6 +34,8 @@ export function createNativePlatform(): Platform {
     },
     Video: NativeVideo,
     WebView: NativeWebView,
+    PdfView: NativePdfView,
+    downloadPublicUrl,
     getLanguageTags: () => getLocales().map(locale => locale.languageTag),
     // React Native gzips a string body itself when Content-Encoding is gzip.
     encodeGzipBody: text => text,

@@ -3,6 +3,8 @@ import type {Platform} from '@core/platform';
 import {encodeGzipBody} from '../../shared/encodeGzipBody';
 import {filePicker} from '../files/filePicker';
 import {fileStore} from '../files/fileStore';
+import {CanvasPdfView} from '../pdf/CanvasPdfView';
+import {downloadPublicUrl} from '../publicUrls/downloadPublicUrl';
 import {createDatabaseDriver} from '../sqlite/databaseDriver';
 import {
   clipboard,
@@ -28,6 +30,8 @@ export function createPreviewPlatform(): Platform {
     clipboard,
     Video: HtmlVideo,
     WebView: IframeWebView,
+    PdfView: CanvasPdfView,
+    downloadPublicUrl,
     encodeGzipBody,
     getLanguageTags: () => [...navigator.languages],
   };

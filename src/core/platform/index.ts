@@ -9,12 +9,16 @@ import type {
   SpeechSynthesizer,
 } from './device';
 import type {FilePicker, FileStore} from './files';
+import type {PdfViewProps} from './pdfView';
+import type {DownloadPublicUrl} from './publicDownload';
 import type {VideoProps} from './video';
 import type {WebViewProps} from './webView';
 
 export type * from './database';
 export type * from './device';
 export type * from './files';
+export type * from './pdfView';
+export type * from './publicDownload';
 export type * from './video';
 export type * from './webView';
 
@@ -26,7 +30,7 @@ export interface Platform {
   filePicker: FilePicker;
   /** AsyncStorage: settings and the request queue. */
   storage: KeyValueStore;
-  /** The keychain: tokens. */
+  /** The keychain: tokens and PDF passwords. */
   secureStorage: KeyValueStore;
   connectivity: Connectivity;
   speech: SpeechSynthesizer;
@@ -34,6 +38,8 @@ export interface Platform {
   clipboard: Clipboard;
   Video: ComponentType<VideoProps>;
   WebView: ComponentType<WebViewProps>;
+  PdfView: ComponentType<PdfViewProps>;
+  downloadPublicUrl: DownloadPublicUrl;
   /** Returns the phone's BCP 47 language tags in order of preference. */
   getLanguageTags(): string[];
   /** Returns the body to give XMLHttpRequest for `text` under `Content-Encoding: gzip`. */

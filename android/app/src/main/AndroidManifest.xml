@@ -7,8 +7,9 @@
     <uses-permission android:name="android.permission.INTERNET" />
     <uses-permission android:name="android.permission.VIBRATE" />
 
-    <!-- NetInfo, the keychain and react-native-fs declare these for features that the app does not use. -->
+    <!-- NetInfo, the keychain, react-native-fs and blob-util declare these for features that the app does not use. -->
     <uses-permission android:name="android.permission.ACCESS_WIFI_STATE" tools:node="remove" />
+    <uses-permission android:name="android.permission.DOWNLOAD_WITHOUT_NOTIFICATION" tools:node="remove" />
     <uses-permission android:name="android.permission.USE_BIOMETRIC" tools:node="remove" />
     <uses-permission android:name="android.permission.USE_FINGERPRINT" tools:node="remove" />
     <uses-permission android:name="android.permission.READ_EXTERNAL_STORAGE" tools:node="remove" />
@@ -21,7 +22,7 @@
         </intent>
     </queries>
 
-    <!-- The React Native Gradle plugin sets usesCleartextTraffic to true for debug builds only. -->
+    <!-- A learner's link can name any plain HTTP host. A release build fails unless the API's URL is HTTPS. -->
     <application
         android:name=".MainApplication"
         android:label="@string/app_name"
@@ -29,7 +30,9 @@
         android:allowBackup="false"
         android:dataExtractionRules="@xml/data_extraction_rules"
         android:theme="@style/AppTheme"
-        android:usesCleartextTraffic="${usesCleartextTraffic}">
+        android:usesCleartextTraffic="true">
+        <!-- blob-util declares this provider of all files, and the app shares none through it. -->
+        <provider android:name="com.ReactNativeBlobUtil.Utils.FileProvider" tools:node="remove" />
         <activity
             android:name=".MainActivity"
             android:configChanges="keyboard|keyboardHidden|orientation|screenLayout|screenSize|smallestScreenSize|uiMode"
