@@ -40,6 +40,11 @@ export {
 
 // Reading
 export {
+  MAX_SENTENCE_SEARCH_LENGTH,
+  searchSentences,
+  type SentenceMatch,
+} from './reading/search';
+export {
   getSentence,
   listSectionSentences,
   type Mark,

@@ -1,3 +1,4 @@
+import type {Span} from '@phrasetrail/corpus';
 import {
   type NavigatorScreenParams,
   StackActions,
@@ -27,8 +28,12 @@ export type StackRoutes = {
     phraseId?: string;
     /** The result of `ReaderContents`. */
     selectedSectionIndex?: number;
+    /** This and `searchText` are the result of `ReaderSearch`. */
+    selectedMatch?: {sentenceIndex: number; span: Span};
+    searchText?: string;
   };
   ReaderContents: {sourceId: string; currentSectionIndex: number};
+  ReaderSearch: {sourceId: string; searchText?: string};
   WordDetail: {phraseId: string};
   EditPhrase: {phraseId: string};
   ReviewSession: undefined;

@@ -11,6 +11,9 @@ import type {KeyValueStore} from '@core/platform';
 
 const STORAGE_KEY = 'settings';
 
+export const READING_THEMES = ['original', 'plain', 'sepia', 'green'] as const;
+export type ReadingTheme = (typeof READING_THEMES)[number];
+
 /** The settings that follow the account to its other devices. */
 export type StudySettings = Required<ApiSchemas['SettingsUpdate']>;
 
@@ -24,6 +27,7 @@ export interface DeviceSettings {
   readerFontSize: number;
   /** A multiple of the font size. */
   readerLineHeight: number;
+  readerTheme: ReadingTheme;
 }
 
 export type SettingValues = StudySettings & DeviceSettings;
@@ -43,6 +47,7 @@ const DEFAULT_DEVICE_SETTINGS: DeviceSettings = {
   playbackRate: 1,
   readerFontSize: 19,
   readerLineHeight: 1.7,
+  readerTheme: 'original',
 };
 
 export interface Settings {

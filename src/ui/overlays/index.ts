@@ -1,6 +1,6 @@
 export {Dialog} from './Dialog';
 export {ChoiceSheet, type MenuItem, MenuList, MenuSheet} from './MenuSheet';
-export {OverlayHost} from './Overlay';
+export {Overlay, OverlayHost} from './Overlay';
 export {Sheet, useCloseSheet} from './Sheet';
 export {showSnackbar, SnackbarHost} from './Snackbar';
 export {UnsavedChangesGuard} from './UnsavedChangesGuard';

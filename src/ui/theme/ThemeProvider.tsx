@@ -1,11 +1,13 @@
 import {createContext, type PropsWithChildren, use, useMemo} from 'react';
 import {create, type TailwindFn} from 'twrnc';
 
+import type {ReadingTheme} from '@core/settings';
+
 import {
-  COLORS,
   type Colors,
   type ColorScheme,
   createTailwindConfig,
+  getColors,
 } from './tailwindConfig';
 
 export interface Theme {
@@ -19,16 +21,13 @@ const ThemeContext = createContext<Theme | null>(null);
 
 export function ThemeProvider({
   colorScheme,
+  readingTheme = 'original',
   children,
-}: PropsWithChildren<{colorScheme: ColorScheme}>) {
-  const theme = useMemo(
-    () => ({
-      colorScheme,
-      colors: COLORS[colorScheme],
-      tw: create(createTailwindConfig(colorScheme)),
-    }),
-    [colorScheme],
-  );
+}: PropsWithChildren<{colorScheme: ColorScheme; readingTheme?: ReadingTheme}>) {
+  const theme = useMemo(() => {
+    const colors = getColors(colorScheme, readingTheme);
+    return {colorScheme, colors, tw: create(createTailwindConfig(colors))};
+  }, [colorScheme, readingTheme]);
   return <ThemeContext value={theme}>{children}</ThemeContext>;
 }
 

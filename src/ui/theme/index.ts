@@ -1,3 +1,8 @@
-export type {ColorName, Colors, ColorScheme} from './tailwindConfig';
+export {
+  type ColorName,
+  type Colors,
+  type ColorScheme,
+  getColors,
+} from './tailwindConfig';
 export {ThemeProvider, useTheme} from './ThemeProvider';
 export {type Tone, TONES} from './tones';

@@ -1,5 +1,7 @@
 import type {TwConfig} from 'twrnc';
 
+import type {ReadingTheme} from '@core/settings';
+
 /** Colors that are the same in both themes. */
 const FIXED_COLORS = {
   transparent: 'transparent',
@@ -60,14 +62,50 @@ const DARK_COLORS: Colors = {
   highlight: '#6b5a12',
 };
 
-export const COLORS = {light: LIGHT_COLORS, dark: DARK_COLORS};
+const COLORS = {light: LIGHT_COLORS, dark: DARK_COLORS};
 export type ColorScheme = keyof typeof COLORS;
 
+const READING_COLORS: Record<
+  ReadingTheme,
+  Record<ColorScheme, Partial<Colors>>
+> = {
+  original: {light: {}, dark: {}},
+  plain: {
+    light: {background: '#ffffff', 'surface-muted': '#eff0f0'},
+    dark: {background: '#000000', 'surface-muted': '#262626', text: '#e0e0e0'},
+  },
+  sepia: {
+    light: {
+      background: '#f4e8cf',
+      'surface-muted': '#e7d8b8',
+      text: '#3b2e1c',
+      'text-muted': '#665741',
+    },
+    dark: {background: '#211a12', 'surface-muted': '#3a2f22', text: '#eee0c8'},
+  },
+  green: {
+    light: {
+      background: '#dcecd9',
+      'surface-muted': '#c9dec6',
+      text: '#1b2b1e',
+      'text-muted': '#4b5e50',
+    },
+    dark: {background: '#101d17', 'surface-muted': '#21362c', text: '#d9e9db'},
+  },
+};
+
+export function getColors(
+  colorScheme: ColorScheme,
+  readingTheme: ReadingTheme,
+): Colors {
+  return {...COLORS[colorScheme], ...READING_COLORS[readingTheme][colorScheme]};
+}
+
 /** Spacing is Tailwind's default scale: one step is 4 pt. */
-export function createTailwindConfig(colorScheme: ColorScheme): TwConfig {
+export function createTailwindConfig(colors: Colors): TwConfig {
   return {
     theme: {
-      colors: COLORS[colorScheme],
+      colors,
       borderRadius: {
         none: '0px',
         sm: '8px',

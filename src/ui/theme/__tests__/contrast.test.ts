@@ -1,4 +1,6 @@
-import {COLORS} from '../tailwindConfig';
+import {READING_THEMES} from '@core/settings';
+
+import {getColors} from '../tailwindConfig';
 import {TONES} from '../tones';
 
 const SURFACES = ['background', 'surface', 'surface-muted'];
@@ -34,7 +36,13 @@ function getContrastRatio(...hexColors) {
   return (Math.max(...luminances) + 0.05) / (Math.min(...luminances) + 0.05);
 }
 
-describe.each(Object.entries(COLORS))('the %s theme', (_name, colors) => {
+const THEMES = ['light', 'dark'].flatMap(colorScheme =>
+  READING_THEMES.map(readingTheme => [colorScheme, readingTheme]),
+);
+
+describe.each(THEMES)('the %s %s theme', (colorScheme, readingTheme) => {
+  const colors = getColors(colorScheme, readingTheme);
+
   test.each(COLOR_PAIRS)('%s on %s meets WCAG AA', (text, background) => {
     expect(
       getContrastRatio(colors[text], colors[background]),
