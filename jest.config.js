@@ -5,6 +5,7 @@ const ES_MODULE_PACKAGES = [
   '@exodus/bytes',
   '@gorhom',
   '@shopify/flash-list',
+  'htmlparser2',
   'jschardet',
   'lucide-react-native',
   'uuid',

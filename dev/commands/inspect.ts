@@ -1,27 +1,65 @@
-import {readFile} from 'node:fs/promises';
+import {copyFile, mkdtemp, rm} from 'node:fs/promises';
+import {tmpdir} from 'node:os';
 import path from 'node:path';
 
-import {ImportError, parseFile} from '@core/formats';
+import {
+  createEpubFormat,
+  detectFormat,
+  ImportError,
+  type ParsedDocument,
+  parseFile,
+  removeExtension,
+} from '@core/formats';
+
+import {createNodeArchiveReader} from '../node/archiveReader';
+import {createNodeFileStore} from '../node/fileStore';
+
+const INPUT = {filePath: 'input', directory: 'source'};
+
+async function parseInput(
+  documentDirectory: string,
+  fileName: string,
+): Promise<ParsedDocument> {
+  const files = createNodeFileStore(documentDirectory);
+  const archives = createNodeArchiveReader(documentDirectory);
+  const formats = [createEpubFormat({files, archives})];
+  const format = await detectFormat({files, formats}, INPUT.filePath, fileName);
+  if (!format?.loadDocument) {
+    return parseFile(fileName, await files.readBytes(INPUT.filePath));
+  }
+  const {title} = await format.prepare(INPUT);
+  const document = await format.loadDocument(INPUT);
+  return {...document, title: title ?? removeExtension(fileName)};
+}
 
 async function inspectFile(filePath: string | undefined) {
   if (!filePath) {
     throw new Error('Usage: npm run -s inspect -- FILE');
   }
-  // npm runs scripts in the project root, and INIT_CWD is the caller's directory.
-  const bytes = await readFile(
-    path.resolve(process.env.INIT_CWD ?? '', filePath),
-  );
-  const {title, sentences} = await parseFile(path.basename(filePath), bytes);
-  return {
-    title,
-    sentences: sentences.map(({text, translation, startMs, endMs, page}) => ({
-      text,
-      translation,
-      startMs,
-      endMs,
-      page,
-    })),
-  };
+  const directory = await mkdtemp(path.join(tmpdir(), 'phrasetrail-inspect-'));
+  try {
+    // npm runs scripts in the project root, and INIT_CWD is the caller's directory.
+    await copyFile(
+      path.resolve(process.env.INIT_CWD ?? '', filePath),
+      path.join(directory, INPUT.filePath),
+    );
+    const {title, sentences} = await parseInput(
+      directory,
+      path.basename(filePath),
+    );
+    return {
+      title,
+      sentences: sentences.map(({text, translation, startMs, endMs, page}) => ({
+        text,
+        translation,
+        startMs,
+        endMs,
+        page,
+      })),
+    };
+  } finally {
+    await rm(directory, {recursive: true, force: true});
+  }
 }
 
 function printJson(value: unknown): void {

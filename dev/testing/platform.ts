@@ -4,6 +4,7 @@ import {join} from 'node:path';
 
 import type {Platform} from '@core/platform';
 
+import {createNodeArchiveReader} from '../node/archiveReader';
 import {createNodeDatabaseDriver} from '../node/databaseDriver';
 import {createNodeFileStore} from '../node/fileStore';
 import {createNodePublicDownload} from '../node/publicDownload';
@@ -51,6 +52,7 @@ export function createTestPlatform<Overrides extends Partial<Platform> = {}>(
     apiBaseUrl: 'unreachable://api',
     databases: createNodeDatabaseDriver(documentDirectory),
     files: createNodeFileStore(documentDirectory),
+    archives: createNodeArchiveReader(documentDirectory),
     filePicker: createFakeFilePicker(documentDirectory),
     storage: createMemoryKeyValueStore(),
     secureStorage: createMemoryKeyValueStore(),

@@ -5,6 +5,7 @@ import {getLocales} from 'react-native-localize';
 import type {Platform} from '@core/platform';
 
 import {getApiBaseUrl} from './apiBaseUrl';
+import {archiveReader} from './archiveReader';
 import {createConnectivity} from './connectivity';
 import {databaseDriver} from './databaseDriver';
 import {filePicker} from './filePicker';
@@ -22,6 +23,7 @@ export function createNativePlatform(): Platform {
     apiBaseUrl: getApiBaseUrl(),
     databases: databaseDriver,
     files: fileStore,
+    archives: archiveReader,
     filePicker,
     storage: createAsyncStorage('phrasetrail'),
     secureStorage,

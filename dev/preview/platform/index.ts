@@ -1,8 +1,10 @@
 import type {Platform} from '@core/platform';
 
+import {createArchiveReader} from '../../shared/archiveReader';
 import {encodeGzipBody} from '../../shared/encodeGzipBody';
 import {filePicker} from '../files/filePicker';
 import {fileStore} from '../files/fileStore';
+import {getFile, openWritableFile} from '../files/opfs';
 import {CanvasPdfView} from '../pdf/CanvasPdfView';
 import {downloadPublicUrl} from '../publicUrls/downloadPublicUrl';
 import {createDatabaseDriver} from '../sqlite/databaseDriver';
@@ -21,6 +23,7 @@ export function createPreviewPlatform(): Platform {
     apiBaseUrl: `${location.origin}/api`,
     databases: createDatabaseDriver(),
     files: fileStore,
+    archives: createArchiveReader({openBlob: getFile, openWritableFile}),
     filePicker,
     storage: createLocalStorageStore('storage'),
     secureStorage: createLocalStorageStore('keychain'),

@@ -9,6 +9,14 @@ export type ImportErrorCode =
   | 'unknownEncoding'
   /** The extension or the content belongs to a format that has no parser. */
   | 'unsupportedFormat'
+  /** The file is incomplete, or its structure is invalid. */
+  | 'damaged'
+  /** The book's content is encrypted. */
+  | 'drmProtected'
+  /** The book has only images. */
+  | 'noText'
+  /** The unpacked book exceeds a limit on its size or its number of files. */
+  | 'archiveTooLarge'
   /** The input exceeds `MAX_TEXT_BYTES`. */
   | 'tooLarge'
   /** The file exceeds `MAX_FILE_BYTES`. */

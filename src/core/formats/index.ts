@@ -1,4 +1,5 @@
 export {decodeText} from './decodeText';
+export * from './epub/epubFormat';
 export {getExtension, removeExtension} from './fileName';
 export {ImportError, type ImportErrorCode} from './importError';
 export {assertTextSize, MAX_TEXT_BYTES} from './limits';

@@ -1,7 +1,11 @@
 import type {SourceRecord, SourceType} from '@phrasetrail/corpus';
 
+import type {FileStore} from '@core/platform';
+
 import {getExtension} from './fileName';
 import type {ParsedDocument} from './parsedDocument';
+
+const HEADER_LENGTH = 1024;
 
 /** Both paths are FileStore paths. */
 export interface FormatInput {
@@ -38,6 +42,21 @@ export function findFormatByName(
   fileName: string,
 ): SourceFormat | undefined {
   return formats.find(format => format.extension === getExtension(fileName));
+}
+
+export async function detectFormat(
+  {files, formats}: {files: FileStore; formats: readonly SourceFormat[]},
+  filePath: string,
+  fileName: string,
+): Promise<SourceFormat | undefined> {
+  const header = String.fromCharCode(
+    ...(await files.readBytes(filePath, {offset: 0, length: HEADER_LENGTH})),
+  );
+  // The format of the extension can name the cause if the header is damaged.
+  return (
+    formats.find(format => format.matches(header)) ??
+    findFormatByName(formats, fileName)
+  );
 }
 
 export function isParsedOnServer(

@@ -1,10 +1,11 @@
 import type {Platform} from '@core/platform';
 
+import {createEpubFormat} from './epub/epubFormat';
 import type {SourceFormat} from './sourceFormat';
 
 /** The first format that matches a file reads it. A file that has no format is plain text. */
 export function createSourceFormats(
-  _platform: Pick<Platform, 'files'>,
+  platform: Pick<Platform, 'archives' | 'files'>,
 ): SourceFormat[] {
-  return [];
+  return [createEpubFormat(platform)];
 }

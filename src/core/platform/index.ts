@@ -1,5 +1,6 @@
 import type {ComponentType} from 'react';
 
+import type {ArchiveReader} from './archives';
 import type {DatabaseDriver} from './database';
 import type {
   Clipboard,
@@ -14,6 +15,7 @@ import type {DownloadPublicUrl} from './publicDownload';
 import type {VideoProps} from './video';
 import type {WebViewProps} from './webView';
 
+export * from './archives';
 export type * from './database';
 export type * from './device';
 export type * from './files';
@@ -27,6 +29,7 @@ export interface Platform {
   apiBaseUrl: string;
   databases: DatabaseDriver;
   files: FileStore;
+  archives: ArchiveReader;
   filePicker: FilePicker;
   /** AsyncStorage: settings and the request queue. */
   storage: KeyValueStore;

@@ -1,0 +1,51 @@
+import type {FileStore, Platform} from '@core/platform';
+
+import type {SourceFormat} from '../sourceFormat';
+import {hasNarration} from './audio/overlays';
+import {createBookFiles} from './bookFiles';
+import {findCoverPath} from './cover';
+import {type EpubPackage, readPackage} from './epubPackage';
+import {parseEpub} from './parseEpub';
+import {assertNoDrm, unpackEpub} from './unpackEpub';
+
+const ZIP_SIGNATURE = 'PK\x03\x04';
+
+/** Returns the directory that holds the unpacked book of a Source. */
+export function getBookDirectory(sourceDirectory: string): string {
+  return `${sourceDirectory}/book`;
+}
+
+export function readEpubPackage(
+  files: FileStore,
+  bookDirectory: string,
+): Promise<EpubPackage> {
+  return readPackage(createBookFiles(files, bookDirectory));
+}
+
+export function createEpubFormat(
+  platform: Pick<Platform, 'archives' | 'files'>,
+): SourceFormat {
+  const {files} = platform;
+  return {
+    extension: 'epub',
+    // Many books do not store `mimetype` first, as the standard requires.
+    matches: header => header.startsWith(ZIP_SIGNATURE),
+    async prepare({filePath, directory: sourceDirectory, signal}) {
+      const directory = getBookDirectory(sourceDirectory);
+      await unpackEpub(platform, {path: filePath, directory, signal});
+      const book = createBookFiles(files, directory, signal);
+      await assertNoDrm(book);
+      const epubPackage = await readPackage(book);
+      const {title, author, spine} = epubPackage;
+      const coverPath = await findCoverPath(book, epubPackage);
+      return {
+        type: (await hasNarration(book, spine)) ? 'audiobook' : 'epub',
+        title,
+        author,
+        coverPath: coverPath && `${directory}/${coverPath}`,
+      };
+    },
+    loadDocument: ({directory, signal}) =>
+      parseEpub(createBookFiles(files, getBookDirectory(directory), signal)),
+  };
+}

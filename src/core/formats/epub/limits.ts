@@ -1,0 +1,19 @@
+import {ImportError} from '../importError';
+
+export const MAX_ENTRY_COUNT = 20_000;
+export const MAX_UNPACKED_BYTES = 3 * 1024 ** 3;
+/** Applies to the sum of the documents, style sheets and overlays that are parsed. */
+export const MAX_TOTAL_MARKUP_BYTES = 100 * 1024 ** 2;
+
+export function assertBookLimit(
+  subject: string,
+  value: number,
+  limit: number,
+): void {
+  if (value > limit) {
+    throw new ImportError(
+      'archiveTooLarge',
+      `${subject}, ${value}, exceeds the limit of ${limit}.`,
+    );
+  }
+}
