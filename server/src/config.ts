@@ -21,6 +21,7 @@ const configSchema = z
     RATE_LIMIT_MULTIPLIER: integerSchema.min(1).default(1),
     IP_RATE_LIMIT_MULTIPLIER: integerSchema.min(1).default(1),
     MAX_SOURCES_PER_USER: integerSchema.min(1).default(5000),
+    MAX_STORAGE_BYTES_PER_USER: integerSchema.default(10 * 1024 ** 3),
     LOG_LEVEL: z.enum(['info', 'warn', 'error', 'silent']).default('info'),
   })
   .transform(variables => ({
@@ -34,6 +35,7 @@ const configSchema = z
     rateLimitMultiplier: variables.RATE_LIMIT_MULTIPLIER,
     ipRateLimitMultiplier: variables.IP_RATE_LIMIT_MULTIPLIER,
     maxSourcesPerUser: variables.MAX_SOURCES_PER_USER,
+    maxStorageBytesPerUser: variables.MAX_STORAGE_BYTES_PER_USER,
     logLevel: variables.LOG_LEVEL,
   }));
 

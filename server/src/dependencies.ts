@@ -7,6 +7,7 @@ import type {Config} from './config';
 import type {Database} from './database/database';
 import {openDatabase} from './database/openDatabase';
 import {createExplainer, type Explainer} from './explanation/explainer';
+import {type ActiveUploads, createActiveUploads} from './files/activeUploads';
 import {createJobQueue, type JobQueue} from './jobs';
 import {LEXICON_DIRECTORY} from './lexicon/files';
 import {openLexicon} from './lexicon/openLexicon';
@@ -22,11 +23,14 @@ export interface Dependencies {
   lexicon: Lexicon;
   explainer: Explainer;
   jobQueue: JobQueue;
+  activeUploads: ActiveUploads;
   /** Returns the current time in Unix milliseconds. */
   getTime(): number;
 }
 
-export type DependencyOverrides = Partial<Omit<Dependencies, 'config'>>;
+export type DependencyOverrides = Partial<
+  Omit<Dependencies, 'config' | 'activeUploads'>
+>;
 
 /** Creates the real implementation of each dependency that `overrides` lacks. */
 export function createDependencies(
@@ -56,6 +60,7 @@ export function createDependencies(
     lexicon,
     explainer,
     jobQueue,
+    activeUploads: createActiveUploads(),
     getTime,
   };
 }

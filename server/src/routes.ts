@@ -1,5 +1,6 @@
 import {AUTH_ROUTES} from './auth/routes';
 import {EXPLANATION_ROUTES} from './explanation/routes';
+import {FILE_ROUTES} from './files/routes';
 import {HEALTH_ROUTES} from './health/routes';
 import type {Route} from './http/route';
 import {LEXICON_ROUTES} from './lexicon/routes';
@@ -11,6 +12,7 @@ export const ROUTES: readonly Route[] = [
   ...AUTH_ROUTES,
   ...USER_ROUTES,
   ...SYNC_ROUTES,
+  ...FILE_ROUTES,
   ...LEXICON_ROUTES,
   ...EXPLANATION_ROUTES,
 ];

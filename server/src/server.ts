@@ -5,6 +5,7 @@ import {
   type Dependencies,
   type DependencyOverrides,
 } from './dependencies';
+import {reconcileStorage} from './files/storage';
 import {type HttpServer, startHttpServer} from './http/httpServer';
 
 export interface RunningServer extends HttpServer {
@@ -22,6 +23,7 @@ export async function startServer(
   {startJobs = true, ...overrides}: ServerOptions = {},
 ): Promise<RunningServer> {
   const dependencies = createDependencies(config, overrides);
+  await reconcileStorage(dependencies);
   const httpServer = await startHttpServer(createApp(dependencies), config);
   if (startJobs) {
     dependencies.jobQueue.start();

@@ -2,12 +2,15 @@ import {once} from 'node:events';
 import {createServer, type RequestListener} from 'node:http';
 import {type AddressInfo, isIPv6} from 'node:net';
 
-import {SECOND_MS} from '../time';
+import {HOUR_MS, MINUTE_MS, SECOND_MS} from '../time';
 
 const SHUTDOWN_TIMEOUT_MS = 10 * SECOND_MS;
 const IDLE_CHECK_INTERVAL_MS = 50;
 // Longer than the 60 s after which common reverse proxies drop an idle connection.
 const KEEP_ALIVE_TIMEOUT_MS = 65 * SECOND_MS;
+// Node's default of 5 minutes would end a large upload, so inactivity is limited too.
+const REQUEST_TIMEOUT_MS = 6 * HOUR_MS;
+const INACTIVITY_TIMEOUT_MS = 2 * MINUTE_MS;
 
 export interface HttpServer {
   url: string;
@@ -20,9 +23,13 @@ export async function startHttpServer(
   {host, port}: {host: string; port: number},
 ): Promise<HttpServer> {
   const server = createServer(
-    {keepAliveTimeout: KEEP_ALIVE_TIMEOUT_MS},
+    {
+      keepAliveTimeout: KEEP_ALIVE_TIMEOUT_MS,
+      requestTimeout: REQUEST_TIMEOUT_MS,
+    },
     listener,
   );
+  server.setTimeout(INACTIVITY_TIMEOUT_MS);
   await once(server.listen(port, host), 'listening');
   const address = server.address() as AddressInfo;
 

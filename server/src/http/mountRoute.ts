@@ -21,6 +21,10 @@ function createAuthenticator(
 ): RequestHandler {
   return async (request, response: RouteResponse, next) => {
     response.locals.routePath = route.path;
+    if (route.hasBinaryBody) {
+      // Otherwise Node reads all of a refused body, to reuse the connection.
+      response.set('Connection', 'close');
+    }
     if (route.access === 'user') {
       response.locals.userId = await authenticateUser(
         dependencies,
@@ -73,9 +77,12 @@ function parseInput<Schema extends z.ZodType>(
 
 function sendFile(
   response: RouteResponse,
-  {filePath, contentType}: FileResponse,
+  {filePath, contentType, isCompressible = true}: FileResponse,
   next: NextFunction,
 ): void {
+  if (!isCompressible) {
+    response.set('Cache-Control', 'no-store, no-transform');
+  }
   // The default data directory is `.data`, and `filePath` never comes from a client.
   response.sendFile(
     filePath,
@@ -98,7 +105,10 @@ function createHandler(
       : {};
     const body = route.body && parseInput(route.body, request.body, 'body');
     const userId = response.locals.userId ?? null;
-    const result = await route.handle({params, body, userId}, dependencies);
+    const result = await route.handle(
+      {params, body, bodyStream: request, userId},
+      dependencies,
+    );
     if (route.response === 'file') {
       sendFile(response, result as FileResponse, next);
     } else {

@@ -16,6 +16,13 @@ function describeJson(schema: z.ZodType) {
   return {'application/json': {schema}};
 }
 
+function describeBody({body, hasBinaryBody}: Route) {
+  if (hasBinaryBody) {
+    return {required: true, content: BINARY_CONTENT};
+  }
+  return body && {required: true, content: describeJson(body)};
+}
+
 function describeResponses(route: Route): RouteConfig['responses'] {
   const errors = {
     ...((route.params || route.body) && {400: 'The request is invalid.'}),
@@ -58,7 +65,7 @@ export function createOpenApiDocument(routes: readonly Route[]): object {
       security: route.access === 'user' ? [{bearerToken: []}] : [],
       request: {
         params: route.params,
-        body: route.body && {required: true, content: describeJson(route.body)},
+        body: describeBody(route),
       },
       responses: describeResponses(route),
     });

@@ -1,3 +1,5 @@
+import type {IncomingMessage} from 'node:http';
+
 import type {z} from 'zod';
 
 import type {Dependencies} from '../dependencies';
@@ -5,6 +7,8 @@ import type {Dependencies} from '../dependencies';
 export interface FileResponse {
   filePath: string;
   contentType: string;
+  /** False keeps Content-Length and byte ranges exact. The default is true. */
+  isCompressible?: boolean;
 }
 
 type Access = 'public' | 'user';
@@ -33,6 +37,8 @@ export interface Route<
   body?: Body;
   /** The limit of the JSON body after decompression. The default is 64 KiB. */
   maxBodyBytes?: number;
+  /** If true, `handle` reads the body from `bodyStream` and limits its size. */
+  hasBinaryBody?: boolean;
   response: Response;
   /** Descriptions of the error statuses that `handle` throws. */
   errors?: Record<number, string>;
@@ -40,6 +46,7 @@ export interface Route<
     request: {
       params: z.output<Params>;
       body: z.output<Body>;
+      bodyStream: IncomingMessage;
       userId: RouteAccess extends 'user' ? string : null;
     },
     dependencies: Dependencies,

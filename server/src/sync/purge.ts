@@ -2,6 +2,7 @@ import {setImmediate as yieldToEventLoop} from 'node:timers/promises';
 
 import {BATCH_SIZE} from '@phrasetrail/corpus';
 
+import {deleteSourceFiles, type FileContext} from '../files/storage';
 import {replaceWithTombstone} from '../records/tombstones';
 import type {UserScope} from '../records/userScope';
 import {IS_SUGGESTION} from './suggestions';
@@ -61,8 +62,8 @@ function purgeBatch(scope: UserScope, sourceId: string): void {
   }
 }
 
-/** Removes the rows of the user's deleted Sources, also after an interrupted purge. */
-export async function purgeDeletedSources(scope: UserScope): Promise<void> {
+/** Removes the files and rows of the user's deleted Sources, also after an interrupted purge. */
+export async function purgeDeletedSources(scope: FileContext): Promise<void> {
   while (true) {
     const purge = scope.database.selectOne<{sourceId: string}>(
       'SELECT source_id AS sourceId FROM source_purges WHERE user_id = ?',
@@ -71,6 +72,7 @@ export async function purgeDeletedSources(scope: UserScope): Promise<void> {
     if (!purge) {
       return;
     }
+    await deleteSourceFiles(scope, purge.sourceId);
     scope.database.write(() => purgeBatch(scope, purge.sourceId));
     await yieldToEventLoop();
   }

@@ -9,6 +9,13 @@ import type {SyncContext} from './rules/types';
 import type {SyncRequest, SyncResponse} from './schemas';
 import {getRemainingSourceCount} from './sourceLimit';
 
+export function createSyncContext(
+  dependencies: Dependencies,
+  userId: string,
+): SyncContext {
+  return {...dependencies, userId, refusedSourceIds: [], rejectedChangeIds: []};
+}
+
 function createResponse(
   context: SyncContext,
   page: Page,
@@ -32,12 +39,7 @@ export async function exchangeChanges(
   userId: string,
   request: SyncRequest,
 ): Promise<SyncResponse> {
-  const context: SyncContext = {
-    ...dependencies,
-    userId,
-    refusedSourceIds: [],
-    rejectedChangeIds: [],
-  };
+  const context = createSyncContext(dependencies, userId);
   const initialCursor = createInitialCursor(context.database);
   const sentCursor =
     request.cursor === null ? initialCursor : decodeCursor(request.cursor);

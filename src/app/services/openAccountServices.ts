@@ -8,6 +8,7 @@ import type {
   QueuedRequests,
 } from '@core/services';
 import type {User} from '@core/session';
+import {createSourceFiles} from '@core/sourceFiles';
 
 function logError(error: unknown): void {
   console.error(error);
@@ -58,15 +59,26 @@ export async function openAccountServices(
     formats,
     getTime: Date.now,
   });
+  const sourceFiles = createSourceFiles({
+    database,
+    files,
+    formats,
+    api: userId === null ? null : api.forUser(userId),
+    connectivity: platform.connectivity,
+    onUploaded: account.syncEngine.syncNow,
+    onError: logError,
+  });
   const resumedWork = resumeInterruptedWork(database, files, importer).catch(
     logError,
   );
   return {
     ...account,
     importer,
+    sourceFiles,
     async close() {
       await resumedWork;
       await importer.close();
+      await sourceFiles.close();
       await account.close();
     },
   };

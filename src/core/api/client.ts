@@ -1,5 +1,5 @@
 import {createAuthorizer} from './authorizer';
-import {createTransport, type UntypedRequest} from './transport';
+import {createTransport, sendTransfer, type UntypedRequest} from './transport';
 import type {
   ApiClient,
   ApiPlatform,
@@ -25,6 +25,10 @@ export function createApiClient(
     return {
       request: request as SendRequest,
       requestPublic,
+      transferFile: options =>
+        sendAsUser(getUserId(), accessToken =>
+          sendTransfer(platform, options, accessToken),
+        ),
       forUser: userId => createClient(() => userId),
     };
   }

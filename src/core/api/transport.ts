@@ -1,7 +1,13 @@
 import axios, {type AxiosResponse} from 'axios';
 
 import {ApiError, NetworkError, RequestAbortedError} from './errors';
-import type {ApiPlatform, ApiSchemas, Method, RequestOptions} from './types';
+import type {
+  ApiPlatform,
+  ApiSchemas,
+  Method,
+  RequestOptions,
+  TransferOptions,
+} from './types';
 
 const DEFAULT_TIMEOUT_MS = 15_000;
 /** The code of an error response that has none, such as the page of a proxy. */
@@ -41,16 +47,42 @@ function convertFailure(error: unknown, signal?: AbortSignal): Error {
   );
 }
 
+function buildUrl(
+  apiBaseUrl: string,
+  path: string,
+  params: PathParams = {},
+): string {
+  const resolvedPath = path.replace(/\{(\w+)\}/g, (_match, name: string) =>
+    encodeURIComponent(String(params[name])),
+  );
+  return apiBaseUrl.replace(/\/$/, '') + resolvedPath;
+}
+
+/** Makes one upload or download, without refreshing tokens or retrying. */
+export async function sendTransfer(
+  {apiBaseUrl}: ApiPlatform,
+  {route, params, transfer, ...request}: TransferOptions,
+  accessToken: string,
+): Promise<void> {
+  const {statusCode} = await transfer({
+    ...request,
+    url: buildUrl(apiBaseUrl, route, params),
+    headers: {Authorization: `Bearer ${accessToken}`},
+  }).catch((error: unknown) => {
+    throw convertFailure(error, request.signal);
+  });
+  if (statusCode !== 200) {
+    throw new ApiError(
+      statusCode,
+      UNKNOWN_ERROR_CODE,
+      `Transfer failed with status ${statusCode}`,
+    );
+  }
+}
+
 /** Returns a function that makes one HTTP request, without refreshing tokens or retrying. */
 export function createTransport({apiBaseUrl, encodeGzipBody}: ApiPlatform) {
   const http = axios.create({transformRequest: [], validateStatus: null});
-
-  function buildUrl(path: string, params: PathParams = {}): string {
-    const resolvedPath = path.replace(/\{(\w+)\}/g, (_match, name: string) =>
-      encodeURIComponent(String(params[name])),
-    );
-    return apiBaseUrl.replace(/\/$/, '') + resolvedPath;
-  }
 
   function encodeBody({body, compressBody}: UntypedRequest) {
     if (body === undefined) {
@@ -76,7 +108,7 @@ export function createTransport({apiBaseUrl, encodeGzipBody}: ApiPlatform) {
     const response = await http
       .request<unknown>({
         method,
-        url: buildUrl(path, request.params),
+        url: buildUrl(apiBaseUrl, path, request.params),
         data,
         headers: {
           ...headers,

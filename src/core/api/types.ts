@@ -1,4 +1,4 @@
-import type {Platform} from '@core/platform';
+import type {Platform, TransferRequest} from '@core/platform';
 
 import type {components, paths} from './schema.generated';
 
@@ -59,11 +59,27 @@ export type SendRequest = <M extends Method, P extends PathOf<M>>(
   >
 ) => Promise<ResponseBody<M, P>>;
 
+/** `FileStore.upload` or `FileStore.download`. */
+type TransferFunction = (
+  request: TransferRequest,
+) => Promise<{statusCode: number}>;
+
+export interface TransferOptions extends Omit<
+  TransferRequest,
+  'url' | 'headers'
+> {
+  route: keyof paths;
+  params: Record<string, string>;
+  transfer: TransferFunction;
+}
+
 export interface ApiClient {
   /** Calls a route as the signed-in user. */
   request: SendRequest;
   /** Calls a route that needs no user. */
   requestPublic: SendRequest;
+  /** Transfers a file as the signed-in user. It rejects as `request` does. */
+  transferFile(options: TransferOptions): Promise<void>;
   /**
    * Returns a client whose calls fail with `SignInRequiredError` unless
    * `userId` is signed in. Work that can outlive a sign-out must use one.

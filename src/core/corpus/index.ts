@@ -29,9 +29,12 @@ export * from './sources/paths';
 export {
   type ContinueReading,
   countSources,
+  type FileSource,
   getContinueReading,
   getSource,
+  hasFile,
   listSources,
+  listSourcesWithFiles,
   type Source,
   type SourceErrorCode,
   type SourceQuery,

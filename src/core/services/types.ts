@@ -6,6 +6,7 @@ import type {CoreLexicon, ExplainRequest, LookupService} from '@core/lexicon';
 import type {Platform} from '@core/platform';
 import type {Session} from '@core/session';
 import type {Settings, StudySettings} from '@core/settings';
+import type {SourceFiles} from '@core/sourceFiles';
 
 /** The services that live as long as the app. */
 export interface AppServices {
@@ -28,4 +29,5 @@ export interface QueuedRequests {
 /** The services of the signed-in user or of the guest. */
 export interface AccountServices extends Account<QueuedRequests> {
   importer: Importer;
+  sourceFiles: SourceFiles;
 }

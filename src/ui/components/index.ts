@@ -1,3 +1,4 @@
+export {ActionTag} from './ActionTag';
 export {Button} from './Button';
 export {Card, PressableCard} from './Card';
 export {EmptyState} from './EmptyState';

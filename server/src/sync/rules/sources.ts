@@ -1,5 +1,6 @@
 import type {Position, RecordFields} from '@phrasetrail/corpus';
 
+import {readUploadFlags} from '../../files/storage';
 import {enqueueExtraction} from '../../jobs';
 import {
   findRecords,
@@ -73,16 +74,23 @@ export const SOURCE_RULES: EntityRules<'source'> = {
       return;
     }
     insertRecords(context, 'source', [
-      {...source, ...resolveFields(context, source, null)},
+      {
+        ...source,
+        ...resolveFields(context, source, null),
+        ...readUploadFlags(context, source),
+      },
     ]);
   },
   update(context, source, fields) {
-    updateRecord(
-      context,
-      'source',
-      source.id,
-      resolveFields(context, fields, source.position),
-    );
+    // Stored files were verified against these fields, so a phone cannot change them.
+    const {file, cover, isFileUploaded, isCoverUploaded} = source;
+    updateRecord(context, 'source', source.id, {
+      ...resolveFields(context, fields, source.position),
+      file,
+      cover,
+      isFileUploaded,
+      isCoverUploaded,
+    });
   },
   prepareDelete: (context, source) => enqueuePurge(context, source.id),
 };

@@ -1,6 +1,7 @@
 import {
   decodeRow,
   type SortMode,
+  type SourceFile,
   type SourceRecord,
   type SqlRow,
   TABLES,
@@ -35,6 +36,12 @@ export interface Source extends SourceRecord {
 }
 
 export type SourceSummary = Omit<Source, 'sections'>;
+
+export type FileSource = SourceSummary & {file: SourceFile};
+
+export function hasFile(source: SourceSummary): source is FileSource {
+  return source.file !== null;
+}
 
 export interface SourceQuery {
   /** Without a Folder, the list has every Source. */
@@ -103,6 +110,18 @@ export async function listSources(
   return sources;
 }
 
+/** Lists the Sources for which the SQL `condition` holds, the smallest file first. */
+export async function listSourcesWithFiles(
+  queryable: Queryable,
+  condition = 'TRUE',
+): Promise<FileSource[]> {
+  const rows = await queryable.selectAll(
+    `SELECT ${SUMMARY_COLUMNS} FROM sources
+    WHERE is_deleted = 0 AND file IS NOT NULL AND (${condition}) ORDER BY file ->> 'size'`,
+  );
+  return rows.map<SourceSummary>(decodeSource).filter(hasFile);
+}
+
 export function countSources(queryable: Queryable): Promise<number> {
   return selectCount(queryable, 'sources WHERE is_deleted = 0');
 }
@@ -124,7 +143,7 @@ export async function getContinueReading(
 ): Promise<ContinueReading | null> {
   const row = await queryable.selectOne<{id: string}>(
     `SELECT id FROM sources
-    WHERE is_deleted = 0 AND last_opened_at IS NOT NULL AND ${IS_READABLE}
+    WHERE is_deleted = 0 AND last_opened_at IS NOT NULL AND (type = 'pdf' OR ${IS_READABLE})
       AND coalesce(position ->> 'progress', 0) < 1
     ORDER BY last_opened_at DESC LIMIT 1`,
   );

@@ -8,6 +8,7 @@ import playback from './playback.json';
 import reader from './reader.json';
 import review from './review.json';
 import settings from './settings.json';
+import sourceFile from './sourceFile.json';
 
 export const en = {
   auth,
@@ -20,4 +21,5 @@ export const en = {
   reader,
   review,
   settings,
+  sourceFile,
 };

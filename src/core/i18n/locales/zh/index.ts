@@ -8,6 +8,7 @@ import playback from './playback.json';
 import reader from './reader.json';
 import review from './review.json';
 import settings from './settings.json';
+import sourceFile from './sourceFile.json';
 
 export const zh = {
   auth,
@@ -20,4 +21,5 @@ export const zh = {
   reader,
   review,
   settings,
+  sourceFile,
 };

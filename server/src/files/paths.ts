@@ -1,0 +1,27 @@
+import {join, resolve} from 'node:path';
+
+/** The field of a Source that describes a stored file. */
+export type FileRole = 'file' | 'cover';
+
+/** Holds the uploads that are in progress. */
+export function getPartialDirectory(dataDirectory: string): string {
+  return join(dataDirectory, 'uploads');
+}
+
+/** Both ids must be validated UUIDs. No part of a path comes from a file's name. */
+export function getSourceDirectory(
+  dataDirectory: string,
+  userId: string,
+  sourceId: string,
+): string {
+  return resolve(dataDirectory, 'files', userId, sourceId);
+}
+
+export function getStoredFilePath(
+  dataDirectory: string,
+  userId: string,
+  sourceId: string,
+  role: FileRole,
+): string {
+  return join(getSourceDirectory(dataDirectory, userId, sourceId), role);
+}

@@ -1,0 +1,169 @@
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import CloudDownload from 'lucide-react-native/icons/cloud-download';
+import FileX from 'lucide-react-native/icons/file-x';
+import FolderOpen from 'lucide-react-native/icons/folder-open';
+import HardDrive from 'lucide-react-native/icons/hard-drive';
+import RotateCw from 'lucide-react-native/icons/rotate-cw';
+import WifiOff from 'lucide-react-native/icons/wifi-off';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+
+import {
+  Button,
+  EmptyState,
+  ErrorText,
+  IconBadge,
+  ProgressBar,
+  Text,
+} from '@ui/components';
+import {useTheme} from '@ui/theme';
+import type {FileSource} from '@core/corpus';
+
+import {formatFileSize} from '../logic/formatFileSize';
+import {getImportErrorMessage} from '../logic/importError';
+import {
+  useFileStatus,
+  useReimport,
+  useTransferActions,
+  useTransferProgress,
+} from '../logic/useSourceFile';
+import {SourceCover} from './SourceCover';
+
+const FAILURE_BADGES = {
+  network: {icon: WifiOff, tone: 'yellow'},
+  diskFull: {icon: HardDrive, tone: 'coral'},
+  failed: {icon: CircleAlert, tone: 'coral'},
+} as const;
+
+interface Props {
+  source: FileSource;
+}
+
+function LargeCover({source}: Props) {
+  return (
+    <SourceCover
+      source={source}
+      width={132}
+      fallback={<IconBadge icon={CloudDownload} tone="accent" size="large" />}
+    />
+  );
+}
+
+function DownloadingFile({source}: Props) {
+  const {tw} = useTheme();
+  const {t} = useTranslation(['sourceFile', 'common']);
+  const progress = useTransferProgress(source.id);
+  const {cancelTransfer} = useTransferActions(source.id);
+  const {size} = source.file;
+  return (
+    <EmptyState
+      illustration={<LargeCover source={source} />}
+      title={t('gate.downloading.title')}
+      message={t('gate.downloading.message')}
+    >
+      <View style={tw`mb-3 gap-2 px-4`}>
+        <ProgressBar
+          progress={progress}
+          label={t('status.downloading')}
+          style={tw`h-2.5`}
+        />
+        <View style={tw`flex-row justify-between gap-2`}>
+          <Text variant="caption" color="text-muted" style={tw`shrink`}>
+            {progress < 1
+              ? `${formatFileSize(progress * size)} / ${formatFileSize(size)}`
+              : t('gate.verifying')}
+          </Text>
+          <Text variant="captionStrong" color="primary">
+            {Math.round(progress * 100)}%
+          </Text>
+        </View>
+      </View>
+      <Button
+        variant="secondary"
+        label={t('common:cancel')}
+        onPress={cancelTransfer}
+      />
+    </EmptyState>
+  );
+}
+
+function FailedDownload({source}: Props) {
+  const {t} = useTranslation(['sourceFile', 'common']);
+  const {downloadFile} = useTransferActions(source.id);
+  const {transferError} = source;
+  const cause =
+    transferError === 'network' || transferError === 'diskFull'
+      ? transferError
+      : 'failed';
+  return (
+    <EmptyState
+      illustration={<IconBadge {...FAILURE_BADGES[cause]} size="large" />}
+      title={t(`gate.${cause}.title`)}
+      message={t(`gate.${cause}.message`, {
+        size: formatFileSize(source.file.size),
+      })}
+    >
+      <Button
+        label={t('common:retry')}
+        icon={RotateCw}
+        onPress={downloadFile}
+      />
+    </EmptyState>
+  );
+}
+
+function RemoteFile({source}: Props) {
+  const {t} = useTranslation('sourceFile');
+  const {downloadFile} = useTransferActions(source.id);
+  return (
+    <EmptyState
+      illustration={<LargeCover source={source} />}
+      title={t('gate.remote.title')}
+      message={t('gate.remote.message')}
+    >
+      <Button
+        label={t('downloadWithSize', {size: formatFileSize(source.file.size)})}
+        icon={CloudDownload}
+        onPress={downloadFile}
+      />
+    </EmptyState>
+  );
+}
+
+function MissingFile({source}: Props) {
+  const {t} = useTranslation('sourceFile');
+  const {t: translateImport} = useTranslation('import');
+  const {mutate: reimportFile, error, isPending} = useReimport(source);
+  return (
+    <EmptyState
+      illustration={<IconBadge icon={FileX} tone="coral" size="large" />}
+      title={t('gate.missing.title')}
+      message={t('gate.missing.message', {fileName: source.file.name})}
+    >
+      <Button
+        label={t('reimport')}
+        icon={FolderOpen}
+        isLoading={isPending}
+        onPress={() => reimportFile()}
+      />
+      <ErrorText
+        message={
+          error ? getImportErrorMessage(translateImport, error) : undefined
+        }
+      />
+    </EmptyState>
+  );
+}
+
+export function AbsentFile({source}: Props) {
+  switch (useFileStatus(source)) {
+    case 'downloading':
+      return <DownloadingFile source={source} />;
+    case 'downloadFailed':
+      return <FailedDownload source={source} />;
+    case 'missing':
+      return <MissingFile source={source} />;
+    default:
+      return <RemoteFile source={source} />;
+  }
+}

@@ -1,0 +1,5 @@
+export {FileMark} from './components/FileMark';
+export {SourceCover} from './components/SourceCover';
+export {SourceFileGate} from './components/SourceFileGate';
+export {getImportErrorMessage} from './logic/importError';
+export {useTransferActions} from './logic/useSourceFile';
