@@ -6,7 +6,7 @@ import {z} from 'zod';
 
 import {SERVER_DIRECTORY} from '../paths';
 
-export const EXPRESSIONS_DIRECTORY = join(SERVER_DIRECTORY, 'data/expressions');
+const EXPRESSIONS_DIRECTORY = join(SERVER_DIRECTORY, 'data/expressions');
 
 const kindSchema = z.enum(['phrasalVerb', 'idiom', 'expression']);
 const rowSchema = z.strictObject({

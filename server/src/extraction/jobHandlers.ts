@@ -1,30 +1,52 @@
-import type {SourceStatus} from '@phrasetrail/corpus';
+import {type SourceStatus, splitIntoBatches} from '@phrasetrail/corpus';
 
 import type {JobContext, JobHandler} from '../jobs/types';
 import {findRecord, updateRecord} from '../records/repository';
 import {resolveId} from '../records/tombstones';
 import type {ExtractionFunctions, PageResult} from './jobFunctions';
 import {DEFAULT_LEVEL} from './level';
-import {listSavedLemmas, listSourceIds, readSentencePages} from './repository';
+import {
+  listSavedLemmas,
+  listSourceIds,
+  readSentencePages,
+  type Sentence,
+} from './repository';
 import {storeResults} from './storeResults';
+
+/** The number of pages that one job processes in parallel. */
+export const EXTRACTION_THREAD_COUNT = 2;
 
 const PAGE_SIZE = 500;
 
-/** Stores each page's result while the worker processes the next page. */
+/** Stores the results of each group of pages while the workers process the next group. */
 async function processSources(
   context: JobContext,
   sourceIds: string[],
-  processPage: (texts: string[]) => Promise<PageResult>,
+  processTexts: (texts: string[]) => Promise<PageResult>,
 ): Promise<void> {
-  let storePreviousPage = async () => {};
-  for (const sentences of readSentencePages(context, sourceIds, PAGE_SIZE)) {
-    const [result] = await Promise.all([
-      processPage(sentences.map(({text}) => text)),
-      storePreviousPage(),
-    ]);
-    storePreviousPage = () => storeResults(context, sentences, result);
+  let processedPages: {sentences: Sentence[]; result: PageResult}[] = [];
+
+  async function processPage(sentences: Sentence[]) {
+    return {
+      sentences,
+      result: await processTexts(sentences.map(({text}) => text)),
+    };
   }
-  await storePreviousPage();
+
+  async function storeProcessedPages(): Promise<void> {
+    for (const {sentences, result} of processedPages) {
+      await storeResults(context, sentences, result);
+    }
+  }
+
+  const groupSize = PAGE_SIZE * EXTRACTION_THREAD_COUNT;
+  for (const group of readSentencePages(context, sourceIds, groupSize)) {
+    [processedPages] = await Promise.all([
+      Promise.all(splitIntoBatches(group, PAGE_SIZE).map(processPage)),
+      storeProcessedPages(),
+    ]);
+  }
+  await storeProcessedPages();
 }
 
 function updateSourceStatus(context: JobContext, status: SourceStatus): void {

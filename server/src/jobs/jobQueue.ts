@@ -4,7 +4,11 @@ import type {Logger} from 'pino';
 
 import type {Database} from '../database/database';
 import type {ExtractionFunctions} from '../extraction/jobFunctions';
-import {extractionHandler, lemmaSearchHandler} from '../extraction/jobHandlers';
+import {
+  EXTRACTION_THREAD_COUNT,
+  extractionHandler,
+  lemmaSearchHandler,
+} from '../extraction/jobHandlers';
 import {SERVER_DIRECTORY} from '../paths';
 import {createJobRunner} from './jobRunner';
 import {hasJobs, insertJob} from './repository';
@@ -44,13 +48,13 @@ export function createJobQueue({
     createJobRunner<ExtractionFunctions>({
       ...dependencies,
       handlers: [extractionHandler, lemmaSearchHandler],
-      // These jobs send one page at a time, so several share a thread evenly.
+      // These jobs send each thread one page at a time, so several share the pool evenly.
       maxConcurrentUsers: 4,
       pool: createWorkerPool({
         logger,
         entryPointPath: WORKER_PATH,
         workerData: {lexiconDirectory},
-        threadCount: 1,
+        threadCount: EXTRACTION_THREAD_COUNT,
         progressTimeoutMs: 60_000,
       }),
     }),
