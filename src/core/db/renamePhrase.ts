@@ -79,13 +79,13 @@ async function mergePhrases(
 
 /**
  * Changes the lemma of a Phrase. If another Phrase has that lemma, it is merged
- * into this one, and the caller must refresh the schedule of `cardId`.
+ * into this one, and the caller must refresh the schedule of its Card.
  */
 export async function renameSyncedPhrase(
   transaction: Transaction,
   phraseId: string,
   lemma: string,
-): Promise<{phraseId: string; cardId: string | null}> {
+): Promise<void> {
   const lemmaKey = createLemmaKey(lemma);
   const phrase = await findRecord(transaction, 'phrase', phraseId);
   if (phrase && phrase.lemma !== lemmaKey) {
@@ -104,6 +104,4 @@ export async function renameSyncedPhrase(
       );
     }
   }
-  const card = await findCard(transaction, phraseId);
-  return {phraseId, cardId: card?.id ?? null};
 }

@@ -59,9 +59,13 @@ export function mergePhraseFields(
 ): RecordFields<'phrase'> {
   // After a lemma edit, only the duplicate's kind and reading describe the new lemma.
   const isRenamed = target.lemma !== duplicate.lemma;
+  const [preferred, other] = isRenamed
+    ? [duplicate, target]
+    : [target, duplicate];
   return {
     lemma: duplicate.lemma,
-    kind: isRenamed ? duplicate.kind : target.kind,
+    // A snippet is neither marked in the text nor searched for in other Sources.
+    kind: preferred.kind === 'snippet' ? other.kind : preferred.kind,
     reading: isRenamed
       ? duplicate.reading
       : (target.reading ?? duplicate.reading),

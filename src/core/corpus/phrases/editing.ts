@@ -55,8 +55,9 @@ async function renamePhrase(
 ): Promise<void> {
   // A merge must not bring back the Occurrences and ReviewLogs of a deleted Phrase.
   await commitPendingDeletions(transaction, phrase => phrase.lemma === lemma);
-  const {cardId} = await renameSyncedPhrase(transaction, phraseId, lemma);
-  await refreshSchedules(transaction, cardId ? [cardId] : []);
+  await renameSyncedPhrase(transaction, phraseId, lemma);
+  const card = await findCardOfPhrase(transaction, phraseId);
+  await refreshSchedules(transaction, card ? [card.id] : []);
 }
 
 /** If another Phrase has the new lemma, it is merged into this one, which keeps its id. */
@@ -77,6 +78,7 @@ export function editPhrase(
     if (isRenamed || Object.keys(fields).length > 0) {
       await updateSyncedRecord(transaction, 'phrase', phraseId, {
         ...fields,
+        ...(isRenamed && {reading: null}),
         ...getOriginChange(phrase),
         updatedAt: now,
       });

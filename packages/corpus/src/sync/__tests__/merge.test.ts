@@ -33,6 +33,19 @@ describe('mergePhraseFields', () => {
     },
   );
 
+  test.each([
+    [{...saved, kind: 'snippet'}, saved],
+    [
+      {...saved, lemma: 'gave in'},
+      {...saved, kind: 'snippet'},
+    ],
+  ])(
+    'a phrase merged with a snippet keeps its kind (%#)',
+    (target, duplicate) => {
+      expect(mergePhraseFields(target, duplicate).kind).toBe('phrasalVerb');
+    },
+  );
+
   test('two edited definitions keep each line once', () => {
     const other = {...edited, definitionZh: '认输\n让步'};
 

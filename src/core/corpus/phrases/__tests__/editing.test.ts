@@ -45,6 +45,12 @@ test('an edited lemma is stored and found by search', async () => {
   expect(await countPhrases(database, {searchText: 'surr'})).toBe(1);
 });
 
+test('an edited lemma loses the pronunciation of the old one', async () => {
+  await savePhrase(database, {...phrase, reading: 'ɡeɪv ʌp'}, 1);
+  await editPhrase(database, phrase.id, {lemma: 'surrender'}, 2);
+  expect((await getPhrase(database, phrase.id)).reading).toBeNull();
+});
+
 test('search finds the edited definition and not the old one', async () => {
   await editPhrase(database, otherPhrase.id, {definitionZh: '认输'}, 2);
   expect(await countPhrases(database, {searchText: '认输'})).toBe(1);
