@@ -15,6 +15,8 @@ await build({
   entryPoints: {
     main: 'src/main.ts',
     worker: 'src/worker.ts',
+    pdfWorker: 'src/pdfWorker.ts',
+    articleWorker: 'src/articleWorker.ts',
     rotateEpoch: 'src/rotateEpoch.ts',
   },
   outdir: outputDirectory,

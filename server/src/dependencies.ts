@@ -49,6 +49,7 @@ export function createDependencies(
       database,
       logger,
       getTime,
+      dataDirectory: config.dataDirectory,
       lexiconDirectory: LEXICON_DIRECTORY,
     }),
   } = overrides;

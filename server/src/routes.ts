@@ -1,4 +1,5 @@
 import {AUTH_ROUTES} from './auth/routes';
+import {DOCUMENT_ROUTES} from './documents/routes';
 import {EXPLANATION_ROUTES} from './explanation/routes';
 import {FILE_ROUTES} from './files/routes';
 import {HEALTH_ROUTES} from './health/routes';
@@ -15,4 +16,5 @@ export const ROUTES: readonly Route[] = [
   ...FILE_ROUTES,
   ...LEXICON_ROUTES,
   ...EXPLANATION_ROUTES,
+  ...DOCUMENT_ROUTES,
 ];

@@ -13,6 +13,7 @@ export const MAX_SNIPPET_LENGTH = 4000;
 export const MAX_DEFINITION_LENGTH = 4000;
 export const MAX_URI_LENGTH = 8000;
 export const MAX_FILE_BYTES = 2 * 1024 ** 3;
+export const MAX_ARTICLE_BYTES = 5 * 1024 ** 2;
 export const MAX_COVER_BYTES = 10 * 1024 ** 2;
 
 export const MIN_DAILY_NEW_LIMIT = 1;

@@ -1,3 +1,5 @@
+import {dirname} from 'node:path';
+
 import type {EntityName, PhraseRecord} from '@phrasetrail/corpus';
 import pino from 'pino';
 import {v7 as createId} from 'uuid';
@@ -15,6 +17,7 @@ export function createExtractionFixture(filePath: string) {
     database,
     logger: pino({level: 'error'}),
     getTime: Date.now,
+    dataDirectory: dirname(filePath),
     lexiconDirectory: LEXICON_DIRECTORY,
   });
   jobQueue.start();

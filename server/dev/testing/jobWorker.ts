@@ -8,6 +8,11 @@ export default createTaskHandler({
   async blockThread() {
     Atomics.wait(new Int32Array(new SharedArrayBuffer(4)), 0, 0);
   },
+  async holdMemory(byteCount, {signal}) {
+    const buffer = Buffer.alloc(byteCount, 1);
+    await once(signal, 'abort');
+    return buffer.length;
+  },
   async waitForAbort(_input, {signal}) {
     await once(signal, 'abort');
     return 'aborted';

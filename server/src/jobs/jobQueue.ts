@@ -1,8 +1,11 @@
 import {join} from 'node:path';
 
+import {MAX_FILE_BYTES} from '@phrasetrail/corpus';
 import type {Logger} from 'pino';
 
+import type {ArticleFunctions} from '../articleWorker';
 import type {Database} from '../database/database';
+import {createPdfJobHandler, type PdfJobHandler} from '../documents/pdfJob';
 import type {ExtractionFunctions} from '../extraction/jobFunctions';
 import {
   EXTRACTION_THREAD_COUNT,
@@ -10,20 +13,30 @@ import {
   lemmaSearchHandler,
 } from '../extraction/jobHandlers';
 import {SERVER_DIRECTORY} from '../paths';
+import type {PdfFunctions} from '../pdfWorker';
+import {MINUTE_MS} from '../time';
 import {createJobRunner} from './jobRunner';
 import {hasJobs, insertJob} from './repository';
 import type {JobKind} from './types';
 import {createWorkerPool} from './workerPool';
 
-const WORKER_PATH = join(
-  SERVER_DIRECTORY,
-  import.meta.url.endsWith('.ts') ? 'src/worker.ts' : 'dist/worker.js',
-);
+const PARSER_MEMORY_BYTES = 1024 ** 3;
+const PARSER_IDLE_TIMEOUT_MS = 10 * MINUTE_MS;
+const PDF_THREAD_COUNT = 2;
+
+function getEntryPointPath(name: string): string {
+  const isSource = import.meta.url.endsWith('.ts');
+  return join(
+    SERVER_DIRECTORY,
+    isSource ? `src/${name}.ts` : `dist/${name}.js`,
+  );
+}
 
 export interface JobQueueOptions {
   database: Database;
   logger: Logger;
   getTime(): number;
+  dataDirectory: string;
   lexiconDirectory: string;
 }
 
@@ -32,6 +45,9 @@ export interface JobQueue {
   start(): void;
   /** Inserts a job in the caller's transaction. Work starts after the commit. */
   enqueue(userId: string, kind: JobKind, subjectId: string): void;
+  setPdfPassword: PdfJobHandler['setPassword'];
+  /** Runs at once, and is not stored as a job. */
+  parseArticle: ArticleFunctions['parseArticle'];
   hasPendingJobs(userId: string): boolean;
   waitUntilIdle(): Promise<void>;
   /** Interrupts the running jobs, which start over after the next `start`. */
@@ -39,10 +55,25 @@ export interface JobQueue {
 }
 
 export function createJobQueue({
+  dataDirectory,
   lexiconDirectory,
   ...dependencies
 }: JobQueueOptions): JobQueue {
   const {database, logger} = dependencies;
+  const pdfHandler = createPdfJobHandler({
+    dataDirectory,
+    enqueueExtraction: (userId, sourceId) =>
+      enqueue(userId, 'extraction', sourceId),
+  });
+  const articlePool = createWorkerPool<ArticleFunctions>({
+    logger,
+    entryPointPath: getEntryPointPath('articleWorker'),
+    workerData: null,
+    threadCount: 2,
+    idleTimeoutMs: PARSER_IDLE_TIMEOUT_MS,
+    progressTimeoutMs: 20_000,
+    maxMemoryGrowthBytes: PARSER_MEMORY_BYTES,
+  });
   // Each runner has its own pool, so its jobs never delay those of another.
   const runners = [
     createJobRunner<ExtractionFunctions>({
@@ -52,26 +83,45 @@ export function createJobQueue({
       maxConcurrentUsers: 4,
       pool: createWorkerPool({
         logger,
-        entryPointPath: WORKER_PATH,
+        entryPointPath: getEntryPointPath('worker'),
         workerData: {lexiconDirectory},
         threadCount: EXTRACTION_THREAD_COUNT,
         progressTimeoutMs: 60_000,
       }),
     }),
+    createJobRunner<PdfFunctions>({
+      ...dependencies,
+      handlers: [pdfHandler],
+      maxConcurrentUsers: PDF_THREAD_COUNT,
+      pool: createWorkerPool({
+        logger,
+        entryPointPath: getEntryPointPath('pdfWorker'),
+        workerData: {lexiconDirectory},
+        threadCount: PDF_THREAD_COUNT,
+        idleTimeoutMs: PARSER_IDLE_TIMEOUT_MS,
+        progressTimeoutMs: 60_000,
+        // pdf.js holds the whole file in memory.
+        maxMemoryGrowthBytes: MAX_FILE_BYTES + PARSER_MEMORY_BYTES,
+      }),
+    }),
   ];
+
+  function enqueue(userId: string, kind: JobKind, subjectId: string): void {
+    insertJob(database, userId, kind, subjectId);
+    runners.forEach(runner => runner.scheduleUser(userId));
+  }
 
   return {
     start: () => runners.forEach(runner => runner.start()),
-    enqueue(userId, kind, subjectId) {
-      insertJob(database, userId, kind, subjectId);
-      runners.forEach(runner => runner.scheduleUser(userId));
-    },
+    enqueue,
+    setPdfPassword: pdfHandler.setPassword,
+    parseArticle: input => articlePool.run('parseArticle', input),
     hasPendingJobs: userId => hasJobs(database, userId),
     async waitUntilIdle() {
       await Promise.all(runners.map(runner => runner.waitUntilIdle()));
     },
     async close() {
-      await Promise.all(runners.map(runner => runner.close()));
+      await Promise.all([...runners, articlePool].map(({close}) => close()));
     },
   };
 }

@@ -1,6 +1,6 @@
 import type {Database} from '../database/database';
 
-export type JobKind = 'extraction' | 'lemmaSearch';
+export type JobKind = 'extraction' | 'lemmaSearch' | 'pdfParsing';
 
 export interface JobControls {
   signal: AbortSignal;
@@ -21,7 +21,7 @@ export type RunInWorker<Functions extends JobFunctions> = <
 >(
   functionName: Name,
   input: Parameters<Functions[Name]>[0],
-  signal: AbortSignal,
+  signal?: AbortSignal,
 ) => Promise<Awaited<ReturnType<Functions[Name]>>>;
 
 export interface JobContext {

@@ -7,6 +7,7 @@ import {Piscina} from 'piscina';
 
 import {SERVER_DIRECTORY} from '../paths';
 import type {JobFunctions, RunInWorker} from './types';
+import {startWatchdog, type WorkerLimits} from './workerLimits';
 import type {WorkerTask} from './workerTask';
 
 const TYPESCRIPT_EXEC_ARGV = [
@@ -14,13 +15,13 @@ const TYPESCRIPT_EXEC_ARGV = [
   `--import=${pathToFileURL(join(SERVER_DIRECTORY, 'scripts/registerTsxHooks.js'))}`,
 ];
 
-export interface WorkerPoolOptions {
+export interface WorkerPoolOptions extends WorkerLimits {
   logger: Logger;
   entryPointPath: string;
   workerData: unknown;
   threadCount: number;
-  /** The longest interval without a progress report, time in the pool's queue included. */
-  progressTimeoutMs: number;
+  /** If set, workers are spawned on demand and exit after this long without a task. */
+  idleTimeoutMs?: number;
 }
 
 export interface WorkerPool<Functions extends JobFunctions> {
@@ -35,7 +36,8 @@ export function createWorkerPool<Functions extends JobFunctions>({
   entryPointPath,
   workerData,
   threadCount,
-  progressTimeoutMs,
+  idleTimeoutMs,
+  ...limits
 }: WorkerPoolOptions): WorkerPool<Functions> {
   let piscina: Piscina | null = null;
 
@@ -54,8 +56,9 @@ export function createWorkerPool<Functions extends JobFunctions>({
         filename: entryPointPath,
         execArgv: entryPointPath.endsWith('.ts') ? TYPESCRIPT_EXEC_ARGV : [],
         workerData,
-        minThreads: threadCount,
+        minThreads: idleTimeoutMs ? 0 : threadCount,
         maxThreads: threadCount,
+        idleTimeout: idleTimeoutMs ?? 0,
       });
       piscina.on('error', handleError);
     }
@@ -66,31 +69,26 @@ export function createWorkerPool<Functions extends JobFunctions>({
     start: ensureStarted,
 
     async run(functionName, input, signal) {
-      signal.throwIfAborted();
+      signal?.throwIfAborted();
       const {port1: localPort, port2: port} = new MessageChannel();
       const closePort = () => localPort.close();
-      const termination = new AbortController();
-      const timeout = setTimeout(
-        () =>
-          termination.abort(
-            `${functionName} reported no progress for ${progressTimeoutMs} ms`,
-          ),
-        progressTimeoutMs,
-      );
+      const watchdog = startWatchdog(functionName, limits);
       localPort.on('message', (progress: number) => {
         logger.trace({functionName, progress}, 'Job progress');
-        timeout.refresh();
+        watchdog.resetTimeout();
       });
-      signal.addEventListener('abort', closePort);
+      signal?.addEventListener('abort', closePort);
       try {
         const task: WorkerTask = {functionName, input, port};
         return await ensureStarted().run(task, {
           transferList: [port],
-          signal: termination.signal,
+          signal: watchdog.signal,
         });
+      } catch (error) {
+        throw watchdog.signal.reason ?? error;
       } finally {
-        signal.removeEventListener('abort', closePort);
-        clearTimeout(timeout);
+        signal?.removeEventListener('abort', closePort);
+        watchdog.stop();
         closePort();
       }
     },

@@ -50,7 +50,7 @@ const folderSchema = z.object({
   createdAt: timeSchema,
 });
 
-const sectionSchema = z
+export const sectionSchema = z
   .object({
     title: titleSchema.nullable(),
     firstSentenceIndex: countSchema.max(MAX_SENTENCES_PER_SOURCE),
@@ -102,7 +102,7 @@ const locatorSchema = z.object({
   ranges: z.array(spanSchema).max(MAX_SENTENCE_LENGTH),
 });
 
-const sentenceSchema = z.object({
+export const sentenceSchema = z.object({
   id: idSchema,
   sourceId: idSchema,
   sentenceIndex: sentenceIndexSchema,

@@ -1,6 +1,7 @@
 import type {Position, RecordFields} from '@phrasetrail/corpus';
 
 import {readUploadFlags} from '../../files/storage';
+import {startPdfParsing} from '../../documents/service';
 import {enqueueExtraction} from '../../jobs';
 import {
   findRecords,
@@ -43,8 +44,9 @@ function resolveFields(
   };
 }
 
-/** Starts the extraction of each queued Source whose last Sentence has arrived. */
+/** Starts the extraction of each queued Source whose last Sentence or PDF file has arrived. */
 export function startExtractions(context: SyncContext): void {
+  startPdfParsing(context);
   const sources = context.database.selectAll<{id: string}>(
     `SELECT id FROM sources WHERE user_id = ? AND status = 'queued' AND EXISTS (
        SELECT 1 FROM sentences WHERE sentences.user_id = sources.user_id

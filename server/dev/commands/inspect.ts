@@ -1,0 +1,48 @@
+import {readFile} from 'node:fs/promises';
+import {parse, resolve} from 'node:path';
+
+import {parseArticle} from '../../src/documents/article/parseArticle';
+import {DocumentError} from '../../src/documents/documentError';
+import {parsePdf} from '../../src/documents/pdf/parsePdf';
+import {loadLexicon} from '../loadLexicon';
+
+async function parseFile(filePath: string, password: string | undefined) {
+  const bytes = await readFile(filePath);
+  const isPdf =
+    /\.pdf$/i.test(filePath) || bytes.toString('latin1', 0, 5) === '%PDF-';
+  return isPdf
+    ? parsePdf({filePath, password}, await loadLexicon())
+    : parseArticle({bytes, contentType: null});
+}
+
+async function inspectFile(path?: string, password?: string) {
+  if (!path) {
+    throw new Error(
+      'Usage: npm run -s inspect --prefix server -- FILE [PASSWORD]',
+    );
+  }
+  // npm runs scripts in the package's directory, and INIT_CWD is the caller's.
+  const filePath = resolve(process.env.INIT_CWD ?? '', path);
+  const {title, sentences} = await parseFile(filePath, password);
+  return {title: title ?? parse(filePath).name, sentences};
+}
+
+const PRINTED_KEYS = [
+  'error',
+  'title',
+  'sentences',
+  'text',
+  'translation',
+  'startMs',
+  'endMs',
+  'page',
+];
+
+const result = await inspectFile(...process.argv.slice(2)).catch(
+  (error: Error) => {
+    process.exitCode = 1;
+    const prefix = error instanceof DocumentError ? `${error.code}: ` : '';
+    return {error: prefix + error.message};
+  },
+);
+console.log(JSON.stringify(result, PRINTED_KEYS, 2));
