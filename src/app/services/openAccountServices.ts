@@ -63,7 +63,7 @@ export async function openAccountServices(
     database,
     files,
     formats,
-    api: userId === null ? null : api.forUser(userId),
+    api: user && api.forUser(user.id),
     connectivity: platform.connectivity,
     onUploaded: account.syncEngine.syncNow,
     onError: logError,
