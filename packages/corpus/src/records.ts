@@ -82,6 +82,8 @@ export interface Position {
   sentenceIndex: number;
   /** The offset in the Sentence at which the page begins. */
   charOffset: number;
+  /** The visible page of a PDF, from 1. Absent if the learner last read the reflowed text. */
+  page?: number;
   /** From 0 to 1. */
   progress: number;
   movedAt: number;

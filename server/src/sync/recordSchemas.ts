@@ -63,6 +63,7 @@ export const sectionSchema = z
 const positionSchema = z.object({
   sentenceIndex: sentenceIndexSchema,
   charOffset: countSchema,
+  page: countSchema.min(1).optional(),
   progress: z.number().min(0).max(1),
   movedAt: timeSchema,
 });

@@ -2,6 +2,8 @@ import {type Account, openAccount} from '@core/account';
 import {createImporter, resumeInterruptedWork} from '@core/corpus';
 import {createSourceFormats} from '@core/formats';
 import {handleExplainRequest} from '@core/lexicon';
+import {deleteLinkDownloads} from '@core/links';
+import {createPdfPasswords} from '@core/pdf';
 import type {
   AccountServices,
   AppServices,
@@ -68,17 +70,27 @@ export async function openAccountServices(
     onUploaded: account.syncEngine.syncNow,
     onError: logError,
   });
-  const resumedWork = resumeInterruptedWork(database, files, importer).catch(
-    logError,
-  );
+  const pdfPasswords = createPdfPasswords({
+    platform,
+    userId: user?.id ?? null,
+    api,
+    database,
+    syncEngine: account.syncEngine,
+  });
+  const resumedWork = Promise.all([
+    resumeInterruptedWork(database, files, importer),
+    deleteLinkDownloads(files),
+  ]).catch(logError);
   return {
     ...account,
     importer,
     sourceFiles,
+    pdfPasswords,
     async close() {
       await resumedWork;
       await importer.close();
       await sourceFiles.close();
+      await pdfPasswords.close();
       await account.close();
     },
   };

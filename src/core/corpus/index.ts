@@ -15,7 +15,11 @@ export {
 export {assertFreeSpace, detectFullDisk} from './importing/diskSpace';
 export {DuplicateSourceError} from './importing/duplicates';
 export {createImporter, type Importer} from './importing/importer';
-export {assertSameFile, restoreSourceFile} from './importing/restoreFile';
+export {
+  assertFileSize,
+  assertSameFile,
+  restoreSourceFile,
+} from './importing/restoreFile';
 export type {FileDependencies, ImportRequest} from './importing/types';
 export {setCacheState, type TransferError} from './sources/cacheState';
 export {deleteSource, purgeDeletedSources} from './sources/deletion';
@@ -42,6 +46,7 @@ export {
 } from './sources/queries';
 
 // Reading
+export {listCues} from './reading/cues';
 export {
   MAX_SENTENCE_SEARCH_LENGTH,
   searchSentences,

@@ -1,5 +1,6 @@
 export {decodeText} from './decodeText';
 export * from './epub/epubFormat';
+export {readFileHeader} from './fileHeader';
 export {getExtension, removeExtension} from './fileName';
 export {ImportError, type ImportErrorCode} from './importError';
 export {assertTextSize, MAX_TEXT_BYTES} from './limits';

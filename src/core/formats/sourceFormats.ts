@@ -1,11 +1,12 @@
 import type {Platform} from '@core/platform';
 
 import {createEpubFormat} from './epub/epubFormat';
+import {createPdfFormat} from './pdf/pdfFormat';
 import type {SourceFormat} from './sourceFormat';
 
 /** The first format that matches a file reads it. A file that has no format is plain text. */
 export function createSourceFormats(
   platform: Pick<Platform, 'archives' | 'files'>,
 ): SourceFormat[] {
-  return [createEpubFormat(platform)];
+  return [createEpubFormat(platform), createPdfFormat(platform.files)];
 }

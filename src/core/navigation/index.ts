@@ -7,6 +7,8 @@ import {
 import type {NativeStackScreenProps} from '@react-navigation/native-stack';
 import {useCallback} from 'react';
 
+import type {PdfOutlineEntry} from '@core/platform';
+
 export type TabRoutes = {
   Library: undefined;
   /** `sourceId` filters the list to one Source. */
@@ -28,12 +30,19 @@ export type StackRoutes = {
     phraseId?: string;
     /** The result of `ReaderContents`. */
     selectedSectionIndex?: number;
+    /** The result of `PdfContents`. */
+    selectedPage?: number;
     /** This and `searchText` are the result of `ReaderSearch`. */
     selectedMatch?: {sentenceIndex: number; span: Span};
     searchText?: string;
   };
   ReaderContents: {sourceId: string; currentSectionIndex: number};
   ReaderSearch: {sourceId: string; searchText?: string};
+  PdfContents: {
+    sourceId: string;
+    outline: PdfOutlineEntry[];
+    currentPage: number;
+  };
   WordDetail: {phraseId: string};
   EditPhrase: {phraseId: string};
   ReviewSession: undefined;

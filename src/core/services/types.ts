@@ -3,6 +3,7 @@ import type {ApiClient} from '@core/api';
 import type {Playback, Pronouncer} from '@core/audio';
 import type {Importer} from '@core/corpus';
 import type {CoreLexicon, ExplainRequest, LookupService} from '@core/lexicon';
+import type {PdfPasswords} from '@core/pdf';
 import type {Platform} from '@core/platform';
 import type {Session} from '@core/session';
 import type {Settings, StudySettings} from '@core/settings';
@@ -29,5 +30,6 @@ export interface QueuedRequests {
 /** The services of the signed-in user or of the guest. */
 export interface AccountServices extends Account<QueuedRequests> {
   importer: Importer;
+  pdfPasswords: PdfPasswords;
   sourceFiles: SourceFiles;
 }

@@ -15,7 +15,8 @@ export interface DialogProps {
   isDestructive?: boolean;
   isConfirming?: boolean;
   onConfirm(): void;
-  onCancel(): void;
+  /** Without it, the dialog only informs, and Back confirms. */
+  onCancel?(): void;
 }
 
 /** Asks for a confirmation. It is open while it is mounted, and `children` can be form fields. */
@@ -34,7 +35,7 @@ export function Dialog({
   const {t} = useTranslation();
   const insets = useSafeAreaInsets();
   return (
-    <Overlay onRequestClose={onCancel}>
+    <Overlay onRequestClose={onCancel ?? onConfirm}>
       <KeyboardAvoidingView
         behavior="padding"
         style={[tw`flex-1 bg-scrim/50`, {paddingTop: insets.top}]}
@@ -52,12 +53,14 @@ export function Dialog({
             )}
             {children}
             <View style={tw`mt-2 flex-row flex-wrap gap-3`}>
-              <Button
-                variant="secondary"
-                label={cancelLabel ?? t('cancel')}
-                style={tw`grow`}
-                onPress={() => onCancel()}
-              />
+              {onCancel && (
+                <Button
+                  variant="secondary"
+                  label={cancelLabel ?? t('cancel')}
+                  style={tw`grow`}
+                  onPress={() => onCancel()}
+                />
+              )}
               <Button
                 variant={isDestructive ? 'danger' : 'primary'}
                 label={confirmLabel}

@@ -10,7 +10,7 @@ import type {SourceSummary} from '../sources/queries';
 import {assertFreeSpace} from './diskSpace';
 import type {FileDependencies} from './types';
 
-function assertFileSize(size: number): void {
+export function assertFileSize(size: number): void {
   if (size > MAX_FILE_BYTES) {
     throw new ImportError(
       'fileTooLarge',

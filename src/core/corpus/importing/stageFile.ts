@@ -12,6 +12,7 @@ import {
   getExtension,
   ImportError,
   parseFile,
+  readFileHeader,
   removeExtension,
   type SourceFormat,
 } from '@core/formats';
@@ -31,7 +32,6 @@ import {getInputPath, INPUT_NAMES} from './inputFiles';
 import {copyPickedFile, getStagedFilePath} from './restoreFile';
 import type {StagedSource, StagingContext} from './types';
 
-const HEADER_LENGTH = 1024;
 /** The formats that Image displays on both platforms. */
 const COVER_EXTENSIONS = ['jpg', 'jpeg', 'png', 'gif', 'webp'];
 
@@ -39,12 +39,7 @@ async function findFormat(
   {files, formats, id}: StagingContext,
   fileName: string,
 ): Promise<SourceFormat | undefined> {
-  const header = String.fromCharCode(
-    ...(await files.readBytes(getStagedFilePath(id), {
-      offset: 0,
-      length: HEADER_LENGTH,
-    })),
-  );
+  const header = await readFileHeader(files, getStagedFilePath(id));
   // The format of the extension can name the cause if the header is damaged.
   return (
     formats.find(format => format.matches(header)) ??

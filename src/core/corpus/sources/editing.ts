@@ -48,12 +48,13 @@ export function markSourceOpened(
 export function savePosition(
   database: Database,
   sourceId: string,
-  {sentenceIndex, charOffset, progress}: Omit<Position, 'movedAt'>,
+  {sentenceIndex, charOffset, page, progress}: Omit<Position, 'movedAt'>,
   now: number,
 ): Promise<void> {
   const position = {
     sentenceIndex,
     charOffset,
+    page,
     progress: Math.min(Math.max(progress, 0), 1),
     movedAt: now,
   };
@@ -62,6 +63,7 @@ export function savePosition(
     const isUnchanged =
       source?.position?.sentenceIndex === position.sentenceIndex &&
       source.position.charOffset === position.charOffset &&
+      source.position.page === position.page &&
       source.position.progress === position.progress;
     if (source && !isUnchanged) {
       await updateSyncedRecord(transaction, 'source', sourceId, {position});

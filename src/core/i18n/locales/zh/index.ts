@@ -3,6 +3,7 @@ import common from './common.json';
 import importing from './import.json';
 import library from './library.json';
 import lookup from './lookup.json';
+import pdf from './pdf.json';
 import phrases from './phrases.json';
 import playback from './playback.json';
 import reader from './reader.json';
@@ -16,6 +17,7 @@ export const zh = {
   import: importing,
   library,
   lookup,
+  pdf,
   phrases,
   playback,
   reader,

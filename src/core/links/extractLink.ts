@@ -1,0 +1,72 @@
+import {countWords} from '@phrasetrail/text';
+
+/** Ends at whitespace, a quotation mark, an emoji or any punctuation of Chinese text. */
+const LINK =
+  /https?:\/\/[^\s<>"“”‘’…\u200b\u3000-\u303f\uff00-\uffef\ud83c-\ud83e]+/gi;
+const CHINESE_CHARACTER = /[\u4e00-\u9fff]/g;
+/** Chinese that directly follows an id is prose. In a path or a query it follows a delimiter. */
+const ADJACENT_CHINESE_PROSE = /^([!-~]*[a-z\d])[\u4e00-\u9fff][^/.=]*$/i;
+const SENTENCE_END = /[a-z]{3}[.!?]["”’)]?(?=\s|$)/gi;
+const OPENING_BRACKETS: Record<string, string | undefined> = {
+  ')': '(',
+  ']': '[',
+};
+
+/** Share text is a link with a title and perhaps an app's slogan. */
+const MAX_SHARE_TEXT_LENGTH = 4000;
+const MAX_CAPTION_WORD_COUNT = 25;
+const MAX_CAPTION_CHINESE_CHARACTER_COUNT = 120;
+const MAX_CAPTION_LINE_COUNT = 3;
+
+function countOccurrences(text: string, pattern: string | RegExp): number {
+  return text.split(pattern).length - 1;
+}
+
+/** Removes the punctuation of the surrounding sentence, but keeps the bracket of `/wiki/Spring_(season)`. */
+function trimLinkEnd(link: string): string {
+  const lastCharacter = link.slice(-1);
+  const openingBracket = OPENING_BRACKETS[lastCharacter];
+  const isOutsideLink = openingBracket
+    ? countOccurrences(link, lastCharacter) >
+      countOccurrences(link, openingBracket)
+    : /[.,;:!?']/.test(lastCharacter);
+  return isOutsideLink ? trimLinkEnd(link.slice(0, -1)) : link;
+}
+
+/** iOS before 17 rejects a URL that has any character outside RFC 3986. */
+function encodeLink(link: string): string {
+  return link
+    .replace(/^https?/i, scheme => scheme.toLowerCase())
+    .replace(/%(?![\da-f]{2})|[^!-~]+|[\\^`{|}]/gi, encodeURIComponent);
+}
+
+/** A title has few words and no full stop at its end. */
+function isCaption(text: string): boolean {
+  return (
+    countWords(text) <= MAX_CAPTION_WORD_COUNT &&
+    countOccurrences(text, CHINESE_CHARACTER) <=
+      MAX_CAPTION_CHINESE_CHARACTER_COUNT &&
+    text.split(/\s*\n\s*/).length <= MAX_CAPTION_LINE_COUNT &&
+    countOccurrences(text, SENTENCE_END) <= 1 &&
+    !/[a-z]\s*\.$/.test(text)
+  );
+}
+
+/** Returns the URL if `text` is a link or an app's share text, and null for a text that merely has links. */
+export function extractLink(text: string): string | null {
+  const matches = text.length <= MAX_SHARE_TEXT_LENGTH ? text.match(LINK) : [];
+  const [link, ...otherLinks] = new Set(
+    matches?.map(match =>
+      trimLinkEnd(match.replace(ADJACENT_CHINESE_PROSE, '$1')),
+    ),
+  );
+  if (!link || otherLinks.length > 0 || !/\/\/[^/?#]/.test(link)) {
+    return null;
+  }
+  const [before = '', ...afterParts] = text.split(link);
+  const after = afterParts.join('');
+  const isInsideSentence = /[a-z,] $/.test(before) && /^,? [a-z]/.test(after);
+  return !isInsideSentence && isCaption((before + after).trim())
+    ? encodeLink(link)
+    : null;
+}
