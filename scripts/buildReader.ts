@@ -18,7 +18,11 @@ const CODE_POINT_RANGES = [
   [0xfb00, 0xfb06],
 ] as const;
 
-async function createFontFace(fileName: string, weight: number) {
+async function createFontFace(
+  fileName: string,
+  weight: number,
+  style = 'normal',
+) {
   const characters = CODE_POINT_RANGES.flatMap(([first, last]) =>
     Array.from({length: last - first + 1}, (_, index) =>
       String.fromCodePoint(first + index),
@@ -29,7 +33,7 @@ async function createFontFace(fileName: string, weight: number) {
     characters.join(''),
     {targetFormat: 'woff2'},
   );
-  return `@font-face{font-family:Literata;font-weight:${weight};src:url(data:font/woff2;base64,${font.toString('base64')})}`;
+  return `@font-face{font-family:Literata;font-weight:${weight};font-style:${style};src:url(data:font/woff2;base64,${font.toString('base64')})}`;
 }
 
 function computeSha256(text: string, encoding: 'base64' | 'hex'): string {
@@ -40,8 +44,11 @@ function createHtml(script: string, style: string): string {
   const policy = [
     "default-src 'none'",
     `script-src 'sha256-${computeSha256(script, 'base64')}'`,
-    `style-src 'sha256-${computeSha256(style, 'base64')}'`,
+    "style-src 'unsafe-inline'",
     'font-src data:',
+    // Only the page's script reads files, so a book's markup and CSS can load none.
+    'img-src blob: data:',
+    "connect-src 'self' file:",
     "base-uri 'none'",
     "form-action 'none'",
   ].join('; ');
@@ -77,6 +84,7 @@ export const READER_PAGE_HTML: string = ${JSON.stringify(html)};
 async function buildReader(): Promise<void> {
   const fontFaces =
     (await createFontFace('Literata-Regular.ttf', 400)) +
+    (await createFontFace('Literata-Italic.ttf', 400, 'italic')) +
     (await createFontFace('Literata-SemiBold.ttf', 600));
   const options: BuildOptions = {
     absWorkingDir: join(READER_DIRECTORY, 'webview'),

@@ -48,7 +48,7 @@ test('the pages of all chapters show the whole text once and end at 100%', async
   }
   expect(pageTexts.join(' ')).toBe(CHAPTERS_TEXT.replace(/\s+/g, ' ').trim());
   await expect(
-    page.getByTestId('reader-footer').getByRole('progressbar'),
+    page.getByTestId('reader-footer').getByRole('slider'),
   ).toHaveAttribute('aria-valuenow', '100');
 });
 

@@ -19,11 +19,18 @@ function measureTokens(page: Page) {
           rect: box.getBoundingClientRect(),
         }))
         .filter(box => isOnPage(box.rect));
-      return [...main.querySelectorAll('span')].flatMap(span =>
-        [...span.textContent!.matchAll(/\w+|\S/g)].flatMap(match => {
+      const listTextNodes = (node): Text[] =>
+        node instanceof Text
+          ? [node]
+          : [...(node.shadowRoot ?? node).childNodes].flatMap(listTextNodes);
+      const textNodes = listTextNodes(main).filter(node =>
+        [...node.parentElement!.getClientRects()].some(isOnPage),
+      );
+      return textNodes.flatMap(node =>
+        [...node.data.matchAll(/\w+|\S/g)].flatMap(match => {
           const range = new Range();
-          range.setStart(span.firstChild!, match.index);
-          range.setEnd(span.firstChild!, match.index + match[0].length);
+          range.setStart(node, match.index);
+          range.setEnd(node, match.index + match[0].length);
           const bounds = range.getBoundingClientRect();
           if (!isOnPage(bounds)) {
             return [];

@@ -1,6 +1,9 @@
 /** The messages between the app and the page in its WebView. Both sides validate them. */
 import * as z from 'zod/mini';
 
+/** The links of a book that can be opened outside the app. */
+export const EXTERNAL_URL = /^(https?:\/\/|mailto:)\S+$/i;
+
 const indexSchema = z.int().check(z.nonnegative());
 const spanSchema = z.tuple([indexSchema, indexSchema]);
 
@@ -16,6 +19,7 @@ const sentenceSchema = z.object({
   isHeading: z.boolean(),
   text: z.string(),
   translation: z.nullable(z.string()),
+  locator: z.nullable(z.object({ranges: z.array(spanSchema)})),
   marks: z.array(
     z.object({
       state: z.enum(['suggested', 'saved', 'highlight']),
@@ -24,9 +28,27 @@ const sentenceSchema = z.object({
   ),
 });
 
+const sectionSchema = z.object({
+  sectionIndex: indexSchema,
+  firstSentenceIndex: indexSchema,
+  sentences: z.array(sentenceSchema),
+});
+
+const bookSchema = z.object({
+  /** Of the unpacked EPUB. */
+  directoryUri: z.string(),
+  sections: z.array(
+    z.object({
+      spineIndex: z.optional(indexSchema),
+      textOffset: z.optional(indexSchema),
+    }),
+  ),
+});
+
 const appearanceSchema = z.object({
   fontSize: z.number(),
   lineHeight: z.number(),
+  isDark: z.boolean(),
   isMotionReduced: z.boolean(),
   /** Each becomes the CSS property `--color-NAME`. */
   colors: z.record(z.string(), z.string()),
@@ -40,13 +62,38 @@ const lookupMarkSchema = z.object({
   coveredHeight: z.number(),
 });
 
-const locationSchema = z.object({
+const targetSchema = z.object({
   sectionIndex: indexSchema,
+  /** Null is the Section's first page. */
+  position: z.nullable(positionSchema),
+  /** The distance from the page with `position`. It is 0 unless the page has no Sentence. */
+  pageOffset: z.int(),
+});
+
+const locationSchema = z.object({
+  ...targetSchema.shape,
   pageIndex: indexSchema,
   pageCount: indexSchema,
   /** A position on the page. A new layout does not change it. */
   position: positionSchema,
+  /** The first character on the page, and the first one after it. */
+  start: positionSchema,
+  end: positionSchema,
 });
+
+const popupSchema = z.discriminatedUnion('kind', [
+  z.object({kind: z.literal('note'), paragraphs: z.array(z.string())}),
+  z.object({
+    kind: z.literal('externalLink'),
+    url: z.string().check(z.regex(EXTERNAL_URL)),
+  }),
+  z.object({
+    kind: z.literal('image'),
+    /** Relative to the book's directory. */
+    path: z.string().check(z.refine(path => !path.split('/').includes('..'))),
+    description: z.string(),
+  }),
+]);
 
 const selectionSchema = z.object({
   /** The selected span of each Sentence. `text` is the whole Sentence. */
@@ -74,17 +121,13 @@ function defineMessage<Type extends string, Shape extends z.core.$ZodShape>(
 
 const commandSchema = z.discriminatedUnion('type', [
   defineMessage('setAppearance', {appearance: appearanceSchema}),
+  /** Precedes the first Section of an EPUB. */
+  defineMessage('openBook', bookSchema.shape),
   /** Adds a requested Section, or replaces its marks. */
-  defineMessage('setSection', {
-    sectionIndex: indexSchema,
-    sentences: z.array(sentenceSchema),
-  }),
+  defineMessage('setSection', sectionSchema.shape),
   defineMessage('removeSection', {sectionIndex: indexSchema}),
-  defineMessage('showPosition', {
-    sectionIndex: indexSchema,
-    position: positionSchema,
-    isMove: z.boolean(),
-  }),
+  defineMessage('showPosition', {...targetSchema.shape, isMove: z.boolean()}),
+  defineMessage('setSpokenSentence', {sentenceIndex: z.nullable(indexSchema)}),
   defineMessage('setLookupMark', {mark: z.nullable(lookupMarkSchema)}),
   defineMessage('expandSelection', {}),
   defineMessage('clearSelection', {}),
@@ -110,11 +153,19 @@ const eventSchema = z.discriminatedUnion('type', [
       offset: indexSchema,
     }),
   }),
+  defineMessage('popupRequested', {popup: popupSchema}),
+  /** Precedes the move to a link's target. */
+  defineMessage('linkFollowed', {}),
   defineMessage('selectionChanged', {selection: z.nullable(selectionSchema)}),
 ]);
 
 export type TextPosition = z.infer<typeof positionSchema>;
 export type PageSentence = z.infer<typeof sentenceSchema>;
+export type PageSection = z.infer<typeof sectionSchema>;
+export type BookDescription = z.infer<typeof bookSchema>;
+export type BookSection = BookDescription['sections'][number];
+export type PageTarget = z.infer<typeof targetSchema>;
+export type Popup = z.infer<typeof popupSchema>;
 export type Appearance = z.infer<typeof appearanceSchema>;
 export type LookupMark = z.infer<typeof lookupMarkSchema>;
 export type PageLocation = z.infer<typeof locationSchema>;

@@ -1,2 +1,3 @@
 export {ContentsScreen} from './screens/ContentsScreen';
 export {ReaderScreen} from './screens/ReaderScreen';
+export {SearchScreen} from './screens/SearchScreen';

@@ -60,7 +60,15 @@ async function postEvent(event) {
 }
 
 function postLocation({isMove, position = LAST_SENTENCE_START}) {
-  const location = {sectionIndex: 1, pageIndex: 1, pageCount: 3, position};
+  const location = {
+    sectionIndex: 1,
+    pageIndex: 1,
+    pageCount: 3,
+    pageOffset: 0,
+    position,
+    start: position,
+    end: position,
+  };
   return postEvent({type: 'locationChanged', location, isMove});
 }
 

@@ -21,8 +21,14 @@ test('an unchanged page is not written again', async () => {
   expect(writeText).not.toHaveBeenCalled();
 });
 
-test('the page allows only its own script, style and fonts', () => {
+test('the page allows only its own script', () => {
   expect(READER_PAGE_HTML).toMatch(
-    /"default-src 'none'; script-src 'sha256-\S+'; style-src 'sha256-\S+'; font-src data:;/,
+    /"default-src 'none'; script-src 'sha256-\S+';/,
+  );
+});
+
+test('the page allows no remote or file URL in markup and CSS', () => {
+  expect(READER_PAGE_HTML).toContain(
+    "style-src 'unsafe-inline'; font-src data:; img-src blob: data:;",
   );
 });

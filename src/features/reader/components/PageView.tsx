@@ -4,18 +4,20 @@ import {View} from 'react-native';
 
 import type {LookupTarget} from '@features/lookup';
 import {useTheme} from '@ui/theme';
+import type {Source} from '@core/corpus';
 import {useServices} from '@core/services';
 
 import {usePagePathQuery} from '../logic/queries';
 import type {PageBridge} from '../logic/usePageBridge';
+import {BookPopup} from './BookPopup';
 import {PageFallback} from './PageFallback';
-import {SectionLoader} from './SectionLoader';
+import {type Highlight, SectionLoader} from './SectionLoader';
 import {SelectionBar} from './SelectionBar';
 
 interface Props {
-  sourceId: string;
+  source: Source;
   bridge: PageBridge;
-  highlightedSentenceIndex?: number;
+  highlight: Highlight | null;
   onLookUp(target: LookupTarget): void;
 }
 
@@ -26,7 +28,7 @@ export function PageView({bridge, onLookUp, ...sectionProps}: Props) {
   const {WebView} = useServices().platform;
   const pagePathQuery = usePagePathQuery();
   const [height, setHeight] = useState(0);
-  const {status, selection, sendCommand} = bridge;
+  const {status, selection, popup, sendCommand} = bridge;
 
   return (
     <View
@@ -57,6 +59,13 @@ export function PageView({bridge, onLookUp, ...sectionProps}: Props) {
           sendCommand={sendCommand}
         />
       ))}
+      {popup && (
+        <BookPopup
+          sourceId={sectionProps.source.id}
+          popup={popup}
+          onClose={bridge.closePopup}
+        />
+      )}
       {selection && (
         <SelectionBar
           selection={selection}

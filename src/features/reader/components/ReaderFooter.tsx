@@ -1,34 +1,48 @@
+import Undo2 from 'lucide-react-native/icons/undo-2';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 
-import {Button, ProgressBar, Text} from '@ui/components';
+import {Button, RoundButton, Text} from '@ui/components';
 import {useTheme} from '@ui/theme';
+import type {Source} from '@core/corpus';
 
-import type {PageLocation} from '../bridge';
+import type {PageLocation, PageTarget} from '../bridge';
+import {
+  computeProgress,
+  findChapterTitle,
+  formatPercent,
+  getProgressTarget,
+  listChapters,
+} from '../logic/positions';
+import {ProgressSlider} from './ProgressSlider';
 
 /** Fixed, because a change of the page's height would paginate it again. */
 export const FOOTER_HEIGHT = 48;
 const MAX_FONT_SCALE = 1.3;
 
 interface Props {
+  source: Source;
   location: PageLocation;
-  chapterTitle: string | null;
-  /** Of the whole Source, from 0 to 1. */
-  progress: number;
-  /** Replaces the progress bar with a button. */
+  onSeek(target: PageTarget): void;
+  /** Adds a button that undoes a jump. */
+  onReturn?(): void;
+  /** Replaces the slider with a button. */
   onReadFromHere?(): void;
 }
 
 export function ReaderFooter({
-  location: {pageIndex, pageCount},
-  chapterTitle,
-  progress,
+  source,
+  location,
+  onSeek,
+  onReturn,
   onReadFromHere,
 }: Props) {
   const {tw} = useTheme();
   const {t} = useTranslation('reader');
-  const progressText =
-    progress === 1 ? t('finished') : `${Math.round(progress * 100)}%`;
+  const {sections} = source;
+  const {pageIndex, pageCount} = location;
+  const progress = computeProgress(source, location);
+  const progressText = progress === 1 ? t('finished') : formatPercent(progress);
   const textProps = {
     variant: 'caption',
     color: 'text-muted',
@@ -36,13 +50,29 @@ export function ReaderFooter({
     maxFontSizeMultiplier: MAX_FONT_SCALE,
   } as const;
 
+  function getChapterTitle({sectionIndex}: PageTarget): string | null {
+    return (
+      findChapterTitle(sections, sectionIndex) ??
+      (listChapters(sections).length > 1 ? t('contents.beginning') : null)
+    );
+  }
+
   return (
     <View
       testID="reader-footer"
       style={tw`flex-1 flex-row items-center gap-2.5 px-6`}
     >
-      <Text {...textProps} style={onReadFromHere ? tw`flex-1` : tw`max-w-1/2`}>
-        {chapterTitle ?? (onReadFromHere ? '' : progressText)}
+      {onReturn && (
+        <RoundButton
+          icon={Undo2}
+          tone="accent"
+          label={t('returnToPage')}
+          style={tw`-ml-2 -mr-1`}
+          onPress={onReturn}
+        />
+      )}
+      <Text {...textProps} style={onReadFromHere ? tw`flex-1` : tw`max-w-1/3`}>
+        {getChapterTitle(location) ?? (onReadFromHere ? '' : progressText)}
       </Text>
       {onReadFromHere ? (
         <Button
@@ -52,10 +82,12 @@ export function ReaderFooter({
           onPress={onReadFromHere}
         />
       ) : (
-        <ProgressBar
+        <ProgressSlider
           progress={progress}
-          label={t('progress')}
-          style={tw`flex-1`}
+          getChapterTitle={value =>
+            getChapterTitle(getProgressTarget(source, value))
+          }
+          onSeek={value => onSeek(getProgressTarget(source, value))}
         />
       )}
       <Text
@@ -64,7 +96,9 @@ export function ReaderFooter({
         aria-label={t('pageOfPages', {page: pageIndex + 1, total: pageCount})}
         style={onReadFromHere && tw`min-w-14 flex-1 text-right`}
       >
-        {pageIndex + 1} / {pageCount}
+        {onReadFromHere
+          ? formatPercent(progress)
+          : `${pageIndex + 1} / ${pageCount}`}
       </Text>
     </View>
   );

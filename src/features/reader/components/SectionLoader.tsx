@@ -1,49 +1,71 @@
+import type {Span} from '@phrasetrail/corpus';
 import {useIsFocused} from '@react-navigation/native';
 import {useEffect} from 'react';
+
+import {getSectionRange, type Source} from '@core/corpus';
 
 import type {PageCommand, PageSentence} from '../bridge';
 import {useSectionQuery} from '../logic/queries';
 import {PageFallback} from './PageFallback';
 
+export interface Highlight {
+  sentenceIndex: number;
+  /** The default is the whole Sentence. */
+  span?: Span;
+}
+
 interface Props {
-  sourceId: string;
+  source: Source;
   sectionIndex: number;
-  highlightedSentenceIndex?: number;
+  highlight: Highlight | null;
   sendCommand(command: PageCommand): void;
 }
 
-function addHighlight(sentence: PageSentence): PageSentence {
+function addHighlight(
+  sentence: PageSentence,
+  {span = [0, sentence.text.length]}: Highlight,
+): PageSentence {
   return {
     ...sentence,
-    marks: [
-      ...sentence.marks,
-      {state: 'highlight', spans: [[0, sentence.text.length]]},
-    ],
+    marks: [...sentence.marks, {state: 'highlight', spans: [span]}],
   };
 }
 
 /** Keeps one Section of the page current while it is mounted. It is visible only if the read fails. */
 export function SectionLoader({
-  sourceId,
+  source,
   sectionIndex,
-  highlightedSentenceIndex,
+  highlight,
   sendCommand,
 }: Props) {
   // A page under another screen cannot measure its text.
   const isFocused = useIsFocused();
-  const query = useSectionQuery(sourceId, sectionIndex, isFocused);
+  const query = useSectionQuery(source.id, sectionIndex, isFocused);
   const {data} = query;
+  const [firstSentenceIndex] = getSectionRange(source, sectionIndex);
 
   useEffect(() => {
     if (data && isFocused) {
       const sentences = data.map(sentence =>
-        sentence.sentenceIndex === highlightedSentenceIndex
-          ? addHighlight(sentence)
+        sentence.sentenceIndex === highlight?.sentenceIndex
+          ? addHighlight(sentence, highlight)
           : sentence,
       );
-      sendCommand({type: 'setSection', sectionIndex, sentences});
+      sendCommand({
+        type: 'setSection',
+        sectionIndex,
+        firstSentenceIndex,
+        sentences,
+      });
     }
-  }, [data, isFocused, highlightedSentenceIndex, sectionIndex, sendCommand]);
+  }, [
+    data,
+    isFocused,
+    highlight,
+    sectionIndex,
+    firstSentenceIndex,
+    sendCommand,
+  ]);
 
   useEffect(
     () => () => sendCommand({type: 'removeSection', sectionIndex}),

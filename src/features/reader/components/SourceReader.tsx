@@ -1,103 +1,128 @@
 import {useNavigation, useRoute} from '@react-navigation/native';
-import ALargeSmall from 'lucide-react-native/icons/a-large-small';
-import List from 'lucide-react-native/icons/list';
-import {useEffect, useEffectEvent, useMemo, useState} from 'react';
-import {useTranslation} from 'react-i18next';
+import {type ReactNode, useEffect, useEffectEvent, useState} from 'react';
 import {View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
 import type {LookupTarget} from '@features/lookup';
-import {RoundButton, StackHeader} from '@ui/components';
-import {getSectionRange, type Source} from '@core/corpus';
+import type {Source} from '@core/corpus';
 import type {ScreenProps} from '@core/navigation';
 
-import type {TextPosition} from '../bridge';
-import {computeProgress, findChapter, listChapters} from '../logic/positions';
+import type {PageTarget, TextPosition} from '../bridge';
+import {getPositionTarget, getSectionTarget} from '../logic/positions';
 import {usePageBridge} from '../logic/usePageBridge';
 import {useReadingPosition} from '../logic/useReadingPosition';
+import {useReturnLocation} from '../logic/useReturnLocation';
 import {PageLookup} from './PageLookup';
 import {PageView} from './PageView';
 import {FOOTER_HEIGHT, ReaderFooter} from './ReaderFooter';
-import {TextSettingsSheet} from './TextSettingsSheet';
-
-const START_POSITION: TextPosition = {sentenceIndex: 0, charOffset: 0};
+import {ReaderHeader} from './ReaderHeader';
+import type {Highlight} from './SectionLoader';
 
 interface Props {
   source: Source;
   /** The position in the Sentence that a card or an Occurrence links to. */
   linkedPosition: TextPosition | null;
+  /** Takes precedence over `linkedPosition` and the stored position. */
+  initialPosition?: TextPosition;
+  /** Is shown below the header. */
+  toolbar?: ReactNode;
+  onMove?(position: TextPosition): void;
+  onReadFromHere?(): void;
 }
 
-export function SourceReader({source, linkedPosition}: Props) {
-  const {t} = useTranslation('reader');
+export function SourceReader({
+  source,
+  linkedPosition,
+  initialPosition,
+  toolbar,
+  onMove,
+  onReadFromHere,
+}: Props) {
   const navigation = useNavigation<ScreenProps<'Reader'>['navigation']>();
   const {params} = useRoute<ScreenProps<'Reader'>['route']>();
+  const {selectedSectionIndex, selectedMatch} = params;
   const insets = useSafeAreaInsets();
   const [lookupTarget, setLookupTarget] = useState<LookupTarget | null>(null);
-  const [areSettingsOpen, setAreSettingsOpen] = useState(false);
-  const chapters = useMemo(
-    () => listChapters(source.sections),
-    [source.sections],
+  const [searchHighlight, setSearchHighlight] = useState<Highlight | null>(
+    null,
   );
   const {location, isReading, updateLocation, startReading} =
     useReadingPosition(source, linkedPosition !== null);
+  const origin = useReturnLocation();
+  const position = initialPosition ?? linkedPosition ?? source.position;
   const bridge = usePageBridge({
     source,
-    initialPosition: linkedPosition ?? source.position ?? START_POSITION,
-    onLocationChange: updateLocation,
+    initialTarget: position
+      ? getPositionTarget(source.sections, position)
+      : getSectionTarget(0),
+    onLocationChange(nextLocation, isMove) {
+      updateLocation(nextLocation, isMove);
+      if (isMove) {
+        origin.recordMove();
+        onMove?.(nextLocation.position);
+      }
+    },
+    onLinkFollow: () => origin.recordJump(location),
     onWordTap: setLookupTarget,
   });
 
-  const moveToSection = useEffectEvent((sectionIndex: number) => {
-    const [sentenceIndex] = getSectionRange(source, sectionIndex);
-    bridge.moveToPosition({sentenceIndex, charOffset: 0});
-    navigation.setParams({selectedSectionIndex: undefined});
-  });
-  useEffect(() => {
-    if (params.selectedSectionIndex !== undefined) {
-      moveToSection(params.selectedSectionIndex);
+  function jumpToTarget(target: PageTarget, highlight?: Highlight): void {
+    origin.recordJump(location);
+    setSearchHighlight(highlight ?? null);
+    bridge.moveToTarget(target);
+  }
+
+  function returnToOrigin(): void {
+    if (origin.location) {
+      bridge.moveToTarget(origin.location);
+      setSearchHighlight(null);
+      origin.clear();
     }
-  }, [params.selectedSectionIndex]);
+  }
+
+  function readFromHere(): void {
+    startReading();
+    onReadFromHere?.();
+  }
+
+  const showSelection = useEffectEvent(() => {
+    if (selectedMatch) {
+      const {sentenceIndex, span} = selectedMatch;
+      const matchPosition = {sentenceIndex, charOffset: span[0]};
+      jumpToTarget(
+        getPositionTarget(source.sections, matchPosition),
+        selectedMatch,
+      );
+      navigation.setParams({selectedMatch: undefined});
+    } else if (selectedSectionIndex !== undefined) {
+      jumpToTarget(getSectionTarget(selectedSectionIndex));
+      navigation.setParams({selectedSectionIndex: undefined});
+    }
+  });
+  useEffect(() => showSelection(), [selectedMatch, selectedSectionIndex]);
 
   return (
     <>
-      <StackHeader title={source.title}>
-        {chapters.length > 1 && (
-          <RoundButton
-            icon={List}
-            label={t('contents.title')}
-            onPress={() =>
-              navigation.navigate('ReaderContents', {
-                sourceId: source.id,
-                currentSectionIndex: location?.sectionIndex ?? 0,
-              })
-            }
-          />
-        )}
-        <RoundButton
-          icon={ALargeSmall}
-          label={t('textSettings.title')}
-          onPress={() => setAreSettingsOpen(true)}
-        />
-      </StackHeader>
+      <ReaderHeader
+        source={source}
+        currentSectionIndex={location?.sectionIndex ?? 0}
+        searchText={params.searchText}
+      />
+      {toolbar}
       <PageView
-        sourceId={source.id}
+        source={source}
         bridge={bridge}
-        highlightedSentenceIndex={
-          isReading ? undefined : linkedPosition?.sentenceIndex
-        }
+        highlight={searchHighlight ?? (isReading ? null : linkedPosition)}
         onLookUp={setLookupTarget}
       />
       <View style={{height: FOOTER_HEIGHT, marginBottom: insets.bottom}}>
         {location && bridge.status === 'visible' && (
           <ReaderFooter
+            source={source}
             location={location}
-            chapterTitle={
-              findChapter(chapters, location.sectionIndex)?.title ??
-              (chapters.length > 1 ? t('contents.beginning') : null)
-            }
-            progress={computeProgress(source, location)}
-            onReadFromHere={isReading ? undefined : startReading}
+            onSeek={jumpToTarget}
+            onReturn={origin.location ? returnToOrigin : undefined}
+            onReadFromHere={isReading ? undefined : readFromHere}
           />
         )}
       </View>
@@ -107,9 +132,6 @@ export function SourceReader({source, linkedPosition}: Props) {
           sendCommand={bridge.sendCommand}
           onClose={() => setLookupTarget(null)}
         />
-      )}
-      {areSettingsOpen && (
-        <TextSettingsSheet onClose={() => setAreSettingsOpen(false)} />
       )}
     </>
   );

@@ -10,12 +10,15 @@ import {Sheet} from '@ui/overlays';
 import {useTheme} from '@ui/theme';
 import {useServices, useSetting} from '@core/services';
 
+import {ThemeSwatches} from './ThemeSwatches';
+
 const FONT_SIZES = [14, 15, 16, 17, 18, 19, 20, 22, 24, 26, 28, 32, 38];
 const LINE_SPACINGS = [
   {name: 'compact', lineHeight: 1.5},
   {name: 'normal', lineHeight: 1.7},
   {name: 'relaxed', lineHeight: 2},
 ] as const;
+const APPEARANCES = ['system', 'light', 'dark'] as const;
 
 function SettingRow({label, children}: PropsWithChildren<{label: string}>) {
   const {tw} = useTheme();
@@ -32,10 +35,15 @@ function SettingRow({label, children}: PropsWithChildren<{label: string}>) {
 export function TextSettingsSheet({onClose}: {onClose(): void}) {
   const {tw} = useTheme();
   const {t} = useTranslation('reader', {keyPrefix: 'textSettings'});
+  const {t: translateAppearance} = useTranslation('settings', {
+    keyPrefix: 'theme',
+  });
   const {settings} = useServices();
   const {mutate: updateSettings} = useMutation({mutationFn: settings.update});
   const fontSize = useSetting('readerFontSize');
   const selectedLineHeight = useSetting('readerLineHeight');
+  const selectedTheme = useSetting('readerTheme');
+  const selectedAppearance = useSetting('theme');
   const smallerSize = FONT_SIZES.filter(size => size < fontSize).pop();
   const largerSize = FONT_SIZES.find(size => size > fontSize);
 
@@ -70,6 +78,20 @@ export function TextSettingsSheet({onClose}: {onClose(): void}) {
           />
         ))}
       </SettingRow>
+      <SettingRow label={translateAppearance('label')}>
+        {APPEARANCES.map(theme => (
+          <Pill
+            key={theme}
+            label={translateAppearance(theme)}
+            isSelected={theme === selectedAppearance}
+            onPress={() => updateSettings({theme})}
+          />
+        ))}
+      </SettingRow>
+      <ThemeSwatches
+        selectedTheme={selectedTheme}
+        onSelect={readerTheme => updateSettings({readerTheme})}
+      />
     </Sheet>
   );
 }

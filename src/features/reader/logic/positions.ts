@@ -1,8 +1,12 @@
 import type {Section, SourceRecord} from '@phrasetrail/corpus';
 
-import {getSectionRange, type SentenceDetail} from '@core/corpus';
+import {
+  findSectionIndex,
+  getSectionRange,
+  type SentenceDetail,
+} from '@core/corpus';
 
-import type {PageLocation, TextPosition} from '../bridge';
+import type {PageLocation, PageTarget, TextPosition} from '../bridge';
 
 export interface Chapter extends Section {
   sectionIndex: number;
@@ -20,6 +24,44 @@ export function findChapter(
   sectionIndex: number,
 ): Chapter | undefined {
   return chapters.filter(chapter => chapter.sectionIndex <= sectionIndex).pop();
+}
+
+/** Returns the title of the Section, or else of the nearest one before it. */
+export function findChapterTitle(
+  sections: Section[],
+  sectionIndex: number,
+): string | null {
+  return findChapter(listChapters(sections), sectionIndex)?.title ?? null;
+}
+
+export function formatPercent(progress: number): string {
+  return `${Math.round(progress * 100)}%`;
+}
+
+export function getSectionTarget(sectionIndex: number): PageTarget {
+  return {sectionIndex, position: null, pageOffset: 0};
+}
+
+export function getPositionTarget(
+  sections: Section[],
+  position: TextPosition,
+): PageTarget {
+  const sectionIndex = findSectionIndex(sections, position.sentenceIndex);
+  return {sectionIndex, position, pageOffset: 0};
+}
+
+/** A `progress` of 0 is the first page, which can be a cover without a Sentence. */
+export function getProgressTarget(
+  {sections, sentenceCount}: Pick<SourceRecord, 'sections' | 'sentenceCount'>,
+  progress: number,
+): PageTarget {
+  const sentenceIndex = Math.min(
+    Math.round(progress * sentenceCount),
+    sentenceCount - 1,
+  );
+  return progress === 0
+    ? getSectionTarget(0)
+    : getPositionTarget(sections, {sentenceIndex, charOffset: 0});
 }
 
 /** Returns the share of the Source before the page, or 1 on its last page. */

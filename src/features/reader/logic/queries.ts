@@ -5,9 +5,11 @@ import {
   getSource,
   listSectionSentences,
   QUERY_TABLES,
+  searchSentences,
+  type SentenceMatch,
 } from '@core/corpus';
 import type {StackRoutes} from '@core/navigation';
-import {useDatabaseQuery} from '@core/query';
+import {useDatabaseQuery, usePagedDatabaseQuery} from '@core/query';
 import {useServices} from '@core/services';
 
 import {ensurePageFile} from './pageFile';
@@ -42,6 +44,16 @@ export function useLinkedPositionQuery(
       const sentence = sentenceId && (await getSentence(database, sentenceId));
       return sentence ? getSentencePosition(sentence, phraseId) : null;
     },
+  });
+}
+
+export function useSearchQuery(sourceId: string, searchText: string) {
+  return usePagedDatabaseQuery<SentenceMatch, number>({
+    queryKey: ['reader', 'search', sourceId, searchText],
+    tables: ['sentences'],
+    keepsPreviousData: true,
+    readPage: (database, cursor) =>
+      searchSentences(database, sourceId, searchText, cursor),
   });
 }
 

@@ -21,11 +21,13 @@ export function useAppearance(): Appearance {
     () => ({
       fontSize,
       lineHeight,
+      isDark: colorScheme === 'dark',
       isMotionReduced,
       colors: {
         background: colors.background,
         text: colors.text,
         translation: colors['text-muted'],
+        divider: colors.divider,
         primary: colors.primary,
         saved: colors.highlight,
         highlight: colors.accent,

@@ -1,18 +1,23 @@
 import {useIsFocused} from '@react-navigation/native';
 import {useCallback, useEffect, useRef, useState} from 'react';
 
-import {findSectionIndex, type Source} from '@core/corpus';
+import type {Source} from '@core/corpus';
 import type {WebViewHandle} from '@core/platform';
+import {useServices} from '@core/services';
 
 import {
   type PageCommand,
   type PageEvent,
   type PageLocation,
   type PageSelection,
+  type PageTarget,
   parseEvent,
+  type Popup,
   type TappedWord,
   type TextPosition,
 } from '../bridge';
+import {getSourceBookDirectory, isBook} from './book';
+import {getPositionTarget} from './positions';
 import {useAppearance} from './useAppearance';
 
 const LOAD_TIMEOUT_MS = 20_000;
@@ -22,19 +27,22 @@ interface PageState {
   /** The Sections that the page has requested. */
   sectionIndexes: number[];
   selection: PageSelection | null;
+  popup: Popup | null;
 }
 
 const INITIAL_STATE: PageState = {
   status: 'loading',
   sectionIndexes: [],
   selection: null,
+  popup: null,
 };
 const FAILED_STATE: PageState = {...INITIAL_STATE, status: 'failed'};
 
 interface Options {
   source: Source;
-  initialPosition: TextPosition;
+  initialTarget: PageTarget;
   onLocationChange(location: PageLocation, isMove: boolean): void;
+  onLinkFollow(): void;
   onWordTap(word: TappedWord): void;
 }
 
@@ -43,13 +51,15 @@ export type PageBridge = ReturnType<typeof usePageBridge>;
 /** The app's side of the bridge. A restarted page returns to the last position. */
 export function usePageBridge({
   source,
-  initialPosition,
+  initialTarget,
   onLocationChange,
+  onLinkFollow,
   onWordTap,
 }: Options) {
   const appearance = useAppearance();
+  const {files} = useServices().platform;
   const webViewRef = useRef<WebViewHandle>(null);
-  const positionRef = useRef(initialPosition);
+  const targetRef = useRef(initialTarget);
   const [restartCount, setRestartCount] = useState(0);
   const [state, setState] = useState(INITIAL_STATE);
 
@@ -74,18 +84,26 @@ export function usePageBridge({
     setState(previousState => ({...previousState, ...changes}));
   }
 
-  function showPosition(position: TextPosition, isMove: boolean): void {
-    const {sentenceIndex} = position;
-    const sectionIndex = findSectionIndex(source.sections, sentenceIndex);
-    sendCommand({type: 'showPosition', sectionIndex, position, isMove});
+  function moveToTarget(target: PageTarget): void {
+    // The process can have ended under the screen that chose `target`.
+    targetRef.current = target;
+    sendCommand({...target, type: 'showPosition', isMove: true});
+  }
+
+  function initializePage(): void {
+    setState(INITIAL_STATE);
+    sendCommand({type: 'setAppearance', appearance});
+    if (isBook(source)) {
+      const directoryUri = files.getUri(getSourceBookDirectory(source.id));
+      sendCommand({type: 'openBook', directoryUri, sections: source.sections});
+    }
+    sendCommand({...targetRef.current, type: 'showPosition', isMove: false});
   }
 
   function handleEvent(event: PageEvent | null): void {
     switch (event?.type) {
       case 'ready':
-        setState(INITIAL_STATE);
-        sendCommand({type: 'setAppearance', appearance});
-        return showPosition(positionRef.current, false);
+        return initializePage();
       case 'failed':
         return setState(FAILED_STATE);
       case 'sectionsRequested':
@@ -95,11 +113,15 @@ export function usePageBridge({
           ),
         });
       case 'locationChanged':
-        positionRef.current = event.location.position;
+        targetRef.current = event.location;
         updateState({status: 'visible'});
         return onLocationChange(event.location, event.isMove);
       case 'wordTapped':
         return onWordTap(event.word);
+      case 'popupRequested':
+        return updateState({popup: event.popup});
+      case 'linkFollowed':
+        return onLinkFollow();
       case 'selectionChanged':
         return updateState({selection: event.selection});
     }
@@ -111,7 +133,10 @@ export function usePageBridge({
     restartCount,
     sendCommand,
     handleMessage: (data: string) => handleEvent(parseEvent(data)),
-    moveToPosition: (position: TextPosition) => showPosition(position, true),
+    moveToPosition: (position: TextPosition) =>
+      moveToTarget(getPositionTarget(source.sections, position)),
+    moveToTarget,
+    closePopup: () => updateState({popup: null}),
     restartPage(): void {
       setState(INITIAL_STATE);
       setRestartCount(count => count + 1);

@@ -1,8 +1,10 @@
 import {useLayoutEffect} from 'react';
 
+import {SourceFileGate} from '@features/sourceFile';
 import {QueryFallback, Screen, StackHeader} from '@ui/components';
 import type {ScreenProps} from '@core/navigation';
 
+import {ReadingThemeProvider} from '../components/ReadingThemeProvider';
 import {SourceReader} from '../components/SourceReader';
 import {UnavailableSource} from '../components/UnavailableSource';
 import {useLinkedPositionQuery, useSourceQuery} from '../logic/queries';
@@ -19,23 +21,28 @@ export function ReaderScreen({navigation, route}: ScreenProps<'Reader'>) {
     navigation.setOptions({fullScreenGestureEnabled: false});
   }, [navigation]);
 
+  if (source?.isReadable && linkQuery.data !== undefined) {
+    return (
+      <SourceFileGate source={source}>
+        <ReadingThemeProvider>
+          <Screen testID="reader-screen">
+            <SourceReader
+              key={sentenceId ?? sourceId}
+              source={source}
+              linkedPosition={linkQuery.data}
+            />
+          </Screen>
+        </ReadingThemeProvider>
+      </SourceFileGate>
+    );
+  }
   return (
     <Screen testID="reader-screen">
-      {source?.isReadable && linkQuery.data !== undefined ? (
-        <SourceReader
-          key={sentenceId ?? sourceId}
-          source={source}
-          linkedPosition={linkQuery.data}
-        />
+      <StackHeader title={source?.title} />
+      {source === undefined || isReadable ? (
+        <QueryFallback query={isReadable ? linkQuery : sourceQuery} />
       ) : (
-        <>
-          <StackHeader title={source?.title} />
-          {source === undefined || isReadable ? (
-            <QueryFallback query={isReadable ? linkQuery : sourceQuery} />
-          ) : (
-            <UnavailableSource sourceId={sourceId} source={source} />
-          )}
-        </>
+        <UnavailableSource sourceId={sourceId} source={source} />
       )}
     </Screen>
   );

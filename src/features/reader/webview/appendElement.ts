@@ -1,6 +1,6 @@
 /** Creates an element as the last child of `parent`. */
 export function appendElement(
-  parent: Element,
+  parent: ParentNode,
   tagName: keyof HTMLElementTagNameMap,
   className?: string,
 ): HTMLElement {

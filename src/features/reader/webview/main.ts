@@ -23,6 +23,7 @@ async function startPage(): Promise<void> {
   await Promise.all([
     document.fonts.load('400 1em Literata'),
     document.fonts.load('600 1em Literata'),
+    document.fonts.load('italic 400 1em Literata'),
     waitUntilSized(),
   ]);
   const {executeCommand} = createReaderPage(postEvent);

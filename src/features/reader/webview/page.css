@@ -9,6 +9,12 @@ html {
   user-select: none;
 }
 
+html.dark {
+  --image-opacity: 0.85;
+  /* Black line art with transparency would be invisible. */
+  --image-background: var(--color-text);
+}
+
 html.reduced-motion {
   --transition: none;
 }
@@ -135,6 +141,7 @@ span[lang] {
   position: absolute;
 }
 
+[data-layer='spoken'] > div,
 [data-layer='highlight'] > div,
 [data-layer='saved'] > div,
 [data-layer='lookup'] > div,
@@ -145,6 +152,7 @@ span[lang] {
   background: currentColor;
 }
 
+[data-layer='spoken'],
 [data-layer='highlight'] {
   color: var(--color-highlight);
   opacity: 0.28;

@@ -10,19 +10,8 @@ export function createPageFrame(onTurnPage: (direction: Direction) => void) {
 
   function appendPageButton(className: string, direction: Direction) {
     const button = appendElement(document.body, 'button', className);
-    button.addEventListener('click', () => {
-      onTurnPage(direction);
-      focusFirstText();
-    });
+    button.addEventListener('click', () => onTurnPage(direction));
     return button;
-  }
-
-  function focusFirstText(): void {
-    const span = content.querySelector<HTMLElement>(
-      'section[aria-hidden="false"] span[aria-hidden="false"]',
-    );
-    span?.setAttribute('tabindex', '-1');
-    span?.focus({preventScroll: true});
   }
 
   // A screen reader scrolls to a Sentence that continues on the next page.
@@ -39,6 +28,7 @@ export function createPageFrame(onTurnPage: (direction: Direction) => void) {
         style.setProperty(`--color-${name}`, color);
       }
       classList.toggle('reduced-motion', appearance.isMotionReduced);
+      classList.toggle('dark', appearance.isDark);
       previousButton.setAttribute('aria-label', appearance.labels.previousPage);
       nextButton.setAttribute('aria-label', appearance.labels.nextPage);
     },

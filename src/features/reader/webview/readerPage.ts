@@ -1,11 +1,13 @@
-import type {LookupMark, PageCommand, PageEvent} from '../bridge';
+import type {LookupMark, PageCommand, PageEvent, PageSection} from '../bridge';
 import type {Point} from './document/geometry';
 import {type Direction, listenToGestures} from './document/gestures';
 import {findWordAt} from './document/hitTesting';
-import {drawLookupMark} from './document/marks';
+import {drawLookupMark, drawSpokenSentence} from './document/marks';
 import {createSelection} from './document/selection';
+import {createEpubRenderer, type EpubRenderer} from './epub/epubRenderer';
 import {createPageFrame} from './pageFrame';
-import {createTextRenderer} from './text/textRenderer';
+import {createPaginator} from './pagination/paginator';
+import {renderSentences} from './text/renderSentences';
 
 /** The share of the width, on each side, in which a tap turns the page. */
 const EDGE_RATIO = 0.22;
@@ -21,47 +23,86 @@ function getEdgeDirection({x}: Point): Direction | null {
   return ratio > 1 - EDGE_RATIO ? 1 : null;
 }
 
-/** Connects the renderer, the gestures and the selection to the bridge. */
+/** Connects the renderers, the pages, the gestures and the selection to the bridge. */
 export function createReaderPage(postEvent: (event: PageEvent) => void) {
   let lookupMark: LookupMark | null = null;
+  let spokenSentenceIndex: number | null = null;
+  let epubRenderer: EpubRenderer | null = null;
+  /** The latest content of each Section whose files are being read. */
+  const loadingSections = new Map<number, PageSection>();
 
-  const frame = createPageFrame(direction => renderer.turnPage(direction));
-  const renderer = createTextRenderer(frame.content, {
+  const frame = createPageFrame(direction => {
+    paginator.turnPage(direction);
+    paginator.focusPage();
+  });
+  const paginator = createPaginator(frame.content, {
     onSectionsRequest: sectionIndexes =>
       postEvent({type: 'sectionsRequested', sectionIndexes}),
     onLocationChange(location, isMove) {
       selection.redraw();
       showLookupMark();
+      showSpokenSentence();
       postEvent({type: 'locationChanged', location, isMove});
     },
   });
-  const selection = createSelection(renderer.getPage, pageSelection =>
+  const selection = createSelection(paginator.getPage, pageSelection =>
     postEvent({type: 'selectionChanged', selection: pageSelection}),
   );
 
   function showLookupMark(): void {
-    const page = renderer.getPage();
+    const page = paginator.getPage();
     frame.shiftContentUp(page ? drawLookupMark(page, lookupMark) : 0);
+  }
+
+  function showSpokenSentence(): void {
+    const page = paginator.getPage();
+    if (page) {
+      drawSpokenSentence(page, spokenSentenceIndex);
+    }
+  }
+
+  async function setSection(section: PageSection): Promise<void> {
+    const {sectionIndex, sentences} = section;
+    const view = paginator.getView(sectionIndex);
+    if (view) {
+      return view.updateMarks(sentences);
+    }
+    if (!epubRenderer) {
+      return paginator.addSection(section, columns =>
+        renderSentences(columns, sentences),
+      );
+    }
+    loadingSections.set(sectionIndex, section);
+    const render = await epubRenderer.loadSection(section);
+    if (loadingSections.get(sectionIndex) === section) {
+      loadingSections.delete(sectionIndex);
+      paginator.addSection(section, render);
+    }
   }
 
   function updateLayout(): void {
     // A WebView that another screen covers can have no size.
     if (frame.content.clientWidth > 0 && frame.content.clientHeight > 0) {
-      renderer.updateLayout();
+      paginator.updateLayout();
     }
   }
 
   function handleTap(point: Point): void {
-    const page = renderer.getPage();
+    const page = paginator.getPage();
     if (!page || selection.isActive()) {
       return selection.clear();
+    }
+    if (epubRenderer?.openLinkAt(point, paginator.getSectionIndex())) {
+      return;
     }
     const direction = getEdgeDirection(point);
     const word = findWordAt(page, point, direction ? EDGE_HIT_SLOP : HIT_SLOP);
     if (word) {
       postEvent({type: 'wordTapped', word});
     } else if (direction) {
-      renderer.turnPage(direction);
+      paginator.turnPage(direction);
+    } else {
+      epubRenderer?.openImageAt(point);
     }
   }
 
@@ -70,12 +111,23 @@ export function createReaderPage(postEvent: (event: PageEvent) => void) {
       case 'setAppearance':
         frame.setAppearance(command.appearance);
         return updateLayout();
+      case 'openBook':
+        epubRenderer = createEpubRenderer(command, {
+          postEvent,
+          showFragment: paginator.showFragment,
+        });
+        return;
       case 'setSection':
-        return renderer.setSection(command.sectionIndex, command.sentences);
+        void setSection(command);
+        return;
       case 'removeSection':
-        return renderer.removeSection(command.sectionIndex);
+        loadingSections.delete(command.sectionIndex);
+        return paginator.removeSection(command.sectionIndex);
       case 'showPosition':
-        return renderer.showPosition(command);
+        return paginator.showTarget(command, command.isMove);
+      case 'setSpokenSentence':
+        spokenSentenceIndex = command.sentenceIndex;
+        return showSpokenSentence();
       case 'setLookupMark':
         lookupMark = command.mark;
         return showLookupMark();
@@ -90,15 +142,15 @@ export function createReaderPage(postEvent: (event: PageEvent) => void) {
   listenToGestures(document, {
     onPress(point) {
       // Ends a page turn, so that a quick second tap does not hit a moving word.
-      renderer.dragPage(0);
+      paginator.dragPage(0);
       return selection.startHandleDrag(point);
     },
     onLongPress: selection.startWordDrag,
     onDragMove: selection.moveDrag,
     onDragEnd: selection.endDrag,
-    onSwipeMove: renderer.dragPage,
+    onSwipeMove: paginator.dragPage,
     onSwipeEnd: direction =>
-      direction ? renderer.turnPage(direction) : renderer.releasePage(),
+      direction ? paginator.turnPage(direction) : paginator.releasePage(),
     onTap: handleTap,
   });
 

@@ -64,7 +64,7 @@ export function listenToGestures(
     const kind = handlers.onPress(point) ? 'drag' : 'tap';
     gesture = {kind, startEvent: event};
     clearTimeout(longPressTimer);
-    longPressTimer = setTimeout(() => {
+    longPressTimer = window.setTimeout(() => {
       if (gesture?.kind === 'tap' && handlers.onLongPress(point)) {
         gesture.kind = 'drag';
       }

@@ -2,7 +2,13 @@ import type {Rect} from './geometry';
 
 /** Each name has its style in page.css. */
 type LayerName =
-  'highlight' | 'saved' | 'suggested' | 'lookup' | 'selection' | 'handles';
+  | 'spoken'
+  | 'highlight'
+  | 'saved'
+  | 'suggested'
+  | 'lookup'
+  | 'selection'
+  | 'handles';
 
 export function clearLayer(root: ParentNode, name: LayerName): void {
   root.querySelector(`[data-layer="${name}"]`)?.remove();

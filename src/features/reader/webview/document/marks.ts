@@ -40,6 +40,17 @@ export function drawMarks(
   }
 }
 
+export function drawSpokenSentence(
+  {sentences, overlay}: VisiblePage,
+  sentenceIndex: number | null,
+): void {
+  const sentence = sentences.find(item => item.sentenceIndex === sentenceIndex);
+  const rects = sentence
+    ? getSpanRects(sentence, [0, sentence.text.length])
+    : [];
+  drawLayer(overlay, 'spoken', rects);
+}
+
 /** Draws `mark`, and returns how far the page must move up to show it above the sheet. */
 export function drawLookupMark(
   {sentences, overlay, bounds}: VisiblePage,

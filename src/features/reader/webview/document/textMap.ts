@@ -3,11 +3,11 @@ import type {Span} from '@phrasetrail/corpus';
 import type {PageSentence} from '../../bridge';
 import {mergeLineRects, type Rect} from './geometry';
 
-/** The characters `span` of a Sentence, which start at `nodeOffset` in `node`. */
-interface TextRun {
+/** The characters `span` of a Sentence, which are the characters `nodeSpan` of `node`. The lengths differ for a ligature or collapsed white space. */
+export interface TextRun {
   span: Span;
   node: Text;
-  nodeOffset: number;
+  nodeSpan: Span;
 }
 
 /** A Sentence in any Document. It has several runs if it crosses inline elements. */
@@ -31,15 +31,20 @@ export function getSpanRects(
   sentence: MappedSentence,
   [start, end]: Span,
 ): Rect[] {
-  const rects = sentence.runs.flatMap(({span, node, nodeOffset}) => {
+  const rects = sentence.runs.flatMap(({span, node, nodeSpan}) => {
     const startInRun = Math.max(start, span[0]) - span[0];
     const endInRun = Math.min(end, span[1]) - span[0];
     if (startInRun >= endInRun) {
       return [];
     }
     const range = node.ownerDocument.createRange();
-    range.setStart(node, nodeOffset + startInRun);
-    range.setEnd(node, nodeOffset + endInRun);
+    range.setStart(node, Math.min(nodeSpan[0] + startInRun, nodeSpan[1] - 1));
+    range.setEnd(
+      node,
+      end >= span[1]
+        ? nodeSpan[1]
+        : Math.min(nodeSpan[0] + endInRun, nodeSpan[1]),
+    );
     // A range at a line break also has an empty rectangle on the other line.
     return Array.from(range.getClientRects()).filter(rect => rect.width > 0);
   });

@@ -3,6 +3,7 @@ import {detectLanguage} from '@phrasetrail/text';
 import type {PageSentence} from '../../bridge';
 import {appendElement} from '../appendElement';
 import type {MappedSentence} from '../document/textMap';
+import type {SectionContent} from '../pagination/sectionContent';
 
 const CHINESE_LANGUAGE_TAG = 'zh-Hans';
 
@@ -43,7 +44,7 @@ function renderParagraph(
       {
         span: [0, sentence.text.length],
         node: appendText(block, sentence.text),
-        nodeOffset: 0,
+        nodeSpan: [0, sentence.text.length],
       },
     ],
   }));
@@ -53,8 +54,11 @@ function renderParagraph(
 export function renderSentences(
   container: HTMLElement,
   sentences: PageSentence[],
-): MappedSentence[] {
-  return groupByParagraph(sentences).flatMap(paragraph =>
-    renderParagraph(container, paragraph),
-  );
+): SectionContent {
+  return {
+    sentences: groupByParagraph(sentences).flatMap(paragraph =>
+      renderParagraph(container, paragraph),
+    ),
+    leaves: Array.from(container.querySelectorAll('span')),
+  };
 }

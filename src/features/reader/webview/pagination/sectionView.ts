@@ -1,4 +1,4 @@
-import type {PageSentence, TextPosition} from '../../bridge';
+import type {PageSection, PageSentence, TextPosition} from '../../bridge';
 import {appendElement} from '../appendElement';
 import type {Rect} from '../document/geometry';
 import {drawMarks} from '../document/marks';
@@ -7,37 +7,26 @@ import {
   type MappedSentence,
   type VisiblePage,
 } from '../document/textMap';
-import {renderSentences} from './renderSentences';
+import {searchBinary} from '../searchBinary';
+import {exposeLeaves, focusLeaf} from './screenReaders';
+import type {RenderSection} from './sectionContent';
 
 export type SectionView = ReturnType<typeof createSectionView>;
-
-/** Returns the first index below `length` for which the monotonic `predicate` holds, or `length`. */
-function searchBinary(length: number, predicate: (index: number) => boolean) {
-  let [low, high] = [0, length];
-  while (low < high) {
-    const middle = Math.floor((low + high) / 2);
-    if (predicate(middle)) {
-      high = middle;
-    } else {
-      low = middle + 1;
-    }
-  }
-  return low;
-}
 
 /** Lays a Section out in CSS columns, one for each page. */
 export function createSectionView(
   parent: HTMLElement,
-  initialSentences: PageSentence[],
+  section: PageSection,
+  render: RenderSection,
 ) {
   const element = appendElement(parent, 'section');
   element.setAttribute('aria-hidden', 'true');
   const overlay = appendElement(element, 'div', 'overlay');
   const columns = appendElement(element, 'div', 'columns');
-  const sentences = renderSentences(columns, initialSentences);
+  const {sentences, leaves, findLeaf} = render(columns);
 
-  let markedSentences = initialSentences;
-  /** For each span of text, the page of each of its lines. */
+  let markedSentences = section.sentences;
+  /** For each leaf, the page of each of its lines. */
   let pageIndexesByElement = new Map<Element | null, number[]>();
   let pageCount = 1;
 
@@ -58,12 +47,34 @@ export function createSectionView(
     );
   }
 
+  function listPageLeaves(pageIndex: number): HTMLElement[] {
+    return leaves.filter(leaf =>
+      pageIndexesByElement.get(leaf)?.includes(pageIndex),
+    );
+  }
+
+  /** Returns null if no Sentence is on or after the page. */
+  function findFirstPosition(pageIndex: number): TextPosition | null {
+    const sentence = sentences.find(candidate =>
+      getSentencePageIndexes(candidate).some(index => index >= pageIndex),
+    );
+    if (!sentence) {
+      return null;
+    }
+    const charOffset = searchBinary(
+      sentence.text.length,
+      offset =>
+        (findOffsetPageIndex(sentence, offset) ?? Infinity) >= pageIndex,
+    );
+    return {sentenceIndex: sentence.sentenceIndex, charOffset};
+  }
+
   function measureLayout(): void {
     pageIndexesByElement = new Map();
     pageCount = 1;
-    for (const span of columns.querySelectorAll('span')) {
-      const pageIndexes = getPageIndexes(Array.from(span.getClientRects()));
-      pageIndexesByElement.set(span, pageIndexes);
+    for (const leaf of leaves) {
+      const pageIndexes = getPageIndexes(Array.from(leaf.getClientRects()));
+      pageIndexesByElement.set(leaf, pageIndexes);
       pageCount = Math.max(pageCount, Math.max(...pageIndexes) + 1);
     }
     drawMarks(overlay, sentences, markedSentences);
@@ -90,27 +101,30 @@ export function createSectionView(
         sentence &&
         (findOffsetPageIndex(sentence, charOffset) ??
           getSentencePageIndexes(sentence).pop());
-      return pageIndex ?? pageCount - 1;
+      return pageIndex ?? (sentences.length > 0 ? pageCount - 1 : 0);
     },
 
-    /** Returns the first position on or after the page, which may hold only a translation. */
-    findPageStart(pageIndex: number): TextPosition {
-      const sentence = sentences.find(candidate =>
-        getSentencePageIndexes(candidate).some(index => index >= pageIndex),
-      );
-      if (!sentence) {
-        const last = sentences[sentences.length - 1];
-        return {
-          sentenceIndex: last?.sentenceIndex ?? 0,
-          charOffset: last?.text.length ?? 0,
-        };
-      }
-      const charOffset = searchBinary(
-        sentence.text.length,
-        offset =>
-          (findOffsetPageIndex(sentence, offset) ?? Infinity) >= pageIndex,
-      );
-      return {sentenceIndex: sentence.sentenceIndex, charOffset};
+    /** The range is empty on a page with only a picture or a translation. */
+    findPageRange(pageIndex: number) {
+      const last = sentences[sentences.length - 1];
+      const sectionEnd = {
+        sentenceIndex: section.firstSentenceIndex + sentences.length,
+        charOffset: 0,
+      };
+      const lastPosition = last
+        ? {sentenceIndex: last.sentenceIndex, charOffset: last.text.length}
+        : sectionEnd;
+      const start = findFirstPosition(pageIndex);
+      return {
+        start: start ?? sectionEnd,
+        end: findFirstPosition(pageIndex + 1) ?? sectionEnd,
+        /** Unlike `start`, it is in this Section if that has any Sentence. */
+        position: start ?? lastPosition,
+      };
+    },
+
+    findFragmentPageIndex(fragment: string): number {
+      return pageIndexesByElement.get(findLeaf?.(fragment) ?? null)?.[0] ?? 0;
     },
 
     getPage(pageIndex: number): VisiblePage {
@@ -127,16 +141,8 @@ export function createSectionView(
     },
 
     /** Hides the text of all other pages from screen readers. */
-    exposePage(pageIndex: number): void {
-      for (const block of columns.children) {
-        let isBlockHidden = true;
-        for (const span of block.children) {
-          const isHidden = !pageIndexesByElement.get(span)?.includes(pageIndex);
-          span.setAttribute('aria-hidden', String(isHidden));
-          isBlockHidden &&= isHidden;
-        }
-        block.setAttribute('aria-hidden', String(isBlockHidden));
-      }
-    },
+    exposePage: (pageIndex: number) =>
+      exposeLeaves(leaves, listPageLeaves(pageIndex)),
+    focusPage: (pageIndex: number) => focusLeaf(listPageLeaves(pageIndex)[0]),
   };
 }

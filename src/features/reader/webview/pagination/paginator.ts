@@ -1,20 +1,24 @@
-import type {PageLocation, PageSentence, TextPosition} from '../../bridge';
+import type {
+  PageLocation,
+  PageSection,
+  PageTarget,
+  TextPosition,
+} from '../../bridge';
 import {appendElement} from '../appendElement';
 import type {Direction} from '../document/gestures';
 import type {VisiblePage} from '../document/textMap';
+import type {RenderSection} from './sectionContent';
 import {createSectionView, type SectionView} from './sectionView';
 
-interface Target {
-  sectionIndex: number;
-  position: TextPosition;
-  isMove: boolean;
-}
-
-interface CurrentPage extends Omit<PageLocation, 'pageCount'> {
+interface CurrentPage {
   view: SectionView;
+  sectionIndex: number;
+  pageIndex: number;
+  position: TextPosition;
+  pageOffset: number;
 }
 
-interface RendererListeners {
+interface PaginatorListeners {
   onSectionsRequest(sectionIndexes: number[]): void;
   onLocationChange(location: PageLocation, isMove: boolean): void;
 }
@@ -23,9 +27,9 @@ interface RendererListeners {
  * Shows one page of one Section. Once it is visible, the adjacent Sections are
  * laid out beside it on a sliding track, so that a swipe runs into them.
  */
-export function createTextRenderer(
+export function createPaginator(
   container: HTMLElement,
-  {onSectionsRequest, onLocationChange}: RendererListeners,
+  {onSectionsRequest, onLocationChange}: PaginatorListeners,
 ) {
   const track = appendElement(container, 'div', 'track');
   const views = new Map<number, SectionView>();
@@ -67,22 +71,54 @@ export function createTextRenderer(
     arrangeSections(page);
     view.exposePage(page.pageIndex);
     moveTrack(0);
-    onLocationChange({...location, pageCount: view.getPageCount()}, isMove);
+    const {start, end} = view.findPageRange(page.pageIndex);
+    onLocationChange(
+      {...location, start, end, pageCount: view.getPageCount()},
+      isMove,
+    );
     if (!pending) {
       const indexes = [sectionIndex, sectionIndex + 1, sectionIndex - 1];
       onSectionsRequest(indexes.filter(index => index >= 0));
     }
   }
 
-  function showPosition(target: Target): void {
-    const {sectionIndex, position, isMove} = target;
+  function showPageAt(
+    view: SectionView,
+    sectionIndex: number,
+    pageIndex: number,
+    isMove: boolean,
+  ): void {
+    const {position} = view.findPageRange(pageIndex);
+    const pageOffset = pageIndex - view.findPageIndex(position);
+    showPage({view, sectionIndex, pageIndex, position, pageOffset}, isMove);
+  }
+
+  function showAnchoredPage(
+    page: Omit<CurrentPage, 'pageIndex'>,
+    isMove: boolean,
+  ): void {
+    const {view, position, pageOffset} = page;
+    const pageIndex = Math.min(
+      Math.max(view.findPageIndex(position) + pageOffset, 0),
+      view.getPageCount() - 1,
+    );
+    showPage({...page, pageIndex}, isMove);
+  }
+
+  /** Calls `navigate` once the Section is laid out, unless another navigation comes first. */
+  function requestSection(
+    sectionIndex: number,
+    navigate: (view: SectionView) => void,
+  ): void {
     const view = views.get(sectionIndex);
     if (view) {
       pending = null;
-      const pageIndex = view.findPageIndex(position);
-      showPage({view, sectionIndex, pageIndex, position}, isMove);
+      navigate(view);
     } else {
-      pending = {sectionIndex, resume: () => showPosition(target)};
+      pending = {
+        sectionIndex,
+        resume: () => requestSection(sectionIndex, navigate),
+      };
       onSectionsRequest([...views.keys(), sectionIndex]);
     }
   }
@@ -102,8 +138,7 @@ export function createTextRenderer(
     if (view) {
       pending = null;
       const offsetX = track.getBoundingClientRect().left - getRestingX();
-      const position = view.findPageStart(pageIndex);
-      showPage({view, sectionIndex, pageIndex, position}, true);
+      showPageAt(view, sectionIndex, pageIndex, true);
       moveTrack(offsetX + direction * pageWidth);
     } else {
       pending = {sectionIndex, resume: () => turnPage(direction)};
@@ -112,7 +147,6 @@ export function createTextRenderer(
   }
 
   return {
-    showPosition,
     turnPage,
     /** Moves the page `offsetX` from where it rests, and ends any animation. */
     dragPage: moveTrack,
@@ -121,12 +155,35 @@ export function createTextRenderer(
     getPage: (): VisiblePage | null =>
       current && current.view.getPage(current.pageIndex),
 
-    setSection(sectionIndex: number, sentences: PageSentence[]): void {
-      const view = views.get(sectionIndex);
-      if (view) {
-        return view.updateMarks(sentences);
-      }
-      views.set(sectionIndex, createSectionView(track, sentences));
+    focusPage: () => current?.view.focusPage(current.pageIndex),
+    getSectionIndex: () => current?.sectionIndex ?? 0,
+    getView: (sectionIndex: number) => views.get(sectionIndex),
+
+    showTarget(
+      {sectionIndex, position, pageOffset}: PageTarget,
+      isMove: boolean,
+    ): void {
+      requestSection(sectionIndex, view =>
+        position
+          ? showAnchoredPage({view, sectionIndex, position, pageOffset}, isMove)
+          : showPageAt(view, sectionIndex, 0, isMove),
+      );
+    },
+
+    showFragment(sectionIndex: number, fragment: string): void {
+      requestSection(sectionIndex, view =>
+        showPageAt(
+          view,
+          sectionIndex,
+          view.findFragmentPageIndex(fragment),
+          true,
+        ),
+      );
+    },
+
+    addSection(section: PageSection, render: RenderSection): void {
+      const {sectionIndex} = section;
+      views.set(sectionIndex, createSectionView(track, section, render));
       if (pending?.sectionIndex === sectionIndex) {
         pending.resume();
       } else if (current) {
@@ -149,8 +206,7 @@ export function createTextRenderer(
       track.style.width = `${pageWidth}px`;
       views.forEach(view => view.measureLayout());
       if (current) {
-        const pageIndex = current.view.findPageIndex(current.position);
-        showPage({...current, pageIndex}, false);
+        showAnchoredPage(current, false);
       }
     },
   };
