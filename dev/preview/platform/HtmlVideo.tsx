@@ -1,9 +1,22 @@
-import {useEffect, useEffectEvent, useImperativeHandle, useRef} from 'react';
+import {
+  type RefObject,
+  useEffect,
+  useEffectEvent,
+  useImperativeHandle,
+  useRef,
+} from 'react';
 
 import type {VideoProps} from '@core/platform';
 
 const PROGRESS_INTERVAL_MS = 50;
 const STYLE = {width: '100%', height: '100%'};
+
+function getElement(ref: RefObject<HTMLVideoElement | null>): HTMLVideoElement {
+  if (!ref.current) {
+    throw new Error('The video element is not mounted');
+  }
+  return ref.current;
+}
 
 /** A `video` element has no crop, so a timer ends the source's range. */
 export function HtmlVideo({
@@ -17,18 +30,18 @@ export function HtmlVideo({
 
   useImperativeHandle(ref, () => ({
     seek(positionMs) {
-      videoRef.current!.currentTime = positionMs / 1000;
+      getElement(videoRef).currentTime = positionMs / 1000;
     },
   }));
 
   useEffect(() => {
-    const video = videoRef.current!;
+    const video = getElement(videoRef);
     video.src = source.uri;
     video.currentTime = source.startPositionMs / 1000;
   }, [source]);
 
   useEffect(() => {
-    const video = videoRef.current!;
+    const video = getElement(videoRef);
     video.defaultPlaybackRate = rate;
     video.playbackRate = rate;
   }, [rate]);
@@ -55,7 +68,7 @@ export function HtmlVideo({
 
   useEffect(() => {
     if (!isPaused) {
-      const video = videoRef.current!;
+      const video = getElement(videoRef);
       video.play().catch(error => handlePlayRejection(error));
       const timer = setInterval(
         () => reportProgress(video),

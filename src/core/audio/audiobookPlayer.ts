@@ -5,14 +5,11 @@ import type {MediaMetadata} from '@core/platform';
 import {type Cue, findCueAt, groupIntoTracks, type Track} from './narration';
 import type {Playback, PlaybackSession} from './playback';
 
-/** Later in a Sentence than this, skipping back restarts the Sentence. */
-const RESTART_THRESHOLD_MS = 2000;
-
 interface Options {
   playback: Playback;
   cues: Cue[];
   getUri(audioPath: string): string;
-  getMetadata(): MediaMetadata;
+  metadata: MediaMetadata;
   getRate(): number;
   /** Called after the last Cue. */
   onFinish(): void;
@@ -32,7 +29,8 @@ export function createAudiobookPlayer({playback, cues, ...options}: Options) {
     playsInBackground: true,
     onError: options.onError,
     onEnd() {
-      const nextCue = tracks[tracks.indexOf(currentTrack!) + 1]?.cues[0];
+      const trackIndex = tracks.findIndex(track => track === currentTrack);
+      const nextCue = tracks[trackIndex + 1]?.cues[0];
       if (nextCue) {
         moveToCue(nextCue);
       } else {
@@ -45,7 +43,7 @@ export function createAudiobookPlayer({playback, cues, ...options}: Options) {
 
   function subscribeUntilSessionCloses(): void {
     const unsubscribeFromPosition = playback.positionStore.subscribe(state => {
-      const cue = findCueAt(currentTrack!, state.positionMs);
+      const cue = currentTrack && findCueAt(currentTrack, state.positionMs);
       if (cue !== store.getState().cue) {
         store.setState({cue});
       }
@@ -60,9 +58,19 @@ export function createAudiobookPlayer({playback, cues, ...options}: Options) {
     });
   }
 
+  function getTrack(cue: Cue): Track {
+    const track = tracks.find(candidate => candidate.cues.includes(cue));
+    if (!track) {
+      throw new Error(
+        `The Cue of Sentence ${cue.sentenceIndex} is not in cues`,
+      );
+    }
+    return track;
+  }
+
   function moveToCue(cue: Cue): void {
     const previousTrack = currentTrack;
-    currentTrack = tracks.find(track => track.cues.includes(cue))!;
+    currentTrack = getTrack(cue);
     if (currentTrack === previousTrack) {
       return playback.seek(cue.startMs);
     }
@@ -70,7 +78,7 @@ export function createAudiobookPlayer({playback, cues, ...options}: Options) {
       uri: options.getUri(cue.audioPath),
       range: {startMs: currentTrack.startMs, endMs: currentTrack.endMs},
       startPositionMs: cue.startMs,
-      metadata: options.getMetadata(),
+      metadata: options.metadata,
     };
     if (previousTrack) {
       playback.loadSource(source);
@@ -81,26 +89,22 @@ export function createAudiobookPlayer({playback, cues, ...options}: Options) {
     }
   }
 
-  function skipCues(offset: number): void {
-    const {cue} = store.getState();
-    const targetCue = cue && cues[Math.max(cues.indexOf(cue) + offset, 0)];
-    if (targetCue) {
-      moveToCue(targetCue);
-    }
+  function playFrom(cue: Cue): void {
+    moveToCue(cue);
+    playback.play();
   }
 
   return {
     store,
     session,
-    playFrom(cue: Cue): void {
-      moveToCue(cue);
-      playback.play();
-    },
-    skipForward: () => skipCues(1),
-    skipBackward(): void {
-      const {positionMs} = playback.positionStore.getState();
-      const elapsedMs = positionMs - (store.getState().cue?.startMs ?? 0);
-      skipCues(elapsedMs > RESTART_THRESHOLD_MS ? 0 : -1);
+    playFrom,
+    /** Moves to the start of the Sentence at `offset` from the spoken one, and plays it. */
+    skipSentences(offset: number): void {
+      const {cue} = store.getState();
+      const targetCue = cue && cues[Math.max(cues.indexOf(cue) + offset, 0)];
+      if (targetCue) {
+        playFrom(targetCue);
+      }
     },
   };
 }

@@ -1,4 +1,5 @@
 export {type AudiobookPlayer, createAudiobookPlayer} from './audiobookPlayer';
+export {formatTimestamp} from './formatTimestamp';
 export {type Cue, estimateCharOffset, padClipRange} from './narration';
 export {
   createPlayback,

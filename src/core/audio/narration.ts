@@ -14,13 +14,13 @@ export interface Cue extends TimeRange {
 /** Consecutive Cues that play as one range of one file. */
 export interface Track extends TimeRange {
   audioPath: string;
-  cues: Cue[];
+  cues: [Cue, ...Cue[]];
 }
 
 function continuesTrack(track: Track, cue: Cue): boolean {
   return (
     cue.audioPath === track.audioPath &&
-    cue.startMs >= track.cues.at(-1)!.startMs &&
+    cue.startMs >= (track.cues.at(-1) ?? track).startMs &&
     cue.startMs <= (track.endMs ?? Infinity) + MAX_GAP_MS
   );
 }
@@ -47,13 +47,13 @@ export function findCueAt({cues}: Track, positionMs: number): Cue {
   let highIndex = cues.length - 1;
   while (lowIndex < highIndex) {
     const middleIndex = Math.ceil((lowIndex + highIndex) / 2);
-    if (cues[middleIndex]!.startMs <= positionMs) {
+    if ((cues[middleIndex]?.startMs ?? Infinity) <= positionMs) {
       lowIndex = middleIndex;
     } else {
       highIndex = middleIndex - 1;
     }
   }
-  return cues[lowIndex]!;
+  return cues[lowIndex] ?? cues[0];
 }
 
 /** Assumes that the narrator reads the Sentence at a constant speed. */

@@ -83,6 +83,10 @@ export function createPlayback(pronouncer: Pronouncer) {
     onLoad: position.handleLoad,
     onProgress: position.handleProgress,
     onEnd() {
+      // Before the source has loaded, the event is the previous source's.
+      if (!position.isLoaded()) {
+        return;
+      }
       const {session, source} = store.getState();
       session?.onEnd();
       // A pause between two sources would let the system suspend a locked app.

@@ -35,6 +35,7 @@ export function createPositionTracker() {
   return {
     store,
     seek,
+    isLoaded: () => isLoaded,
 
     setVideoHandle(handle: VideoHandle | null): void {
       videoHandle = handle;

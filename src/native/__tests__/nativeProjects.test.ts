@@ -14,6 +14,18 @@ test('the Android manifest queries for speech engines', () => {
   );
 });
 
+test('the Android manifest declares the media playback service', () => {
+  expect(readProjectFile('android/app/src/main/AndroidManifest.xml')).toMatch(
+    /FOREGROUND_SERVICE_MEDIA_PLAYBACK.*VideoPlaybackService"[^>]*"mediaPlayback"/s,
+  );
+});
+
+test('Info.plist allows audio in the background', () => {
+  expect(readProjectFile('ios/Phrasetrail/Info.plist')).toMatch(
+    /UIBackgroundModes<\/key>\s*<array>\s*<string>audio</,
+  );
+});
+
 test.each(FONT_FILE_NAMES)('the Xcode project copies %s', fileName => {
   expect(
     readProjectFile('ios/Phrasetrail.xcodeproj/project.pbxproj'),

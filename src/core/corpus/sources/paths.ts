@@ -1,6 +1,6 @@
 import type {SourceRecord} from '@phrasetrail/corpus';
 
-import {getExtension} from '@core/formats';
+import {getBookDirectory, getExtension} from '@core/formats';
 
 /** These FileStore paths derive from a Source's id and extensions, so no row stores one. */
 
@@ -26,4 +26,9 @@ export function getSourceCoverPath({
     throw new Error(`Source ${id} has no cover`);
   }
   return `${getSourceDirectory(id)}/cover.${getExtension(cover.name)}`;
+}
+
+/** `audioPath` is a Sentence's, which is relative to the unpacked book. */
+export function getAudioFilePath(sourceId: string, audioPath: string): string {
+  return `${getBookDirectory(getSourceDirectory(sourceId))}/${audioPath}`;
 }

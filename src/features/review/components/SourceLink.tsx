@@ -11,6 +11,8 @@ import {Icon, Notice, Text, Touchable} from '@ui/components';
 import {useTheme} from '@ui/theme';
 
 import {type SentenceLocation, useCardSource} from '../logic/queries';
+import {hasClip} from '../logic/useClip';
+import {ClipRow} from './ClipRow';
 
 const MAX_VISIBLE_TITLE_LENGTH = 40;
 
@@ -31,6 +33,10 @@ export function SourceLink({location, phraseId, savedTitle}: Props) {
     MAX_VISIBLE_TITLE_LENGTH,
   );
 
+  function openSource(): void {
+    navigation.navigate('Reader', {...location, phraseId});
+  }
+
   if (data && !data.source) {
     return (
       <Notice
@@ -40,7 +46,7 @@ export function SourceLink({location, phraseId, savedTitle}: Props) {
       />
     );
   }
-  if (data && !data.hasSentence) {
+  if (data && !data.sentence) {
     return (
       <Notice
         tone="neutral"
@@ -49,12 +55,21 @@ export function SourceLink({location, phraseId, savedTitle}: Props) {
       />
     );
   }
+  if (data?.source && data.sentence && hasClip(data.sentence)) {
+    return (
+      <ClipRow
+        source={data.source}
+        sentence={data.sentence}
+        onOpenSource={openSource}
+      />
+    );
+  }
   return (
     <Touchable
       role="link"
       testID="source-link"
       style={tw`flex-row items-center gap-2.5 rounded-md bg-surface-muted p-2.5`}
-      onPress={() => navigation.navigate('Reader', {...location, phraseId})}
+      onPress={openSource}
     >
       <View
         style={tw`size-11 items-center justify-center rounded-full bg-primary`}

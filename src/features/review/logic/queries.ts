@@ -59,7 +59,7 @@ export function useCardSource({sourceId, sentenceId}: SentenceLocation) {
     tables: QUERY_TABLES.library,
     read: async database => ({
       source: await getSource(database, sourceId),
-      hasSentence: (await getSentence(database, sentenceId)) !== null,
+      sentence: await getSentence(database, sentenceId),
     }),
   });
 }
