@@ -8,7 +8,7 @@ import {truncateText} from '@phrasetrail/text';
 import {
   assertTextExtension,
   assertTextSize,
-  findFormatByName,
+  detectFormat,
   getExtension,
   ImportError,
   parseFile,
@@ -34,18 +34,6 @@ import type {StagedSource, StagingContext} from './types';
 
 /** The formats that Image displays on both platforms. */
 const COVER_EXTENSIONS = ['jpg', 'jpeg', 'png', 'gif', 'webp'];
-
-async function findFormat(
-  {files, formats, id}: StagingContext,
-  fileName: string,
-): Promise<SourceFormat | undefined> {
-  const header = await readFileHeader(files, getStagedFilePath(id));
-  // The format of the extension can name the cause if the header is damaged.
-  return (
-    formats.find(format => format.matches(header)) ??
-    findFormatByName(formats, fileName)
-  );
-}
 
 /** Resolves with null if the image is missing, too large or of another format. */
 async function copyCover(
@@ -127,7 +115,7 @@ export async function stageFile(
   if (size === 0) {
     throw new ImportError('empty', 'The file size is 0 bytes.');
   }
-  const format = await findFormat(context, name);
+  const format = await detectFormat(context, path, name);
   return format
     ? stageSourceFile(context, {name, size}, format)
     : stageTextFile(context, {name, size});

@@ -13,7 +13,17 @@ import {selectCount} from '../selectCount';
 import type {CacheState, TransferError} from './cacheState';
 import {findSectionIndex, getSectionRange} from './sections';
 
-const SOURCE_ERROR_CODES = ['importFailed', 'extractionFailed'] as const;
+const SOURCE_ERROR_CODES = [
+  'importFailed',
+  'extractionFailed',
+  'parsingFailed',
+  'passwordRequired',
+  'passwordIncorrect',
+  'damaged',
+  'drmProtected',
+  'tooManyPages',
+  'tooManySentences',
+] as const;
 
 /** `unknown` stands for any code that only a newer app or server writes. */
 export type SourceErrorCode = (typeof SOURCE_ERROR_CODES)[number] | 'unknown';

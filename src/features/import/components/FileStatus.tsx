@@ -5,12 +5,18 @@ import {ActivityIndicator, View} from 'react-native';
 import {Button, ErrorText, Icon, Text} from '@ui/components';
 import {useTheme} from '@ui/theme';
 
-interface ProgressProps {
-  fileName: string | undefined;
+import type {CurrentFile} from '../logic/useImportFiles';
+
+interface ProgressProps extends CurrentFile {
   onCancel(): void;
 }
 
-export function FileProgress({fileName, onCancel}: ProgressProps) {
+export function FileProgress({
+  fileName,
+  fileNumber,
+  fileCount,
+  onCancel,
+}: ProgressProps) {
   const {tw, colors} = useTheme();
   const {t} = useTranslation(['import', 'common']);
   return (
@@ -23,7 +29,9 @@ export function FileProgress({fileName, onCancel}: ProgressProps) {
           {fileName}
         </Text>
         <Text variant="caption" color="text-secondary">
-          {t('readingFile')}
+          {fileCount > 1
+            ? t('readingFiles', {fileNumber, fileCount})
+            : t('readingFile')}
         </Text>
       </View>
       <Button variant="text" label={t('common:cancel')} onPress={onCancel} />

@@ -3,10 +3,12 @@ import {useMutation} from '@tanstack/react-query';
 import {useEffect, useRef} from 'react';
 import {useTranslation} from 'react-i18next';
 
+import {getImportErrorMessage} from '@features/sourceFile';
 import type {ImportRequest} from '@core/corpus';
 import {useAccount} from '@core/services';
 
-import {getImportErrorMessage} from './importError';
+export type ImportOptions = Pick<ImportRequest, 'folderId' | 'signal'>;
+type ImportTask = (options: ImportOptions) => Promise<unknown>;
 
 /** Runs one import at a time, and returns to the Library after it. Leaving the screen cancels it. */
 export function useImportSource(folderId: string | null) {
@@ -15,8 +17,9 @@ export function useImportSource(folderId: string | null) {
   const navigation = useNavigation();
   // A ref, because the second tap of a double tap can arrive before the next render.
   const controllerRef = useRef<AbortController | null>(null);
-  const {mutate, reset, error, variables, isPending, isSuccess} = useMutation({
-    mutationFn: (request: ImportRequest) => importer.importSource(request),
+  const {mutate, reset, error, isPending, isSuccess} = useMutation({
+    mutationFn: ({task, signal}: {task: ImportTask; signal: AbortSignal}) =>
+      task({folderId, signal}),
     meta: {isErrorHandled: true},
   });
 
@@ -29,13 +32,13 @@ export function useImportSource(folderId: string | null) {
     }
   }, [isSuccess, navigation]);
 
-  function startImport(request: Pick<ImportRequest, 'input' | 'title'>) {
+  function startTask(task: ImportTask) {
     if (controllerRef.current) {
       return;
     }
     controllerRef.current = new AbortController();
     mutate(
-      {...request, folderId, signal: controllerRef.current.signal},
+      {task, signal: controllerRef.current.signal},
       {
         onError() {
           controllerRef.current = null;
@@ -52,14 +55,12 @@ export function useImportSource(folderId: string | null) {
   }
 
   return {
-    startImport,
+    startTask,
+    startImport: (request: Pick<ImportRequest, 'input' | 'title'>) =>
+      startTask(options => importer.importSource({...request, ...options})),
     resetImport,
     isImporting: isPending,
     isImported: isSuccess,
-    fileName:
-      typeof variables?.input === 'object' && 'name' in variables.input
-        ? variables.input.name
-        : undefined,
     errorMessage: error ? getImportErrorMessage(t, error) : undefined,
   };
 }

@@ -27,6 +27,12 @@ test.each<[string, string, any, any]>([
     'offline',
   ],
   ['a refused Source', 'refused', {isRefused: true}, 'online'],
+  [
+    'a PDF before its upload',
+    'waitingForUpload',
+    {type: 'pdf', isReadable: false},
+    'online',
+  ],
   ['a failed Source while offline', 'failed', {status: 'failed'}, 'offline'],
 ])('%s has the status %s', (_name, expectedStatus, fields, connection) => {
   expect(

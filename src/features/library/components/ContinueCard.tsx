@@ -3,11 +3,13 @@ import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import Svg, {Path} from 'react-native-svg';
 
+import {SourceCover} from '@features/sourceFile';
 import {Icon, PressableCard, ProgressBar, Text} from '@ui/components';
 import {useTheme} from '@ui/theme';
 import type {ContinueReading} from '@core/corpus';
 
 import {useSourceNavigation} from '../logic/sourceActions';
+import {useLengthLabel} from '../logic/useLengthLabel';
 
 export function ContinueCard({
   source,
@@ -17,12 +19,13 @@ export function ContinueCard({
   const {tw, colors} = useTheme();
   const {t} = useTranslation('library');
   const {openReader} = useSourceNavigation(source);
+  const lengthLabel = useLengthLabel(source);
   const hasSections = source.sections.length > 1;
   const details = [
     hasSections
       ? (source.sections[sectionIndex]?.title ??
         t('continue.section', {number: sectionIndex + 1}))
-      : t('source.wordCount', {count: source.wordCount}),
+      : lengthLabel,
     savedPhraseCount > 0 &&
       t(hasSections ? 'continue.savedInSection' : 'continue.savedInSource', {
         count: savedPhraseCount,
@@ -41,29 +44,37 @@ export function ContinueCard({
             fill={colors.accent}
           />
         </Svg>
-        <View style={tw`absolute right-5 top-4`}>
-          <Icon icon={BookOpen} size={32} color="on-accent" />
+      </View>
+      <View style={tw`flex-row items-start gap-5`}>
+        <View style={tw`flex-1`}>
+          <Text variant="captionStrong" color="on-brand-muted">
+            {t('continue.title')}
+          </Text>
+          <Text variant="heading" color="on-brand" numberOfLines={2}>
+            {source.title}
+          </Text>
+          {source.author !== null && (
+            <Text variant="caption" color="on-brand-muted" numberOfLines={1}>
+              {source.author}
+            </Text>
+          )}
+          <Text
+            variant="caption"
+            color="on-brand"
+            numberOfLines={2}
+            style={tw`mt-0.5`}
+          >
+            {details.filter(Boolean).join(' · ')}
+          </Text>
+        </View>
+        <View style={tw`w-16 items-end`}>
+          <SourceCover
+            source={source}
+            width={64}
+            fallback={<Icon icon={BookOpen} size={32} color="on-accent" />}
+          />
         </View>
       </View>
-      <Text variant="captionStrong" color="on-brand-muted" style={tw`mr-21`}>
-        {t('continue.title')}
-      </Text>
-      <Text
-        variant="heading"
-        color="on-brand"
-        numberOfLines={2}
-        style={tw`mr-21`}
-      >
-        {source.title}
-      </Text>
-      <Text
-        variant="caption"
-        color="on-brand"
-        numberOfLines={2}
-        style={tw`mr-14 mt-0.5`}
-      >
-        {details.filter(Boolean).join(' · ')}
-      </Text>
       <View style={tw`mt-4 flex-row items-center gap-2.5`}>
         <ProgressBar
           progress={source.progress}

@@ -1,9 +1,11 @@
+import CloudDownload from 'lucide-react-native/icons/cloud-download';
 import FolderInput from 'lucide-react-native/icons/folder-input';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Quote from 'lucide-react-native/icons/quote';
 import Trash from 'lucide-react-native/icons/trash';
 import {useTranslation} from 'react-i18next';
 
+import {useTransferActions} from '@features/sourceFile';
 import {MenuSheet, showSnackbar} from '@ui/overlays';
 import {
   createFolder,
@@ -36,6 +38,8 @@ export function SourceOverlay({kind, source, folders, onChange}: Props) {
   const {database} = useAccount();
   const {files} = useServices().platform;
   const {openPhrases} = useSourceNavigation(source);
+  const {downloadFile} = useTransferActions(source.id);
+  const isDownloadable = source.isFileUploaded && source.cacheState === 'none';
   const closeOverlay = () => onChange(null);
 
   async function moveToNewFolder(name: string) {
@@ -50,6 +54,15 @@ export function SourceOverlay({kind, source, folders, onChange}: Props) {
         <MenuSheet
           title={source.title}
           items={[
+            ...(isDownloadable
+              ? [
+                  {
+                    label: t('source.download'),
+                    icon: CloudDownload,
+                    onPress: downloadFile,
+                  },
+                ]
+              : []),
             {label: t('source.viewPhrases'), icon: Quote, onPress: openPhrases},
             {
               label: t('source.rename'),

@@ -3,20 +3,23 @@ import {memo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 
+import {SourceCover} from '@features/sourceFile';
 import {RoundButton, SourceTypeIcon, Text, Touchable} from '@ui/components';
 import {useTheme} from '@ui/theme';
 import type {SourceSummary} from '@core/corpus';
 
 import type {ConnectionState} from '../logic/displayStatus';
 import {useSourceNavigation} from '../logic/sourceActions';
+import {useLengthLabel} from '../logic/useLengthLabel';
 import {SourceStatus} from './SourceStatus';
 
 function SourceDetails({source}: {source: SourceSummary}) {
   const {t} = useTranslation(['library', 'common']);
+  const lengthLabel = useLengthLabel(source);
   const percent = Math.round(source.progress * 100);
   const details = [
     t(`common:sourceType.${source.type}`),
-    source.wordCount > 0 && t('source.wordCount', {count: source.wordCount}),
+    lengthLabel,
     percent > 0 &&
       t(source.progress === 1 ? 'source.finished' : 'source.percentRead', {
         percent,
@@ -54,7 +57,11 @@ export const SourceRow = memo(function SourceRowContent({
       onPress={openReader}
       onLongPress={openMenu}
     >
-      <SourceTypeIcon type={source.type} size="large" />
+      <SourceCover
+        source={source}
+        width={52}
+        fallback={<SourceTypeIcon type={source.type} size="large" />}
+      />
       <View style={tw`flex-1 gap-1 py-3 pl-3`}>
         <View
           accessible
@@ -70,6 +77,11 @@ export const SourceRow = memo(function SourceRowContent({
           <Text testID="source-title" variant="subheading" numberOfLines={2}>
             {source.title}
           </Text>
+          {source.author !== null && (
+            <Text variant="caption" color="text-secondary" numberOfLines={1}>
+              {source.author}
+            </Text>
+          )}
           <SourceDetails source={source} />
         </View>
         <SourceStatus source={source} connection={connection} />

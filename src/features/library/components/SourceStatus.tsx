@@ -1,25 +1,27 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Clock from 'lucide-react-native/icons/clock';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import {useTranslation} from 'react-i18next';
 import {ActivityIndicator, View} from 'react-native';
 import {useStore} from 'zustand';
 
-import {Button, Icon, ProgressBar, Tag, Text, Touchable} from '@ui/components';
+import {FileMark} from '@features/sourceFile';
+import {Icon, ProgressBar, Tag, Text, Touchable} from '@ui/components';
 import {useTheme} from '@ui/theme';
-import type {SourceSummary} from '@core/corpus';
+import {hasFile, type SourceSummary} from '@core/corpus';
 import {useAccount} from '@core/services';
 
 import {type ConnectionState, getDisplayStatus} from '../logic/displayStatus';
-import {useRetrySource, useSourceNavigation} from '../logic/sourceActions';
+import {useSourceNavigation} from '../logic/sourceActions';
+import {SourceFailure} from './SourceFailure';
 
 function PhraseCount({source}: {source: SourceSummary}) {
   const {tw} = useTheme();
   const {t} = useTranslation('library');
   const {openPhrases} = useSourceNavigation(source);
   if (source.phraseCount === 0) {
-    return <Tag label={t('source.noPhrases')} />;
+    const isScan = source.type === 'pdf' && source.sentenceCount === 0;
+    return <Tag label={t(isScan ? 'source.scan' : 'source.noPhrases')} />;
   }
   return (
     <Touchable
@@ -34,27 +36,6 @@ function PhraseCount({source}: {source: SourceSummary}) {
       </Text>
       <Icon icon={ChevronRight} size={14} color="yellow-text" />
     </Touchable>
-  );
-}
-
-function Failure({source}: {source: SourceSummary}) {
-  const {tw} = useTheme();
-  const {t} = useTranslation(['library', 'common']);
-  const retrySource = useRetrySource();
-  return (
-    <>
-      <Tag
-        tone="coral"
-        icon={CircleAlert}
-        label={t(`failure.${source.errorCode ?? 'unknown'}`)}
-      />
-      <Button
-        variant="text"
-        label={t('common:retry')}
-        style={tw`-my-3 -ml-2`}
-        onPress={() => retrySource.mutate(source.id)}
-      />
-    </>
   );
 }
 
@@ -78,7 +59,7 @@ export function SourceStatus({source, connection}: Props) {
       case 'ready':
         return <PhraseCount source={source} />;
       case 'failed':
-        return <Failure source={source} />;
+        return <SourceFailure source={source} />;
       case 'refused':
         return <Tag tone="coral" icon={CloudOff} label={t('status.refused')} />;
       case 'storing':
@@ -98,12 +79,12 @@ export function SourceStatus({source, connection}: Props) {
       case 'extracting':
       case 'downloading':
         return (
-          <>
+          <View style={tw`max-w-full flex-row items-center gap-2`}>
             <ActivityIndicator aria-hidden color={colors.primary} />
-            <Text variant="caption" color="primary" style={tw`flex-1`}>
+            <Text variant="caption" color="primary" style={tw`shrink`}>
               {t(`status.${status}`)}
             </Text>
-          </>
+          </View>
         );
       default:
         return <Tag icon={Clock} label={t(`status.${status}`)} />;
@@ -116,6 +97,9 @@ export function SourceStatus({source, connection}: Props) {
       style={tw`min-h-6 flex-row flex-wrap items-center gap-2`}
     >
       {renderContent()}
+      {hasFile(source) && status !== 'storing' && status !== 'refused' && (
+        <FileMark source={source} />
+      )}
     </View>
   );
 }

@@ -33,5 +33,8 @@ export function getDisplayStatus(
   if (source.isDownloading) {
     return 'downloading';
   }
+  if (source.type === 'pdf' && !source.isReadable && !source.isFileUploaded) {
+    return 'waitingForUpload';
+  }
   return source.isReadable ? 'extracting' : 'preparing';
 }

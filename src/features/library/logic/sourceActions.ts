@@ -6,12 +6,17 @@ import {showSnackbar} from '@ui/overlays';
 import {CorpusError, type SourceSummary} from '@core/corpus';
 import {useAccount} from '@core/services';
 
-export function useSourceNavigation({id: sourceId, isReadable}: SourceSummary) {
+export function useSourceNavigation({
+  id: sourceId,
+  type,
+  isReadable,
+}: SourceSummary) {
   const {t} = useTranslation('library');
   const navigation = useNavigation();
   return {
+    // A PDF shows its pages without Sentences.
     openReader: () =>
-      isReadable
+      isReadable || type === 'pdf'
         ? navigation.navigate('Reader', {sourceId})
         : showSnackbar({message: t('source.notReadable')}),
     openPhrases: () =>

@@ -1,0 +1,47 @@
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import Lock from 'lucide-react-native/icons/lock';
+import {useTranslation} from 'react-i18next';
+
+import {ActionTag, Tag} from '@ui/components';
+import type {SourceErrorCode, SourceSummary} from '@core/corpus';
+
+import {useRetrySource, useSourceNavigation} from '../logic/sourceActions';
+
+const RETRYABLE_CODES: SourceErrorCode[] = [
+  'importFailed',
+  'parsingFailed',
+  'extractionFailed',
+  'unknown',
+];
+
+export function SourceFailure({source}: {source: SourceSummary}) {
+  const {t} = useTranslation(['library', 'common']);
+  const retrySource = useRetrySource();
+  const {openReader} = useSourceNavigation(source);
+  const errorCode = source.errorCode ?? 'unknown';
+  const label = t(`failure.${errorCode}`);
+
+  if (errorCode === 'passwordRequired' || errorCode === 'passwordIncorrect') {
+    return (
+      <ActionTag
+        tone="yellow"
+        icon={Lock}
+        label={label}
+        actionLabel={t('source.enterPassword')}
+        onPress={openReader}
+      />
+    );
+  }
+  if (!RETRYABLE_CODES.includes(errorCode)) {
+    return <Tag tone="coral" icon={CircleAlert} label={label} />;
+  }
+  return (
+    <ActionTag
+      tone="coral"
+      icon={CircleAlert}
+      label={label}
+      actionLabel={t('common:retry')}
+      onPress={() => retrySource.mutate(source.id)}
+    />
+  );
+}
