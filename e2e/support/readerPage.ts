@@ -2,7 +2,8 @@ import type {Page} from '@playwright/test';
 
 import {getWebView} from './device';
 
-type Layer = 'highlight' | 'saved' | 'suggested' | 'lookup' | 'selection';
+type Layer =
+  'highlight' | 'saved' | 'suggested' | 'lookup' | 'selection' | 'spoken';
 
 /** Returns each word and punctuation mark on the visible page, and the layers drawn behind it. */
 function measureTokens(page: Page) {

@@ -7,18 +7,24 @@ import {
 } from '@features/lookup';
 
 import type {PageCommand} from '../bridge';
-import {FOOTER_HEIGHT} from './ReaderFooter';
 
 interface Props {
   target: LookupTarget;
+  /** Of all that is below the page, without the bottom inset. */
+  footerHeight: number;
   sendCommand(command: PageCommand): void;
   onClose(): void;
 }
 
 /** The Lookup sheet, whose entry the page marks and keeps visible above it. */
-export function PageLookup({target, sendCommand, onClose}: Props) {
+export function PageLookup({
+  target,
+  footerHeight,
+  sendCommand,
+  onClose,
+}: Props) {
   const [spans, setSpans] = useState([target.span]);
-  const coveredHeight = useLookupSheetHeight() - FOOTER_HEIGHT;
+  const coveredHeight = useLookupSheetHeight() - footerHeight;
   const {sentenceId} = target;
 
   useEffect(() => {

@@ -7,6 +7,7 @@ import type {LookupTarget} from '@features/lookup';
 import type {Source} from '@core/corpus';
 import type {ScreenProps} from '@core/navigation';
 
+import {AUDIOBOOK_BAR_HEIGHT, AudiobookBar} from '../audiobook/AudiobookBar';
 import type {PageTarget, TextPosition} from '../bridge';
 import {getPositionTarget, getSectionTarget} from '../logic/positions';
 import {usePageBridge} from '../logic/usePageBridge';
@@ -42,6 +43,7 @@ export function SourceReader({
   const {params} = useRoute<ScreenProps<'Reader'>['route']>();
   const {selectedSectionIndex, selectedMatch} = params;
   const insets = useSafeAreaInsets();
+  const isAudiobook = source.type === 'audiobook';
   const [lookupTarget, setLookupTarget] = useState<LookupTarget | null>(null);
   const [searchHighlight, setSearchHighlight] = useState<Highlight | null>(
     null,
@@ -115,7 +117,12 @@ export function SourceReader({
         highlight={searchHighlight ?? (isReading ? null : linkedPosition)}
         onLookUp={setLookupTarget}
       />
-      <View style={{height: FOOTER_HEIGHT, marginBottom: insets.bottom}}>
+      <View
+        style={{
+          height: FOOTER_HEIGHT,
+          marginBottom: isAudiobook ? 0 : insets.bottom,
+        }}
+      >
         {location && bridge.status === 'visible' && (
           <ReaderFooter
             source={source}
@@ -126,9 +133,24 @@ export function SourceReader({
           />
         )}
       </View>
+      {isAudiobook && (
+        <AudiobookBar
+          source={source}
+          location={location}
+          isReading={isReading}
+          isPageInUse={bridge.selection !== null || bridge.popup !== null}
+          onSpokenSentenceChange={sentenceIndex =>
+            bridge.sendCommand({type: 'setSpokenSentence', sentenceIndex})
+          }
+          onMove={bridge.moveToPosition}
+        />
+      )}
       {lookupTarget && (
         <PageLookup
           target={lookupTarget}
+          footerHeight={
+            FOOTER_HEIGHT + (isAudiobook ? AUDIOBOOK_BAR_HEIGHT : 0)
+          }
           sendCommand={bridge.sendCommand}
           onClose={() => setLookupTarget(null)}
         />
