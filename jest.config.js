@@ -5,6 +5,8 @@ const ES_MODULE_PACKAGES = [
   '@exodus/bytes',
   '@gorhom',
   '@shopify/flash-list',
+  'dom(-serializer|elementtype|handler|utils)',
+  'entities',
   'htmlparser2',
   'jschardet',
   'lucide-react-native',
