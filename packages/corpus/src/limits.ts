@@ -5,8 +5,7 @@ export const MAX_TITLE_LENGTH = 200;
 export const MAX_SENTENCE_LENGTH = 2000;
 export const MAX_SENTENCES_PER_SOURCE = 200_000;
 export const MAX_SECTIONS_PER_SOURCE = 5000;
-/** Applies to a path or an element id inside a book. */
-export const MAX_HREF_LENGTH = 500;
+export const MAX_AUDIO_PATH_LENGTH = 500;
 /** Applies to every Phrase kind except `snippet`. */
 export const MAX_LEMMA_LENGTH = 100;
 export const MAX_SNIPPET_LENGTH = 4000;

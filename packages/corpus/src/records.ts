@@ -65,8 +65,8 @@ export interface Section {
   firstSentenceIndex: number;
   /** In an EPUB, the index of the Section's document in the spine. */
   spineIndex?: number;
-  /** In an EPUB, the id of the element that its entry in the contents links to. */
-  fragment?: string;
+  /** In an EPUB, where it starts in the text that a `Locator` refers to. */
+  textOffset?: number;
   /** The nesting level of its entry in the contents, from 0. */
   depth?: number;
 }

@@ -1,5 +1,6 @@
 export {alignText} from './alignText';
 export {buildDocument} from './document/buildDocument';
+export {splitLongChapters} from './document/sections';
 export type {Block, DocumentContent, DocumentSentence} from './document/types';
 export {hasHyphenatedEnd, joinLines} from './joinLines';
 export {detectLanguage} from './language';

@@ -2,11 +2,11 @@ import {
   CARD_MODES,
   createLemmaKey,
   type EntityName,
+  MAX_AUDIO_PATH_LENGTH,
   MAX_COVER_BYTES,
   MAX_DEFINITION_LENGTH,
   MAX_FILE_BYTES,
   MAX_FOLDER_NAME_LENGTH,
-  MAX_HREF_LENGTH,
   MAX_SECTIONS_PER_SOURCE,
   MAX_SENTENCE_LENGTH,
   MAX_SENTENCES_PER_SOURCE,
@@ -39,7 +39,6 @@ const titleSchema = z.string().max(MAX_TITLE_LENGTH);
 const sentenceTextSchema = z.string().max(MAX_SENTENCE_LENGTH);
 const contextTextSchema = z.string().max(MAX_CONTEXT_LENGTH);
 const definitionSchema = z.string().max(MAX_DEFINITION_LENGTH);
-const hrefSchema = z.string().max(MAX_HREF_LENGTH);
 const spanSchema = z.tuple([countSchema, countSchema]);
 const spansSchema = z.array(spanSchema).max(MAX_SPAN_COUNT);
 
@@ -55,7 +54,7 @@ export const sectionSchema = z
     title: titleSchema.nullable(),
     firstSentenceIndex: countSchema.max(MAX_SENTENCES_PER_SOURCE),
     spineIndex: countSchema.optional(),
-    fragment: hrefSchema.optional(),
+    textOffset: countSchema.optional(),
     depth: countSchema.optional(),
   })
   .meta({id: 'Section'});
@@ -113,7 +112,7 @@ export const sentenceSchema = z.object({
   translation: sentenceTextSchema.nullable(),
   startMs: countSchema.nullable(),
   endMs: countSchema.nullable(),
-  audioPath: hrefSchema.nullable(),
+  audioPath: z.string().max(MAX_AUDIO_PATH_LENGTH).nullable(),
   page: countSchema.nullable(),
   locator: locatorSchema.nullable(),
 });

@@ -15,7 +15,7 @@ export interface ExtractRequest {
 /** The file is not a ZIP archive, is incomplete or fails a checksum. */
 export class CorruptArchiveError extends Error {
   constructor(cause: unknown) {
-    super(`The ZIP archive cannot be read: ${String(cause)}`, {cause});
+    super(`The ZIP archive cannot be read: ${String(cause)}`);
     this.name = 'CorruptArchiveError';
   }
 }

@@ -74,7 +74,7 @@ function findParagraphStart(sentences: DocumentSentence[], index: number) {
 }
 
 /** Divides each long chapter into sections of about equal size. */
-function splitLongChapters(
+export function splitLongChapters(
   chapters: DocumentSection[],
   sentences: DocumentSentence[],
 ): DocumentSection[] {

@@ -6,7 +6,11 @@ import type {FileStore} from '@core/platform';
 
 import {ImportError} from '../importError';
 import {MAX_TEXT_BYTES} from '../limits';
-import {createDocumentBuilder, type MarkupDocument} from './elements';
+import {
+  createDocumentBuilder,
+  type MarkupDocument,
+  type TextScope,
+} from './elements';
 import {assertBookLimit, MAX_TOTAL_MARKUP_BYTES} from './limits';
 import {
   createMarkupParser,
@@ -79,8 +83,11 @@ export function createBookFiles(
     readRange,
     streamText,
     hasFile: async (path: string) => (await getSize(path)) !== null,
-    async readXhtml(path: string): Promise<MarkupDocument> {
-      const {handler, getDocument} = createDocumentBuilder(path, 'body');
+    async readXhtml(
+      path: string,
+      textScope: TextScope = 'body',
+    ): Promise<MarkupDocument> {
+      const {handler, getDocument} = createDocumentBuilder(path, textScope);
       await runParser(path, createMarkupParser(handler));
       return getDocument();
     },

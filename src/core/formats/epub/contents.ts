@@ -88,7 +88,8 @@ async function readNav(book: BookFiles, path: string) {
 }
 
 async function readNcx(book: BookFiles, path: string) {
-  const document = await book.readXml(path);
+  // Labels often contain HTML entities, which the XML parser does not decode.
+  const document = await book.readXhtml(path, 'all');
   const [navMap] = findElements(document, 'navmap');
   return readEntries(book, document, navMap, NCX_SYNTAX);
 }

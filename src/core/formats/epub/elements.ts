@@ -23,8 +23,10 @@ export interface MarkupDocument {
   elementsById: Map<string, MarkupElement>;
 }
 
-/** With `textScope` 'body', the text is the one that a `Locator` refers to. */
-export function createDocumentBuilder(path: string, textScope: 'all' | 'body') {
+/** The 'body' text is the one that a `Locator` refers to. */
+export type TextScope = 'all' | 'body';
+
+export function createDocumentBuilder(path: string, textScope: TextScope) {
   const elements: MarkupElement[] = [];
   const elementsById = new Map<string, MarkupElement>();
   const textParts: string[] = [];

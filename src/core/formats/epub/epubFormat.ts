@@ -24,7 +24,7 @@ export function readEpubPackage(
 
 export function createEpubFormat(
   platform: Pick<Platform, 'archives' | 'files'>,
-): SourceFormat {
+): Required<SourceFormat> {
   const {files} = platform;
   return {
     extension: 'epub',

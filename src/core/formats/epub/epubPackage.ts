@@ -1,4 +1,4 @@
-import {MAX_SECTIONS_PER_SOURCE, MAX_TITLE_LENGTH} from '@phrasetrail/corpus';
+import {MAX_TITLE_LENGTH} from '@phrasetrail/corpus';
 import {normalizeText, truncateText} from '@phrasetrail/text';
 
 import {ImportError} from '../importError';
@@ -10,7 +10,7 @@ import {
   type MarkupElement,
 } from './elements';
 import {resolveHref} from './href';
-import {assertBookLimit} from './limits';
+import {assertBookLimit, MAX_CHAPTER_COUNT} from './limits';
 
 export const CONTAINER_PATH = 'META-INF/container.xml';
 
@@ -73,11 +73,7 @@ async function readManifest(book: BookFiles, opf: MarkupDocument) {
 function readSpine(opf: MarkupDocument, manifest: ManifestItem[]): SpineItem[] {
   const itemsById = new Map(manifest.map(item => [item.id, item]));
   const references = findElements(opf, 'itemref');
-  assertBookLimit(
-    'The spine length',
-    references.length,
-    MAX_SECTIONS_PER_SOURCE,
-  );
+  assertBookLimit('The spine length', references.length, MAX_CHAPTER_COUNT);
   return references.flatMap(({attributes}, index) => {
     const item = itemsById.get(attributes.idref ?? '');
     if (!item) {

@@ -43,6 +43,7 @@ export function normalizeLineEndings(text: string): string {
 export function createMarkupParser(handler: MarkupHandler): Parser {
   let hasBody = false;
   let isImpliedBodyOpen = false;
+  let isIgnoredTagOpen = false;
 
   function closeImpliedBody() {
     if (isImpliedBodyOpen) {
@@ -53,7 +54,12 @@ export function createMarkupParser(handler: MarkupHandler): Parser {
 
   return new Parser(
     {
-      onopentag(name, attributes) {
+      onopentag(name, attributes, isImplied) {
+        // HTML reads <br></br> as two line breaks, and XHTML as one.
+        isIgnoredTagOpen = isImplied && name === 'br';
+        if (isIgnoredTagOpen) {
+          return;
+        }
         if (!hasBody && BODY_CONTENT.test(name)) {
           isImpliedBodyOpen = true;
           handler.onOpenTag('body', {});
@@ -63,6 +69,10 @@ export function createMarkupParser(handler: MarkupHandler): Parser {
       },
       ontext: text => handler.onText(text),
       onclosetag(name) {
+        if (isIgnoredTagOpen) {
+          isIgnoredTagOpen = false;
+          return;
+        }
         if (name === 'html') {
           closeImpliedBody();
         }

@@ -1,51 +1,33 @@
-import {
-  MAX_HREF_LENGTH,
-  MAX_SECTIONS_PER_SOURCE,
-  type Section,
-} from '@phrasetrail/corpus';
+import type {Section} from '@phrasetrail/corpus';
+import {splitLongChapters} from '@phrasetrail/text';
 
-import type {ParsedDocument} from '../parsedDocument';
-import type {ContentsEntry} from './contents';
-import type {MarkupDocument} from './elements';
+import type {ParsedDocument, ParsedSentence} from '../parsedDocument';
 import type {SpineItem} from './epubPackage';
 import {groupBy} from './groupBy';
+import {MAX_CHAPTER_COUNT} from './limits';
 import {findSentenceIndex, getBodySpan} from './locators';
 
-/** The start of a chapter, as an offset in the body text of a spine item. */
-export interface ChapterStart extends Omit<Section, 'firstSentenceIndex'> {
-  spineIndex: number;
-  offset: number;
-}
+export type ChapterStart = Required<Omit<Section, 'firstSentenceIndex'>>;
 
 /** Conversion tools write a single entry, "Start", for a book without contents. */
 const MIN_CONTENTS_LENGTH = 2;
 
-export function locateChapter(
-  {title, depth, fragment}: ContentsEntry,
-  spineIndex: number,
-  {elementsById}: MarkupDocument,
-): ChapterStart {
-  const element =
-    fragment &&
-    fragment.length <= MAX_HREF_LENGTH &&
-    elementsById.get(fragment);
-  return element
-    ? {title, depth, spineIndex, fragment, offset: element.start}
-    : {title, depth, spineIndex, offset: 0};
+function getSentenceStart(sentence: ParsedSentence | undefined) {
+  return {
+    spineIndex: sentence?.locator?.spineIndex ?? 0,
+    textOffset: sentence ? getBodySpan(sentence)[0] : 0,
+  };
 }
 
 function findHeadingChapters({
   sections,
   sentences,
 }: ParsedDocument): ChapterStart[] {
-  return sections.flatMap(({title, firstSentenceIndex}) => {
-    const sentence = sentences[firstSentenceIndex];
-    if (!title || !sentence?.locator) {
-      return [];
-    }
-    const [offset] = getBodySpan(sentence);
-    return {title, depth: 0, spineIndex: sentence.locator.spineIndex, offset};
-  });
+  return sections.flatMap(({title, firstSentenceIndex}) =>
+    title
+      ? {title, depth: 0, ...getSentenceStart(sentences[firstSentenceIndex])}
+      : [],
+  );
 }
 
 function chooseChapters(contents: ChapterStart[], document: ParsedDocument) {
@@ -54,7 +36,32 @@ function chooseChapters(contents: ChapterStart[], document: ParsedDocument) {
   return headingChapters.length > contents.length ? headingChapters : contents;
 }
 
-/** Starts a Section at each chapter, and at each spine item that no chapter starts. */
+/** Returns at least one Section. The first starts at the top of the document. */
+function createItemSections(
+  spineIndex: number,
+  chapters: ChapterStart[],
+  sentences: ParsedSentence[],
+): Section[] {
+  const firstSentenceIndex = findSentenceIndex(sentences, spineIndex, 0);
+  const documentStart = {spineIndex, textOffset: 0, firstSentenceIndex};
+  const sections = [...chapters]
+    .sort((left, right) => left.textOffset - right.textOffset)
+    .map(chapter => {
+      const index = findSentenceIndex(
+        sentences,
+        spineIndex,
+        chapter.textOffset,
+      );
+      return index === firstSentenceIndex
+        ? {...chapter, ...documentStart}
+        : {...chapter, firstSentenceIndex: index};
+    });
+  return sections[0]?.textOffset === 0
+    ? sections
+    : [{title: null, ...documentStart}, ...sections];
+}
+
+/** Starts a Section at each spine item and each chapter, and divides long ones. */
 export async function createBookSections(
   spine: SpineItem[],
   contents: ChapterStart[],
@@ -67,23 +74,17 @@ export async function createBookSections(
     chooseChapters(contents, document),
     chapter => chapter.spineIndex,
   );
-  let spareCount = MAX_SECTIONS_PER_SOURCE - spine.length;
-  for (const {index: spineIndex} of spine) {
+  for (const [itemIndex, {index: spineIndex}] of spine.entries()) {
     const chapters = chaptersByItem.get(spineIndex) ?? [];
-    const itemSections = chapters
-      .sort((left, right) => left.offset - right.offset)
-      .map(({offset, ...chapter}): Section => ({
-        ...chapter,
-        firstSentenceIndex: findSentenceIndex(sentences, spineIndex, offset),
-      }));
-    const firstSentenceIndex = findSentenceIndex(sentences, spineIndex, 0);
-    if (itemSections[0]?.firstSentenceIndex !== firstSentenceIndex) {
-      itemSections.unshift({title: null, firstSentenceIndex, spineIndex});
-    }
-    const keptSections = itemSections.slice(0, spareCount + 1);
-    spareCount -= keptSections.length - 1;
-    sections.push(...keptSections);
+    const laterItemCount = spine.length - itemIndex - 1;
+    const maxCount = MAX_CHAPTER_COUNT - sections.length - laterItemCount;
+    sections.push(
+      ...createItemSections(spineIndex, chapters, sentences).slice(0, maxCount),
+    );
     await yieldIfDue();
   }
-  return sections;
+  return splitLongChapters(sections, sentences).map(section => ({
+    ...getSentenceStart(sentences[section.firstSentenceIndex]),
+    ...section,
+  }));
 }

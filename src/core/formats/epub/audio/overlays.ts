@@ -1,4 +1,4 @@
-import {MAX_HREF_LENGTH, type Span} from '@phrasetrail/corpus';
+import {MAX_AUDIO_PATH_LENGTH, type Span} from '@phrasetrail/corpus';
 
 import type {BookFiles} from '../bookFiles';
 import type {MarkupDocument, MarkupElement} from '../elements';
@@ -39,7 +39,7 @@ function readClip(
   const endMs = parseClockValue(audio?.clipend ?? '');
   return target &&
     audioPath &&
-    audioPath.length <= MAX_HREF_LENGTH &&
+    audioPath.length <= MAX_AUDIO_PATH_LENGTH &&
     startMs !== null
     ? {target, audioPath, startMs, endMs}
     : null;

@@ -41,15 +41,19 @@ export function isSkipped(
   );
 }
 
+function isStanza(element: MarkupElement | null | undefined): boolean {
+  return STANZA_TYPE.test(
+    `${element?.attributes.class} ${element?.attributes['epub:type']}`,
+  );
+}
+
 function isVerseLine(
   document: MarkupDocument,
   {parent, start, end, index, endIndex}: MarkupElement,
 ) {
   return (
     end - start <= MAX_VERSE_LINE_LENGTH &&
-    STANZA_TYPE.test(
-      `${parent?.attributes.class} ${parent?.attributes['epub:type']}`,
-    ) &&
+    (isStanza(parent) || isStanza(parent?.parent)) &&
     !document.elements
       .slice(index + 1, endIndex)
       .some(({name}) => /^(?:br|p|div)$/.test(name))

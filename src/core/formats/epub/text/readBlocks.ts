@@ -96,8 +96,11 @@ function clipRanges(
   runs: ReturnType<typeof alignText>,
   [start, end]: Span,
 ): Span[] {
-  const firstRun = runs.find(({textSpan}) => textSpan[1] > start);
-  const lastRun = runs.findLast(({textSpan}) => textSpan[0] < end);
+  const spanRuns = runs.filter(
+    ({textSpan}) => textSpan[1] > start && textSpan[0] < end,
+  );
+  const firstRun = spanRuns[0];
+  const lastRun = spanRuns.at(-1);
   if (!firstRun || !lastRun) {
     return [];
   }

@@ -91,6 +91,6 @@ export function getDisplay(
   return (
     (style && DISPLAY_VALUE.exec(style)?.[1]?.toLowerCase()) ||
     (id && rules.get(`#${id}`)) ||
-    classDisplays?.findLast(Boolean)
+    classDisplays?.filter(Boolean).pop()
   );
 }
