@@ -3,7 +3,12 @@ import {createNativeStackNavigator} from '@react-navigation/native-stack';
 import {SignInScreen, VerifyCodeScreen} from '@features/auth';
 import {ImportScreen, PasteTextScreen} from '@features/import';
 import {EditPhraseScreen, WordDetailScreen} from '@features/phrases';
-import {ContentsScreen, ReaderScreen, SearchScreen} from '@features/reader';
+import {
+  ContentsScreen,
+  PdfContentsScreen,
+  ReaderScreen,
+  SearchScreen,
+} from '@features/reader';
 import {ReviewSessionScreen} from '@features/review';
 import {SettingsScreen} from '@features/settings';
 import type {StackRoutes} from '@core/navigation';
@@ -27,6 +32,7 @@ export function RootNavigator({hasAccount}: {hasAccount: boolean}) {
           <Stack.Screen name="Reader" component={ReaderScreen} />
           <Stack.Screen name="ReaderContents" component={ContentsScreen} />
           <Stack.Screen name="ReaderSearch" component={SearchScreen} />
+          <Stack.Screen name="PdfContents" component={PdfContentsScreen} />
           <Stack.Screen name="WordDetail" component={WordDetailScreen} />
           <Stack.Screen name="EditPhrase" component={EditPhraseScreen} />
           <Stack.Screen name="ReviewSession" component={ReviewSessionScreen} />

@@ -2,9 +2,10 @@ import {countWords} from '@phrasetrail/text';
 
 /** Ends at whitespace, a quotation mark, an emoji or any punctuation of Chinese text. */
 const LINK =
-  /https?:\/\/[^\s<>"“”‘’…\u200b\u3000-\u303f\uff00-\uffef\ud83c-\ud83e]+/gi;
+  /https?:\/\/(?:(?!\]\()[^\s<>"“”‘’…\u200b\u3000-\u303f\uff00-\uffef\ud800-\udfff])+/gi;
+const ADDRESS_WITHOUT_SCHEME = /^www\.[\w-]+\.\S+$/i;
 const CHINESE_CHARACTER = /[\u4e00-\u9fff]/g;
-/** Chinese that directly follows an id is prose. In a path or a query it follows a delimiter. */
+/** In share text, Chinese that directly follows an id is prose. In a path or a query it follows a delimiter. */
 const ADJACENT_CHINESE_PROSE = /^([!-~]*[a-z\d])[\u4e00-\u9fff][^/.=]*$/i;
 const SENTENCE_END = /[a-z]{3}[.!?]["”’)]?(?=\s|$)/gi;
 const OPENING_BRACKETS: Record<string, string | undefined> = {
@@ -52,20 +53,31 @@ function isCaption(text: string): boolean {
   );
 }
 
-/** Returns the URL if `text` is a link or an app's share text, and null for a text that merely has links. */
-export function extractLink(text: string): string | null {
-  const matches = text.length <= MAX_SHARE_TEXT_LENGTH ? text.match(LINK) : [];
-  const [link, ...otherLinks] = new Set(
-    matches?.map(match =>
-      trimLinkEnd(match.replace(ADJACENT_CHINESE_PROSE, '$1')),
-    ),
-  );
-  if (!link || otherLinks.length > 0 || !/\/\/[^/?#]/.test(link)) {
+function listLinks(text: string): string[] {
+  const links = text
+    .match(LINK)
+    ?.map(match =>
+      trimLinkEnd(
+        match === text ? match : match.replace(ADJACENT_CHINESE_PROSE, '$1'),
+      ),
+    );
+  return [...new Set(links)].filter(link => /^https?:\/\/[^/?#]/i.test(link));
+}
+
+/** Returns the URL if `input` is a link or an app's share text, and null for a text that merely has links. */
+export function extractLink(input: string): string | null {
+  if (input.length > MAX_SHARE_TEXT_LENGTH) {
+    return null;
+  }
+  const text = input.trim().replace(ADDRESS_WITHOUT_SCHEME, 'https://$&');
+  const [link, ...otherLinks] = listLinks(text);
+  if (!link || otherLinks.length > 0) {
     return null;
   }
   const [before = '', ...afterParts] = text.split(link);
   const after = afterParts.join('');
-  const isInsideSentence = /[a-z,] $/.test(before) && /^,? [a-z]/.test(after);
+  const isInsideSentence =
+    /[a-z,] $/.test(before) && /^,? (?!via )[a-z]/.test(after);
   return !isInsideSentence && isCaption((before + after).trim())
     ? encodeLink(link)
     : null;

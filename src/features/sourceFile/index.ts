@@ -1,5 +1,6 @@
 export {FileMark} from './components/FileMark';
 export {SourceCover} from './components/SourceCover';
 export {SourceFileGate} from './components/SourceFileGate';
+export {formatFileSize} from './logic/formatFileSize';
 export {getImportErrorMessage} from './logic/importError';
 export {useTransferActions} from './logic/useSourceFile';

@@ -18,6 +18,7 @@ export interface PhraseOccurrence extends OccurrenceRecord {
   sourceTitle: string;
   sourceType: SourceType;
   sectionTitle: string | null;
+  page: number | null;
   sentenceIndex: number;
   previousText: string | null;
   text: string;
@@ -37,6 +38,7 @@ interface OccurrenceRow extends SqlRow {
   title: string;
   type: SourceType;
   sections: string;
+  page: number | null;
   sentence_index: number;
   previous_text: string | null;
   text: string;
@@ -70,7 +72,7 @@ function selectOccurrenceRows(
   parameters: SqlValue[],
 ): Promise<OccurrenceRow[]> {
   return queryable.selectAll<OccurrenceRow>(
-    `SELECT page.*, title, type, sections, text, translation,
+    `SELECT page.*, title, type, sections, text, translation, sentences.page,
       ${selectAdjacentText(-1)} AS previous_text, ${selectAdjacentText(1)} AS next_text
     FROM (
       SELECT occurrences.*, sentence_index FROM occurrences
@@ -98,6 +100,7 @@ function decodeOccurrence(
     sourceTitle: row.title,
     sourceType: row.type,
     sectionTitle: section?.title ?? null,
+    page: row.page,
     sentenceIndex: row.sentence_index,
     previousText: row.previous_text,
     text: row.text,

@@ -5,7 +5,6 @@ import {useTranslation} from 'react-i18next';
 
 import {getImportErrorMessage} from '@features/sourceFile';
 import type {ImportRequest} from '@core/corpus';
-import {useAccount} from '@core/services';
 
 export type ImportOptions = Pick<ImportRequest, 'folderId' | 'signal'>;
 type ImportTask = (options: ImportOptions) => Promise<unknown>;
@@ -13,7 +12,6 @@ type ImportTask = (options: ImportOptions) => Promise<unknown>;
 /** Runs one import at a time, and returns to the Library after it. Leaving the screen cancels it. */
 export function useImportSource(folderId: string | null) {
   const {t} = useTranslation('import');
-  const {importer} = useAccount();
   const navigation = useNavigation();
   // A ref, because the second tap of a double tap can arrive before the next render.
   const controllerRef = useRef<AbortController | null>(null);
@@ -56,8 +54,6 @@ export function useImportSource(folderId: string | null) {
 
   return {
     startTask,
-    startImport: (request: Pick<ImportRequest, 'input' | 'title'>) =>
-      startTask(options => importer.importSource({...request, ...options})),
     resetImport,
     isImporting: isPending,
     isImported: isSuccess,

@@ -16,8 +16,9 @@ import {UnsavedChangesGuard} from '@ui/overlays';
 import {useTheme} from '@ui/theme';
 import type {ScreenProps} from '@core/navigation';
 
+import {LinkCard} from '../components/LinkCard';
 import {PastedTextField} from '../components/PastedTextField';
-import {useImportSource} from '../logic/useImportSource';
+import {useImportPasted} from '../logic/useImportPasted';
 
 function createFormSchema(longTitleMessage: string, blankTextMessage: string) {
   return z.object({
@@ -29,8 +30,6 @@ function createFormSchema(longTitleMessage: string, blankTextMessage: string) {
 export function PasteTextScreen({route}: ScreenProps<'PasteText'>) {
   const {tw} = useTheme();
   const {t} = useTranslation(['import', 'common']);
-  const {startImport, resetImport, isImporting, isImported, errorMessage} =
-    useImportSource(route.params.folderId);
   const {control, handleSubmit, formState} = useForm({
     defaultValues: {title: '', text: ''},
     resolver: zodResolver(
@@ -41,9 +40,17 @@ export function PasteTextScreen({route}: ScreenProps<'PasteText'>) {
     ),
   });
   const {field, fieldState} = useController({control, name: 'text'});
-  const submitText = handleSubmit(({title, text}) =>
-    startImport({title, input: text}),
-  );
+  const {
+    url,
+    linkProgress,
+    ignoreLink,
+    startImport,
+    resetImport,
+    isImporting,
+    isImported,
+    errorMessage,
+  } = useImportPasted(route.params.folderId, field.value);
+  const submitText = handleSubmit(({title}) => startImport(title));
 
   return (
     <Screen testID="paste-text-screen">
@@ -62,7 +69,9 @@ export function PasteTextScreen({route}: ScreenProps<'PasteText'>) {
           control={control}
           name="title"
           label={t('paste.titleLabel')}
-          placeholder={t('paste.titlePlaceholder')}
+          placeholder={t(
+            url === null ? 'paste.titlePlaceholder' : 'link.titlePlaceholder',
+          )}
           returnKeyType="done"
         />
         <PastedTextField
@@ -73,11 +82,22 @@ export function PasteTextScreen({route}: ScreenProps<'PasteText'>) {
             field.onChange(text);
           }}
         />
+        {url !== null && (
+          <LinkCard
+            url={url}
+            isImporting={isImporting}
+            progress={linkProgress}
+            onDismiss={() => {
+              resetImport();
+              ignoreLink();
+            }}
+          />
+        )}
       </ScreenScrollView>
       <ScreenFooter>
         <Button
           testID="submit-text-button"
-          label={t('paste.submit')}
+          label={t(url === null ? 'paste.submit' : 'link.submit')}
           isLoading={isImporting}
           onPress={() => submitText()}
         />

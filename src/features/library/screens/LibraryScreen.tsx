@@ -6,6 +6,7 @@ import {useTranslation} from 'react-i18next';
 
 import {QueryFallback, RoundButton, Screen, TabHeader} from '@ui/components';
 
+import {RefusedPdfDialog} from '../components/RefusedPdfDialog';
 import {SourceList} from '../components/SourceList';
 import {useLibrary} from '../logic/useLibrary';
 
@@ -42,6 +43,7 @@ export function LibraryScreen() {
       ) : (
         <QueryFallback query={library} />
       )}
+      <RefusedPdfDialog />
     </Screen>
   );
 }

@@ -28,7 +28,7 @@ function Caption({parts}: {parts: (string | null)[]}) {
 /** Names the Source of `context`, and opens it at that Sentence if it is on this device. */
 export function SourceLink({context}: {context: ContextItem}) {
   const {tw} = useTheme();
-  const {t} = useTranslation('phrases');
+  const {t} = useTranslation(['phrases', 'pdf']);
   const pushScreen = usePushScreen();
   const rowStyle = tw`min-h-12 flex-row items-center gap-1.5 py-2`;
 
@@ -43,7 +43,8 @@ export function SourceLink({context}: {context: ContextItem}) {
       </View>
     );
   }
-  const {sourceId, sourceType, sentenceId, phraseId} = context;
+  const {sourceId, sourceType, sentenceId, phraseId, page} = context;
+  const location = page === null ? context.sectionTitle : t('pdf:page', {page});
   return (
     <Touchable
       role="button"
@@ -53,7 +54,7 @@ export function SourceLink({context}: {context: ContextItem}) {
       onPress={() => pushScreen('Reader', {sourceId, sentenceId, phraseId})}
     >
       <Icon icon={SOURCE_TYPE_ICONS[sourceType]} size={16} color="primary" />
-      <Caption parts={[context.sourceTitle, context.sectionTitle]} />
+      <Caption parts={[context.sourceTitle, location]} />
       {context.isCardContext && (
         <Tag tone="accent" label={t('detail.firstMet')} />
       )}

@@ -8,6 +8,7 @@ import {ReadingThemeProvider} from '../components/ReadingThemeProvider';
 import {SourceReader} from '../components/SourceReader';
 import {UnavailableSource} from '../components/UnavailableSource';
 import {useLinkedPositionQuery, useSourceQuery} from '../logic/queries';
+import {PdfReader} from '../pdf/PdfReader';
 
 export function ReaderScreen({navigation, route}: ScreenProps<'Reader'>) {
   const {sourceId, sentenceId} = route.params;
@@ -21,6 +22,18 @@ export function ReaderScreen({navigation, route}: ScreenProps<'Reader'>) {
     navigation.setOptions({fullScreenGestureEnabled: false});
   }, [navigation]);
 
+  // A PDF's pages open without its Sentences, unless a link names one.
+  if (source?.type === 'pdf' && (!sentenceId || linkQuery.data !== undefined)) {
+    return (
+      <ReadingThemeProvider>
+        <PdfReader
+          key={sentenceId ?? sourceId}
+          source={source}
+          linkedPosition={linkQuery.data ?? null}
+        />
+      </ReadingThemeProvider>
+    );
+  }
   if (source?.isReadable && linkQuery.data !== undefined) {
     return (
       <SourceFileGate source={source}>

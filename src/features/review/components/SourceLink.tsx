@@ -25,13 +25,15 @@ interface Props {
 
 export function SourceLink({location, phraseId, savedTitle}: Props) {
   const {tw} = useTheme();
-  const {t} = useTranslation('review');
+  const {t} = useTranslation(['review', 'pdf']);
   const navigation = useNavigation();
   const {data} = useCardSource(location);
   const title = truncateText(
     data?.source?.title ?? savedTitle ?? '',
     MAX_VISIBLE_TITLE_LENGTH,
   );
+
+  const page = data?.sentence?.page ?? null;
 
   function openSource(): void {
     navigation.navigate('Reader', {...location, phraseId});
@@ -81,7 +83,7 @@ export function SourceLink({location, phraseId, savedTitle}: Props) {
           {t('source.open')}
         </Text>
         <Text variant="caption" color="text-secondary" numberOfLines={1}>
-          {title}
+          {page === null ? title : `${t('pdf:page', {page})} · ${title}`}
         </Text>
       </View>
       <Icon icon={ChevronRight} color="primary" />

@@ -3,6 +3,7 @@ import type {TFunction} from 'i18next';
 
 import {DuplicateSourceError} from '@core/corpus';
 import {ImportError, MAX_TEXT_BYTES} from '@core/formats';
+import {LinkError} from '@core/links';
 
 const LIMITS = {
   maxGigabytes: MAX_FILE_BYTES / 1024 ** 3,
@@ -14,6 +15,9 @@ export function getImportErrorMessage(
   t: TFunction<'import'>,
   error: unknown,
 ): string {
+  if (error instanceof LinkError) {
+    return t(`link.errors.${error.code}`);
+  }
   const code = error instanceof ImportError ? error.code : 'storage';
   const title = error instanceof DuplicateSourceError ? error.source.title : '';
   return t(`errors.${code}`, {...LIMITS, title});
