@@ -7,4 +7,4 @@ export {detectLanguage} from './language';
 export {truncateText} from './limitLength';
 export {normalizeText} from './normalizeText';
 export {splitSentences, type TextRange} from './sentences/splitSentences';
-export {countWords, findTokenAt, type Token, tokenize} from './tokenize';
+export {countWords, type Token, tokenize} from './tokenize';

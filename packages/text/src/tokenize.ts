@@ -31,14 +31,6 @@ export function tokenize(text: string): Token[] {
   return tokens;
 }
 
-/** Returns the word that contains the code unit at `offset`. */
-export function findTokenAt(text: string, offset: number): Token | null {
-  return (
-    tokenize(text).find(({start, end}) => start <= offset && offset < end) ??
-    null
-  );
-}
-
 /** Equals `tokenize(text).length`, without allocating the tokens. */
 export function countWords(text: string): number {
   return text.match(WORD_FROM_FIRST_LETTER)?.length ?? 0;

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 
-import {countWords, findTokenAt, tokenize} from '../tokenize';
+import {countWords, tokenize} from '../tokenize';
 
 describe('tokenize', () => {
   test.each([
@@ -27,16 +27,6 @@ describe('tokenize', () => {
 
   test('counts offsets in UTF-16 code units', () => {
     expect(tokenize('😀 ran')).toEqual([{text: 'ran', start: 3, end: 6}]);
-  });
-});
-
-describe('findTokenAt', () => {
-  test('returns the whole word from an offset after its apostrophe', () => {
-    expect(findTokenAt('six o’clock.’', 8)?.text).toBe('o’clock');
-  });
-
-  test('returns null between words', () => {
-    expect(findTokenAt('six o’clock', 3)).toBeNull();
   });
 });
 

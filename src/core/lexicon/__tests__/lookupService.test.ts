@@ -1,4 +1,4 @@
-import {findTokenAt} from '@phrasetrail/text';
+import {tokenize} from '@phrasetrail/text';
 
 import {NetworkError} from '@core/api';
 
@@ -29,7 +29,9 @@ function createOfflineService(...providers) {
   });
   function tapWord(sentence, letters) {
     const offset = sentence.indexOf(letters);
-    const {text, start, end} = findTokenAt(sentence, offset);
+    const {text, start, end} = tokenize(sentence).find(
+      token => token.end > offset,
+    );
     return service.lookUpText({
       text,
       offset: offset - start,
