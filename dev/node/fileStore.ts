@@ -65,6 +65,8 @@ export function createNodeFileStore(documentDirectory: string): FileStore {
     readText: path => readFile(resolvePath(path), 'utf8'),
     writeText: async (path, text) =>
       writeFile(await prepareWritablePath(path), text),
+    writeBase64: async (path, base64) =>
+      writeFile(await prepareWritablePath(path), base64, 'base64'),
     move: async (sourcePath, targetPath) =>
       rename(resolvePath(sourcePath), await prepareWritablePath(targetPath)),
     copy: async (sourcePath, targetPath) =>

@@ -51,6 +51,11 @@ async function readRange(
     : new Uint8Array();
 }
 
+async function writeBase64(path: string, base64: string): Promise<void> {
+  await createParentDirectory(path);
+  await writeFile(getAbsolutePath(path), base64, 'base64');
+}
+
 /** Moves a file to the FileStore's `targetPath`, replacing any file there. */
 export async function moveIntoStore(
   absoluteSourcePath: string,
@@ -81,11 +86,9 @@ export const fileStore: FileStore = {
   readBytes: (path, range) =>
     range ? readRange(path, range) : readBytes(path),
   readText: async path => utf8toStringLoose(await readBytes(path)),
-  async writeText(path, text) {
-    await createParentDirectory(path);
-    const base64 = toBase64(utf8fromStringLoose(text));
-    await writeFile(getAbsolutePath(path), base64, 'base64');
-  },
+  writeText: (path, text) =>
+    writeBase64(path, toBase64(utf8fromStringLoose(text))),
+  writeBase64,
   move: (sourcePath, targetPath) =>
     moveIntoStore(getAbsolutePath(sourcePath), targetPath),
   async copy(sourcePath, targetPath) {

@@ -47,6 +47,10 @@ export const fileStore: FileStore = {
   readBytes: readFileBytes,
   readText: async path => (await getFile(path)).text(),
   writeText: (path, text) => writeFile(path, new Blob([text])),
+  async writeBase64(path, base64) {
+    const bytes = Uint8Array.from(atob(base64), byte => byte.charCodeAt(0));
+    await writeFile(path, new Blob([bytes]));
+  },
   async move(sourcePath, targetPath) {
     const {parentPath, name} = splitPath(targetPath);
     const file = await getFileHandle(sourcePath);

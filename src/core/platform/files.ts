@@ -30,6 +30,8 @@ export interface FileStore {
   /** Reads a UTF-8 file that `writeText` wrote. */
   readText(path: string): Promise<string>;
   writeText(path: string, text: string): Promise<void>;
+  /** Writes the bytes that `base64` encodes. */
+  writeBase64(path: string, base64: string): Promise<void>;
   /** Replaces any file at `targetPath`. */
   move(sourcePath: string, targetPath: string): Promise<void>;
   /** Replaces any file at `targetPath`. */

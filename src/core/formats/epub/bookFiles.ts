@@ -81,8 +81,14 @@ export function createBookFiles(
     yieldIfDue,
     getSize,
     readRange,
-    streamText,
+    writeBase64: (path: string, base64: string) =>
+      files.writeBase64(`${bookDirectory}/${path}`, base64),
     hasFile: async (path: string) => (await getSize(path)) !== null,
+    async readText(path: string): Promise<string> {
+      const chunks: string[] = [];
+      await streamText(path, text => chunks.push(text));
+      return chunks.join('');
+    },
     async readXhtml(
       path: string,
       textScope: TextScope = 'body',

@@ -2,7 +2,24 @@ import type {BookFiles} from './bookFiles';
 import type {EpubPackage, SpineItem} from './epubPackage';
 import {resolveHref} from './href';
 
-const RASTER_IMAGE_PATH = /\.(?:jpe?g|png|gif|webp)$/i;
+/** Image cannot display SVG, but most SVG covers wrap a picture in a data URL. */
+async function extractEmbeddedImage(book: BookFiles, svgPath: string) {
+  const svg = await book.readText(svgPath);
+  for (const extension of ['jpeg', 'png']) {
+    const prefix = `"data:image/${extension};base64,`;
+    const prefixOffset = svg.indexOf(prefix);
+    if (prefixOffset >= 0) {
+      const start = prefixOffset + prefix.length;
+      const imagePath = `${svgPath}.${extension}`;
+      await book.writeBase64(
+        imagePath,
+        svg.slice(start, svg.indexOf('"', start)),
+      );
+      return imagePath;
+    }
+  }
+  return null;
+}
 
 /** Returns the image of a page that has no text. */
 async function findPageImage(book: BookFiles, {path, isMarkup}: SpineItem) {
@@ -24,7 +41,11 @@ export async function findCoverPath(
 ): Promise<string | null> {
   const path =
     coverPath ?? (firstItem && (await findPageImage(book, firstItem)));
-  return path && RASTER_IMAGE_PATH.test(path) && (await book.hasFile(path))
-    ? path
-    : null;
+  if (!path || !(await book.hasFile(path))) {
+    return null;
+  }
+  // A book is readable without its cover.
+  return path.endsWith('.svg')
+    ? extractEmbeddedImage(book, path).catch(() => null)
+    : path;
 }

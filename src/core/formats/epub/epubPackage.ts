@@ -120,7 +120,7 @@ function readMetadata(
 
 function findCover(opf: MarkupDocument, manifest: ManifestItem[]) {
   const images = manifest.filter(({mediaType}) =>
-    /^image\/(?:jpe?g|png|gif|webp)$/.test(mediaType),
+    mediaType.startsWith('image/'),
   );
   const coverId = findElements(opf, 'meta').find(
     ({attributes}) => attributes.name === 'cover',

@@ -6,9 +6,10 @@ import {assignClips} from './audio/assignClips';
 import {createClipLoader, type LocatedClip} from './audio/overlays';
 import type {BookFiles} from './bookFiles';
 import {readContents} from './contents';
+import type {MarkupDocument} from './elements';
 import {type EpubPackage, readPackage} from './epubPackage';
 import {groupBy} from './groupBy';
-import {type ChapterStart, createBookSections, locateChapter} from './sections';
+import {type ChapterStart, createBookSections} from './sections';
 import {readBlocks} from './text/readBlocks';
 import {createStyleLoader} from './text/styleSheets';
 
@@ -27,15 +28,16 @@ async function readSpineContent(book: BookFiles, epubPackage: EpubPackage) {
 
   for (const item of epubPackage.spine) {
     const {index: spineIndex, path} = item;
-    const document = item.isMarkup
+    const document: MarkupDocument = item.isMarkup
       ? await book.readXhtml(path)
       : {path, text: '', elements: [], elementsById: new Map()};
     const displayRules = await loadDisplayRules(document);
     blocks.push(
       await readBlocks(document, {spineIndex, displayRules, yieldIfDue}),
     );
-    for (const entry of entriesByPath.get(path) ?? []) {
-      chapters.push(locateChapter(entry, spineIndex, document));
+    for (const {title, depth, fragment} of entriesByPath.get(path) ?? []) {
+      const textOffset = document.elementsById.get(fragment ?? '')?.start ?? 0;
+      chapters.push({title, depth, spineIndex, textOffset});
     }
     clips.push(await loadClips(item, document));
   }

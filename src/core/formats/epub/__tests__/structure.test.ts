@@ -1,5 +1,6 @@
 import {buildXhtml} from '@dev/testing/epub';
 import {importEpub} from '@dev/testing/importEpub';
+import {createTestPlatform} from '@dev/testing/platform';
 
 import {resolveHref} from '../href';
 
@@ -78,6 +79,21 @@ describe('metadata', () => {
       chapters: CHAPTERS,
     });
     expect(metadata.author).toBeNull();
+  });
+
+  test('the picture inside an SVG cover is extracted', async () => {
+    const platform = createTestPlatform();
+    const {metadata} = await importEpub(
+      {
+        chapters: [{body: '<img src="front.svg"/>'}, ...CHAPTERS],
+        files: {
+          'OPS/front.svg':
+            '<svg><image href="data:image/png;base64,AQID"/></svg>',
+        },
+      },
+      platform,
+    );
+    expect(await platform.files.readBytes(metadata.coverPath)).toEqual(IMAGE);
   });
 
   test('a first page with only an image is the cover', async () => {

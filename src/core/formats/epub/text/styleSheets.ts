@@ -48,13 +48,13 @@ export function createStyleLoader(book: BookFiles) {
   const rulesByPaths = new Map<string, DisplayRules>();
 
   async function readRules(paths: string[]) {
-    const chunks: string[] = [];
+    let css = '';
     for (const path of paths) {
       if (await book.hasFile(path)) {
-        await book.streamText(path, text => chunks.push(text));
+        css += await book.readText(path);
       }
     }
-    return parseDisplayRules(chunks.join(''), book.yieldIfDue);
+    return parseDisplayRules(css, book.yieldIfDue);
   }
 
   return async function loadDisplayRules(
