@@ -25,7 +25,8 @@ export function Notice({icon, message, tone = 'yellow', action}: Props) {
         {message}
       </Text>
       {action && (
-        <Touchable accessibilityRole="button"
+        <Touchable
+          accessibilityRole="button"
           style={tw`min-h-12 min-w-12 max-w-28 items-end justify-center`}
           onPress={() => action.onPress()}
         >

@@ -72,7 +72,8 @@ export function SnackbarHost() {
           {message}
         </Text>
         {action && (
-          <Touchable accessibilityRole="button"
+          <Touchable
+            accessibilityRole="button"
             style={tw`min-h-12 min-w-12 items-center justify-center`}
             onPress={() => {
               useCurrentSnackbar.setState(null, true);
