@@ -11,7 +11,7 @@ const CHINESE_PAIR = new RegExp(
   `^[${HAN_CHARACTERS}\\u3001-\\u301F\\uFF01-\\uFF1F]{2}$`,
 );
 const COMPOUND_PREFIX =
-  /^(?:self|well|half|ill|non|old|good|long|short|high|low|full|(?:twen|thir|for|fif|six|seven|eigh|nine)ty)$/;
+  /(?:^|-)(?:self|well|half|ill|non|old|good|long|short|high|low|full|(?:twen|thir|for|fif|six|seven|eigh|nine)ty)$/;
 const SUFFIX = /^(?:e[dnr]|est|ing|ish|ish\w+|less|ly|ness|sense)$/;
 /** Shorter parts are often words by coincidence: "be-" and "at". */
 const MIN_COMPOUND_PART_LENGTH = 4;
@@ -41,11 +41,14 @@ function isCompound(left: string, right: string, isWord: WordPredicate) {
 function isSplitWord(line: string, nextLine: string, isWord: WordPredicate) {
   const left = tokenize(line).pop();
   const right = tokenize(nextLine)[0];
+  if (left?.end !== line.length - 1 || right?.start !== 0) {
+    return false;
+  }
+  const prefix = left.text.toLowerCase();
+  const suffix = right.text.toLowerCase();
   return (
-    left?.end === line.length - 1 &&
-    right?.start === 0 &&
-    !/^[A-Z\d]/.test(right.text) &&
-    !isCompound(left.text.toLowerCase(), right.text.toLowerCase(), isWord)
+    (!/^[A-Z\d]/.test(right.text) || isWord(prefix + suffix)) &&
+    !isCompound(prefix, suffix, isWord)
   );
 }
 

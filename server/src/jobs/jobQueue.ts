@@ -118,7 +118,10 @@ export function createJobQueue({
     parseArticle: input => articlePool.run('parseArticle', input),
     hasPendingJobs: userId => hasJobs(database, userId),
     async waitUntilIdle() {
-      await Promise.all(runners.map(runner => runner.waitUntilIdle()));
+      // In reverse, because a PDF job ends by enqueuing an extraction.
+      for (const runner of runners.toReversed()) {
+        await runner.waitUntilIdle();
+      }
     },
     async close() {
       await Promise.all([...runners, articlePool].map(({close}) => close()));

@@ -1,0 +1,40 @@
+import {spawnSync} from 'node:child_process';
+import {mkdtempSync, rmSync, writeFileSync} from 'node:fs';
+import {tmpdir} from 'node:os';
+import {join} from 'node:path';
+
+import {SERVER_DIRECTORY} from '../../../src/paths';
+import {buildPdf, layOutLines} from '../../testing/buildPdf';
+
+const directory = mkdtempSync(join(tmpdir(), 'phrasetrail-inspect-'));
+afterAll(() => rmSync(directory, {recursive: true}));
+
+function inspectFile(fileName, bytes) {
+  writeFileSync(join(directory, fileName), bytes);
+  const {status, stdout} = spawnSync(
+    process.execPath,
+    ['--import', 'tsx', 'dev/commands/inspect.ts', fileName],
+    {
+      cwd: SERVER_DIRECTORY,
+      env: {...process.env, INIT_CWD: directory},
+      encoding: 'utf8',
+    },
+  );
+  return {status, output: JSON.parse(stdout)};
+}
+
+test("prints the sentences of a PDF in the caller's directory", async () => {
+  const text = 'The harbor was calm.';
+  const bytes = await buildPdf({pages: [layOutLines([text])]});
+  expect(inspectFile('阅读 100% #2.pdf', bytes).output).toEqual({
+    title: '阅读 100% #2',
+    sentences: [{text, translation: null, startMs: null, endMs: null, page: 1}],
+  });
+});
+
+test('prints an error and exits with 1 for a damaged PDF', () => {
+  expect(inspectFile('damaged.pdf', '%PDF-1.7')).toEqual({
+    status: 1,
+    output: {error: expect.stringMatching(/^damaged: /)},
+  });
+});

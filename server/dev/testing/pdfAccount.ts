@@ -1,0 +1,83 @@
+import {createHash} from 'node:crypto';
+
+import type {Change, SourceRecord} from '@phrasetrail/corpus';
+import {v7 as createId} from 'uuid';
+
+import type {SyncResponse} from '../../src/sync/schemas';
+import type {TestServer} from './startTestServer';
+
+function buildPdfSource(bytes: Uint8Array): SourceRecord {
+  const sha256 = createHash('sha256').update(bytes).digest('hex');
+  return {
+    id: createId(),
+    folderId: null,
+    type: 'pdf',
+    title: 'Untitled',
+    status: 'queued',
+    errorCode: null,
+    sentenceCount: 0,
+    wordCount: 0,
+    sections: [],
+    position: null,
+    createdAt: 0,
+    lastOpenedAt: null,
+    author: null,
+    uri: null,
+    pageCount: null,
+    file: {name: 'Untitled.pdf', size: bytes.length, sha256},
+    cover: null,
+    isFileUploaded: false,
+    isCoverUploaded: false,
+  };
+}
+
+/** Signs in a new user, who imports PDFs with the requests that a phone sends. */
+export async function createPdfAccount(server: TestServer) {
+  const {accessToken} = await server.signIn(`${createId()}@phrasetrail.test`);
+
+  function sendRequest(
+    method: string,
+    path: string,
+    type: string,
+    body: string | Uint8Array,
+  ) {
+    const headers = {
+      Authorization: `Bearer ${accessToken}`,
+      'Content-Type': type,
+    };
+    return fetch(server.url + path, {method, headers, body: Buffer.from(body)});
+  }
+
+  const postJson = (path: string, body: object) =>
+    sendRequest('POST', path, 'application/json', JSON.stringify(body));
+
+  /** Returns the first page of a new device's pull. */
+  async function syncChanges(...changes: Change[]) {
+    const response = await postJson('/sync', {
+      cursor: null,
+      shouldPull: true,
+      changes: changes.map(change => ({changeId: createId(), change})),
+    });
+    return (await response.json()) as SyncResponse;
+  }
+
+  async function createSource(bytes: Uint8Array): Promise<string> {
+    const source = buildPdfSource(bytes);
+    await syncChanges({
+      operation: 'insert',
+      entity: 'source',
+      records: [source],
+    });
+    return source.id;
+  }
+
+  const uploadFile = (sourceId: string, bytes: Uint8Array) =>
+    sendRequest(
+      'PUT',
+      `/sources/${sourceId}/file`,
+      'application/octet-stream',
+      bytes,
+    );
+
+  return {postJson, syncChanges, createSource, uploadFile};
+}
