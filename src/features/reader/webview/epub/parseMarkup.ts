@@ -23,7 +23,7 @@ export function parseMarkup(markup: string): Document {
       );
       for (const [qualifiedName, value] of Object.entries(attributes)) {
         const attributeName = qualifiedName.replace(':', '-');
-        if (VALID_NAME.test(attributeName)) {
+        if (VALID_NAME.test(attributeName) && !attributeName.startsWith('on')) {
           parent.setAttribute(attributeName, value);
         }
       }

@@ -4,11 +4,11 @@ import type {
   PageTarget,
   TextPosition,
 } from '../../bridge';
-import {appendElement} from '../appendElement';
 import type {Direction} from '../document/gestures';
 import type {VisiblePage} from '../document/textMap';
 import type {RenderSection} from './sectionContent';
 import {createSectionView, type SectionView} from './sectionView';
+import {createTrack} from './track';
 
 interface CurrentPage {
   view: SectionView;
@@ -31,55 +31,57 @@ export function createPaginator(
   container: HTMLElement,
   {onSectionsRequest, onLocationChange}: PaginatorListeners,
 ) {
-  const track = appendElement(container, 'div', 'track');
   const views = new Map<number, SectionView>();
   let pageWidth = 0;
   let current: CurrentPage | null = null;
   /** A navigation that waits for its Section. */
   let pending: {sectionIndex: number; resume(): void} | null = null;
+  const track = createTrack(
+    container,
+    () => -(current?.pageIndex ?? 0) * pageWidth,
+  );
 
-  function getRestingX(): number {
-    return -(current?.pageIndex ?? 0) * pageWidth;
-  }
-
-  function moveTrack(offsetX: number): void {
-    track.classList.remove('animated');
-    track.style.transform = `translateX(${getRestingX() + offsetX}px)`;
-  }
-
-  function animateTrackToRest(): void {
-    // Reading the layout commits the transform from which the transition starts.
-    track.getBoundingClientRect();
-    track.classList.add('animated');
-    track.style.transform = `translateX(${getRestingX()}px)`;
+  /** Skips empty Sections, such as a part that starts where its first chapter does. */
+  function getAdjacentIndex(
+    sectionIndex: number,
+    direction: Direction,
+  ): number {
+    const index = sectionIndex + direction;
+    return views.get(index)?.isEmpty
+      ? getAdjacentIndex(index, direction)
+      : index;
   }
 
   function arrangeSections({sectionIndex, view: currentView}: CurrentPage) {
+    const first = Math.max(getAdjacentIndex(sectionIndex, -1), 0);
+    const last = getAdjacentIndex(sectionIndex, 1);
     views.forEach((view, index) => {
-      const distance = index - sectionIndex;
-      const pageCount = (distance < 0 ? view : currentView).getPageCount();
-      view.element.style.transform = `translateX(${distance * pageCount * pageWidth}px)`;
-      view.element.setAttribute('aria-hidden', String(distance !== 0));
-      view.element.classList.toggle('visible', Math.abs(distance) <= 1);
+      const side = Math.sign(index - sectionIndex);
+      const pageCount = (side < 0 ? view : currentView).getPageCount();
+      view.element.style.transform = `translateX(${side * pageCount * pageWidth}px)`;
+      view.element.setAttribute('aria-hidden', String(side !== 0));
+      view.element.classList.toggle('visible', first <= index && index <= last);
     });
+    const indexes = Array.from(
+      {length: last - first + 1},
+      (_, offset) => first + offset,
+    );
+    if (!pending || indexes.includes(pending.sectionIndex)) {
+      onSectionsRequest(indexes);
+    }
   }
 
   function showPage(page: CurrentPage, isMove: boolean): void {
     const {view, ...location} = page;
-    const {sectionIndex} = location;
     current = page;
     arrangeSections(page);
     view.exposePage(page.pageIndex);
-    moveTrack(0);
+    track.setOffsetX(0);
     const {start, end} = view.findPageRange(page.pageIndex);
     onLocationChange(
       {...location, start, end, pageCount: view.getPageCount()},
       isMove,
     );
-    if (!pending) {
-      const indexes = [sectionIndex, sectionIndex + 1, sectionIndex - 1];
-      onSectionsRequest(indexes.filter(index => index >= 0));
-    }
   }
 
   function showPageAt(
@@ -123,6 +125,14 @@ export function createPaginator(
     }
   }
 
+  function showFirstPage(sectionIndex: number, isMove: boolean): void {
+    requestSection(sectionIndex, view =>
+      view.isEmpty
+        ? showFirstPage(sectionIndex + 1, isMove)
+        : showPageAt(view, sectionIndex, 0, isMove),
+    );
+  }
+
   function turnPage(direction: Direction): void {
     if (!current) {
       return;
@@ -130,27 +140,26 @@ export function createPaginator(
     let {sectionIndex} = current;
     let pageIndex = current.pageIndex + direction;
     if (pageIndex < 0 || pageIndex >= current.view.getPageCount()) {
-      sectionIndex += direction;
+      sectionIndex = getAdjacentIndex(sectionIndex, direction);
       const pageCount = views.get(sectionIndex)?.getPageCount() ?? 1;
       pageIndex = direction > 0 ? 0 : pageCount - 1;
     }
     const view = views.get(sectionIndex);
     if (view) {
       pending = null;
-      const offsetX = track.getBoundingClientRect().left - getRestingX();
+      const offsetX = track.getOffsetX();
       showPageAt(view, sectionIndex, pageIndex, true);
-      moveTrack(offsetX + direction * pageWidth);
+      track.setOffsetX(offsetX + direction * pageWidth);
     } else {
       pending = {sectionIndex, resume: () => turnPage(direction)};
     }
-    animateTrackToRest();
+    track.animateToRest();
   }
 
   return {
     turnPage,
-    /** Moves the page `offsetX` from where it rests, and ends any animation. */
-    dragPage: moveTrack,
-    releasePage: animateTrackToRest,
+    dragPage: track.setOffsetX,
+    releasePage: track.animateToRest,
 
     getPage: (): VisiblePage | null =>
       current && current.view.getPage(current.pageIndex),
@@ -163,10 +172,11 @@ export function createPaginator(
       {sectionIndex, position, pageOffset}: PageTarget,
       isMove: boolean,
     ): void {
+      if (!position) {
+        return showFirstPage(sectionIndex, isMove);
+      }
       requestSection(sectionIndex, view =>
-        position
-          ? showAnchoredPage({view, sectionIndex, position, pageOffset}, isMove)
-          : showPageAt(view, sectionIndex, 0, isMove),
+        showAnchoredPage({view, sectionIndex, position, pageOffset}, isMove),
       );
     },
 
@@ -183,7 +193,10 @@ export function createPaginator(
 
     addSection(section: PageSection, render: RenderSection): void {
       const {sectionIndex} = section;
-      views.set(sectionIndex, createSectionView(track, section, render));
+      views.set(
+        sectionIndex,
+        createSectionView(track.element, section, render),
+      );
       if (pending?.sectionIndex === sectionIndex) {
         pending.resume();
       } else if (current) {
@@ -203,7 +216,7 @@ export function createPaginator(
     updateLayout(): void {
       // A whole number, because fractional column widths accumulate rounding errors.
       pageWidth = container.clientWidth;
-      track.style.width = `${pageWidth}px`;
+      track.element.style.width = `${pageWidth}px`;
       views.forEach(view => view.measureLayout());
       if (current) {
         showAnchoredPage(current, false);

@@ -84,6 +84,7 @@ export function createSectionView(
 
   return {
     element,
+    isEmpty: leaves.length === 0,
     measureLayout,
     getPageCount: () => pageCount,
 
