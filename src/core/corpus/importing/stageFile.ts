@@ -12,7 +12,6 @@ import {
   getExtension,
   ImportError,
   parseFile,
-  readFileHeader,
   removeExtension,
   type SourceFormat,
 } from '@core/formats';

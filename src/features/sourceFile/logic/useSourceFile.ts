@@ -41,17 +41,26 @@ export function useTransferActions(sourceId: string) {
 /** Requests the file on mount, when the server receives it, and when the connection returns. */
 export function useRequiredFile({
   id,
+  file,
   isFileUploaded,
   cacheState,
   transferError,
 }: SourceSummary): void {
-  const {sourceFiles} = useAccount();
+  const {sourceFiles, syncEngine} = useAccount();
   const {connectivity} = useServices().platform;
+  const isUploadPending = file !== null && !isFileUploaded;
   const {mutate: ensureFile} = useMutation({
     mutationFn: (sourceId: string) => sourceFiles.ensureFile(sourceId),
   });
 
   useEffect(() => ensureFile(id), [ensureFile, id, isFileUploaded]);
+
+  // A sync reveals another device's recent upload, or starts that of a re-imported file.
+  useEffect(() => {
+    if (isUploadPending) {
+      void syncEngine.syncNow();
+    }
+  }, [syncEngine, isUploadPending, cacheState]);
 
   useEffect(() => {
     if (cacheState === 'failed' && transferError === 'network') {
