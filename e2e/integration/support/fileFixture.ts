@@ -25,7 +25,7 @@ export async function createPdfFile(name, text = 'The harbor was calm.') {
 }
 
 /** Creates a phone that runs all of the app's services. It starts as a guest. */
-async function createDevice(server) {
+export async function createDevice(server) {
   const platform = createTestPlatform({apiBaseUrl: server.url});
   const {files, filePicker} = platform;
   const services = createAppServices(platform);
@@ -35,7 +35,7 @@ async function createDevice(server) {
     platform,
     services,
     files,
-    account: null,
+    account: null as any,
     async restart(whileClosed?) {
       await device.account?.close();
       await whileClosed?.();

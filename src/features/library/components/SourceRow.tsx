@@ -7,8 +7,8 @@ import {SourceCover} from '@features/sourceFile';
 import {RoundButton, SourceTypeIcon, Text, Touchable} from '@ui/components';
 import {useTheme} from '@ui/theme';
 import type {SourceSummary} from '@core/corpus';
+import type {ConnectionState} from '@core/services';
 
-import type {ConnectionState} from '../logic/displayStatus';
 import {useSourceNavigation} from '../logic/sourceActions';
 import {useLengthLabel} from '../logic/useLengthLabel';
 import {SourceStatus} from './SourceStatus';

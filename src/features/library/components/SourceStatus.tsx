@@ -9,9 +9,9 @@ import {FileMark} from '@features/sourceFile';
 import {Icon, ProgressBar, Tag, Text, Touchable} from '@ui/components';
 import {useTheme} from '@ui/theme';
 import {hasFile, type SourceSummary} from '@core/corpus';
-import {useAccount} from '@core/services';
+import {type ConnectionState, useAccount} from '@core/services';
 
-import {type ConnectionState, getDisplayStatus} from '../logic/displayStatus';
+import {getDisplayStatus} from '../logic/displayStatus';
 import {useSourceNavigation} from '../logic/sourceActions';
 import {SourceFailure} from './SourceFailure';
 

@@ -1,7 +1,5 @@
 import type {SourceSummary} from '@core/corpus';
-
-/** The outcome of the last sync, or `guest` if there is no account to sync with. */
-export type ConnectionState = 'online' | 'offline' | 'failed' | 'guest';
+import type {ConnectionState} from '@core/services';
 
 const WAITING_STATUSES = {
   offline: 'waitingForConnection',
