@@ -3,7 +3,7 @@ import type {BrowserContext, ConsoleMessage} from '@playwright/test';
 /** Chromium logs every offline request and 4xx response, also those that the app handles. */
 function isHandledApiFailure(message: ConsoleMessage) {
   return (
-    /\/(api\/|public-url)/.test(message.location().url) &&
+    /\/(api\/|pdfjs\/|public-url)/.test(message.location().url) &&
     /^Failed to load resource: (net::|.* status of 4\d\d)/.test(message.text())
   );
 }

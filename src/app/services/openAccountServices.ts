@@ -77,10 +77,10 @@ export async function openAccountServices(
     database,
     syncEngine: account.syncEngine,
   });
-  const resumedWork = Promise.all([
-    resumeInterruptedWork(database, files, importer),
-    deleteLinkDownloads(files),
-  ]).catch(logError);
+  await deleteLinkDownloads(files).catch(logError);
+  const resumedWork = resumeInterruptedWork(database, files, importer).catch(
+    logError,
+  );
   return {
     ...account,
     importer,
