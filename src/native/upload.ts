@@ -29,7 +29,9 @@ export async function uploadFromFile({
   ).uploadProgress({interval: PROGRESS_INTERVAL_MS}, (sentBytes, totalBytes) =>
     onProgress?.(sentBytes, totalBytes < 0 ? null : totalBytes),
   );
-  const cancelTask = () => void task.cancel();
+  function cancelTask() {
+    task.cancel();
+  }
   signal?.addEventListener('abort', cancelTask);
   try {
     return {statusCode: (await task).info().status};

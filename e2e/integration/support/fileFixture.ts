@@ -1,5 +1,3 @@
-import {createAppServices} from '../../../src/app/services/createAppServices';
-import {openAccountServices} from '../../../src/app/services/openAccountServices';
 import {getSource, getSourceFilePath} from '@core/corpus';
 import {getFileStatus} from '@core/sourceFiles';
 import {buildEpub} from '@dev/testing/epub';
@@ -8,6 +6,8 @@ import {createTestPlatform} from '@dev/testing/platform';
 import {buildPdf, layOutLines} from '../../../server/dev/testing/buildPdf';
 import {startTestServer} from '../../../server/dev/testing/startTestServer';
 import {getStoredFilePath} from '../../../server/src/files/paths';
+import {createAppServices} from '../../../src/app/services/createAppServices';
+import {openAccountServices} from '../../../src/app/services/openAccountServices';
 import {EMAIL} from './device';
 
 export const COVER = Uint8Array.from([137, 80, 78, 71, 1, 2, 3]);

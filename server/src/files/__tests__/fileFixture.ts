@@ -100,7 +100,9 @@ export async function startFileFixture(config = {}) {
       () => null,
     );
     request.write(CONTENT.subarray(0, 100));
-    onTestFinished(() => void request.destroy());
+    onTestFinished(() => {
+      request.destroy();
+    });
     return {request, statusCode};
   }
 

@@ -1,7 +1,7 @@
 import type {Position, RecordFields} from '@phrasetrail/corpus';
 
-import {readUploadFlags} from '../../files/storage';
 import {startPdfParsing} from '../../documents/service';
+import {readUploadFlags} from '../../files/storage';
 import {enqueueExtraction} from '../../jobs';
 import {
   findRecords,
