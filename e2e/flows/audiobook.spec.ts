@@ -1,4 +1,4 @@
-import {expect, pressAndroidBack, signIn, test} from '../support';
+import {expect, signIn, test} from '../support';
 import {
   FIRST_SENTENCE,
   LAST_SENTENCE,
@@ -54,7 +54,7 @@ test('an audiobook plays across pages, chapters and files', async ({
     rate: 1.5,
   });
 
-  await pressAndroidBack(page);
+  await tapButton(page, t('back'));
   await expect(page.locator('video')).toHaveCount(0);
   await openSource(page);
   await expect.poll(() => getVisibleText(page)).toContain(LAST_SENTENCE);
@@ -62,7 +62,7 @@ test('an audiobook plays across pages, chapters and files', async ({
 
 test('a card from an audiobook plays its clip', async ({page, t}) => {
   await saveWord(page, 'town');
-  await pressAndroidBack(page);
+  await tapButton(page, t('back'));
   await openReviewTab(page, t);
   await startReview(page);
   await showAnswer(page);

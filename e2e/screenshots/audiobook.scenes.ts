@@ -1,4 +1,4 @@
-import {expect, pressAndroidBack, signIn, test} from '../support';
+import {expect, signIn, test} from '../support';
 import {
   FIRST_SENTENCE,
   openAudiobook,
@@ -39,7 +39,7 @@ test('audiobook', async ({page, email, t, captureScreenshot}) => {
   ).toBeVisible();
   await captureScreenshot('audiobook-other-page');
 
-  await pressAndroidBack(page);
+  await tapButton(page, t('back'));
   await openReviewTab(page, t);
   await startReview(page);
   await showAnswer(page);
