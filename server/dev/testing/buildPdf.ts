@@ -59,7 +59,7 @@ function addOutline(
   );
   outline.forEach(({title, page}, index) =>
     context.assign(
-      references[index]!,
+      references[index],
       context.obj({
         Title: PDFHexString.fromText(title),
         Parent: root,

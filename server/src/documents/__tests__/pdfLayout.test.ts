@@ -153,6 +153,12 @@ describe('words', () => {
     ).toEqual(['It rained.', 'We stayed.']);
   });
 
+  test('combines a separately drawn accent with its letter', async () => {
+    expect(await readSentenceTexts(layOutLines(['The caf´e closed.']))).toEqual(
+      ['The café closed.'],
+    );
+  });
+
   test('attaches a drop cap to its word', async () => {
     expect(
       await readSentenceTexts([

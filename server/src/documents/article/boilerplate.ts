@@ -1,5 +1,5 @@
 const NON_BODY_SELECTOR =
-  'figcaption, nav, button, svg, math, rt, rp, template, video, audio, [role="doc-noteref"]';
+  'figure:has(img), figcaption, nav, button, svg, math, rt, rp, template, video, audio, [role="doc-noteref"]';
 const NON_BODY_CLASS =
   /(?:^|[\s_-])(?:share|sharing|sharedaddy|social|caption|thumbcaption|credit|newsletter|related|advert|advertisement|editsection|noprint|hatnote|infobox|navbox|reflist|references|sr-only|visually-?hidden|screen-reader-text)(?:$|[\s_-])/i;
 /** An element with more of the page's text wraps the article, whatever its class. */

@@ -19,7 +19,15 @@ const NOTE_MARK = /^[\d,–*†‡[\] ]+$/;
 const PROSE_END = /(?:\p{L}{3}|[.,;:!?"'”’)]) ?$/u;
 const SUPERSCRIPT_DIGITS = '⁰¹²³⁴⁵⁶⁷⁸⁹';
 /** TeX draws an accent as a separate glyph before its letter. */
-const SPACING_ACCENT = /([´¨˜¸])([a-z])/gi;
+const SPACING_ACCENT = /([´ˆ˜¨¸]|(?<=[a-z-])`)([a-z])/gi;
+const COMBINING_ACCENTS: Record<string, string> = {
+  '`': '\u0300',
+  '´': '\u0301',
+  ˆ: '\u0302',
+  '˜': '\u0303',
+  '¨': '\u0308',
+  '¸': '\u0327',
+};
 /** Symbol fonts map their bullets to the Private Use Area. */
 const SYMBOL_BULLET = /^\p{Co}(?= |$)/u;
 const UNMAPPED_GLYPHS = /[\p{Co}\uFFFD]/gu;
@@ -83,7 +91,7 @@ function joinRuns(runs: TextBox[]): string {
     .replace(
       SPACING_ACCENT,
       (_match, accent: string, letter: string) =>
-        letter + accent.normalize('NFKD').trim(),
+        letter + COMBINING_ACCENTS[accent],
     )
     .replace(SYMBOL_BULLET, '•')
     .replace(UNMAPPED_GLYPHS, '')
