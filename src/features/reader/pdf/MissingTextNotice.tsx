@@ -8,6 +8,7 @@ import WifiOff from 'lucide-react-native/icons/wifi-off';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 
+import {useTransferActions} from '@features/sourceFile';
 import {Notice} from '@ui/components';
 import {useTheme} from '@ui/theme';
 import type {Source} from '@core/corpus';
@@ -19,6 +20,7 @@ const APPEARANCES = {
   scan: {icon: ScanText, tone: 'neutral'},
   unextractable: {icon: CircleAlert, tone: 'neutral'},
   failed: {icon: CircleAlert, tone: 'coral'},
+  uploadStopped: {icon: CircleAlert, tone: 'yellow'},
   sourceLimit: {icon: CircleAlert, tone: 'yellow'},
   preparing: {icon: Hourglass, tone: 'accent'},
   guest: {icon: UserRound, tone: 'yellow'},
@@ -30,6 +32,7 @@ export function MissingTextNotice({source}: {source: Source}) {
   const {t} = useTranslation(['pdf', 'common']);
   const navigation = useNavigation();
   const {importer} = useAccount();
+  const {retryUpload} = useTransferActions(source.id);
   const reason = getMissingTextReason(source, useConnectionState());
   const retry = useMutation({
     mutationFn: () => importer.retrySource(source.id),
@@ -39,6 +42,8 @@ export function MissingTextNotice({source}: {source: Source}) {
     switch (reason) {
       case 'failed':
         return {label: t('common:retry'), onPress: () => retry.mutate()};
+      case 'uploadStopped':
+        return {label: t('common:retry'), onPress: retryUpload};
       case 'guest':
         return {
           label: t('signIn'),

@@ -1,6 +1,7 @@
 import type {SourceSummary} from '@core/corpus';
 import {isUnextractable} from '@core/pdf';
 import type {ConnectionState} from '@core/services';
+import {getFileStatus} from '@core/sourceFiles';
 
 /** Returns the reason why this device does not have a PDF's text. */
 export function getMissingTextReason(
@@ -21,7 +22,9 @@ export function getMissingTextReason(
     return 'sourceLimit';
   }
   if (connection === 'online') {
-    return 'preparing';
+    return getFileStatus(source, false) === 'uploadStopped'
+      ? 'uploadStopped'
+      : 'preparing';
   }
   return connection === 'guest' ? 'guest' : 'offline';
 }
