@@ -1,6 +1,11 @@
 import '@shopify/flash-list/jestSetup';
 import 'react-native-gesture-handler/jestSetup';
 
+import {configure} from '@testing-library/react-native';
+
+// Screens use real SQLite and files, which exceed the default of 1 s on a busy machine.
+configure({asyncUtilTimeout: 20_000});
+
 jest.mock(
   'react-native-safe-area-context',
   () => require('react-native-safe-area-context/jest/mock').default,
