@@ -8,7 +8,8 @@ export interface TextRange {
 }
 
 const TERMINATOR = '[.!?…。！？]+(?: \\.(?!\\w)){0,9}';
-const CLOSERS = '["\'”’»)\\]」』）]*';
+/** Books set a thin space between nested closing quotation marks. */
+const CLOSERS = '["\'”’»)\\]」』）]*(?: [”’](?= |$)){0,3}';
 const FOOTNOTE = '\\[\\d{1,3}\\]';
 const EMOJI =
   ' ?(?:[\\uD83C-\\uD83E][\\uDC00-\\uDFFF]|[\\u2600-\\u27BF\\uFE0F\\u200D]|[:;]-?[()DP](?!\\w))';

@@ -38,6 +38,10 @@ test.each([
     'splits where the space is missing',
     'I like tea.|Do you?|Yes, I do.|Bring some.',
   ],
+  [
+    'keeps spaced closing quotation marks',
+    '“She said ‘Go.’ ” |’Tis late. |“Say ‘no.’ ”',
+  ],
   ['splits inside a quotation', '“Sit down. |Eat something.” |She obeyed.'],
   [
     'keeps a reporting clause that starts with a name',
