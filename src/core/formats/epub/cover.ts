@@ -2,6 +2,8 @@ import type {BookFiles} from './bookFiles';
 import type {EpubPackage, SpineItem} from './epubPackage';
 import {resolveHref} from './href';
 
+const MAX_COVER_PAGE_BYTES = 20_000;
+
 /** Image cannot display SVG, but most SVG covers wrap a picture in a data URL. */
 async function extractEmbeddedImage(book: BookFiles, svgPath: string) {
   const svg = await book.readText(svgPath);
@@ -25,6 +27,9 @@ async function extractEmbeddedImage(book: BookFiles, svgPath: string) {
 async function findPageImage(book: BookFiles, {path, isMarkup}: SpineItem) {
   if (!isMarkup) {
     return path;
+  }
+  if (Number(await book.getSize(path)) > MAX_COVER_PAGE_BYTES) {
+    return undefined;
   }
   const {text, elements} = await book.readXhtml(path);
   const image = elements.find(({name}) => name === 'img' || name === 'image');

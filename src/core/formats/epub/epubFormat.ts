@@ -1,10 +1,10 @@
-import type {FileStore, Platform} from '@core/platform';
+import type {Platform} from '@core/platform';
 
 import type {SourceFormat} from '../sourceFormat';
 import {hasNarration} from './audio/overlays';
 import {createBookFiles} from './bookFiles';
 import {findCoverPath} from './cover';
-import {type EpubPackage, readPackage} from './epubPackage';
+import {readPackage} from './epubPackage';
 import {parseEpub} from './parseEpub';
 import {assertNoDrm, unpackEpub} from './unpackEpub';
 
@@ -13,13 +13,6 @@ const ZIP_SIGNATURE = 'PK\x03\x04';
 /** Returns the directory that holds the unpacked book of a Source. */
 export function getBookDirectory(sourceDirectory: string): string {
   return `${sourceDirectory}/book`;
-}
-
-export function readEpubPackage(
-  files: FileStore,
-  bookDirectory: string,
-): Promise<EpubPackage> {
-  return readPackage(createBookFiles(files, bookDirectory));
 }
 
 export function createEpubFormat(
