@@ -1,4 +1,4 @@
-import {expect, type Page} from '@playwright/test';
+import {expect, type Locator, type Page} from '@playwright/test';
 
 import type {Translate} from './fixtures';
 import {startTouch} from './gestures';
@@ -78,4 +78,25 @@ export async function turnPage(page: Page, direction: 'next' | 'previous') {
   const x = direction === 'next' ? page.viewportSize()!.width - 6 : 6;
   await page.locator('iframe:visible').tap({position: {x, y: 100}});
   await expect.poll(() => getVisibleText(page)).not.toBe(previousText);
+}
+
+/** Taps a book's link or image without scrolling to it. */
+export async function tapBookElement(page: Page, element: Locator) {
+  await page
+    .locator('iframe:visible')
+    .hover({trial: true, position: {x: 1, y: 1}});
+  // Reading the text waits for the end of a page turn.
+  await getVisibleText(page);
+  const {x, y, width, height} = (await element.boundingBox())!;
+  await page.touchscreen.tap(x + width / 2, y + height / 2);
+}
+
+/** Drags the footer's slider to `progress`, and returns the unfinished touch. */
+export async function dragProgress(page: Page, progress: number) {
+  const slider = page.getByTestId('reader-footer').getByRole('slider');
+  await slider.hover({trial: true});
+  const {x, y, width, height} = (await slider.boundingBox())!;
+  const touch = await startTouch(page, {x: x + width / 2, y: y + height / 2});
+  await touch.moveTo({x: x + width * progress, y: y + height / 2});
+  return touch;
 }

@@ -1,10 +1,19 @@
-import {act, fireEvent, screen, waitFor} from '@testing-library/react-native';
+import {
+  act,
+  configure,
+  fireEvent,
+  screen,
+  waitFor,
+} from '@testing-library/react-native';
 import {useImperativeHandle} from 'react';
-import {View} from 'react-native';
+import {Linking, View} from 'react-native';
 
 import {deletePhrase, deleteSource, getSource} from '@core/corpus';
 import {seedSource} from '@dev/testing/corpus';
 import {createTestApp, renderApp} from '@dev/testing/renderApp';
+
+// The WebView mounts after several queries and a file write.
+configure({asyncUtilTimeout: 15_000});
 
 const STORED_POSITION = {
   sentenceIndex: 1,
@@ -143,6 +152,51 @@ test('the page returns to its position after its process ends', async () => {
   fireEvent(webView, 'processTerminated');
   expect(screen.getByTestId('web-view') === webView).toBe(false);
   await postEvent({type: 'ready'});
+  expect(getLastCommand('showPosition').position).toEqual(LAST_SENTENCE_START);
+});
+
+test('a book is opened again after its process ends', async () => {
+  const {getLastCommand, source} = await openReader({type: 'epub'});
+  fireEvent(await screen.findByTestId('web-view'), 'processTerminated');
+  await postEvent({type: 'ready'});
+  expect(getLastCommand('openBook').directoryUri).toContain(
+    `${source.id}/book`,
+  );
+});
+
+test('an external link opens only after a confirmation', async () => {
+  const url = 'https://museum.test/';
+  const openUrl = jest.spyOn(Linking, 'openURL').mockResolvedValue();
+  await openReader({type: 'epub'});
+  await postEvent({type: 'popupRequested', popup: {kind: 'externalLink', url}});
+  expect(openUrl).not.toHaveBeenCalled();
+  fireEvent.press(screen.getByText('Open'));
+  expect(openUrl).toHaveBeenCalledWith(url);
+});
+
+test.each([
+  {kind: 'externalLink', url: 'tel:5550100'},
+  {kind: 'image', path: '../cover.png', description: ''},
+])('an $kind popup outside the allowed URLs is ignored', async popup => {
+  await openReader({type: 'epub'});
+  await postEvent({type: 'popupRequested', popup});
+  // An open overlay would hide the page from queries.
+  expect(screen.getByTestId('web-view')).toBeOnTheScreen();
+});
+
+test('the way back from two jumps leads to the page before the first', async () => {
+  const {getLastCommand} = await openReader();
+  await postLocation({isMove: false});
+  for (const sentenceIndex of [2, 1]) {
+    fireEvent(screen.getByRole('slider'), 'accessibilityAction', {
+      nativeEvent: {actionName: 'decrement'},
+    });
+    await postLocation({
+      isMove: true,
+      position: {sentenceIndex, charOffset: 0},
+    });
+  }
+  fireEvent.press(screen.getByLabelText('Back to where you were'));
   expect(getLastCommand('showPosition').position).toEqual(LAST_SENTENCE_START);
 });
 

@@ -7,6 +7,7 @@ import type {ScreenProps} from '@core/navigation';
 import {ReadingThemeProvider} from '../components/ReadingThemeProvider';
 import {SourceReader} from '../components/SourceReader';
 import {UnavailableSource} from '../components/UnavailableSource';
+import {isBook} from '../logic/book';
 import {useLinkedPositionQuery, useSourceQuery} from '../logic/queries';
 import {PdfReader} from '../pdf/PdfReader';
 
@@ -35,18 +36,21 @@ export function ReaderScreen({navigation, route}: ScreenProps<'Reader'>) {
     );
   }
   if (source?.isReadable && linkQuery.data !== undefined) {
-    return (
-      <SourceFileGate source={source}>
-        <ReadingThemeProvider>
-          <Screen testID="reader-screen">
-            <SourceReader
-              key={sentenceId ?? sourceId}
-              source={source}
-              linkedPosition={linkQuery.data}
-            />
-          </Screen>
-        </ReadingThemeProvider>
-      </SourceFileGate>
+    const reader = (
+      <ReadingThemeProvider>
+        <Screen testID="reader-screen">
+          <SourceReader
+            key={sentenceId ?? sourceId}
+            source={source}
+            linkedPosition={linkQuery.data}
+          />
+        </Screen>
+      </ReadingThemeProvider>
+    );
+    return isBook(source) ? (
+      <SourceFileGate source={source}>{reader}</SourceFileGate>
+    ) : (
+      reader
     );
   }
   return (

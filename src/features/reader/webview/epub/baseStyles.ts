@@ -15,6 +15,8 @@ h1 { font-size: 1.4rem; }
 h2 { font-size: 1.25rem; }
 h3 { font-size: 1.1rem; }
 blockquote, dd { margin: 0.8rem 0 0.8rem 1.2rem; }
+/* A hanging indent tells a wrapped line of verse from the next line. */
+.linegroup > div, .stanza > div, .lg > div { padding-left: 1em; text-indent: -1em; }
 figure { margin: 1rem 0; text-align: center; }
 figcaption, table { font-size: 0.85rem; }
 ol, ul { padding-left: 1.6rem; }
