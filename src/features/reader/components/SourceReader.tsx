@@ -118,10 +118,10 @@ export function SourceReader({
         onLookUp={setLookupTarget}
       />
       <View
-        style={{
-          height: FOOTER_HEIGHT,
-          marginBottom: isAudiobook ? 0 : insets.bottom,
-        }}
+        style={[
+          {height: FOOTER_HEIGHT},
+          !isAudiobook && {marginBottom: insets.bottom},
+        ]}
       >
         {location && bridge.status === 'visible' && (
           <ReaderFooter
