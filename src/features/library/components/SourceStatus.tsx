@@ -10,6 +10,7 @@ import {Icon, ProgressBar, Tag, Text, Touchable} from '@ui/components';
 import {useTheme} from '@ui/theme';
 import {hasFile, type SourceSummary} from '@core/corpus';
 import {type ConnectionState, useAccount} from '@core/services';
+import {getFileStatus} from '@core/sourceFiles';
 
 import {getDisplayStatus} from '../logic/displayStatus';
 import {useSourceNavigation} from '../logic/sourceActions';
@@ -53,6 +54,10 @@ export function SourceStatus({source, connection}: Props) {
     progressById => progressById[source.id],
   );
   const status = getDisplayStatus(source, connection, progress !== undefined);
+  const isFileMarkRedundant =
+    status === 'storing' ||
+    (status === 'refused' && source.cacheState === 'cached') ||
+    (status === 'failed' && getFileStatus(source, false) === 'cached');
 
   function renderContent() {
     switch (status) {
@@ -97,9 +102,7 @@ export function SourceStatus({source, connection}: Props) {
       style={tw`min-h-6 flex-row flex-wrap items-center gap-2`}
     >
       {renderContent()}
-      {hasFile(source) && status !== 'storing' && status !== 'refused' && (
-        <FileMark source={source} />
-      )}
+      {hasFile(source) && !isFileMarkRedundant && <FileMark source={source} />}
     </View>
   );
 }
