@@ -58,8 +58,8 @@ export function PagesReader({
     if (!info && !onReadFromHere) {
       markOpened.mutate();
     }
-    // A PDF with one page has no move that could finish it.
-    if (loadedInfo.pageCount === 1) {
+    // A single page without text has no move that could finish it.
+    if (loadedInfo.pageCount === 1 && !source.isReadable) {
       onMove(1, 1);
     }
   }
