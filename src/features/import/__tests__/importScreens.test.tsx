@@ -133,6 +133,17 @@ describe('a file', () => {
     expect(await screen.findByRole('alert')).toHaveTextContent(message);
   });
 
+  test('that is refused does not stop the other picked files', async () => {
+    app.platform.filePicker.setFiles([
+      {name: 'atlas.pdf', content: '%PDF-', size: 3e9},
+      {name: 'dawn.txt', content: TEXT},
+    ]);
+    await openScreen('Import');
+    await pressButton(/^PDF/);
+    await screen.findByText('1 other file was imported.');
+    expect(screen.getByRole('alert')).toHaveTextContent(/larger than 2 GB/);
+  });
+
   test('creates no Source if reading it is cancelled', async () => {
     const {files} = app.platform;
     let finishRead;

@@ -29,19 +29,17 @@ function TransferProgress({source, label}: Props & {label: string}) {
   const {cancelTransfer} = useTransferActions(source.id);
   return (
     <View style={tw`w-full flex-row items-center`}>
-      <ProgressBar
-        progress={progress}
-        label={label}
-        style={tw`mr-2 min-w-6 flex-1`}
-      />
-      <Text variant="caption" color="text-muted" style={tw`shrink`}>
-        {label} {Math.round(progress * 100)}%
-      </Text>
+      <View style={tw`flex-1 gap-1`}>
+        <Text variant="caption" color="text-muted">
+          {label} {Math.round(progress * 100)}%
+        </Text>
+        <ProgressBar progress={progress} label={label} />
+      </View>
       <RoundButton
         icon={X}
         iconColor="text-muted"
         label={t('cancelTransfer')}
-        style={tw`-my-3`}
+        style={tw`-my-2`}
         onPress={cancelTransfer}
       />
     </View>
