@@ -1,9 +1,18 @@
 export {alignText} from './alignText';
+export {alignTranslations} from './cues/alignTranslations';
+export {buildTranscript} from './cues/buildTranscript';
+export {groupSimultaneousCues} from './cues/sequenceCues';
+export type {SpeechCue, TimedText} from './cues/types';
 export {buildDocument} from './document/buildDocument';
 export {splitLongChapters} from './document/sections';
-export type {Block, DocumentContent, DocumentSentence} from './document/types';
+export type {
+  Block,
+  DocumentContent,
+  DocumentOptions,
+  DocumentSentence,
+} from './document/types';
 export {hasHyphenatedEnd, joinLines} from './joinLines';
-export {detectLanguage} from './language';
+export {countHanCharacters, detectLanguage} from './language';
 export {truncateText} from './limitLength';
 export {normalizeText} from './normalizeText';
 export {splitSentences, type TextRange} from './sentences/splitSentences';

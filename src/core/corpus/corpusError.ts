@@ -3,6 +3,7 @@ export type CorpusErrorCode =
   | 'invalidTitle'
   | 'invalidLemma'
   | 'invalidSnippet'
+  | 'invalidSentence'
   | 'invalidDefinition'
   /** The record was deleted, possibly on another device. */
   | 'notFound'

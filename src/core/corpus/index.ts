@@ -67,6 +67,24 @@ export {
 } from './reading/spans';
 export {findSectionIndex, getSectionRange} from './sources/sections';
 
+// Transcripts
+export {attachSubtitles} from './transcripts/attachSubtitles';
+export {editSentence, type SentenceFields} from './transcripts/editSentences';
+export {replaceTranscript} from './transcripts/replaceTranscript';
+export {
+  previewReplacement,
+  type ReplacementPreview,
+  type ReplacementResult,
+  replaceWords,
+  type SentenceReplacement,
+  undoReplacement,
+} from './transcripts/replaceWords';
+export {
+  getTranscriptSummary,
+  type TranscriptSummary,
+} from './transcripts/transcript';
+export type {WordReplacement} from './transcripts/wordReplacement';
+
 // Phrases
 export type {PhraseFilter} from './phrases/conditions';
 export type {ContextMeaning, PhraseContext} from './phrases/context';

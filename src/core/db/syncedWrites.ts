@@ -88,6 +88,16 @@ async function deleteSyncedBatch(
   await appendChange(transaction, {operation: 'delete', entity, ids});
 }
 
+export async function deleteSyncedRecords(
+  transaction: Transaction,
+  entity: EntityName,
+  ids: string[],
+): Promise<void> {
+  for (const batch of splitIntoBatches(ids)) {
+    await deleteSyncedBatch(transaction, entity, batch);
+  }
+}
+
 /** For a Source this sets `is_deleted`, and `purgeDeletedSources` removes the rows. */
 export function deleteSyncedRecord(
   transaction: Transaction,

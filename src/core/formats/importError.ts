@@ -3,6 +3,10 @@ export type ImportErrorCode =
   | 'empty'
   /** The input has no English words, or almost none. */
   | 'noEnglish'
+  /** The subtitles have a Chinese track and no English one. */
+  | 'chineseOnly'
+  /** The content has no cues of a supported subtitle format. */
+  | 'notSubtitles'
   /** The content is binary data. */
   | 'notText'
   /** The text is garbled. Saving the file as UTF-8 solves it. */

@@ -9,3 +9,8 @@ export {assertTextExtension, parseFile} from './parseFile';
 export {parseText} from './plainText/parseText';
 export * from './sourceFormat';
 export {createSourceFormats} from './sourceFormats';
+export {ChineseOnlyError, parseSubtitles} from './subtitles/parseSubtitles';
+export {
+  detectSubtitleFormat,
+  hasSubtitleExtension,
+} from './subtitles/subtitleFormat';

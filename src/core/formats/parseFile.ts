@@ -4,12 +4,17 @@ import {ImportError} from './importError';
 import {assertTextSize} from './limits';
 import type {ParsedDocument} from './parsedDocument';
 import {parseText} from './plainText/parseText';
+import {parseSubtitles} from './subtitles/parseSubtitles';
+import {
+  detectSubtitleFormat,
+  hasSubtitleExtension,
+} from './subtitles/subtitleFormat';
 
 const TEXT_EXTENSIONS = ['txt', 'text', ''];
 
 export function assertTextExtension(fileName: string): void {
   const extension = getExtension(fileName);
-  if (!TEXT_EXTENSIONS.includes(extension)) {
+  if (!TEXT_EXTENSIONS.includes(extension) && !hasSubtitleExtension(fileName)) {
     throw new ImportError(
       'unsupportedFormat',
       `The file extension ".${extension}" is not supported.`,
@@ -17,7 +22,7 @@ export function assertTextExtension(fileName: string): void {
   }
 }
 
-/** Parses a text file. Rejects with an `ImportError` for bad input. */
+/** Parses a text or subtitle file. Rejects with an `ImportError` for bad input. */
 export async function parseFile(
   fileName: string,
   bytes: Uint8Array,
@@ -25,5 +30,8 @@ export async function parseFile(
 ): Promise<ParsedDocument> {
   assertTextExtension(fileName);
   assertTextSize(bytes.length);
-  return parseText(decodeText(bytes), {fileName, signal});
+  const text = decodeText(bytes);
+  return hasSubtitleExtension(fileName) || detectSubtitleFormat(text)
+    ? parseSubtitles(text, {fileName, signal})
+    : parseText(text, {fileName, signal});
 }

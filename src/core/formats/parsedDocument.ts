@@ -6,7 +6,13 @@ import {
   type Section,
   type SentenceRecord,
 } from '@phrasetrail/corpus';
-import {type Block, buildDocument, truncateText} from '@phrasetrail/text';
+import {
+  type Block,
+  buildDocument,
+  type DocumentContent,
+  type DocumentOptions,
+  truncateText,
+} from '@phrasetrail/text';
 
 import {ImportError} from './importError';
 import {createSentenceLimitError} from './limits';
@@ -27,17 +33,18 @@ export interface ParsedDocument {
 /** English has about 6. A Chinese book with a few Latin words has far more. */
 const MAX_CHARACTERS_PER_WORD = 200;
 
-/** Applies a Source's limits to the blocks of any format. */
-export async function createParsedDocument(
+/** Applies a Source's limits to what `buildContent` makes of `parts`. */
+export async function buildWithinLimits(
   title: string,
-  blocks: Block[],
+  parts: {text: string}[],
   yieldIfDue: () => Promise<void>,
+  buildContent: (options: DocumentOptions) => Promise<DocumentContent | null>,
 ): Promise<ParsedDocument> {
-  const characterCount = blocks.reduce((sum, {text}) => sum + text.length, 0);
+  const characterCount = parts.reduce((sum, {text}) => sum + text.length, 0);
   if (characterCount === 0) {
     throw new ImportError('empty', 'The input has no text.');
   }
-  const content = await buildDocument(blocks, {
+  const content = await buildContent({
     maxSentenceCount: MAX_SENTENCES_PER_SOURCE,
     maxSentenceLength: MAX_SENTENCE_LENGTH,
     maxSectionCount: MAX_SECTIONS_PER_SOURCE,
@@ -54,4 +61,14 @@ export async function createParsedDocument(
     );
   }
   return {title: truncateText(title, MAX_TITLE_LENGTH), ...content};
+}
+
+export function createParsedDocument(
+  title: string,
+  blocks: Block[],
+  yieldIfDue: () => Promise<void>,
+): Promise<ParsedDocument> {
+  return buildWithinLimits(title, blocks, yieldIfDue, options =>
+    buildDocument(blocks, options),
+  );
 }

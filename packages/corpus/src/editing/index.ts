@@ -1,0 +1,2 @@
+export {mapCardContext, mapOccurrences, type SentenceEdit} from './followEdit';
+export {mapSpans} from './mapSpans';
