@@ -1,19 +1,10 @@
-import {
-  act,
-  configure,
-  fireEvent,
-  screen,
-  waitFor,
-} from '@testing-library/react-native';
+import {act, fireEvent, screen, waitFor} from '@testing-library/react-native';
 import {useImperativeHandle} from 'react';
 import {Linking, View} from 'react-native';
 
 import {deletePhrase, deleteSource, getSource} from '@core/corpus';
 import {seedSource} from '@dev/testing/corpus';
 import {createTestApp, renderApp} from '@dev/testing/renderApp';
-
-// The WebView mounts after several queries and a file write.
-configure({asyncUtilTimeout: 15_000});
 
 const STORED_POSITION = {
   sentenceIndex: 1,
