@@ -126,6 +126,7 @@ CREATE TABLE cards (
   FOREIGN KEY (user_id, phrase_id) REFERENCES phrases (user_id, id) ON DELETE CASCADE
 );
 CREATE INDEX cards_by_revision ON cards (user_id, revision);
+CREATE INDEX cards_by_source ON cards (user_id, context ->> 'sourceId');
 
 CREATE TABLE review_logs (
   user_id TEXT NOT NULL,

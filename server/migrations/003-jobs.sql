@@ -3,7 +3,7 @@ CREATE TABLE jobs (
   id TEXT PRIMARY KEY,
   user_id TEXT NOT NULL REFERENCES users (id) ON DELETE CASCADE,
   kind TEXT NOT NULL,
-  -- The id of the Source or Phrase that the job works on.
+  -- The id of the Source, Sentence or Phrase that the job works on.
   subject_id TEXT NOT NULL,
   attempt_count INTEGER NOT NULL DEFAULT 0
 ) STRICT;

@@ -75,6 +75,24 @@ export const extractionHandler: JobHandler<ExtractionFunctions> = {
   recordFailure: context => updateSourceStatus(context, 'failed'),
 };
 
+/** Extracts from edited Sentences, and leaves the status of their Source alone. */
+export const sentenceExtractionHandler: JobHandler<ExtractionFunctions> = {
+  kind: 'sentenceExtraction',
+  maxBatchSize: PAGE_SIZE,
+  async run(context, runInWorker) {
+    const sentences = context.subjectIds.flatMap(
+      id => findRecord(context, 'sentence', id) ?? [],
+    );
+    const input = {
+      savedLemmas: listSavedLemmas(context),
+      level: DEFAULT_LEVEL,
+      texts: sentences.map(({text}) => text),
+    };
+    const result = await runInWorker('extractPhrases', input, context.signal);
+    await storeResults(context, sentences, result);
+  },
+};
+
 export const lemmaSearchHandler: JobHandler<ExtractionFunctions> = {
   kind: 'lemmaSearch',
   maxBatchSize: 2000,

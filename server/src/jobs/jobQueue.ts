@@ -11,6 +11,7 @@ import {
   EXTRACTION_THREAD_COUNT,
   extractionHandler,
   lemmaSearchHandler,
+  sentenceExtractionHandler,
 } from '../extraction/jobHandlers';
 import {SERVER_DIRECTORY} from '../paths';
 import type {PdfFunctions} from '../pdfWorker';
@@ -78,7 +79,11 @@ export function createJobQueue({
   const runners = [
     createJobRunner<ExtractionFunctions>({
       ...dependencies,
-      handlers: [extractionHandler, lemmaSearchHandler],
+      handlers: [
+        extractionHandler,
+        sentenceExtractionHandler,
+        lemmaSearchHandler,
+      ],
       // These jobs send each thread one page at a time, so several share the pool evenly.
       maxConcurrentUsers: 4,
       pool: createWorkerPool({

@@ -1,6 +1,7 @@
 import type {Database} from '../database/database';
 
-export type JobKind = 'extraction' | 'lemmaSearch' | 'pdfParsing';
+export type JobKind =
+  'extraction' | 'sentenceExtraction' | 'lemmaSearch' | 'pdfParsing';
 
 export interface JobControls {
   signal: AbortSignal;

@@ -7,6 +7,21 @@ import {replaceWithTombstone} from '../records/tombstones';
 import type {UserScope} from '../records/userScope';
 import {IS_SUGGESTION} from './suggestions';
 
+/** Deletes those of `phraseIds` that are suggestions without an Occurrence. */
+export function pruneSuggestions(scope: UserScope, phraseIds: string[]): void {
+  const {database, userId} = scope;
+  const orphans = database.selectAll<{id: string}>(
+    `SELECT id FROM phrases
+     WHERE user_id = ? AND id IN (SELECT value FROM json_each(?)) AND ${IS_SUGGESTION}
+       AND NOT EXISTS (SELECT 1 FROM occurrences
+         WHERE occurrences.user_id = phrases.user_id AND phrase_id = phrases.id)`,
+    [userId, JSON.stringify(phraseIds)],
+  );
+  for (const {id} of orphans) {
+    replaceWithTombstone(scope, 'phrase', id, {cause: 'pruned'});
+  }
+}
+
 /** Deletes the Occurrences in `sentenceIds`, and the suggestions that have no other. */
 export function deleteOccurrencesAndPrune(
   scope: UserScope,
@@ -19,16 +34,10 @@ export function deleteOccurrencesAndPrune(
      RETURNING phrase_id AS phraseId`,
     [userId, JSON.stringify(sentenceIds)],
   );
-  const orphans = database.selectAll<{id: string}>(
-    `SELECT id FROM phrases
-     WHERE user_id = ? AND id IN (SELECT value FROM json_each(?)) AND ${IS_SUGGESTION}
-       AND NOT EXISTS (SELECT 1 FROM occurrences
-         WHERE occurrences.user_id = phrases.user_id AND phrase_id = phrases.id)`,
-    [userId, JSON.stringify(occurrences.map(({phraseId}) => phraseId))],
+  pruneSuggestions(
+    scope,
+    occurrences.map(({phraseId}) => phraseId),
   );
-  for (const {id} of orphans) {
-    replaceWithTombstone(scope, 'phrase', id, {cause: 'pruned'});
-  }
 }
 
 export function enqueuePurge(

@@ -70,10 +70,10 @@ export {findSectionIndex, getSectionRange} from './sources/sections';
 // Transcripts
 export {attachSubtitles} from './transcripts/attachSubtitles';
 export {editSentence, type SentenceFields} from './transcripts/editSentences';
+export {readSubtitleFile, type Subtitles} from './transcripts/readSubtitleFile';
 export {replaceTranscript} from './transcripts/replaceTranscript';
 export {
   previewReplacement,
-  type ReplacementPreview,
   type ReplacementResult,
   replaceWords,
   type SentenceReplacement,

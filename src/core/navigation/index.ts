@@ -43,6 +43,9 @@ export type StackRoutes = {
     outline: PdfOutlineEntry[];
     currentPage: number;
   };
+  Subtitles: {sourceId: string};
+  ReplaceWords: {sourceId: string};
+  EditSentence: {sentenceId: string};
   WordDetail: {phraseId: string};
   EditPhrase: {phraseId: string};
   ReviewSession: undefined;

@@ -12,6 +12,8 @@ const UNPUNCTUATED_LIMITS = {maxPauseMs: 700, maxWordCount: 20};
 const MAX_CHARACTERS_PER_TERMINATOR = 400;
 const TERMINATORS = /\S[.!?…]["'”’)]?(?= |$)/g;
 const FINAL_TERMINATOR = /(?:[a-z]{5}\.|[!?])["'”’)]?$/;
+/** As between spelled syllables: "h a r . b o r". */
+const SEPARATOR_DOT = /^ ?\. [a-z]/;
 const UNPUNCTUATED_END = /[^,;:—-]$/;
 /** "I" is a capital anywhere in a sentence. */
 const CAPITALIZED_START = /^["“]?(?!I\b)[A-Z]/;
@@ -70,8 +72,13 @@ function joinTexts(items: {text: string}[]): string {
 }
 
 function groupWordsBySentence(run: SpeechCue[]): TimedWord[][] {
+  const text = joinTexts(run);
   const starts = new Set(
-    splitSentences(joinTexts(run)).map(({start}) => start),
+    splitSentences(text)
+      .map(({start}) => start)
+      .filter(
+        start => !SEPARATOR_DOT.test(text.substring(start - 3, start + 1)),
+      ),
   );
   const sentences: TimedWord[][] = [];
   let offset = 0;

@@ -3,7 +3,8 @@ import type {EntityName} from '@phrasetrail/corpus';
 import {CARD_RULES} from './cards';
 import {OCCURRENCE_RULES} from './occurrences';
 import {PHRASE_RULES} from './phrases';
-import {FOLDER_RULES, SENTENCE_RULES, SOURCE_RULES} from './sources';
+import {SENTENCE_RULES} from './sentences';
+import {FOLDER_RULES, SOURCE_RULES} from './sources';
 import type {EntityRules} from './types';
 
 export const ENTITY_RULES: {[Entity in EntityName]: EntityRules<Entity>} = {

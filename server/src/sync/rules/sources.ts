@@ -9,8 +9,9 @@ import {
   updateRecord,
 } from '../../records/repository';
 import {resolveId} from '../../records/tombstones';
-import {deleteOccurrencesAndPrune, enqueuePurge} from '../purge';
+import {enqueuePurge} from '../purge';
 import {getRemainingSourceCount} from '../sourceLimit';
+import {deleteSupersededSentences} from './sentences';
 import type {EntityRules, SyncContext} from './types';
 
 /** The latest movement wins, and none counts as later than `now`. */
@@ -93,12 +94,9 @@ export const SOURCE_RULES: EntityRules<'source'> = {
       isFileUploaded,
       isCoverUploaded,
     });
+    if (fields.sentenceCount) {
+      deleteSupersededSentences(context, source.id, fields.sentenceCount);
+    }
   },
   prepareDelete: (context, source) => enqueuePurge(context, source.id),
-};
-
-export const SENTENCE_RULES: EntityRules<'sentence'> = {
-  parents: {sourceId: 'source'},
-  prepareDelete: (context, sentence) =>
-    deleteOccurrencesAndPrune(context, [sentence.id]),
 };

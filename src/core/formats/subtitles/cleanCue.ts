@@ -12,7 +12,7 @@ export interface CueLine {
   /** Normalized, and not empty. */
   text: string;
   speaker: string | undefined;
-  isLyric: boolean;
+  startsSentence: boolean;
   /** The parts of `text`, if the line has inline timestamps. */
   words?: TimedText[];
 }
@@ -91,7 +91,7 @@ function cleanLine(line: string, cue: RawCue): CueLine {
   return {
     text: normalizeText(text).replace(SPACED_PUNCTUATION, '$1$2'),
     speaker: VOICE_TAG.exec(line)?.[1],
-    isLyric: plainText.search(MUSIC_NOTES) === 0,
+    startsSentence: cue.startsSentence || plainText.search(MUSIC_NOTES) === 0,
     words: INLINE_TIMESTAMP.test(line) ? readTimedWords(line, cue) : undefined,
   };
 }

@@ -15,7 +15,7 @@ const INLINE_PAIRS = [
   new RegExp(`^(.*[${CHINESE}][”…!?.]*)(?: / )?([^${CHINESE}]+)$`),
 ];
 /** Below this ratio of cues, a mixed line is one language that quotes the other. */
-const MIN_INLINE_RATIO = 0.5;
+const MIN_BILINGUAL_RATIO = 0.5;
 const MAX_INLINE_LENGTH = 1000;
 
 function hasEnglishLine({lines}: CleanCue): boolean {
@@ -41,11 +41,14 @@ function splitInlinePairs(cues: CleanCue[]): CleanCue[] {
   const splitCount = splitCues.filter(
     ({lines}, index) => lines.length !== cues[index]?.lines.length,
   ).length;
-  return splitCount > cues.length * MIN_INLINE_RATIO ? splitCues : cues;
+  return splitCount > cues.length * MIN_BILINGUAL_RATIO ? splitCues : cues;
 }
 
-function findChineseLines(cue: CleanCue): CueLine[] {
+function findChineseLines(cue: CleanCue, translationIndex: number): CueLine[] {
   const hanLines = cue.lines.filter(({text}) => countHanCharacters(text) > 0);
+  if (hanLines.length === 0) {
+    return findLatinTranslation(cue, translationIndex);
+  }
   const chineseLines = hanLines.filter(
     ({text}) => detectLanguage(text) === 'chinese',
   );
@@ -55,13 +58,37 @@ function findChineseLines(cue: CleanCue): CueLine[] {
     : chineseLines;
 }
 
+/** Returns the index of the Chinese line if most cues are a pair of lines in one order, or else -1. */
+function findTranslationIndex(cues: CleanCue[]): number {
+  const pairs = cues.filter(({lines}) => lines.length === 2);
+  return [0, 1].findIndex(
+    index =>
+      pairs.filter(
+        ({lines}) => countHanCharacters(lines[index]?.text ?? '') > 0,
+      ).length >
+      cues.length * MIN_BILINGUAL_RATIO,
+  );
+}
+
+/** Finds a translation without Chinese characters: a formula, or a name that the other line has too. */
+function findLatinTranslation({lines}: CleanCue, index: number): CueLine[] {
+  const [line, otherLine] = [lines[index], lines[1 - index]];
+  if (!line || !otherLine || lines.length > 2) {
+    return [];
+  }
+  const words: string[] = line.text.toLowerCase().match(/[a-z]{2,}/g) ?? [];
+  const otherText = otherLine.text.toLowerCase();
+  return words.every(word => otherText.includes(word)) ? [line] : [];
+}
+
 /** Moves the Chinese of `cues` to a track of its own, wherever a cue has it. */
 export function separateLanguages(cues: CleanCue[]) {
   const english: CleanCue[] = [];
   const chinese: TimedText[] = [];
+  const translationIndex = findTranslationIndex(cues);
   for (const cue of splitInlinePairs(cues)) {
     const {startMs, endMs} = cue;
-    const chineseLines = new Set(findChineseLines(cue));
+    const chineseLines = new Set(findChineseLines(cue, translationIndex));
     const lines = cue.lines.filter(line => !chineseLines.has(line));
     chineseLines.forEach(({text}) => chinese.push({startMs, endMs, text}));
     if (lines.length > 0) {

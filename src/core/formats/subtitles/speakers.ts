@@ -38,7 +38,7 @@ export function createSpeechCues(cues: CleanCue[]): SpeechCue[] {
   let boundary: SpeechCue['boundary'];
   for (const {startMs, endMs, lines} of cues) {
     for (const line of lines) {
-      boundary ??= line.isLyric ? 'sentence' : undefined;
+      boundary ??= line.startsSentence ? 'sentence' : undefined;
       for (const turn of line.text.split(INLINE_TURN)) {
         const {text, hasMarker, label} = parseTurn(turn, acceptsNames);
         const speaker = label || line.speaker || currentSpeaker;

@@ -5,6 +5,8 @@ export interface RawCue {
   /** Can have line feeds and markup. */
   text: string;
   speaker?: string;
+  /** True if the format shows that the cue does not continue the previous one. */
+  startsSentence?: boolean;
 }
 
 /** Hours and the fraction are optional, and the fraction follows a period, a comma or a third colon. */

@@ -10,6 +10,10 @@ export const LRC_LINE = /^[ \t]*\[\d{1,3}:\d{1,2}(?:[.:]\d{1,3})?\]/;
 /** A line lasts until the next one, but no longer than singing it can take. */
 const MAX_DURATION_FACTOR = 3;
 const MAX_TRANSLATION_LEAD_MS = 100;
+/** With fewer capitalized lines, a lowercase start does not mean that a sentence continues. */
+const MIN_CAPITALIZED_RATIO = 0.2;
+const LOWERCASE_START = /^(?:<[\d:.]+> ?)?[a-z]/m;
+const CLAUSE_END = /[,;](?:$| ?\|)/m;
 
 function isChinese(line: Line | undefined): boolean {
   return detectLanguage(line?.text ?? '') === 'chinese';
@@ -47,13 +51,20 @@ export function readLrcCues(content: string): RawCue[] {
     // An empty line marks the end of the one before it.
     ...lines.filter(({text}) => text === ''),
   ]);
-  return groups.map((group, index) => {
-    const {startMs} = group[0];
-    const text = group.map(line => line.text).join('\n');
+  const texts = groups.map(group => group.map(line => line.text).join('\n'));
+  const usesCapitals =
+    texts.filter(text => /[A-Z]/.test(text)).length >=
+    texts.length * MIN_CAPITALIZED_RATIO;
+  return groups.map(([{startMs}], index) => {
+    const text = texts[index] ?? '';
+    const isContinuation =
+      (usesCapitals && LOWERCASE_START.test(text)) ||
+      CLAUSE_END.test(texts[index - 1] ?? '');
     const endMs = Math.min(
       groups[index + 1]?.[0].startMs ?? Infinity,
-      startMs + estimateDurationMs(text) * MAX_DURATION_FACTOR,
+      startMs +
+        estimateDurationMs(text.replace(/[^ -~]/g, '')) * MAX_DURATION_FACTOR,
     );
-    return {startMs, endMs, text};
+    return {startMs, endMs, text, startsSentence: !isContinuation};
   });
 }

@@ -10,6 +10,7 @@ import reader from './reader.json';
 import review from './review.json';
 import settings from './settings.json';
 import sourceFile from './sourceFile.json';
+import transcript from './transcript.json';
 
 export const en = {
   auth,
@@ -24,4 +25,5 @@ export const en = {
   review,
   settings,
   sourceFile,
+  transcript,
 };

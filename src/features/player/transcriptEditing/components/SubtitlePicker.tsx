@@ -1,0 +1,87 @@
+import {useNavigation} from '@react-navigation/native';
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import {useTranslation} from 'react-i18next';
+
+import {getImportErrorMessage} from '@features/sourceFile';
+import {Button, Notice, ScreenFooter, ScreenScrollView} from '@ui/components';
+import {Dialog} from '@ui/overlays';
+import {useTheme} from '@ui/theme';
+import type {TranscriptSummary} from '@core/corpus';
+
+import {useSubtitleFile} from '../logic/useSubtitles';
+import {StateMessage} from './StateMessage';
+import {TranscriptOverview} from './TranscriptOverview';
+
+interface Props {
+  sourceId: string;
+  summary: TranscriptSummary;
+}
+
+export function SubtitlePicker({sourceId, summary}: Props) {
+  const {tw} = useTheme();
+  const {t} = useTranslation('transcript', {keyPrefix: 'subtitles'});
+  const {t: translateImport} = useTranslation('import');
+  const navigation = useNavigation();
+  const hasTranscript = summary.sentenceCount > 0;
+  const {unconfirmedFile, attachedAs, error, isBusy, ...actions} =
+    useSubtitleFile(sourceId, hasTranscript);
+  const role = unconfirmedFile?.sentenceCount ? 'transcript' : 'translation';
+  return (
+    <>
+      {/* A new key scrolls to the top, where the outcome is. */}
+      <ScreenScrollView
+        key={error?.message ?? attachedAs}
+        contentContainerStyle={tw`pb-4`}
+      >
+        {error && (
+          <Notice
+            icon={CircleAlert}
+            tone="coral"
+            message={getImportErrorMessage(translateImport, error)}
+          />
+        )}
+        {attachedAs && (
+          <Notice
+            icon={CircleCheck}
+            tone="accent"
+            message={t(`${attachedAs}.done`)}
+          />
+        )}
+        {hasTranscript ? (
+          <TranscriptOverview summary={summary} />
+        ) : (
+          <StateMessage state="noTranscript" />
+        )}
+      </ScreenScrollView>
+      <ScreenFooter>
+        {attachedAs && (
+          <Button
+            testID="subtitles-done-button"
+            label={t('finish')}
+            onPress={() => navigation.goBack()}
+          />
+        )}
+        <Button
+          testID="pick-subtitles-button"
+          variant={attachedAs ? 'text' : 'primary'}
+          label={t(hasTranscript ? 'pickAnother' : 'pick')}
+          isLoading={isBusy}
+          onPress={actions.pickFile}
+        />
+      </ScreenFooter>
+      {unconfirmedFile && (
+        <Dialog
+          title={t(`${role}.title`)}
+          message={t(`${role}.message`, {
+            fileName: unconfirmedFile.fileName,
+            count: unconfirmedFile.sentenceCount,
+          })}
+          confirmLabel={t(`${role}.confirm`)}
+          onConfirm={() => actions.attachFile(unconfirmedFile)}
+          onCancel={actions.discardFile}
+        />
+      )}
+    </>
+  );
+}
