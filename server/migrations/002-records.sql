@@ -40,6 +40,10 @@ CREATE TABLE sources (
   author TEXT,
   uri TEXT,
   page_count INTEGER,
+  duration_sec INTEGER,
+  subtitle_offset_ms INTEGER NOT NULL DEFAULT 0,
+  media_link TEXT,
+  conversion TEXT,
   file TEXT,
   cover TEXT,
   is_file_uploaded INTEGER NOT NULL,
@@ -49,6 +53,7 @@ CREATE TABLE sources (
 );
 CREATE INDEX sources_by_revision ON sources (user_id, revision);
 CREATE INDEX sources_by_status ON sources (user_id, status);
+CREATE INDEX sources_in_conversion ON sources (user_id) WHERE conversion IS NOT NULL;
 
 -- source_id is not a foreign key: the Sentences of a deleted Source stay until
 -- they have been purged in batches (see source_purges).

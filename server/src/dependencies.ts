@@ -51,6 +51,7 @@ export function createDependencies(
       getTime,
       dataDirectory: config.dataDirectory,
       lexiconDirectory: LEXICON_DIRECTORY,
+      maxStorageBytesPerUser: config.maxStorageBytesPerUser,
     }),
   } = overrides;
   return {

@@ -1,4 +1,5 @@
 import {AUTH_ROUTES} from './auth/routes';
+import {CONVERSION_ROUTES} from './conversion/routes';
 import {DOCUMENT_ROUTES} from './documents/routes';
 import {EXPLANATION_ROUTES} from './explanation/routes';
 import {FILE_ROUTES} from './files/routes';
@@ -14,6 +15,7 @@ export const ROUTES: readonly Route[] = [
   ...USER_ROUTES,
   ...SYNC_ROUTES,
   ...FILE_ROUTES,
+  ...CONVERSION_ROUTES,
   ...LEXICON_ROUTES,
   ...EXPLANATION_ROUTES,
   ...DOCUMENT_ROUTES,

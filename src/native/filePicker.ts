@@ -18,6 +18,8 @@ const FILE_KINDS: Record<FileKind, {type: string[]; fallbackName: string}> = {
   text: {type: [types.plainText], fallbackName: 'Text.txt'},
   // Android providers label an EPUB as a ZIP, as binary data or as nothing.
   epub: {type: [types.allFiles], fallbackName: 'Book.epub'},
+  // iOS has no type for Matroska or for the subtitles that are picked with a video.
+  media: {type: [types.allFiles], fallbackName: 'Video.mp4'},
   pdf: {type: [types.pdf], fallbackName: 'Document.pdf'},
 };
 

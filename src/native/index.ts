@@ -1,5 +1,6 @@
 import {createAsyncStorage} from '@react-native-async-storage/async-storage';
 import Clipboard from '@react-native-clipboard/clipboard';
+import {Platform as OperatingSystem} from 'react-native';
 import {getLocales} from 'react-native-localize';
 
 import type {Platform} from '@core/platform';
@@ -35,6 +36,7 @@ export function createNativePlatform(): Platform {
       setText: text => Clipboard.setString(text),
     },
     Video: NativeVideo,
+    unplayableExtensions: OperatingSystem.OS === 'ios' ? ['mkv', 'ogg'] : [],
     WebView: NativeWebView,
     PdfView: NativePdfView,
     downloadPublicUrl,

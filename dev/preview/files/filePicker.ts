@@ -5,6 +5,7 @@ import {writeFile} from './opfs';
 const ACCEPTED_TYPES: Record<FileKind, string> = {
   text: '.txt,text/plain',
   epub: '.epub,application/epub+zip',
+  media: 'video/*,audio/*,.mkv,.srt,.vtt,.ass,.ssa,.lrc',
   pdf: '.pdf,application/pdf',
 };
 

@@ -32,6 +32,8 @@ export function createPreviewPlatform(): Platform {
     haptics,
     clipboard,
     Video: HtmlVideo,
+    // As on an iPhone.
+    unplayableExtensions: ['mkv', 'ogg'],
     WebView: IframeWebView,
     PdfView: CanvasPdfView,
     downloadPublicUrl,

@@ -84,6 +84,8 @@ export interface Position {
   charOffset: number;
   /** The visible page of a PDF, from 1. Absent if the learner last read the reflowed text. */
   page?: number;
+  /** The playback position of a video or a podcast. */
+  timeMs?: number;
   /** From 0 to 1. */
   progress: number;
   movedAt: number;
@@ -97,6 +99,28 @@ export interface SourceFile {
   /** Lowercase hexadecimal. */
   sha256: string;
 }
+
+/** The public address from which a video or a podcast streams and downloads. */
+export interface MediaLink {
+  url: string;
+  /** An HLS stream is never cached, because AVPlayer cannot open a local playlist. */
+  isHls: boolean;
+}
+
+export const CONVERSION_ERROR_CODES = [
+  'damaged',
+  'unsupportedVideo',
+  'tooLarge',
+  'storageLimit',
+  'unknown',
+] as const;
+export type ConversionErrorCode = (typeof CONVERSION_ERROR_CODES)[number];
+
+/** The server's conversion of a Matroska file. A phone only requests or cancels it. */
+export type Conversion =
+  | {state: 'requested'}
+  | {state: 'running'; progress: number}
+  | {state: 'failed'; errorCode: ConversionErrorCode};
 
 export interface SourceRecord {
   id: string;
@@ -117,7 +141,13 @@ export interface SourceRecord {
   /** The web address that the Source was imported from. */
   uri: string | null;
   pageCount: number | null;
-  /** Null for a text, which its Sentences describe completely. */
+  durationSec: number | null;
+  /** Added to each Sentence's times during playback. */
+  subtitleOffsetMs: number;
+  mediaLink: MediaLink | null;
+  /** Null again once the converted file has replaced `file`. */
+  conversion: Conversion | null;
+  /** Null for a text, and for a `mediaLink` that no device has downloaded. */
   file: SourceFile | null;
   cover: SourceFile | null;
   /** Only the server writes these two fields. */

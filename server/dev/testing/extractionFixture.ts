@@ -19,6 +19,7 @@ export function createExtractionFixture(filePath: string) {
     getTime: Date.now,
     dataDirectory: dirname(filePath),
     lexiconDirectory: LEXICON_DIRECTORY,
+    maxStorageBytesPerUser: 0,
   });
   jobQueue.start();
 
@@ -47,6 +48,10 @@ export function createExtractionFixture(filePath: string) {
           pageCount: null,
           file: null,
           cover: null,
+          durationSec: null,
+          subtitleOffsetMs: 0,
+          mediaLink: null,
+          conversion: null,
           isFileUploaded: false,
           isCoverUploaded: false,
         },

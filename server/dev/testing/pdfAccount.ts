@@ -26,6 +26,10 @@ function buildPdfSource(bytes: Uint8Array): SourceRecord {
     pageCount: null,
     file: {name: 'Untitled.pdf', size: bytes.length, sha256},
     cover: null,
+    durationSec: null,
+    subtitleOffsetMs: 0,
+    mediaLink: null,
+    conversion: null,
     isFileUploaded: false,
     isCoverUploaded: false,
   };

@@ -1,6 +1,9 @@
+import type {FileRole} from './paths';
+
 interface ActiveUpload {
   userId: string;
   sourceId: string;
+  role: FileRole;
   size: number;
 }
 
@@ -26,9 +29,11 @@ export function createActiveUploads() {
     },
     getReservedBytes: (userId: string) =>
       listUploads(userId).reduce((sum, {size}) => sum + size, 0),
-    abortUploads(userId: string, sourceId: string): void {
+    /** Without `role`, it aborts the file and the cover. */
+    abortUploads(userId: string, sourceId: string, role?: FileRole): void {
       listUploads(userId)
         .filter(upload => upload.sourceId === sourceId)
+        .filter(upload => !role || upload.role === role)
         .forEach(upload => controllers.get(upload)?.abort());
     },
   };

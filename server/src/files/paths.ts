@@ -25,3 +25,15 @@ export function getStoredFilePath(
 ): string {
   return join(getSourceDirectory(dataDirectory, userId, sourceId), role);
 }
+
+/** Holds the subtitle tracks that a conversion extracted, as a JSON array. */
+export function getSubtitlesPath(
+  dataDirectory: string,
+  userId: string,
+  sourceId: string,
+): string {
+  return join(
+    getSourceDirectory(dataDirectory, userId, sourceId),
+    'subtitles.json',
+  );
+}

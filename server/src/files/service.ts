@@ -99,18 +99,22 @@ export async function storeFile(
   }
 
   const path = join(getPartialDirectory(config.dataDirectory), randomUUID());
-  await activeUploads.runUpload({userId, sourceId, size}, async signal => {
-    try {
-      await receiveFile(body, path, {expected, signal});
-      commitUpload(context, sourceId, role, path);
-    } catch (error) {
-      // The deletion of the Source aborts its upload.
-      requireSource(context, sourceId);
-      throw error;
-    } finally {
-      await rm(path, {force: true});
-    }
-  });
+  await activeUploads.runUpload(
+    {userId, sourceId, role, size},
+    async signal => {
+      try {
+        await receiveFile(body, path, {expected, signal});
+        signal.throwIfAborted();
+        commitUpload(context, sourceId, role, path);
+      } catch (error) {
+        // The deletion of the Source aborts its upload.
+        requireSource(context, sourceId);
+        throw error;
+      } finally {
+        await rm(path, {force: true});
+      }
+    },
+  );
 }
 
 export function getStoredFile(

@@ -54,21 +54,21 @@ export function refreshUploadFlags(
   return flags;
 }
 
-/** Uploads in progress count with their full size. */
-export function getRemainingBytes({
-  database,
-  userId,
-  config,
-  activeUploads,
-}: FileContext): number {
+export function getStoredBytes({database, userId}: UserScope): number {
   const row = database.selectOne(
     `SELECT total(is_file_uploaded * (file ->> 'size'))
        + total(is_cover_uploaded * (cover ->> 'size')) AS stored_bytes
      FROM sources WHERE user_id = ?`,
     [userId],
   );
+  return Number(row?.stored_bytes);
+}
+
+/** Uploads in progress count with their full size. */
+export function getRemainingBytes(context: FileContext): number {
+  const {userId, config, activeUploads} = context;
   const usedBytes =
-    Number(row?.stored_bytes) + activeUploads.getReservedBytes(userId);
+    getStoredBytes(context) + activeUploads.getReservedBytes(userId);
   return Math.max(0, config.maxStorageBytesPerUser - usedBytes);
 }
 
@@ -94,7 +94,7 @@ export async function reconcileStorage(
   });
   const findNextRow = (rowId: number) =>
     database.selectOne(
-      'SELECT rowid, * FROM sources WHERE rowid > ? AND file IS NOT NULL ORDER BY rowid LIMIT 1',
+      'SELECT rowid, * FROM sources WHERE rowid > ? AND coalesce(file, cover) IS NOT NULL ORDER BY rowid LIMIT 1',
       [rowId],
     );
   for (let row = findNextRow(0); row; row = findNextRow(Number(row.rowid))) {

@@ -4,6 +4,7 @@ import {MAX_FILE_BYTES} from '@phrasetrail/corpus';
 import type {Logger} from 'pino';
 
 import type {ArticleFunctions} from '../articleWorker';
+import {createConversionJobHandler} from '../conversion/conversionJob';
 import type {Database} from '../database/database';
 import {createPdfJobHandler, type PdfJobHandler} from '../documents/pdfJob';
 import type {ExtractionFunctions} from '../extraction/jobFunctions';
@@ -19,11 +20,18 @@ import {MINUTE_MS} from '../time';
 import {createJobRunner} from './jobRunner';
 import {hasJobs, insertJob} from './repository';
 import type {JobKind} from './types';
-import {createWorkerPool} from './workerPool';
+import {createWorkerPool, type WorkerPool} from './workerPool';
 
 const PARSER_MEMORY_BYTES = 1024 ** 3;
 const PARSER_IDLE_TIMEOUT_MS = 10 * MINUTE_MS;
 const PDF_THREAD_COUNT = 2;
+
+/** For a runner whose jobs start their own processes. */
+const EMPTY_POOL: WorkerPool<{}> = {
+  start: () => undefined,
+  run: name => Promise.reject(new Error(`The pool has no function ${name}`)),
+  close: async () => undefined,
+};
 
 function getEntryPointPath(name: string): string {
   const isSource = import.meta.url.endsWith('.ts');
@@ -39,6 +47,7 @@ export interface JobQueueOptions {
   getTime(): number;
   dataDirectory: string;
   lexiconDirectory: string;
+  maxStorageBytesPerUser: number;
 }
 
 export interface JobQueue {
@@ -58,6 +67,7 @@ export interface JobQueue {
 export function createJobQueue({
   dataDirectory,
   lexiconDirectory,
+  maxStorageBytesPerUser,
   ...dependencies
 }: JobQueueOptions): JobQueue {
   const {database, logger} = dependencies;
@@ -108,6 +118,18 @@ export function createJobQueue({
         // pdf.js holds the whole file in memory.
         maxMemoryGrowthBytes: MAX_FILE_BYTES + PARSER_MEMORY_BYTES,
       }),
+    }),
+    createJobRunner({
+      ...dependencies,
+      handlers: [
+        createConversionJobHandler({
+          dataDirectory,
+          maxStorageBytesPerUser,
+          logger,
+        }),
+      ],
+      maxConcurrentUsers: 2,
+      pool: EMPTY_POOL,
     }),
   ];
 

@@ -1,7 +1,11 @@
 import type {Database} from '../database/database';
 
 export type JobKind =
-  'extraction' | 'sentenceExtraction' | 'lemmaSearch' | 'pdfParsing';
+  | 'extraction'
+  | 'sentenceExtraction'
+  | 'lemmaSearch'
+  | 'pdfParsing'
+  | 'conversion';
 
 export interface JobControls {
   signal: AbortSignal;

@@ -1,5 +1,6 @@
 import {
   CARD_MODES,
+  CONVERSION_ERROR_CODES,
   createLemmaKey,
   type EntityName,
   MAX_AUDIO_PATH_LENGTH,
@@ -63,6 +64,7 @@ const positionSchema = z.object({
   sentenceIndex: sentenceIndexSchema,
   charOffset: countSchema,
   page: countSchema.min(1).optional(),
+  timeMs: countSchema.optional(),
   progress: z.number().min(0).max(1),
   movedAt: timeSchema,
 });
@@ -74,6 +76,23 @@ function createFileSchema(maxBytes: number) {
     sha256: z.string().regex(/^[0-9a-f]{64}$/),
   });
 }
+
+const mediaLinkSchema = z.object({
+  url: z
+    .string()
+    .max(MAX_URI_LENGTH)
+    .regex(/^https?:\/\//),
+  isHls: z.boolean(),
+});
+
+const conversionSchema = z.union([
+  z.object({state: z.literal('requested')}),
+  z.object({state: z.literal('running'), progress: z.number().min(0).max(1)}),
+  z.object({
+    state: z.literal('failed'),
+    errorCode: z.enum(CONVERSION_ERROR_CODES),
+  }),
+]);
 
 const sourceSchema = z.object({
   id: idSchema,
@@ -91,6 +110,10 @@ const sourceSchema = z.object({
   author: titleSchema.nullable(),
   uri: z.string().max(MAX_URI_LENGTH).nullable(),
   pageCount: countSchema.nullable(),
+  durationSec: countSchema.nullable(),
+  subtitleOffsetMs: z.int(),
+  mediaLink: mediaLinkSchema.nullable(),
+  conversion: conversionSchema.nullable(),
   file: createFileSchema(MAX_FILE_BYTES).nullable(),
   cover: createFileSchema(MAX_COVER_BYTES).nullable(),
   isFileUploaded: z.boolean(),

@@ -20,7 +20,11 @@ export {
   assertSameFile,
   restoreSourceFile,
 } from './importing/restoreFile';
-export type {FileDependencies, ImportRequest} from './importing/types';
+export type {
+  FileDependencies,
+  ImportRequest,
+  MediaLinkInput,
+} from './importing/types';
 export {setCacheState, type TransferError} from './sources/cacheState';
 export {deleteSource, purgeDeletedSources} from './sources/deletion';
 export {
@@ -29,6 +33,7 @@ export {
   renameSource,
   savePosition,
 } from './sources/editing';
+export * from './sources/media';
 export * from './sources/paths';
 export {
   type ContinueReading,
@@ -38,6 +43,7 @@ export {
   getSource,
   hasFile,
   listSources,
+  listSourcesWhere,
   listSourcesWithFiles,
   type Source,
   type SourceErrorCode,

@@ -13,6 +13,10 @@ export type ImportErrorCode =
   | 'unknownEncoding'
   /** The extension or the content belongs to a format that has no parser. */
   | 'unsupportedFormat'
+  /** The phone cannot play the container, and the server does not convert it. */
+  | 'unplayableMedia'
+  /** The phone cannot play the Matroska file, and its conversion was declined. */
+  | 'conversionRequired'
   /** The file is incomplete, or its structure is invalid. */
   | 'damaged'
   /** The book's content is encrypted. */

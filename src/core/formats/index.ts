@@ -4,6 +4,13 @@ export {readFileHeader} from './fileHeader';
 export {getExtension, removeExtension} from './fileName';
 export {ImportError, type ImportErrorCode} from './importError';
 export {assertTextSize, MAX_TEXT_BYTES} from './limits';
+export {
+  detectMediaExtension,
+  isUnsupportedMedia,
+  MATROSKA_EXTENSION,
+} from './media/containers';
+export {inspectMatroska} from './media/matroska';
+export {readDurationSec} from './media/mediaFormats';
 export type {ParsedDocument, ParsedSentence} from './parsedDocument';
 export {assertTextExtension, parseFile} from './parseFile';
 export {parseText} from './plainText/parseText';

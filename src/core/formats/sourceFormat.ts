@@ -3,6 +3,8 @@ import type {SourceRecord, SourceType} from '@phrasetrail/corpus';
 import type {FileStore} from '@core/platform';
 
 import {getExtension} from './fileName';
+import {ImportError} from './importError';
+import {isUnsupportedMedia} from './media/containers';
 import type {ParsedDocument} from './parsedDocument';
 
 const HEADER_LENGTH = 1024;
@@ -21,6 +23,7 @@ export interface SourceMetadata {
   title?: string | null;
   author?: string | null;
   pageCount?: number | null;
+  durationSec?: number | null;
   /** The FileStore path of an image, which the importer copies. */
   coverPath?: string | null;
 }
@@ -33,7 +36,7 @@ export interface SourceFormat {
   matches(header: string): boolean;
   /** Validates and unpacks the file. It runs again after each download or re-import. */
   prepare(input: FormatInput): Promise<SourceMetadata>;
-  /** Parses a prepared file. Without this function, the server parses the upload. */
+  /** Parses a prepared file. A PDF is parsed on the server instead, and media has no text. */
   loadDocument?(input: FormatInput): Promise<ParsedDocument>;
 }
 
@@ -52,6 +55,9 @@ export async function detectFormat(
   const header = String.fromCharCode(
     ...(await files.readBytes(filePath, {offset: 0, length: HEADER_LENGTH})),
   );
+  if (isUnsupportedMedia(header)) {
+    throw new ImportError('unplayableMedia', 'The container is not supported.');
+  }
   // The format of the extension can name the cause if the header is damaged.
   return (
     formats.find(format => format.matches(header)) ??
@@ -59,9 +65,6 @@ export async function detectFormat(
   );
 }
 
-export function isParsedOnServer(
-  formats: readonly SourceFormat[],
-  {file}: Pick<SourceRecord, 'file'>,
-): boolean {
-  return file !== null && !findFormatByName(formats, file.name)?.loadDocument;
+export function isParsedOnServer({type}: Pick<SourceRecord, 'type'>): boolean {
+  return type === 'pdf';
 }

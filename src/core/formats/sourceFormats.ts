@@ -1,6 +1,7 @@
 import type {Platform} from '@core/platform';
 
 import {createEpubFormat} from './epub/epubFormat';
+import {createMediaFormats} from './media/mediaFormats';
 import {createPdfFormat} from './pdf/pdfFormat';
 import type {SourceFormat} from './sourceFormat';
 
@@ -8,5 +9,9 @@ import type {SourceFormat} from './sourceFormat';
 export function createSourceFormats(
   platform: Pick<Platform, 'archives' | 'files'>,
 ): SourceFormat[] {
-  return [createEpubFormat(platform), createPdfFormat(platform.files)];
+  return [
+    createEpubFormat(platform),
+    ...createMediaFormats(platform.files),
+    createPdfFormat(platform.files),
+  ];
 }

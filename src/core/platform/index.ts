@@ -40,6 +40,8 @@ export interface Platform {
   haptics: Haptics;
   clipboard: Clipboard;
   Video: ComponentType<VideoProps>;
+  /** The extensions of the media containers that `Video` cannot open. */
+  unplayableExtensions: readonly string[];
   WebView: ComponentType<WebViewProps>;
   PdfView: ComponentType<PdfViewProps>;
   downloadPublicUrl: DownloadPublicUrl;

@@ -1,3 +1,8 @@
 export {type FileStatus, getFileStatus} from './fileStatus';
+export {
+  getPlayableMedia,
+  isUnplayable,
+  type PlayableMedia,
+} from './playableMedia';
 export {subscribeToReconnection} from './reconnection';
 export {createSourceFiles, type SourceFiles} from './sourceFiles';

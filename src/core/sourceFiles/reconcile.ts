@@ -42,7 +42,7 @@ export async function reconcileFiles(
   dependencies: FileDependencies,
 ): Promise<void> {
   const {database, files} = dependencies;
-  for (const source of await listSourcesWithFiles(database)) {
+  for (const source of await listSourcesWithFiles(database, 'TRUE')) {
     await reconcileFile(dependencies, source);
     const isCoverPresent =
       source.cover !== null &&

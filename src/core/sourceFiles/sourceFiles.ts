@@ -48,12 +48,14 @@ function createLoops(
   dependencies: TransferDependencies,
   transfers: ActiveTransfers,
 ) {
-  const isUrgent = (source: FileSource) =>
-    isParsedOnServer(dependencies.formats, source);
   return [
     createCoverTask(dependencies),
-    createUploadTask(dependencies, transfers, isUrgent),
-    createUploadTask(dependencies, transfers, source => !isUrgent(source)),
+    createUploadTask(dependencies, transfers, isParsedOnServer),
+    createUploadTask(
+      dependencies,
+      transfers,
+      source => !isParsedOnServer(source),
+    ),
   ].map(task => createTaskLoop(task));
 }
 

@@ -1,5 +1,11 @@
-import type {Position, RecordFields} from '@phrasetrail/corpus';
+import type {
+  Position,
+  RecordFields,
+  SourceFile,
+  SourceRecord,
+} from '@phrasetrail/corpus';
 
+import {resolveConversion, startConversions} from '../../conversion/service';
 import {startPdfParsing} from '../../documents/service';
 import {readUploadFlags} from '../../files/storage';
 import {enqueueExtraction} from '../../jobs';
@@ -45,9 +51,24 @@ function resolveFields(
   };
 }
 
-/** Starts the extraction of each queued Source whose last Sentence or PDF file has arrived. */
+/** A download defines the file of a media link, until that file is uploaded. */
+function resolveFile(
+  context: SyncContext,
+  source: SourceRecord,
+  incoming: SourceFile | null | undefined,
+): SourceFile | null {
+  if (!incoming || !source.mediaLink || source.isFileUploaded) {
+    return source.file;
+  }
+  // A running upload is verified against the previous description.
+  context.activeUploads.abortUploads(context.userId, source.id, 'file');
+  return incoming;
+}
+
+/** Starts the next job of each Source whose last Sentence or file has arrived. */
 export function startExtractions(context: SyncContext): void {
   startPdfParsing(context);
+  startConversions(context);
   const sources = context.database.selectAll<{id: string}>(
     `SELECT id FROM sources WHERE user_id = ? AND status = 'queued' AND EXISTS (
        SELECT 1 FROM sentences WHERE sentences.user_id = sources.user_id
@@ -81,15 +102,17 @@ export const SOURCE_RULES: EntityRules<'source'> = {
         ...source,
         ...resolveFields(context, source, null),
         ...readUploadFlags(context, source),
+        conversion: resolveConversion(source, source.conversion),
       },
     ]);
   },
   update(context, source, fields) {
     // Stored files were verified against these fields, so a phone cannot change them.
-    const {file, cover, isFileUploaded, isCoverUploaded} = source;
+    const {cover, isFileUploaded, isCoverUploaded} = source;
     updateRecord(context, 'source', source.id, {
       ...resolveFields(context, fields, source.position),
-      file,
+      conversion: resolveConversion(source, fields.conversion),
+      file: resolveFile(context, source, fields.file),
       cover,
       isFileUploaded,
       isCoverUploaded,

@@ -28,7 +28,7 @@ export async function assertNewText(
 ): Promise<void> {
   const candidates = await queryable.selectAll<{id: string}>(
     `SELECT id FROM sources
-    WHERE is_deleted = 0 AND file IS NULL AND sentence_count = ? AND word_count = ?`,
+    WHERE is_deleted = 0 AND type = 'text' AND sentence_count = ? AND word_count = ?`,
     [sentences.length, wordCount],
   );
   for (const {id} of candidates) {
@@ -42,5 +42,19 @@ export async function assertNewText(
     if (source) {
       throw new DuplicateSourceError(source);
     }
+  }
+}
+
+export async function assertNewMediaLink(
+  queryable: Queryable,
+  url: string,
+): Promise<void> {
+  const row = await queryable.selectOne<{id: string}>(
+    "SELECT id FROM sources WHERE is_deleted = 0 AND media_link ->> 'url' = ?",
+    [url],
+  );
+  const source = row && (await getSource(queryable, row.id));
+  if (source) {
+    throw new DuplicateSourceError(source);
   }
 }

@@ -17,8 +17,8 @@ import {
   restoreSourceFile,
 } from './restoreFile';
 import {deleteAbandonedInputs, runStaging, stageInput} from './staging';
-import {insertQueuedSource, setSourceError} from './storeDocument';
-import type {FileDependencies, ImportRequest, StagingContext} from './types';
+import {insertSource, setSourceError} from './storeDocument';
+import type {ImportDependencies, ImportRequest, StagingContext} from './types';
 
 export interface Importer {
   progressStore: StoreApi<ImportProgress>;
@@ -46,8 +46,8 @@ function isFileAbsent({file, cacheState}: Source): boolean {
 export function createImporter({
   getTime,
   ...dependencies
-}: FileDependencies & {getTime(): number}): Importer {
-  const {database, files, formats} = dependencies;
+}: ImportDependencies & {getTime(): number}): Importer {
+  const {database, files} = dependencies;
   const {startTask, ...taskControls} = createImportTasks(database, files);
 
   async function createSource(
@@ -58,8 +58,10 @@ export function createImporter({
     const chosenTitle = title?.trim() ? parseTitle(title) : null;
     const {fields, document} = await stageInput(context, input);
     throwIfAborted(signal);
-    await insertQueuedSource(database, {
+    const hasText = document !== null || fields.type === 'pdf';
+    await insertSource(database, {
       ...fields,
+      status: hasText ? 'queued' : 'ready',
       id,
       title: chosenTitle ?? fields.title,
       uri: uri ?? null,
@@ -73,18 +75,25 @@ export function createImporter({
   }
 
   function importSource(request: ImportRequest) {
-    const {signal} = request;
-    const context = {...dependencies, id: createId(), signal};
+    const {signal, confirmConversion} = request;
+    const context = {
+      ...dependencies,
+      id: createId(),
+      signal,
+      confirmConversion,
+    };
     return runStaging(context, async () => {
       try {
         return await createSource(context, request);
       } catch (error) {
+        const path = getStagedFilePath(context.id);
         if (!(
-          error instanceof DuplicateSourceError && isFileAbsent(error.source)
+          error instanceof DuplicateSourceError &&
+          isFileAbsent(error.source) &&
+          (await files.getSize(path))
         )) {
           throw error;
         }
-        const path = getStagedFilePath(context.id);
         await restoreSourceFile(dependencies, error.source, path, signal);
         return error.source.id;
       }
@@ -120,7 +129,7 @@ export function createImporter({
     if (source.status !== 'failed') {
       return;
     }
-    if (source.sentenceCount > 0 || isParsedOnServer(formats, source)) {
+    if (source.sentenceCount > 0 || isParsedOnServer(source)) {
       await setSourceError(database, sourceId, null);
     } else if (!(await restartImport(sourceId))) {
       throw new CorpusError(

@@ -4,7 +4,6 @@ import {throwIfAborted} from '@core/async';
 import {findFormatByName, ImportError} from '@core/formats';
 import type {FileStore, PickedFile} from '@core/platform';
 
-import {setCacheState} from '../sources/cacheState';
 import {getSourceDirectory, getSourceFilePath} from '../sources/paths';
 import type {SourceSummary} from '../sources/queries';
 import {assertFreeSpace} from './diskSpace';
@@ -73,6 +72,12 @@ export async function restoreSourceFile(
     directory: getSourceDirectory(source.id),
     signal,
   });
-  await files.move(path, getSourceFilePath(source));
-  await setCacheState(database, source.id, 'cached');
+  await files.move(path, getSourceFilePath({...source, downloadedFile: null}));
+  await database.write(transaction =>
+    transaction.modify(
+      'sources',
+      "UPDATE sources SET cache_state = 'cached', transfer_error = NULL, downloaded_file = NULL WHERE id = ?",
+      [source.id],
+    ),
+  );
 }

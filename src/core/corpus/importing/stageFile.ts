@@ -1,8 +1,4 @@
-import {
-  MAX_COVER_BYTES,
-  MAX_TITLE_LENGTH,
-  type SourceFile,
-} from '@phrasetrail/corpus';
+import {MAX_TITLE_LENGTH, type SourceFile} from '@phrasetrail/corpus';
 import {truncateText} from '@phrasetrail/text';
 
 import {
@@ -15,13 +11,10 @@ import {
   removeExtension,
   type SourceFormat,
 } from '@core/formats';
-import type {FileStore, PickedFile} from '@core/platform';
+import type {PickedFile} from '@core/platform';
 
-import {
-  getSourceCoverPath,
-  getSourceDirectory,
-  getSourceFilePath,
-} from '../sources/paths';
+import {getSourceDirectory, getSourceFilePath} from '../sources/paths';
+import {copyCover} from './copyCover';
 import {
   assertNewText,
   DuplicateSourceError,
@@ -29,31 +22,8 @@ import {
 } from './duplicates';
 import {getInputPath, INPUT_NAMES} from './inputFiles';
 import {copyPickedFile, getStagedFilePath} from './restoreFile';
+import {chooseConversion} from './stageMedia';
 import type {StagedSource, StagingContext} from './types';
-
-/** The formats that Image displays on both platforms. */
-const COVER_EXTENSIONS = ['jpg', 'jpeg', 'png', 'gif', 'webp'];
-
-/** Resolves with null if the image is missing, too large or of another format. */
-async function copyCover(
-  files: FileStore,
-  id: string,
-  imagePath: string,
-): Promise<SourceFile | null> {
-  const extension = getExtension(imagePath);
-  const size = await files.getSize(imagePath);
-  if (
-    !COVER_EXTENSIONS.includes(extension) ||
-    !size ||
-    size > MAX_COVER_BYTES
-  ) {
-    return null;
-  }
-  const sha256 = await files.computeSha256(imagePath);
-  const cover = {name: `cover.${extension}`, size, sha256};
-  await files.copy(imagePath, getSourceCoverPath({id, cover}));
-  return cover;
-}
 
 async function stageTextFile(
   {database, files, id, signal}: StagingContext,
@@ -69,10 +39,11 @@ async function stageTextFile(
 }
 
 async function stageSourceFile(
-  {database, files, id, signal}: StagingContext,
+  context: StagingContext,
   {name, size}: Omit<SourceFile, 'sha256'>,
   format: SourceFormat,
 ): Promise<StagedSource> {
+  const {database, files, id, signal} = context;
   const sha256 = await files.computeSha256(getStagedFilePath(id));
   const duplicate = await findSourceByHash(database, sha256);
   if (duplicate) {
@@ -89,13 +60,14 @@ async function stageSourceFile(
 
   const input = {filePath, directory: getSourceDirectory(id), signal};
   const {coverPath, title, ...metadata} = await format.prepare(input);
+  const conversion = await chooseConversion(context, filePath);
   const cover = coverPath ? await copyCover(files, id, coverPath) : null;
   const document = (await format.loadDocument?.(input)) ?? null;
   if (document) {
     await files.writeText(getInputPath(id, INPUT_NAMES.sourceFile), '');
   }
   return {
-    fields: {...metadata, title: title || baseName, file, cover},
+    fields: {...metadata, title: title || baseName, file, cover, conversion},
     document,
   };
 }

@@ -6,6 +6,7 @@ import {detectFullDisk} from './diskSpace';
 import {assertNewText} from './duplicates';
 import {getInputPath, INPUT_NAMES} from './inputFiles';
 import {stageFile} from './stageFile';
+import {stageMediaLink} from './stageMedia';
 import type {
   FileDependencies,
   ImportRequest,
@@ -38,7 +39,9 @@ export async function stageInput(
     );
     return {fields: {title: document.title, author}, document};
   }
-  return stageFile(context, input);
+  return 'mediaLink' in input
+    ? stageMediaLink(context, input)
+    : stageFile(context, input);
 }
 
 async function finishStaging(

@@ -19,11 +19,12 @@ import {
 import type {ParsedDocument} from '@core/formats';
 
 import {selectCount} from '../selectCount';
+import {setConversionRequester} from '../sources/media';
 import type {SourceErrorCode} from '../sources/queries';
 import type {StagedSource} from './types';
 
 type NewSource = StagedSource['fields'] &
-  Pick<SourceRecord, 'id' | 'uri' | 'folderId' | 'createdAt'>;
+  Pick<SourceRecord, 'id' | 'uri' | 'folderId' | 'createdAt' | 'status'>;
 
 /** Runs `work` and resolves with true, unless the Source is deleted. */
 function writeUnlessDeleted(
@@ -45,7 +46,7 @@ function writeUnlessDeleted(
   });
 }
 
-export function insertQueuedSource(
+export function insertSource(
   database: Database,
   {
     type = 'text',
@@ -53,6 +54,9 @@ export function insertQueuedSource(
     author,
     uri,
     pageCount = null,
+    durationSec,
+    mediaLink = null,
+    conversion = null,
     file = null,
     cover = null,
     ...source
@@ -72,11 +76,14 @@ export function insertQueuedSource(
         author: author ? truncateText(author, MAX_TITLE_LENGTH) : null,
         uri: uri && uri.length <= MAX_URI_LENGTH ? uri : null,
         pageCount,
+        durationSec: durationSec ? Math.round(durationSec) : null,
+        subtitleOffsetMs: 0,
+        mediaLink,
+        conversion,
         file,
         cover,
         isFileUploaded: false,
         isCoverUploaded: false,
-        status: 'queued',
         errorCode: null,
         sentenceCount: 0,
         wordCount: 0,
@@ -90,6 +97,7 @@ export function insertQueuedSource(
       'UPDATE sources SET cache_state = ?, is_cover_cached = ? WHERE id = ?',
       [file ? 'cached' : 'none', Number(cover !== null), source.id],
     );
+    await setConversionRequester(transaction, source.id, conversion !== null);
   });
 }
 

@@ -48,13 +48,20 @@ export function markSourceOpened(
 export function savePosition(
   database: Database,
   sourceId: string,
-  {sentenceIndex, charOffset, page, progress}: Omit<Position, 'movedAt'>,
+  {
+    sentenceIndex,
+    charOffset,
+    page,
+    timeMs,
+    progress,
+  }: Omit<Position, 'movedAt'>,
   now: number,
 ): Promise<void> {
   const position = {
     sentenceIndex,
     charOffset,
     page,
+    timeMs: timeMs && Math.max(Math.round(timeMs), 0),
     progress: Math.min(Math.max(progress, 0), 1),
     movedAt: now,
   };
@@ -64,6 +71,7 @@ export function savePosition(
       source?.position?.sentenceIndex === position.sentenceIndex &&
       source.position.charOffset === position.charOffset &&
       source.position.page === position.page &&
+      source.position.timeMs === position.timeMs &&
       source.position.progress === position.progress;
     if (source && !isUnchanged) {
       await updateSyncedRecord(transaction, 'source', sourceId, {position});

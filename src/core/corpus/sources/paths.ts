@@ -1,4 +1,4 @@
-import type {SourceRecord} from '@phrasetrail/corpus';
+import type {SourceFile, SourceRecord} from '@phrasetrail/corpus';
 
 import {getBookDirectory, getExtension} from '@core/formats';
 
@@ -8,10 +8,18 @@ export function getSourceDirectory(sourceId: string): string {
   return `sources/${sourceId}`;
 }
 
-export function getSourceFilePath({
-  id,
-  file,
-}: Pick<SourceRecord, 'id' | 'file'>): string {
+type FileFields = Pick<SourceRecord, 'id' | 'file'> & {
+  downloadedFile?: SourceFile | null;
+};
+
+/** Describes the bytes that this device has while the Source is `cached`. */
+export function getLocalFile(source: FileFields): SourceFile | null {
+  return source.downloadedFile ?? source.file;
+}
+
+export function getSourceFilePath(source: FileFields): string {
+  const {id} = source;
+  const file = getLocalFile(source);
   if (!file) {
     throw new Error(`Source ${id} has no file`);
   }

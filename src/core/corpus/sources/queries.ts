@@ -43,6 +43,10 @@ export interface Source extends SourceRecord {
   cacheState: CacheState;
   transferError: TransferError | null;
   isCoverCached: boolean;
+  /** What this device last downloaded from `mediaLink`. It outlives the cached file. */
+  downloadedFile: SourceFile | null;
+  /** True if `downloadedFile` is not the file that the Sentences were timed for. */
+  areTimingsStale: boolean;
 }
 
 export type SourceSummary = Omit<Source, 'sections'>;
@@ -76,7 +80,7 @@ const SUMMARY_COLUMNS = `
     .map(column => column.name)
     .filter(name => name !== 'sections')
     .join(', ')},
-  cache_state, transfer_error, is_cover_cached,
+  cache_state, transfer_error, is_cover_cached, downloaded_file,
   is_refused, is_downloading, ${IS_READABLE} AS is_readable,
   phrase_count - (
     SELECT count(*) FROM source_phrases
@@ -87,6 +91,9 @@ const SUMMARY_COLUMNS = `
 function decodeSource(row: SqlRow): Source {
   const record = decodeRow('source', row);
   const errorCode = SOURCE_ERROR_CODES.find(code => code === record.errorCode);
+  const downloadedFile: SourceFile | null = JSON.parse(
+    String(row.downloaded_file),
+  );
   return {
     ...record,
     errorCode: record.status === 'failed' ? (errorCode ?? 'unknown') : null,
@@ -98,6 +105,11 @@ function decodeSource(row: SqlRow): Source {
     cacheState: row.cache_state as CacheState,
     transferError: row.transfer_error as TransferError | null,
     isCoverCached: row.is_cover_cached === 1,
+    downloadedFile,
+    areTimingsStale:
+      record.sentenceCount > 0 &&
+      downloadedFile !== null &&
+      downloadedFile.sha256 !== record.file?.sha256,
   };
 }
 
@@ -121,15 +133,22 @@ export async function listSources(
 }
 
 /** Lists the Sources for which the SQL `condition` holds, the smallest file first. */
-export async function listSourcesWithFiles(
+export async function listSourcesWhere(
   queryable: Queryable,
-  condition = 'TRUE',
-): Promise<FileSource[]> {
+  condition: string,
+): Promise<SourceSummary[]> {
   const rows = await queryable.selectAll(
     `SELECT ${SUMMARY_COLUMNS} FROM sources
-    WHERE is_deleted = 0 AND file IS NOT NULL AND (${condition}) ORDER BY file ->> 'size'`,
+    WHERE is_deleted = 0 AND (${condition}) ORDER BY file ->> 'size'`,
   );
-  return rows.map<SourceSummary>(decodeSource).filter(hasFile);
+  return rows.map(decodeSource);
+}
+
+export async function listSourcesWithFiles(
+  queryable: Queryable,
+  condition: string,
+): Promise<FileSource[]> {
+  return (await listSourcesWhere(queryable, condition)).filter(hasFile);
 }
 
 export function countSources(queryable: Queryable): Promise<number> {
@@ -153,7 +172,7 @@ export async function getContinueReading(
 ): Promise<ContinueReading | null> {
   const row = await queryable.selectOne<{id: string}>(
     `SELECT id FROM sources
-    WHERE is_deleted = 0 AND last_opened_at IS NOT NULL AND (type = 'pdf' OR ${IS_READABLE})
+    WHERE is_deleted = 0 AND last_opened_at IS NOT NULL AND (type IN ('pdf', 'video', 'podcast') OR ${IS_READABLE})
       AND coalesce(position ->> 'progress', 0) < 1
     ORDER BY last_opened_at DESC LIMIT 1`,
   );

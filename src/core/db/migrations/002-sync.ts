@@ -30,5 +30,7 @@ export const CREATE_SYNC_STATE = [
   // The state of the Source's file and cover on this device.
   "ALTER TABLE sources ADD COLUMN cache_state TEXT NOT NULL DEFAULT 'none'",
   'ALTER TABLE sources ADD COLUMN transfer_error TEXT',
+  'ALTER TABLE sources ADD COLUMN downloaded_file TEXT',
+  'ALTER TABLE sources ADD COLUMN is_conversion_requester INTEGER NOT NULL DEFAULT 0',
   'ALTER TABLE sources ADD COLUMN is_cover_cached INTEGER NOT NULL DEFAULT 0',
 ];

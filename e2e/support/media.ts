@@ -1,0 +1,49 @@
+import {expect, type Page} from '@playwright/test';
+
+import type {Translate} from './fixtures';
+
+export {
+  createAudioFile,
+  createMatroskaFile,
+  createSubtitleFile,
+  createVideoFile,
+} from '../../server/dev/testing/mediaFiles';
+
+interface MediaFile {
+  name: string;
+  content: string | Uint8Array;
+}
+
+/** Picks `files` together on the Import screen. */
+export async function pickMediaFiles(
+  page: Page,
+  t: Translate,
+  files: MediaFile[],
+) {
+  const [fileChooser] = await Promise.all([
+    page.waitForEvent('filechooser'),
+    page.getByText(t('import:formats.media.description')).tap(),
+  ]);
+  await fileChooser.setFiles(
+    files.map(({name, content}) => ({
+      name,
+      mimeType: 'application/octet-stream',
+      buffer: Buffer.from(content),
+    })),
+  );
+}
+
+/** Imports one media file with its subtitles, from the Library and back to it, and waits until it is ready. */
+export async function importMedia(
+  page: Page,
+  t: Translate,
+  files: MediaFile[],
+) {
+  const rowCount = await page.getByTestId('source-row').count();
+  await page.getByTestId('import-button').tap();
+  await pickMediaFiles(page, t, files);
+  await expect(page.getByTestId('import-screen')).toBeHidden();
+  await expect(
+    page.getByTestId('source-status-ready').nth(rowCount),
+  ).toBeVisible();
+}
