@@ -21,6 +21,8 @@ const FILE_KINDS: Record<FileKind, {type: string[]; fallbackName: string}> = {
   // iOS has no type for Matroska or for the subtitles that are picked with a video.
   media: {type: [types.allFiles], fallbackName: 'Video.mp4'},
   pdf: {type: [types.pdf], fallbackName: 'Document.pdf'},
+  // Neither platform has a type for ASS or LRC.
+  subtitles: {type: [types.allFiles], fallbackName: 'Subtitles.srt'},
 };
 
 async function copyDocument(

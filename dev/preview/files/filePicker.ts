@@ -7,6 +7,7 @@ const ACCEPTED_TYPES: Record<FileKind, string> = {
   epub: '.epub,application/epub+zip',
   media: 'video/*,audio/*,.mkv,.srt,.vtt,.ass,.ssa,.lrc',
   pdf: '.pdf,application/pdf',
+  subtitles: '.srt,.vtt,.ass,.ssa,.lrc,.json,.txt',
 };
 
 function createPickedFile(file: File): PickedFile {

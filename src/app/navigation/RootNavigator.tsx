@@ -4,6 +4,11 @@ import {SignInScreen, VerifyCodeScreen} from '@features/auth';
 import {ImportScreen, PasteTextScreen} from '@features/import';
 import {EditPhraseScreen, WordDetailScreen} from '@features/phrases';
 import {
+  EditSentenceScreen,
+  ReplaceWordsScreen,
+  SubtitlesScreen,
+} from '@features/player';
+import {
   ContentsScreen,
   PdfContentsScreen,
   ReaderScreen,
@@ -33,6 +38,9 @@ export function RootNavigator({hasAccount}: {hasAccount: boolean}) {
           <Stack.Screen name="ReaderContents" component={ContentsScreen} />
           <Stack.Screen name="ReaderSearch" component={SearchScreen} />
           <Stack.Screen name="PdfContents" component={PdfContentsScreen} />
+          <Stack.Screen name="Subtitles" component={SubtitlesScreen} />
+          <Stack.Screen name="ReplaceWords" component={ReplaceWordsScreen} />
+          <Stack.Screen name="EditSentence" component={EditSentenceScreen} />
           <Stack.Screen name="WordDetail" component={WordDetailScreen} />
           <Stack.Screen name="EditPhrase" component={EditPhraseScreen} />
           <Stack.Screen name="ReviewSession" component={ReviewSessionScreen} />

@@ -52,7 +52,7 @@ export interface PickedFile {
   copyTo(path: string): Promise<void>;
 }
 
-export type FileKind = 'text' | 'epub' | 'pdf' | 'media';
+export type FileKind = 'text' | 'epub' | 'pdf' | 'subtitles' | 'media';
 
 export interface FilePicker {
   /** Resolves with null if the learner cancels. */
