@@ -24,6 +24,7 @@ test('audiobook', async ({page, email, t, captureScreenshot}) => {
 
   await turnPage(page, 'next');
   await saveWord(page, 'town');
+  await expect(page.getByText(t('playback:audiobook.goToAudio'))).toBeHidden();
   await page.getByTestId('speed-button').tap();
   await expect(page.getByRole('radio', {name: '2×'})).toBeInViewport();
   await captureScreenshot('audiobook-speed');

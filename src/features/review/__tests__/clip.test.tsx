@@ -6,7 +6,7 @@ import {
   waitFor,
 } from '@testing-library/react-native';
 
-import {savePhrase} from '@core/corpus';
+import {savePhrase, setCacheState} from '@core/corpus';
 import {buildContext, seedSource} from '@dev/testing/corpus';
 import {createTestApp, renderApp} from '@dev/testing/renderApp';
 import {pressCardButton} from '@dev/testing/review';
@@ -22,9 +22,7 @@ async function playClip({startMs = 5000, cacheState = 'cached'} = {}) {
     type: 'audiobook',
     sentences: [{text: TEXT, audioPath: 'one.mp3', startMs, endMs: 7000}],
   });
-  await app.database.write(transaction =>
-    transaction.execute('UPDATE sources SET cache_state = ?', [cacheState]),
-  );
+  await setCacheState(app.database, sentences[0].sourceId, cacheState);
   const context = buildContext(sentences[0], 'ferry');
   await savePhrase(app.database, {lemma: 'ferry', context}, Date.now());
   const {navigate} = renderApp(app);

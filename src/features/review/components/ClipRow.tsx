@@ -10,7 +10,7 @@ import type {Source} from '@core/corpus';
 
 import {type ClipSentence, useClip} from '../logic/useClip';
 
-const MAX_FONT_SCALE = 1.3;
+const MAX_FONT_SCALE = 1.15;
 
 interface Props {
   source: Source;
