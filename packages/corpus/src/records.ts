@@ -242,8 +242,22 @@ export interface ReviewLogRecord {
   durationMs: number;
 }
 
+/** A podcast that the learner has added. Each device fetches its episodes itself. */
+export interface FeedRecord {
+  id: string;
+  url: string;
+  /** The normalized `url`, unique in the account. */
+  urlKey: string;
+  title: string;
+  author: string | null;
+  description: string;
+  artworkUrl: string | null;
+  createdAt: number;
+}
+
 export interface RecordsByEntity {
   folder: FolderRecord;
+  feed: FeedRecord;
   source: SourceRecord;
   phrase: PhraseRecord;
   card: CardRecord;

@@ -41,6 +41,16 @@ export const TABLES = {
     sortMode: 'scalar',
     createdAt: 'scalar',
   } satisfies FieldEncodings<'folder'>),
+  feed: defineTable('feeds', {
+    id: 'scalar',
+    url: 'scalar',
+    urlKey: 'scalar',
+    title: 'scalar',
+    author: 'scalar',
+    description: 'scalar',
+    artworkUrl: 'scalar',
+    createdAt: 'scalar',
+  } satisfies FieldEncodings<'feed'>),
   source: defineTable('sources', {
     id: 'scalar',
     folderId: 'scalar',

@@ -69,6 +69,7 @@ const STREAMS: Record<EntityName | 'tombstone' | 'suggestion', Stream> = {
     convertRows: convertTombstones,
   },
   folder: defineStream('folder'),
+  feed: defineStream('feed'),
   source: defineStream('source'),
   phrase: defineStream('phrase', `NOT (${IS_SUGGESTION})`),
   card: defineStream('card'),

@@ -6,6 +6,7 @@ import {
   MAX_AUDIO_PATH_LENGTH,
   MAX_COVER_BYTES,
   MAX_DEFINITION_LENGTH,
+  MAX_FEED_DESCRIPTION_LENGTH,
   MAX_FILE_BYTES,
   MAX_FOLDER_NAME_LENGTH,
   MAX_SECTIONS_PER_SOURCE,
@@ -47,6 +48,17 @@ const folderSchema = z.object({
   id: idSchema,
   name: z.string().min(1).max(MAX_FOLDER_NAME_LENGTH),
   sortMode: z.enum(SORT_MODES),
+  createdAt: timeSchema,
+});
+
+const feedSchema = z.object({
+  id: idSchema,
+  url: z.string().max(MAX_URI_LENGTH),
+  urlKey: z.string().max(MAX_URI_LENGTH),
+  title: titleSchema,
+  author: titleSchema.nullable(),
+  description: z.string().max(MAX_FEED_DESCRIPTION_LENGTH),
+  artworkUrl: z.string().max(MAX_URI_LENGTH).nullable(),
   createdAt: timeSchema,
 });
 
@@ -201,6 +213,7 @@ const reviewLogSchema = z.object({
 
 export const RECORD_SCHEMAS = {
   folder: folderSchema.meta({id: 'Folder'}),
+  feed: feedSchema.meta({id: 'Feed'}),
   source: sourceSchema.meta({id: 'Source'}),
   phrase: phraseSchema.meta({id: 'Phrase'}),
   card: cardSchema.meta({id: 'Card'}),

@@ -1,5 +1,8 @@
 export {decodeText} from './decodeText';
 export * from './epub/epubFormat';
+export {FeedError} from './feed/feedError';
+export {assertFeedLimit, FEED_LIMITS} from './feed/limits';
+export {type Episode, type ParsedFeed, parseFeed} from './feed/parseFeed';
 export {readFileHeader} from './fileHeader';
 export {getExtension, removeExtension} from './fileName';
 export {ImportError, type ImportErrorCode} from './importError';

@@ -1,6 +1,7 @@
 import type {EntityName} from '@phrasetrail/corpus';
 
 import {CARD_RULES} from './cards';
+import {FEED_RULES} from './feeds';
 import {OCCURRENCE_RULES} from './occurrences';
 import {PHRASE_RULES} from './phrases';
 import {SENTENCE_RULES} from './sentences';
@@ -9,6 +10,7 @@ import type {EntityRules} from './types';
 
 export const ENTITY_RULES: {[Entity in EntityName]: EntityRules<Entity>} = {
   folder: FOLDER_RULES,
+  feed: FEED_RULES,
   source: SOURCE_RULES,
   phrase: PHRASE_RULES,
   card: CARD_RULES,

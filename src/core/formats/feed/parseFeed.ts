@@ -1,0 +1,116 @@
+import {MAX_FEED_DESCRIPTION_LENGTH} from '@phrasetrail/corpus';
+
+import {createTimeSlicer} from '@core/async';
+
+import {FeedError} from './feedError';
+import {createFeedReader, type FeedElements, findText} from './feedReader';
+import {assertFeedLimit} from './limits';
+import {
+  type Enclosure,
+  findArtworkUrl,
+  findEnclosure,
+  listTranscriptUrls,
+  type UrlResolver,
+} from './resources';
+import {parseDate, parseDescription, parseDuration, parseTitle} from './values';
+
+const CHUNK_LENGTH = 16 * 1024;
+const MAX_GUID_LENGTH = 300;
+const MAX_SUMMARY_LENGTH = 400;
+const TITLE_NAMES = ['title', 'itunes:title'];
+const DESCRIPTION_NAMES = [
+  'description',
+  'itunes:summary',
+  'summary',
+  'subtitle',
+  'content:encoded',
+  'content',
+];
+
+export interface Episode extends Enclosure {
+  /** Not unique in real feeds. */
+  guid: string | null;
+  /** Empty if the item has none. */
+  title: string;
+  summary: string;
+  publishedAt: number | null;
+  durationSec: number | null;
+  artworkUrl: string | null;
+  /** The timed transcripts, the best first. */
+  transcriptUrls: string[];
+}
+
+export interface ParsedFeed {
+  /** Empty if the feed has none. */
+  title: string;
+  author: string | null;
+  description: string;
+  artworkUrl: string | null;
+  /** In the order of the document. */
+  episodes: Episode[];
+}
+
+function parseEpisode(
+  item: FeedElements,
+  resolveUrl: UrlResolver,
+): Episode | null {
+  const enclosure = findEnclosure(item, resolveUrl);
+  return (
+    enclosure && {
+      ...enclosure,
+      guid: findText(item, 'guid', 'id').slice(0, MAX_GUID_LENGTH) || null,
+      title: parseTitle(findText(item, ...TITLE_NAMES)),
+      summary: parseDescription(
+        findText(item, ...DESCRIPTION_NAMES),
+        MAX_SUMMARY_LENGTH,
+      ),
+      publishedAt: parseDate(
+        findText(item, 'pubdate', 'published', 'dc:date', 'updated'),
+      ),
+      durationSec: parseDuration(findText(item, 'itunes:duration')),
+      artworkUrl: findArtworkUrl(item, resolveUrl),
+      transcriptUrls: listTranscriptUrls(item, resolveUrl),
+    }
+  );
+}
+
+/** Parses decoded RSS or Atom, well-formed or not. Rejects with a `FeedError` for bad input. */
+export async function parseFeed(
+  text: string,
+  {
+    resolveUrl = href => href,
+    signal,
+  }: {resolveUrl?: UrlResolver; signal?: AbortSignal} = {},
+): Promise<ParsedFeed> {
+  assertFeedLimit('byteCount', text.length);
+  const yieldIfDue = createTimeSlicer(signal);
+  const episodes: Episode[] = [];
+  const reader = createFeedReader(item => {
+    const episode = parseEpisode(item, resolveUrl);
+    if (episode) {
+      episodes.push(episode);
+      assertFeedLimit('episodeCount', episodes.length);
+    }
+  });
+  for (let offset = 0; offset < text.length; offset += CHUNK_LENGTH) {
+    reader.writeChunk(text.slice(offset, offset + CHUNK_LENGTH));
+    await yieldIfDue();
+  }
+  const channel = reader.endDocument();
+  if (episodes.length === 0) {
+    throw new FeedError(
+      'noEpisodes',
+      'The feed is not a podcast: no item has an audio or video enclosure.',
+    );
+  }
+  return {
+    title: parseTitle(findText(channel, ...TITLE_NAMES)),
+    author: parseTitle(findText(channel, 'itunes:author', 'name')) || null,
+    description: parseDescription(
+      findText(channel, ...DESCRIPTION_NAMES),
+      MAX_FEED_DESCRIPTION_LENGTH,
+    ),
+    artworkUrl: findArtworkUrl(channel, resolveUrl),
+    episodes,
+  };
+}
