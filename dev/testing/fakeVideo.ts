@@ -7,7 +7,7 @@ export function createFakeVideo() {
   function FakeVideo(props: VideoProps) {
     const {ref, source, onLoad, onProgress} = props;
     useImperativeHandle(ref, () => ({seek: onProgress}));
-    useLayoutEffect(onLoad, [onLoad, source]);
+    useLayoutEffect(() => onLoad(FakeVideo.durationMs), [onLoad, source]);
     useLayoutEffect(() => {
       FakeVideo.props = props;
       return () => {
@@ -18,5 +18,6 @@ export function createFakeVideo() {
   }
   /** Null while no player is mounted. */
   FakeVideo.props = null as VideoProps | null;
+  FakeVideo.durationMs = 600_000;
   return FakeVideo;
 }

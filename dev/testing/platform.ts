@@ -61,6 +61,7 @@ export function createTestPlatform<Overrides extends Partial<Platform> = {}>(
     haptics: createFakeHaptics(),
     clipboard: createMemoryClipboard(),
     Video: createFakeVideo(),
+    OrientationLock: () => null,
     unplayableExtensions: ['mkv', 'ogg'],
     WebView: () => null,
     PdfView: () => null,

@@ -1,30 +1,30 @@
-import {View} from 'react-native';
+import {useEffect} from 'react';
+import {AppState, View} from 'react-native';
 import {useStore} from 'zustand';
 
+import {PlaybackView} from '@ui/components';
 import {useTheme} from '@ui/theme';
-import {isPlayerPaused} from '@core/audio';
 import {useServices} from '@core/services';
 
-/** The app's one player. It is outside the navigator, which detaches the views of covered screens. */
+/** Plays sessions without a picture. It is outside the navigator, which detaches the views of covered screens. */
 export function PlaybackHost() {
   const {tw} = useTheme();
-  const {platform, playback} = useServices();
-  const state = useStore(playback.store);
+  const {playback} = useServices();
+  const session = useStore(playback.store, state => state.session);
 
-  if (!state.session || !state.source) {
+  useEffect(() => {
+    const subscription = AppState.addEventListener('change', appState =>
+      playback.setInBackground(appState === 'background'),
+    );
+    return () => subscription.remove();
+  }, [playback]);
+
+  if (!session || session.hasPicture) {
     return null;
   }
   return (
     <View aria-hidden style={tw`absolute size-0 overflow-hidden`}>
-      <platform.Video
-        key={state.sessionCount}
-        ref={playback.setVideoHandle}
-        source={state.source}
-        isPaused={isPlayerPaused(state)}
-        rate={state.rate}
-        playsInBackground={state.session.playsInBackground}
-        {...playback.videoEvents}
-      />
+      <PlaybackView session={session} />
     </View>
   );
 }

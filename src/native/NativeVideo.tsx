@@ -16,6 +16,7 @@ function getSeekPositionMs({range}: VideoSource, positionMs: number): number {
 function convertSource(source: VideoSource): ReactVideoSource {
   return {
     uri: source.uri,
+    type: source.isHls ? 'm3u8' : undefined,
     cropStart: source.range.startMs,
     cropEnd: source.range.endMs ?? undefined,
     startPosition: getSeekPositionMs(source, source.startPositionMs),
@@ -33,6 +34,7 @@ export function NativeVideo({
   source,
   isPaused,
   rate,
+  repeats,
   playsInBackground,
   ...events
 }: VideoProps) {
@@ -90,12 +92,15 @@ export function NativeVideo({
       {...initialProps}
       style={StyleSheet.absoluteFill}
       rate={appliedRate}
+      repeat={repeats}
+      resizeMode="contain"
       ignoreSilentSwitch="ignore"
       playInBackground={playsInBackground}
       showNotificationControls={playsInBackground}
       progressUpdateInterval={PROGRESS_INTERVAL_MS}
       onLoadStart={() => setHasNativeView(true)}
-      onLoad={events.onLoad}
+      onLoad={({duration}) => events.onLoad(duration * 1000)}
+      onBuffer={({isBuffering}) => events.onBufferingChange(isBuffering)}
       // Both platforms count progress from the start of the crop.
       onProgress={({currentTime}) =>
         events.onProgress(source.range.startMs + Math.round(currentTime * 1000))

@@ -12,6 +12,7 @@ import {databaseDriver} from './databaseDriver';
 import {filePicker} from './filePicker';
 import {fileStore} from './fileStore';
 import {haptics} from './haptics';
+import {NativeOrientationLock} from './NativeOrientationLock';
 import {NativePdfView} from './NativePdfView';
 import {NativeVideo} from './NativeVideo';
 import {NativeWebView} from './NativeWebView';
@@ -36,6 +37,7 @@ export function createNativePlatform(): Platform {
       setText: text => Clipboard.setString(text),
     },
     Video: NativeVideo,
+    OrientationLock: NativeOrientationLock,
     unplayableExtensions: OperatingSystem.OS === 'ios' ? ['mkv', 'ogg'] : [],
     WebView: NativeWebView,
     PdfView: NativePdfView,

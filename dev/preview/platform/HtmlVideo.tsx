@@ -24,15 +24,40 @@ export function HtmlVideo({
   source,
   isPaused,
   rate,
+  repeats,
   ...events
 }: VideoProps) {
   const videoRef = useRef<HTMLVideoElement>(null);
 
-  useImperativeHandle(ref, () => ({
-    seek(positionMs) {
-      getElement(videoRef).currentTime = positionMs / 1000;
-    },
-  }));
+  // Other rejections are an interrupted start, or are also an `error` event.
+  function playVideo(): void {
+    getElement(videoRef)
+      .play()
+      .catch((error: DOMException) => {
+        if (error.name === 'NotAllowedError') {
+          events.onPausedChange(true);
+        }
+      });
+  }
+
+  /** The element pauses itself at the end of the file, and a phone's player resumes after a seek. */
+  function seekVideo(positionMs: number): void {
+    getElement(videoRef).currentTime = positionMs / 1000;
+    if (!isPaused) {
+      playVideo();
+    }
+  }
+
+  function handleEnd(): void {
+    if (repeats) {
+      seekVideo(source.range.startMs);
+    } else {
+      getElement(videoRef).pause();
+    }
+    events.onEnd();
+  }
+
+  useImperativeHandle(ref, () => ({seek: seekVideo}));
 
   useEffect(() => {
     const video = getElement(videoRef);
@@ -54,22 +79,16 @@ export function HtmlVideo({
     if (positionMs < (source.range.endMs ?? Infinity)) {
       events.onProgress(positionMs);
     } else {
-      video.pause();
-      events.onEnd();
+      handleEnd();
     }
   });
 
-  // Other rejections are an interrupted start, or are also an `error` event.
-  const handlePlayRejection = useEffectEvent((error: DOMException) => {
-    if (error.name === 'NotAllowedError') {
-      events.onPausedChange(true);
-    }
-  });
+  const startPlayback = useEffectEvent(playVideo);
 
   useEffect(() => {
     if (!isPaused) {
       const video = getElement(videoRef);
-      video.play().catch(error => handlePlayRejection(error));
+      startPlayback();
       const timer = setInterval(
         () => reportProgress(video),
         PROGRESS_INTERVAL_MS,
@@ -86,8 +105,12 @@ export function HtmlVideo({
       ref={videoRef}
       playsInline
       style={STYLE}
-      onLoadedMetadata={() => events.onLoad()}
-      onEnded={() => events.onEnd()}
+      onLoadedMetadata={event =>
+        events.onLoad(event.currentTarget.duration * 1000)
+      }
+      onWaiting={() => events.onBufferingChange(true)}
+      onCanPlay={() => events.onBufferingChange(false)}
+      onEnded={handleEnd}
       onError={() => events.onError()}
     />
   );

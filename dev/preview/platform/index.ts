@@ -15,6 +15,7 @@ import {
   haptics,
   speech,
 } from './device';
+import {BrowserOrientationLock} from './BrowserOrientationLock';
 import {HtmlVideo} from './HtmlVideo';
 import {IframeWebView} from './IframeWebView';
 
@@ -32,6 +33,7 @@ export function createPreviewPlatform(): Platform {
     haptics,
     clipboard,
     Video: HtmlVideo,
+    OrientationLock: BrowserOrientationLock,
     // As on an iPhone.
     unplayableExtensions: ['mkv', 'ogg'],
     WebView: IframeWebView,

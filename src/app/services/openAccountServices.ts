@@ -18,7 +18,7 @@ function logError(error: unknown): void {
 
 /** Opens the data of `user`, or of the guest if it is null, and resumes its background work. */
 export async function openAccountServices(
-  {platform, api, session, settings}: AppServices,
+  {platform, api, session, settings, playback}: AppServices,
   user: User | null,
 ): Promise<AccountServices> {
   function loadStudySettings(latestUser: User | null): void {
@@ -87,6 +87,8 @@ export async function openAccountServices(
     sourceFiles,
     pdfPasswords,
     async close() {
+      // Stopping stores the position, so the database must still be open.
+      playback.stop(playback.store.getState().session);
       await resumedWork;
       await importer.close();
       await sourceFiles.close();

@@ -1,5 +1,12 @@
 export {type AudiobookPlayer, createAudiobookPlayer} from './audiobookPlayer';
+export {subscribeToCheckpoints} from './checkpoints';
 export {formatTimestamp} from './formatTimestamp';
+export {getRepeatInterval, type ListeningState} from './listening';
+export {
+  createMediaPlayer,
+  type MediaPlayer,
+  SKIP_DURATION_MS,
+} from './mediaPlayer';
 export {type Cue, estimateCharOffset, padClipRange} from './narration';
 export {
   createPlayback,
@@ -8,3 +15,5 @@ export {
   type PlaybackSession,
 } from './playback';
 export {createPronouncer, type Pronouncer} from './pronouncer';
+export {formatRate, PLAYBACK_RATES} from './rates';
+export {hasOverlap, type Interval, shiftInterval} from './timeline';

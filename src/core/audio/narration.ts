@@ -2,7 +2,7 @@ import type {TimeRange} from '@core/platform';
 
 /** Audio between two Sentences that lasts longer is not part of the text, and is skipped. */
 const MAX_GAP_MS = 3000;
-const CLIP_PADDING_MS = 200;
+export const CLIP_PADDING_MS = 200;
 
 /** A Sentence that has audio. */
 export interface Cue extends TimeRange {
@@ -41,19 +41,27 @@ export function groupIntoTracks(cues: Cue[]): Track[] {
   return tracks;
 }
 
-/** Returns the Cue that has started last at `positionMs`, or else the first. */
-export function findCueAt({cues}: Track, positionMs: number): Cue {
-  let lowIndex = 0;
-  let highIndex = cues.length - 1;
+/** Returns the index of the item that has started last at `positionMs`, or -1. */
+export function findIndexAt(
+  items: readonly {startMs: number}[],
+  positionMs: number,
+): number {
+  let lowIndex = -1;
+  let highIndex = items.length - 1;
   while (lowIndex < highIndex) {
-    const middleIndex = Math.ceil((lowIndex + highIndex) / 2);
-    if ((cues[middleIndex]?.startMs ?? Infinity) <= positionMs) {
+    const middleIndex = Math.floor((lowIndex + highIndex + 1) / 2);
+    if ((items[middleIndex]?.startMs ?? Infinity) <= positionMs) {
       lowIndex = middleIndex;
     } else {
       highIndex = middleIndex - 1;
     }
   }
-  return cues[lowIndex] ?? cues[0];
+  return lowIndex;
+}
+
+/** Returns the Cue that has started last at `positionMs`, or else the first. */
+export function findCueAt({cues}: Track, positionMs: number): Cue {
+  return cues[findIndexAt(cues, positionMs)] ?? cues[0];
 }
 
 /** Assumes that the narrator reads the Sentence at a constant speed. */

@@ -8,7 +8,11 @@ import type {Pronouncer} from './pronouncer';
 /** One owner's use of the player, from `start` until `stop` or the next `start`. */
 export interface PlaybackSession {
   playsInBackground: boolean;
-  /** Called at the end of the source's range. The session stays open and paused unless it acts. */
+  /** True if the owner renders the `PlaybackView` itself. */
+  hasPicture?: boolean;
+  /** `durationMs` is null for a live stream. */
+  onLoad?(durationMs: number | null): void;
+  /** Called at the end of the source's range. The session stays open and paused unless it seeks or loads. */
   onEnd(): void;
   /** Called after the session has been closed by a failure. */
   onError(): void;
@@ -23,6 +27,9 @@ export interface PlaybackState {
   /** The state of the play button. It stays true during a suspension. */
   isPlaying: boolean;
   isSuspended: boolean;
+  isBuffering: boolean;
+  isInBackground: boolean;
+  repeats: boolean;
 }
 
 export type Playback = ReturnType<typeof createPlayback>;
@@ -43,6 +50,9 @@ export function createPlayback(pronouncer: Pronouncer) {
     rate: 1,
     isPlaying: false,
     isSuspended: false,
+    isBuffering: false,
+    isInBackground: false,
+    repeats: false,
   }));
   const position = createPositionTracker();
   const suspensions = new Set<symbol>();
@@ -73,24 +83,32 @@ export function createPlayback(pronouncer: Pronouncer) {
     position.reset(source);
   }
 
-  function stop(session: PlaybackSession): void {
+  function stop(session: PlaybackSession | null): void {
     if (store.getState().session === session) {
       store.setState({session: null, source: null, isPlaying: false});
     }
   }
 
   const videoEvents: VideoEvents = {
-    onLoad: position.handleLoad,
+    onLoad(durationMs) {
+      position.handleLoad();
+      const isKnown = Number.isFinite(durationMs) && durationMs > 0;
+      store
+        .getState()
+        .session?.onLoad?.(isKnown ? Math.round(durationMs) : null);
+    },
+    onBufferingChange: isBuffering => store.setState({isBuffering}),
     onProgress: position.handleProgress,
     onEnd() {
       // Before the source has loaded, the event is the previous source's.
       if (!position.isLoaded()) {
         return;
       }
-      const {session, source} = store.getState();
+      const {session, repeats} = store.getState();
+      const jumpCount = position.getJumpCount();
       session?.onEnd();
       // A pause between two sources would let the system suspend a locked app.
-      if (store.getState().source === source) {
+      if (!repeats && position.getJumpCount() === jumpCount) {
         pause();
       }
     },
@@ -126,7 +144,14 @@ export function createPlayback(pronouncer: Pronouncer) {
     /** Replaces the current session and plays `source`. Call it in the foreground. */
     start(session: PlaybackSession, source: VideoSource, rate = 1): void {
       const sessionCount = store.getState().sessionCount + 1;
-      store.setState({session, sessionCount, source, rate});
+      store.setState({
+        session,
+        sessionCount,
+        source,
+        rate,
+        isBuffering: false,
+        repeats: false,
+      });
       position.reset(source);
       play();
     },
@@ -138,6 +163,9 @@ export function createPlayback(pronouncer: Pronouncer) {
     pause,
     seek: position.seek,
     setRate: (rate: number) => store.setState({rate}),
+    setRepeats: (repeats: boolean) => store.setState({repeats}),
+    setInBackground: (isInBackground: boolean) =>
+      store.setState({isInBackground}),
 
     /** Silences the player until the returned function or `play` is called. */
     suspend(): () => void {

@@ -15,6 +15,7 @@ export function createPositionTracker() {
   let isLoaded = false;
   let isSeekDeferred = false;
   let remainingStaleEventCount = 0;
+  let jumpCount = 0;
 
   function setPosition(positionMs: number): void {
     const {startMs, endMs} = range;
@@ -26,6 +27,7 @@ export function createPositionTracker() {
   function seek(positionMs: number): void {
     remainingStaleEventCount = MAX_STALE_EVENT_COUNT;
     isSeekDeferred = !isLoaded;
+    jumpCount++;
     setPosition(positionMs);
     if (isLoaded) {
       videoHandle?.seek(store.getState().positionMs);
@@ -36,6 +38,8 @@ export function createPositionTracker() {
     store,
     seek,
     isLoaded: () => isLoaded,
+    /** Increases with each seek and each new source. */
+    getJumpCount: () => jumpCount,
 
     setVideoHandle(handle: VideoHandle | null): void {
       videoHandle = handle;
@@ -45,6 +49,7 @@ export function createPositionTracker() {
       range = source.range;
       isLoaded = false;
       isSeekDeferred = false;
+      jumpCount++;
       remainingStaleEventCount = MAX_STALE_EVENT_COUNT;
       setPosition(source.startPositionMs);
     },

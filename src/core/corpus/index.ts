@@ -60,6 +60,7 @@ export {
 } from './reading/search';
 export {
   getSentence,
+  listMarkedSentences,
   listSectionSentences,
   type Mark,
   type MarkedSentence,
@@ -71,6 +72,7 @@ export {
   splitIntoSegments,
   type TextSegment,
 } from './reading/spans';
+export {listTimedSentences, type TimedSentence} from './reading/timedSentences';
 export {findSectionIndex, getSectionRange} from './sources/sections';
 
 // Transcripts

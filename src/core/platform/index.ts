@@ -10,6 +10,7 @@ import type {
   SpeechSynthesizer,
 } from './device';
 import type {FilePicker, FileStore} from './files';
+import type {OrientationLockProps} from './orientation';
 import type {PdfViewProps} from './pdfView';
 import type {DownloadPublicUrl} from './publicDownload';
 import type {VideoProps} from './video';
@@ -19,6 +20,7 @@ export * from './archives';
 export type * from './database';
 export type * from './device';
 export type * from './files';
+export type * from './orientation';
 export type * from './pdfView';
 export type * from './publicDownload';
 export type * from './video';
@@ -42,6 +44,7 @@ export interface Platform {
   Video: ComponentType<VideoProps>;
   /** The extensions of the media containers that `Video` cannot open. */
   unplayableExtensions: readonly string[];
+  OrientationLock: ComponentType<OrientationLockProps>;
   WebView: ComponentType<WebViewProps>;
   PdfView: ComponentType<PdfViewProps>;
   downloadPublicUrl: DownloadPublicUrl;

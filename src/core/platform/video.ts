@@ -16,6 +16,8 @@ export interface MediaMetadata {
 /** Every position counts from the start of the file, also inside a `range`. */
 export interface VideoSource {
   uri: string;
+  /** Android recognizes a playlist only by the extension in `uri`. */
+  isHls?: boolean;
   /** The part to play. The player ends there without help from JavaScript. */
   range: TimeRange;
   startPositionMs: number;
@@ -27,7 +29,9 @@ export interface VideoHandle {
 }
 
 export interface VideoEvents {
-  onLoad(): void;
+  /** `durationMs` is not a positive, finite number for a live stream. */
+  onLoad(durationMs: number): void;
+  onBufferingChange(isBuffering: boolean): void;
   onProgress(positionMs: number): void;
   onEnd(): void;
   onError(): void;
@@ -45,6 +49,8 @@ export interface VideoProps extends VideoEvents {
   source: VideoSource;
   isPaused: boolean;
   rate: number;
+  /** Restarts the source's range at its end, without help from JavaScript. Change it in the foreground. */
+  repeats: boolean;
   /** Keeps playing in the background, with lock-screen controls. It is fixed at mount. */
   playsInBackground: boolean;
 }

@@ -24,6 +24,7 @@ export interface DeviceSettings {
   librarySortMode: SortMode;
   reviewMode: CardMode;
   playbackRate: number;
+  showsTranslation: boolean;
   readerFontSize: number;
   /** A multiple of the font size. */
   readerLineHeight: number;
@@ -45,6 +46,7 @@ const DEFAULT_DEVICE_SETTINGS: DeviceSettings = {
   librarySortMode: 'added',
   reviewMode: 'cloze',
   playbackRate: 1,
+  showsTranslation: true,
   readerFontSize: 19,
   readerLineHeight: 1.7,
   readerTheme: 'original',

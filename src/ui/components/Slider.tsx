@@ -18,6 +18,8 @@ interface Props {
   /** This and `valueText` are read by screen readers. */
   label: string;
   valueText?: string;
+  /** A part of the track to emphasize, from 0 to 1. */
+  markedRange?: [start: number, end: number];
   /** Receives each value during a drag, and null when the drag ends. */
   onValueChange?(value: number | null): void;
   onSlidingComplete(value: number): void;
@@ -32,6 +34,7 @@ export function Slider({
   value,
   label,
   valueText,
+  markedRange,
   onValueChange,
   onSlidingComplete,
   style,
@@ -88,6 +91,17 @@ export function Slider({
       <View style={tw`h-1.5 overflow-hidden rounded-full bg-surface-muted`}>
         <View style={[tw`h-full bg-primary`, {width: `${percent}%`}]} />
       </View>
+      {markedRange && (
+        <View
+          style={[
+            tw`absolute -mx-1.5 h-3 rounded-full border border-outline bg-yellow`,
+            {
+              left: `${clampValue(markedRange[0]) * 100}%`,
+              right: `${(1 - clampValue(markedRange[1])) * 100}%`,
+            },
+          ]}
+        />
+      )}
       <View
         style={[
           tw`absolute rounded-full border-2 border-primary bg-surface`,

@@ -16,6 +16,7 @@ const VARIANTS = {
   captionStrong: {classes: 'text-caption font-bold', maxScale: 1.8},
   tag: {classes: 'text-tag font-bold', maxScale: 1.5},
   study: {classes: 'font-study text-study', maxScale: 2},
+  studyStrong: {classes: 'font-study-strong text-study', maxScale: 2},
   studyLarge: {classes: 'font-study text-study-large', maxScale: 1.6},
 };
 

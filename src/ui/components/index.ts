@@ -14,9 +14,11 @@ export {ListRow} from './ListRow';
 export {LoadingState} from './LoadingState';
 export {Notice} from './Notice';
 export {Pill} from './Pill';
+export {PlaybackView} from './PlaybackView';
 export {ProgressBar} from './ProgressBar';
 export {QueryFallback} from './QueryFallback';
 export {RoundButton} from './RoundButton';
+export {RoundTextButton} from './RoundTextButton';
 export {
   Screen,
   ScreenFooter,

@@ -65,17 +65,27 @@ export async function listSentences(
   return rows.map(row => decodeRow('sentence', row));
 }
 
-/** Lists a Section's Sentences. Known Phrases and snippets have no marks. */
 export async function listSectionSentences(
   queryable: Queryable,
   sourceId: string,
   sectionIndex: number,
 ): Promise<MarkedSentence[]> {
   const source = await getSource(queryable, sourceId);
-  if (!source) {
-    return [];
-  }
-  const indexRange = getSectionRange(source, sectionIndex);
+  return source
+    ? listMarkedSentences(
+        queryable,
+        sourceId,
+        getSectionRange(source, sectionIndex),
+      )
+    : [];
+}
+
+/** Lists the Sentences in the half-open `indexRange`. Known Phrases and snippets have no marks. */
+export async function listMarkedSentences(
+  queryable: Queryable,
+  sourceId: string,
+  indexRange: [start: number, end: number],
+): Promise<MarkedSentence[]> {
   const sentences = await listSentences(queryable, sourceId, indexRange);
   const markRows = await queryable.selectAll<MarkRow>(
     `SELECT sentence_id, phrase_id, state, spans FROM sentences
