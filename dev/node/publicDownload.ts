@@ -15,6 +15,7 @@ export function createNodePublicDownload(
     const response = await fetch(url, {headers, signal});
     return savePublicResponse(request, response, await open(filePath, 'w'), {
       statusCode: response.status,
+      finalUrl: response.url,
       headers: Object.fromEntries(response.headers),
     });
   };

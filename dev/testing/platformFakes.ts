@@ -28,21 +28,33 @@ export function createMemoryKeyValueStore(): KeyValueStore {
 interface FakeConnectivity extends Connectivity {
   /** Notifies the listeners. It does not block requests. */
   setConnected(isConnected: boolean): void;
+  setMetered(isMetered: boolean): void;
+}
+
+function createObservableFlag(initialValue: boolean) {
+  const listeners = new Set<(value: boolean) => void>();
+  let currentValue = initialValue;
+  return {
+    subscribe(listener: (value: boolean) => void) {
+      listeners.add(listener);
+      listener(currentValue);
+      return () => listeners.delete(listener);
+    },
+    setValue(value: boolean) {
+      currentValue = value;
+      listeners.forEach(listener => listener(value));
+    },
+  };
 }
 
 export function createFakeConnectivity(): FakeConnectivity {
-  const listeners = new Set<(isConnected: boolean) => void>();
-  let currentState = true;
+  const connection = createObservableFlag(true);
+  const metering = createObservableFlag(false);
   return {
-    subscribe(listener) {
-      listeners.add(listener);
-      listener(currentState);
-      return () => listeners.delete(listener);
-    },
-    setConnected(isConnected) {
-      currentState = isConnected;
-      listeners.forEach(listener => listener(isConnected));
-    },
+    subscribe: connection.subscribe,
+    setConnected: connection.setValue,
+    subscribeToMetering: metering.subscribe,
+    setMetered: metering.setValue,
   };
 }
 

@@ -19,5 +19,9 @@ export function createConnectivity(): Connectivity {
         }
       });
     },
+    subscribeToMetering: listener =>
+      NetInfo.addEventListener(({details}) =>
+        listener(details?.isConnectionExpensive ?? false),
+      ),
   };
 }

@@ -24,7 +24,11 @@ function parseResponse(info: ReactNativeBlobUtilResponseInfo): PublicResponse {
     name.toLowerCase(),
     value,
   ]);
-  return {statusCode: info.status, headers: Object.fromEntries(headers)};
+  return {
+    statusCode: info.status,
+    finalUrl: info.redirects?.at(-1),
+    headers: Object.fromEntries(headers),
+  };
 }
 
 /** react-native-fs is unfit for this: on Android it follows one redirect between http and https, without the headers. */

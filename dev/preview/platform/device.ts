@@ -15,6 +15,9 @@ export function createLocalStorageStore(prefix: string): KeyValueStore {
   };
 }
 
+/** The Network Information API, which only Chromium has. */
+const {connection} = navigator as {connection?: EventTarget & {type?: string}};
+
 export const connectivity: Connectivity = {
   subscribe(listener) {
     const notifyListener = () => listener(navigator.onLine);
@@ -25,6 +28,12 @@ export const connectivity: Connectivity = {
       window.removeEventListener('online', notifyListener);
       window.removeEventListener('offline', notifyListener);
     };
+  },
+  subscribeToMetering(listener) {
+    const notifyListener = () => listener(connection?.type === 'cellular');
+    connection?.addEventListener('change', notifyListener);
+    notifyListener();
+    return () => connection?.removeEventListener('change', notifyListener);
   },
 };
 

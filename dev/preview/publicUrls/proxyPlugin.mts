@@ -42,6 +42,7 @@ async function handleProxyRequest(
       [REMOTE_RESPONSE_HEADER]: encodeURIComponent(
         JSON.stringify({
           statusCode: remote.status,
+          finalUrl: remote.url,
           headers: Object.fromEntries(remote.headers),
         }),
       ),

@@ -59,6 +59,7 @@ export async function openAccountServices(
     database,
     files,
     formats,
+    unplayableExtensions: platform.unplayableExtensions,
     getTime: Date.now,
   });
   const sourceFiles = createSourceFiles({
@@ -67,6 +68,8 @@ export async function openAccountServices(
     formats,
     api: user && api.forUser(user.id),
     connectivity: platform.connectivity,
+    downloadPublicUrl: platform.downloadPublicUrl,
+    settings,
     onUploaded: account.syncEngine.syncNow,
     onError: logError,
   });

@@ -12,9 +12,14 @@ export {
   renameFolder,
   setFolderSortMode,
 } from './folders/folders';
-export {assertFreeSpace, detectFullDisk} from './importing/diskSpace';
+export {
+  assertCapacity,
+  assertFreeSpace,
+  detectFullDisk,
+} from './importing/diskSpace';
 export {DuplicateSourceError} from './importing/duplicates';
 export {createImporter, type Importer} from './importing/importer';
+export {getInputDirectory} from './importing/inputFiles';
 export {
   assertFileSize,
   assertSameFile,

@@ -17,6 +17,8 @@ export type ImportErrorCode =
   | 'unplayableMedia'
   /** The phone cannot play the Matroska file, and its conversion was declined. */
   | 'conversionRequired'
+  /** Subtitles were picked with media files, and belong to none of them. */
+  | 'unpairedSubtitles'
   /** The file is incomplete, or its structure is invalid. */
   | 'damaged'
   /** The book's content is encrypted. */

@@ -39,11 +39,12 @@ interface LinkDownload {
   signal?: AbortSignal;
   /** Throws to refuse the response, whose body has at least `byteCount` bytes. */
   assertAcceptable(response: PublicResponse, byteCount: number): void;
-  onProgress?(progress: LinkProgress): void;
+  /** Throws to end the download. */
+  onProgress?(progress: LinkProgress, response: PublicResponse): void;
 }
 
 /** The Content-Length of an encoded response does not count the decoded bytes. */
-function getTotalBytes({headers}: PublicResponse): number | null {
+export function getTotalBytes({headers}: PublicResponse): number | null {
   return headers['content-encoding']
     ? null
     : Number(headers['content-length']) || null;
@@ -104,7 +105,7 @@ export async function downloadLink(
     try {
       assertSuccessStatus(response);
       assertAcceptable(response, Math.max(receivedBytes, totalBytes ?? 0));
-      onProgress?.({receivedBytes, totalBytes});
+      onProgress?.({receivedBytes, totalBytes}, response);
     } catch (error) {
       failDownload(error);
     }

@@ -35,7 +35,7 @@ function trimLinkEnd(link: string): string {
 }
 
 /** iOS before 17 rejects a URL that has any character outside RFC 3986. */
-function encodeLink(link: string): string {
+export function encodeLink(link: string): string {
   return link
     .replace(/^https?/i, scheme => scheme.toLowerCase())
     .replace(/%(?![\da-f]{2})|[^!-~]+|[\\^`{|}]/gi, encodeURIComponent);
@@ -64,12 +64,24 @@ function listLinks(text: string): string[] {
   return [...new Set(links)].filter(link => /^https?:\/\/[^/?#]/i.test(link));
 }
 
+function addMissingScheme(input: string): string {
+  return input.trim().replace(ADDRESS_WITHOUT_SCHEME, 'https://$&');
+}
+
+/** For a field that expects a link: any text around it is ignored. */
+export function findFirstLink(input: string): string | null {
+  const [link] = listLinks(
+    addMissingScheme(input.slice(0, MAX_SHARE_TEXT_LENGTH)),
+  );
+  return link ? encodeLink(link) : null;
+}
+
 /** Returns the URL if `input` is a link or an app's share text, and null for a text that merely has links. */
 export function extractLink(input: string): string | null {
   if (input.length > MAX_SHARE_TEXT_LENGTH) {
     return null;
   }
-  const text = input.trim().replace(ADDRESS_WITHOUT_SCHEME, 'https://$&');
+  const text = addMissingScheme(input);
   const [link, ...otherLinks] = listLinks(text);
   if (!link || otherLinks.length > 0) {
     return null;

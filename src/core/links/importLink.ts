@@ -1,19 +1,16 @@
 import type {ApiClient} from '@core/api';
 import type {Importer, ImportRequest} from '@core/corpus';
-import {createId} from '@core/db';
 import {readFileHeader} from '@core/formats';
-import type {FileStore} from '@core/platform';
 
 import {
   downloadLink,
   type LinkPlatform,
   type LinkProgress,
 } from './downloadLink';
+import {withDownloadPath} from './downloadPaths';
 import {assertPageSize, assertReadableContent, isWebPage} from './linkContent';
 import {getLinkFileName, getLinkHost} from './linkNames';
 import {parseArticle} from './parseArticle';
-
-const DOWNLOAD_DIRECTORY = 'links';
 
 export interface LinkImportRequest extends Omit<
   ImportRequest,
@@ -60,27 +57,19 @@ async function fetchInput(
 }
 
 /** Imports the article or the file at `request.url`, and resolves as `importSource` does. */
-export async function importLink(
+export function importLink(
   dependencies: Dependencies,
   request: LinkImportRequest,
 ): Promise<string> {
   const {url, title, folderId, signal} = request;
-  const path = `${DOWNLOAD_DIRECTORY}/${createId()}`;
-  try {
+  return withDownloadPath(dependencies.platform.files, async path => {
     const input = await fetchInput(dependencies, request, path);
-    return await dependencies.importer.importSource({
+    return dependencies.importer.importSource({
       input,
       uri: url,
       title,
       folderId,
       signal,
     });
-  } finally {
-    await dependencies.platform.files.delete(path);
-  }
-}
-
-/** Deletes what the app's last exit interrupted. Call it once at start. */
-export function deleteLinkDownloads(files: FileStore): Promise<void> {
-  return files.delete(DOWNLOAD_DIRECTORY);
+  });
 }

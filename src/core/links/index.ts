@@ -1,9 +1,12 @@
-export type {LinkProgress} from './downloadLink';
-export {extractLink} from './extractLink';
 export {
-  deleteLinkDownloads,
-  importLink,
-  type LinkImportRequest,
-} from './importLink';
+  downloadLink,
+  getTotalBytes,
+  type LinkPlatform,
+  type LinkProgress,
+} from './downloadLink';
+export {deleteLinkDownloads, withDownloadPath} from './downloadPaths';
+export {extractLink, findFirstLink} from './extractLink';
+export {importLink, type LinkImportRequest} from './importLink';
 export {LinkError} from './linkError';
-export {getLinkHost} from './linkNames';
+export {getLinkFileName, getLinkHost} from './linkNames';
+export {resolveUrl} from './resolveUrl';

@@ -11,6 +11,12 @@ export type LinkErrorCode =
   /** The content is of a kind that the caller cannot use. */
   | 'unsupported'
   | 'pageTooLarge'
+  /** The site plays its videos only in its own app or page. */
+  | 'restrictedSite'
+  | 'noVideo'
+  | 'unplayableVideo'
+  | 'liveStream'
+  | 'protectedStream'
   | 'noArticle'
   | 'signInRequired'
   /** The API did not parse the page. */

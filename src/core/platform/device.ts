@@ -9,6 +9,8 @@ export interface KeyValueStore {
 export interface Connectivity {
   /** Calls `listener` with the current state and then on each change. */
   subscribe(listener: (isConnected: boolean) => void): Unsubscribe;
+  /** Like `subscribe`, for whether the connection is mobile data or a hotspot. */
+  subscribeToMetering(listener: (isMetered: boolean) => void): Unsubscribe;
 }
 
 export type Voice = 'en-US' | 'en-GB';

@@ -1,5 +1,7 @@
 export interface PublicResponse {
   statusCode: number;
+  /** The address after redirects, if the platform reports one. */
+  finalUrl?: string;
   /** By lowercase name. */
   headers: Record<string, string | undefined>;
 }

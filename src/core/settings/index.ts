@@ -24,6 +24,7 @@ export interface DeviceSettings {
   librarySortMode: SortMode;
   reviewMode: CardMode;
   playbackRate: number;
+  uploadsOnMobileData: boolean;
   showsTranslation: boolean;
   readerFontSize: number;
   /** A multiple of the font size. */
@@ -46,6 +47,7 @@ const DEFAULT_DEVICE_SETTINGS: DeviceSettings = {
   librarySortMode: 'added',
   reviewMode: 'cloze',
   playbackRate: 1,
+  uploadsOnMobileData: false,
   showsTranslation: true,
   readerFontSize: 19,
   readerLineHeight: 1.7,

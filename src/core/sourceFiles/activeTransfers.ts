@@ -1,6 +1,6 @@
 import {createStore} from 'zustand/vanilla';
 
-import type {FileSource} from '@core/corpus';
+import type {SourceSummary} from '@core/corpus';
 
 import type {TransferControls} from './types';
 
@@ -18,7 +18,7 @@ export function createActiveTransfers() {
 
   /** A Source has at most one transfer, so a second call joins the first. */
   function runTransfer(
-    {id, file}: FileSource,
+    {id, file}: SourceSummary,
     work: (controls: TransferControls) => Promise<void>,
   ): Promise<void> {
     const runningTransfer = transfers.get(id);
@@ -29,10 +29,11 @@ export function createActiveTransfers() {
     progressStore.setState({[id]: 0});
     const result = work({
       signal: controller.signal,
-      onProgress(transferredBytes) {
+      onProgress(transferredBytes, totalBytes) {
         // A native progress event can arrive after its transfer has ended.
         if (transfers.get(id)?.controller === controller) {
-          progressStore.setState({[id]: transferredBytes / file.size});
+          const size = totalBytes || file?.size || Infinity;
+          progressStore.setState({[id]: Math.min(transferredBytes / size, 1)});
         }
       },
     }).finally(() => {

@@ -1,9 +1,9 @@
 import {ApiError} from '@core/api';
 import {
   assertSameFile,
-  type FileSource,
+  type SourceSummary,
   getSourceCoverPath,
-  listSourcesWithFiles,
+  listSourcesWhere,
 } from '@core/corpus';
 import {ImportError} from '@core/formats';
 
@@ -17,7 +17,7 @@ const PERMANENT_STATUS_CODES = [403, 404, 422];
 
 async function uploadCover(
   dependencies: TransferDependencies,
-  source: FileSource,
+  source: SourceSummary,
   signal: AbortSignal,
 ): Promise<void> {
   const {api, database, files} = dependencies;
@@ -37,7 +37,7 @@ async function uploadCover(
 
 async function downloadCover(
   dependencies: TransferDependencies,
-  source: FileSource,
+  source: SourceSummary,
   signal: AbortSignal,
 ): Promise<void> {
   const {api, database, files} = dependencies;
@@ -68,7 +68,7 @@ export function createCoverTask(dependencies: TransferDependencies) {
   const failedIds = new Set<string>();
 
   return async function transferCovers(signal: AbortSignal): Promise<void> {
-    const sources = await listSourcesWithFiles(
+    const sources = await listSourcesWhere(
       dependencies.database,
       'is_cover_cached <> is_cover_uploaded AND NOT is_refused',
     );

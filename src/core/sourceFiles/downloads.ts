@@ -2,17 +2,18 @@ import {ApiError, NetworkError, SignInRequiredError} from '@core/api';
 import {
   assertFreeSpace,
   detectFullDisk,
+  type FileDependencies,
   type FileSource,
-  getSourceCoverPath,
   getSourceDirectory,
   restoreSourceFile,
   setCacheState,
+  type SourceSummary,
   type TransferError,
 } from '@core/corpus';
 import {ImportError} from '@core/formats';
-import type {FileStore} from '@core/platform';
+import {LinkError} from '@core/links';
 
-import {deleteOrphanedDirectory} from './reconcile';
+import {deleteCachedFiles, deleteOrphanedDirectory} from './reconcile';
 import {fetchRemoteStatus} from './remoteStatus';
 import type {TransferControls, TransferDependencies} from './types';
 
@@ -23,26 +24,18 @@ function getDownloadError(error: unknown): TransferError {
   if (error instanceof ApiError || error instanceof SignInRequiredError) {
     return 'server';
   }
-  return error instanceof ImportError && error.code === 'diskFull'
-    ? 'diskFull'
+  if (error instanceof LinkError) {
+    return error.code === 'notFound' || error.code === 'forbidden'
+      ? 'linkExpired'
+      : 'network';
+  }
+  return error instanceof ImportError &&
+    (error.code === 'diskFull' || error.code === 'fileTooLarge')
+    ? error.code
     : 'corrupt';
 }
 
-/** Deletes a partial download and whatever was unpacked from it. The cover stays. */
-async function deletePartialFiles(
-  files: FileStore,
-  source: FileSource,
-): Promise<void> {
-  const directory = getSourceDirectory(source.id);
-  const coverPath = source.cover && getSourceCoverPath(source);
-  for (const name of await files.listDirectory(directory)) {
-    if (`${directory}/${name}` !== coverPath) {
-      await files.delete(`${directory}/${name}`);
-    }
-  }
-}
-
-async function fetchFile(
+export async function fetchUploadedFile(
   dependencies: TransferDependencies,
   source: FileSource,
   controls: TransferControls,
@@ -68,18 +61,19 @@ async function fetchFile(
  * Stores the outcome in `cacheState`. An abort leaves it at `downloading`,
  * which makes the next start repeat the download.
  */
-export async function downloadSourceFile(
-  dependencies: TransferDependencies,
-  source: FileSource,
-  controls: TransferControls,
+export async function runDownload(
+  dependencies: FileDependencies,
+  source: SourceSummary,
+  signal: AbortSignal,
+  fetchFile: () => Promise<void>,
 ): Promise<void> {
   const {database, files} = dependencies;
   try {
     await setCacheState(database, source.id, 'downloading');
-    await detectFullDisk(files, fetchFile(dependencies, source, controls));
+    await detectFullDisk(files, fetchFile());
   } catch (error) {
-    await deletePartialFiles(files, source);
-    if (!controls.signal.aborted) {
+    await deleteCachedFiles(files, source);
+    if (!signal.aborted) {
       await setCacheState(
         database,
         source.id,

@@ -1,32 +1,44 @@
-import type {SourceSummary} from '@core/corpus';
+import {isServedByLink, type SourceSummary} from '@core/corpus';
 
 export type FileStatus =
-  /** On this device and on the server. */
+  /** On this device, and on the server or at its link. */
   | 'cached'
   | 'uploadWaiting'
   | 'uploading'
   | 'uploadStopped'
   /** Only on the server. */
   | 'remote'
+  /** Only at its link, from which it streams. */
+  | 'linked'
+  /** An HLS stream, which cannot be cached. */
+  | 'streamOnly'
   | 'downloading'
   | 'downloadFailed'
   /** Neither on this device nor on the server. */
   | 'missing';
 
 export function getFileStatus(
-  {cacheState, isFileUploaded, transferError}: SourceSummary,
+  source: SourceSummary,
   isTransferring: boolean,
 ): FileStatus {
+  const {cacheState, isFileUploaded, transferError, mediaLink} = source;
+  const hasOtherCopy = isFileUploaded || mediaLink !== null;
+  if (mediaLink?.isHls) {
+    return 'streamOnly';
+  }
   if (cacheState === 'downloading') {
     return 'downloading';
   }
   if (cacheState !== 'cached') {
-    if (!isFileUploaded) {
+    if (!hasOtherCopy) {
       return 'missing';
     }
-    return cacheState === 'failed' ? 'downloadFailed' : 'remote';
+    if (cacheState === 'failed') {
+      return 'downloadFailed';
+    }
+    return isServedByLink(source) ? 'linked' : 'remote';
   }
-  if (isFileUploaded) {
+  if (hasOtherCopy) {
     return 'cached';
   }
   if (transferError !== null) {

@@ -1,3 +1,4 @@
+export {isWaitingForWifi, LARGE_FILE_BYTES} from './dataPolicy';
 export {type FileStatus, getFileStatus} from './fileStatus';
 export {
   getPlayableMedia,
@@ -6,3 +7,4 @@ export {
 } from './playableMedia';
 export {subscribeToReconnection} from './reconnection';
 export {createSourceFiles, type SourceFiles} from './sourceFiles';
+export {type CachedSource, measureStorage} from './storageUsage';

@@ -1,14 +1,17 @@
 import {
   type FileDependencies,
-  type FileSource,
+  getInputDirectory,
+  getLocalFile,
   getSource,
   getSourceCoverPath,
   getSourceDirectory,
   getSourceFilePath,
-  listSourcesWithFiles,
+  listSourcesWhere,
   setCacheState,
+  type SourceSummary,
 } from '@core/corpus';
 import type {Database} from '@core/db';
+import type {FileStore} from '@core/platform';
 
 export async function setCoverCached(
   database: Database,
@@ -24,13 +27,36 @@ export async function setCoverCached(
   );
 }
 
+/** Deletes the Source's file, a partial download and whatever was unpacked. The cover stays. */
+export async function deleteCachedFiles(
+  files: FileStore,
+  source: SourceSummary,
+): Promise<void> {
+  const directory = getSourceDirectory(source.id);
+  const keptPaths = [
+    source.cover && getSourceCoverPath(source),
+    getInputDirectory(source.id),
+  ];
+  for (const name of await files.listDirectory(directory)) {
+    if (!keptPaths.includes(`${directory}/${name}`)) {
+      await files.delete(`${directory}/${name}`);
+    }
+  }
+}
+
 /** Makes `cacheState` match the disk, and resolves with true if the file is there. */
 export async function reconcileFile(
   {database, files}: FileDependencies,
-  source: FileSource,
+  source: SourceSummary,
 ): Promise<boolean> {
-  const size = await files.getSize(getSourceFilePath(source));
-  const isPresent = size === source.file.size;
+  const file = getLocalFile(source);
+  const isPresent =
+    file !== null &&
+    (await files.getSize(getSourceFilePath(source))) === file.size;
+  // A conversion on the server has replaced the file that this device has.
+  if (!isPresent && source.cacheState === 'cached' && source.isFileUploaded) {
+    await deleteCachedFiles(files, source);
+  }
   if (isPresent !== (source.cacheState === 'cached')) {
     await setCacheState(database, source.id, isPresent ? 'cached' : 'none');
   }
@@ -42,7 +68,10 @@ export async function reconcileFiles(
   dependencies: FileDependencies,
 ): Promise<void> {
   const {database, files} = dependencies;
-  for (const source of await listSourcesWithFiles(database, 'TRUE')) {
+  for (const source of await listSourcesWhere(
+    database,
+    'coalesce(file, cover) IS NOT NULL',
+  )) {
     await reconcileFile(dependencies, source);
     const isCoverPresent =
       source.cover !== null &&

@@ -1,10 +1,10 @@
 import {ApiError} from '@core/api';
-import type {FileSource} from '@core/corpus';
+import type {SourceSummary} from '@core/corpus';
 import {type Database, updateRecord} from '@core/db';
 
 import type {TransferDependencies} from './types';
 
-type UploadFlags = Pick<FileSource, 'isFileUploaded' | 'isCoverUploaded'>;
+type UploadFlags = Pick<SourceSummary, 'isFileUploaded' | 'isCoverUploaded'>;
 
 /** Stores what the next sync would pull. The server owns the flags, so no change is logged. */
 export function storeUploadFlags(
@@ -23,7 +23,7 @@ export function storeUploadFlags(
  */
 export async function fetchRemoteStatus(
   {api, database}: TransferDependencies,
-  source: FileSource,
+  source: SourceSummary,
   signal: AbortSignal,
 ): Promise<(UploadFlags & {remainingBytes: number}) | null> {
   try {

@@ -1,34 +1,35 @@
 import type {StoreApi} from 'zustand/vanilla';
 
-import type {ApiClient} from '@core/api';
 import {
-  type FileSource,
   getSource,
-  hasFile,
-  listSourcesWithFiles,
+  listSourcesWhere,
   setCacheState,
+  type SourceSummary,
 } from '@core/corpus';
 import {isParsedOnServer} from '@core/formats';
-import type {Connectivity} from '@core/platform';
 import {createTaskLoop} from '@core/sync';
 
-import {
-  type ActiveTransfers,
-  createActiveTransfers,
-  type TransferProgress,
-} from './activeTransfers';
+import {createActiveTransfers, type TransferProgress} from './activeTransfers';
+import {createConversionTask} from './conversions';
 import {createCoverTask} from './covers';
-import {downloadSourceFile} from './downloads';
-import {reconcileFile, reconcileFiles} from './reconcile';
+import {createDataPolicy, type DataPolicy} from './dataPolicy';
+import {createDownloader} from './downloader';
+import {deleteCachedFiles, reconcileFiles} from './reconcile';
 import {subscribeToReconnection} from './reconnection';
-import type {TransferDependencies} from './types';
+import type {SourceFilesOptions, TransferDependencies} from './types';
 import {clearUploadErrors, createUploadTask} from './uploads';
 
 /** An account's transfers. The Sources' rows are their queue, so they survive a restart. */
 export interface SourceFiles {
   progressStore: StoreApi<TransferProgress>;
+  dataPolicyStore: StoreApi<DataPolicy>;
   /** Downloads the file unless it is on the disk. The outcome is in `cacheState`. */
+  downloadFile(sourceId: string): Promise<void>;
+  /** Like `downloadFile`, but leaves a Source that can stream from its link alone. */
   ensureFile(sourceId: string): Promise<void>;
+  /** Frees the space of the file, even if it is the only copy. */
+  removeFile(sourceId: string): Promise<void>;
+  allowMobileData(sourceId: string): void;
   cancelTransfer(sourceId: string): Promise<void>;
   retryUpload(sourceId: string): Promise<void>;
   /** Resolves after one attempt at each waiting upload and cover. It never rejects. */
@@ -36,41 +37,32 @@ export interface SourceFiles {
   close(): Promise<void>;
 }
 
-interface SourceFilesOptions extends Omit<TransferDependencies, 'api'> {
-  /** Null for a guest, whose files stay on the phone. */
-  api: ApiClient | null;
-  connectivity: Connectivity;
-  onError(error: unknown): void;
-}
-
-/** Separate loops, so that a long upload delays neither covers nor a file that extraction needs. */
-function createLoops(
-  dependencies: TransferDependencies,
-  transfers: ActiveTransfers,
-) {
-  return [
-    createCoverTask(dependencies),
-    createUploadTask(dependencies, transfers, isParsedOnServer),
-    createUploadTask(
-      dependencies,
-      transfers,
-      source => !isParsedOnServer(source),
-    ),
-  ].map(task => createTaskLoop(task));
-}
-
 export function createSourceFiles(options: SourceFilesOptions): SourceFiles {
-  const {api, database, connectivity, onError} = options;
+  const {api, database, files, connectivity, settings, onError} = options;
   const transfers = createActiveTransfers();
-  const loops = api ? createLoops({...options, api}, transfers) : [];
-  let isClosed = false;
+  const downloader = createDownloader(options, transfers);
+  const dataPolicy = createDataPolicy(connectivity, settings);
+  const {isAllowed} = dataPolicy;
+  const loops = api ? createLoops({...options, api}) : [];
 
-  async function downloadFile(source: FileSource): Promise<void> {
-    if (api && !isClosed) {
-      await transfers.runTransfer(source, controls =>
-        downloadSourceFile({...options, api}, source, controls),
-      );
-    }
+  /** Separate loops, so that a long upload delays neither covers nor a file that extraction needs. */
+  function createLoops(dependencies: TransferDependencies) {
+    return [
+      createCoverTask(dependencies),
+      createUploadTask(
+        dependencies,
+        transfers,
+        source => isAllowed(source) && isParsedOnServer(source),
+      ),
+      createUploadTask(
+        dependencies,
+        transfers,
+        source => isAllowed(source) && !isParsedOnServer(source),
+      ),
+      createConversionTask(dependencies, sourceId =>
+        downloader.downloadIfAbsent(sourceId, isAllowed),
+      ),
+    ].map(task => createTaskLoop(task));
   }
 
   async function resumeUploads(): Promise<void> {
@@ -81,23 +73,35 @@ export function createSourceFiles(options: SourceFilesOptions): SourceFiles {
   async function resumeTransfers(): Promise<void> {
     await reconcileFiles(options);
     await clearUploadErrors(database);
-    const interrupted = await listSourcesWithFiles(
+    const interrupted = await listSourcesWhere(
       database,
       "cache_state = 'downloading'",
     );
-    interrupted.forEach(source => downloadFile(source).catch(onError));
+    interrupted.forEach(source =>
+      downloader.downloadSource(source).catch(onError),
+    );
     for (const loop of loops) {
       loop.start();
       loop.resume();
     }
   }
 
-  async function abortDeletedTransfers(): Promise<void> {
+  /** `filter` receives null for a deleted Source. */
+  async function abortTransfers(
+    filter: (source: SourceSummary | null) => boolean,
+  ): Promise<void> {
     for (const sourceId of transfers.listSourceIds()) {
-      if (!(await getSource(database, sourceId))) {
+      if (filter(await getSource(database, sourceId))) {
         await transfers.abortTransfer(sourceId);
       }
     }
+  }
+
+  async function applyDataPolicy(): Promise<void> {
+    await abortTransfers(
+      source => source?.cacheState === 'cached' && !isAllowed(source),
+    );
+    loops.forEach(loop => loop.resume());
   }
 
   const resumption = resumeTransfers().catch(onError);
@@ -108,23 +112,31 @@ export function createSourceFiles(options: SourceFilesOptions): SourceFiles {
         loops.forEach(loop => loop.scheduleRun(0));
       }
       if (changedTables.has('sources')) {
-        abortDeletedTransfers().catch(onError);
+        abortTransfers(source => source === null).catch(onError);
       }
     }),
     subscribeToReconnection(connectivity, () => resumeUploads().catch(onError)),
+    dataPolicy.store.subscribe(() => applyDataPolicy().catch(onError)),
+    dataPolicy.close,
   ];
 
   return {
     progressStore: transfers.progressStore,
-    async ensureFile(sourceId) {
+    dataPolicyStore: dataPolicy.store,
+    allowMobileData: dataPolicy.allowSource,
+    downloadFile: sourceId =>
+      downloader.downloadIfAbsent(
+        sourceId,
+        source => source.isFileUploaded || source.mediaLink !== null,
+      ),
+    ensureFile: sourceId =>
+      downloader.downloadIfAbsent(sourceId, source => source.isFileUploaded),
+    async removeFile(sourceId) {
       const source = await getSource(database, sourceId);
-      if (
-        source &&
-        hasFile(source) &&
-        !(await reconcileFile(options, source)) &&
-        source.isFileUploaded
-      ) {
-        await downloadFile(source);
+      if (source) {
+        await setCacheState(database, sourceId, 'none');
+        await transfers.abortTransfer(sourceId);
+        await deleteCachedFiles(files, source);
       }
     },
     async cancelTransfer(sourceId) {
@@ -146,7 +158,7 @@ export function createSourceFiles(options: SourceFilesOptions): SourceFiles {
       await Promise.all(loops.map(loop => loop.runNow()));
     },
     async close() {
-      isClosed = true;
+      downloader.close();
       subscriptions.forEach(unsubscribe => unsubscribe());
       await Promise.all([
         resumption,

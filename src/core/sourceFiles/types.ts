@@ -1,5 +1,7 @@
 import type {ApiClient} from '@core/api';
 import type {FileDependencies} from '@core/corpus';
+import type {LinkPlatform} from '@core/links';
+import type {Settings} from '@core/settings';
 
 export interface TransferDependencies extends FileDependencies {
   api: ApiClient;
@@ -9,5 +11,13 @@ export interface TransferDependencies extends FileDependencies {
 
 export interface TransferControls {
   signal: AbortSignal;
-  onProgress(transferredBytes: number): void;
+  onProgress(transferredBytes: number, totalBytes: number | null): void;
+}
+
+export interface SourceFilesOptions
+  extends Omit<TransferDependencies, 'api'>, LinkPlatform {
+  /** Null for a guest, whose files stay on the phone. */
+  api: ApiClient | null;
+  settings: Settings;
+  onError(error: unknown): void;
 }

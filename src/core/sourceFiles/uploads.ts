@@ -107,7 +107,7 @@ export function createUploadTask(
     while (true) {
       const sources = await listSourcesWithFiles(
         database,
-        "cache_state = 'cached' AND transfer_error IS NULL AND NOT is_file_uploaded AND NOT is_refused",
+        "cache_state = 'cached' AND transfer_error IS NULL AND NOT is_file_uploaded AND NOT is_refused AND media_link IS NULL",
       );
       const source = sources
         .filter(filter)

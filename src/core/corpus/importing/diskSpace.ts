@@ -4,17 +4,20 @@ import type {FileStore} from '@core/platform';
 /** Stays free for the database. */
 const RESERVED_BYTES = 10 * 1024 * 1024;
 
-export async function assertFreeSpace(
-  files: FileStore,
-  requiredBytes: number,
-): Promise<void> {
-  const freeBytes = await files.getFreeBytes();
+export function assertCapacity(freeBytes: number, requiredBytes: number): void {
   if (freeBytes < requiredBytes + RESERVED_BYTES) {
     throw new ImportError(
       'diskFull',
       `The disk has ${freeBytes} free bytes, and ${requiredBytes + RESERVED_BYTES} are required.`,
     );
   }
+}
+
+export async function assertFreeSpace(
+  files: FileStore,
+  requiredBytes: number,
+): Promise<void> {
+  assertCapacity(await files.getFreeBytes(), requiredBytes);
 }
 
 /**

@@ -5,7 +5,14 @@ export type CacheState = 'none' | 'downloading' | 'cached' | 'failed';
 
 /** Why the download of a `failed` file, or the upload of a `cached` one, stopped. */
 export type TransferError =
-  'network' | 'server' | 'corrupt' | 'diskFull' | 'storageLimit' | 'cancelled';
+  | 'network'
+  | 'server'
+  | 'corrupt'
+  | 'diskFull'
+  | 'fileTooLarge'
+  | 'linkExpired'
+  | 'storageLimit'
+  | 'cancelled';
 
 export async function setCacheState(
   database: Database,

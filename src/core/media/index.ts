@@ -1,0 +1,2 @@
+export {importMediaLink} from './importMediaLink';
+export {importVideoLink} from './importVideoLink';
