@@ -105,7 +105,7 @@ test('import as a guest', async ({page, email, t, captureScreenshot}) => {
   await expect(page.getByRole('alert')).toBeVisible();
   await captureScreenshot('import-file-error');
 
-  await page.getByText(t('import:formats.paste.title')).tap();
+  await page.getByText(t('import:formats.paste.description')).tap();
   await captureScreenshot('import-paste-empty');
   await page.getByTestId('text-input').fill('这里只有中文。');
   await page.getByTestId('submit-text-button').tap();

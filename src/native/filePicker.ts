@@ -15,7 +15,8 @@ import {parseFileUrl, splitPath} from './paths';
 
 /** `fallbackName` is for an Android provider that reports no name. */
 const FILE_KINDS: Record<FileKind, {type: string[]; fallbackName: string}> = {
-  text: {type: [types.plainText], fallbackName: 'Text.txt'},
+  // A subtitle file is a text too, and neither platform labels it as one.
+  text: {type: [types.allFiles], fallbackName: 'Text.txt'},
   // Android providers label an EPUB as a ZIP, as binary data or as nothing.
   epub: {type: [types.allFiles], fallbackName: 'Book.epub'},
   // iOS has no type for Matroska or for the subtitles that are picked with a video.

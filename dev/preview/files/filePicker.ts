@@ -3,7 +3,7 @@ import type {FileKind, FilePicker, PickedFile} from '@core/platform';
 import {writeFile} from './opfs';
 
 const ACCEPTED_TYPES: Record<FileKind, string> = {
-  text: '.txt,text/plain',
+  text: '.txt,text/plain,.srt,.vtt,.ass,.ssa,.lrc',
   epub: '.epub,application/epub+zip',
   media: 'video/*,audio/*,.mkv,.srt,.vtt,.ass,.ssa,.lrc',
   pdf: '.pdf,application/pdf',

@@ -1,7 +1,12 @@
 import {createNativeStackNavigator} from '@react-navigation/native-stack';
 
 import {SignInScreen, VerifyCodeScreen} from '@features/auth';
-import {ImportScreen, PasteTextScreen} from '@features/import';
+import {
+  ChooseMediaScreen,
+  ImportScreen,
+  PasteTextScreen,
+  VideoLinkScreen,
+} from '@features/import';
 import {EditPhraseScreen, WordDetailScreen} from '@features/phrases';
 import {
   EditSentenceScreen,
@@ -15,7 +20,7 @@ import {
   SearchScreen,
 } from '@features/reader';
 import {ReviewSessionScreen} from '@features/review';
-import {SettingsScreen} from '@features/settings';
+import {SettingsScreen, StorageScreen} from '@features/settings';
 import type {StackRoutes} from '@core/navigation';
 
 import {TabNavigator} from './TabNavigator';
@@ -34,6 +39,8 @@ export function RootNavigator({hasAccount}: {hasAccount: boolean}) {
           <Stack.Screen name="Tabs" component={TabNavigator} />
           <Stack.Screen name="Import" component={ImportScreen} />
           <Stack.Screen name="PasteText" component={PasteTextScreen} />
+          <Stack.Screen name="VideoLink" component={VideoLinkScreen} />
+          <Stack.Screen name="ChooseMedia" component={ChooseMediaScreen} />
           <Stack.Screen name="Reader" component={ReaderScreen} />
           <Stack.Screen name="ReaderContents" component={ContentsScreen} />
           <Stack.Screen name="ReaderSearch" component={SearchScreen} />
@@ -45,6 +52,7 @@ export function RootNavigator({hasAccount}: {hasAccount: boolean}) {
           <Stack.Screen name="EditPhrase" component={EditPhraseScreen} />
           <Stack.Screen name="ReviewSession" component={ReviewSessionScreen} />
           <Stack.Screen name="Settings" component={SettingsScreen} />
+          <Stack.Screen name="Storage" component={StorageScreen} />
         </>
       )}
       <Stack.Screen name="SignIn" component={SignInScreen} />

@@ -1,2 +1,4 @@
+export {type FileRefusal, importFileGroup} from './importFileGroup';
 export {importMediaLink} from './importMediaLink';
 export {importVideoLink} from './importVideoLink';
+export {pairFiles} from './pairFiles';

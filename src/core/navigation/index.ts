@@ -22,6 +22,8 @@ export type StackRoutes = {
   VerifyCode: {email: string; resendAt: number};
   Import: {folderId: string | null};
   PasteText: {folderId: string | null};
+  VideoLink: {folderId: string | null};
+  ChooseMedia: undefined;
   Reader: {
     sourceId: string;
     /** Highlights that Sentence and leaves the reading position alone. */
@@ -50,6 +52,7 @@ export type StackRoutes = {
   EditPhrase: {phraseId: string};
   ReviewSession: undefined;
   Settings: undefined;
+  Storage: undefined;
 };
 
 export type ScreenProps<Name extends keyof StackRoutes> =

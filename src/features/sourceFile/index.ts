@@ -1,4 +1,6 @@
+export {ConversionMark} from './components/ConversionMark';
 export {FileMark} from './components/FileMark';
+export {RemoveFileDialog} from './components/RemoveFileDialog';
 export {SourceCover} from './components/SourceCover';
 export {SourceFileGate} from './components/SourceFileGate';
 export {formatFileSize} from './logic/formatFileSize';

@@ -1,25 +1,17 @@
 import {countWords, truncateText} from '@phrasetrail/text';
-import {useMutation} from '@tanstack/react-query';
-import ClipboardPaste from 'lucide-react-native/icons/clipboard-paste';
 import Eraser from 'lucide-react-native/icons/eraser';
 import {useDeferredValue, useMemo} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Keyboard, View} from 'react-native';
+import {View} from 'react-native';
 
 import {Button, Input, Text} from '@ui/components';
-import {showSnackbar} from '@ui/overlays';
 import {useTheme} from '@ui/theme';
-import {useServices} from '@core/services';
+
+import {PasteButton, showMessage} from './PasteButton';
 
 /** A native text field lays out all of its text on each change, so a book would freeze it. */
 const MAX_EDITABLE_LENGTH = 30_000;
 const PREVIEW_LENGTH = 2000;
-
-/** Dismisses the keyboard first, because it would cover the snackbar. */
-const showMessage: typeof showSnackbar = snackbar => {
-  Keyboard.dismiss();
-  showSnackbar(snackbar);
-};
 
 interface Props {
   text: string;
@@ -30,18 +22,9 @@ interface Props {
 export function PastedTextField({text, errorMessage, onChange}: Props) {
   const {tw} = useTheme();
   const {t} = useTranslation(['import', 'common']);
-  const {clipboard} = useServices().platform;
   const deferredText = useDeferredValue(text);
   const wordCount = useMemo(() => countWords(deferredText), [deferredText]);
   const isEditable = text.length <= MAX_EDITABLE_LENGTH;
-  const pasteText = useMutation({
-    mutationFn: () => clipboard.getText(),
-    meta: {isErrorHandled: true},
-    onSettled: clipboardText =>
-      clipboardText
-        ? onChange(clipboardText)
-        : showMessage({message: t('paste.clipboardEmpty')}),
-  });
 
   function clearText() {
     onChange('');
@@ -73,13 +56,7 @@ export function PastedTextField({text, errorMessage, onChange}: Props) {
           {t('paste.wordCount', {count: wordCount})}
         </Text>
         {text === '' ? (
-          <Button
-            variant="text"
-            icon={ClipboardPaste}
-            label={t('paste.fromClipboard')}
-            style={tw`shrink`}
-            onPress={() => pasteText.mutate()}
-          />
+          <PasteButton onPaste={onChange} />
         ) : (
           <Button
             variant="text"

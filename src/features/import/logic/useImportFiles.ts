@@ -4,9 +4,12 @@ import {useTranslation} from 'react-i18next';
 
 import {getImportErrorMessage} from '@features/sourceFile';
 import {throwIfAborted} from '@core/async';
+import {ImportError} from '@core/formats';
+import {type FileRefusal, importFileGroup, pairFiles} from '@core/media';
 import type {FileKind, PickedFile} from '@core/platform';
-import {useAccount, useServices} from '@core/services';
+import {useAccount, useServices, useSessionState} from '@core/services';
 
+import {useConversionOffer} from './useConversionOffer';
 import {type ImportOptions, useImportSource} from './useImportSource';
 
 export interface CurrentFile {
@@ -23,8 +26,10 @@ interface FileFailure {
 /** Picks files and imports them in order. The screen stays open if any of them is refused. */
 export function useImportFiles(folderId: string | null) {
   const {t} = useTranslation('import');
-  const {importer} = useAccount();
-  const {filePicker} = useServices().platform;
+  const {database, importer} = useAccount();
+  const isSignedIn = useSessionState().status === 'signedIn';
+  const {offer, offerConversion} = useConversionOffer();
+  const {filePicker, files} = useServices().platform;
   const {startTask, resetImport, isImporting} = useImportSource(folderId);
   const [currentFile, setCurrentFile] = useState<CurrentFile | null>(null);
   const [failures, setFailures] = useState<FileFailure[]>([]);
@@ -34,27 +39,60 @@ export function useImportFiles(folderId: string | null) {
     meta: {isErrorHandled: true},
   });
 
-  async function importFiles(files: PickedFile[], options: ImportOptions) {
-    let failureCount = 0;
-    for (const [index, input] of files.entries()) {
-      const fileName = input.name;
+  function addFailure({fileName, error}: FileRefusal) {
+    const needsSignIn =
+      !isSignedIn &&
+      error instanceof ImportError &&
+      error.code === 'conversionRequired';
+    const message = needsSignIn
+      ? t('conversion.signInRequired')
+      : getImportErrorMessage(t, error);
+    setFailures(others => [...others, {fileName, message}]);
+  }
+
+  async function importFiles(
+    pickedFiles: PickedFile[],
+    options: ImportOptions,
+  ) {
+    const {groups, unpairedSubtitles} = pairFiles(pickedFiles);
+    const message = t('errors.unpairedSubtitles');
+    setFailures(unpairedSubtitles.map(({name}) => ({fileName: name, message})));
+    let failureCount = unpairedSubtitles.length;
+    // One answer applies to every Matroska file of the selection.
+    let conversionAnswer: Promise<boolean> | undefined;
+
+    for (const [index, group] of groups.entries()) {
+      const fileName = group.file.name;
       setCurrentFile({
         fileName,
         fileNumber: index + 1,
-        fileCount: files.length,
+        fileCount: groups.length,
       });
+      let refusals: FileRefusal[];
       try {
-        await importer.importSource({input, ...options});
+        refusals = await importFileGroup({database, files, importer}, group, {
+          ...options,
+          async confirmConversion({isRequired}) {
+            throwIfAborted(options.signal);
+            if (!isSignedIn) {
+              return false;
+            }
+            conversionAnswer ??= offerConversion({fileName, isRequired});
+            return conversionAnswer;
+          },
+        });
         setImportedCount(count => count + 1);
       } catch (error) {
-        throwIfAborted(options.signal);
-        const message = getImportErrorMessage(t, error);
-        setFailures(others => [...others, {fileName, message}]);
-        failureCount += 1;
+        refusals = [{fileName, error}];
       }
+      throwIfAborted(options.signal);
+      refusals.forEach(addFailure);
+      failureCount += refusals.length;
     }
     if (failureCount > 0) {
-      throw new Error(`${failureCount} of ${files.length} files were refused`);
+      throw new Error(
+        `${failureCount} of ${pickedFiles.length} files were refused`,
+      );
     }
   }
 
@@ -80,6 +118,7 @@ export function useImportFiles(folderId: string | null) {
     resetFiles,
     isBusy: picker.isPending || isImporting,
     currentFile: isImporting ? currentFile : null,
+    conversionOffer: offer,
     failures,
     importedCount,
   };

@@ -1,8 +1,12 @@
+import Captions from 'lucide-react-native/icons/captions';
 import Check from 'lucide-react-native/icons/check';
+import TextAlignStart from 'lucide-react-native/icons/text-align-start';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 
 import {
+  ListGroup,
+  ListRow,
   Notice,
   Screen,
   ScreenScrollView,
@@ -12,9 +16,9 @@ import {
 import {useTheme} from '@ui/theme';
 import type {ScreenProps} from '@core/navigation';
 
+import {ConversionDialog} from '../components/ConversionDialog';
 import {FileError, FileProgress} from '../components/FileStatus';
 import {FormatTile} from '../components/FormatTile';
-import {ImportSteps} from '../components/ImportSteps';
 import {IMPORT_FORMATS, type ImportFormat} from '../logic/importFormats';
 import {useImportFiles} from '../logic/useImportFiles';
 
@@ -22,11 +26,18 @@ export function ImportScreen({navigation, route}: ScreenProps<'Import'>) {
   const {folderId} = route.params;
   const {tw} = useTheme();
   const {t} = useTranslation('import');
-  const {pickFiles, resetFiles, isBusy, currentFile, failures, importedCount} =
-    useImportFiles(folderId);
+  const {
+    pickFiles,
+    resetFiles,
+    isBusy,
+    currentFile,
+    conversionOffer,
+    failures,
+    importedCount,
+  } = useImportFiles(folderId);
   const hasStatus = currentFile !== null || failures.length > 0;
 
-  function openFormat({target}: ImportFormat) {
+  function openTarget(target: ImportFormat['target']) {
     resetFiles();
     if ('screen' in target) {
       navigation.navigate(target.screen, {folderId});
@@ -57,15 +68,43 @@ export function ImportScreen({navigation, route}: ScreenProps<'Import'>) {
               key={format.name}
               format={format}
               isDisabled={isBusy}
-              onPress={() => openFormat(format)}
+              onPress={() => openTarget(format.target)}
             />
           ))}
         </View>
-        <ImportSteps />
+        {!isBusy && (
+          <View style={tw`gap-2`}>
+            <Text
+              role="heading"
+              variant="captionStrong"
+              color="text-muted"
+              style={tw`px-1`}
+            >
+              {t('more')}
+            </Text>
+            <ListGroup>
+              <ListRow
+                role="button"
+                icon={Captions}
+                label={t('formats.subtitles.title')}
+                value={t('formats.subtitles.description')}
+                onPress={() => navigation.navigate('ChooseMedia')}
+              />
+              <ListRow
+                role="button"
+                icon={TextAlignStart}
+                label={t('formats.textFile.title')}
+                value={t('formats.textFile.description')}
+                onPress={() => openTarget({fileKind: 'text'})}
+              />
+            </ListGroup>
+          </View>
+        )}
         <Text variant="caption" color="text-muted" style={tw`text-center`}>
           {t('offlineHint')}
         </Text>
       </ScreenScrollView>
+      {conversionOffer && <ConversionDialog {...conversionOffer} />}
     </Screen>
   );
 }

@@ -54,7 +54,7 @@ export function PasteTextScreen({route}: ScreenProps<'PasteText'>) {
 
   return (
     <Screen testID="paste-text-screen">
-      <StackHeader title={t('formats.paste.title')}>
+      <StackHeader title={t('paste.title')}>
         {isImporting && (
           <Button
             variant="text"

@@ -1,13 +1,19 @@
-import BookOpen from 'lucide-react-native/icons/book-open';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import Svg, {Path} from 'react-native-svg';
 
 import {SourceCover} from '@features/sourceFile';
-import {Icon, PressableCard, ProgressBar, Text} from '@ui/components';
+import {
+  Icon,
+  PressableCard,
+  ProgressBar,
+  SOURCE_TYPE_ICONS,
+  Text,
+} from '@ui/components';
 import {useTheme} from '@ui/theme';
 import type {ContinueReading} from '@core/corpus';
 
+import {getActivity} from '../logic/activity';
 import {useSourceNavigation} from '../logic/sourceActions';
 import {useLengthLabel} from '../logic/useLengthLabel';
 
@@ -48,7 +54,7 @@ export function ContinueCard({
       <View style={tw`flex-row items-start gap-5`}>
         <View style={tw`flex-1`}>
           <Text variant="captionStrong" color="on-brand-muted">
-            {t('continue.title')}
+            {t(`activity.${getActivity(source.type)}.continue`)}
           </Text>
           <Text variant="heading" color="on-brand" numberOfLines={2}>
             {source.title}
@@ -71,7 +77,13 @@ export function ContinueCard({
           <SourceCover
             source={source}
             width={64}
-            fallback={<Icon icon={BookOpen} size={32} color="on-accent" />}
+            fallback={
+              <Icon
+                icon={SOURCE_TYPE_ICONS[source.type]}
+                size={32}
+                color="on-accent"
+              />
+            }
           />
         </View>
       </View>

@@ -1,12 +1,7 @@
-import CloudDownload from 'lucide-react-native/icons/cloud-download';
-import FolderInput from 'lucide-react-native/icons/folder-input';
-import Pencil from 'lucide-react-native/icons/pencil';
-import Quote from 'lucide-react-native/icons/quote';
-import Trash from 'lucide-react-native/icons/trash';
 import {useTranslation} from 'react-i18next';
 
-import {useTransferActions} from '@features/sourceFile';
-import {MenuSheet, showSnackbar} from '@ui/overlays';
+import {RemoveFileDialog} from '@features/sourceFile';
+import {showSnackbar} from '@ui/overlays';
 import {
   createFolder,
   deleteSource,
@@ -17,13 +12,13 @@ import {
 } from '@core/corpus';
 import {useAccount, useServices} from '@core/services';
 
-import {useSourceNavigation} from '../logic/sourceActions';
 import {DeleteDialog} from './DeleteDialog';
 import {MoveSheet} from './MoveSheet';
 import {NameDialog} from './NameDialog';
+import {type SourceAction, SourceMenu} from './SourceMenu';
 
 export interface SourceOverlayState {
-  kind: 'menu' | 'rename' | 'move' | 'moveToNewFolder' | 'delete';
+  kind: SourceAction | 'menu' | 'moveToNewFolder';
   source: SourceSummary;
 }
 
@@ -34,12 +29,9 @@ interface Props extends SourceOverlayState {
 
 /** A Source's menu, or the sheet or dialog of one of its actions. */
 export function SourceOverlay({kind, source, folders, onChange}: Props) {
-  const {t} = useTranslation(['library', 'common']);
+  const {t} = useTranslation('library');
   const {database} = useAccount();
   const {files} = useServices().platform;
-  const {openPhrases} = useSourceNavigation(source);
-  const {downloadFile} = useTransferActions(source.id);
-  const isDownloadable = source.isFileUploaded && source.cacheState === 'none';
   const closeOverlay = () => onChange(null);
 
   async function moveToNewFolder(name: string) {
@@ -51,39 +43,14 @@ export function SourceOverlay({kind, source, folders, onChange}: Props) {
   switch (kind) {
     case 'menu':
       return (
-        <MenuSheet
-          title={source.title}
-          items={[
-            ...(isDownloadable
-              ? [
-                  {
-                    label: t('source.download'),
-                    icon: CloudDownload,
-                    onPress: downloadFile,
-                  },
-                ]
-              : []),
-            {label: t('source.viewPhrases'), icon: Quote, onPress: openPhrases},
-            {
-              label: t('source.rename'),
-              icon: Pencil,
-              onPress: () => onChange({kind: 'rename', source}),
-            },
-            {
-              label: t('source.move'),
-              icon: FolderInput,
-              onPress: () => onChange({kind: 'move', source}),
-            },
-            {
-              label: t('common:delete'),
-              icon: Trash,
-              isDestructive: true,
-              onPress: () => onChange({kind: 'delete', source}),
-            },
-          ]}
+        <SourceMenu
+          source={source}
+          onSelect={action => onChange({kind: action, source})}
           onClose={closeOverlay}
         />
       );
+    case 'removeFile':
+      return <RemoveFileDialog source={source} onClose={closeOverlay} />;
     case 'rename':
       return (
         <NameDialog

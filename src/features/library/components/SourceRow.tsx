@@ -9,6 +9,7 @@ import {useTheme} from '@ui/theme';
 import type {SourceSummary} from '@core/corpus';
 import type {ConnectionState} from '@core/services';
 
+import {getActivity} from '../logic/activity';
 import {useSourceNavigation} from '../logic/sourceActions';
 import {useLengthLabel} from '../logic/useLengthLabel';
 import {SourceStatus} from './SourceStatus';
@@ -17,11 +18,13 @@ function SourceDetails({source}: {source: SourceSummary}) {
   const {t} = useTranslation(['library', 'common']);
   const lengthLabel = useLengthLabel(source);
   const percent = Math.round(source.progress * 100);
+  const isAudioFile = source.type === 'podcast' && !source.mediaLink;
+  const progressKey = source.progress === 1 ? 'finished' : 'percent';
   const details = [
-    t(`common:sourceType.${source.type}`),
+    isAudioFile ? t('source.audio') : t(`common:sourceType.${source.type}`),
     lengthLabel,
     percent > 0 &&
-      t(source.progress === 1 ? 'source.finished' : 'source.percentRead', {
+      t(`activity.${getActivity(source.type)}.${progressKey}`, {
         percent,
       }),
   ];

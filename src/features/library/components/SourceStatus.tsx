@@ -5,12 +5,12 @@ import {useTranslation} from 'react-i18next';
 import {ActivityIndicator, View} from 'react-native';
 import {useStore} from 'zustand';
 
-import {FileMark} from '@features/sourceFile';
+import {ConversionMark, FileMark} from '@features/sourceFile';
 import {Icon, ProgressBar, Tag, Text, Touchable} from '@ui/components';
 import {useTheme} from '@ui/theme';
-import {hasFile, type SourceSummary} from '@core/corpus';
-import {type ConnectionState, useAccount} from '@core/services';
-import {getFileStatus} from '@core/sourceFiles';
+import {isMediaSource, type SourceSummary} from '@core/corpus';
+import {type ConnectionState, useAccount, useServices} from '@core/services';
+import {getFileStatus, isUnplayable} from '@core/sourceFiles';
 
 import {getDisplayStatus} from '../logic/displayStatus';
 import {useSourceNavigation} from '../logic/sourceActions';
@@ -20,6 +20,9 @@ function PhraseCount({source}: {source: SourceSummary}) {
   const {tw} = useTheme();
   const {t} = useTranslation('library');
   const {openPhrases} = useSourceNavigation(source);
+  if (isMediaSource(source) && source.sentenceCount === 0) {
+    return <Tag label={t('source.noSubtitles')} />;
+  }
   if (source.phraseCount === 0) {
     const isScan = source.type === 'pdf' && source.sentenceCount === 0;
     return <Tag label={t(isScan ? 'source.scan' : 'source.noPhrases')} />;
@@ -54,9 +57,15 @@ export function SourceStatus({source, connection}: Props) {
     progressById => progressById[source.id],
   );
   const status = getDisplayStatus(source, connection, progress !== undefined);
+  const isUsable = !isUnplayable(useServices().platform, source);
+  const hasConversionMark = source.conversion !== null || !isUsable;
   const isFileMarkRedundant =
+    source.type === 'text' ||
+    (!isUsable && source.isFileUploaded) ||
     status === 'storing' ||
-    (status === 'refused' && source.cacheState === 'cached') ||
+    (status === 'refused' &&
+      source.cacheState === 'cached' &&
+      !source.mediaLink) ||
     (status === 'failed' && getFileStatus(source, false) === 'cached');
 
   function renderContent() {
@@ -101,8 +110,8 @@ export function SourceStatus({source, connection}: Props) {
       testID={`source-status-${status}`}
       style={tw`min-h-6 flex-row flex-wrap items-center gap-2`}
     >
-      {renderContent()}
-      {hasFile(source) && !isFileMarkRedundant && <FileMark source={source} />}
+      {hasConversionMark ? <ConversionMark source={source} /> : renderContent()}
+      {!isFileMarkRedundant && <FileMark source={source} />}
     </View>
   );
 }

@@ -7,6 +7,7 @@ import {AccountCard} from '../components/AccountCard';
 import {AppearanceGroup} from '../components/AppearanceGroup';
 import {DictionaryRow} from '../components/DictionaryRow';
 import {SignOutRow} from '../components/SignOutRow';
+import {StorageRow} from '../components/StorageRow';
 import {StudySettingsGroup} from '../components/StudySettingsGroup';
 import {SyncRow} from '../components/SyncRow';
 
@@ -24,6 +25,7 @@ export function SettingsScreen() {
         <ListGroup>
           {isSignedIn && <SyncRow />}
           <DictionaryRow />
+          <StorageRow />
         </ListGroup>
         {isSignedIn && (
           <ListGroup>

@@ -2,47 +2,59 @@ import Check from 'lucide-react-native/icons/check';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Cloud from 'lucide-react-native/icons/cloud';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
+import Globe from 'lucide-react-native/icons/globe';
 import Smartphone from 'lucide-react-native/icons/smartphone';
-import X from 'lucide-react-native/icons/x';
+import Wifi from 'lucide-react-native/icons/wifi';
 import {useTranslation} from 'react-i18next';
-import {View} from 'react-native';
 
-import {ActionTag, ProgressBar, RoundButton, Tag, Text} from '@ui/components';
-import {useTheme} from '@ui/theme';
-import type {FileSource} from '@core/corpus';
+import {ActionTag, Tag} from '@ui/components';
+import type {SourceSummary} from '@core/corpus';
 
 import {formatFileSize} from '../logic/formatFileSize';
 import {
   useFileStatus,
+  useIsWaitingForWifi,
   useTransferActions,
   useTransferProgress,
 } from '../logic/useSourceFile';
+import {ProgressMark} from './ProgressMark';
+
+const NAMED_DOWNLOAD_ERRORS = [
+  'diskFull',
+  'fileTooLarge',
+  'linkExpired',
+] as const;
 
 interface Props {
-  source: FileSource;
+  source: SourceSummary;
 }
 
 function TransferProgress({source, label}: Props & {label: string}) {
-  const {tw} = useTheme();
   const {t} = useTranslation('sourceFile');
   const progress = useTransferProgress(source.id);
   const {cancelTransfer} = useTransferActions(source.id);
   return (
-    <View style={tw`w-full flex-row items-center`}>
-      <View style={tw`flex-1 gap-1`}>
-        <Text variant="caption" color="text-muted">
-          {label} {Math.round(progress * 100)}%
-        </Text>
-        <ProgressBar progress={progress} label={label} />
-      </View>
-      <RoundButton
-        icon={X}
-        iconColor="text-muted"
-        label={t('cancelTransfer')}
-        style={tw`-my-2`}
-        onPress={cancelTransfer}
-      />
-    </View>
+    <ProgressMark
+      label={label}
+      progress={progress}
+      cancelLabel={t('cancelTransfer')}
+      onCancel={cancelTransfer}
+    />
+  );
+}
+
+function WaitingUpload({source}: Props) {
+  const {t} = useTranslation('sourceFile');
+  const {allowMobileData} = useTransferActions(source.id);
+  return useIsWaitingForWifi(source) ? (
+    <ActionTag
+      icon={Wifi}
+      label={t('status.waitingForWifi')}
+      actionLabel={t('useMobileData')}
+      onPress={allowMobileData}
+    />
+  ) : (
+    <Tag icon={Smartphone} label={t('status.uploadWaiting')} />
   );
 }
 
@@ -67,12 +79,14 @@ function StoppedUpload({source}: Props) {
 function StoppedDownload({source}: Props) {
   const {t} = useTranslation(['sourceFile', 'common']);
   const {downloadFile} = useTransferActions(source.id);
-  const isDiskFull = source.transferError === 'diskFull';
+  const cause = NAMED_DOWNLOAD_ERRORS.find(
+    error => error === source.transferError,
+  );
   return (
     <ActionTag
       tone="coral"
       icon={CircleAlert}
-      label={t(isDiskFull ? 'status.diskFull' : 'status.downloadFailed')}
+      label={t(`status.${cause ?? 'downloadFailed'}`)}
       actionLabel={t('common:retry')}
       onPress={downloadFile}
     />
@@ -83,6 +97,7 @@ function StoppedDownload({source}: Props) {
 export function FileMark({source}: Props) {
   const {t} = useTranslation('sourceFile');
   const status = useFileStatus(source);
+  const {downloadFile} = useTransferActions(source.id);
   switch (status) {
     case 'uploading':
     case 'downloading':
@@ -92,12 +107,25 @@ export function FileMark({source}: Props) {
     case 'downloadFailed':
       return <StoppedDownload source={source} />;
     case 'uploadWaiting':
-      return <Tag icon={Smartphone} label={t('status.uploadWaiting')} />;
+      return <WaitingUpload source={source} />;
+    case 'linked':
+      return (
+        <ActionTag
+          icon={Globe}
+          label={t('status.linked')}
+          actionLabel={t('download')}
+          onPress={downloadFile}
+        />
+      );
+    case 'streamOnly':
+      return <Tag icon={Globe} label={t('status.streamOnly')} />;
     case 'remote':
       return (
         <Tag
           icon={Cloud}
-          label={t('status.remote', {size: formatFileSize(source.file.size)})}
+          label={t('status.remote', {
+            size: formatFileSize(source.file?.size ?? 0),
+          })}
         />
       );
     case 'missing':

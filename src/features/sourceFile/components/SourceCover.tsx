@@ -2,10 +2,14 @@ import {type ReactNode, useState} from 'react';
 import {Image} from 'react-native';
 
 import {useTheme} from '@ui/theme';
-import {getSourceCoverPath, type SourceSummary} from '@core/corpus';
+import {
+  getSourceCoverPath,
+  isMediaSource,
+  type SourceSummary,
+} from '@core/corpus';
 import {useServices} from '@core/services';
 
-const HEIGHT_RATIO = 1.45;
+const BOOK_HEIGHT_RATIO = 1.45;
 
 interface Props {
   source: SourceSummary;
@@ -32,7 +36,12 @@ export function SourceCover({source, width, fallback}: Props) {
       resizeMethod="resize"
       style={[
         tw`rounded-sm border border-outline bg-surface-muted`,
-        {width, height: Math.round(width * HEIGHT_RATIO)},
+        {
+          width,
+          height: isMediaSource(source)
+            ? width
+            : Math.round(width * BOOK_HEIGHT_RATIO),
+        },
       ]}
       onError={() => setFailedSourceId(source.id)}
     />

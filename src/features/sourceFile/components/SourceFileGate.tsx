@@ -1,10 +1,13 @@
 import type {PropsWithChildren, ReactNode} from 'react';
 
 import {Screen, ScreenScrollView, StackHeader} from '@ui/components';
-import {hasFile, type SourceSummary} from '@core/corpus';
+import {hasFile, isServedByLink, type SourceSummary} from '@core/corpus';
+import {useServices} from '@core/services';
+import {isUnplayable} from '@core/sourceFiles';
 
 import {useRequiredFile} from '../logic/useSourceFile';
 import {AbsentFile} from './AbsentFile';
+import {UnplayableFile} from './UnplayableFile';
 
 interface Props {
   /** Must come from a query that stays current. */
@@ -13,14 +16,16 @@ interface Props {
   toolbar?: ReactNode;
 }
 
-/** Renders `children` once the Source's file is on the phone, and until then a screen that gets it. */
+/** Renders `children` once the Source's file is on the phone or can stream, and until then a screen that gets it. */
 export function SourceFileGate({
   source,
   toolbar,
   children,
 }: PropsWithChildren<Props>) {
   useRequiredFile(source);
-  if (!hasFile(source) || source.cacheState === 'cached') {
+  const isUsable = !isUnplayable(useServices().platform, source);
+  const isAvailable = source.cacheState === 'cached' || isServedByLink(source);
+  if (!hasFile(source) || (isAvailable && isUsable)) {
     return children;
   }
   return (
@@ -28,7 +33,11 @@ export function SourceFileGate({
       <StackHeader title={source.title} />
       {toolbar}
       <ScreenScrollView>
-        <AbsentFile source={source} />
+        {isUsable ? (
+          <AbsentFile source={source} />
+        ) : (
+          <UnplayableFile source={source} />
+        )}
       </ScreenScrollView>
     </Screen>
   );

@@ -2,11 +2,18 @@ import {useMutation} from '@tanstack/react-query';
 import {useEffect} from 'react';
 import {useStore} from 'zustand';
 
-import type {SourceSummary} from '@core/corpus';
-import {useAccount, useServices} from '@core/services';
+import {
+  cancelConversion,
+  isMediaSource,
+  requestConversion,
+  type SourceSummary,
+} from '@core/corpus';
+import {useAccount, useServices, useSessionState} from '@core/services';
 import {
   type FileStatus,
   getFileStatus,
+  isUnplayable,
+  isWaitingForWifi,
   subscribeToReconnection,
 } from '@core/sourceFiles';
 
@@ -25,35 +32,50 @@ export function useTransferProgress(sourceId: string): number {
   );
 }
 
+/** A guest's uploads wait for a sign-in instead. */
+export function useIsWaitingForWifi(source: SourceSummary): boolean {
+  const isSignedIn = useSessionState().status === 'signedIn';
+  return useStore(
+    useAccount().sourceFiles.dataPolicyStore,
+    policy => isSignedIn && isWaitingForWifi(policy, source),
+  );
+}
+
 export function useTransferActions(sourceId: string) {
-  const {sourceFiles} = useAccount();
+  const {database, sourceFiles} = useAccount();
   const {mutate} = useMutation({
     mutationFn: (action: (sourceId: string) => Promise<void>) =>
       action(sourceId),
   });
   return {
-    downloadFile: () => mutate(sourceFiles.ensureFile),
+    downloadFile: () => mutate(sourceFiles.downloadFile),
     cancelTransfer: () => mutate(sourceFiles.cancelTransfer),
     retryUpload: () => mutate(sourceFiles.retryUpload),
+    allowMobileData: () => sourceFiles.allowMobileData(sourceId),
+    requestConversion: () => mutate(id => requestConversion(database, id)),
+    cancelConversion: () => mutate(id => cancelConversion(database, id)),
   };
 }
 
-/** Requests the file on mount, when the server receives it, and when the connection returns. */
-export function useRequiredFile({
-  id,
-  file,
-  isFileUploaded,
-  cacheState,
-  transferError,
-}: SourceSummary): void {
+/** Requests the file on mount, when the server receives or converts it, and when the connection returns. */
+export function useRequiredFile(source: SourceSummary): void {
+  const {id, file, mediaLink, isFileUploaded, cacheState, transferError} =
+    source;
   const {sourceFiles, syncEngine} = useAccount();
-  const {connectivity} = useServices().platform;
-  const isUploadPending = file !== null && !isFileUploaded;
+  const {platform} = useServices();
+  const {connectivity} = platform;
+  const isUsable = !isUnplayable(platform, source);
+  const isUploadPending =
+    file !== null && mediaLink === null && !isFileUploaded;
   const {mutate: ensureFile} = useMutation({
     mutationFn: (sourceId: string) => sourceFiles.ensureFile(sourceId),
   });
 
-  useEffect(() => ensureFile(id), [ensureFile, id, isFileUploaded]);
+  useEffect(() => {
+    if (isUsable) {
+      ensureFile(id);
+    }
+  }, [ensureFile, id, isFileUploaded, isUsable, file?.sha256]);
 
   // A sync reveals another device's recent upload, or starts that of a re-imported file.
   useEffect(() => {
@@ -74,7 +96,10 @@ export function useReimport({id, type}: SourceSummary) {
   const {filePicker} = useServices().platform;
   return useMutation({
     async mutationFn() {
-      const file = await filePicker.pickFile(type === 'pdf' ? 'pdf' : 'epub');
+      const documentKind = type === 'pdf' ? 'pdf' : 'epub';
+      const file = await filePicker.pickFile(
+        isMediaSource({type}) ? 'media' : documentKind,
+      );
       if (file) {
         await importer.reimportFile(id, file);
       }
