@@ -57,6 +57,7 @@ export function replaceTranscript(
     await updateSyncedRecord(transaction, 'source', sourceId, {
       status: 'queued',
       errorCode: null,
+      subtitleOffsetMs: 0,
       sentenceCount: newSentences.length,
       wordCount,
       sections,

@@ -44,18 +44,19 @@ function splitInlinePairs(cues: CleanCue[]): CleanCue[] {
   return splitCount > cues.length * MIN_BILINGUAL_RATIO ? splitCues : cues;
 }
 
-function findChineseLines(cue: CleanCue, translationIndex: number): CueLine[] {
+function findChineseLines(
+  cue: CleanCue,
+  translationIndex: number,
+  isEnglishShown: boolean,
+): CueLine[] {
   const hanLines = cue.lines.filter(({text}) => countHanCharacters(text) > 0);
   if (hanLines.length === 0) {
     return findLatinTranslation(cue, translationIndex);
   }
-  const chineseLines = hanLines.filter(
-    ({text}) => detectLanguage(text) === 'chinese',
-  );
   // Beside an English line, "用 Google Maps" is the translation.
-  return hanLines.length > chineseLines.length && hasEnglishLine(cue)
+  return isEnglishShown
     ? hanLines
-    : chineseLines;
+    : hanLines.filter(({text}) => detectLanguage(text) === 'chinese');
 }
 
 /** Returns the index of the Chinese line if most cues are a pair of lines in one order, or else -1. */
@@ -86,9 +87,15 @@ export function separateLanguages(cues: CleanCue[]) {
   const english: CleanCue[] = [];
   const chinese: TimedText[] = [];
   const translationIndex = findTranslationIndex(cues);
-  for (const cue of splitInlinePairs(cues)) {
+  const splitCues = splitInlinePairs(cues);
+  const englishStarts = new Set(
+    splitCues.filter(hasEnglishLine).map(cue => cue.startMs),
+  );
+  for (const cue of splitCues) {
     const {startMs, endMs} = cue;
-    const chineseLines = new Set(findChineseLines(cue, translationIndex));
+    const chineseLines = new Set(
+      findChineseLines(cue, translationIndex, englishStarts.has(startMs)),
+    );
     const lines = cue.lines.filter(line => !chineseLines.has(line));
     chineseLines.forEach(({text}) => chinese.push({startMs, endMs, text}));
     if (lines.length > 0) {

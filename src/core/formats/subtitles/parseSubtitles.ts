@@ -14,7 +14,7 @@ import {assertPlainText} from '../plainText/assertPlainText';
 import {type CleanCue, cleanCue} from './cleanCue';
 import {findGlosses, separateLanguages} from './languages';
 import {removeRepeats} from './repeats';
-import {createSpeechCues} from './speakers';
+import {createSpeechCues, removeChineseLabels} from './speakers';
 import {readCues} from './subtitleFormat';
 
 /** A Chinese track has a few Latin cues, such as "OK" and names. */
@@ -49,7 +49,8 @@ export async function parseSubtitles(
   }
   const cues = removeRepeats(cleanCues.filter(({lines}) => lines.length > 0));
   await yieldIfDue();
-  const {english, chinese} = separateLanguages(cues);
+  const {english, chinese: labeledChinese} = separateLanguages(cues);
+  const chinese = removeChineseLabels(labeledChinese);
   if (english.length < chinese.length * MIN_ENGLISH_CUE_RATIO) {
     throw new ChineseOnlyError(chinese);
   }

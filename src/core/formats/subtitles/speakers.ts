@@ -1,4 +1,4 @@
-import type {SpeechCue} from '@phrasetrail/text';
+import type {SpeechCue, TimedText} from '@phrasetrail/text';
 
 import type {CleanCue} from './cleanCue';
 
@@ -7,6 +7,8 @@ const INLINE_TURN = / (?=>>)|(?<=[.!?…]) (?=- ?[A-Z]|[A-Z]{3,20}: )/;
 const LABEL = /^([A-Z][A-Za-z.'’-]*(?: [A-Z#\d][\w.'’-]*){0,2}):(?: |$)/;
 const SPOKEN_LABEL =
   /^(?:note|remember|question|answer|example|warning|tip|step|rule|number|lesson|chapter|part|unit|first|second|third|one|two|three|finally|listen|look|ok|okay|so|and|but|now)\b/i;
+/** A name, and not a verb that introduces a quotation. */
+const CHINESE_LABEL = /^[\u4E00-\u9FFF]{2,4}(?<![说說是问問道如意住])：(?=\S)/;
 
 function findLabel(text: string): string | undefined {
   const label = LABEL.exec(text)?.[1];
@@ -59,4 +61,17 @@ export function createSpeechCues(cues: CleanCue[]): SpeechCue[] {
     }
   }
   return speech;
+}
+
+/** Removes the labels that start more than one line. */
+export function removeChineseLabels(lines: TimedText[]): TimedText[] {
+  const labels = lines.map(({text}) => CHINESE_LABEL.exec(text)?.[0] ?? '');
+  const counts = new Map<string, number>();
+  labels.forEach(label => counts.set(label, (counts.get(label) ?? 0) + 1));
+  return lines.map((line, index) => {
+    const label = labels[index] ?? '';
+    return label === '' || counts.get(label) === 1
+      ? line
+      : {...line, text: line.text.slice(label.length)};
+  });
 }

@@ -9,14 +9,18 @@ const EVENT_FORMAT = /^[ \t]*Format:(.*\bText)[ \t]*$/im;
 const DIALOGUE = /^[ \t]*Dialogue:(.*)/gim;
 const WHOLE_TIMESTAMP = new RegExp(`^${TIMESTAMP}$`);
 /** In drawing mode, the text is vector commands. */
-const DRAWING = /\\p[1-9][^{}]*\}[^{]*/g;
-/** Override tags and comments. */
-const BRACED_TEXT = /\{[^{}]*\}/g;
+const DRAWING_TAG = /\\p[1-9]/;
+/** Override tags or a comment, and the text that they apply to. */
+const OVERRIDE_BLOCK = /\{([^{}]*)\}([^{]*)/g;
 const NON_SPEECH_STYLE =
   /^(?:signs?|staff|title|logo|credits?|notes?|declare)(?![a-z])|注释|标题|屏幕字/i;
 
 function removeOverrides(text: string): string {
-  return text.replace(DRAWING, '}').replace(BRACED_TEXT, '');
+  return text.replace(
+    OVERRIDE_BLOCK,
+    (_block, tags: string, content: string) =>
+      DRAWING_TAG.test(tags) ? '' : content,
+  );
 }
 
 /** Reads ASS and SSA, without the events whose style marks them as signs or credits. */

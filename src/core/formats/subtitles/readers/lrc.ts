@@ -1,4 +1,8 @@
-import {detectLanguage, groupSimultaneousCues} from '@phrasetrail/text';
+import {
+  detectLanguage,
+  groupSimultaneousCues,
+  normalizeText,
+} from '@phrasetrail/text';
 import {Lrc} from 'lrc-kit';
 
 import {estimateDurationMs, type RawCue} from './cue';
@@ -43,7 +47,7 @@ export function readLrcCues(content: string): RawCue[] {
   const lines = lyrics
     .map(({timestamp, content: text}) => ({
       startMs: Math.max(Math.round(timestamp * 1000 - offsetMs), 0),
-      text,
+      text: normalizeText(text),
     }))
     .filter(({startMs}) => Number.isSafeInteger(startMs));
   const groups = groupSimultaneousCues([
