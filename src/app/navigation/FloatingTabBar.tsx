@@ -10,6 +10,7 @@ import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import Animated, {useAnimatedStyle, withTiming} from 'react-native-reanimated';
 
+import {MiniPlayer} from '@features/player';
 import {Icon, type IconComponent, Text, Touchable} from '@ui/components';
 import {useTheme} from '@ui/theme';
 import type {TabRoutes} from '@core/navigation';
@@ -42,6 +43,7 @@ export function FloatingTabBar({state, navigation, insets}: BottomTabBarProps) {
       ]}
       onLayout={event => setTabBarHeight?.(event.nativeEvent.layout.height)}
     >
+      <MiniPlayer />
       <View
         style={[
           tw`w-full max-w-110 rounded-full border border-divider bg-surface p-1`,

@@ -10,6 +10,7 @@ import {
 import {EditPhraseScreen, WordDetailScreen} from '@features/phrases';
 import {
   EditSentenceScreen,
+  PlayerScreen,
   ReplaceWordsScreen,
   SubtitlesScreen,
 } from '@features/player';
@@ -48,6 +49,7 @@ export function RootNavigator({hasAccount}: {hasAccount: boolean}) {
           <Stack.Screen name="Subtitles" component={SubtitlesScreen} />
           <Stack.Screen name="ReplaceWords" component={ReplaceWordsScreen} />
           <Stack.Screen name="EditSentence" component={EditSentenceScreen} />
+          <Stack.Screen name="Player" component={PlayerScreen} />
           <Stack.Screen name="WordDetail" component={WordDetailScreen} />
           <Stack.Screen name="EditPhrase" component={EditPhraseScreen} />
           <Stack.Screen name="ReviewSession" component={ReviewSessionScreen} />

@@ -1,3 +1,5 @@
+import type {TimeRange} from '@core/platform';
+
 import {CLIP_PADDING_MS, findIndexAt} from './narration';
 
 export interface Interval {
@@ -8,13 +10,12 @@ export interface Interval {
 /** The Sentences of a transcript, ordered by `startMs`, with the subtitle offset applied. */
 export type Timeline = readonly Interval[];
 
-export function shiftInterval(
-  {startMs, endMs}: Interval,
-  offsetMs: number,
-): Interval {
+export function shiftInterval(interval: Interval, offsetMs: number): Interval;
+export function shiftInterval(range: TimeRange, offsetMs: number): TimeRange;
+export function shiftInterval({startMs, endMs}: TimeRange, offsetMs: number) {
   return {
     startMs: Math.max(startMs + offsetMs, 0),
-    endMs: Math.max(endMs + offsetMs, 0),
+    endMs: endMs === null ? null : Math.max(endMs + offsetMs, 0),
   };
 }
 

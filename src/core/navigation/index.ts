@@ -1,4 +1,4 @@
-import type {Span} from '@phrasetrail/corpus';
+import type {SourceType, Span} from '@phrasetrail/corpus';
 import {
   type NavigatorScreenParams,
   StackActions,
@@ -7,6 +7,7 @@ import {
 import type {NativeStackScreenProps} from '@react-navigation/native-stack';
 import {useCallback} from 'react';
 
+import {isMediaSource} from '@core/corpus';
 import type {PdfOutlineEntry} from '@core/platform';
 
 export type TabRoutes = {
@@ -45,6 +46,8 @@ export type StackRoutes = {
     outline: PdfOutlineEntry[];
     currentPage: number;
   };
+  /** `sentenceId` starts at that Sentence and leaves the stored position alone. */
+  Player: {sourceId: string; sentenceId?: string};
   Subtitles: {sourceId: string};
   ReplaceWords: {sourceId: string};
   EditSentence: {sentenceId: string};
@@ -75,4 +78,16 @@ export function usePushScreen() {
       navigation.dispatch(StackActions.push(name, params)),
     [navigation],
   );
+}
+
+type SourceTarget = Pick<
+  StackRoutes['Reader'],
+  'sourceId' | 'sentenceId' | 'phraseId'
+>;
+
+/** Returns a function that opens a Source, or one of its Sentences, in the Player or the Reader. */
+export function useOpenSource() {
+  const navigation = useNavigation();
+  return (type: SourceType, target: SourceTarget) =>
+    navigation.navigate(isMediaSource({type}) ? 'Player' : 'Reader', target);
 }

@@ -7,3 +7,4 @@ export type {LookupTarget} from './logic/candidates';
 export {selectDefinition, selectMeaning} from './logic/explanations';
 export {usePronounce} from './logic/pronunciation';
 export {useLookupSheetHeight} from './logic/sheetHeight';
+export {useSaveSnippet} from './logic/useSaveSnippet';

@@ -1,1 +1,3 @@
+export {MiniPlayer} from './components/MiniPlayer';
+export {PlayerScreen} from './screens/PlayerScreen';
 export * from './transcriptEditing';

@@ -8,7 +8,7 @@ import {
 } from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
-import {useTheme} from '../theme';
+import {type ColorName, useTheme} from '../theme';
 
 const CONTENT_MARGIN = 16;
 
@@ -26,7 +26,8 @@ export function useBottomPadding(): number {
 export function Screen({
   children,
   testID,
-}: PropsWithChildren<{testID: string}>) {
+  backgroundColor = 'background',
+}: PropsWithChildren<{testID: string; backgroundColor?: ColorName}>) {
   const {tw} = useTheme();
   const {top, left, right, bottom} = useSafeAreaInsets();
   return (
@@ -36,7 +37,7 @@ export function Screen({
       // The keyboard covers the bottom inset, which the content has already padded.
       keyboardVerticalOffset={-bottom}
       style={[
-        tw`flex-1 bg-background`,
+        tw`flex-1 bg-${backgroundColor}`,
         {paddingTop: top, paddingLeft: left, paddingRight: right},
       ]}
     >

@@ -11,6 +11,7 @@ import {
 import type {Queryable} from '@core/db';
 
 import type {Page} from '../page';
+import {isMediaSource} from '../sources/media';
 import {findCardOfPhrase} from '../review/cards';
 import {findSectionIndex} from '../sources/sections';
 
@@ -19,6 +20,8 @@ export interface PhraseOccurrence extends OccurrenceRecord {
   sourceType: SourceType;
   sectionTitle: string | null;
   page: number | null;
+  /** The time in a video or an episode, with the subtitle offset. */
+  timeMs: number | null;
   sentenceIndex: number;
   previousText: string | null;
   text: string;
@@ -37,6 +40,7 @@ export type OccurrenceCursor = [
 interface OccurrenceRow extends SqlRow {
   title: string;
   type: SourceType;
+  time_ms: number | null;
   sections: string;
   page: number | null;
   sentence_index: number;
@@ -73,6 +77,7 @@ function selectOccurrenceRows(
 ): Promise<OccurrenceRow[]> {
   return queryable.selectAll<OccurrenceRow>(
     `SELECT page.*, title, type, sections, text, translation, sentences.page,
+      max(start_ms + subtitle_offset_ms, 0) AS time_ms,
       ${selectAdjacentText(-1)} AS previous_text, ${selectAdjacentText(1)} AS next_text
     FROM (
       SELECT occurrences.*, sentence_index FROM occurrences
@@ -101,6 +106,7 @@ function decodeOccurrence(
     sourceType: row.type,
     sectionTitle: section?.title ?? null,
     page: row.page,
+    timeMs: isMediaSource(row) ? row.time_ms : null,
     sentenceIndex: row.sentence_index,
     previousText: row.previous_text,
     text: row.text,

@@ -3,7 +3,8 @@ import {useMutation} from '@tanstack/react-query';
 import {useTranslation} from 'react-i18next';
 
 import {showSnackbar} from '@ui/overlays';
-import {CorpusError, type SourceSummary} from '@core/corpus';
+import {CorpusError, isMediaSource, type SourceSummary} from '@core/corpus';
+import {useOpenSource} from '@core/navigation';
 import {useAccount} from '@core/services';
 
 export function useSourceNavigation({
@@ -13,11 +14,12 @@ export function useSourceNavigation({
 }: SourceSummary) {
   const {t} = useTranslation('library');
   const navigation = useNavigation();
+  const openSource = useOpenSource();
   return {
-    // A PDF shows its pages without Sentences.
+    // A PDF shows its pages, and media plays, without Sentences.
     openReader: () =>
-      isReadable || type === 'pdf'
-        ? navigation.navigate('Reader', {sourceId})
+      isReadable || type === 'pdf' || isMediaSource({type})
+        ? openSource(type, {sourceId})
         : showSnackbar({message: t('source.notReadable')}),
     openPhrases: () =>
       navigation.navigate('Tabs', {screen: 'Phrases', params: {sourceId}}),

@@ -15,10 +15,13 @@ import {SentenceChunk} from './SentenceChunk';
 
 interface Props extends Pick<LookupTarget, 'text' | 'sentenceId'> {
   highlightedSpans?: readonly Span[];
+  underlinedSpans?: readonly Span[];
   /** The text outside it is muted, such as the sentences around an Occurrence. */
   focusSpan?: Span;
   variant?: TextVariant;
   color?: ColorName;
+  isCentered?: boolean;
+  longPressAction?: {label: string; onPress(): void};
 }
 
 /**
@@ -29,9 +32,12 @@ export function TappableSentence({
   text,
   sentenceId,
   highlightedSpans = [],
+  underlinedSpans = [],
   focusSpan: [focusStart, focusEnd] = [0, text.length],
   variant = 'study',
   color = 'text',
+  isCentered = false,
+  longPressAction,
 }: Props) {
   const {tw} = useTheme();
   const {t} = useTranslation('lookup');
@@ -50,6 +56,7 @@ export function TappableSentence({
   const marks = [
     ...visibleSelection.map((span): Mark => ({kind: 'selection', span})),
     ...highlightedSpans.map((span): Mark => ({kind: 'highlight', span})),
+    ...underlinedSpans.map((span): Mark => ({kind: 'underline', span})),
   ];
   return (
     <>
@@ -58,11 +65,23 @@ export function TappableSentence({
         testID="tappable-sentence"
         aria-label={text}
         accessibilityHint={t('sentenceHint')}
-        accessibilityActions={[{name: 'activate', label: t('wordList')}]}
-        onAccessibilityAction={() => setIsWordListOpen(true)}
+        accessibilityActions={[
+          {name: 'activate', label: t('wordList')},
+          ...(longPressAction
+            ? [{name: 'longpress', label: longPressAction.label}]
+            : []),
+        ]}
+        onAccessibilityAction={({nativeEvent}) =>
+          nativeEvent.actionName === 'longpress'
+            ? longPressAction?.onPress()
+            : setIsWordListOpen(true)
+        }
         onAccessibilityTap={() => setIsWordListOpen(true)}
       >
-        <View aria-hidden style={tw`flex-row flex-wrap`}>
+        <View
+          aria-hidden
+          style={tw.style('flex-row flex-wrap', isCentered && 'justify-center')}
+        >
           {chunks.map(({span, word}) =>
             text[span[0]] === '\n' ? (
               <View key={span[0]} style={tw`h-1 w-full`} />
@@ -78,6 +97,7 @@ export function TappableSentence({
                     : 'text-muted'
                 }
                 onPress={word ? () => openLookup(word) : undefined}
+                onLongPress={longPressAction?.onPress}
               />
             ),
           )}

@@ -12,7 +12,7 @@ export interface TextChunk {
   word: {span: Span; offset: number} | null;
 }
 
-export type MarkKind = 'selection' | 'highlight';
+export type MarkKind = 'selection' | 'highlight' | 'underline';
 
 export interface Mark {
   kind: MarkKind;

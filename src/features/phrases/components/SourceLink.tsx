@@ -5,7 +5,8 @@ import {View} from 'react-native';
 
 import {Icon, SOURCE_TYPE_ICONS, Tag, Text, Touchable} from '@ui/components';
 import {useTheme} from '@ui/theme';
-import {usePushScreen} from '@core/navigation';
+import {formatTimestamp} from '@core/audio';
+import {useOpenSource} from '@core/navigation';
 
 import {truncateEnd} from '../logic/excerpt';
 import type {ContextItem} from '../logic/useContexts';
@@ -29,7 +30,7 @@ function Caption({parts}: {parts: (string | null)[]}) {
 export function SourceLink({context}: {context: ContextItem}) {
   const {tw} = useTheme();
   const {t} = useTranslation(['phrases', 'pdf']);
-  const pushScreen = usePushScreen();
+  const openSource = useOpenSource();
   const rowStyle = tw`min-h-12 flex-row items-center gap-1.5 py-2`;
 
   if ('isSourceDeleted' in context) {
@@ -43,7 +44,7 @@ export function SourceLink({context}: {context: ContextItem}) {
       </View>
     );
   }
-  const {sourceId, sourceType, sentenceId, phraseId, page} = context;
+  const {sourceId, sourceType, sentenceId, phraseId, page, timeMs} = context;
   const location = page === null ? context.sectionTitle : t('pdf:page', {page});
   return (
     <Touchable
@@ -51,10 +52,15 @@ export function SourceLink({context}: {context: ContextItem}) {
       testID="occurrence-link"
       accessibilityHint={t('detail.jumpHint')}
       style={rowStyle}
-      onPress={() => pushScreen('Reader', {sourceId, sentenceId, phraseId})}
+      onPress={() => openSource(sourceType, {sourceId, sentenceId, phraseId})}
     >
       <Icon icon={SOURCE_TYPE_ICONS[sourceType]} size={16} color="primary" />
-      <Caption parts={[context.sourceTitle, location]} />
+      <Caption
+        parts={[
+          context.sourceTitle,
+          timeMs === null ? location : formatTimestamp(timeMs),
+        ]}
+      />
       {context.isCardContext && (
         <Tag tone="accent" label={t('detail.firstMet')} />
       )}

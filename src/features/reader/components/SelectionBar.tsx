@@ -7,15 +7,18 @@ import {useEffect, useEffectEvent, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {BackHandler, View} from 'react-native';
 
-import type {LookupTarget} from '@features/lookup';
+import {type LookupTarget, useSaveSnippet} from '@features/lookup';
 import {Icon, type IconComponent, Text, Touchable} from '@ui/components';
 import {showSnackbar} from '@ui/overlays';
 import {useTheme} from '@ui/theme';
 import {useServices} from '@core/services';
 
 import type {PageSelection} from '../bridge';
-import {getLookupTarget, getSelectedText} from '../logic/selection';
-import {useSaveSnippet} from '../logic/useSaveSnippet';
+import {
+  getLookupTarget,
+  getSelectedText,
+  getSnippetSelection,
+} from '../logic/selection';
 
 const MIN_BAR_HEIGHT = 60;
 /** Leaves room for a handle between the bar and the text. */
@@ -143,7 +146,13 @@ export function SelectionBar({
         icon={Quote}
         label={t('selection.saveSnippet')}
         onPress={
-          saveMutation.isPending ? null : () => saveMutation.mutate(selection)
+          saveMutation.isPending
+            ? null
+            : () =>
+                saveMutation.mutate({
+                  ...getSnippetSelection(selection.parts),
+                  text: getSelectedText(selection.parts),
+                })
         }
       />
       <Action icon={Copy} label={t('selection.copy')} onPress={copyText} />

@@ -1,5 +1,4 @@
 import {truncateText} from '@phrasetrail/text';
-import {useNavigation} from '@react-navigation/native';
 import BookOpen from 'lucide-react-native/icons/book-open';
 import BookX from 'lucide-react-native/icons/book-x';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
@@ -9,6 +8,7 @@ import {View} from 'react-native';
 
 import {Icon, Notice, Text, Touchable} from '@ui/components';
 import {useTheme} from '@ui/theme';
+import {useOpenSource} from '@core/navigation';
 
 import {type SentenceLocation, useCardSource} from '../logic/queries';
 import {hasClip} from '../logic/useClip';
@@ -26,7 +26,7 @@ interface Props {
 export function SourceLink({location, phraseId, savedTitle}: Props) {
   const {tw} = useTheme();
   const {t} = useTranslation(['review', 'pdf']);
-  const navigation = useNavigation();
+  const openSource = useOpenSource();
   const {data} = useCardSource(location);
   const title = truncateText(
     data?.source?.title ?? savedTitle ?? '',
@@ -35,8 +35,10 @@ export function SourceLink({location, phraseId, savedTitle}: Props) {
 
   const page = data?.sentence?.page ?? null;
 
-  function openSource(): void {
-    navigation.navigate('Reader', {...location, phraseId});
+  function openSentence(): void {
+    if (data?.source) {
+      openSource(data.source.type, {...location, phraseId});
+    }
   }
 
   if (data && !data.source) {
@@ -57,12 +59,12 @@ export function SourceLink({location, phraseId, savedTitle}: Props) {
       />
     );
   }
-  if (data?.source && data.sentence && hasClip(data.sentence)) {
+  if (data?.source && data.sentence && hasClip(data.source, data.sentence)) {
     return (
       <ClipRow
         source={data.source}
         sentence={data.sentence}
-        onOpenSource={openSource}
+        onOpenSource={openSentence}
       />
     );
   }
@@ -71,7 +73,8 @@ export function SourceLink({location, phraseId, savedTitle}: Props) {
       role="link"
       testID="source-link"
       style={tw`flex-row items-center gap-2.5 rounded-md bg-surface-muted p-2.5`}
-      onPress={openSource}
+      disabled={!data}
+      onPress={openSentence}
     >
       <View
         style={tw`size-11 items-center justify-center rounded-full bg-primary`}

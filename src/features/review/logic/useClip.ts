@@ -4,35 +4,57 @@ import {useCallback, useState} from 'react';
 import {useStore} from 'zustand';
 
 import {usePronounce} from '@features/lookup';
-import {padClipRange, type PlaybackSession} from '@core/audio';
-import {getAudioFilePath} from '@core/corpus';
+import {usePlayableMedia} from '@features/sourceFile';
+import {padClipRange, type PlaybackSession, shiftInterval} from '@core/audio';
+import {getAudioFilePath, isMediaSource, type Source} from '@core/corpus';
 import {useServices} from '@core/services';
 
 export type ClipSentence = SentenceRecord & {
-  audioPath: string;
   startMs: number;
 };
 
-export function hasClip(sentence: SentenceRecord): sentence is ClipSentence {
-  return sentence.audioPath !== null && sentence.startMs !== null;
+export function hasClip(
+  source: Source,
+  sentence: SentenceRecord,
+): sentence is ClipSentence {
+  return (
+    (isMediaSource(source) || sentence.audioPath !== null) &&
+    sentence.startMs !== null
+  );
+}
+
+/** Returns null if the recording is out of reach or no longer matches the timings. */
+function useClipFile(source: Source, {audioPath}: ClipSentence) {
+  const {files} = useServices().platform;
+  const media = usePlayableMedia(source);
+  if (!('uri' in media) || source.areTimingsStale) {
+    return null;
+  }
+  return audioPath === null
+    ? {uri: media.uri, isHls: media.isHls}
+    : {uri: files.getUri(getAudioFilePath(source.id, audioPath))};
 }
 
 /**
- * Plays the audio of `sentence` until the card or its screen is left.
+ * Plays the recording of `sentence` until the card or its screen is left.
  * Text-to-speech replaces audio that is not on the phone or fails to play.
  */
-export function useClip(sentence: ClipSentence, isCached: boolean) {
-  const {playback, platform, pronouncer} = useServices();
+export function useClip(source: Source, sentence: ClipSentence) {
+  const {playback, pronouncer} = useServices();
+  const file = useClipFile(source, sentence);
+  const timing = shiftInterval(sentence, source.subtitleOffsetMs);
   const pronounce = usePronounce();
   const [hasFailed, setHasFailed] = useState(false);
   const [session] = useState((): PlaybackSession => ({
     playsInBackground: false,
+    hasPicture: source.type === 'video',
     onEnd: () => playback.stop(session),
     onError() {
       setHasFailed(true);
       void pronounce(sentence.text);
     },
   }));
+  const isOpen = useStore(playback.store, state => state.session === session);
   const isClipPlaying = useStore(
     playback.store,
     state => state.session === session && state.isPlaying,
@@ -41,7 +63,7 @@ export function useClip(sentence: ClipSentence, isCached: boolean) {
     pronouncer.store,
     ({speakingText}) => speakingText === sentence.text,
   );
-  const isAvailable = isCached && !hasFailed;
+  const isAvailable = file !== null && !hasFailed;
 
   useFocusEffect(
     useCallback(() => () => playback.stop(session), [playback, session]),
@@ -49,13 +71,18 @@ export function useClip(sentence: ClipSentence, isCached: boolean) {
 
   return {
     isAvailable,
+    startMs: timing.startMs,
+    /** The session whose picture the card must show. */
+    pictureSession: isOpen && session.hasPicture ? session : null,
     isPlaying: isAvailable ? isClipPlaying : isSpeaking,
     playClip(): void {
       if (isAvailable) {
-        const path = getAudioFilePath(sentence.sourceId, sentence.audioPath);
-        const uri = platform.files.getUri(path);
-        const range = padClipRange(sentence);
-        playback.start(session, {uri, range, startPositionMs: range.startMs});
+        const range = padClipRange(timing);
+        playback.start(session, {
+          ...file,
+          range,
+          startPositionMs: range.startMs,
+        });
       } else {
         void pronounce(sentence.text);
       }

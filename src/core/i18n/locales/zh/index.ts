@@ -6,6 +6,7 @@ import lookup from './lookup.json';
 import pdf from './pdf.json';
 import phrases from './phrases.json';
 import playback from './playback.json';
+import player from './player.json';
 import reader from './reader.json';
 import review from './review.json';
 import settings from './settings.json';
@@ -21,6 +22,7 @@ export const zh = {
   pdf,
   phrases,
   playback,
+  player,
   reader,
   review,
   settings,

@@ -3,35 +3,36 @@ import {useMutation} from '@tanstack/react-query';
 import {useTranslation} from 'react-i18next';
 
 import {showSnackbar} from '@ui/overlays';
-import {CorpusError, saveSnippet} from '@core/corpus';
+import {CorpusError, saveSnippet, type SnippetSelection} from '@core/corpus';
 import {usePushScreen} from '@core/navigation';
 import {useAccount, useServices} from '@core/services';
 
-import type {PageSelection} from '../bridge';
-import {getSelectedText, getSnippetSelection} from './selection';
+interface Snippet extends SnippetSelection {
+  text: string;
+}
 
 /** Saves a selection and reports the outcome in a snackbar. */
-export function useSaveSnippet(onSaved: () => void) {
+export function useSaveSnippet(onSaved?: () => void) {
   const {t} = useTranslation(['reader', 'common']);
   const {database} = useAccount();
   const {haptics} = useServices().platform;
   const pushScreen = usePushScreen();
 
-  function describeError(error: Error, {parts}: PageSelection): string {
+  function describeError(error: Error, {text}: Snippet): string {
     if (!(error instanceof CorpusError && error.code === 'invalidSnippet')) {
       return t('common:saveFailed');
     }
-    return getSelectedText(parts).length > MAX_SNIPPET_LENGTH
+    return text.length > MAX_SNIPPET_LENGTH
       ? t('selection.snippetTooLong', {limit: MAX_SNIPPET_LENGTH})
       : t('selection.snippetWithoutWords');
   }
 
   return useMutation({
     meta: {isErrorHandled: true},
-    mutationFn: ({parts}: PageSelection) =>
-      saveSnippet(database, getSnippetSelection(parts), Date.now()),
+    mutationFn: (snippet: Snippet) =>
+      saveSnippet(database, snippet, Date.now()),
     onSuccess(phraseId) {
-      onSaved();
+      onSaved?.();
       haptics.trigger('success');
       showSnackbar({
         message: t('selection.snippetSaved'),
