@@ -45,6 +45,7 @@ test('book', async ({page, email, t, captureScreenshot}) => {
   await captureScreenshot('book-seek');
   await touch.end();
   await tapButton(page, t('reader:textSettings.title'));
+  await expect(page.getByRole('radiogroup')).toBeInViewport();
   await page
     .getByRole('radio', {name: t('reader:textSettings.themes.sepia')})
     .tap();
