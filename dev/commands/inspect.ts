@@ -5,9 +5,12 @@ import path from 'node:path';
 import {
   createEpubFormat,
   detectFormat,
+  FeedError,
   ImportError,
   type ParsedDocument,
+  parseFeed,
   parseFile,
+  readFileHeader,
   removeExtension,
 } from '@core/formats';
 
@@ -15,6 +18,22 @@ import {createNodeArchiveReader} from '../node/archiveReader';
 import {createNodeFileStore} from '../node/fileStore';
 
 const INPUT = {filePath: 'input', directory: 'source'};
+const FEED_EXTENSION = /\.(xml|rss|atom)$/i;
+const FEED_HEADER = /^\W*<[^]*?(?<=<)(rss|feed)[\s>]/i;
+
+/** Resolves with null if the input is not meant as a feed. */
+async function inspectFeed(documentDirectory: string, fileName: string) {
+  const files = createNodeFileStore(documentDirectory);
+  const header = await readFileHeader(files, INPUT.filePath);
+  if (!FEED_EXTENSION.test(fileName) && !FEED_HEADER.test(header)) {
+    return null;
+  }
+  const feed = await parseFeed({files, path: INPUT.filePath});
+  return {
+    title: feed.title,
+    episodes: feed.episodes.map(({title, url}) => ({title, url})),
+  };
+}
 
 async function parseInput(
   documentDirectory: string,
@@ -43,6 +62,10 @@ async function inspectFile(filePath: string | undefined) {
       path.resolve(process.env.INIT_CWD ?? '', filePath),
       path.join(directory, INPUT.filePath),
     );
+    const feed = await inspectFeed(directory, filePath);
+    if (feed) {
+      return feed;
+    }
     const {title, sentences} = await parseInput(
       directory,
       path.basename(filePath),
@@ -67,7 +90,10 @@ function printJson(value: unknown): void {
 }
 
 function printError(error: Error): void {
-  const prefix = error instanceof ImportError ? `${error.code}: ` : '';
+  const prefix =
+    error instanceof ImportError || error instanceof FeedError
+      ? `${error.code}: `
+      : '';
   printJson({error: prefix + error.message});
   process.exitCode = 1;
 }

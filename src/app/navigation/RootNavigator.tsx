@@ -14,6 +14,7 @@ import {
   ReplaceWordsScreen,
   SubtitlesScreen,
 } from '@features/player';
+import {PodcastScreen, PodcastsScreen} from '@features/podcasts';
 import {
   ContentsScreen,
   PdfContentsScreen,
@@ -42,6 +43,8 @@ export function RootNavigator({hasAccount}: {hasAccount: boolean}) {
           <Stack.Screen name="PasteText" component={PasteTextScreen} />
           <Stack.Screen name="VideoLink" component={VideoLinkScreen} />
           <Stack.Screen name="ChooseMedia" component={ChooseMediaScreen} />
+          <Stack.Screen name="Podcasts" component={PodcastsScreen} />
+          <Stack.Screen name="Podcast" component={PodcastScreen} />
           <Stack.Screen name="Reader" component={ReaderScreen} />
           <Stack.Screen name="ReaderContents" component={ContentsScreen} />
           <Stack.Screen name="ReaderSearch" component={SearchScreen} />

@@ -4,6 +4,7 @@ import {createSourceFormats} from '@core/formats';
 import {handleExplainRequest} from '@core/lexicon';
 import {deleteLinkDownloads} from '@core/links';
 import {createPdfPasswords} from '@core/pdf';
+import {createPodcasts} from '@core/podcasts';
 import type {
   AccountServices,
   AppServices,
@@ -81,6 +82,13 @@ export async function openAccountServices(
     syncEngine: account.syncEngine,
   });
   await deleteLinkDownloads(files).catch(logError);
+  const podcasts = createPodcasts({
+    platform,
+    database,
+    importer,
+    getTime: Date.now,
+    onError: logError,
+  });
   const resumedWork = resumeInterruptedWork(database, files, importer).catch(
     logError,
   );
@@ -89,10 +97,12 @@ export async function openAccountServices(
     importer,
     sourceFiles,
     pdfPasswords,
+    podcasts,
     async close() {
       // Stopping stores the position, so the database must still be open.
       playback.stop(playback.store.getState().session);
       await resumedWork;
+      await podcasts.close();
       await importer.close();
       await sourceFiles.close();
       await pdfPasswords.close();

@@ -1,6 +1,7 @@
 export {decodeText} from './decodeText';
 export * from './epub/epubFormat';
 export {FeedError} from './feed/feedError';
+export {findFeedLinks} from './feed/findFeedLinks';
 export {assertFeedLimit, FEED_LIMITS} from './feed/limits';
 export {type Episode, type ParsedFeed, parseFeed} from './feed/parseFeed';
 export {readFileHeader} from './fileHeader';

@@ -25,6 +25,8 @@ export type StackRoutes = {
   PasteText: {folderId: string | null};
   VideoLink: {folderId: string | null};
   ChooseMedia: undefined;
+  Podcasts: {folderId: string | null};
+  Podcast: {urlKey: string; folderId: string | null};
   Reader: {
     sourceId: string;
     /** Highlights that Sentence and leaves the reading position alone. */

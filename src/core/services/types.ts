@@ -5,6 +5,7 @@ import type {Importer} from '@core/corpus';
 import type {CoreLexicon, ExplainRequest, LookupService} from '@core/lexicon';
 import type {PdfPasswords} from '@core/pdf';
 import type {Platform} from '@core/platform';
+import type {Podcasts} from '@core/podcasts';
 import type {Session} from '@core/session';
 import type {Settings, StudySettings} from '@core/settings';
 import type {SourceFiles} from '@core/sourceFiles';
@@ -31,5 +32,6 @@ export interface QueuedRequests {
 export interface AccountServices extends Account<QueuedRequests> {
   importer: Importer;
   pdfPasswords: PdfPasswords;
+  podcasts: Podcasts;
   sourceFiles: SourceFiles;
 }

@@ -1,5 +1,5 @@
 export type FeedErrorCode =
-  /** The input has no web address, or has several. */
+  /** The input has no web address. */
   | 'noLink'
   /** The link is a page of a service that keeps its shows in its own app. */
   | 'closedPlatform'

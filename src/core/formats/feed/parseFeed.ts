@@ -1,7 +1,5 @@
 import {MAX_FEED_DESCRIPTION_LENGTH} from '@phrasetrail/corpus';
 
-import {createTimeSlicer} from '@core/async';
-
 import {FeedError} from './feedError';
 import {createFeedReader, type FeedElements, findText} from './feedReader';
 import {assertFeedLimit} from './limits';
@@ -12,9 +10,9 @@ import {
   listTranscriptUrls,
   type UrlResolver,
 } from './resources';
+import {type MarkupFile, streamMarkup} from './streamMarkup';
 import {parseDate, parseDescription, parseDuration, parseTitle} from './values';
 
-const CHUNK_LENGTH = 16 * 1024;
 const MAX_GUID_LENGTH = 300;
 const MAX_SUMMARY_LENGTH = 400;
 const TITLE_NAMES = ['title', 'itunes:title'];
@@ -74,16 +72,11 @@ function parseEpisode(
   );
 }
 
-/** Parses decoded RSS or Atom, well-formed or not. Rejects with a `FeedError` for bad input. */
+/** Parses RSS or Atom, well-formed or not. Rejects with a `FeedError` for bad input. */
 export async function parseFeed(
-  text: string,
-  {
-    resolveUrl = href => href,
-    signal,
-  }: {resolveUrl?: UrlResolver; signal?: AbortSignal} = {},
+  file: MarkupFile,
+  resolveUrl: UrlResolver = href => href,
 ): Promise<ParsedFeed> {
-  assertFeedLimit('byteCount', text.length);
-  const yieldIfDue = createTimeSlicer(signal);
   const episodes: Episode[] = [];
   const reader = createFeedReader(item => {
     const episode = parseEpisode(item, resolveUrl);
@@ -92,10 +85,7 @@ export async function parseFeed(
       assertFeedLimit('episodeCount', episodes.length);
     }
   });
-  for (let offset = 0; offset < text.length; offset += CHUNK_LENGTH) {
-    reader.writeChunk(text.slice(offset, offset + CHUNK_LENGTH));
-    await yieldIfDue();
-  }
+  await streamMarkup(file, reader.writeChunk);
   const channel = reader.endDocument();
   if (episodes.length === 0) {
     throw new FeedError(

@@ -7,6 +7,7 @@ import pdf from './pdf.json';
 import phrases from './phrases.json';
 import playback from './playback.json';
 import player from './player.json';
+import podcasts from './podcasts.json';
 import reader from './reader.json';
 import review from './review.json';
 import settings from './settings.json';
@@ -23,6 +24,7 @@ export const en = {
   phrases,
   playback,
   player,
+  podcasts,
   reader,
   review,
   settings,

@@ -1,0 +1,11 @@
+export {getEpisodeKey, matchEpisodes} from './identity';
+export {createPodcasts, type Podcasts} from './podcasts';
+export {
+  getPodcast,
+  listEpisodes,
+  listEpisodeSources,
+  listPodcasts,
+  type Podcast,
+} from './queries';
+export {createEpisodeSearch} from './search';
+export {listTranscriptRequests, type TranscriptRequest} from './transcripts';

@@ -1,0 +1,2 @@
+export {PodcastScreen} from './screens/PodcastScreen';
+export {PodcastsScreen} from './screens/PodcastsScreen';
