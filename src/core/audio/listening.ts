@@ -31,6 +31,7 @@ export interface ListeningInput {
   state: ListeningState;
   timeline: Timeline;
   positionMs: number;
+  durationMs: number | null;
 }
 
 /** The changes to the state, and the commands for the player. */
@@ -120,7 +121,7 @@ export function handleProgress(input: ListeningInput): Transition {
   const isAtSentenceEnd =
     interval &&
     interval.startMs < interval.endMs &&
-    positionMs >= interval.endMs &&
+    positionMs >= Math.min(interval.endMs, input.durationMs ?? Infinity) &&
     !state.hasSentenceEnded;
   if (isAtSentenceEnd && !repeat && state.passNumber < state.loopCount) {
     return {

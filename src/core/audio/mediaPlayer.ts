@@ -33,10 +33,12 @@ export function createMediaPlayer(options: MediaSessionOptions) {
   function applyRule(
     getTransition: (input: ListeningInput) => Transition,
   ): void {
+    const {positionMs, durationMs} = statusStore.getState();
     const {changes, seekToMs, shouldPause} = getTransition({
       state: listeningStore.getState(),
       timeline,
-      positionMs: statusStore.getState().positionMs,
+      positionMs,
+      durationMs,
     });
     if (changes) {
       listeningStore.setState(changes);
@@ -78,8 +80,12 @@ export function createMediaPlayer(options: MediaSessionOptions) {
     media.play();
   }
 
-  function playSentence(sentenceIndex: number): void {
+  function moveToSentence(sentenceIndex: number): void {
     applyRule(input => seekToSentence(input, sentenceIndex));
+  }
+
+  function playSentence(sentenceIndex: number): void {
+    moveToSentence(sentenceIndex);
     play();
   }
 
@@ -89,10 +95,12 @@ export function createMediaPlayer(options: MediaSessionOptions) {
     statusStore,
     listeningStore,
     setFile: media.setFile,
+    open: media.open,
     play,
     pause: media.pause,
     close: media.close,
     seek,
+    moveToSentence,
     playSentence,
     /** Plays the Sentence at `offset` from the current one, or skips by time without a transcript. */
     skip(offset: number): void {

@@ -111,21 +111,29 @@ export function createMediaSession({
     });
   }
 
-  function play(): void {
-    if (statusStore.getState().isOpen) {
-      playback.play();
-    } else if (file) {
+  function startSession(isPlaying: boolean): void {
+    if (file) {
       playback.start(session, buildSource(file, WHOLE_FILE), getRate());
       playback.setRepeats(repeatInterval !== null);
+      if (!isPlaying) {
+        playback.pause();
+      }
       subscribeUntilClosed();
-      statusStore.setState({isOpen: true, isPlaying: true, hasFailed: false});
+      statusStore.setState({isOpen: true, isPlaying, hasFailed: false});
     }
   }
 
   return {
     session,
     statusStore,
-    play,
+    /** Loads the file without playing it, unless the session is open. */
+    open(): void {
+      if (!statusStore.getState().isOpen) {
+        startSession(false);
+      }
+    },
+    play: () =>
+      statusStore.getState().isOpen ? playback.play() : startSession(true),
     pause(): void {
       if (statusStore.getState().isOpen) {
         playback.pause();

@@ -70,18 +70,18 @@ function EpisodeBar({sourceId, player}: EpisodePlayer) {
   return (
     <View
       testID="mini-player"
-      style={tw`mb-2 w-full max-w-110 flex-row items-center rounded-lg border border-outline bg-accent-soft pr-1`}
+      style={tw`mb-2 w-full max-w-110 flex-row items-center rounded-md border border-outline bg-accent-soft pr-1`}
     >
       <Touchable
         accessibilityRole="button"
         aria-label={t('mini.open', {title: source.title})}
-        style={tw`flex-1 flex-row items-center gap-2.5 py-2 pl-3 pr-2`}
+        style={tw`flex-1 flex-row items-center gap-2.5 p-2`}
         onPress={() => openSource(source.type, {sourceId})}
       >
         <SourceCover
           source={source}
-          width={44}
-          fallback={<SourceTypeIcon type={source.type} />}
+          width={52}
+          fallback={<SourceTypeIcon type={source.type} size="large" />}
         />
         <View style={tw`flex-1`}>
           <Text

@@ -140,7 +140,7 @@ export function useMediaPlayer(
     });
     newPlayer.setTimeline(timeline);
     if (isLinked) {
-      newPlayer.seekToSentence(
+      newPlayer.moveToSentence(
         sentences.findIndex(({id}) => id === linkedSentenceId),
       );
       return newPlayer;
