@@ -11,7 +11,7 @@ const UNPUNCTUATED_LIMITS = {maxPauseMs: 700, maxWordCount: 20};
 /** A transcript with fewer terminators than one in this many characters is unpunctuated. */
 const MAX_CHARACTERS_PER_TERMINATOR = 400;
 const TERMINATORS = /\S[.!?…]["'”’)]?(?= |$)/g;
-const FINAL_TERMINATOR = /(?:[a-z]{5}\.|[!?])["'”’)]?$/;
+const FINAL_TERMINATOR = /(?:[a-z]{4}\.|[!?])["'”’)]?$/;
 /** As between spelled syllables: "h a r . b o r". */
 const SEPARATOR_DOT = /^ ?\. [a-z]/;
 const UNPUNCTUATED_END = /[^,;:—-]$/;

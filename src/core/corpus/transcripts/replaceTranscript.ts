@@ -39,7 +39,7 @@ export function replaceTranscript(
   {sentences, sections, wordCount}: Omit<ParsedDocument, 'title'>,
 ): Promise<void> {
   return database.write(async transaction => {
-    const {position} = requireFound(
+    const {position, areTimingsStale, downloadedFile} = requireFound(
       await getSource(transaction, sourceId),
       sourceId,
     );
@@ -58,6 +58,8 @@ export function replaceTranscript(
       status: 'queued',
       errorCode: null,
       subtitleOffsetMs: 0,
+      // The new times refer to the file that this device has.
+      ...(areTimingsStale && {file: downloadedFile}),
       sentenceCount: newSentences.length,
       wordCount,
       sections,
