@@ -47,3 +47,11 @@ export async function importMedia(
     page.getByTestId('source-status-ready').nth(rowCount),
   ).toBeVisible();
 }
+
+/** Submits `text` on the Video link screen, which it opens from the Library. */
+export async function submitVideoLink(page: Page, t: Translate, text: string) {
+  await page.getByTestId('import-button').tap();
+  await page.getByText(t('import:formats.videoLink.description')).tap();
+  await page.getByTestId('link-input').fill(text);
+  await page.getByTestId('submit-link-button').tap();
+}

@@ -45,6 +45,7 @@ function getSuffix(subtitles: NamedFile, media: NamedFile): string | null {
 function findMedia<File extends NamedFile>(
   subtitles: File,
   mediaFiles: File[],
+  isAnyNameAccepted: boolean,
 ): File | undefined {
   const [longestMatch] = mediaFiles
     .filter(media => getSuffix(subtitles, media) !== null)
@@ -55,7 +56,7 @@ function findMedia<File extends NamedFile>(
   const code = getEpisodeCode(subtitles);
   const candidates = mediaFiles.filter(media => {
     const mediaCode = getEpisodeCode(media);
-    return code && mediaCode ? code === mediaCode : mediaFiles.length === 1;
+    return code && mediaCode ? code === mediaCode : isAnyNameAccepted;
   });
   return candidates.length === 1 ? candidates[0] : undefined;
 }
@@ -94,8 +95,16 @@ export function pairFiles<File extends NamedFile>(
       unpairedSubtitles: [],
     };
   }
+  const isAnyNameAccepted =
+    mediaFiles.length === 1 &&
+    mediaFiles.every(media =>
+      subtitleFiles.every(file => getSuffix(file, media) === null),
+    );
   const mediaBySubtitles = new Map(
-    subtitleFiles.map(file => [file, findMedia(file, mediaFiles)]),
+    subtitleFiles.map(file => [
+      file,
+      findMedia(file, mediaFiles, isAnyNameAccepted),
+    ]),
   );
   const listSubtitles = (media: File | undefined) =>
     subtitleFiles.filter(file => mediaBySubtitles.get(file) === media);

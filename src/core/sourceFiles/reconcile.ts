@@ -6,11 +6,13 @@ import {
   getSourceCoverPath,
   getSourceDirectory,
   getSourceFilePath,
+  isMediaSource,
   listSourcesWhere,
   setCacheState,
   type SourceSummary,
 } from '@core/corpus';
 import type {Database} from '@core/db';
+import {MATROSKA_EXTENSION} from '@core/formats';
 import type {FileStore} from '@core/platform';
 
 export async function setCoverCached(
@@ -53,9 +55,10 @@ export async function reconcileFile(
   const isPresent =
     file !== null &&
     (await files.getSize(getSourceFilePath(source))) === file.size;
-  // A conversion on the server has replaced the file that this device has.
-  if (!isPresent && source.cacheState === 'cached' && source.isFileUploaded) {
-    await deleteCachedFiles(files, source);
+  if (file && !isPresent && isMediaSource(source) && source.isFileUploaded) {
+    // The input of a finished conversion may remain.
+    const input = {...file, name: `input.${MATROSKA_EXTENSION}`};
+    await files.delete(getSourceFilePath({id: source.id, file: input}));
   }
   if (isPresent !== (source.cacheState === 'cached')) {
     await setCacheState(database, source.id, isPresent ? 'cached' : 'none');

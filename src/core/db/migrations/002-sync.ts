@@ -32,5 +32,11 @@ export const CREATE_SYNC_STATE = [
   'ALTER TABLE sources ADD COLUMN transfer_error TEXT',
   'ALTER TABLE sources ADD COLUMN downloaded_file TEXT',
   'ALTER TABLE sources ADD COLUMN is_conversion_requester INTEGER NOT NULL DEFAULT 0',
+  // A conversion on the server replaces the file that this device has.
+  `CREATE TRIGGER source_file_converted AFTER UPDATE OF file ON sources
+  WHEN new.media_link IS NULL AND new.file ->> 'sha256' <> old.file ->> 'sha256'
+  BEGIN
+    UPDATE sources SET cache_state = 'none', transfer_error = NULL WHERE id = new.id;
+  END`,
   'ALTER TABLE sources ADD COLUMN is_cover_cached INTEGER NOT NULL DEFAULT 0',
 ];

@@ -72,34 +72,35 @@ export function ImportScreen({navigation, route}: ScreenProps<'Import'>) {
             />
           ))}
         </View>
-        {!isBusy && (
-          <View style={tw`gap-2`}>
-            <Text
-              role="heading"
-              variant="captionStrong"
-              color="text-muted"
-              style={tw`px-1`}
-            >
-              {t('more')}
-            </Text>
-            <ListGroup>
-              <ListRow
-                role="button"
-                icon={Captions}
-                label={t('formats.subtitles.title')}
-                value={t('formats.subtitles.description')}
-                onPress={() => navigation.navigate('ChooseMedia')}
-              />
-              <ListRow
-                role="button"
-                icon={TextAlignStart}
-                label={t('formats.textFile.title')}
-                value={t('formats.textFile.description')}
-                onPress={() => openTarget({fileKind: 'text'})}
-              />
-            </ListGroup>
-          </View>
-        )}
+        <View
+          aria-hidden={isBusy}
+          style={[tw`gap-2`, isBusy && tw`pointer-events-none opacity-40`]}
+        >
+          <Text
+            role="heading"
+            variant="captionStrong"
+            color="text-muted"
+            style={tw`px-1`}
+          >
+            {t('more')}
+          </Text>
+          <ListGroup>
+            <ListRow
+              role="button"
+              icon={Captions}
+              label={t('formats.subtitles.title')}
+              value={t('formats.subtitles.description')}
+              onPress={() => navigation.navigate('ChooseMedia')}
+            />
+            <ListRow
+              role="button"
+              icon={TextAlignStart}
+              label={t('formats.textFile.title')}
+              value={t('formats.textFile.description')}
+              onPress={() => openTarget({fileKind: 'text'})}
+            />
+          </ListGroup>
+        </View>
         <Text variant="caption" color="text-muted" style={tw`text-center`}>
           {t('offlineHint')}
         </Text>

@@ -1,0 +1,182 @@
+import {cpSync, mkdtempSync, rmSync} from 'node:fs';
+import {tmpdir} from 'node:os';
+import {join} from 'node:path';
+
+import {
+  attachSubtitles,
+  cancelConversion,
+  countSources,
+  requestConversion,
+} from '@core/corpus';
+
+import {startTestServer} from '../../server/dev/testing/startTestServer';
+import {startFileFixture} from './support/fileFixture';
+import {
+  createMatroskaFile,
+  createSubtitleFile,
+  getMedia,
+  listSentences,
+  startGuestDevice,
+} from './support/mediaFixture';
+
+const LESSON = createMatroskaFile('lesson.mkv', {
+  audioCodec: 'ac3',
+  subtitles: [
+    {language: 'fre', text: 'Nous partons.'},
+    {language: 'chi', text: '我们出发了。', codec: 'ass'},
+    {language: 'eng', text: 'We set off.'},
+  ],
+});
+
+async function importMatroska(
+  device,
+  file,
+  confirmConversion = async () => true,
+) {
+  return device.account.importer.importSource({
+    input: await device.pickFile(file),
+    confirmConversion,
+  });
+}
+
+async function switchToAndroid(device) {
+  device.platform.unplayableExtensions = [];
+  await device.restart();
+}
+
+async function runJobs({dependencies: {jobQueue}}, device) {
+  await device.syncFiles();
+  jobQueue.start();
+  await jobQueue.waitUntilIdle();
+  await device.syncFiles();
+}
+
+test.each(['lesson.mkv', 'lesson.mp4'])(
+  'declining the conversion of %s leaves nothing',
+  async name => {
+    const phone = await startGuestDevice();
+    const decline = vi.fn(async () => false);
+    await expect(
+      importMatroska(phone, {...LESSON, name}, decline),
+    ).rejects.toMatchObject({code: 'conversionRequired'});
+    expect(decline).toHaveBeenCalledWith({isRequired: true});
+    expect(await countSources(phone.account.database)).toBe(0);
+    expect(await phone.files.listDirectory('sources')).toEqual([]);
+  },
+);
+
+test('Android plays the file if the optional conversion is declined', async () => {
+  const phone = await startGuestDevice();
+  await switchToAndroid(phone);
+  const decline = vi.fn(async () => false);
+  const id = await importMatroska(phone, LESSON, decline);
+  expect(decline).toHaveBeenCalledWith({isRequired: false});
+  expect(await getMedia(phone, id)).toMatchObject({isLocal: true});
+});
+
+test('the converted MP4 replaces the Matroska file on the phone', async () => {
+  const {server, phone} = await startFileFixture();
+  const id = await importMatroska(phone, LESSON);
+  expect(await getMedia(phone, id)).toEqual({reason: 'unplayable'});
+  await runJobs(server, phone);
+  expect(await phone.getSource(id)).toMatchObject({
+    conversion: null,
+    cacheState: 'cached',
+    isFileUploaded: true,
+    durationSec: 2,
+  });
+  expect(await phone.files.listDirectory(`sources/${id}`)).toEqual([
+    'original.mp4',
+  ]);
+});
+
+test('the embedded English and Chinese tracks become text and translation', async () => {
+  const {server, phone} = await startFileFixture();
+  await importMatroska(phone, LESSON);
+  await runJobs(server, phone);
+  expect(await listSentences(phone)).toEqual([
+    {text: 'We set off.', translation: '我们出发了。'},
+  ]);
+});
+
+test('attached subtitles are not replaced by embedded ones', async () => {
+  const {server, phone} = await startFileFixture();
+  const id = await importMatroska(phone, LESSON);
+  await attachSubtitles(
+    phone.account.database,
+    id,
+    createSubtitleFile('', [[0, 1, 'Hold on.']]).content,
+  );
+  await runJobs(server, phone);
+  expect(await listSentences(phone)).toMatchObject([{text: 'Hold on.'}]);
+});
+
+test('an iPhone converts a file that Android imported', async () => {
+  const {server, phone, tablet} = await startFileFixture();
+  await switchToAndroid(tablet);
+  const id = await tablet.importFile(LESSON);
+  await tablet.syncFiles();
+  await phone.sync();
+  await requestConversion(phone.account.database, id);
+  await runJobs(server, phone);
+  expect(await getMedia(phone, id)).toMatchObject({isLocal: true});
+});
+
+test('video that an iPhone cannot decode fails with that cause', async () => {
+  const {server, phone} = await startFileFixture();
+  const id = await importMatroska(
+    phone,
+    createMatroskaFile('a.mkv', {videoOptions: '-c:v mpeg2video'}),
+  );
+  await runJobs(server, phone);
+  expect((await phone.getSource(id)).conversion).toEqual({
+    state: 'failed',
+    errorCode: 'unsupportedVideo',
+  });
+});
+
+test('a cancelled conversion leaves the file unchanged', async () => {
+  const {server, phone} = await startFileFixture();
+  const id = await importMatroska(phone, LESSON);
+  await phone.syncFiles();
+  await cancelConversion(phone.account.database, id);
+  await runJobs(server, phone);
+  expect(await phone.getSource(id)).toMatchObject({
+    conversion: null,
+    file: {name: 'lesson.mkv'},
+  });
+});
+
+test('a conversion completes on a server that restarts from the stored data', async () => {
+  const {server, phone} = await startFileFixture();
+  await importMatroska(phone, LESSON);
+  await phone.syncFiles();
+  const dataDirectory = mkdtempSync(join(tmpdir(), 'phrasetrail-restart-'));
+  onTestFinished(() => rmSync(dataDirectory, {recursive: true}));
+  cpSync(server.dependencies.config.dataDirectory, dataDirectory, {
+    recursive: true,
+  });
+
+  const {dependencies, close} = await startTestServer({
+    config: {dataDirectory},
+  });
+  onTestFinished(close);
+  await dependencies.jobQueue.waitUntilIdle();
+  expect(
+    dependencies.database.selectOne(
+      "SELECT file ->> 'name' AS name FROM sources",
+    ),
+  ).toEqual({name: 'lesson.mp4'});
+});
+
+test("another user cannot read a Source's embedded subtitles", async () => {
+  const {server, phone} = await startFileFixture();
+  const id = await importMatroska(phone, LESSON);
+  await runJobs(server, phone);
+  const {accessToken} = await server.signIn('other@example.com');
+  const response = await fetch(
+    `${server.url}/sources/${id}/embedded-subtitles`,
+    {headers: {Authorization: `Bearer ${accessToken}`}},
+  );
+  expect(response.status).toBe(404);
+});
