@@ -117,11 +117,12 @@ export function handleProgress(input: ListeningInput): Transition {
     return seekTo(input, repeat.startMs);
   }
   const interval = getPaddedInterval(timeline, state.sentenceIndex);
-  // Sentences that start together leave the first an empty interval, which must not loop.
+  const endMs = Math.min(interval?.endMs ?? 0, input.durationMs ?? Infinity);
+  // A Sentence that starts with the next, or after the file's end, is empty and must not loop.
   const isAtSentenceEnd =
     interval &&
-    interval.startMs < interval.endMs &&
-    positionMs >= Math.min(interval.endMs, input.durationMs ?? Infinity) &&
+    interval.startMs < endMs &&
+    positionMs >= endMs &&
     !state.hasSentenceEnded;
   if (isAtSentenceEnd && !repeat && state.passNumber < state.loopCount) {
     return {

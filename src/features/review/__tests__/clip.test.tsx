@@ -8,6 +8,7 @@ import {
 
 import {savePhrase, setCacheState} from '@core/corpus';
 import {buildContext, seedSource} from '@dev/testing/corpus';
+import {createEpisodeApp} from '@dev/testing/player';
 import {createTestApp, renderApp} from '@dev/testing/renderApp';
 import {pressCardButton} from '@dev/testing/review';
 
@@ -15,7 +16,6 @@ configure({asyncUtilTimeout: 20_000});
 
 const TEXT = 'The ferry left at dawn.';
 
-/** Shows the back of a card from an audiobook and presses its play button. */
 async function playClip({startMs = 5000, cacheState = 'cached'} = {}) {
   const app = await createTestApp();
   const {sentences} = await seedSource(app.database, {
@@ -23,7 +23,16 @@ async function playClip({startMs = 5000, cacheState = 'cached'} = {}) {
     sentences: [{text: TEXT, audioPath: 'one.mp3', startMs, endMs: 7000}],
   });
   await setCacheState(app.database, sentences[0].sourceId, cacheState);
-  const context = buildContext(sentences[0], 'ferry');
+  return pressClipButton(app, buildContext(sentences[0], 'ferry'));
+}
+
+/** The Sentence is timed 4000-6000 ms. */
+function playEpisodeClip(app) {
+  return pressClipButton(app, buildContext(app.sentences[1], 'Ferry'));
+}
+
+/** Saves a card, shows its back and presses its play button. */
+async function pressClipButton(app, context) {
   await savePhrase(app.database, {lemma: 'ferry', context}, Date.now());
   const {navigate} = renderApp(app);
   await navigate('ReviewSession');
@@ -85,4 +94,34 @@ test('text-to-speech reads the sentence of a clip that fails', async () => {
 
   await waitFor(() => expect(speech.utterances).toMatchObject([{text: TEXT}]));
   expect(screen.getByText('Recording unavailable')).toBeVisible();
+});
+
+test('the clip of an episode follows the subtitle offset', async () => {
+  const {Video} = await playEpisodeClip(
+    await createEpisodeApp({subtitleOffsetMs: 1500}),
+  );
+
+  expect(Video.props.source.range).toEqual({startMs: 5300, endMs: 7700});
+});
+
+test('the clip of a video shows its picture on the card', async () => {
+  const {Video} = await playEpisodeClip(
+    await createEpisodeApp({type: 'video'}),
+  );
+
+  expect(screen.getByTestId('clip-picture').findAllByType(Video)).toHaveLength(
+    1,
+  );
+});
+
+test('a card opens the Player at its Sentence', async () => {
+  const {Video} = await playEpisodeClip(await createEpisodeApp());
+
+  await pressCardButton('source-link');
+  await screen.findByTestId('player-screen');
+
+  expect(Video.props.source).toMatchObject({
+    startPositionMs: 3800,
+    range: {endMs: null},
+  });
 });
