@@ -1,1 +1,11 @@
-export * from './model';
+export {
+  DECODER_OUTPUT_NAMES,
+  type InferenceRuntime,
+  loadSpeechModel,
+  MODEL_FILE_NAMES,
+  type ModelConfig,
+  SAMPLE_RATE,
+  type SpeechModel,
+} from './model';
+export {type Checkpoint, createRecognizer} from './recognizer';
+export type {TimedText} from './sentences';

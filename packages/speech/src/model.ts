@@ -7,7 +7,7 @@ export const MODEL_FILE_NAMES = {
   decoder: 'decoder.onnx',
 } as const;
 
-/** The outputs that the server adds to Moonshine's decoder. Each describes the last position. */
+/** The outputs that the server adds to Moonshine's decoder. */
 export const DECODER_OUTPUT_NAMES = {
   tokenId: 'next_token_id',
   logProbability: 'next_token_log_probability',
