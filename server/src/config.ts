@@ -22,6 +22,8 @@ const configSchema = z
     IP_RATE_LIMIT_MULTIPLIER: integerSchema.min(1).default(1),
     MAX_SOURCES_PER_USER: integerSchema.min(1).default(5000),
     MAX_STORAGE_BYTES_PER_USER: integerSchema.default(10 * 1024 ** 3),
+    MIN_PDF_WORKER_COUNT: integerSchema.max(2).default(1),
+    SPEECH_MODEL_DIRECTORY: z.string().optional(),
     LOG_LEVEL: z.enum(['info', 'warn', 'error', 'silent']).default('info'),
   })
   .transform(variables => ({
@@ -36,6 +38,8 @@ const configSchema = z
     ipRateLimitMultiplier: variables.IP_RATE_LIMIT_MULTIPLIER,
     maxSourcesPerUser: variables.MAX_SOURCES_PER_USER,
     maxStorageBytesPerUser: variables.MAX_STORAGE_BYTES_PER_USER,
+    minPdfWorkerCount: variables.MIN_PDF_WORKER_COUNT,
+    speechModelDirectory: variables.SPEECH_MODEL_DIRECTORY,
     logLevel: variables.LOG_LEVEL,
   }));
 
