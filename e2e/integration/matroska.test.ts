@@ -122,6 +122,18 @@ test('an iPhone converts a file that Android imported', async () => {
   expect(await getMedia(phone, id)).toMatchObject({isLocal: true});
 });
 
+test("another device's Matroska copy is not cached after the conversion", async () => {
+  const {server, phone, tablet} = await startFileFixture();
+  await switchToAndroid(tablet);
+  const id = await tablet.importFile(LESSON);
+  await tablet.syncFiles();
+  await phone.sync();
+  await requestConversion(phone.account.database, id);
+  await runJobs(server, phone);
+  await tablet.sync();
+  expect(await tablet.getFileStatus(id)).toBe('remote');
+});
+
 test('video that an iPhone cannot decode fails with that cause', async () => {
   const {server, phone} = await startFileFixture();
   const id = await importMatroska(

@@ -14,7 +14,7 @@ import {selectTracks} from './selectTracks';
 const MAX_SUBTITLE_BYTES = 10 * 1024 ** 2;
 /** ffmpeg logs this for a truncated file, and still exits with code 0. */
 const TRUNCATION_MESSAGE = 'File ended prematurely';
-const PROGRESS_LINE = /^out_time_us=(\d+)$/;
+const PROGRESS_LINE = /^out_time_us=(.*)$/;
 
 export type ConvertedMedia = Awaited<ReturnType<typeof convertMatroska>>;
 
@@ -84,8 +84,10 @@ export async function convertMatroska(
     signal,
     onOutputLine(line) {
       const microseconds = PROGRESS_LINE.exec(line)?.[1];
-      if (microseconds && durationSec) {
-        reportProgress(Math.min(Number(microseconds) / 1e6 / durationSec, 1));
+      if (microseconds !== undefined) {
+        // The time can be negative or N/A, and a file can have no duration.
+        const seconds = Math.max(Number(microseconds) || 0, 0) / 1e6;
+        reportProgress(Math.min(seconds / (durationSec ?? Infinity), 1));
       }
     },
   });

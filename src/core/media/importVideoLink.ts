@@ -134,6 +134,8 @@ async function describePage(
   context: Context,
   {url, bytes}: TextProbe,
 ): Promise<LinkedMedia> {
+  // A short link may have redirected here.
+  assertUnrestricted(url);
   const {title, mediaUrls, frameUrls, coverUrl, subtitlesUrl} = parseVideoPage(
     decodeText(bytes),
     url,

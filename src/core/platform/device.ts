@@ -9,7 +9,7 @@ export interface KeyValueStore {
 export interface Connectivity {
   /** Calls `listener` with the current state and then on each change. */
   subscribe(listener: (isConnected: boolean) => void): Unsubscribe;
-  /** Like `subscribe`, for whether the connection is mobile data or a hotspot. */
+  /** Like `subscribe`, for whether the connection is metered, as mobile data is. */
   subscribeToMetering(listener: (isMetered: boolean) => void): Unsubscribe;
 }
 

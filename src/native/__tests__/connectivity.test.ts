@@ -39,3 +39,13 @@ test('notifies only of changes', () => {
 
   expect(collectNotifications(states)).toEqual([false, true]);
 });
+
+test('reports an expensive connection as metered', () => {
+  const listener = jest.fn();
+  createConnectivity().subscribeToMetering(listener);
+  [{details: {isConnectionExpensive: true}}, {details: null}].forEach(
+    NetInfo.addEventListener.mock.lastCall[0],
+  );
+
+  expect(listener.mock.calls).toEqual([[true], [false]]);
+});

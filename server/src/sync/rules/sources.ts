@@ -57,7 +57,8 @@ function resolveFile(
   source: SourceRecord,
   incoming: SourceFile | null | undefined,
 ): SourceFile | null {
-  if (!incoming || !source.mediaLink || source.isFileUploaded) {
+  const isReplaceable = source.mediaLink !== null && !source.isFileUploaded;
+  if (!incoming || !isReplaceable || incoming.sha256 === source.file?.sha256) {
     return source.file;
   }
   // A running upload is verified against the previous description.

@@ -110,7 +110,11 @@ export function SourceStatus({source, connection}: Props) {
       testID={`source-status-${status}`}
       style={tw`min-h-6 flex-row flex-wrap items-center gap-2`}
     >
-      {hasConversionMark ? <ConversionMark source={source} /> : renderContent()}
+      {isUsable && renderContent()}
+      {hasConversionMark && <ConversionMark source={source} />}
+      {source.areTimingsStale && (
+        <Tag tone="coral" icon={Clock} label={t('source.staleTimings')} />
+      )}
       {!isFileMarkRedundant && <FileMark source={source} />}
     </View>
   );

@@ -4,6 +4,8 @@ import {useTranslation} from 'react-i18next';
 
 import {ActionTag, Tag} from '@ui/components';
 import type {SourceSummary} from '@core/corpus';
+import {useServices} from '@core/services';
+import {isUnplayable} from '@core/sourceFiles';
 
 import {
   canRequestConversion,
@@ -16,6 +18,7 @@ import {ProgressMark} from './ProgressMark';
 export function ConversionMark({source}: {source: SourceSummary}) {
   const {t} = useTranslation(['sourceFile', 'common']);
   const {requestConversion, cancelConversion} = useTransferActions(source.id);
+  const isUsable = !isUnplayable(useServices().platform, source);
   const {conversion} = source;
   const label = t(`conversion.${getConversionStatus(source)}.title`);
   if (conversion?.state === 'running') {
@@ -30,6 +33,17 @@ export function ConversionMark({source}: {source: SourceSummary}) {
   }
   if (conversion?.state === 'requested') {
     return <Tag icon={Clock} label={label} />;
+  }
+  // The file plays as it is, so the learner can dismiss the failure.
+  if (isUsable && !canRequestConversion(source)) {
+    return (
+      <ActionTag
+        icon={CircleAlert}
+        label={t('conversion.unknown.title')}
+        actionLabel={t('dismiss')}
+        onPress={cancelConversion}
+      />
+    );
   }
   return canRequestConversion(source) ? (
     <ActionTag

@@ -3,7 +3,7 @@ import type {PropsWithChildren, ReactNode} from 'react';
 import {Screen, ScreenScrollView, StackHeader} from '@ui/components';
 import {hasFile, isServedByLink, type SourceSummary} from '@core/corpus';
 import {useServices} from '@core/services';
-import {isUnplayable} from '@core/sourceFiles';
+import {getFileStatus, isUnplayable} from '@core/sourceFiles';
 
 import {useRequiredFile} from '../logic/useSourceFile';
 import {AbsentFile} from './AbsentFile';
@@ -33,7 +33,7 @@ export function SourceFileGate({
       <StackHeader title={source.title} />
       {toolbar}
       <ScreenScrollView>
-        {isUsable ? (
+        {isUsable || getFileStatus(source, false) === 'missing' ? (
           <AbsentFile source={source} />
         ) : (
           <UnplayableFile source={source} />
