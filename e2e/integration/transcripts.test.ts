@@ -8,7 +8,7 @@ import {insertSyncedRecords} from '@core/db';
 import {buildSource} from '@dev/testing/records';
 import {buildSrt} from '@dev/testing/subtitles';
 
-import {getLemmas, gradeLemma, saveLemma} from './support/actions';
+import {getLemmas, gradeLemma, importText, saveLemma} from './support/actions';
 import {syncInOrder} from './support/device';
 import {startSyncFixture} from './support/syncFixture';
 
@@ -59,6 +59,24 @@ function listMarkedTexts(records, lemma) {
       return spans.map(span => text.slice(...span)).join(' ');
     });
 }
+
+test('a subtitle file alone is imported as a text with timed Sentences', async () => {
+  const {phone, expectConvergence} = await startSyncFixture();
+  const content = buildSrt(['Wait.', 'What year?', '1999']);
+  await importText(phone, {
+    name: 'Pilot.srt',
+    size: content.length,
+    copyTo: path => phone.platform.files.writeText(path, content),
+  });
+
+  const records = await expectConvergence();
+  expect(records.source).toMatchObject([{type: 'text', title: 'Pilot'}]);
+  expect(records.sentence).toMatchObject([
+    {sentenceIndex: 0, startMs: 0},
+    {sentenceIndex: 1, startMs: 2000},
+    {sentenceIndex: 2, text: '1999'},
+  ]);
+});
 
 describe('attaching', () => {
   test.each([

@@ -5,10 +5,7 @@ import {assertTextSize} from './limits';
 import type {ParsedDocument} from './parsedDocument';
 import {parseText} from './plainText/parseText';
 import {parseSubtitles} from './subtitles/parseSubtitles';
-import {
-  detectSubtitleFormat,
-  hasSubtitleExtension,
-} from './subtitles/subtitleFormat';
+import {hasSubtitleExtension} from './subtitles/subtitleFormat';
 
 const TEXT_EXTENSIONS = ['txt', 'text', ''];
 
@@ -31,7 +28,7 @@ export async function parseFile(
   assertTextExtension(fileName);
   assertTextSize(bytes.length);
   const text = decodeText(bytes);
-  return hasSubtitleExtension(fileName) || detectSubtitleFormat(text)
+  return hasSubtitleExtension(fileName)
     ? parseSubtitles(text, {fileName, signal})
     : parseText(text, {fileName, signal});
 }

@@ -1,5 +1,6 @@
 import type {DocumentOptions} from '../document/types';
 import {splitByLength} from '../limitLength';
+import {normalizeText} from '../normalizeText';
 import {splitSentences} from '../sentences/splitSentences';
 import {sequenceCues} from './sequenceCues';
 import {splitLongSpeech, type TimedWord} from './splitLongSpeech';
@@ -11,9 +12,12 @@ const UNPUNCTUATED_LIMITS = {maxPauseMs: 700, maxWordCount: 20};
 /** A transcript with fewer terminators than one in this many characters is unpunctuated. */
 const MAX_CHARACTERS_PER_TERMINATOR = 400;
 const TERMINATORS = /\S[.!?…]["'”’)]?(?= |$)/g;
-const FINAL_TERMINATOR = /(?:[a-z]{4}\.|[!?])["'”’)]?$/;
+const FINAL_TERMINATOR = /(?:[a-z]{4}\.|[!?—]|--)["'”’)]?$/;
 /** As between spelled syllables: "h a r . b o r". */
 const SEPARATOR_DOT = /^ ?\. [a-z]/;
+/** Subtitles end one cue and start the next with an ellipsis to show that a sentence continues. */
+const CONTINUATION_MARKS = /(?:\.{3}|…) (?:\.{3}|…) ?(?=\w)/g;
+const SENTENCE_CASE = /^[A-Z].*[a-z]/;
 const UNPUNCTUATED_END = /[^,;:—-]$/;
 /** "I" is a capital anywhere in a sentence. */
 const CAPITALIZED_START = /^["“]?(?!I\b)[A-Z]/;
@@ -28,7 +32,9 @@ function detectStyle(cues: SpeechCue[]) {
   const terminatorCount = text.match(TERMINATORS)?.length ?? 0;
   const isPunctuated =
     terminatorCount * MAX_CHARACTERS_PER_TERMINATOR >= text.length;
-  const capitalizedCount = cues.filter(cue => /^[A-Z]/.test(cue.text)).length;
+  const capitalizedCount = cues.filter(cue =>
+    SENTENCE_CASE.test(cue.text),
+  ).length;
   return {
     ...(isPunctuated ? PUNCTUATED_LIMITS : UNPUNCTUATED_LIMITS),
     isLineByLine:
@@ -96,7 +102,10 @@ function groupWordsBySentence(run: SpeechCue[]): TimedWord[][] {
 function joinWords(words: TimedWord[], maxLength: number): SpeechCue[] {
   const startMs = words[0]?.startMs ?? 0;
   const endMs = words[words.length - 1]?.endMs ?? 0;
-  const texts = splitByLength(joinTexts(words), maxLength);
+  const sentence = normalizeText(
+    joinTexts(words).replace(CONTINUATION_MARKS, ' '),
+  );
+  const texts = splitByLength(sentence, maxLength);
   return sequenceCues(texts.map(text => ({text, startMs, endMs})));
 }
 

@@ -16,6 +16,10 @@ export interface WordMatch {
 
 const WORD_CHARACTER = '[A-Za-z\\d\\u00C0-\\u024F]';
 
+function capitalizeText(text: string): string {
+  return text.replace(/^[a-z]/, letter => letter.toUpperCase());
+}
+
 /** "Al" matches in "Al's" and "Al-approved", but "don" and "t" do not match in "don't". */
 function createPattern(searchText: string, isCaseSensitive: boolean): RegExp {
   const literal = searchText
@@ -47,13 +51,12 @@ export function createWordMatcher(
     /^[a-z]/.test(searchText) &&
     typedText === typedText.toLowerCase() &&
     typedText !== searchText.toLowerCase();
-  const capitalizedText = typedText.replace(/^[a-z]/, letter =>
-    letter.toUpperCase(),
-  );
   return text =>
     [...text.matchAll(pattern)].flatMap(({0: words, index}): WordMatch[] => {
       const replacementText =
-        keepsCapital && /^[A-Z]/.test(words) ? capitalizedText : typedText;
+        keepsCapital && /^[A-Z]/.test(words)
+          ? capitalizeText(typedText)
+          : typedText;
       return replacementText === words
         ? []
         : [{span: [index, index + words.length], replacementText}];
@@ -80,5 +83,10 @@ export function applyMatches(text: string, matches: WordMatch[]): string {
       ? closeGap(left, right)
       : left + replacementText + right;
   }, text);
-  return normalizeText(newText);
+  const normalizedText = normalizeText(newText);
+  const isFirstWordDeleted =
+    matches[0]?.span[0] === 0 && matches[0].replacementText === '';
+  return isFirstWordDeleted && /^[A-Z]/.test(text)
+    ? capitalizeText(normalizedText)
+    : normalizedText;
 }

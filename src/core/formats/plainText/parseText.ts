@@ -2,6 +2,8 @@ import {createTimeSlicer} from '@core/async';
 
 import {assertTextSize} from '../limits';
 import {createParsedDocument, type ParsedDocument} from '../parsedDocument';
+import {parseSubtitles} from '../subtitles/parseSubtitles';
+import {detectSubtitleFormat} from '../subtitles/subtitleFormat';
 import {assertPlainText} from './assertPlainText';
 import {createBlocks} from './blocks';
 import {extractGutenbergBook} from './gutenberg';
@@ -14,6 +16,9 @@ export async function parseText(
   text: string,
   {fileName, signal}: {fileName?: string; signal?: AbortSignal} = {},
 ): Promise<ParsedDocument> {
+  if (detectSubtitleFormat(text)) {
+    return parseSubtitles(text, {fileName, signal});
+  }
   const yieldIfDue = createTimeSlicer(signal);
   assertTextSize(text.length);
   assertPlainText(text);

@@ -13,6 +13,7 @@ export interface CueLine {
   text: string;
   speaker: string | undefined;
   startsSentence: boolean;
+  endsSentence: boolean;
   /** The parts of `text`, if the line has inline timestamps. */
   words?: TimedText[];
 }
@@ -33,6 +34,10 @@ const MARKUP = new RegExp(
 );
 const ENTITY = /&#?\w{1,10};/g;
 const MUSIC_NOTES = /[♩-♬]/g;
+/** As in "MAN (on phone):". */
+const LABEL_QUALIFIER =
+  /^((?:- ?)?[A-Z][\w.]{0,20}(?: [A-Z\d]\w{0,20})?) ?[([][\w .,']{1,40}[)\]]:/gm;
+const PARENTHESIZED_TEXT = /\([A-Za-z ,\n]{1,60}\)/g;
 /** Square brackets, but not the index in "items[0]". */
 const BRACKETED_TEXT = /\B\[[^[\]]*\]:?|【[^【】]*】/g;
 /** Other parentheses can hold speech. */
@@ -46,7 +51,7 @@ const CREDIT = new RegExp(
     '^(?:https?://|www\\.)\\S*[^\\s.]$',
     'opensubtitles|addic7ed|amara\\.org',
     '字幕[组組]|倾情制作|仅供(?:学习|交流)',
-    '^\\S{0,6}(?:字幕|翻[译譯]|校[对對]|时间轴|時間軸|压制|后期|总监|特效|听译|特别感谢)[：:]',
+    '^\\S{0,6}(?:字幕|翻[译譯]|校[对對]|时间轴|時間軸|压制|后期|总监|特效|听译|特别感谢|[作编][词曲]|制作人) ?[：:]',
   ].join('|'),
   'i',
 );
@@ -92,6 +97,7 @@ function cleanLine(line: string, cue: RawCue): CueLine {
     text: normalizeText(text).replace(SPACED_PUNCTUATION, '$1$2'),
     speaker: VOICE_TAG.exec(line)?.[1],
     startsSentence: cue.startsSentence || plainText.search(MUSIC_NOTES) === 0,
+    endsSentence: plainText.slice(-1).search(MUSIC_NOTES) === 0,
     words: INLINE_TIMESTAMP.test(line) ? readTimedWords(line, cue) : undefined,
   };
 }
@@ -102,6 +108,8 @@ export function cleanCue(cue: RawCue): CleanCue {
   let {speaker} = cue;
   const lines = text
     .replace(LINE_BREAK, '\n')
+    .replace(LABEL_QUALIFIER, '$1:')
+    .replace(PARENTHESIZED_TEXT, match => match.replaceAll('\n', ' '))
     .replace(BRACKETED_TEXT, '')
     .split('\n')
     .map(rawLine => {

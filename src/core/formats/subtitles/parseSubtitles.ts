@@ -6,11 +6,11 @@ import {
 
 import {createTimeSlicer} from '@core/async';
 
-import {removeExtension} from '../fileName';
 import {ImportError} from '../importError';
 import {assertTextSize} from '../limits';
 import {buildWithinLimits, type ParsedDocument} from '../parsedDocument';
 import {assertPlainText} from '../plainText/assertPlainText';
+import {chooseTitle} from '../plainText/title';
 import {type CleanCue, cleanCue} from './cleanCue';
 import {findGlosses, separateLanguages} from './languages';
 import {removeRepeats} from './repeats';
@@ -19,6 +19,8 @@ import {readCues} from './subtitleFormat';
 
 /** A Chinese track has a few Latin cues, such as "OK" and names. */
 const MIN_ENGLISH_CUE_RATIO = 0.15;
+/** Pasted subtitles have no file name, so their first words are the title. */
+const TITLE_CUE_COUNT = 10;
 
 /** Subtitles without English. Their `cues` can still translate an existing transcript. */
 export class ChineseOnlyError extends ImportError {
@@ -36,7 +38,7 @@ export class ChineseOnlyError extends ImportError {
 /** Parses the decoded text of any subtitle format. Rejects with an `ImportError` for bad input. */
 export async function parseSubtitles(
   text: string,
-  {fileName = '', signal}: {fileName?: string; signal?: AbortSignal} = {},
+  {fileName, signal}: {fileName?: string; signal?: AbortSignal} = {},
 ): Promise<ParsedDocument> {
   const yieldIfDue = createTimeSlicer(signal);
   assertTextSize(text.length);
@@ -63,7 +65,18 @@ export async function parseSubtitles(
   const glossSet = new Set(glosses);
   const translation = chinese.filter(cue => !glossSet.has(cue));
   await yieldIfDue();
-  const title = removeExtension(fileName).trim() || fileName;
+  const title = chooseTitle(
+    [
+      {
+        kind: 'paragraph',
+        text: speech
+          .slice(0, TITLE_CUE_COUNT)
+          .map(cue => cue.text)
+          .join(' '),
+      },
+    ],
+    fileName,
+  );
   return buildWithinLimits(title, speech, yieldIfDue, options =>
     buildTranscript(speech, translation, options),
   );

@@ -58,6 +58,7 @@ export function createSpeechCues(cues: CleanCue[]): SpeechCue[] {
           boundary = undefined;
         }
       }
+      boundary ??= line.endsSentence ? 'sentence' : undefined;
     }
   }
   return speech;

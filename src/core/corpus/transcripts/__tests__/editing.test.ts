@@ -147,7 +147,7 @@ describe('previewReplacement', () => {
     ['It’s late.', "it's", 'it is', 'It is late.'],
     ['Use C++ (or C).', 'C++', '$& Go', 'Use $& Go (or C).'],
     ['A café, a caf.', 'caf', 'bar', 'A café, a bar.'],
-    ['Um, we, um, left, um.', 'um', '', 'we, left.'],
+    ['Um, we, um, left, um.', 'um', '', 'We, left.'],
   ])(
     'in "%s", replaces "%s" with "%s"',
     async (text, searchText, replacementText, expected) => {

@@ -1,6 +1,6 @@
 import {createMultibyteEncoder} from '@exodus/bytes/multi-byte.js';
 
-import {detectSubtitleFormat, parseFile} from '@core/formats';
+import {detectSubtitleFormat, parseFile, parseText} from '@core/formats';
 import {buildSrt, parseSentences, parseTexts} from '@dev/testing/subtitles';
 
 function buildEvent(text, style = 'Default') {
@@ -47,6 +47,16 @@ describe('SRT and WebVTT', () => {
     expect(await parseSentences(transform(content))).toEqual(
       await parseSentences(content),
     );
+  });
+
+  test.each([
+    ['a negative start', text => text.replace('00:00:00,000', '-00:00:00,500')],
+    ['an unreadable timing line', text => text.replace('02,000', '0x,000')],
+    ['a file that ends after a cue number', text => `${text}\n3\n`],
+    ['a file that ends inside a timing line', text => `${text}\n3\n00:00:0`],
+  ])('keeps only the speech of %s', async (_name, transform) => {
+    const texts = ['Come in.', 'Sit down.'];
+    expect(await parseTexts(transform(buildSrt(texts)))).toEqual(texts);
   });
 
   test('skips WebVTT identifiers, notes and settings', async () => {
@@ -147,6 +157,13 @@ describe('recognition', () => {
     ).toMatchObject({
       title: 'Pilot',
       sentences: [{text: 'Go.', startMs: 0}],
+    });
+  });
+
+  test('reads pasted subtitles', async () => {
+    expect(await parseText(buildSrt(['Come in.']))).toMatchObject({
+      title: expect.stringContaining('Come in'),
+      sentences: [{text: 'Come in.', startMs: 0}],
     });
   });
 

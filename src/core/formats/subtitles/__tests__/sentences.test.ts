@@ -36,6 +36,22 @@ describe('joining and splitting', () => {
     ).toEqual(['We met Mr. Lee and his son in Paris.']);
   });
 
+  test.each([
+    ['an interruption', 'But if you--', 'But if you--'],
+    ['a sung line', '♪ Row the boat ♪', 'Row the boat'],
+  ])('%s ends its sentence', async (_name, cue, expected) => {
+    expect(await parseTexts(buildSrt([cue, 'Stop.']))).toEqual([
+      expected,
+      'Stop.',
+    ]);
+  });
+
+  test('joins captions that are all capitals', async () => {
+    expect(
+      await parseTexts(buildSrt(['WE WALKED', 'ALL THE WAY', 'BACK HOME.'])),
+    ).toEqual(['WE WALKED ALL THE WAY BACK HOME.']);
+  });
+
   test('splits unpunctuated speech at a pause', async () => {
     const content = buildSrt([
       [0, 900, 'we waited'],
@@ -127,6 +143,15 @@ describe('cleaning', () => {
     ],
     ['voice tags', ['<v Ann>Come in.</v><v.loud Bo>Thanks.']],
     ['speaker names', ['Ann Lee: Come in.', 'Bo:\nThanks.']],
+    [
+      'qualified speaker names',
+      ['MAN (on phone): Come in.', 'BO [V.O.]: Thanks.'],
+    ],
+    [
+      'a description on two lines',
+      ['(speaking\nin French)', 'Come in.', 'Thanks.'],
+    ],
+    ['continuation marks', ['Come...', '...in.', 'Thanks.']],
     ['dialogue dashes', ['- Come in. - Thanks.']],
     ['turn markers', ['&gt;&gt; Come in. &gt;&gt; Thanks.']],
     [

@@ -1,10 +1,12 @@
 import {parseTimestamp, type RawCue, TIMESTAMP} from './cue';
 
 export const TIMING_LINE = new RegExp(
-  `^[ \\t]*(${TIMESTAMP})[^\\S\\n]*--?>[^\\S\\n]*(${TIMESTAMP}).*`,
+  `^[ \\t]*(-?${TIMESTAMP})[^\\S\\n]*--?>[^\\S\\n]*(${TIMESTAMP}).*`,
   'm',
 );
 const METADATA_BLOCK = /\n[ \t]*\n(?:NOTE|STYLE|REGION|WEBVTT)\s/;
+/** A cue number with an unreadable timing line, or with none at the end of a truncated file. */
+const DAMAGED_HEADER = /\n\n\d+(?:\n-?\d+:.*|\n?$)/g;
 const CUE_NUMBER = /^\d+$/;
 
 /** `body` is everything between two timing lines, so it ends with the next cue's identifier, if any. */
@@ -30,9 +32,9 @@ export function readSrtCues(content: string): RawCue[] {
       METADATA_BLOCK,
     );
     cues.push({
-      startMs: parseTimestamp(start),
+      startMs: start.startsWith('-') ? 0 : parseTimestamp(start),
       endMs: parseTimestamp(end),
-      text: text.trim(),
+      text: text.trim().replace(DAMAGED_HEADER, ''),
     });
   }
   return cues;

@@ -12,6 +12,7 @@ import {
   Screen,
   ScreenFooter,
   StackHeader,
+  useBottomPadding,
 } from '@ui/components';
 import {useTheme} from '@ui/theme';
 import type {ScreenProps} from '@core/navigation';
@@ -34,6 +35,7 @@ export function ReplaceWordsScreen({route}: ScreenProps<'ReplaceWords'>) {
     lastResult,
   } = useWordReplacement(route.params.sourceId);
   const {changes = [], matchCount = 0, skippedCount = 0} = preview.data ?? {};
+  const paddingBottom = useBottomPadding();
 
   const header = (
     <View style={tw`gap-3 pb-3 pt-2`}>
@@ -73,7 +75,7 @@ export function ReplaceWordsScreen({route}: ScreenProps<'ReplaceWords'>) {
         keyboardShouldPersistTaps="handled"
         // New results must not scroll the fields out of view.
         maintainVisibleContentPosition={{disabled: true}}
-        contentContainerStyle={tw`px-4 pb-2`}
+        contentContainerStyle={tw.style('px-4', {paddingBottom})}
         ListHeaderComponent={header}
         ListEmptyComponent={emptyState}
         renderItem={({item, index}) => (
