@@ -60,8 +60,9 @@ export function createArchiveReader({
         isEncrypted: entry.encrypted,
       }));
     },
-    async extract({path, directory, signal}) {
-      for (const entry of await readEntries(await openBlob(path))) {
+    async extract({path, directory, signal, onProgress}) {
+      const entries = await readEntries(await openBlob(path));
+      for (const [index, entry] of entries.entries()) {
         throwIfAborted(signal);
         if (!entry.directory && !entry.symlink) {
           await extractEntry(
@@ -69,6 +70,7 @@ export function createArchiveReader({
             await openWritableFile(`${directory}/${entry.filename}`),
           );
         }
+        onProgress?.((index + 1) / entries.length);
       }
     },
   };

@@ -6,16 +6,16 @@ import {createEpubFormat} from '@core/formats';
 import {buildEpub, type TestBook} from './epub';
 import {createTestPlatform, type TestPlatform} from './platform';
 
-const INPUT = {filePath: 'book.epub', directory: 'source'};
-
 /** Unpacks and parses a book on a device of its own. */
 export async function importEpub(
   book: TestBook | Uint8Array,
   platform: TestPlatform = createTestPlatform(),
+  onProgress?: (fraction: number) => void,
 ) {
+  const input = {filePath: 'book.epub', directory: 'source', onProgress};
   const bytes = 'chapters' in book ? buildEpub(book) : book;
-  writeFileSync(join(platform.documentDirectory, INPUT.filePath), bytes);
+  writeFileSync(join(platform.documentDirectory, input.filePath), bytes);
   const format = createEpubFormat(platform);
-  const metadata = await format.prepare(INPUT);
-  return {metadata, ...(await format.loadDocument(INPUT))};
+  const metadata = await format.prepare(input);
+  return {metadata, ...(await format.loadDocument(input))};
 }

@@ -1,4 +1,4 @@
-import {cancel, listContents, unzip} from 'react-native-zip-archive';
+import {cancel, listContents, subscribe, unzip} from 'react-native-zip-archive';
 
 import {createSerialQueue, throwIfAborted} from '@core/async';
 import {
@@ -24,8 +24,14 @@ async function listEntries(path: string) {
 }
 
 /** The library's own `signal` option rejects while native code is still writing. */
-async function extractEntries({path, directory, signal}: ExtractRequest) {
+async function extractEntries({
+  path,
+  directory,
+  signal,
+  onProgress,
+}: ExtractRequest) {
   throwIfAborted(signal);
+  const subscription = subscribe(({progress}) => onProgress?.(progress));
   signal?.addEventListener('abort', cancel);
   try {
     await unzip(getAbsolutePath(path), getAbsolutePath(directory));
@@ -35,6 +41,7 @@ async function extractEntries({path, directory, signal}: ExtractRequest) {
       ? error
       : new CorruptArchiveError(error);
   } finally {
+    subscription.remove();
     signal?.removeEventListener('abort', cancel);
   }
 }

@@ -15,6 +15,8 @@ export interface FormatInput {
   /** The Source's directory. A format writes only to subdirectories of it. */
   directory: string;
   signal?: AbortSignal;
+  /** Receives the completed share of the call, from 0 to 1. A fast format never calls it. */
+  onProgress?(fraction: number): void;
 }
 
 export interface SourceMetadata {

@@ -10,9 +10,11 @@ export interface ExtractRequest {
   path: string;
   directory: string;
   signal?: AbortSignal;
+  /** Receives a value from 0 to 1 after each entry. */
+  onProgress?(fraction: number): void;
 }
 
-/** The file is not a ZIP archive, is incomplete or fails a checksum. */
+/** The file is not a ZIP archive, is incomplete, fails a checksum or understates a size. */
 export class CorruptArchiveError extends Error {
   constructor(cause: unknown) {
     super(`The ZIP archive cannot be read: ${String(cause)}`);

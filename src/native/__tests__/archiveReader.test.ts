@@ -1,4 +1,4 @@
-import {cancel, listContents, unzip} from 'react-native-zip-archive';
+import {cancel, listContents, subscribe, unzip} from 'react-native-zip-archive';
 
 import {CorruptArchiveError} from '@core/platform';
 
@@ -10,12 +10,23 @@ jest.mock('@dr.pogodin/react-native-fs', () => ({
 jest.mock('react-native-zip-archive', () => ({
   cancel: jest.fn(),
   listContents: jest.fn(),
+  subscribe: jest.fn(),
   unzip: jest.fn(),
 }));
 
 const REQUEST = {path: 'a.epub', directory: 'book'};
 
-beforeEach(() => jest.resetAllMocks());
+beforeEach(() => {
+  jest.resetAllMocks();
+  subscribe.mockReturnValue({remove: jest.fn()});
+});
+
+test('progress events reach the request', async () => {
+  const onProgress = jest.fn();
+  unzip.mockImplementation(() => subscribe.mock.lastCall[0]({progress: 0.25}));
+  await archiveReader.extract({...REQUEST, onProgress});
+  expect(onProgress).toHaveBeenCalledWith(0.25);
+});
 
 test('paths are resolved in the document directory', async () => {
   await archiveReader.extract(REQUEST);

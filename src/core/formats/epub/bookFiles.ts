@@ -25,6 +25,19 @@ const PARSE_BYTES = 4 * 1024;
 
 export type BookFiles = ReturnType<typeof createBookFiles>;
 
+type Decoder = InstanceType<typeof TextDecoder>;
+
+function decodeChunk(decoder: Decoder, chunk: Uint8Array, path: string) {
+  try {
+    return decoder.decode(chunk, {stream: true});
+  } catch {
+    throw new ImportError(
+      'unknownEncoding',
+      `The file "${path}" is not valid ${decoder.encoding}.`,
+    );
+  }
+}
+
 /** Reads an unpacked book in short steps. Each `path` is a result of `resolveHref`. */
 export function createBookFiles(
   files: FileStore,
@@ -53,17 +66,21 @@ export function createBookFiles(
     return size;
   }
 
-  async function streamText(path: string, onText: (text: string) => void) {
+  async function streamText(
+    path: string,
+    decoderOptions: {fatal: boolean},
+    onText: (text: string) => void,
+  ) {
     const size = await getMarkupSize(path);
-    let decoder: InstanceType<typeof TextDecoder> | undefined;
+    let decoder: Decoder | undefined;
     let isAfterCarriageReturn = false;
     for (let offset = 0; offset < size; offset += READ_BYTES) {
       const length = Math.min(READ_BYTES, size - offset);
       const bytes = await readRange(path, offset, length);
-      decoder ??= new TextDecoder(getMarkupEncoding(bytes));
+      decoder ??= new TextDecoder(getMarkupEncoding(bytes), decoderOptions);
       for (let start = 0; start < bytes.length; start += PARSE_BYTES) {
         const chunk = bytes.subarray(start, start + PARSE_BYTES);
-        const text = decoder.decode(chunk, {stream: true});
+        const text = decodeChunk(decoder, chunk, path);
         const isSplitCrlf = isAfterCarriageReturn && text.startsWith('\n');
         onText(normalizeLineEndings(isSplitCrlf ? text.slice(1) : text));
         isAfterCarriageReturn = text.endsWith('\r');
@@ -73,7 +90,7 @@ export function createBookFiles(
   }
 
   async function runParser(path: string, parser: Parser) {
-    await streamText(path, text => parser.write(text));
+    await streamText(path, {fatal: true}, text => parser.write(text));
     parser.end();
   }
 
@@ -84,9 +101,10 @@ export function createBookFiles(
     writeBase64: (path: string, base64: string) =>
       files.writeBase64(`${bookDirectory}/${path}`, base64),
     hasFile: async (path: string) => (await getSize(path)) !== null,
+    /** Replaces invalid bytes, so it is for files whose text is not displayed. */
     async readText(path: string): Promise<string> {
       const chunks: string[] = [];
-      await streamText(path, text => chunks.push(text));
+      await streamText(path, {fatal: false}, text => chunks.push(text));
       return chunks.join('');
     },
     async readXhtml(

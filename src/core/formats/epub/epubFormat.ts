@@ -23,9 +23,14 @@ export function createEpubFormat(
     extension: 'epub',
     // Many books do not store `mimetype` first, as the standard requires.
     matches: header => header.startsWith(ZIP_SIGNATURE),
-    async prepare({filePath, directory: sourceDirectory, signal}) {
+    async prepare({filePath, directory: sourceDirectory, signal, onProgress}) {
       const directory = getBookDirectory(sourceDirectory);
-      await unpackEpub(platform, {path: filePath, directory, signal});
+      await unpackEpub(platform, {
+        path: filePath,
+        directory,
+        signal,
+        onProgress,
+      });
       const book = createBookFiles(files, directory, signal);
       await assertNoDrm(book);
       const epubPackage = await readPackage(book);
@@ -38,7 +43,10 @@ export function createEpubFormat(
         coverPath: coverPath && `${directory}/${coverPath}`,
       };
     },
-    loadDocument: ({directory, signal}) =>
-      parseEpub(createBookFiles(files, getBookDirectory(directory), signal)),
+    loadDocument: ({directory, signal, onProgress}) =>
+      parseEpub(
+        createBookFiles(files, getBookDirectory(directory), signal),
+        onProgress,
+      ),
   };
 }

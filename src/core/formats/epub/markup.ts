@@ -7,8 +7,9 @@ export interface MarkupHandler {
 }
 
 const MAX_DECLARATION_BYTES = 1024;
-const DECLARED_ENCODING =
-  /<\?xml[^>]*\sencoding\s*=\s*["']([\w.:-]+)|<meta[^>]*charset\s*=\s*["']?([\w.:-]+)/i;
+const XML_MARKER = /<\?xml|\sxmlns\s*=/;
+const XML_ENCODING = /<\?xml[^>]*\sencoding\s*=\s*["']([\w.:-]+)/i;
+const HTML_ENCODING = /<meta[^>]*charset\s*=\s*["']?([\w.:-]+)/i;
 /** A document that declares UTF-16 in ASCII, or an unknown name, is read as UTF-8. */
 const LEGACY_ENCODING =
   /^(?:gb(?:k|2312|18030)|big5|shift_jis|euc-(?:jp|kr)|(?:windows-|cp)125[0-8]|iso-8859-(?:[1-9]|15)|latin1)$/i;
@@ -19,14 +20,15 @@ export function getMarkupEncoding(bytes: Uint8Array): string {
   const start = String.fromCharCode(
     ...bytes.subarray(0, MAX_DECLARATION_BYTES),
   );
-  if (start.startsWith('\xFF\xFE') || start.startsWith('<\0')) {
+  if (start.startsWith('\xFF\xFE') || /^[<\s]\0/.test(start)) {
     return 'utf-16le';
   }
-  if (start.startsWith('\xFE\xFF') || start.startsWith('\0<')) {
+  if (start.startsWith('\xFE\xFF') || /^\0[<\s]/.test(start)) {
     return 'utf-16be';
   }
-  const [, xmlLabel, metaLabel] = DECLARED_ENCODING.exec(start) ?? [];
-  const label = xmlLabel ?? metaLabel ?? '';
+  // XML ignores <meta>, which converted books often keep from their source.
+  const pattern = XML_MARKER.test(start) ? XML_ENCODING : HTML_ENCODING;
+  const label = pattern.exec(start)?.[1] ?? '';
   const hasUtf8Bom = start.startsWith('\xEF\xBB\xBF');
   return !hasUtf8Bom && LEGACY_ENCODING.test(label) ? label : 'utf-8';
 }

@@ -2,6 +2,7 @@ import type {Block} from '@phrasetrail/text';
 
 import {ImportError} from '../importError';
 import {createParsedDocument, type ParsedDocument} from '../parsedDocument';
+import type {FormatInput} from '../sourceFormat';
 import {assignClips} from './audio/assignClips';
 import {createClipLoader, type LocatedClip} from './audio/overlays';
 import type {BookFiles} from './bookFiles';
@@ -14,7 +15,11 @@ import {readBlocks} from './text/readBlocks';
 import {createStyleLoader} from './text/styleSheets';
 
 /** Reads one document at a time, and keeps only its text and offsets. */
-async function readSpineContent(book: BookFiles, epubPackage: EpubPackage) {
+async function readSpineContent(
+  book: BookFiles,
+  epubPackage: EpubPackage,
+  onProgress: FormatInput['onProgress'],
+) {
   const {yieldIfDue} = book;
   const entriesByPath = groupBy(
     await readContents(book, epubPackage),
@@ -26,7 +31,7 @@ async function readSpineContent(book: BookFiles, epubPackage: EpubPackage) {
   const chapters: ChapterStart[] = [];
   const clips: LocatedClip[][] = [];
 
-  for (const item of epubPackage.spine) {
+  for (const [itemIndex, item] of epubPackage.spine.entries()) {
     const {index: spineIndex, path} = item;
     const document: MarkupDocument = item.isMarkup
       ? await book.readXhtml(path)
@@ -40,16 +45,24 @@ async function readSpineContent(book: BookFiles, epubPackage: EpubPackage) {
       chapters.push({title, depth, spineIndex, textOffset});
     }
     clips.push(await loadClips(item, document));
+    onProgress?.((itemIndex + 1) / epubPackage.spine.length);
   }
   return {blocks: blocks.flat(), chapters, clips: clips.flat()};
 }
 
 /** Reads an unpacked book. Rejects with an `ImportError` for bad input. */
-export async function parseEpub(book: BookFiles): Promise<ParsedDocument> {
+export async function parseEpub(
+  book: BookFiles,
+  onProgress?: FormatInput['onProgress'],
+): Promise<ParsedDocument> {
   const {yieldIfDue} = book;
   const epubPackage = await readPackage(book);
   const {title, spine} = epubPackage;
-  const {blocks, chapters, clips} = await readSpineContent(book, epubPackage);
+  const {blocks, chapters, clips} = await readSpineContent(
+    book,
+    epubPackage,
+    onProgress,
+  );
   if (blocks.length === 0) {
     throw new ImportError(
       'noText',

@@ -84,6 +84,10 @@ describe('encodings', () => {
       'UTF-8 that claims to be UTF-16',
       declareEncoding('UTF-16', '<p>It’s high.</p>'),
     ],
+    [
+      'UTF-8 with a stale meta charset',
+      '<html xmlns="http://www.w3.org/1999/xhtml"><meta charset="gb2312"/><p>It’s high.</p>',
+    ],
     ['UTF-16LE', utf16()],
     ['UTF-16BE', utf16().swap16()],
     [
@@ -102,6 +106,24 @@ describe('encodings', () => {
     ],
   ])('a document in %s is decoded', async (_name, content) => {
     expect(await readSentences(content)).toMatchObject([{text: 'It’s high.'}]);
+  });
+
+  test.each([
+    ['GBK', '<p>It\xA1\xAFs high.</p>'],
+    ['Windows-1252', '<p>It\x92s high.</p>'],
+  ])('a document in undeclared %s is refused', async (_name, body) => {
+    await expect(
+      readSentences(Buffer.from(buildXhtml(body), 'latin1')),
+    ).rejects.toMatchObject({code: 'unknownEncoding'});
+  });
+
+  test('a style sheet in an undeclared encoding is accepted', async () => {
+    const head = '<link rel="stylesheet" href="style.css"/>';
+    const {sentences} = await importEpub({
+      chapters: [{head, body: '<p>We left.</p>'}],
+      files: {'OPS/style.css': Buffer.from('/* \xCB\xCE */', 'latin1')},
+    });
+    expect(sentences).toHaveLength(1);
   });
 });
 

@@ -223,3 +223,13 @@ describe('resolveHref', () => {
     expect(resolveHref('OPS/text/a.xhtml', href)).toBeNull();
   });
 });
+
+test('unpacking and parsing each report their progress', async () => {
+  const chapter = {body: '<p>We sailed at dawn.</p>'};
+  const fractions = [];
+  await importEpub({chapters: [chapter, chapter]}, undefined, fraction =>
+    fractions.push(fraction),
+  );
+  expect(fractions[0]).toBeLessThan(1);
+  expect(fractions.slice(-3)).toEqual([1, 0.5, 1]);
+});

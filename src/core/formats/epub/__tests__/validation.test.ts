@@ -147,6 +147,18 @@ describe('limits', () => {
     return expectRefusal(book, 'archiveTooLarge');
   });
 
+  test('an entry that understates its size is not unpacked past it', async () => {
+    const platform = createTestPlatform();
+    const padding = new Uint8Array(1024 ** 2);
+    const book = Buffer.from(zipSync({...unzipSync(buildBook()), padding}));
+    getLastEntryRecord(book).writeUInt32LE(10, 24);
+    book.writeUInt32LE(10, book.lastIndexOf('PK\x03\x04') + 22);
+    await expectRefusal(book, 'damaged', platform);
+    expect(
+      await platform.files.getSize('source/book/padding'),
+    ).toBeLessThanOrEqual(10);
+  });
+
   test('a book with more than 20,000 entries is too large', () => {
     const entries = Array.from({length: 20_000}, (_, index) => [
       `OPS/${index}`,
