@@ -45,6 +45,7 @@ export async function openAccountServices(
         await session.updateUser(updatedUser);
       },
     },
+    independentKinds: ['explain'],
     onUser(latestUser) {
       loadStudySettings(latestUser);
       session.updateUser(latestUser).catch(logError);

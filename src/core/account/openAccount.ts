@@ -32,6 +32,7 @@ interface AccountOptions<Requests> extends Pick<
   /** Null opens the guest's data, which joins the next account that is opened. */
   userId: string | null;
   requestHandlers: RequestHandlers<Requests>;
+  independentKinds?: (keyof Requests)[];
 }
 
 /** Opens the data of one user. The previous Account must be closed first. */
@@ -70,6 +71,7 @@ export async function openAccount<Requests>(
     api,
     database,
     handlers: requestHandlers,
+    independentKinds: options.independentKinds,
     onError,
   });
   return {

@@ -35,7 +35,7 @@ export type RequestHandlers<Requests> = {
   ) => Promise<void>;
 };
 
-/** Requests that wait for a connection. They run in order and survive a restart. */
+/** Requests that wait for a connection. They survive a restart, and run in order until one gets a 5xx. */
 export interface RequestQueue<Requests> {
   /** Resolves when the request is stored. */
   enqueue<Kind extends keyof Requests & string>(
@@ -56,14 +56,20 @@ interface RequestQueueOptions<Requests> {
   api: ApiClient | null;
   database: Database;
   handlers: RequestHandlers<Requests>;
+  /** The kinds whose requests may be sent in any order. */
+  independentKinds?: (keyof Requests)[];
   /** Receives the error of each request that is dropped. */
   onError(error: unknown): void;
+}
+
+function isServerError(error: unknown): boolean {
+  return error instanceof ApiError && error.statusCode >= 500;
 }
 
 function isRetryable(error: unknown): boolean {
   if (error instanceof ApiError) {
     return (
-      error.statusCode >= 500 ||
+      isServerError(error) ||
       RETRYABLE_CLIENT_STATUS_CODES.includes(error.statusCode)
     );
   }
@@ -76,10 +82,27 @@ export async function createRequestQueue<Requests>({
   api,
   database,
   handlers,
+  independentKinds = [],
   onError,
 }: RequestQueueOptions<Requests>): Promise<RequestQueue<Requests>> {
   let requests = await loadRequests(storage, userId);
   const enqueueSave = createSerialQueue();
+  const serverErrorCounts = new WeakMap<QueuedRequest, number>();
+  const getServerErrorCount = (request: QueuedRequest) =>
+    serverErrorCounts.get(request) ?? 0;
+
+  /** Prefers the fewest 5xx responses, so that a request that always fails blocks only its dependents. */
+  function findNextRequest(): QueuedRequest | undefined {
+    const candidates = requests.filter(
+      request =>
+        independentKinds.some(kind => kind === request.kind) ||
+        request === requests.find(({kind}) => kind === request.kind),
+    );
+    const minCount = Math.min(...candidates.map(getServerErrorCount));
+    return candidates.find(
+      request => getServerErrorCount(request) === minCount,
+    );
+  }
 
   function replaceRequests(newRequests: QueuedRequest[]): Promise<void> {
     requests = newRequests;
@@ -97,6 +120,9 @@ export async function createRequestQueue<Requests>({
         context,
       );
     } catch (error) {
+      if (isServerError(error)) {
+        serverErrorCounts.set(request, getServerErrorCount(request) + 1);
+      }
       if (context.signal.aborted || isRetryable(error)) {
         throw error;
       }
@@ -106,8 +132,10 @@ export async function createRequestQueue<Requests>({
   }
 
   const loop = createTaskLoop(async signal => {
-    while (api && requests[0] && !signal.aborted) {
-      await sendRequest(requests[0], {api, database, signal});
+    let request = findNextRequest();
+    while (api && request && !signal.aborted) {
+      await sendRequest(request, {api, database, signal});
+      request = findNextRequest();
     }
   });
   loop.start();

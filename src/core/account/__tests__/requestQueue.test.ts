@@ -23,7 +23,7 @@ afterEach(async () => {
   jest.useRealTimers();
 });
 
-async function explain({id}) {
+async function sendRequest({id}) {
   if (errorsById[id]) {
     throw errorsById[id];
   }
@@ -36,7 +36,8 @@ async function openQueue(userId, ids = []) {
     platform,
     api: {forUser: () => ({})},
     userId,
-    requestHandlers: {explain},
+    requestHandlers: {explain: sendRequest, updateUser: sendRequest},
+    independentKinds: ['explain'],
     onUser: jest.fn(),
     onError,
   });
@@ -72,7 +73,6 @@ test.each([
   new NetworkError('Timeout'),
   new SignInRequiredError(),
   new ApiError(429, 'rate_limited', 'Rate limit exceeded'),
-  new ApiError(503, 'unavailable', 'Service unavailable'),
 ])('a request keeps its position after "$message"', async error => {
   const queue = await openQueue('mei', ['first', 'second']);
   errorsById = {first: error};
@@ -82,6 +82,42 @@ test.each([
   await queue.flush();
 
   expect(sentIds).toEqual(['first', 'second']);
+});
+
+describe('a request that gets a 5xx', () => {
+  beforeEach(() => {
+    errorsById = {first: new ApiError(500, 'internal', 'Internal error')};
+  });
+
+  async function flushTwice(...requests) {
+    const queue = await openQueue('mei');
+    for (const [kind, id] of requests) {
+      await queue.enqueue(kind, {id});
+    }
+    await queue.flush();
+    await queue.flush();
+    return queue;
+  }
+
+  test('does not block an independent request', async () => {
+    await flushTwice(['explain', 'first'], ['explain', 'second']);
+    expect(sentIds).toEqual(['second']);
+  });
+
+  test('does not block a request of another kind', async () => {
+    await flushTwice(['updateUser', 'first'], ['explain', 'second']);
+    expect(sentIds).toEqual(['second']);
+  });
+
+  test('stays before a later request that depends on it', async () => {
+    const queue = await flushTwice(
+      ['updateUser', 'first'],
+      ['updateUser', 'second'],
+    );
+    errorsById = {};
+    await queue.flush();
+    expect(sentIds).toEqual(['first', 'second']);
+  });
 });
 
 test('an invalid request is reported and blocks no other', async () => {
