@@ -61,14 +61,19 @@ describe('a stored Section', () => {
     ]);
   });
 
-  test('keeps an overlapping mark when the other Phrase is deleted', async () => {
-    await deletePhrase(database, seeded.phrases[1].id);
-    expect(
-      await listSectionSentences(database, seeded.source.id, 0),
-    ).toMatchObject([
-      {marks: [{phraseId: seeded.phrases[0].id, state: 'saved'}]},
-    ]);
-  });
+  test.each([
+    {deletedLemma: 'break the ice', expectedSpan: [21, 24]},
+    {deletedLemma: 'ice', expectedSpan: [11, 24]},
+  ])(
+    'keeps the overlapping Phrase highlighted when $deletedLemma is deleted',
+    async ({deletedLemma, expectedSpan}) => {
+      const {id} = seeded.phrases.find(({lemma}) => lemma === deletedLemma);
+      await deletePhrase(database, id);
+      expect(
+        await listSectionSentences(database, seeded.source.id, 0),
+      ).toMatchObject([{marks: [{state: 'saved', spans: [expectedSpan]}]}]);
+    },
+  );
 
   test('offers the expression before the tapped word', async () => {
     expect(await findLemmasAt(0, 'ice')).toEqual(['break the ice', 'ice']);
