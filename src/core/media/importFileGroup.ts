@@ -1,11 +1,11 @@
 import {
   attachSubtitles,
-  readSubtitleFile,
   DuplicateSourceError,
   getSource,
   type Importer,
   type ImportRequest,
   isMediaSource,
+  readSubtitleFile,
 } from '@core/corpus';
 import type {Database} from '@core/db';
 import {ImportError} from '@core/formats';

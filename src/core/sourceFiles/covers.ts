@@ -1,9 +1,9 @@
 import {ApiError} from '@core/api';
 import {
   assertSameFile,
-  type SourceSummary,
   getSourceCoverPath,
   listSourcesWhere,
+  type SourceSummary,
 } from '@core/corpus';
 import {ImportError} from '@core/formats';
 

@@ -1,3 +1,4 @@
+import {throwIfAborted} from '@core/async';
 import {
   assertCapacity,
   assertFileSize,
@@ -7,7 +8,6 @@ import {
   recordDownload,
   saveDuration,
 } from '@core/corpus';
-import {throwIfAborted} from '@core/async';
 import {detectMediaExtension, ImportError, readFileHeader} from '@core/formats';
 import {downloadLink, getTotalBytes, type LinkPlatform} from '@core/links';
 

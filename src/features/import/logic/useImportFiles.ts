@@ -104,9 +104,9 @@ export function useImportFiles(folderId: string | null) {
 
   function pickFiles(fileKind: FileKind) {
     picker.mutate(fileKind, {
-      onSuccess(files) {
-        if (files.length > 0) {
-          startTask(options => importFiles(files, options));
+      onSuccess(pickedFiles) {
+        if (pickedFiles.length > 0) {
+          startTask(options => importFiles(pickedFiles, options));
         }
       },
       onError: () => setFailures([{message: t('errors.picker')}]),
