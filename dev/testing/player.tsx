@@ -1,6 +1,6 @@
 import {act, screen} from '@testing-library/react-native';
 
-import {getSource} from '@core/corpus';
+import {getSource, recordDownload} from '@core/corpus';
 
 import {seedSource} from './corpus';
 import {createTestApp, renderApp} from './renderApp';
@@ -20,6 +20,16 @@ export async function createEpisodeApp({sentenceCount = 5, ...fields} = {}) {
     ...fields,
   });
   return {...app, source, sentences};
+}
+
+/** Its host served other bytes for the second download. */
+export async function createStaleEpisodeApp() {
+  const app = await createEpisodeApp();
+  for (const digit of ['a', 'b']) {
+    const file = {name: 'episode.mp3', size: 1, sha256: digit.repeat(64)};
+    await recordDownload(app.database, app.source.id, file);
+  }
+  return app;
 }
 
 export async function renderPlayer(app, sentenceId?: string) {

@@ -8,6 +8,7 @@ import {getFile, openWritableFile} from '../files/opfs';
 import {CanvasPdfView} from '../pdf/CanvasPdfView';
 import {downloadPublicUrl} from '../publicUrls/downloadPublicUrl';
 import {createDatabaseDriver} from '../sqlite/databaseDriver';
+import {BrowserOrientationLock} from './BrowserOrientationLock';
 import {
   clipboard,
   connectivity,
@@ -15,7 +16,6 @@ import {
   haptics,
   speech,
 } from './device';
-import {BrowserOrientationLock} from './BrowserOrientationLock';
 import {HtmlVideo} from './HtmlVideo';
 import {IframeWebView} from './IframeWebView';
 

@@ -1,7 +1,7 @@
 export {type AudiobookPlayer, createAudiobookPlayer} from './audiobookPlayer';
 export {subscribeToCheckpoints} from './checkpoints';
 export {formatTimestamp} from './formatTimestamp';
-export {getRepeatInterval, type ListeningState} from './listening';
+export {getRepeatInterval} from './listening';
 export {
   createMediaPlayer,
   type MediaPlayer,

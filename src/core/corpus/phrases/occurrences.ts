@@ -11,8 +11,8 @@ import {
 import type {Queryable} from '@core/db';
 
 import type {Page} from '../page';
-import {isMediaSource} from '../sources/media';
 import {findCardOfPhrase} from '../review/cards';
+import {isMediaSource} from '../sources/media';
 import {findSectionIndex} from '../sources/sections';
 
 export interface PhraseOccurrence extends OccurrenceRecord {

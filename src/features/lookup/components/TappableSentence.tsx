@@ -58,6 +58,12 @@ export function TappableSentence({
     ...highlightedSpans.map((span): Mark => ({kind: 'highlight', span})),
     ...underlinedSpans.map((span): Mark => ({kind: 'underline', span})),
   ];
+  const accessibilityActions = [
+    {name: 'activate', label: t('wordList')},
+    ...(longPressAction
+      ? [{name: 'longpress', label: longPressAction.label}]
+      : []),
+  ];
   return (
     <>
       <View
@@ -65,12 +71,7 @@ export function TappableSentence({
         testID="tappable-sentence"
         aria-label={text}
         accessibilityHint={t('sentenceHint')}
-        accessibilityActions={[
-          {name: 'activate', label: t('wordList')},
-          ...(longPressAction
-            ? [{name: 'longpress', label: longPressAction.label}]
-            : []),
-        ]}
+        accessibilityActions={accessibilityActions}
         onAccessibilityAction={({nativeEvent}) =>
           nativeEvent.actionName === 'longpress'
             ? longPressAction?.onPress()

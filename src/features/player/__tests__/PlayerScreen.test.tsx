@@ -8,7 +8,11 @@ import {
 import {AppState} from 'react-native';
 
 import * as themeProvider from '@ui/theme/ThemeProvider';
-import {createEpisodeApp, renderPlayer} from '@dev/testing/player';
+import {
+  createEpisodeApp,
+  createStaleEpisodeApp,
+  renderPlayer,
+} from '@dev/testing/player';
 
 const POSITION = {
   sentenceIndex: 1,
@@ -153,6 +157,14 @@ test('the transcript of a stream stays readable offline', async () => {
   await renderPlayer(app);
   expect(screen.getByText(/You’re offline/)).toBeVisible();
   expect(screen.getByLabelText('Ferry 0 has left.')).toBeVisible();
+});
+
+test('stale timings are reported until the learner confirms them', async () => {
+  await renderPlayer(await createStaleEpisodeApp());
+  fireEvent.press(screen.getByText('It’s in sync'));
+  await waitFor(() =>
+    expect(screen.queryAllByText(/out of sync/)).toHaveLength(0),
+  );
 });
 
 describe('with a three-hour transcript, a progress event', () => {

@@ -1,3 +1,4 @@
+import {useIsFocused} from '@react-navigation/native';
 import X from 'lucide-react-native/icons/x';
 import {useEffect} from 'react';
 import {useTranslation} from 'react-i18next';
@@ -11,7 +12,6 @@ import {useTheme} from '@ui/theme';
 import {formatTimestamp, type MediaPlayer} from '@core/audio';
 import {useOpenSource} from '@core/navigation';
 import {useServices} from '@core/services';
-import {useIsFocused} from '@react-navigation/native';
 
 import {type EpisodePlayer, findEpisodePlayer} from '../logic/episodePlayers';
 import {useMediaSourceQuery} from '../logic/queries';

@@ -21,6 +21,8 @@ import {VideoStage} from './VideoStage';
 const PICTURE_ASPECT_RATIO = 16 / 9;
 /** The picture's largest share of the window's height. Dictation needs room for the keyboard. */
 const MAX_PICTURE_SHARE = {transcript: 0.35, dictation: 0.12};
+/** In a lower window, dictation leaves the controls' space to the keyboard. */
+const MIN_HEIGHT_FOR_DICTATION_CONTROLS = 740;
 
 interface Props {
   source: Source;
@@ -48,11 +50,14 @@ export function PlayerLayout({source, hasFile, onOpenTools}: Props) {
     width / PICTURE_ASPECT_RATIO,
     height * MAX_PICTURE_SHARE[isDictating ? 'dictation' : 'transcript'],
   );
+  const orientation = isDictating ? 'portrait' : lockedOrientation;
   const transcript = isDictating ? <Dictation /> : <Transcript />;
   const controls = (
     <>
       <PlayerNotice source={source} hasFile={hasFile} />
-      <Controls hasFile={hasFile} onOpenTools={onOpenTools} />
+      {(!isDictating || height >= MIN_HEIGHT_FOR_DICTATION_CONTROLS) && (
+        <Controls hasFile={hasFile} onOpenTools={onOpenTools} />
+      )}
     </>
   );
 
@@ -61,11 +66,7 @@ export function PlayerLayout({source, hasFile, onOpenTools}: Props) {
       testID="player-screen"
       backgroundColor={isFullScreen ? 'scrim' : 'background'}
     >
-      {lockedOrientation && (
-        <OrientationLock
-          orientation={isDictating ? 'portrait' : lockedOrientation}
-        />
-      )}
+      {orientation && <OrientationLock orientation={orientation} />}
       {isFullScreen ? (
         <StatusBar hidden={isFocused} />
       ) : (

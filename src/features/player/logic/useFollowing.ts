@@ -9,25 +9,42 @@ import type {TimedSentence} from '@core/corpus';
 const VIEW_POSITION = 0.3;
 /** A longer move is not animated. */
 const MAX_ANIMATED_ROW_COUNT = 3;
+const MAX_SCROLL_ATTEMPT_COUNT = 5;
 
 /** Keeps the current Sentence in view until the learner scrolls. */
 export function useFollowing({listeningStore}: MediaPlayer) {
   const listRef = useRef<FlashListRef<TimedSentence>>(null);
-  const scrollCountRef = useRef(0);
+  const activeScrollRef = useRef<symbol | null>(null);
   const isMotionReduced = useReducedMotion();
   const [isFollowing, setIsFollowing] = useState(true);
   const getRowIndex = () =>
     Math.max(listeningStore.getState().sentenceIndex, 0);
   const [initialScrollIndex] = useState(getRowIndex);
 
+  function isCurrentRowHidden(): boolean {
+    const range = listRef.current?.computeVisibleIndices();
+    const index = getRowIndex();
+    return range ? index < range.startIndex || index > range.endIndex : false;
+  }
+
+  /** Scrolls again if the momentum of an earlier swipe carries the row away, but yields to a new drag. */
   async function scrollToCurrentRow(isAnimated: boolean): Promise<void> {
-    scrollCountRef.current++;
-    await listRef.current?.scrollToIndex({
-      index: getRowIndex(),
-      viewPosition: VIEW_POSITION,
-      animated: isAnimated && !isMotionReduced,
-    });
-    scrollCountRef.current--;
+    const scroll = Symbol('scroll');
+    activeScrollRef.current = scroll;
+    for (let count = 0; count < MAX_SCROLL_ATTEMPT_COUNT; count++) {
+      await listRef.current?.scrollToIndex({
+        index: getRowIndex(),
+        viewPosition: VIEW_POSITION,
+        animated: isAnimated && !isMotionReduced,
+      });
+      if (activeScrollRef.current !== scroll) {
+        return;
+      }
+      if (!isCurrentRowHidden()) {
+        break;
+      }
+    }
+    activeScrollRef.current = null;
   }
 
   const followSentence = useEffectEvent((rowCount: number) => {
@@ -45,13 +62,16 @@ export function useFollowing({listeningStore}: MediaPlayer) {
 
   const listProps: Partial<FlashListProps<TimedSentence>> = {
     initialScrollIndex: Math.max(initialScrollIndex - 1, 0),
-    onScrollBeginDrag: () => setIsFollowing(false),
+    onScrollBeginDrag() {
+      activeScrollRef.current = null;
+      setIsFollowing(false);
+    },
     // A screen reader, a pointer and a tap on the status bar scroll without a drag.
     onViewableItemsChanged({changed}) {
       const hasLeftView = changed.some(
         row => row.index === getRowIndex() && !row.isViewable,
       );
-      if (hasLeftView && scrollCountRef.current === 0) {
+      if (hasLeftView && !activeScrollRef.current) {
         setIsFollowing(false);
       }
     },

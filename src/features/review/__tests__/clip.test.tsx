@@ -8,7 +8,7 @@ import {
 
 import {savePhrase, setCacheState} from '@core/corpus';
 import {buildContext, seedSource} from '@dev/testing/corpus';
-import {createEpisodeApp} from '@dev/testing/player';
+import {createEpisodeApp, createStaleEpisodeApp} from '@dev/testing/player';
 import {createTestApp, renderApp} from '@dev/testing/renderApp';
 import {pressCardButton} from '@dev/testing/review';
 
@@ -124,4 +124,11 @@ test('a card opens the Player at its Sentence', async () => {
     startPositionMs: 3800,
     range: {endMs: null},
   });
+});
+
+test('text-to-speech reads a sentence whose timings are stale', async () => {
+  const {Video, speech} = await playEpisodeClip(await createStaleEpisodeApp());
+
+  await waitFor(() => expect(speech.utterances).toHaveLength(1));
+  expect(Video.props).toBeNull();
 });
