@@ -103,3 +103,24 @@ test('a page without an article leaves nothing behind', async () => {
   expect(await countSources(phone.account.database)).toBe(0);
   expect(await phone.files.listDirectory('links')).toEqual([]);
 });
+
+test('a page in an undeclared legacy encoding is refused', async () => {
+  const {phone} = await startDevices();
+  await expect(
+    importServedLink(phone, serveContent(Buffer.from(ARTICLE_HTML, 'latin1'))),
+  ).rejects.toMatchObject({code: 'unknownEncoding'});
+});
+
+test('a file larger than the free space is refused before it arrives', async () => {
+  const {phone} = await startDevices();
+  phone.files.getFreeBytes = async () => 50_000_000;
+  const headers = {
+    'Content-Type': 'application/pdf',
+    'Content-Length': 60_000_000,
+  };
+  await expect(
+    importServedLink(phone, (_request, response) =>
+      response.writeHead(200, headers).flushHeaders(),
+    ),
+  ).rejects.toMatchObject({code: 'diskFull'});
+});

@@ -8,6 +8,7 @@ export type DocumentErrorCode =
   /** The parser crashed, or exceeded its time or memory limit. */
   | 'parsingFailed'
   | 'noArticle'
+  | 'unknownEncoding'
   | 'pageTooComplex';
 
 /** A document that cannot be read. Another attempt has the same result. */

@@ -23,7 +23,7 @@ export const DOCUMENT_ROUTES = [
     body: articleRequestSchema,
     maxBodyBytes: MAX_HTML_BASE64_LENGTH + MAX_ENVELOPE_BYTES,
     response: articleSchema,
-    errors: {422: 'The page has no article, or it is too complex.'},
+    errors: {422: 'The page has no article, is garbled or is too complex.'},
     handle: ({body}, {jobQueue}) =>
       readArticle(jobQueue, {
         bytes: Buffer.from(body.htmlBase64, 'base64'),

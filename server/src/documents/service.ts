@@ -12,6 +12,11 @@ const PASSWORD_ERROR_CODES: DocumentErrorCode[] = [
   'passwordIncorrect',
 ];
 
+const ARTICLE_API_CODES: Partial<Record<DocumentErrorCode, string>> = {
+  noArticle: 'no_article',
+  unknownEncoding: 'unknown_encoding',
+};
+
 type JobScope = UserScope & {jobQueue: JobQueue};
 
 function enqueuePdfParsing(scope: JobScope, sourceId: string): void {
@@ -62,8 +67,7 @@ export async function readArticle(
       : error;
   });
   if ('errorCode' in result) {
-    const code =
-      result.errorCode === 'noArticle' ? 'no_article' : 'page_too_complex';
+    const code = ARTICLE_API_CODES[result.errorCode] ?? 'page_too_complex';
     throw new ApiError(422, code, result.message);
   }
   return result.document;

@@ -1,4 +1,5 @@
 import {throwIfAborted} from '@core/async';
+import {assertFreeSpace} from '@core/corpus';
 import type {Platform, PublicResponse} from '@core/platform';
 
 import {LinkError, type LinkErrorCode} from './linkError';
@@ -82,7 +83,8 @@ function startIdleTimer(onTimeout: () => void) {
 
 /**
  * Downloads a learner's link, without the account's token. Rejects with a
- * `LinkError` or with the error of `assertAcceptable`, unless `signal` aborts.
+ * `LinkError`, the `ImportError` `diskFull` or the error of `assertAcceptable`,
+ * unless `signal` aborts.
  */
 export async function downloadLink(
   {connectivity, downloadPublicUrl, files}: LinkPlatform,
@@ -127,8 +129,9 @@ export async function downloadLink(
     signal: controller.signal,
     onProgress: handleProgress,
   })
-    .catch(error => {
+    .catch(async error => {
       throwIfAborted(signal);
+      await assertFreeSpace(files, 0);
       const code = isOnline ? 'unreachable' : 'offline';
       throw failure ?? new LinkError(code, String(error));
     })

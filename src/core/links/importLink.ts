@@ -1,5 +1,5 @@
 import type {ApiClient} from '@core/api';
-import type {Importer, ImportRequest} from '@core/corpus';
+import {assertCapacity, type Importer, type ImportRequest} from '@core/corpus';
 import {readFileHeader} from '@core/formats';
 
 import {
@@ -32,12 +32,16 @@ async function fetchInput(
   path: string,
 ): Promise<ImportRequest['input']> {
   const {files} = platform;
+  const freeBytes = await files.getFreeBytes();
   const response = await downloadLink(platform, {
     url,
     path,
     signal,
     onProgress,
-    assertAcceptable: assertReadableContent,
+    assertAcceptable(partialResponse, byteCount) {
+      assertReadableContent(partialResponse, byteCount);
+      assertCapacity(freeBytes, byteCount);
+    },
   });
   const size = (await files.getSize(path)) ?? 0;
   if (!isWebPage(response, await readFileHeader(files, path))) {

@@ -18,6 +18,7 @@ export type LinkErrorCode =
   | 'liveStream'
   | 'protectedStream'
   | 'noArticle'
+  | 'unknownEncoding'
   | 'signInRequired'
   /** The API did not parse the page. */
   | 'serviceUnavailable';

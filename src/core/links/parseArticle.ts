@@ -6,13 +6,17 @@ import {throwIfAborted} from '@core/async';
 import {LinkError, type LinkErrorCode} from './linkError';
 
 const PARSE_TIMEOUT_MS = 60_000;
+const ERROR_CODES_BY_API_CODE: Record<string, LinkErrorCode | undefined> = {
+  no_article: 'noArticle',
+  unknown_encoding: 'unknownEncoding',
+};
 
 function getErrorCode(error: unknown): LinkErrorCode {
   if (error instanceof SignInRequiredError) {
     return 'signInRequired';
   }
   if (error instanceof ApiError && error.statusCode === 422) {
-    return error.code === 'no_article' ? 'noArticle' : 'pageTooLarge';
+    return ERROR_CODES_BY_API_CODE[error.code] ?? 'pageTooLarge';
   }
   return 'serviceUnavailable';
 }

@@ -1,3 +1,5 @@
+import {isUtf8} from 'node:buffer';
+
 import {Readability} from '@mozilla/readability';
 import {type Block, countWords} from '@phrasetrail/text';
 
@@ -29,6 +31,16 @@ function isArticle(body: Element, blocks: Block[]): boolean {
   );
 }
 
+/** In valid UTF-8, a replacement character is the page's own text. */
+function assertDecoded({bytes}: ArticleInput, blocks: Block[]): void {
+  if (blocks.some(({text}) => text.includes('\uFFFD')) && !isUtf8(bytes)) {
+    throw new DocumentError(
+      'unknownEncoding',
+      'The article is not valid in the encoding of its page',
+    );
+  }
+}
+
 /** Reduces a web page to its article. Throws DocumentError. */
 export async function parseArticle(
   input: ArticleInput,
@@ -45,6 +57,7 @@ export async function parseArticle(
   if (!article?.content || !isArticle(article.content, blocks)) {
     throw new DocumentError('noArticle', 'The page has no English article');
   }
+  assertDecoded(input, blocks);
   // Readability leaves the site's name after a short headline.
   const pageTitle = normalizeMetadata(article.title);
   const [firstTitlePart] = pageTitle?.split(/ [|–—·-] /) ?? [];
