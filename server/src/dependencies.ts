@@ -52,6 +52,7 @@ export function createDependencies(
       dataDirectory: config.dataDirectory,
       lexiconDirectory: LEXICON_DIRECTORY,
       maxStorageBytesPerUser: config.maxStorageBytesPerUser,
+      minPdfWorkerCount: config.minPdfWorkerCount,
     }),
   } = overrides;
   return {

@@ -18,6 +18,7 @@ const TEST_CONFIG = parseConfig({
   MAIL_FROM: 'sign-in@phrasetrail.test',
   PORT: '0',
   RATE_LIMIT_MULTIPLIER: '1000',
+  MIN_PDF_WORKER_COUNT: '0',
   LOG_LEVEL: 'error',
 });
 

@@ -48,6 +48,7 @@ export interface JobQueueOptions {
   dataDirectory: string;
   lexiconDirectory: string;
   maxStorageBytesPerUser: number;
+  minPdfWorkerCount?: number;
 }
 
 export interface JobQueue {
@@ -68,6 +69,7 @@ export function createJobQueue({
   dataDirectory,
   lexiconDirectory,
   maxStorageBytesPerUser,
+  minPdfWorkerCount,
   ...dependencies
 }: JobQueueOptions): JobQueue {
   const {database, logger} = dependencies;
@@ -113,6 +115,7 @@ export function createJobQueue({
         entryPointPath: getEntryPointPath('pdfWorker'),
         workerData: {lexiconDirectory},
         threadCount: PDF_THREAD_COUNT,
+        minThreadCount: minPdfWorkerCount,
         idleTimeoutMs: PARSER_IDLE_TIMEOUT_MS,
         progressTimeoutMs: 60_000,
         // pdf.js holds the whole file in memory.

@@ -22,6 +22,8 @@ export interface WorkerPoolOptions extends WorkerLimits {
   threadCount: number;
   /** If set, workers are spawned on demand and exit after this long without a task. */
   idleTimeoutMs?: number;
+  /** The number of workers that `idleTimeoutMs` does not apply to. */
+  minThreadCount?: number;
 }
 
 export interface WorkerPool<Functions extends JobFunctions> {
@@ -37,6 +39,7 @@ export function createWorkerPool<Functions extends JobFunctions>({
   workerData,
   threadCount,
   idleTimeoutMs,
+  minThreadCount = 0,
   ...limits
 }: WorkerPoolOptions): WorkerPool<Functions> {
   let piscina: Piscina | null = null;
@@ -56,7 +59,7 @@ export function createWorkerPool<Functions extends JobFunctions>({
         filename: entryPointPath,
         execArgv: entryPointPath.endsWith('.ts') ? TYPESCRIPT_EXEC_ARGV : [],
         workerData,
-        minThreads: idleTimeoutMs ? 0 : threadCount,
+        minThreads: idleTimeoutMs ? minThreadCount : threadCount,
         maxThreads: threadCount,
         idleTimeout: idleTimeoutMs ?? 0,
       });

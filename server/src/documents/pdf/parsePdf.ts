@@ -1,5 +1,6 @@
 import {setImmediate as yieldToEventLoop} from 'node:timers/promises';
 
+import {splitIntoBatches} from '@phrasetrail/corpus';
 import type {PDFDocumentProxy} from 'pdfjs-dist';
 
 import type {JobControls} from '../../jobs/types';
@@ -19,6 +20,8 @@ import {openPdf, readTextRuns} from './pdfFile';
 import type {TextBox} from './textBox';
 
 export const MAX_PAGE_COUNT = 5000;
+/** Streams are inflated on other threads, so one page at a time would leave this one idle. */
+const CONCURRENT_PAGE_COUNT = 16;
 const TIMEOUT_MS = 5 * MINUTE_MS;
 /** Account names and programs, which authoring tools enter by default. */
 const PLACEHOLDER_AUTHOR =
@@ -44,13 +47,22 @@ async function readPages(pdf: PDFDocumentProxy, controls?: JobControls) {
   const deadline = performance.now() + TIMEOUT_MS;
   const pages: TextBox[][] = [];
   let pageError: unknown;
-  for (let pageNumber = 1; pageNumber <= pdf.numPages; pageNumber++) {
+
+  async function readFragments(pageNumber: number): Promise<TextBox[]> {
     const runs = await readTextRuns(pdf, pageNumber).catch(error => {
       pageError = error;
       return [];
     });
-    pages.push(removeGarbledText(createFragments(runs)));
     controls?.reportProgress(pageNumber / pdf.numPages);
+    return removeGarbledText(createFragments(runs));
+  }
+
+  const pageNumbers = Array.from(
+    {length: pdf.numPages},
+    (_, index) => index + 1,
+  );
+  for (const batch of splitIntoBatches(pageNumbers, CONCURRENT_PAGE_COUNT)) {
+    pages.push(...(await Promise.all(batch.map(readFragments))));
     await yieldToEventLoop(undefined, {signal: controls?.signal});
     if (performance.now() > deadline) {
       throw new DocumentError(

@@ -5,6 +5,7 @@ import {dirname} from 'node:path';
 import {
   getDocument,
   type PDFDocumentProxy,
+  PDFWorker,
   Util,
   VerbosityLevel,
 } from 'pdfjs-dist/legacy/build/pdf.mjs';
@@ -23,6 +24,12 @@ function getErrorCode(error: Error, password?: string): DocumentErrorCode {
     return password ? 'passwordIncorrect' : 'passwordRequired';
   }
   return /encryption/.test(error.message) ? 'drmProtected' : 'damaged';
+}
+
+/** Starts to load the parser module of pdf.js, which otherwise waits for the first document. */
+export function preloadParser(): void {
+  const worker = new PDFWorker();
+  void worker.promise.then(() => worker.destroy());
 }
 
 /** The caller must call `destroy` on the result. */
