@@ -9,6 +9,8 @@ export type FeedErrorCode =
   | 'notFeed'
   /** No item has an audio or video enclosure. */
   | 'noEpisodes'
+  /** The text is not in the encoding that the feed declares. */
+  | 'wrongEncoding'
   /** The document ends inside its root element. */
   | 'truncated'
   /** The feed exceeds a limit on its size, its episodes or its nesting. */

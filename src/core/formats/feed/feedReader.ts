@@ -12,6 +12,7 @@ export interface FeedElement {
 export type FeedElements = Map<string, FeedElement[]>;
 
 const ROOT_NAMES = new Set(['rss', 'feed', 'rdf:rdf', 'channel']);
+const MAX_ROOT_DEPTH = 50;
 const ITEM_NAMES = new Set(['item', 'entry']);
 /** These have a title or an enclosure that is not their parent's. */
 const SKIPPED_NAMES = new Set(['podcast:liveitem', 'source', 'textinput']);
@@ -90,7 +91,7 @@ export function createFeedReader(onItem: (item: FeedElements) => void) {
         if (!hasRoot) {
           // A script's warnings, with their markup, can precede the root.
           hasRoot = ROOT_NAMES.has(name);
-          if (name === 'html') {
+          if (name === 'html' || depth > MAX_ROOT_DEPTH) {
             assertRoot();
           }
         } else if (leaf) {

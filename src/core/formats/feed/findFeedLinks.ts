@@ -1,6 +1,6 @@
 import {Parser} from 'htmlparser2';
 
-import {assertFeedLimit} from './limits';
+import {FEED_LIMITS} from './limits';
 import {type MarkupFile, streamMarkup} from './streamMarkup';
 
 const FEED_TYPE = /(rss|atom)\+xml/i;
@@ -29,7 +29,9 @@ export async function findFeedLinks(file: MarkupFile): Promise<string[]> {
   const parser = new Parser({
     onopentag(name, {href, type = '', title = ''}) {
       depth += 1;
-      assertFeedLimit('nestingDepth', depth);
+      if (depth > FEED_LIMITS.nestingDepth) {
+        parser.pause();
+      }
       script = name === 'script' ? '' : null;
       if (href && FEED_TYPE.test(type)) {
         const path = href.replace(/^https?:\/\/[^/]*/, '');

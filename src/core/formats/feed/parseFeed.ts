@@ -15,6 +15,8 @@ import {parseDate, parseDescription, parseDuration, parseTitle} from './values';
 
 const MAX_GUID_LENGTH = 300;
 const MAX_SUMMARY_LENGTH = 400;
+/** Without the ellipsis, which truncation adds. */
+const NON_ASCII = /[^ -~…]/;
 const TITLE_NAMES = ['title', 'itunes:title'];
 const DESCRIPTION_NAMES = [
   'description',
@@ -72,6 +74,21 @@ function parseEpisode(
   );
 }
 
+/** A few invalid bytes, such as a character that a host has cut in half, do not refuse a feed. */
+function assertDecoded(episodes: Episode[]): void {
+  const texts = episodes.map(({title, summary}) => title + summary);
+  const garbledCount = texts.filter(text => text.includes('\ufffd')).length;
+  if (
+    garbledCount > 1 &&
+    garbledCount > texts.filter(text => NON_ASCII.test(text)).length / 2
+  ) {
+    throw new FeedError(
+      'wrongEncoding',
+      `The text of ${garbledCount} episodes is not in the encoding that the feed declares.`,
+    );
+  }
+}
+
 /** Parses RSS or Atom, well-formed or not. Rejects with a `FeedError` for bad input. */
 export async function parseFeed(
   file: MarkupFile,
@@ -93,6 +110,7 @@ export async function parseFeed(
       'The feed is not a podcast: no item has an audio or video enclosure.',
     );
   }
+  assertDecoded(episodes);
   return {
     title: parseTitle(findText(channel, ...TITLE_NAMES)),
     author: parseTitle(findText(channel, 'itunes:author', 'name')) || null,

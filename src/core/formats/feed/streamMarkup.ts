@@ -6,7 +6,7 @@ import type {FileStore} from '@core/platform';
 import {getMarkupEncoding} from '../epub/markup';
 import {assertFeedLimit} from './limits';
 
-const CHUNK_BYTES = 64 * 1024;
+const CHUNK_BYTES = 32 * 1024;
 
 export interface MarkupFile {
   files: FileStore;

@@ -1,5 +1,5 @@
 import {MAX_TITLE_LENGTH} from '@phrasetrail/corpus';
-import {truncateText} from '@phrasetrail/text';
+import {normalizeText, truncateText} from '@phrasetrail/text';
 import {Parser} from 'htmlparser2';
 
 /** Show notes are cut at this many characters of markup for each one of text. */
@@ -22,34 +22,40 @@ const RFC_822_DATE =
   /(\d\d?)[ -]([a-z]{3})[a-z]{0,6},?[ -](\d{4}|\d\d)(?: (\d\d?):(\d\d)(?::(\d\d))? ?([+-]\d\d:?\d\d|[a-z]{3})?)?/;
 const CLOCK_DURATION = /^(\d{1,3}:){0,2}\d{1,6}(\.\d+)?$/;
 
-function collapseWhitespace(text: string): string {
-  return text.replace(/\s{2,}|[^\S ]/g, ' ').trim();
-}
-
-function extractText(html: string): string {
+/** Stops once the text exceeds `maxLength`. */
+function extractText(html: string, maxLength = Infinity): string {
   let text = '';
+  let visibleLength = 0;
   let isHidden = false;
   function handleTag(name: string, isOpening: boolean) {
     isHidden = isOpening && HIDDEN_NAMES.has(name);
     text += INLINE_NAMES.has(name) ? '' : ' ';
   }
-  new Parser({
+  const parser = new Parser({
     onopentagname: name => handleTag(name, true),
     onclosetag: name => handleTag(name, false),
     ontext(chunk) {
-      text += isHidden ? '' : chunk;
+      if (isHidden) {
+        return;
+      }
+      text += chunk;
+      visibleLength += chunk.trim().length;
+      if (visibleLength > maxLength) {
+        parser.pause();
+      }
     },
-  }).end(html);
+  });
+  parser.end(html);
   return text;
 }
 
 /** A title is plain text, but publishers leave HTML entities in it. */
 export function parseTitle(text: string): string {
   return truncateText(
-    collapseWhitespace(
+    normalizeText(
       text
         .slice(0, MAX_TITLE_LENGTH * MAX_MARKUP_RATIO)
-        .replace(/&#?\w+;/g, extractText),
+        .replace(/&#?\w+;/g, entity => extractText(entity)),
     ),
     MAX_TITLE_LENGTH,
   );
@@ -57,7 +63,7 @@ export function parseTitle(text: string): string {
 
 export function parseDescription(html: string, maxLength: number): string {
   const text = extractText(html.slice(0, maxLength * MAX_MARKUP_RATIO));
-  return truncateText(collapseWhitespace(text), maxLength);
+  return truncateText(normalizeText(text), maxLength);
 }
 
 /** Reads RFC 822 or ISO 8601. Only the latter is portable in `Date.parse`. */
@@ -68,7 +74,7 @@ export function parseDate(text: string): number | null {
     return Date.parse(isoText) || null;
   }
   const [, day, month = '', year = '', hours, minutes, seconds, zone = ''] =
-    RFC_822_DATE.exec(collapseWhitespace(text).toLowerCase()) ?? [];
+    RFC_822_DATE.exec(normalizeText(text).toLowerCase()) ?? [];
   if (!MONTHS.includes(month)) {
     return null;
   }

@@ -81,6 +81,7 @@ test.each([
     serveContent('<html><p>Hello</p></html>'),
     'notFeed',
   ],
+  ['deeply nested markup', serveContent('<b>'.repeat(100_000)), 'notFeed'],
   ['an audio file', serveContent('ID3', 'audio/mpeg'), 'mediaFile'],
   ['a missing page', undefined, 'notFound'],
   [

@@ -9,7 +9,6 @@ import {
   IconBadge,
   ListGroupItem,
   SearchInput,
-  useBottomPadding,
 } from '@ui/components';
 import {useTheme} from '@ui/theme';
 import type {SourceSummary} from '@core/corpus';
@@ -22,6 +21,7 @@ import {
 } from '../logic/useEpisodeActions';
 import {EpisodeRow} from './EpisodeRow';
 import {EpisodeSheet} from './EpisodeSheet';
+import {useListContentStyle} from './FloatingMiniPlayer';
 import {PodcastCard} from './PodcastCard';
 
 interface Props {
@@ -45,7 +45,7 @@ export function EpisodeList({
 }: Props) {
   const {tw} = useTheme();
   const {t} = useTranslation('podcasts');
-  const paddingBottom = useBottomPadding();
+  const contentStyle = useListContentStyle();
   const actions = useEpisodeActions(podcast, folderId);
   const importingKeys = useImportingEpisodeKeys();
   const [selectedEpisode, setSelectedEpisode] = useState<Episode | null>(null);
@@ -67,7 +67,7 @@ export function EpisodeList({
         maintainVisibleContentPosition={{disabled: true}}
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="on-drag"
-        contentContainerStyle={tw.style('px-4 pt-2', {paddingBottom})}
+        contentContainerStyle={contentStyle}
         refreshing={isRefreshing}
         onRefresh={onRefresh}
         ListHeaderComponent={

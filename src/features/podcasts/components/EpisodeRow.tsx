@@ -34,11 +34,22 @@ function EpisodeButton({episode, source, isImporting, actions}: ButtonProps) {
       />
     );
   }
-  return isImporting ? (
-    <ActivityIndicator
-      aria-label={t('episode.adding')}
-      color={colors.primary}
-      style={tw`size-12`}
+  if (isImporting) {
+    return (
+      <ActivityIndicator
+        aria-label={t('episode.adding')}
+        color={colors.primary}
+        style={tw`size-12`}
+      />
+    );
+  }
+  // An HLS stream cannot be cached.
+  return episode.isHls ? (
+    <RoundButton
+      icon={Play}
+      tone="accent"
+      label={t('episode.play')}
+      onPress={() => actions.playEpisode(episode)}
     />
   ) : (
     <RoundButton

@@ -1,7 +1,7 @@
+import {useMutation} from '@tanstack/react-query';
 import Captions from 'lucide-react-native/icons/captions';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Clock from 'lucide-react-native/icons/clock';
-import {useMutation} from '@tanstack/react-query';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 

@@ -1,7 +1,7 @@
 import dayjs from 'dayjs';
 import type {TFunction} from 'i18next';
 
-import {FEED_LIMITS, type Episode, FeedError} from '@core/formats';
+import {type Episode, FEED_LIMITS, FeedError} from '@core/formats';
 import {LinkError} from '@core/links';
 import type {Podcast} from '@core/podcasts';
 

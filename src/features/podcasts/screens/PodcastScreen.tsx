@@ -21,6 +21,7 @@ import type {ScreenProps} from '@core/navigation';
 import type {Podcast} from '@core/podcasts';
 
 import {EpisodeList} from '../components/EpisodeList';
+import {FloatingMiniPlayer} from '../components/FloatingMiniPlayer';
 import {PodcastCard} from '../components/PodcastCard';
 import {RefreshFailure} from '../components/RefreshFailure';
 import {RemovePodcastDialog} from '../components/RemovePodcastDialog';
@@ -135,6 +136,7 @@ export function PodcastScreen({route}: ScreenProps<'Podcast'>) {
           )}
         </>
       )}
+      <FloatingMiniPlayer />
     </Screen>
   );
 }

@@ -14,12 +14,14 @@ import {
   ScreenScrollView,
   SOURCE_TYPE_ICONS,
   StackHeader,
-  useBottomPadding,
 } from '@ui/components';
-import {useTheme} from '@ui/theme';
 import type {ScreenProps} from '@core/navigation';
 
 import {AddPodcastDialog} from '../components/AddPodcastDialog';
+import {
+  FloatingMiniPlayer,
+  useListContentStyle,
+} from '../components/FloatingMiniPlayer';
 import {PodcastRow} from '../components/PodcastRow';
 import {usePodcasts} from '../logic/queries';
 import {useRefreshPodcasts} from '../logic/refresh';
@@ -46,9 +48,8 @@ function NoPodcasts({onAdd}: {onAdd(): void}) {
 }
 
 export function PodcastsScreen({navigation, route}: ScreenProps<'Podcasts'>) {
-  const {tw} = useTheme();
   const {t} = useTranslation('podcasts');
-  const paddingBottom = useBottomPadding();
+  const contentStyle = useListContentStyle();
   const query = usePodcasts();
   const pullToRefresh = useRefreshPodcasts();
   const [isAdding, setIsAdding] = useState(false);
@@ -72,7 +73,7 @@ export function PodcastsScreen({navigation, route}: ScreenProps<'Podcasts'>) {
         keyExtractor={podcast => podcast.urlKey}
         // The default would scroll a newly added first row out of view.
         maintainVisibleContentPosition={{disabled: true}}
-        contentContainerStyle={tw.style('px-4 pt-2', {paddingBottom})}
+        contentContainerStyle={contentStyle}
         renderItem={({item, index}) => (
           <ListGroupItem
             isFirst={index === 0}
@@ -101,6 +102,7 @@ export function PodcastsScreen({navigation, route}: ScreenProps<'Podcasts'>) {
         />
       </StackHeader>
       {renderBody()}
+      <FloatingMiniPlayer />
       {isAdding && (
         <AddPodcastDialog
           onAdded={openPodcast}

@@ -78,6 +78,7 @@ test('unescaped HTML in a description is its text', async () => {
 
 test.each([
   ['UTF-16', xml => Buffer.from(`\ufeff${xml}`, 'utf16le')],
+  ['UTF-16LE', xml => Buffer.from(`\n${xml}`, 'utf16le')],
   ['ISO-8859-1', xml => Buffer.from(xml, 'latin1')],
 ])('decodes %s', async (encoding, encodeXml) => {
   const xml = buildFeed([buildItem()], '<title>Café</title>').replace(
@@ -125,6 +126,14 @@ test.each([
     buildFeed([buildItem({url: '/a.jpg', type: 'image/jpeg'})]),
     'noEpisodes',
   ],
+  [
+    'Latin-1 that is declared as UTF-8',
+    Buffer.from(
+      buildFeed([buildItem({title: 'Café 1'}), buildItem({title: 'Café 2'})]),
+      'latin1',
+    ),
+    'wrongEncoding',
+  ],
   ['a truncated feed', buildFeed().slice(0, -20), 'truncated'],
   [
     'deep nesting',
@@ -138,6 +147,12 @@ test.each([
   ],
 ])('refuses %s', async (_name, content, code) => {
   await expect(parseContent(content)).rejects.toMatchObject({code});
+});
+
+test('one invalid byte does not garble the rest', async () => {
+  const bytes = Buffer.from(buildFeed([buildItem({title: 'Café *'})]));
+  bytes[bytes.indexOf('*')] = 0x92;
+  expect((await parseContent(bytes)).episodes[0].title).toBe('Café \ufffd');
 });
 
 test('does not expand a declared entity', async () => {

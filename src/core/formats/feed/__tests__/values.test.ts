@@ -1,4 +1,4 @@
-import {parseDate, parseDuration} from '../values';
+import {parseDate, parseDescription, parseDuration} from '../values';
 
 test.each([
   'Tue, 03 Mar 2026 12:00:00 GMT',
@@ -23,4 +23,9 @@ test.each([
   ['unknown', null],
 ])('the duration %j is %s seconds', (text, expected) => {
   expect(parseDuration(text)).toBe(expected);
+});
+
+test('a long description ends in an ellipsis', () => {
+  const html = '<style>p {margin: 0}</style>' + '<p>High tide</p>'.repeat(50);
+  expect(parseDescription(html, 22)).toBe('High tide High tide…');
 });
