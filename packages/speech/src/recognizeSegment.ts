@@ -5,12 +5,14 @@ import type {TimedText} from './sentences';
 import {countFrames, type Frame, FRAME_LENGTH, FRAME_MS} from './voiceDetector';
 import {locateWords, type SegmentWord} from './words';
 
-const MIN_SPEECH_MS = 192;
+/** Music passes the voice detector at times, but not with this much certain speech. */
+const MIN_SPEECH_MS = 160;
+const CERTAIN_SPEECH_PROBABILITY = 0.85;
 /** Below this mean per token, the audio is singing, noise or another language. */
 const MIN_LOG_PROBABILITY = -1.2;
 const MIN_RETRY_MS = 3000;
 /** A word that ends this near to a cut may be incomplete. */
-const CUT_MARGIN_MS = 300;
+const CUT_MARGIN_MS = 500;
 /** The recognized speech that the next segment repeats as its context. */
 const OVERLAP_MS = 1000;
 const MIN_ADVANCE_MS = 2000;
@@ -47,7 +49,9 @@ async function recognizeWords(
   frames: Frame[],
   prefixTokenIds: number[],
 ): Promise<SegmentWord[]> {
-  const speechLength = frames.filter(({isSpeech}) => isSpeech).length;
+  const speechLength = frames.filter(
+    ({speechProbability}) => speechProbability >= CERTAIN_SPEECH_PROBABILITY,
+  ).length;
   if (speechLength < countFrames(MIN_SPEECH_MS)) {
     return [];
   }

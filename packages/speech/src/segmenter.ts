@@ -1,9 +1,9 @@
 import {countFrames, type Frame} from './voiceDetector';
 
 /** Moonshine tiny skips and repeats words in longer segments. */
-const MAX_SEGMENT_MS = 8000;
+const MAX_SEGMENT_MS = 10000;
 /** The silence that is kept on each side of speech. The model reads a longer pause as a full stop. */
-const PADDING_MS = 192;
+const PADDING_MS = 288;
 /** A pause of this length ends an utterance. */
 const FINAL_PAUSE_MS = 2500;
 

@@ -10,7 +10,7 @@ import {publishLayer} from '../lexicon/publishLayer';
 import {SERVER_DIRECTORY} from '../paths';
 
 /** Raise it with each change to the prepared files. */
-const FORMAT_VERSION = 1;
+const FORMAT_VERSION = 3;
 
 const PACKAGES_DIRECTORY = join(SERVER_DIRECTORY, 'node_modules');
 const TINY_MODEL_DIRECTORY = join(

@@ -17,36 +17,67 @@ function findProducer(graph: Graph, valueName: string | undefined) {
 }
 
 /**
- * ONNX Runtime never folds `DequantizeLinear`, so it would dequantize the whole
- * output projection for each token. These equivalent operators fold at load.
+ * The exported graph dequantizes the whole output projection for each token. This
+ * multiplies by the quantized weights instead, as the decoder's other layers do.
  */
-function foldOutputProjection(branch: Graph): void {
+function quantizeOutputProjection(branch: Graph): void {
   const projection = findProducer(branch, 'logits');
-  const weights = findProducer(branch, projection?.inputs[1]);
-  if (weights?.operator !== 'DequantizeLinear') {
+  const dequantization = findProducer(branch, projection?.inputs[1]);
+  if (!projection || dequantization?.operator !== 'DequantizeLinear') {
     return;
   }
-  const [quantized = '', scale = '', zeroPoint = ''] = weights.inputs;
-  const toFloat = {to: ELEMENT_TYPES.float};
-  branch.nodes.splice(
-    branch.nodes.indexOf(weights),
-    1,
-    createNode('Cast', [quantized], ['projection/weights'], toFloat),
-    createNode('Cast', [zeroPoint], ['projection/zero'], toFloat),
-    createNode(
-      'Sub',
-      ['projection/weights', 'projection/zero'],
-      ['projection/centered'],
+  const [state = ''] = projection.inputs;
+  const [weights = '', scale = '', zero = ''] = dequantization.inputs;
+  branch.nodes = [
+    ...branch.nodes.filter(
+      node => ![projection, dequantization].includes(node),
     ),
-    createNode('Mul', ['projection/centered', scale], weights.outputs),
+    createNode(
+      'DynamicQuantizeLinear',
+      [state],
+      ['state/values', 'state/scale', 'state/zero'],
+    ),
+    createNode(
+      'MatMulInteger',
+      ['state/values', weights, 'state/zero', zero],
+      ['logits/integers'],
+    ),
+    createNode('Cast', ['logits/integers'], ['logits/floats'], {
+      to: ELEMENT_TYPES.float,
+    }),
+    createNode('Mul', ['state/scale', scale], ['logits/scale']),
+    createNode('Mul', ['logits/floats', 'logits/scale'], ['logits']),
+  ];
+}
+
+function listCrossAttentionWeights(branch: Graph): string[] {
+  return branch.nodes
+    .flatMap(({outputs}) => outputs)
+    .filter(name => CROSS_ATTENTION_WEIGHTS.test(name));
+}
+
+/** Turns query × (keys · scale) into (query × keys) · scale, which copies no keys for each token. */
+function deferKeyScaling(branch: Graph, weightsName: string): void {
+  const softmax = findProducer(branch, weightsName);
+  const product = findProducer(branch, softmax?.inputs[0]);
+  const scaling = findProducer(branch, product?.inputs[1]);
+  if (product?.operator !== 'MatMul' || scaling?.operator !== 'Mul') {
+    return;
+  }
+  const [query = ''] = product.inputs;
+  const [keys = '', scale = ''] = scaling.inputs;
+  branch.nodes.splice(
+    branch.nodes.indexOf(product),
+    1,
+    createNode('MatMul', [query, keys], scaling.outputs),
+    createNode('Mul', [...scaling.outputs, scale], product.outputs),
   );
+  branch.nodes.splice(branch.nodes.indexOf(scaling), 1);
 }
 
 /** Adds the mean over all layers and heads as the last output of `branch`. */
 function exposeCrossAttention(branch: Graph): void {
-  const layers = branch.nodes
-    .flatMap(({outputs}) => outputs)
-    .filter(name => CROSS_ATTENTION_WEIGHTS.test(name));
+  const layers = listCrossAttentionWeights(branch);
   if (layers.length === 0) {
     throw new Error('The decoder has no encoder_attn/Softmax nodes');
   }
@@ -93,7 +124,10 @@ export function rewriteDecoder(bytes: Uint8Array) {
   for (const branch of cacheSwitch.attributes.flatMap(
     attribute => attribute.graph ?? [],
   )) {
-    foldOutputProjection(branch);
+    quantizeOutputProjection(branch);
+    listCrossAttentionWeights(branch).forEach(name =>
+      deferKeyScaling(branch, name),
+    );
     exposeCrossAttention(branch);
   }
   cacheSwitch.outputs.push(DECODER_OUTPUT_NAMES.attention);
