@@ -52,6 +52,7 @@ export async function fillReplacement(
 }
 
 export async function openSentenceEditor(page: Page, t: Translate) {
+  await expect(page.getByTestId('transcript-row').first()).toBeVisible();
   await page.getByTestId('player-menu-button').tap();
   await tapButton(page, t('player:editSentence'));
   await expect(page.getByTestId('sentence-text-input')).toBeVisible();

@@ -21,7 +21,4 @@ export {parseText} from './plainText/parseText';
 export * from './sourceFormat';
 export {createSourceFormats} from './sourceFormats';
 export {ChineseOnlyError, parseSubtitles} from './subtitles/parseSubtitles';
-export {
-  detectSubtitleFormat,
-  hasSubtitleExtension,
-} from './subtitles/subtitleFormat';
+export {hasSubtitleExtension} from './subtitles/subtitleFormat';

@@ -112,7 +112,10 @@ function joinWords(words: TimedWord[], maxLength: number): SpeechCue[] {
 /** Joins and splits `cues`, which may be unordered and overlap, into one cue per sentence. */
 export async function joinCues(
   cues: SpeechCue[],
-  {maxSentenceLength, yieldIfDue}: DocumentOptions,
+  {
+    maxSentenceLength,
+    yieldIfDue,
+  }: Pick<DocumentOptions, 'maxSentenceLength' | 'yieldIfDue'>,
 ): Promise<SpeechCue[]> {
   const style = detectStyle(cues);
   const runs: SpeechCue[][] = [];

@@ -1,7 +1,9 @@
 import {createMultibyteEncoder} from '@exodus/bytes/multi-byte.js';
 
-import {detectSubtitleFormat, parseFile, parseText} from '@core/formats';
+import {parseFile, parseText} from '@core/formats';
 import {buildSrt, parseSentences, parseTexts} from '@dev/testing/subtitles';
+
+import {detectSubtitleFormat} from '../subtitleFormat';
 
 function buildEvent(text, style = 'Default') {
   return `Dialogue: 0,0:00:01.50,0:00:03.00,${style},,0,0,0,,${text}\n`;
