@@ -27,7 +27,7 @@ test('a second device shows the cover, and downloads the book once it is online'
   await expect(tablet.getByTestId('reader-screen')).toBeVisible();
 });
 
-test('a missing book opens after the same file is re-imported', async ({
+test('a book that is not uploaded opens after the same file is re-imported', async ({
   page,
   openDevice,
   email,
@@ -46,7 +46,7 @@ test('a missing book opens after the same file is re-imported', async ({
   const tablet = await openDevice();
   await signIn(tablet, email);
   await expect(tablet.getByTestId('source-status-ready')).toBeVisible();
-  await tablet.getByText(t('sourceFile:status.missing')).tap();
+  await tablet.getByText(t('sourceFile:status.onOtherDevice')).tap();
   const reimportButton = tablet.getByLabel(t('sourceFile:reimport'));
   await pickFile(reimportButton, await createBookFile(page, 'Waves'));
   await expect(tablet.getByRole('alert')).toHaveText(

@@ -5,6 +5,7 @@ import {getSourceCoverPath} from '@core/corpus';
 import {
   COVER,
   createBookFile,
+  startFileFixture,
   startWithUploadedBook,
 } from './support/fileFixture';
 
@@ -109,4 +110,14 @@ test('a file that both sides lost is missing', async () => {
   await phone.ensureFile(sourceId);
   await phone.sync();
   expect(await phone.getFileStatus(sourceId)).toBe('missing');
+});
+
+test('a file that another device has yet to upload is not missing', async () => {
+  const {phone, tablet} = await startFileFixture();
+  void phone.stallOnce('upload');
+  const sourceId = await phone.importFile();
+  await phone.sync();
+  await tablet.sync();
+  await tablet.ensureFile(sourceId);
+  expect(await tablet.getFileStatus(sourceId)).toBe('onOtherDevice');
 });

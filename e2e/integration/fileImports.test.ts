@@ -166,3 +166,24 @@ test('an ordinary import of a missing file restores its Source', async () => {
   expect(await phone.importFile()).toBe(sourceId);
   expect(await phone.readFile(sourceId)).toEqual(BOOK.content);
 });
+
+test('a cancelled re-import leaves the file missing', async () => {
+  const {phone, sourceId} = await startWithMissingBook();
+  await phone.ensureFile(sourceId);
+  const file = await phone.pickFile(BOOK);
+  await expect(
+    phone.account.importer.reimportFile(sourceId, file, AbortSignal.abort()),
+  ).rejects.toThrow('aborted');
+  expect(await phone.getFileStatus(sourceId)).toBe('missing');
+});
+
+test('the import of a book reports increasing progress', async () => {
+  const {phone} = await startFileFixture();
+  const fractions = [];
+  await phone.account.importer.importSource({
+    input: await phone.pickFile(BOOK),
+    onReadProgress: fraction => fractions.push(fraction),
+  });
+  expect(fractions.length).toBeGreaterThan(1);
+  expect(fractions).toEqual(fractions.toSorted((a, b) => a - b));
+});

@@ -66,13 +66,23 @@ test('files', async ({page, openDevice, email, t, captureScreenshot}) => {
   await openBook('Salt Roads');
   await pickFile(page.getByLabel(t('sourceFile:reimport')), pdf);
   await expectText('import:errors.differentFile');
-  await captureScreenshot('files-missing');
+  await captureScreenshot('files-other-device');
   await tapButton(t('back'));
   await tapButton(t('sourceFile:cancelTransfer'));
   await openBook('The Orchard');
   await tapButton(t('back'));
   await page.getByTestId('continue-card').scrollIntoViewIfNeeded();
   await captureScreenshot('files-library-stopped');
+
+  await getSourceRow(page, 'The Orchard')
+    .getByLabel(t('library:source.menu'))
+    .tap();
+  await tapButton(t('sourceFile:removal.action'));
+  await tapButton(t('sourceFile:removal.confirm'));
+  await openBook('The Orchard');
+  await expectText('sourceFile:reimport');
+  await captureScreenshot('files-missing');
+  await tapButton(t('back'));
 
   await page.getByTestId('import-button').tap();
   await pickFile(page.getByText(t('import:formats.pdf.description')), pdf);

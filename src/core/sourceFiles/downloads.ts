@@ -43,7 +43,7 @@ export async function fetchUploadedFile(
   const {api, database, files} = dependencies;
   const status = await fetchRemoteStatus(dependencies, source, controls.signal);
   if (!status?.isFileUploaded) {
-    return setCacheState(database, source.id, 'none');
+    return setCacheState(database, source.id, 'none', 'lost');
   }
   await assertFreeSpace(files, source.file.size);
   const path = `${getSourceDirectory(source.id)}/download`;

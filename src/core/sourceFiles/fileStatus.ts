@@ -14,7 +14,9 @@ export type FileStatus =
   | 'streamOnly'
   | 'downloading'
   | 'downloadFailed'
-  /** Neither on this device nor on the server. */
+  /** Imported on another device, which has not uploaded it yet. */
+  | 'onOtherDevice'
+  /** Lost, and not on the server. */
   | 'missing';
 
 export function getFileStatus(
@@ -31,7 +33,7 @@ export function getFileStatus(
   }
   if (cacheState !== 'cached') {
     if (!hasOtherCopy) {
-      return 'missing';
+      return transferError === 'lost' ? 'missing' : 'onOtherDevice';
     }
     if (cacheState === 'failed') {
       return 'downloadFailed';

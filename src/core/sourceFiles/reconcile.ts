@@ -61,7 +61,9 @@ export async function reconcileFile(
     await files.delete(getSourceFilePath({id: source.id, file: input}));
   }
   if (isPresent !== (source.cacheState === 'cached')) {
-    await setCacheState(database, source.id, isPresent ? 'cached' : 'none');
+    await (isPresent
+      ? setCacheState(database, source.id, 'cached')
+      : setCacheState(database, source.id, 'none', 'lost'));
   }
   return isPresent;
 }

@@ -134,7 +134,7 @@ export function createSourceFiles(options: SourceFilesOptions): SourceFiles {
     async removeFile(sourceId) {
       const source = await getSource(database, sourceId);
       if (source) {
-        await setCacheState(database, sourceId, 'none');
+        await setCacheState(database, sourceId, 'none', 'lost');
         await transfers.abortTransfer(sourceId);
         await deleteCachedFiles(files, source);
       }

@@ -39,7 +39,7 @@ async function recordRefusal(
     (await files.computeSha256(path)) !== source.file.sha256
   ) {
     await files.delete(path);
-    return setCacheState(database, source.id, 'none');
+    return setCacheState(database, source.id, 'none', 'lost');
   }
   const error = statusCode === STORAGE_LIMIT_STATUS ? 'storageLimit' : 'server';
   return setCacheState(database, source.id, 'cached', error);

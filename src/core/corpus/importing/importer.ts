@@ -29,7 +29,11 @@ export interface Importer {
    */
   importSource(request: ImportRequest): Promise<string>;
   /** Restores a Source's file. Any other content rejects with `differentFile`. */
-  reimportFile(sourceId: string, file: PickedFile): Promise<void>;
+  reimportFile(
+    sourceId: string,
+    file: PickedFile,
+    signal?: AbortSignal,
+  ): Promise<void>;
   /** Repeats the import or the extraction of a `failed` Source. */
   retrySource(sourceId: string): Promise<void>;
   /** Restarts this device's incomplete imports. */
@@ -75,12 +79,13 @@ export function createImporter({
   }
 
   function importSource(request: ImportRequest) {
-    const {signal, confirmConversion} = request;
+    const {signal, confirmConversion, onReadProgress} = request;
     const context = {
       ...dependencies,
       id: createId(),
       signal,
       confirmConversion,
+      onReadProgress,
     };
     return runStaging(context, async () => {
       try {
@@ -100,13 +105,17 @@ export function createImporter({
     });
   }
 
-  async function reimportFile(sourceId: string, file: PickedFile) {
+  async function reimportFile(
+    sourceId: string,
+    file: PickedFile,
+    signal?: AbortSignal,
+  ) {
     const source = requireFound(await getSource(database, sourceId), sourceId);
     const context = {...dependencies, id: createId()};
     await runStaging(context, async () => {
       const path = getStagedFilePath(context.id);
       await copyPickedFile(files, file, path);
-      await restoreSourceFile(dependencies, source, path);
+      await restoreSourceFile(dependencies, source, path, signal);
     });
   }
 

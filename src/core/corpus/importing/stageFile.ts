@@ -25,6 +25,9 @@ import {copyPickedFile, getStagedFilePath} from './restoreFile';
 import {chooseConversion} from './stageMedia';
 import type {StagedSource, StagingContext} from './types';
 
+/** The share of the progress that `prepare` and `loadDocument` each take. */
+const PHASE_RATIO = 0.45;
+
 async function stageTextFile(
   {database, files, id, signal}: StagingContext,
   {name, size}: Omit<SourceFile, 'sha256'>,
@@ -43,7 +46,7 @@ async function stageSourceFile(
   {name, size}: Omit<SourceFile, 'sha256'>,
   format: SourceFormat,
 ): Promise<StagedSource> {
-  const {database, files, id, signal} = context;
+  const {database, files, id, signal, onReadProgress} = context;
   const sha256 = await files.computeSha256(getStagedFilePath(id));
   const duplicate = await findSourceByHash(database, sha256);
   if (duplicate) {
@@ -59,10 +62,17 @@ async function stageSourceFile(
   await files.move(getStagedFilePath(id), filePath);
 
   const input = {filePath, directory: getSourceDirectory(id), signal};
-  const {coverPath, title, ...metadata} = await format.prepare(input);
+  const {coverPath, title, ...metadata} = await format.prepare({
+    ...input,
+    onProgress: fraction => onReadProgress?.(fraction * PHASE_RATIO),
+  });
   const conversion = await chooseConversion(context, filePath);
   const cover = coverPath ? await copyCover(files, id, coverPath) : null;
-  const document = (await format.loadDocument?.(input)) ?? null;
+  const document =
+    (await format.loadDocument?.({
+      ...input,
+      onProgress: fraction => onReadProgress?.((1 + fraction) * PHASE_RATIO),
+    })) ?? null;
   if (document) {
     await files.writeText(getInputPath(id, INPUT_NAMES.sourceFile), '');
   }

@@ -34,6 +34,8 @@ export interface ImportRequest {
   uri?: string;
   folderId?: string | null;
   confirmConversion?: ConfirmConversion;
+  /** Receives a value from 0 to 1 while a book is unpacked and parsed. */
+  onReadProgress?(fraction: number): void;
   /** Cancels the import until its Source exists. */
   signal?: AbortSignal;
 }
@@ -52,6 +54,7 @@ export interface StagingContext extends ImportDependencies {
   /** The id of the Source that the import creates. */
   id: string;
   confirmConversion?: ConfirmConversion;
+  onReadProgress?: ImportRequest['onReadProgress'];
   signal?: AbortSignal;
 }
 

@@ -12,7 +12,9 @@ export type TransferError =
   | 'fileTooLarge'
   | 'linkExpired'
   | 'storageLimit'
-  | 'cancelled';
+  | 'cancelled'
+  /** With `none`: the file was on this device or on the server, and is gone. */
+  | 'lost';
 
 export async function setCacheState(
   database: Database,

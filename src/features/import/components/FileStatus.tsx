@@ -15,6 +15,7 @@ export function FileProgress({
   fileName,
   fileNumber,
   fileCount,
+  percent,
   onCancel,
 }: ProgressProps) {
   const {tw, colors} = useTheme();
@@ -32,6 +33,7 @@ export function FileProgress({
           {fileCount > 1
             ? t('readingFiles', {fileNumber, fileCount})
             : t('readingFile')}
+          {percent !== null && ` ${percent}%`}
         </Text>
       </View>
       <Button variant="text" label={t('common:cancel')} onPress={onCancel} />

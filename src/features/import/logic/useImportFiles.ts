@@ -16,6 +16,8 @@ export interface CurrentFile {
   fileName: string;
   fileNumber: number;
   fileCount: number;
+  /** Null until the format reports progress. */
+  percent: number | null;
 }
 
 interface FileFailure {
@@ -50,6 +52,13 @@ export function useImportFiles(folderId: string | null) {
     setFailures(others => [...others, {fileName, message}]);
   }
 
+  function setProgress(fraction: number) {
+    const percent = Math.round(fraction * 100);
+    setCurrentFile(file =>
+      file && file.percent !== percent ? {...file, percent} : file,
+    );
+  }
+
   async function importFiles(
     pickedFiles: PickedFile[],
     options: ImportOptions,
@@ -67,11 +76,14 @@ export function useImportFiles(folderId: string | null) {
         fileName,
         fileNumber: index + 1,
         fileCount: groups.length,
+        percent: null,
       });
       let refusals: FileRefusal[];
       try {
         refusals = await importFileGroup({database, files, importer}, group, {
           ...options,
+          onReadProgress: fraction =>
+            !options.signal?.aborted && setProgress(fraction),
           async confirmConversion({isRequired}) {
             throwIfAborted(options.signal);
             if (!isSignedIn) {

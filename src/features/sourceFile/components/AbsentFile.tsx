@@ -4,6 +4,7 @@ import FileX from 'lucide-react-native/icons/file-x';
 import FolderOpen from 'lucide-react-native/icons/folder-open';
 import HardDrive from 'lucide-react-native/icons/hard-drive';
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
+import Smartphone from 'lucide-react-native/icons/smartphone';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
@@ -29,7 +30,9 @@ import {
 } from '../logic/useSourceFile';
 import {SourceCover} from './SourceCover';
 
-const FAILURE_BADGES = {
+const BADGES = {
+  missing: {icon: FileX, tone: 'coral'},
+  onOtherDevice: {icon: Smartphone, tone: 'accent'},
   network: {icon: WifiOff, tone: 'yellow'},
   diskFull: {icon: HardDrive, tone: 'coral'},
   failed: {icon: CircleAlert, tone: 'coral'},
@@ -97,7 +100,7 @@ function FailedDownload({source}: Props) {
       : 'failed';
   return (
     <EmptyState
-      illustration={<IconBadge {...FAILURE_BADGES[cause]} size="large" />}
+      illustration={<IconBadge {...BADGES[cause]} size="large" />}
       title={t(`gate.${cause}.title`)}
       message={t(`gate.${cause}.message`, {
         size: formatFileSize(source.file.size),
@@ -130,22 +133,32 @@ function RemoteFile({source}: Props) {
   );
 }
 
-function MissingFile({source}: Props) {
-  const {t} = useTranslation('sourceFile');
+function UnavailableFile({
+  source,
+  status,
+}: Props & {status: 'missing' | 'onOtherDevice'}) {
+  const {t} = useTranslation(['sourceFile', 'common']);
   const {t: translateImport} = useTranslation('import');
-  const {mutate: reimportFile, error, isPending} = useReimport(source);
+  const {reimportFile, cancelReimport, error, isPending} = useReimport(source);
   return (
     <EmptyState
-      illustration={<IconBadge icon={FileX} tone="coral" size="large" />}
-      title={t('gate.missing.title')}
-      message={t('gate.missing.message', {fileName: source.file.name})}
+      illustration={<IconBadge {...BADGES[status]} size="large" />}
+      title={t(`gate.${status}.title`)}
+      message={t(`gate.${status}.message`, {fileName: source.file.name})}
     >
       <Button
         label={t('reimport')}
         icon={FolderOpen}
         isLoading={isPending}
-        onPress={() => reimportFile()}
+        onPress={reimportFile}
       />
+      {isPending && (
+        <Button
+          variant="secondary"
+          label={t('common:cancel')}
+          onPress={cancelReimport}
+        />
+      )}
       <ErrorText
         message={
           error ? getImportErrorMessage(translateImport, error) : undefined
@@ -156,13 +169,15 @@ function MissingFile({source}: Props) {
 }
 
 export function AbsentFile({source}: Props) {
-  switch (useFileStatus(source)) {
+  const status = useFileStatus(source);
+  switch (status) {
     case 'downloading':
       return <DownloadingFile source={source} />;
     case 'downloadFailed':
       return <FailedDownload source={source} />;
     case 'missing':
-      return <MissingFile source={source} />;
+    case 'onOtherDevice':
+      return <UnavailableFile source={source} status={status} />;
     default:
       return <RemoteFile source={source} />;
   }

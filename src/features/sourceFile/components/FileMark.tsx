@@ -128,6 +128,8 @@ export function FileMark({source}: Props) {
           })}
         />
       );
+    case 'onOtherDevice':
+      return <Tag icon={Smartphone} label={t('status.onOtherDevice')} />;
     case 'missing':
       return (
         <Tag tone="coral" icon={CircleAlert} label={t('status.missing')} />

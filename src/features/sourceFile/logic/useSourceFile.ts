@@ -1,5 +1,5 @@
 import {useMutation} from '@tanstack/react-query';
-import {useEffect} from 'react';
+import {useEffect, useRef} from 'react';
 import {useStore} from 'zustand';
 
 import {
@@ -94,16 +94,26 @@ export function useRequiredFile(source: SourceSummary): void {
 export function useReimport({id, type}: SourceSummary) {
   const {importer} = useAccount();
   const {filePicker} = useServices().platform;
-  return useMutation({
-    async mutationFn() {
+  const controllerRef = useRef<AbortController | null>(null);
+  const {mutate, error, isPending, variables} = useMutation({
+    async mutationFn(signal: AbortSignal) {
       const documentKind = type === 'pdf' ? 'pdf' : 'epub';
       const file = await filePicker.pickFile(
         isMediaSource({type}) ? 'media' : documentKind,
       );
       if (file) {
-        await importer.reimportFile(id, file);
+        await importer.reimportFile(id, file, signal);
       }
     },
     meta: {isErrorHandled: true},
   });
+  return {
+    isPending,
+    error: variables?.aborted ? null : error,
+    reimportFile(): void {
+      controllerRef.current = new AbortController();
+      mutate(controllerRef.current.signal);
+    },
+    cancelReimport: () => controllerRef.current?.abort(),
+  };
 }
