@@ -132,6 +132,20 @@ test('a screen reader reads one page and can turn it', async ({page, t}) => {
   expect(await content.ariaSnapshot()).not.toMatch(/Chapter|Entry200/);
 });
 
+test('a screen reader lists the Sentences of the page for lookup', async ({
+  page,
+  t,
+}) => {
+  await openText(page, t, 'The fog lifted. We set off.');
+  await page
+    .getByRole('button', {name: t('reader:lookUpOnPage')})
+    .press('Enter');
+  await expect(page.getByTestId('tappable-sentence')).toHaveText([
+    'The fog lifted.',
+    'We set off.',
+  ]);
+});
+
 test('markup in the text stays text', async ({page, t}) => {
   const text = 'She typed <b>bold</b> and </script><img src=x> into the box.';
   await openText(page, t, text);

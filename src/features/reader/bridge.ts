@@ -84,6 +84,10 @@ const locationSchema = z.object({
 const popupSchema = z.discriminatedUnion('kind', [
   z.object({kind: z.literal('note'), paragraphs: z.array(z.string())}),
   z.object({
+    kind: z.literal('sentences'),
+    sentences: z.array(z.object({sentenceId: z.string(), text: z.string()})),
+  }),
+  z.object({
     kind: z.literal('externalLink'),
     url: z.string().check(z.regex(EXTERNAL_URL)),
   }),
@@ -129,6 +133,8 @@ const commandSchema = z.discriminatedUnion('type', [
   defineMessage('showPosition', {...targetSchema.shape, isMove: z.boolean()}),
   defineMessage('setSpokenSentence', {sentenceIndex: z.nullable(indexSchema)}),
   defineMessage('setLookupMark', {mark: z.nullable(lookupMarkSchema)}),
+  /** Requests the popup with the Sentences of the current page. */
+  defineMessage('listSentences', {}),
   defineMessage('expandSelection', {}),
   defineMessage('clearSelection', {}),
 ]);

@@ -191,6 +191,22 @@ test('the way back from two jumps leads to the page before the first', async () 
   expect(getLastCommand('showPosition').position).toEqual(LAST_SENTENCE_START);
 });
 
+test('a screen reader looks up a word from the list of Sentences', async () => {
+  await openReader();
+  const sentences = [{sentenceId: 'id', text: 'Gulls cried.'}];
+  await postEvent({
+    type: 'popupRequested',
+    popup: {kind: 'sentences', sentences},
+  });
+  fireEvent(
+    await screen.findByLabelText('Gulls cried.'),
+    'accessibilityAction',
+    {nativeEvent: {actionName: 'activate'}},
+  );
+  fireEvent.press(await screen.findByRole('button', {name: 'cried'}));
+  expect(await screen.findByTestId('lookup-save-button')).toBeOnTheScreen();
+});
+
 test('Retry loads a failed page again', async () => {
   await openReader();
   await postEvent({type: 'failed'});

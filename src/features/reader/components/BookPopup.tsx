@@ -16,7 +16,7 @@ interface Props {
   onClose(): void;
 }
 
-/** What a tap on a book's note reference, image or external link opens. */
+/** What a note reference, an image, an external link or a screen reader's lookup button opens. */
 export function BookPopup({sourceId, popup, onClose}: Props) {
   const {t} = useTranslation('reader');
   const {files} = useServices().platform;
@@ -34,6 +34,14 @@ export function BookPopup({sourceId, popup, onClose}: Props) {
         <Sheet title={t('note')} onClose={onClose}>
           {popup.paragraphs.map((text, index) => (
             <TappableSentence key={index} text={text} />
+          ))}
+        </Sheet>
+      );
+    case 'sentences':
+      return (
+        <Sheet title={t('lookUpOnPage')} onClose={onClose}>
+          {popup.sentences.map(sentence => (
+            <TappableSentence key={sentence.sentenceId} {...sentence} />
           ))}
         </Sheet>
       );

@@ -1,6 +1,6 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {View} from 'react-native';
+import {Pressable, View} from 'react-native';
 
 import type {LookupTarget} from '@features/lookup';
 import {useTheme} from '@ui/theme';
@@ -29,6 +29,7 @@ export function PageView({bridge, onLookUp, ...sectionProps}: Props) {
   const pagePathQuery = usePagePathQuery();
   const [height, setHeight] = useState(0);
   const {status, selection, popup, sendCommand} = bridge;
+  const listSentences = () => sendCommand({type: 'listSentences'});
 
   return (
     <View
@@ -45,7 +46,17 @@ export function PageView({bridge, onLookUp, ...sectionProps}: Props) {
           onProcessTerminated={bridge.restartPage}
         />
       )}
-      {status !== 'visible' && (
+      {status === 'visible' ? (
+        // Only a screen reader reaches it. TalkBack presses, and VoiceOver taps.
+        <Pressable
+          accessibilityRole="button"
+          aria-label={t('lookUpOnPage')}
+          pointerEvents="none"
+          style={tw`absolute inset-x-0 bottom-0 h-2`}
+          onPress={listSentences}
+          onAccessibilityTap={listSentences}
+        />
+      ) : (
         <PageFallback
           isError={status === 'failed' || pagePathQuery.isError}
           onRetry={() => pagePathQuery.refetch().then(bridge.restartPage)}

@@ -49,6 +49,13 @@ export function createReaderPage(postEvent: (event: PageEvent) => void) {
     postEvent({type: 'selectionChanged', selection: pageSelection}),
   );
 
+  function postSentenceList(): void {
+    const sentences = (paginator.getPage()?.visibleSentences ?? []).map(
+      ({id, text}) => ({sentenceId: id, text}),
+    );
+    postEvent({type: 'popupRequested', popup: {kind: 'sentences', sentences}});
+  }
+
   function showLookupMark(): void {
     const page = paginator.getPage();
     frame.shiftContentUp(page ? drawLookupMark(page, lookupMark) : 0);
@@ -131,6 +138,8 @@ export function createReaderPage(postEvent: (event: PageEvent) => void) {
       case 'setLookupMark':
         lookupMark = command.mark;
         return showLookupMark();
+      case 'listSentences':
+        return postSentenceList();
       case 'expandSelection':
         return selection.expand();
       case 'clearSelection':
