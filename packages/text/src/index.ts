@@ -16,5 +16,6 @@ export {hasHyphenatedEnd, joinLines} from './joinLines';
 export {countHanCharacters, detectLanguage} from './language';
 export {truncateText} from './limitLength';
 export {normalizeText} from './normalizeText';
+export {searchBinary} from './searchBinary';
 export {splitSentences, type TextRange} from './sentences/splitSentences';
 export {countWords, type Token, tokenize} from './tokenize';
