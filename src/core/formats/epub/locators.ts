@@ -1,4 +1,5 @@
 import type {Span} from '@phrasetrail/corpus';
+import {searchBinary} from '@phrasetrail/text';
 
 import type {ParsedSentence} from '../parsedDocument';
 
@@ -20,16 +21,8 @@ export function findSentenceIndex(
       : sentenceSpineIndex < spineIndex;
   }
 
-  let low = 0;
-  let high = sentences.length;
-  while (low < high) {
-    const middle = Math.floor((low + high) / 2);
-    const sentence = sentences[middle];
-    if (sentence && isBefore(sentence)) {
-      low = middle + 1;
-    } else {
-      high = middle;
-    }
-  }
-  return low;
+  return searchBinary(sentences.length, index => {
+    const sentence = sentences[index];
+    return !sentence || !isBefore(sentence);
+  });
 }

@@ -49,7 +49,7 @@ export function createSelection(
   let current: DrawnSelection | null = null;
   let drag: Drag | null = null;
 
-  function clear(): void {
+  function clearSelection(): void {
     if (current) {
       clearLayer(current.page.overlay, 'selection');
       clearLayer(current.page.overlay, 'handles');
@@ -63,7 +63,7 @@ export function createSelection(
   function selectRange(range: TextRange): void {
     const page = getPage();
     if (!page) {
-      return clear();
+      return clearSelection();
     }
     const parts = listRangeParts(page.sentences, range);
     const rects = mergeLineRects(
@@ -72,7 +72,7 @@ export function createSelection(
     const visibleRects = filterRectsInside(page.bounds, rects);
     const [first, last] = [rects[0], rects[rects.length - 1]];
     if (!first || !last || visibleRects.length === 0) {
-      return clear();
+      return clearSelection();
     }
     const handles = {
       start: {...first, right: first.left},
@@ -95,15 +95,15 @@ export function createSelection(
     });
   }
 
-  function redraw(): void {
+  function redrawSelection(): void {
     if (current) {
       selectRange(current.range);
     }
   }
 
   return {
-    clear,
-    redraw,
+    clear: clearSelection,
+    redraw: redrawSelection,
     isActive: () => current !== null,
 
     /** Selects the word at `point` and starts a drag. Returns false if there is none. */
@@ -121,7 +121,7 @@ export function createSelection(
     /** Starts to drag the handle at `point`. Returns false if there is none. */
     startHandleDrag(point: Point): boolean {
       // The stored handles may have been measured during a page turn.
-      redraw();
+      redrawSelection();
       if (!current) {
         return false;
       }
@@ -156,7 +156,7 @@ export function createSelection(
 
     endDrag(): void {
       drag = null;
-      redraw();
+      redrawSelection();
     },
 
     expand(): void {

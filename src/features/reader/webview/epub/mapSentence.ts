@@ -1,8 +1,7 @@
-import {alignText} from '@phrasetrail/text';
+import {alignText, searchBinary} from '@phrasetrail/text';
 
 import type {PageSentence} from '../../bridge';
 import type {MappedSentence, TextRun} from '../document/textMap';
-import {searchBinary} from '../searchBinary';
 
 /** A rendered text node, which holds the body text from `start` to `end`. */
 export interface TextPiece {

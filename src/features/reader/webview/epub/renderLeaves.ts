@@ -1,6 +1,6 @@
 import type {PageSentence} from '../../bridge';
-import {findNextOffset} from '../searchBinary';
 import {copyElement} from './copyElement';
+import {findNextOffset} from './findNextOffset';
 import type {TextPiece} from './mapSentence';
 import {hasContent, type SourceLeaf} from './spineDocument';
 

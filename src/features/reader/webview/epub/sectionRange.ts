@@ -1,7 +1,7 @@
 import type {Span} from '@phrasetrail/corpus';
+import {searchBinary} from '@phrasetrail/text';
 
 import type {BookSection, PageSection} from '../../bridge';
-import {searchBinary} from '../searchBinary';
 import {hasContent, type SpineDocument} from './spineDocument';
 
 export function getFragmentLeafIndex(

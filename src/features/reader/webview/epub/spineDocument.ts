@@ -1,4 +1,4 @@
-import {findNextOffset} from '../searchBinary';
+import {findNextOffset} from './findNextOffset';
 
 /** A text node, an `svg` or an element without children. */
 export interface SourceLeaf {

@@ -1,3 +1,5 @@
+import {searchBinary} from '@phrasetrail/text';
+
 import type {PageSection, PageSentence, TextPosition} from '../../bridge';
 import {appendElement} from '../appendElement';
 import type {Rect} from '../document/geometry';
@@ -7,7 +9,6 @@ import {
   type MappedSentence,
   type VisiblePage,
 } from '../document/textMap';
-import {searchBinary} from '../searchBinary';
 import {exposeLeaves, focusLeaf} from './screenReaders';
 import type {RenderSection} from './sectionContent';
 
