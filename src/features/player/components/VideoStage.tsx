@@ -33,6 +33,7 @@ function Subtitle({isFullScreen}: {isFullScreen: boolean}) {
   return (
     <View
       testID="subtitle"
+      pointerEvents={isFullScreen ? 'auto' : 'none'}
       style={tw`mx-4 mb-2.5 max-w-170 self-center rounded-tile bg-scrim/75 px-3 py-1.5`}
     >
       {isFullScreen ? (

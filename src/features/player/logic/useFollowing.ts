@@ -62,6 +62,12 @@ export function useFollowing({listeningStore}: MediaPlayer) {
 
   const listProps: Partial<FlashListProps<TimedSentence>> = {
     initialScrollIndex: Math.max(initialScrollIndex - 1, 0),
+    // The list starts at the previous row, which can fill it.
+    onLoad() {
+      if (isCurrentRowHidden()) {
+        void scrollToCurrentRow(false);
+      }
+    },
     onScrollBeginDrag() {
       activeScrollRef.current = null;
       setIsFollowing(false);
