@@ -1,9 +1,7 @@
 /** Offsets into a segment's audio, in encoder steps. */
-export interface TokenSpan {
+interface TokenSpan {
   start: number;
   end: number;
-  /** The step with the highest attention weight. */
-  peak: number;
 }
 
 /** For each token and step, the most attention that a monotonic path to there collects. */
@@ -39,9 +37,7 @@ export function alignTokens(attention: Float32Array[]): TokenSpan[] {
     ) {
       start--;
     }
-    const weights = Array.from(attention[token]?.subarray(start, end) ?? []);
-    const peakOffset = Math.max(0, weights.indexOf(Math.max(...weights)));
-    spans.unshift({start, end, peak: start + peakOffset});
+    spans.unshift({start, end});
     end = start;
   }
   return spans;

@@ -1,40 +1,21 @@
+import {endsInLoop, getTokenLimit, isPastAudioEnd} from './hallucinations';
 import {
   DECODER_OUTPUT_NAMES,
   getFloats,
   getOutput,
   getScalar,
-  SAMPLE_RATE,
   type SpeechModel,
   type Tensors,
 } from './model';
 
 const START_TOKEN_ID = 1;
 const END_TOKEN_ID = 2;
-/** Fast speech stays below this rate, so a decoder that exceeds it is inventing text. */
-const MAX_TOKENS_PER_SECOND = 9;
-const MIN_TOKEN_LIMIT = 10;
-/** A loop is a token sequence that occurs this often in a row, and covers this many tokens. */
-const MIN_LOOP_REPETITIONS = 4;
-const MIN_LOOP_LENGTH = 16;
 
 export interface Decoding {
   tokenIds: number[];
   /** For each token and then the end token, a weight per encoder step. */
   attention: Float32Array[];
   meanLogProbability: number;
-}
-
-function endsInLoop(tokenIds: number[]): boolean {
-  for (let period = 1; ; period++) {
-    const loopLength = Math.max(period * MIN_LOOP_REPETITIONS, MIN_LOOP_LENGTH);
-    if (loopLength > tokenIds.length) {
-      return false;
-    }
-    const tail = tokenIds.slice(-loopLength);
-    if (tail.every((tokenId, index) => tokenId === tail[index % period])) {
-      return true;
-    }
-  }
 }
 
 function listCacheNames(layerCount: number, side: 'encoder' | 'decoder') {
@@ -103,12 +84,11 @@ export async function decodeTokens(
   samples: Float32Array,
   prefixTokenIds: number[],
 ): Promise<Decoding | null> {
-  const tokenLimit =
-    MIN_TOKEN_LIMIT + (samples.length / SAMPLE_RATE) * MAX_TOKENS_PER_SECOND;
+  const tokenLimit = getTokenLimit(samples.length);
   const runStep = await startDecoder(model, samples);
   const tokenIds = [...prefixTokenIds];
   const attention: Float32Array[] = [];
-  let logProbability = 0;
+  let totalLogProbability = 0;
   let inputIds = [START_TOKEN_ID, ...prefixTokenIds];
 
   for (
@@ -119,15 +99,23 @@ export async function decodeTokens(
     const outputs = await runStep(inputIds);
     const weights = getFloats(outputs, DECODER_OUTPUT_NAMES.attention);
     attention.push(...splitRows(weights, inputIds.length));
-    logProbability += getScalar(outputs, DECODER_OUTPUT_NAMES.logProbability);
     const tokenId = getScalar(outputs, DECODER_OUTPUT_NAMES.tokenId);
-    if (tokenId === END_TOKEN_ID) {
+    const logProbability = getScalar(
+      outputs,
+      DECODER_OUTPUT_NAMES.logProbability,
+    );
+    const isWordStart = model.config.vocabulary[tokenId]?.startsWith(' ');
+    if (
+      tokenId === END_TOKEN_ID ||
+      (isWordStart && isPastAudioEnd(attention, logProbability))
+    ) {
       return {
         tokenIds,
         attention,
-        meanLogProbability: logProbability / stepCount,
+        meanLogProbability: totalLogProbability / stepCount,
       };
     }
+    totalLogProbability += logProbability;
     tokenIds.push(tokenId);
     inputIds = [tokenId];
   }

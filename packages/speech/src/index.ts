@@ -3,6 +3,7 @@ export {
   type InferenceRuntime,
   loadSpeechModel,
   MODEL_FILE_NAMES,
+  MODEL_FORMAT_VERSION,
   type ModelConfig,
   SAMPLE_RATE,
   type SpeechModel,

@@ -1,5 +1,6 @@
 import {decodeTokens} from './decodeTokens';
 import type {SpeechModel} from './model';
+import {type Continuation, planOverlap} from './overlap';
 import type {Segment} from './segmenter';
 import type {TimedText} from './sentences';
 import {countFrames, type Frame, FRAME_LENGTH, FRAME_MS} from './voiceDetector';
@@ -8,23 +9,9 @@ import {locateWords, type SegmentWord} from './words';
 /** Music passes the voice detector at times, but not with this much certain speech. */
 const MIN_SPEECH_MS = 160;
 const CERTAIN_SPEECH_PROBABILITY = 0.85;
-/** Below this mean per token, the audio is singing, noise or another language. */
-const MIN_LOG_PROBABILITY = -1.2;
+/** Below this mean per token, the decoder is guessing. */
+const MIN_LOG_PROBABILITY = -0.7;
 const MIN_RETRY_MS = 3000;
-/** A word that ends this near to a cut may be incomplete. */
-const CUT_MARGIN_MS = 500;
-/** The recognized speech that the next segment repeats as its context. */
-const OVERLAP_MS = 1000;
-const MIN_ADVANCE_MS = 2000;
-const WORD_CHARACTER = /[\p{L}\p{N}]/u;
-
-interface SegmentResult {
-  words: TimedText[];
-  /** The next segment starts after this many frames. */
-  frameCount: number;
-  /** The tokens with which the next segment starts. */
-  prefixTokenIds: number[];
-}
 
 function joinSamples(frames: Frame[]): Float32Array {
   const samples = new Float32Array(frames.length * FRAME_LENGTH);
@@ -43,16 +30,21 @@ function findSplitIndex(frames: Frame[]): number {
   return offset + energies.indexOf(Math.min(...energies));
 }
 
+function containsSpeech(frames: Frame[]): boolean {
+  const certainFrames = frames.filter(
+    ({speechProbability}) => speechProbability >= CERTAIN_SPEECH_PROBABILITY,
+  );
+  return certainFrames.length >= countFrames(MIN_SPEECH_MS);
+}
+
 /** Audio on which the decoder fails is retried in halves, and finally yields no words. */
 async function recognizeWords(
   model: SpeechModel,
   frames: Frame[],
   prefixTokenIds: number[],
 ): Promise<SegmentWord[]> {
-  const speechLength = frames.filter(
-    ({speechProbability}) => speechProbability >= CERTAIN_SPEECH_PROBABILITY,
-  ).length;
-  if (speechLength < countFrames(MIN_SPEECH_MS)) {
+  const hasPrefix = prefixTokenIds.length > 0;
+  if (!hasPrefix && !containsSpeech(frames)) {
     return [];
   }
   const decoding = await decodeTokens(
@@ -61,11 +53,15 @@ async function recognizeWords(
     prefixTokenIds,
   );
   if (decoding && decoding.tokenIds.length > 0) {
-    return decoding.meanLogProbability < MIN_LOG_PROBABILITY
-      ? []
-      : locateWords(decoding, frames, model.config.vocabulary);
+    const isReliable = decoding.meanLogProbability >= MIN_LOG_PROBABILITY;
+    const tokenIds = isReliable ? decoding.tokenIds : prefixTokenIds;
+    return locateWords(
+      {...decoding, tokenIds},
+      frames,
+      model.config.vocabulary,
+    );
   }
-  if (frames.length < countFrames(MIN_RETRY_MS)) {
+  if (!hasPrefix && frames.length < countFrames(MIN_RETRY_MS)) {
     return [];
   }
   const offset = findSplitIndex(frames);
@@ -89,46 +85,18 @@ function convertToMediaTime(words: SegmentWord[], frames: Frame[]) {
   }));
 }
 
-/** Omits the final punctuation, which the model decides again once it hears what follows. */
-function createPrefix(words: SegmentWord[], vocabulary: string[]): number[] {
-  const tokenIds = words.flatMap(word => word.tokenIds);
-  const lastIndex = tokenIds
-    .map(tokenId => WORD_CHARACTER.test(vocabulary[tokenId] ?? ''))
-    .lastIndexOf(true);
-  return tokenIds.slice(0, lastIndex + 1);
-}
-
-/**
- * Recognizes `segment`. Unless it is final, its last words are left to the next
- * segment, so that the model hears each word and each pause from both sides.
- */
+/** Returns the words of a segment that are final, and where the next segment starts. */
 export async function recognizeSegment(
   model: SpeechModel,
   {frames, isFinal}: Segment,
   prefixTokenIds: number[],
-): Promise<SegmentResult> {
+): Promise<Continuation & {words: TimedText[]}> {
   const words = await recognizeWords(model, frames, prefixTokenIds);
-  const completeWords = words.filter(
-    ({end}) => end <= frames.length - countFrames(CUT_MARGIN_MS),
-  );
-  const maxStart = (completeWords.at(-1)?.end ?? 0) - countFrames(OVERLAP_MS);
-  const overlapIndex =
-    completeWords.filter(({start}) => start <= maxStart).length - 1;
-  const overlapStart = completeWords[overlapIndex]?.start ?? 0;
-
-  if (isFinal || overlapStart < countFrames(MIN_ADVANCE_MS)) {
-    return {
-      words: convertToMediaTime(words, frames),
-      frameCount: frames.length,
-      prefixTokenIds: [],
-    };
-  }
+  const {wordCount, ...continuation} = isFinal
+    ? {wordCount: words.length, frameCount: frames.length, prefixTokenIds: []}
+    : planOverlap(words, frames.length, model.config.vocabulary);
   return {
-    words: convertToMediaTime(words.slice(0, overlapIndex), frames),
-    frameCount: overlapStart,
-    prefixTokenIds: createPrefix(
-      completeWords.slice(overlapIndex),
-      model.config.vocabulary,
-    ),
+    words: convertToMediaTime(words.slice(0, wordCount), frames),
+    ...continuation,
   };
 }

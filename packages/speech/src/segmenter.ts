@@ -18,7 +18,8 @@ export function createSegmenter() {
   const paddingLength = countFrames(PADDING_MS);
   let frames: Frame[] = [];
   let leadingFrames: Frame[] = [];
-  let pauseLength = Infinity;
+  // A run that continues from a checkpoint starts within an utterance.
+  let pauseLength = 0;
 
   return {
     /** Returns a segment if `frame` completes one. Its frames stay until `consumeFrames`. */

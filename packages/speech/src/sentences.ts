@@ -15,6 +15,8 @@ const CUE_PAUSE_MS = 250;
 /** Speech without a full stop is divided at its pauses once it has this many words. */
 const MAX_PENDING_WORD_COUNT = 60;
 const TERMINATOR = /[.!?]["'”’)]?$/;
+/** The model spells out an initialism that it does not know: "N H K". */
+const SPELLED_LETTERS = /\b[A-Z](?: [A-Z]){2,}(?![\w'-])/g;
 const JOIN_OPTIONS = {maxSentenceLength: Infinity, yieldIfDue: async () => {}};
 
 function mergeWords(words: TimedText[]): TimedText {
@@ -46,8 +48,11 @@ async function groupIntoSentences(words: TimedText[], joinCues: JoinCues) {
 }
 
 function createSentence(words: TimedText[]): TimedText {
-  const {text, startMs, endMs} = mergeWords(words);
-  return {text: text.charAt(0).toUpperCase() + text.slice(1), startMs, endMs};
+  const sentence = mergeWords(words);
+  const text = sentence.text
+    .replace(SPELLED_LETTERS, letters => letters.replaceAll(' ', ''))
+    .replace(/^[a-z]|(?<= )i(?=[ ',])/g, letter => letter.toUpperCase());
+  return {...sentence, text};
 }
 
 /** Divides `words` into sentences. Unless `isFinal`, the words of the last one stay pending. */

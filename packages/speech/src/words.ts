@@ -4,6 +4,8 @@ import {countFrames, type Frame, FRAME_LENGTH} from './voiceDetector';
 
 /** The stride of Moonshine's encoder. */
 const SAMPLES_PER_STEP = 384;
+/** Attention reaches a word this long before it is spoken. */
+const ATTENTION_LEAD_MS = 32;
 const MIN_PAUSE_MS = 96;
 /** The first and last word between two pauses extend to a pause that is this near. */
 const MAX_EXTENSION_MS = 500;
@@ -34,17 +36,18 @@ function findSpeechRanges(frames: Frame[]): FrameRange[] {
       ranges.push({start: Math.max(0, index - 1), end: index + 1});
     }
   });
-  return ranges;
+  return ranges.length > 0 ? ranges : [{start: 0, end: frames.length}];
 }
 
 function groupTokens({tokenIds, attention}: Decoding, vocabulary: string[]) {
   const toFrame = (step: number) =>
-    Math.round((step * SAMPLES_PER_STEP) / FRAME_LENGTH);
+    Math.round((step * SAMPLES_PER_STEP) / FRAME_LENGTH) +
+    countFrames(ATTENTION_LEAD_MS);
   const spans = alignTokens(attention);
-  const words: (SegmentWord & {peak: number})[] = [];
+  const words: SegmentWord[] = [];
   tokenIds.forEach((tokenId, index) => {
     const text = vocabulary[tokenId] ?? '';
-    const {start = 0, end = 0, peak = 0} = spans[index] ?? {};
+    const {start = 0, end = 0} = spans[index] ?? {};
     const word = words[words.length - 1];
     if (word && !text.startsWith(' ')) {
       word.text += text;
@@ -56,11 +59,18 @@ function groupTokens({tokenIds, attention}: Decoding, vocabulary: string[]) {
         tokenIds: [tokenId],
         start: toFrame(start),
         end: toFrame(end),
-        peak: toFrame(peak),
       });
     }
   });
   return words.filter(({text}) => text !== '');
+}
+
+/** Returns the range that overlaps `word` most, or else the nearest. */
+function findRange(word: FrameRange, ranges: FrameRange[]) {
+  const overlaps = ranges.map(
+    ({start, end}) => Math.min(end, word.end) - Math.max(start, word.start),
+  );
+  return ranges[overlaps.indexOf(Math.max(...overlaps))];
 }
 
 function fitWords(words: SegmentWord[], range: FrameRange): SegmentWord[] {
@@ -90,12 +100,10 @@ export function locateWords(
 ): SegmentWord[] {
   const words = groupTokens(decoding, vocabulary);
   const ranges = findSpeechRanges(frames);
-  return ranges.flatMap((range, index) => {
-    const minPeak = ((ranges[index - 1]?.end ?? -Infinity) + range.start) / 2;
-    const maxPeak = (range.end + (ranges[index + 1]?.start ?? Infinity)) / 2;
-    return fitWords(
-      words.filter(({peak}) => peak >= minPeak && peak < maxPeak),
+  return ranges.flatMap(range =>
+    fitWords(
+      words.filter(word => findRange(word, ranges) === range),
       range,
-    );
-  });
+    ),
+  );
 }

@@ -4,13 +4,14 @@ import {copyFile, readFile, stat, writeFile} from 'node:fs/promises';
 import {join} from 'node:path';
 import {pipeline} from 'node:stream/promises';
 
-import {MODEL_FILE_NAMES, type ModelConfig} from '@phrasetrail/speech';
+import {
+  MODEL_FILE_NAMES,
+  MODEL_FORMAT_VERSION,
+  type ModelConfig,
+} from '@phrasetrail/speech';
 
 import {publishLayer} from '../lexicon/publishLayer';
 import {SERVER_DIRECTORY} from '../paths';
-
-/** Raise it with each change to the prepared files. */
-const FORMAT_VERSION = 3;
 
 const PACKAGES_DIRECTORY = join(SERVER_DIRECTORY, 'node_modules');
 const TINY_MODEL_DIRECTORY = join(
@@ -65,7 +66,7 @@ export async function prepareSpeechModel(
   const encoderPath = join(sourceDirectory, 'encoder_model.onnx');
   const decoderPath = join(sourceDirectory, 'decoder_model_merged.onnx');
   const hash = await hashFiles([encoderPath, decoderPath, VOICE_DETECTOR_PATH]);
-  const version = `${FORMAT_VERSION}-${hash.slice(0, 12)}`;
+  const version = `${MODEL_FORMAT_VERSION}-${hash.slice(0, 12)}`;
   const directory = join(OUTPUT_DIRECTORY, version);
 
   await publishLayer(directory, async outputDirectory => {
