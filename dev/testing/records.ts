@@ -33,6 +33,7 @@ export function buildSource(fields: Partial<SourceRecord> = {}): SourceRecord {
     cover: null,
     durationSec: null,
     subtitleOffsetMs: 0,
+    isTranscriptOutdated: false,
     mediaLink: null,
     conversion: null,
     isFileUploaded: false,

@@ -7,6 +7,7 @@ CREATE TABLE users (
   auto_pronounce INTEGER NOT NULL,
   voice TEXT NOT NULL,
   daily_new_limit INTEGER NOT NULL,
+  transcription_model TEXT NOT NULL DEFAULT 'local',
   created_at INTEGER NOT NULL
 ) STRICT;
 

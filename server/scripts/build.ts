@@ -17,6 +17,7 @@ await build({
     worker: 'src/worker.ts',
     pdfWorker: 'src/pdfWorker.ts',
     articleWorker: 'src/articleWorker.ts',
+    speechWorker: 'src/speechWorker.ts',
     rotateEpoch: 'src/rotateEpoch.ts',
   },
   outdir: outputDirectory,

@@ -13,6 +13,7 @@ import {LEXICON_DIRECTORY} from './lexicon/files';
 import {openLexicon} from './lexicon/openLexicon';
 import type {Lexicon} from './lexicon/types';
 import {createSmtpMailer, type Mailer} from './mail/mailer';
+import {createTranscriber, type Transcriber} from './transcription/transcriber';
 
 /** What the routes need. */
 export interface Dependencies {
@@ -22,6 +23,7 @@ export interface Dependencies {
   mailer: Mailer;
   lexicon: Lexicon;
   explainer: Explainer;
+  transcriber: Transcriber;
   jobQueue: JobQueue;
   activeUploads: ActiveUploads;
   /** Returns the current time in Unix milliseconds. */
@@ -45,10 +47,12 @@ export function createDependencies(
     mailer = createSmtpMailer(config),
     lexicon = openLexicon(LEXICON_DIRECTORY),
     explainer = createExplainer(lexicon),
+    transcriber = createTranscriber(config, logger),
     jobQueue = createJobQueue({
       database,
       logger,
       getTime,
+      transcriber,
       dataDirectory: config.dataDirectory,
       lexiconDirectory: LEXICON_DIRECTORY,
       maxStorageBytesPerUser: config.maxStorageBytesPerUser,
@@ -62,6 +66,7 @@ export function createDependencies(
     mailer,
     lexicon,
     explainer,
+    transcriber,
     jobQueue,
     activeUploads: createActiveUploads(),
     getTime,

@@ -7,6 +7,7 @@ import {HEALTH_ROUTES} from './health/routes';
 import type {Route} from './http/route';
 import {LEXICON_ROUTES} from './lexicon/routes';
 import {SYNC_ROUTES} from './sync/routes';
+import {TRANSCRIPTION_ROUTES} from './transcription/routes';
 import {USER_ROUTES} from './users/routes';
 
 export const ROUTES: readonly Route[] = [
@@ -16,6 +17,7 @@ export const ROUTES: readonly Route[] = [
   ...SYNC_ROUTES,
   ...FILE_ROUTES,
   ...CONVERSION_ROUTES,
+  ...TRANSCRIPTION_ROUTES,
   ...LEXICON_ROUTES,
   ...EXPLANATION_ROUTES,
   ...DOCUMENT_ROUTES,

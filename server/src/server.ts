@@ -34,6 +34,7 @@ export async function startServer(
     async close() {
       await httpServer.close();
       await dependencies.jobQueue.close();
+      await dependencies.transcriber.close();
       dependencies.lexicon.close();
       dependencies.database.close();
     },

@@ -6,3 +6,4 @@ export * from './lookup';
 export * from './records';
 export * from './sync';
 export * from './tables';
+export * from './transcription';

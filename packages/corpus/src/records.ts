@@ -144,6 +144,8 @@ export interface SourceRecord {
   durationSec: number | null;
   /** Added to each Sentence's times during playback. */
   subtitleOffsetMs: number;
+  /** True from the upload of a changed download until the Sentences are timed for it. */
+  isTranscriptOutdated: boolean;
   mediaLink: MediaLink | null;
   /** Null again once the converted file has replaced `file`. */
   conversion: Conversion | null;

@@ -69,6 +69,7 @@ export const TABLES = {
     pageCount: 'scalar',
     durationSec: 'scalar',
     subtitleOffsetMs: 'scalar',
+    isTranscriptOutdated: 'boolean',
     mediaLink: 'json',
     conversion: 'json',
     file: 'json',

@@ -1,6 +1,6 @@
 export {alignText} from './alignText';
 export {alignTranslations} from './cues/alignTranslations';
-export {buildTranscript} from './cues/buildTranscript';
+export {buildTranscript, layOutTranscript} from './cues/buildTranscript';
 export {joinCues} from './cues/joinCues';
 export {groupSimultaneousCues} from './cues/sequenceCues';
 export type {SpeechCue, TimedText} from './cues/types';

@@ -9,6 +9,7 @@ import {createJobQueue} from '../../src/jobs';
 import {LEXICON_DIRECTORY} from '../../src/lexicon/files';
 import {findRecords, insertRecords} from '../../src/records/repository';
 import {findOrCreateUser} from '../../src/users/repository';
+import {createFakeTranscriber} from '../fakes/transcriber';
 
 /** Starts the real job queue on the database at `filePath`, without an HTTP server. */
 export function createExtractionFixture(filePath: string) {
@@ -20,6 +21,7 @@ export function createExtractionFixture(filePath: string) {
     dataDirectory: dirname(filePath),
     lexiconDirectory: LEXICON_DIRECTORY,
     maxStorageBytesPerUser: 0,
+    transcriber: createFakeTranscriber(),
   });
   jobQueue.start();
 
@@ -50,6 +52,7 @@ export function createExtractionFixture(filePath: string) {
           cover: null,
           durationSec: null,
           subtitleOffsetMs: 0,
+          isTranscriptOutdated: false,
           mediaLink: null,
           conversion: null,
           isFileUploaded: false,

@@ -28,6 +28,7 @@ function buildPdfSource(bytes: Uint8Array): SourceRecord {
     cover: null,
     durationSec: null,
     subtitleOffsetMs: 0,
+    isTranscriptOutdated: false,
     mediaLink: null,
     conversion: null,
     isFileUploaded: false,

@@ -54,7 +54,8 @@ function updateSourceStatus(context: JobContext, status: SourceStatus): void {
   context.database.write(() => {
     for (const sourceId of context.subjectIds) {
       const source = findRecord(context, 'source', sourceId);
-      if (source && source.status !== status) {
+      // A transcription that began after this job was queued owns the status.
+      if (source && ![status, 'transcribing'].includes(source.status)) {
         updateRecord(context, 'source', sourceId, {status, errorCode});
       }
     }

@@ -25,7 +25,10 @@ import {getRemainingBytes, refreshUploadFlags} from './storage';
 const FLAG_NAMES = {file: 'isFileUploaded', cover: 'isCoverUploaded'} as const;
 
 /** The Source of another user is not found either. */
-function requireSource(context: SyncContext, sourceId: string): SourceRecord {
+export function requireSource(
+  context: SyncContext,
+  sourceId: string,
+): SourceRecord {
   const source = findRecord(context, 'source', sourceId);
   if (!source) {
     throw new ApiError(404, 'source_not_found', 'User has no Source with id');

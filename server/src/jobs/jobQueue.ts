@@ -1,5 +1,3 @@
-import {join} from 'node:path';
-
 import {MAX_FILE_BYTES} from '@phrasetrail/corpus';
 import type {Logger} from 'pino';
 
@@ -14,32 +12,32 @@ import {
   lemmaSearchHandler,
   sentenceExtractionHandler,
 } from '../extraction/jobHandlers';
-import {SERVER_DIRECTORY} from '../paths';
 import type {PdfFunctions} from '../pdfWorker';
 import {MINUTE_MS} from '../time';
+import {
+  type Transcriber,
+  TRANSCRIPTION_THREAD_COUNT,
+} from '../transcription/transcriber';
+import {createTranscriptionJobHandler} from '../transcription/transcriptionJob';
 import {createJobRunner} from './jobRunner';
 import {hasJobs, insertJob} from './repository';
 import type {JobKind} from './types';
-import {createWorkerPool, type WorkerPool} from './workerPool';
+import {
+  createWorkerPool,
+  getEntryPointPath,
+  type WorkerPool,
+} from './workerPool';
 
 const PARSER_MEMORY_BYTES = 1024 ** 3;
 const PARSER_IDLE_TIMEOUT_MS = 10 * MINUTE_MS;
 const PDF_THREAD_COUNT = 2;
 
-/** For a runner whose jobs start their own processes. */
+/** For a runner whose jobs start their own processes or workers. */
 const EMPTY_POOL: WorkerPool<{}> = {
   start: () => undefined,
   run: name => Promise.reject(new Error(`The pool has no function ${name}`)),
   close: async () => undefined,
 };
-
-function getEntryPointPath(name: string): string {
-  const isSource = import.meta.url.endsWith('.ts');
-  return join(
-    SERVER_DIRECTORY,
-    isSource ? `src/${name}.ts` : `dist/${name}.js`,
-  );
-}
 
 export interface JobQueueOptions {
   database: Database;
@@ -49,6 +47,7 @@ export interface JobQueueOptions {
   lexiconDirectory: string;
   maxStorageBytesPerUser: number;
   minPdfWorkerCount?: number;
+  transcriber: Transcriber;
 }
 
 export interface JobQueue {
@@ -70,14 +69,16 @@ export function createJobQueue({
   lexiconDirectory,
   maxStorageBytesPerUser,
   minPdfWorkerCount,
+  transcriber,
   ...dependencies
 }: JobQueueOptions): JobQueue {
   const {database, logger} = dependencies;
-  const pdfHandler = createPdfJobHandler({
+  const handlerOptions = {
     dataDirectory,
-    enqueueExtraction: (userId, sourceId) =>
+    enqueueExtraction: (userId: string, sourceId: string) =>
       enqueue(userId, 'extraction', sourceId),
-  });
+  };
+  const pdfHandler = createPdfJobHandler(handlerOptions);
   const articlePool = createWorkerPool<ArticleFunctions>({
     logger,
     entryPointPath: getEntryPointPath('articleWorker'),
@@ -134,6 +135,14 @@ export function createJobQueue({
       maxConcurrentUsers: 2,
       pool: EMPTY_POOL,
     }),
+    createJobRunner({
+      ...dependencies,
+      handlers: [
+        createTranscriptionJobHandler({...handlerOptions, transcriber}),
+      ],
+      maxConcurrentUsers: TRANSCRIPTION_THREAD_COUNT,
+      pool: EMPTY_POOL,
+    }),
   ];
 
   function enqueue(userId: string, kind: JobKind, subjectId: string): void {
@@ -148,7 +157,7 @@ export function createJobQueue({
     parseArticle: input => articlePool.run('parseArticle', input),
     hasPendingJobs: userId => hasJobs(database, userId),
     async waitUntilIdle() {
-      // In reverse, because a PDF job ends by enqueuing an extraction.
+      // In reverse, because other jobs end by enqueuing an extraction.
       for (const runner of runners.toReversed()) {
         await runner.waitUntilIdle();
       }

@@ -5,12 +5,13 @@ export type JobKind =
   | 'sentenceExtraction'
   | 'lemmaSearch'
   | 'pdfParsing'
-  | 'conversion';
+  | 'conversion'
+  | 'transcription';
 
 export interface JobControls {
   signal: AbortSignal;
   /** Takes a value from 0 to 1. A worker that stops reporting is terminated. */
-  reportProgress(progress: number): void;
+  reportProgress(progress: number, partialResult?: unknown): void;
 }
 
 /** Runs in a worker. Its input and result must be structured-cloneable. */
@@ -27,6 +28,8 @@ export type RunInWorker<Functions extends JobFunctions> = <
   functionName: Name,
   input: Parameters<Functions[Name]>[0],
   signal?: AbortSignal,
+  /** Receives what the function passes to `reportProgress`. */
+  onPartialResult?: (partialResult: never) => void,
 ) => Promise<Awaited<ReturnType<Functions[Name]>>>;
 
 export interface JobContext {

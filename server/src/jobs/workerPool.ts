@@ -15,6 +15,14 @@ const TYPESCRIPT_EXEC_ARGV = [
   `--import=${pathToFileURL(join(SERVER_DIRECTORY, 'scripts/registerTsxHooks.js'))}`,
 ];
 
+export function getEntryPointPath(name: string): string {
+  const isSource = import.meta.url.endsWith('.ts');
+  return join(
+    SERVER_DIRECTORY,
+    isSource ? `src/${name}.ts` : `dist/${name}.js`,
+  );
+}
+
 export interface WorkerPoolOptions extends WorkerLimits {
   logger: Logger;
   entryPointPath: string;
@@ -71,14 +79,15 @@ export function createWorkerPool<Functions extends JobFunctions>({
   return {
     start: ensureStarted,
 
-    async run(functionName, input, signal) {
+    async run(functionName, input, signal, onPartialResult) {
       signal?.throwIfAborted();
       const {port1: localPort, port2: port} = new MessageChannel();
       const closePort = () => localPort.close();
       const watchdog = startWatchdog(functionName, limits);
-      localPort.on('message', (progress: number) => {
+      localPort.on('message', ({progress, partialResult}) => {
         logger.trace({functionName, progress}, 'Job progress');
         watchdog.resetTimeout();
+        onPartialResult?.(partialResult as never);
       });
       signal?.addEventListener('abort', closePort);
       try {

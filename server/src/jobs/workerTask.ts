@@ -22,7 +22,8 @@ export function createTaskHandler(functions: JobFunctions) {
     port.once('close', () => controller.abort());
     return jobFunction(input as never, {
       signal: controller.signal,
-      reportProgress: progress => port.postMessage(progress),
+      reportProgress: (progress, partialResult) =>
+        port.postMessage({progress, partialResult}),
     });
   };
 }

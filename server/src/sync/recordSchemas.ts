@@ -124,6 +124,7 @@ const sourceSchema = z.object({
   pageCount: countSchema.nullable(),
   durationSec: countSchema.nullable(),
   subtitleOffsetMs: z.int(),
+  isTranscriptOutdated: z.boolean(),
   mediaLink: mediaLinkSchema.nullable(),
   conversion: conversionSchema.nullable(),
   file: createFileSchema(MAX_FILE_BYTES).nullable(),

@@ -2,22 +2,30 @@ import {DEFAULT_DAILY_NEW_LIMIT} from '@phrasetrail/corpus';
 import {v7 as createUuid} from 'uuid';
 
 import type {Database} from '../database/database';
+import {getRemainingTranscriptionMs} from '../transcription/allowance';
 import type {StudySettings, User} from './schemas';
 
-type UserRow = Omit<User, 'autoPronounce'> & {autoPronounce: number};
+type UserRow = Omit<User, 'autoPronounce' | 'remainingTranscriptionMs'> & {
+  autoPronounce: number;
+};
 
 /** Throws if there is no user with `userId`. */
 export function getUser(database: Database, userId: string): User {
   const row = database.selectOne<UserRow>(
     `SELECT id, email, explanation_lang AS explanationLang,
-       auto_pronounce AS autoPronounce, voice, daily_new_limit AS dailyNewLimit
+       auto_pronounce AS autoPronounce, voice, daily_new_limit AS dailyNewLimit,
+       transcription_model AS transcriptionModel
      FROM users WHERE id = ?`,
     [userId],
   );
   if (!row) {
     throw new Error(`No user with id ${userId}`);
   }
-  return {...row, autoPronounce: row.autoPronounce === 1};
+  return {
+    ...row,
+    autoPronounce: row.autoPronounce === 1,
+    remainingTranscriptionMs: getRemainingTranscriptionMs({database, userId}),
+  };
 }
 
 export function findOrCreateUser(
@@ -50,13 +58,15 @@ export function updateSettings(
   const user = {...getUser(database, userId), ...changes};
   database.modify(
     `UPDATE users
-     SET explanation_lang = ?, auto_pronounce = ?, voice = ?, daily_new_limit = ?
+     SET explanation_lang = ?, auto_pronounce = ?, voice = ?, daily_new_limit = ?,
+       transcription_model = ?
      WHERE id = ?`,
     [
       user.explanationLang,
       Number(user.autoPronounce),
       user.voice,
       user.dailyNewLimit,
+      user.transcriptionModel,
       userId,
     ],
   );

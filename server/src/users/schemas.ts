@@ -1,4 +1,8 @@
-import {MAX_DAILY_NEW_LIMIT, MIN_DAILY_NEW_LIMIT} from '@phrasetrail/corpus';
+import {
+  MAX_DAILY_NEW_LIMIT,
+  MIN_DAILY_NEW_LIMIT,
+  TRANSCRIPTION_MODELS,
+} from '@phrasetrail/corpus';
 import {z} from 'zod';
 
 export const languageSchema = z.enum(['zh', 'en']);
@@ -8,6 +12,7 @@ const studySettingsSchema = z.object({
   autoPronounce: z.boolean(),
   voice: z.enum(['en-US', 'en-GB']),
   dailyNewLimit: z.int().min(MIN_DAILY_NEW_LIMIT).max(MAX_DAILY_NEW_LIMIT),
+  transcriptionModel: z.enum(TRANSCRIPTION_MODELS),
 });
 
 export const settingsUpdateSchema = studySettingsSchema
@@ -15,7 +20,12 @@ export const settingsUpdateSchema = studySettingsSchema
   .meta({id: 'SettingsUpdate'});
 
 export const userSchema = z
-  .object({id: z.string(), email: z.string(), ...studySettingsSchema.shape})
+  .object({
+    id: z.string(),
+    email: z.string(),
+    remainingTranscriptionMs: z.int(),
+    ...studySettingsSchema.shape,
+  })
   .meta({id: 'User'});
 
 export type Language = z.output<typeof languageSchema>;

@@ -39,7 +39,11 @@ const DEFAULT_STUDY_SETTINGS: StudySettings = {
   autoPronounce: false,
   voice: 'en-US',
   dailyNewLimit: DEFAULT_DAILY_NEW_LIMIT,
+  transcriptionModel: 'local',
 };
+const STUDY_SETTING_NAMES = Object.keys(
+  DEFAULT_STUDY_SETTINGS,
+) as (keyof StudySettings)[];
 
 const DEFAULT_DEVICE_SETTINGS: DeviceSettings = {
   interfaceLanguage: 'system',
@@ -81,9 +85,12 @@ export function createSettings(storage: KeyValueStore): Settings {
       store.setState(JSON.parse((await storage.getItem(STORAGE_KEY)) ?? '{}'));
     },
     loadStudySettings(serverSettings, unsentChanges) {
-      const {explanationLang, autoPronounce, voice, dailyNewLimit} =
-        serverSettings ?? DEFAULT_STUDY_SETTINGS;
-      const values = {explanationLang, autoPronounce, voice, dailyNewLimit};
+      const values = Object.fromEntries(
+        STUDY_SETTING_NAMES.map(name => [
+          name,
+          (serverSettings ?? DEFAULT_STUDY_SETTINGS)[name],
+        ]),
+      );
       store.setState(Object.assign(values, ...unsentChanges));
     },
     update(changes) {

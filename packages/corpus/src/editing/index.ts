@@ -1,2 +1,3 @@
 export {mapCardContext, mapOccurrences, type SentenceEdit} from './followEdit';
 export {mapSpans} from './mapSpans';
+export {createCardRelocator, relocatePosition} from './relocation';

@@ -25,6 +25,31 @@ function listParagraphIndexes(sentences: SpeechCue[]): number[] {
   });
 }
 
+/** Groups whole sentences into paragraphs and sections. */
+export function layOutTranscript(
+  cues: SpeechCue[],
+  translations: (string | null)[] = [],
+): DocumentContent {
+  const paragraphIndexes = listParagraphIndexes(cues);
+  const sentences = cues.map(({text, startMs, endMs}, index) => ({
+    paragraphIndex: paragraphIndexes[index] ?? 0,
+    isHeading: false,
+    text,
+    translation: translations[index] ?? null,
+    startMs,
+    endMs,
+    audioPath: null,
+    page: null,
+    locator: null,
+  }));
+  const chapters = [{title: null, firstSentenceIndex: 0}];
+  return {
+    sentences,
+    sections: splitLongChapters(chapters, sentences),
+    wordCount: cues.reduce((sum, {text}) => sum + countWords(text), 0),
+  };
+}
+
 /**
  * Turns timed speech and its Chinese translation into sentences and sections.
  * Returns null if there are more than `options.maxSentenceCount` sentences.
@@ -44,22 +69,5 @@ export async function buildTranscript(
     options.maxSentenceLength,
   );
   await options.yieldIfDue();
-  const paragraphIndexes = listParagraphIndexes(cues);
-  const sentences = cues.map(({text, startMs, endMs}, index) => ({
-    paragraphIndex: paragraphIndexes[index] ?? 0,
-    isHeading: false,
-    text,
-    translation: translations[index] ?? null,
-    startMs,
-    endMs,
-    audioPath: null,
-    page: null,
-    locator: null,
-  }));
-  const chapters = [{title: null, firstSentenceIndex: 0}];
-  return {
-    sentences,
-    sections: splitLongChapters(chapters, sentences),
-    wordCount: cues.reduce((sum, {text}) => sum + countWords(text), 0),
-  };
+  return layOutTranscript(cues, translations);
 }

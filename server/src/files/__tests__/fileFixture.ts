@@ -32,6 +32,7 @@ function buildSource(id, fields) {
     cover: null,
     durationSec: null,
     subtitleOffsetMs: 0,
+    isTranscriptOutdated: false,
     mediaLink: null,
     conversion: null,
     isFileUploaded: false,

@@ -16,7 +16,7 @@ export function isSnippet(scope: UserScope, phraseId: string): boolean {
   return findRecord(scope, 'phrase', phraseId)?.kind === 'snippet';
 }
 
-function listSourceCards(
+export function listSourceCards(
   {database, userId}: UserScope,
   sourceId: string,
 ): CardRecord[] {
@@ -60,6 +60,13 @@ function updateCardContexts(scope: UserScope, edit: SentenceEdit): void {
   }
 }
 
+export function deleteSentences(scope: UserScope, ids: string[]): void {
+  deleteOccurrencesAndPrune(scope, ids);
+  for (const id of ids) {
+    replaceWithTombstone(scope, 'sentence', id, {cause: 'deleted'});
+  }
+}
+
 /** If two devices each attached a transcript, keeps the `sentenceCount` Sentences that arrived last. */
 export function deleteSupersededSentences(
   scope: UserScope,
@@ -79,10 +86,7 @@ export function deleteSupersededSentences(
       [scope.userId, sourceId, sentenceCount],
     )
     .map(({id}) => id);
-  deleteOccurrencesAndPrune(scope, ids);
-  for (const id of ids) {
-    replaceWithTombstone(scope, 'sentence', id, {cause: 'deleted'});
-  }
+  deleteSentences(scope, ids);
 }
 
 export const SENTENCE_RULES: EntityRules<'sentence'> = {

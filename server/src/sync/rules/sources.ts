@@ -15,6 +15,10 @@ import {
   updateRecord,
 } from '../../records/repository';
 import {resolveId} from '../../records/tombstones';
+import {
+  cancelTranscriptions,
+  eraseTranscriptions,
+} from '../../transcription/repository';
 import {enqueuePurge} from '../purge';
 import {getRemainingSourceCount} from '../sourceLimit';
 import {deleteSupersededSentences} from './sentences';
@@ -118,9 +122,15 @@ export const SOURCE_RULES: EntityRules<'source'> = {
       isFileUploaded,
       isCoverUploaded,
     });
+    if (fields.status && fields.status !== 'transcribing') {
+      cancelTranscriptions(context, source.id);
+    }
     if (fields.sentenceCount) {
       deleteSupersededSentences(context, source.id, fields.sentenceCount);
     }
   },
-  prepareDelete: (context, source) => enqueuePurge(context, source.id),
+  prepareDelete(context, source) {
+    eraseTranscriptions(context, source.id);
+    enqueuePurge(context, source.id);
+  },
 };

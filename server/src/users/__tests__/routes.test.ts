@@ -23,6 +23,8 @@ test('a new user has the default settings', async () => {
     autoPronounce: false,
     voice: 'en-US',
     dailyNewLimit: 20,
+    transcriptionModel: 'local',
+    remainingTranscriptionMs: 30 * 60_000,
   });
 });
 

@@ -78,6 +78,7 @@ export function insertSource(
         pageCount,
         durationSec: durationSec ? Math.round(durationSec) : null,
         subtitleOffsetMs: 0,
+        isTranscriptOutdated: false,
         mediaLink,
         conversion,
         file,

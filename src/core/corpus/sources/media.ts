@@ -2,6 +2,7 @@ import type {SourceFile, SourceRecord} from '@phrasetrail/corpus';
 
 import {type Database, type Transaction, updateSyncedRecord} from '@core/db';
 
+import {getLocalFile} from './paths';
 import {getSource} from './queries';
 
 export function isMediaSource({type}: Pick<SourceRecord, 'type'>): boolean {
@@ -57,7 +58,8 @@ export function confirmTimings(
     const source = await getSource(transaction, sourceId);
     if (source?.areTimingsStale) {
       await updateSyncedRecord(transaction, 'source', sourceId, {
-        file: source.downloadedFile,
+        file: getLocalFile(source),
+        isTranscriptOutdated: false,
       });
     }
   });

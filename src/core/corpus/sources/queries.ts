@@ -45,7 +45,7 @@ export interface Source extends SourceRecord {
   isCoverCached: boolean;
   /** What this device last downloaded from `mediaLink`. It outlives the cached file. */
   downloadedFile: SourceFile | null;
-  /** True if `downloadedFile` is not the file that the Sentences were timed for. */
+  /** True if this device's file is not the one that the Sentences were timed for. */
   areTimingsStale: boolean;
 }
 
@@ -108,8 +108,9 @@ function decodeSource(row: SqlRow): Source {
     downloadedFile,
     areTimingsStale:
       record.sentenceCount > 0 &&
-      downloadedFile !== null &&
-      downloadedFile.sha256 !== record.file?.sha256,
+      (record.isTranscriptOutdated ||
+        (downloadedFile !== null &&
+          downloadedFile.sha256 !== record.file?.sha256)),
   };
 }
 

@@ -1,4 +1,4 @@
-import type {Position, SentenceRecord} from '@phrasetrail/corpus';
+import {relocatePosition} from '@phrasetrail/corpus';
 
 import {
   createId,
@@ -10,23 +10,10 @@ import {
 import type {ParsedDocument} from '@core/formats';
 
 import {requireFound} from '../corpusError';
+import {getLocalFile} from '../sources/paths';
 import {getSource} from '../sources/queries';
 import {relocateCards} from './relocateCards';
 import {listTranscript} from './transcript';
-
-function relocatePosition(
-  position: Position,
-  oldSentences: SentenceRecord[],
-  newSentences: SentenceRecord[],
-): Position {
-  const timeMs =
-    position.timeMs ?? oldSentences[position.sentenceIndex]?.startMs ?? 0;
-  const startedCount = newSentences.filter(
-    ({startMs}) => (startMs ?? 0) <= timeMs,
-  ).length;
-  const sentenceIndex = Math.max(startedCount - 1, 0);
-  return {...position, sentenceIndex, charOffset: 0};
-}
 
 /**
  * Makes the timed `sentences` the Source's transcript and queues its extraction.
@@ -39,10 +26,11 @@ export function replaceTranscript(
   {sentences, sections, wordCount}: Omit<ParsedDocument, 'title'>,
 ): Promise<void> {
   return database.write(async transaction => {
-    const {position, areTimingsStale, downloadedFile} = requireFound(
+    const source = requireFound(
       await getSource(transaction, sourceId),
       sourceId,
     );
+    const {position, areTimingsStale} = source;
     const oldSentences = await listTranscript(transaction, sourceId);
     const newSentences = sentences.map((sentence, sentenceIndex) => ({
       ...sentence,
@@ -58,8 +46,9 @@ export function replaceTranscript(
       status: 'queued',
       errorCode: null,
       subtitleOffsetMs: 0,
+      isTranscriptOutdated: false,
       // The new times refer to the file that this device has.
-      ...(areTimingsStale && {file: downloadedFile}),
+      ...(areTimingsStale && {file: getLocalFile(source)}),
       sentenceCount: newSentences.length,
       wordCount,
       sections,

@@ -23,6 +23,7 @@ export const CREATE_RECORDS = [
     page_count INTEGER,
     duration_sec INTEGER,
     subtitle_offset_ms INTEGER NOT NULL DEFAULT 0,
+    is_transcript_outdated INTEGER NOT NULL DEFAULT 0,
     media_link TEXT,
     conversion TEXT,
     file TEXT,

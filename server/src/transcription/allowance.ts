@@ -1,0 +1,26 @@
+import type {UserScope} from '../records/userScope';
+import {MINUTE_MS} from '../time';
+import {listTranscriptions, type Transcription} from './repository';
+
+const FREE_ALLOWANCE_MS = 30 * MINUTE_MS;
+
+/** An unfinished job reserves its whole duration, so parallel jobs cannot exceed the allowance. */
+export function getChargedMs({
+  status,
+  durationMs,
+  positionMs,
+}: Transcription): number {
+  if (status === 'failed') {
+    return 0;
+  }
+  return status === 'cancelled' ? positionMs : durationMs;
+}
+
+/** Returns how much more audio the user may transcribe on the server. */
+export function getRemainingTranscriptionMs(scope: UserScope): number {
+  const chargedMs = listTranscriptions(scope).reduce(
+    (sum, transcription) => sum + getChargedMs(transcription),
+    0,
+  );
+  return Math.max(FREE_ALLOWANCE_MS - chargedMs, 0);
+}
