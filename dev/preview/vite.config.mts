@@ -48,8 +48,10 @@ export default defineConfig(({mode}) => {
       ],
     },
     optimizeDeps: {
-      // sqlite-wasm locates its .wasm file relative to its own module.
-      exclude: ['@sqlite.org/sqlite-wasm'],
+      // Each locates its .wasm file relative to its own module.
+      exclude: ['@sqlite.org/sqlite-wasm', 'onnxruntime-web'],
+      // Only a worker imports it, and its late discovery would reload the page.
+      include: ['mediabunny'],
       rolldownOptions: {
         moduleTypes: MODULE_TYPES,
         plugins: [createWorkletsPlugin([LIBRARY_SOURCE])],

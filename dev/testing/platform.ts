@@ -9,6 +9,10 @@ import {createNodeDatabaseDriver} from '../node/databaseDriver';
 import {createNodeFileStore} from '../node/fileStore';
 import {createNodePublicDownload} from '../node/publicDownload';
 import {encodeGzipBody} from '../shared/encodeGzipBody';
+import {
+  createFakeAudioDecoder,
+  createFakeInferenceEngine,
+} from './fakeSpeechPlatform';
 import {createFakeVideo} from './fakeVideo';
 import {
   createFakeConnectivity,
@@ -47,11 +51,12 @@ export function createTestPlatform<Overrides extends Partial<Platform> = {}>(
   const documentDirectory = mkdtempSync(join(tmpdir(), 'phrasetrail-device-'));
   documentDirectories.push(documentDirectory);
 
+  const files = createNodeFileStore(documentDirectory);
   const defaults = {
     // No HTTP client supports this scheme, so a request fails without a socket.
     apiBaseUrl: 'unreachable://api',
     databases: createNodeDatabaseDriver(documentDirectory),
-    files: createNodeFileStore(documentDirectory),
+    files,
     archives: createNodeArchiveReader(documentDirectory),
     filePicker: createFakeFilePicker(documentDirectory),
     storage: createMemoryKeyValueStore(),
@@ -66,6 +71,8 @@ export function createTestPlatform<Overrides extends Partial<Platform> = {}>(
     WebView: () => null,
     PdfView: () => null,
     downloadPublicUrl: createNodePublicDownload(documentDirectory),
+    audioDecoder: createFakeAudioDecoder(files),
+    loadInferenceEngine: async () => createFakeInferenceEngine([]),
     encodeGzipBody,
     getLanguageTags: () => ['en-US'],
   } satisfies Platform;

@@ -13,6 +13,10 @@ import {LEXICON_DIRECTORY} from './lexicon/files';
 import {openLexicon} from './lexicon/openLexicon';
 import type {Lexicon} from './lexicon/types';
 import {createSmtpMailer, type Mailer} from './mail/mailer';
+import {
+  createPhoneModelGetter,
+  type GetPhoneModel,
+} from './speechModel/phoneModel';
 import {createTranscriber, type Transcriber} from './transcription/transcriber';
 
 /** What the routes need. */
@@ -26,6 +30,7 @@ export interface Dependencies {
   transcriber: Transcriber;
   jobQueue: JobQueue;
   activeUploads: ActiveUploads;
+  getPhoneModel: GetPhoneModel;
   /** Returns the current time in Unix milliseconds. */
   getTime(): number;
 }
@@ -42,6 +47,7 @@ export function createDependencies(
   mkdirSync(config.dataDirectory, {recursive: true, mode: 0o700});
   const {
     getTime = Date.now,
+    getPhoneModel = createPhoneModelGetter(),
     logger = pino({level: config.logLevel}),
     database = openDatabase(join(config.dataDirectory, 'phrasetrail.sqlite')),
     mailer = createSmtpMailer(config),
@@ -69,6 +75,7 @@ export function createDependencies(
     transcriber,
     jobQueue,
     activeUploads: createActiveUploads(),
+    getPhoneModel,
     getTime,
   };
 }

@@ -6,6 +6,7 @@ import {FILE_ROUTES} from './files/routes';
 import {HEALTH_ROUTES} from './health/routes';
 import type {Route} from './http/route';
 import {LEXICON_ROUTES} from './lexicon/routes';
+import {SPEECH_MODEL_ROUTES} from './speechModel/routes';
 import {SYNC_ROUTES} from './sync/routes';
 import {TRANSCRIPTION_ROUTES} from './transcription/routes';
 import {USER_ROUTES} from './users/routes';
@@ -21,4 +22,5 @@ export const ROUTES: readonly Route[] = [
   ...LEXICON_ROUTES,
   ...EXPLANATION_ROUTES,
   ...DOCUMENT_ROUTES,
+  ...SPEECH_MODEL_ROUTES,
 ];

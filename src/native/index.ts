@@ -7,11 +7,13 @@ import type {Platform} from '@core/platform';
 
 import {getApiBaseUrl} from './apiBaseUrl';
 import {archiveReader} from './archiveReader';
+import {audioDecoder} from './audioDecoder';
 import {createConnectivity} from './connectivity';
 import {databaseDriver} from './databaseDriver';
 import {filePicker} from './filePicker';
 import {fileStore} from './fileStore';
 import {haptics} from './haptics';
+import {loadInferenceEngine} from './inferenceEngine';
 import {NativeOrientationLock} from './NativeOrientationLock';
 import {NativePdfView} from './NativePdfView';
 import {NativeVideo} from './NativeVideo';
@@ -42,6 +44,8 @@ export function createNativePlatform(): Platform {
     WebView: NativeWebView,
     PdfView: NativePdfView,
     downloadPublicUrl,
+    audioDecoder,
+    loadInferenceEngine,
     getLanguageTags: () => getLocales().map(locale => locale.languageTag),
     // React Native gzips a string body itself when Content-Encoding is gzip.
     encodeGzipBody: text => text,

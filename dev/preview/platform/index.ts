@@ -7,6 +7,7 @@ import {fileStore} from '../files/fileStore';
 import {getFile, openWritableFile} from '../files/opfs';
 import {CanvasPdfView} from '../pdf/CanvasPdfView';
 import {downloadPublicUrl} from '../publicUrls/downloadPublicUrl';
+import {audioDecoder, loadInferenceEngine} from '../speech/workerClient';
 import {createDatabaseDriver} from '../sqlite/databaseDriver';
 import {BrowserOrientationLock} from './BrowserOrientationLock';
 import {
@@ -39,6 +40,8 @@ export function createPreviewPlatform(): Platform {
     WebView: IframeWebView,
     PdfView: CanvasPdfView,
     downloadPublicUrl,
+    audioDecoder,
+    loadInferenceEngine,
     encodeGzipBody,
     getLanguageTags: () => [...navigator.languages],
   };

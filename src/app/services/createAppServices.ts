@@ -4,6 +4,7 @@ import type {Platform} from '@core/platform';
 import type {AppServices} from '@core/services';
 import {createSession} from '@core/session';
 import {createSettings} from '@core/settings';
+import {createSpeechModelFiles} from '@core/transcription';
 
 export function createAppServices(platform: Platform): AppServices {
   const {api, session} = createSession(platform);
@@ -25,5 +26,6 @@ export function createAppServices(platform: Platform): AppServices {
     }),
     pronouncer,
     playback: createPlayback(pronouncer),
+    speechModel: createSpeechModelFiles(platform, api),
   };
 }

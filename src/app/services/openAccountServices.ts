@@ -12,6 +12,7 @@ import type {
 } from '@core/services';
 import type {User} from '@core/session';
 import {createSourceFiles} from '@core/sourceFiles';
+import {createLocalTranscriber} from '@core/transcription';
 
 function logError(error: unknown): void {
   console.error(error);
@@ -19,7 +20,7 @@ function logError(error: unknown): void {
 
 /** Opens the data of `user`, or of the guest if it is null, and resumes its background work. */
 export async function openAccountServices(
-  {platform, api, session, settings, playback}: AppServices,
+  {platform, api, session, settings, playback, speechModel}: AppServices,
   user: User | null,
 ): Promise<AccountServices> {
   function loadStudySettings(latestUser: User | null): void {
@@ -90,12 +91,20 @@ export async function openAccountServices(
     getTime: Date.now,
     onError: logError,
   });
+  const localTranscriber = createLocalTranscriber({
+    platform,
+    database,
+    speechModel,
+    sourceFiles,
+    onError: logError,
+  });
   const resumedWork = resumeInterruptedWork(database, files, importer).catch(
     logError,
   );
   return {
     ...account,
     importer,
+    localTranscriber,
     sourceFiles,
     pdfPasswords,
     podcasts,
@@ -103,6 +112,7 @@ export async function openAccountServices(
       // Stopping stores the position, so the database must still be open.
       playback.stop(playback.store.getState().session);
       await resumedWork;
+      await localTranscriber.close();
       await podcasts.close();
       await importer.close();
       await sourceFiles.close();

@@ -62,6 +62,24 @@ async function insertChanges(
   }
 }
 
+/** Copies a table that only this device has. */
+function copyLocalTable(
+  guest: Database,
+  account: Database,
+  tableName: TableName,
+): Promise<void> {
+  return copyTable(guest, account, tableName, async (transaction, rows) => {
+    for (const row of rows) {
+      const columns = Object.keys(row).filter(name => name !== 'row_id');
+      await transaction.modify(
+        tableName,
+        `INSERT OR IGNORE INTO ${tableName} (${columns.join()}) VALUES (${columns.map(() => '?').join()})`,
+        columns.map(name => row[name] ?? null),
+      );
+    }
+  });
+}
+
 /** The guest has never synced, so its change log describes all of its rows. */
 async function copyDatabase(guest: Database, account: Database): Promise<void> {
   for (const entity of ENTITY_NAMES) {
@@ -80,6 +98,8 @@ async function copyDatabase(guest: Database, account: Database): Promise<void> {
       rows.map(row => String(row.id)),
     ),
   );
+  await copyLocalTable(guest, account, 'local_transcriptions');
+  await copyLocalTable(guest, account, 'staged_sentences');
   await copyTable(guest, account, 'changes', insertChanges);
 }
 

@@ -1,4 +1,5 @@
 export {createApiClient} from './client';
+export {downloadVerifiedFile} from './downloadVerifiedFile';
 export {
   ApiError,
   NetworkError,

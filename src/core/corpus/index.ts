@@ -54,6 +54,8 @@ export {
   type SourceErrorCode,
   type SourceQuery,
   type SourceSummary,
+  TRANSCRIPTION_ERROR_CODES,
+  type TranscriptionErrorCode,
 } from './sources/queries';
 
 // Reading
@@ -84,7 +86,10 @@ export {findSectionIndex, getSectionRange} from './sources/sections';
 export {attachSubtitles} from './transcripts/attachSubtitles';
 export {editSentence, type SentenceFields} from './transcripts/editSentences';
 export {readSubtitleFile, type Subtitles} from './transcripts/readSubtitleFile';
-export {replaceTranscript} from './transcripts/replaceTranscript';
+export {
+  replaceTranscript,
+  writeTranscript,
+} from './transcripts/replaceTranscript';
 export {
   previewReplacement,
   type ReplacementResult,

@@ -13,6 +13,8 @@ const DEPENDENT_TABLES = {
   feeds: [],
   episode_lists: [],
   transcript_requests: [],
+  local_transcriptions: ['staged_sentences'],
+  staged_sentences: [],
   changes: [],
   rejected_changes: [],
   deletions: [],

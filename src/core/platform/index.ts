@@ -1,6 +1,7 @@
 import type {ComponentType} from 'react';
 
 import type {ArchiveReader} from './archives';
+import type {AudioDecoder} from './audioDecoder';
 import type {DatabaseDriver} from './database';
 import type {
   Clipboard,
@@ -10,6 +11,7 @@ import type {
   SpeechSynthesizer,
 } from './device';
 import type {FilePicker, FileStore} from './files';
+import type {InferenceEngine} from './inference';
 import type {OrientationLockProps} from './orientation';
 import type {PdfViewProps} from './pdfView';
 import type {DownloadPublicUrl} from './publicDownload';
@@ -17,9 +19,11 @@ import type {VideoProps} from './video';
 import type {WebViewProps} from './webView';
 
 export * from './archives';
+export type * from './audioDecoder';
 export type * from './database';
 export type * from './device';
 export type * from './files';
+export type * from './inference';
 export type * from './orientation';
 export type * from './pdfView';
 export type * from './publicDownload';
@@ -48,6 +52,8 @@ export interface Platform {
   WebView: ComponentType<WebViewProps>;
   PdfView: ComponentType<PdfViewProps>;
   downloadPublicUrl: DownloadPublicUrl;
+  audioDecoder: AudioDecoder;
+  loadInferenceEngine(): Promise<InferenceEngine>;
   /** Returns the phone's BCP 47 language tags in order of preference. */
   getLanguageTags(): string[];
   /** Returns the body to give XMLHttpRequest for `text` under `Content-Encoding: gzip`. */

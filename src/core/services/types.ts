@@ -9,6 +9,7 @@ import type {Podcasts} from '@core/podcasts';
 import type {Session} from '@core/session';
 import type {Settings, StudySettings} from '@core/settings';
 import type {SourceFiles} from '@core/sourceFiles';
+import type {LocalTranscriber, SpeechModelFiles} from '@core/transcription';
 
 /** The services that live as long as the app. */
 export interface AppServices {
@@ -20,6 +21,7 @@ export interface AppServices {
   playback: Playback;
   coreLexicon: CoreLexicon;
   lookupService: LookupService;
+  speechModel: SpeechModelFiles;
 }
 
 /** The parameters of each kind of request that can wait for a connection. */
@@ -31,6 +33,7 @@ export interface QueuedRequests {
 /** The services of the signed-in user or of the guest. */
 export interface AccountServices extends Account<QueuedRequests> {
   importer: Importer;
+  localTranscriber: LocalTranscriber;
   pdfPasswords: PdfPasswords;
   podcasts: Podcasts;
   sourceFiles: SourceFiles;

@@ -13,7 +13,20 @@ import {selectCount} from '../selectCount';
 import type {CacheState, TransferError} from './cacheState';
 import {findSectionIndex, getSectionRange} from './sections';
 
+export const TRANSCRIPTION_ERROR_CODES = [
+  'noSpeech',
+  'noAudio',
+  'unreadableAudio',
+  'mediaUnavailable',
+  'modelDownloadFailed',
+  'diskFull',
+  'transcriptionFailed',
+] as const;
+
+export type TranscriptionErrorCode = (typeof TRANSCRIPTION_ERROR_CODES)[number];
+
 const SOURCE_ERROR_CODES = [
+  ...TRANSCRIPTION_ERROR_CODES,
   'importFailed',
   'extractionFailed',
   'parsingFailed',

@@ -2,6 +2,7 @@ import {CREATE_RECORDS} from './001-records';
 import {CREATE_SYNC_STATE} from './002-sync';
 import {CREATE_DERIVED_DATA} from './003-derivedData';
 import {CREATE_PODCASTS} from './004-podcasts';
+import {CREATE_TRANSCRIPTION} from './005-transcription';
 
 /** The statements of one schema version. A released migration never changes. */
 export type Migration = readonly string[];
@@ -11,4 +12,5 @@ export const MIGRATIONS: readonly Migration[] = [
   CREATE_SYNC_STATE,
   CREATE_DERIVED_DATA,
   CREATE_PODCASTS,
+  CREATE_TRANSCRIPTION,
 ];
