@@ -37,7 +37,13 @@ test('podcasts', async ({page, email, t, captureScreenshot}) => {
     () => document.querySelector('video')?.currentTime > 2,
   );
   await tapButton(page, t('back'));
-  await expect(page.getByTestId('mini-player')).toBeVisible();
+  await page
+    .getByTestId('mini-player')
+    .getByRole('button', {name: t('playback:pause')})
+    .tap();
+  await expect(
+    getEpisodeRow(page, 'Ferry').getByRole('progressbar'),
+  ).toBeVisible();
   await tapEpisodeButton(page, 'Ferry', t('sourceFile:download'));
   await expect(getEpisodeRow(page, 'Ferry')).toContainText(
     t('sourceFile:status.cached'),
