@@ -3,6 +3,7 @@ import {join} from 'node:path';
 import {z} from 'zod';
 
 import {SERVER_DIRECTORY} from './paths';
+import {SECOND_MS} from './time';
 
 export const DEFAULT_DATA_DIRECTORY = join(SERVER_DIRECTORY, '.data');
 
@@ -24,8 +25,17 @@ const configSchema = z
     MAX_STORAGE_BYTES_PER_USER: integerSchema.default(10 * 1024 ** 3),
     MIN_PDF_WORKER_COUNT: integerSchema.max(2).default(1),
     SPEECH_MODEL_DIRECTORY: z.string().optional(),
+    LANGUAGE_MODEL_URL: z.url({protocol: /^https?$/}).optional(),
+    LANGUAGE_MODEL_NAME: z.string().default(''),
+    LANGUAGE_MODEL_CONCURRENCY: integerSchema.min(1).default(2),
+    // The app waits 100 s for a translation.
+    LANGUAGE_MODEL_TIMEOUT_SECONDS: integerSchema.min(1).max(90).default(55),
     LOG_LEVEL: z.enum(['info', 'warn', 'error', 'silent']).default('info'),
   })
+  .refine(
+    variables => !variables.LANGUAGE_MODEL_URL || variables.LANGUAGE_MODEL_NAME,
+    {path: ['LANGUAGE_MODEL_NAME'], error: 'Required with LANGUAGE_MODEL_URL'},
+  )
   .transform(variables => ({
     authSecret: variables.AUTH_SECRET,
     smtpUrl: variables.SMTP_URL,
@@ -40,6 +50,14 @@ const configSchema = z
     maxStorageBytesPerUser: variables.MAX_STORAGE_BYTES_PER_USER,
     minPdfWorkerCount: variables.MIN_PDF_WORKER_COUNT,
     speechModelDirectory: variables.SPEECH_MODEL_DIRECTORY,
+    languageModel: variables.LANGUAGE_MODEL_URL
+      ? {
+          url: variables.LANGUAGE_MODEL_URL,
+          name: variables.LANGUAGE_MODEL_NAME,
+          concurrency: variables.LANGUAGE_MODEL_CONCURRENCY,
+          timeoutMs: variables.LANGUAGE_MODEL_TIMEOUT_SECONDS * SECOND_MS,
+        }
+      : null,
     logLevel: variables.LOG_LEVEL,
   }));
 
@@ -58,4 +76,13 @@ export function parseConfig(environment: NodeJS.ProcessEnv): Config {
     );
   }
   return result.data;
+}
+
+/** Also requires the language model, which development and tests may omit. */
+export function parseProductionConfig(environment: NodeJS.ProcessEnv): Config {
+  const config = parseConfig(environment);
+  if (!config.languageModel) {
+    throw new Error('LANGUAGE_MODEL_URL and LANGUAGE_MODEL_NAME are required');
+  }
+  return config;
 }

@@ -7,8 +7,13 @@ import type {Config} from './config';
 import type {Database} from './database/database';
 import {openDatabase} from './database/openDatabase';
 import {createExplainer, type Explainer} from './explanation/explainer';
+import {createModelExplainer} from './explanation/modelExplainer';
 import {type ActiveUploads, createActiveUploads} from './files/activeUploads';
 import {createJobQueue, type JobQueue} from './jobs';
+import {
+  createLanguageModel,
+  type LanguageModel,
+} from './languageModel/languageModel';
 import {LEXICON_DIRECTORY} from './lexicon/files';
 import {openLexicon} from './lexicon/openLexicon';
 import type {Lexicon} from './lexicon/types';
@@ -18,6 +23,11 @@ import {
   type GetPhoneModel,
 } from './speechModel/phoneModel';
 import {createTranscriber, type Transcriber} from './transcription/transcriber';
+import {
+  type CardTranslator,
+  createCardTranslator,
+} from './translation/cardTranslator';
+import {createTranslator, type Translator} from './translation/translator';
 
 /** What the routes need. */
 export interface Dependencies {
@@ -26,7 +36,10 @@ export interface Dependencies {
   logger: Logger;
   mailer: Mailer;
   lexicon: Lexicon;
+  languageModel: LanguageModel;
   explainer: Explainer;
+  translator: Translator;
+  cardTranslator: CardTranslator;
   transcriber: Transcriber;
   jobQueue: JobQueue;
   activeUploads: ActiveUploads;
@@ -52,7 +65,15 @@ export function createDependencies(
     database = openDatabase(join(config.dataDirectory, 'phrasetrail.sqlite')),
     mailer = createSmtpMailer(config),
     lexicon = openLexicon(LEXICON_DIRECTORY),
-    explainer = createExplainer(lexicon),
+    languageModel = createLanguageModel(config.languageModel, database, logger),
+    explainer = createModelExplainer(createExplainer(lexicon), languageModel),
+    translator = createTranslator(languageModel),
+    cardTranslator = createCardTranslator({
+      database,
+      translator,
+      logger,
+      getTime,
+    }),
     transcriber = createTranscriber(config, logger),
     jobQueue = createJobQueue({
       database,
@@ -71,7 +92,10 @@ export function createDependencies(
     logger,
     mailer,
     lexicon,
+    languageModel,
     explainer,
+    translator,
+    cardTranslator,
     transcriber,
     jobQueue,
     activeUploads: createActiveUploads(),

@@ -1,8 +1,8 @@
-import {parseConfig} from './config';
+import {parseProductionConfig} from './config';
 import {startServer} from './server';
 import {waitForShutdownSignal} from './shutdown';
 
-const server = await startServer(parseConfig(process.env));
+const server = await startServer(parseProductionConfig(process.env));
 const {logger} = server.dependencies;
 logger.info({url: server.url}, 'Server ready');
 

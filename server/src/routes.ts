@@ -9,6 +9,7 @@ import {LEXICON_ROUTES} from './lexicon/routes';
 import {SPEECH_MODEL_ROUTES} from './speechModel/routes';
 import {SYNC_ROUTES} from './sync/routes';
 import {TRANSCRIPTION_ROUTES} from './transcription/routes';
+import {TRANSLATION_ROUTES} from './translation/routes';
 import {USER_ROUTES} from './users/routes';
 
 export const ROUTES: readonly Route[] = [
@@ -21,6 +22,7 @@ export const ROUTES: readonly Route[] = [
   ...TRANSCRIPTION_ROUTES,
   ...LEXICON_ROUTES,
   ...EXPLANATION_ROUTES,
+  ...TRANSLATION_ROUTES,
   ...DOCUMENT_ROUTES,
   ...SPEECH_MODEL_ROUTES,
 ];

@@ -32,6 +32,8 @@ export async function startServer(
     url: httpServer.url,
     dependencies,
     async close() {
+      // First, so that requests that wait for the model end at once.
+      dependencies.languageModel.close();
       await httpServer.close();
       await dependencies.jobQueue.close();
       await dependencies.transcriber.close();

@@ -17,7 +17,10 @@ import {type Component, joinComponents, splitAffix} from './wordFormation';
 
 export interface Explainer {
   /** Resolves with null if no part of `request.text` is known. */
-  explainText(request: ExplanationRequest): Promise<Explanation | null>;
+  explainText(
+    request: ExplanationRequest,
+    userId: string,
+  ): Promise<Explanation | null>;
 }
 
 /** Splits at hyphens too. The replacement keeps offsets. */
@@ -37,7 +40,7 @@ function findStart({text, context, offset}: ExplanationRequest): number {
 }
 
 /** Returns the first text in `language`, or else the first in the other language. */
-function selectText(
+export function selectText(
   meanings: Omit<ContextMeaning, 'partOfSpeech'>[],
   language: ExplanationLanguage,
 ): string {
@@ -48,7 +51,8 @@ function selectText(
   return texts.find(Boolean) ?? '';
 }
 
-export function createExplainer(lexicon: Lexicon): Explainer {
+/** Creates the Explainer that uses only the lexicon. */
+export function createExplainer(lexicon: Lexicon) {
   const {rankSenses} = createSenseRanker(lexicon);
 
   /** The tagger's lemma decides between "saw" and "see". */
@@ -88,7 +92,9 @@ export function createExplainer(lexicon: Lexicon): Explainer {
   }
 
   return {
-    async explainText(request) {
+    async explainText(
+      request: ExplanationRequest,
+    ): Promise<Explanation | null> {
       const {text, lang, lemma} = request;
       const tokens = tagSentence(request.context);
       const start = findStart(request);
@@ -100,6 +106,7 @@ export function createExplainer(lexicon: Lexicon): Explainer {
         const senses = rankSenses({lemma: entry.lemma, tokens, spans});
         const {definitionZh, definitionEn} = createPhraseFields(entry);
         return {
+          origin: 'lexicon',
           definition: selectText(
             [{meaningZh: definitionZh, meaningEn: definitionEn}],
             lang,
@@ -114,7 +121,12 @@ export function createExplainer(lexicon: Lexicon): Explainer {
       }
       const senses = [joinComponents(components)];
       const definition = selectText(senses, lang);
-      return {definition, contextMeaning: definition, senses};
+      return {
+        origin: 'components',
+        definition,
+        contextMeaning: definition,
+        senses,
+      };
     },
   };
 }

@@ -7,14 +7,14 @@ export const EXPLANATION_ROUTES = [
     operationId: 'explainText',
     method: 'post',
     path: '/explain',
-    summary: 'Rank the senses of a word or phrase against its sentence',
+    summary: 'Explain a word, a phrase or a sentence in its context',
     access: 'user',
     maxRequestsPerMinute: 240,
     body: explanationRequestSchema,
     response: explanationSchema,
     errors: {404: 'Neither the text nor any part of it is known.'},
-    async handle({body}, {explainer}) {
-      const explanation = await explainer.explainText(body);
+    async handle({body, userId}, {explainer}) {
+      const explanation = await explainer.explainText(body, userId);
       if (!explanation) {
         throw new ApiError(
           404,

@@ -3,9 +3,11 @@ import {z} from 'zod';
 
 import {lookupTextSchema, partOfSpeechSchema} from '../lexicon/schemas';
 
+export const MAX_MODEL_WAIT_MS = 20_000;
+
 export const explanationRequestSchema = z.object({
-  text: lookupTextSchema.meta({
-    description: 'A word or phrase, as it is written in `context`.',
+  text: z.string().trim().min(1).max(MAX_SNIPPET_LENGTH).meta({
+    description: 'A word, phrase or sentence, as it is written in `context`.',
   }),
   context: z.string().max(MAX_SNIPPET_LENGTH),
   lang: z.enum(EXPLANATION_LANGUAGES),
@@ -16,6 +18,10 @@ export const explanationRequestSchema = z.object({
   lemma: lookupTextSchema.optional().meta({
     description:
       'The entry to explain. The default is the one that fits `context`.',
+  }),
+  maxWaitMs: z.int().min(0).max(MAX_MODEL_WAIT_MS).optional().meta({
+    description:
+      'How long to wait for the language model if `text` has no entry. The default is the maximum.',
   }),
 });
 
@@ -29,6 +35,10 @@ const contextMeaningSchema = z
 
 export const explanationSchema = z
   .object({
+    origin: z.enum(['lexicon', 'components', 'model']).meta({
+      description:
+        'With `model`, `senses` holds the meaning in `context` and then the general definition.',
+    }),
     definition: z.string().meta({
       description: 'In `lang`, or in the other language if the entry lacks it.',
     }),

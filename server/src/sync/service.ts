@@ -26,7 +26,9 @@ function createResponse(
     changes: page.changes,
     cursor: encodeCursor(page.cursor),
     hasMore: page.hasMore,
-    hasPendingJobs: context.jobQueue.hasPendingJobs(context.userId),
+    hasPendingJobs:
+      context.jobQueue.hasPendingJobs(context.userId) ||
+      context.cardTranslator.isRunning(context.userId),
     rejectedChangeIds: context.rejectedChangeIds,
     refusedSourceIds: context.refusedSourceIds,
     remainingSourceCount: getRemainingSourceCount(context),
@@ -54,6 +56,9 @@ export async function exchangeChanges(
   }
 
   const cursor = await pushChanges(context, request.changes, sentCursor);
+  if (dependencies.config.languageModel) {
+    dependencies.cardTranslator.startRun(userId);
+  }
   await purgeDeletedSources(context);
   return createResponse(
     context,

@@ -85,7 +85,9 @@ export function mapCardContext(
     text !== context.text &&
     mapSpans(context.spans, context.text, text, isSnippet);
 
-  const result = spans ? {...context, text, spans} : {...context};
+  const result = spans
+    ? {...context, text, spans, translation: null}
+    : {...context};
   if (isOwnSentence && result.text === after.text) {
     result.translation = after.translation;
   }

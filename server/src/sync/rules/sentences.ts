@@ -49,7 +49,7 @@ function moveOccurrences(scope: UserScope, {before, after}: SentenceEdit) {
   );
 }
 
-function updateCardContexts(scope: UserScope, edit: SentenceEdit): void {
+export function updateCardContexts(scope: UserScope, edit: SentenceEdit): void {
   for (const card of listSourceCards(scope, edit.before.sourceId)) {
     const context =
       card.context &&

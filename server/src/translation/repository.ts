@@ -1,0 +1,34 @@
+import {decodeRow, type SentenceRecord} from '@phrasetrail/corpus';
+
+import type {UserScope} from '../records/userScope';
+
+/** Lists a Source's Sentences in the half-open `indexRange`. */
+export function listSentenceRange(
+  {database, userId}: UserScope,
+  sourceId: string,
+  indexRange: [start: number, end: number],
+): SentenceRecord[] {
+  return database
+    .selectAll(
+      `SELECT * FROM sentences
+       WHERE user_id = ? AND source_id = ? AND sentence_index >= ? AND sentence_index < ?
+       ORDER BY sentence_index`,
+      [userId, sourceId, ...indexRange],
+    )
+    .map(row => decodeRow('sentence', row));
+}
+
+/** Lists the newest first. */
+export function listUntranslatedCardIds(
+  {database, userId}: UserScope,
+  limit: number,
+): string[] {
+  return database
+    .selectAll<{id: string}>(
+      `SELECT id FROM cards
+       WHERE user_id = ? AND context IS NOT NULL AND context ->> 'translation' IS NULL
+       ORDER BY created_at DESC LIMIT ?`,
+      [userId, limit],
+    )
+    .map(({id}) => id);
+}

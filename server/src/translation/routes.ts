@@ -1,0 +1,65 @@
+import {MAX_SENTENCE_LENGTH, MAX_SNIPPET_LENGTH} from '@phrasetrail/corpus';
+import {z} from 'zod';
+
+import {ApiError} from '../http/apiError';
+import {defineRoute} from '../http/route';
+import {findRecord} from '../records/repository';
+import {translateSentences} from './translateSentences';
+
+export const TRANSLATION_ROUTES = [
+  defineRoute({
+    operationId: 'translateText',
+    method: 'post',
+    path: '/translate',
+    summary: 'Translate a selection into Chinese',
+    access: 'user',
+    maxRequestsPerMinute: 60,
+    body: z.object({
+      text: z.string().trim().min(1).max(MAX_SNIPPET_LENGTH),
+      precedingText: z.string().max(MAX_SENTENCE_LENGTH),
+      followingText: z.string().max(MAX_SENTENCE_LENGTH),
+    }),
+    response: z.object({
+      translation: z.string().nullable().meta({
+        description: 'Null if the language model gave no valid translation.',
+      }),
+    }),
+    async handle({userId, body: {text, ...context}}, {translator}) {
+      const translations = await translator.translateTexts({
+        ...context,
+        userId,
+        texts: [text],
+        priority: 'interactive',
+      });
+      return {translation: translations?.[0] ?? null};
+    },
+  }),
+  defineRoute({
+    operationId: 'translateSentences',
+    method: 'post',
+    path: '/translate/sentences',
+    summary: 'Translate one batch of Sentences, which the next sync delivers',
+    access: 'user',
+    maxRequestsPerMinute: 120,
+    body: z.object({firstSentenceId: z.uuid()}),
+    response: z.object({
+      sentenceIds: z.array(z.string()).nullable().meta({
+        description:
+          'The batch, including Sentences whose translation was invalid or outdated. Null if the language model is unavailable.',
+      }),
+    }),
+    errors: {404: 'The user has no Sentence with `firstSentenceId`.'},
+    async handle({userId, body}, {database, translator}) {
+      const scope = {database, userId};
+      const first = findRecord(scope, 'sentence', body.firstSentenceId);
+      if (!first) {
+        throw new ApiError(
+          404,
+          'sentence_not_found',
+          'No Sentence has the id firstSentenceId',
+        );
+      }
+      return {sentenceIds: await translateSentences(scope, translator, first)};
+    },
+  }),
+];
