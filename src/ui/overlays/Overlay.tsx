@@ -14,7 +14,9 @@ import {BackHandler, View} from 'react-native';
 
 import {useTheme} from '../theme';
 
-const OverlayCountContext = createContext<Dispatch<SetStateAction<number>>>(
+/** The keys of the open Overlays, from the bottom to the top. */
+const OverlayKeysContext = createContext<string[]>([]);
+const SetOverlayKeysContext = createContext<Dispatch<SetStateAction<string[]>>>(
   () => {
     throw new Error('Overlay requires an OverlayHost ancestor');
   },
@@ -23,19 +25,21 @@ const OverlayCountContext = createContext<Dispatch<SetStateAction<number>>>(
 /** Renders every open Overlay above `children`, which it hides from screen readers meanwhile. */
 export function OverlayHost({children}: PropsWithChildren) {
   const {tw} = useTheme();
-  const [overlayCount, setOverlayCount] = useState(0);
+  const [overlayKeys, setOverlayKeys] = useState<string[]>([]);
   return (
-    <OverlayCountContext value={setOverlayCount}>
-      <PortalProvider>
-        <View
-          aria-hidden={overlayCount > 0}
-          collapsable={false}
-          style={tw`flex-1`}
-        >
-          {children}
-        </View>
-      </PortalProvider>
-    </OverlayCountContext>
+    <SetOverlayKeysContext value={setOverlayKeys}>
+      <OverlayKeysContext value={overlayKeys}>
+        <PortalProvider>
+          <View
+            aria-hidden={overlayKeys.length > 0}
+            collapsable={false}
+            style={tw`flex-1`}
+          >
+            {children}
+          </View>
+        </PortalProvider>
+      </OverlayKeysContext>
+    </SetOverlayKeysContext>
   );
 }
 
@@ -51,29 +55,31 @@ export function Overlay({
   const {tw} = useTheme();
   // The portal host renders by position. Without a key, a new Overlay would inherit the state of the one that it replaces.
   const key = useId();
-  const setOverlayCount = use(OverlayCountContext);
+  const setOverlayKeys = use(SetOverlayKeysContext);
+  const isCovered = use(OverlayKeysContext).slice(0, -1).includes(key);
   const handleBackPress = useEffectEvent(() => {
     onRequestClose();
     return true;
   });
 
   useEffect(() => {
-    setOverlayCount(count => count + 1);
+    setOverlayKeys(keys => [...keys, key]);
     const subscription = BackHandler.addEventListener('hardwareBackPress', () =>
       handleBackPress(),
     );
     return () => {
-      setOverlayCount(count => count - 1);
+      setOverlayKeys(keys => keys.filter(otherKey => otherKey !== key));
       subscription.remove();
     };
-  }, [setOverlayCount]);
+  }, [key, setOverlayKeys]);
 
   return (
     <Portal>
       <View
         key={key}
         role="dialog"
-        aria-modal
+        aria-modal={!isCovered}
+        aria-hidden={isCovered}
         style={tw`absolute inset-0 overflow-hidden`}
         onAccessibilityEscape={onRequestClose}
       >
