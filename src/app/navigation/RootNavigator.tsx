@@ -23,6 +23,7 @@ import {
 } from '@features/reader';
 import {ReviewSessionScreen} from '@features/review';
 import {SettingsScreen, StorageScreen} from '@features/settings';
+import {ModelPickerHost} from '@features/transcription';
 import type {StackRoutes} from '@core/navigation';
 
 import {TabNavigator} from './TabNavigator';
@@ -35,33 +36,39 @@ const Stack = createNativeStackNavigator<StackRoutes>();
  */
 export function RootNavigator({hasAccount}: {hasAccount: boolean}) {
   return (
-    <Stack.Navigator screenOptions={{headerShown: false}}>
-      {hasAccount && (
-        <>
-          <Stack.Screen name="Tabs" component={TabNavigator} />
-          <Stack.Screen name="Import" component={ImportScreen} />
-          <Stack.Screen name="PasteText" component={PasteTextScreen} />
-          <Stack.Screen name="VideoLink" component={VideoLinkScreen} />
-          <Stack.Screen name="ChooseMedia" component={ChooseMediaScreen} />
-          <Stack.Screen name="Podcasts" component={PodcastsScreen} />
-          <Stack.Screen name="Podcast" component={PodcastScreen} />
-          <Stack.Screen name="Reader" component={ReaderScreen} />
-          <Stack.Screen name="ReaderContents" component={ContentsScreen} />
-          <Stack.Screen name="ReaderSearch" component={SearchScreen} />
-          <Stack.Screen name="PdfContents" component={PdfContentsScreen} />
-          <Stack.Screen name="Subtitles" component={SubtitlesScreen} />
-          <Stack.Screen name="ReplaceWords" component={ReplaceWordsScreen} />
-          <Stack.Screen name="EditSentence" component={EditSentenceScreen} />
-          <Stack.Screen name="Player" component={PlayerScreen} />
-          <Stack.Screen name="WordDetail" component={WordDetailScreen} />
-          <Stack.Screen name="EditPhrase" component={EditPhraseScreen} />
-          <Stack.Screen name="ReviewSession" component={ReviewSessionScreen} />
-          <Stack.Screen name="Settings" component={SettingsScreen} />
-          <Stack.Screen name="Storage" component={StorageScreen} />
-        </>
-      )}
-      <Stack.Screen name="SignIn" component={SignInScreen} />
-      <Stack.Screen name="VerifyCode" component={VerifyCodeScreen} />
-    </Stack.Navigator>
+    <>
+      <Stack.Navigator screenOptions={{headerShown: false}}>
+        {hasAccount && (
+          <>
+            <Stack.Screen name="Tabs" component={TabNavigator} />
+            <Stack.Screen name="Import" component={ImportScreen} />
+            <Stack.Screen name="PasteText" component={PasteTextScreen} />
+            <Stack.Screen name="VideoLink" component={VideoLinkScreen} />
+            <Stack.Screen name="ChooseMedia" component={ChooseMediaScreen} />
+            <Stack.Screen name="Podcasts" component={PodcastsScreen} />
+            <Stack.Screen name="Podcast" component={PodcastScreen} />
+            <Stack.Screen name="Reader" component={ReaderScreen} />
+            <Stack.Screen name="ReaderContents" component={ContentsScreen} />
+            <Stack.Screen name="ReaderSearch" component={SearchScreen} />
+            <Stack.Screen name="PdfContents" component={PdfContentsScreen} />
+            <Stack.Screen name="Subtitles" component={SubtitlesScreen} />
+            <Stack.Screen name="ReplaceWords" component={ReplaceWordsScreen} />
+            <Stack.Screen name="EditSentence" component={EditSentenceScreen} />
+            <Stack.Screen name="Player" component={PlayerScreen} />
+            <Stack.Screen name="WordDetail" component={WordDetailScreen} />
+            <Stack.Screen name="EditPhrase" component={EditPhraseScreen} />
+            <Stack.Screen
+              name="ReviewSession"
+              component={ReviewSessionScreen}
+            />
+            <Stack.Screen name="Settings" component={SettingsScreen} />
+            <Stack.Screen name="Storage" component={StorageScreen} />
+          </>
+        )}
+        <Stack.Screen name="SignIn" component={SignInScreen} />
+        <Stack.Screen name="VerifyCode" component={VerifyCodeScreen} />
+      </Stack.Navigator>
+      {hasAccount && <ModelPickerHost />}
+    </>
   );
 }

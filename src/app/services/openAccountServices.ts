@@ -12,7 +12,10 @@ import type {
 } from '@core/services';
 import type {User} from '@core/session';
 import {createSourceFiles} from '@core/sourceFiles';
-import {createLocalTranscriber} from '@core/transcription';
+import {
+  createCloudTranscriber,
+  createLocalTranscriber,
+} from '@core/transcription';
 
 function logError(error: unknown): void {
   console.error(error);
@@ -98,11 +101,20 @@ export async function openAccountServices(
     sourceFiles,
     onError: logError,
   });
+  const cloudTranscriber = createCloudTranscriber({
+    api: user && api.forUser(user.id),
+    connectivity: platform.connectivity,
+    database,
+    syncEngine: account.syncEngine,
+    sourceFiles,
+    onError: logError,
+  });
   const resumedWork = resumeInterruptedWork(database, files, importer).catch(
     logError,
   );
   return {
     ...account,
+    cloudTranscriber,
     importer,
     localTranscriber,
     sourceFiles,
@@ -112,6 +124,7 @@ export async function openAccountServices(
       // Stopping stores the position, so the database must still be open.
       playback.stop(playback.store.getState().session);
       await resumedWork;
+      await cloudTranscriber.close();
       await localTranscriber.close();
       await podcasts.close();
       await importer.close();

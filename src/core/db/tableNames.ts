@@ -15,6 +15,7 @@ const DEPENDENT_TABLES = {
   transcript_requests: [],
   local_transcriptions: ['staged_sentences'],
   staged_sentences: [],
+  cloud_transcriptions: [],
   changes: [],
   rejected_changes: [],
   deletions: [],

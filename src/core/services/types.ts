@@ -9,7 +9,11 @@ import type {Podcasts} from '@core/podcasts';
 import type {Session} from '@core/session';
 import type {Settings, StudySettings} from '@core/settings';
 import type {SourceFiles} from '@core/sourceFiles';
-import type {LocalTranscriber, SpeechModelFiles} from '@core/transcription';
+import type {
+  CloudTranscriber,
+  LocalTranscriber,
+  SpeechModelFiles,
+} from '@core/transcription';
 
 /** The services that live as long as the app. */
 export interface AppServices {
@@ -32,6 +36,7 @@ export interface QueuedRequests {
 
 /** The services of the signed-in user or of the guest. */
 export interface AccountServices extends Account<QueuedRequests> {
+  cloudTranscriber: CloudTranscriber;
   importer: Importer;
   localTranscriber: LocalTranscriber;
   pdfPasswords: PdfPasswords;

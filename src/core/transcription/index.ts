@@ -1,3 +1,9 @@
+export {listCloudRequests} from './cloudRequests';
+export {getCloudStep} from './cloudSteps';
+export {
+  type CloudTranscriber,
+  createCloudTranscriber,
+} from './cloudTranscriber';
 export {isTranscriptPartial} from './localTasks';
 export {
   createLocalTranscriber,
@@ -9,3 +15,4 @@ export {
   SPEECH_MODEL_BYTES,
   type SpeechModelFiles,
 } from './modelFiles';
+export {canTranscribe, getTranscriptionError} from './sourceState';

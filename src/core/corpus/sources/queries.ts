@@ -20,6 +20,9 @@ export const TRANSCRIPTION_ERROR_CODES = [
   'mediaUnavailable',
   'modelDownloadFailed',
   'diskFull',
+  'uploadFailed',
+  'storageLimit',
+  'transcriptionLimit',
   'transcriptionFailed',
 ] as const;
 

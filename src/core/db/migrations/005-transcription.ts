@@ -15,4 +15,11 @@ export const CREATE_TRANSCRIPTION = [
     start_ms INTEGER NOT NULL,
     end_ms INTEGER NOT NULL
   )`,
+  `CREATE TABLE cloud_transcriptions (
+    source_id TEXT PRIMARY KEY REFERENCES sources (id) ON DELETE CASCADE,
+    upload_sha256 TEXT,
+    job_id TEXT,
+    progress REAL,
+    has_failed INTEGER NOT NULL DEFAULT 0
+  )`,
 ];

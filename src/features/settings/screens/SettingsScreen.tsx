@@ -1,5 +1,6 @@
 import {useTranslation} from 'react-i18next';
 
+import {ModelSettingRow} from '@features/transcription';
 import {ListGroup, Screen, ScreenScrollView, StackHeader} from '@ui/components';
 import {useSessionState} from '@core/services';
 
@@ -10,10 +11,12 @@ import {SignOutRow} from '../components/SignOutRow';
 import {StorageRow} from '../components/StorageRow';
 import {StudySettingsGroup} from '../components/StudySettingsGroup';
 import {SyncRow} from '../components/SyncRow';
+import {useUpdateStudySettings} from '../logic/mutations';
 
 export function SettingsScreen() {
   const {t} = useTranslation('settings');
   const session = useSessionState();
+  const {mutate: updateSettings} = useUpdateStudySettings();
   const isSignedIn = session.status === 'signedIn';
   return (
     <Screen testID="settings-screen">
@@ -21,10 +24,17 @@ export function SettingsScreen() {
       <ScreenScrollView>
         <AccountCard email={isSignedIn ? session.user.email : null} />
         <StudySettingsGroup />
+        <ListGroup>
+          <ModelSettingRow
+            onSelect={transcriptionModel =>
+              updateSettings({transcriptionModel})
+            }
+          />
+          <DictionaryRow />
+        </ListGroup>
         <AppearanceGroup />
         <ListGroup>
           {isSignedIn && <SyncRow />}
-          <DictionaryRow />
           <StorageRow />
         </ListGroup>
         {isSignedIn && (

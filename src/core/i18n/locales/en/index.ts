@@ -13,6 +13,7 @@ import review from './review.json';
 import settings from './settings.json';
 import sourceFile from './sourceFile.json';
 import transcript from './transcript.json';
+import transcription from './transcription.json';
 
 export const en = {
   auth,
@@ -30,4 +31,5 @@ export const en = {
   settings,
   sourceFile,
   transcript,
+  transcription,
 };

@@ -1,0 +1,7 @@
+export {ModelPickerHost} from './components/ModelPicker';
+export {ModelSettingRow} from './components/ModelSettingRow';
+export {TranscriptionBanner} from './components/TranscriptionBanner';
+export {TranscriptionMark} from './components/TranscriptionMark';
+export {TranscriptionPrompt} from './components/TranscriptionPrompt';
+export {offerTranscription, openModelPicker} from './logic/modelPicker';
+export {hasTranscriptionMark} from './logic/useTranscriptionState';
