@@ -8,11 +8,14 @@ import {
 import {AppState} from 'react-native';
 
 import * as themeProvider from '@ui/theme/ThemeProvider';
+import {savePhrase} from '@core/corpus';
+import {buildContext} from '@dev/testing/corpus';
 import {
   createEpisodeApp,
   createStaleEpisodeApp,
   renderPlayer,
 } from '@dev/testing/player';
+import {renderApp} from '@dev/testing/renderApp';
 
 const POSITION = {
   sentenceIndex: 1,
@@ -165,6 +168,20 @@ test('stale timings are reported until the learner confirms them', async () => {
   await waitFor(() =>
     expect(screen.queryAllByText(/out of sync/)).toHaveLength(0),
   );
+});
+
+test('Word detail shows the time of an Occurrence and opens the Player there', async () => {
+  const app = await createEpisodeApp({subtitleOffsetMs: 2000});
+  const context = buildContext(app.sentences[3], 'Ferry');
+  const phraseId = await savePhrase(
+    app.database,
+    {lemma: 'ferry', context},
+    Date.now(),
+  );
+  await renderApp(app).navigate('WordDetail', {phraseId});
+  fireEvent.press(await screen.findByText(/· 0:12$/));
+  await screen.findByTestId('player-screen');
+  expect(app.platform.Video.props.source.startPositionMs).toBe(11_800);
 });
 
 describe('with a three-hour transcript, a progress event', () => {

@@ -95,7 +95,7 @@ export function Controls({hasFile, onOpenTools}: Props) {
   const seconds = SKIP_DURATION_MS / 1000;
 
   return (
-    <View testID="player-controls" style={tw`px-3.5 pb-2`}>
+    <View testID="player-controls" style={tw`px-2.5 pb-2`}>
       <SeekBar player={player} />
       <View
         style={tw`w-full max-w-110 flex-row items-center justify-between self-center`}

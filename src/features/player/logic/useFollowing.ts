@@ -27,6 +27,13 @@ export function useFollowing({listeningStore}: MediaPlayer) {
     return range ? index < range.startIndex || index > range.endIndex : false;
   }
 
+  /** A row that is taller than the list starts at its top. */
+  function getViewPosition(): number {
+    const rowHeight = listRef.current?.getLayout(getRowIndex())?.height ?? 0;
+    const listHeight = listRef.current?.getWindowSize().height ?? 0;
+    return rowHeight < listHeight ? VIEW_POSITION : 0;
+  }
+
   /** Scrolls again if the momentum of an earlier swipe carries the row away, but yields to a new drag. */
   async function scrollToCurrentRow(isAnimated: boolean): Promise<void> {
     const scroll = Symbol('scroll');
@@ -34,7 +41,7 @@ export function useFollowing({listeningStore}: MediaPlayer) {
     for (let count = 0; count < MAX_SCROLL_ATTEMPT_COUNT; count++) {
       await listRef.current?.scrollToIndex({
         index: getRowIndex(),
-        viewPosition: VIEW_POSITION,
+        viewPosition: getViewPosition(),
         animated: isAnimated && !isMotionReduced,
       });
       if (activeScrollRef.current !== scroll) {

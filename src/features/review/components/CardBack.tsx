@@ -1,3 +1,4 @@
+import {useRef} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ScrollView, useWindowDimensions, View} from 'react-native';
 
@@ -11,7 +12,7 @@ import {
 import {Text} from '@ui/components';
 import {useTheme} from '@ui/theme';
 import type {Phrase, ReviewCard} from '@core/corpus';
-import {useSetting} from '@core/services';
+import {useServices, useSetting} from '@core/services';
 
 import {getSentenceLocation} from '../logic/queries';
 import {CardContextView} from './CardContextView';
@@ -45,6 +46,15 @@ export function CardBack({card: {phrase, context}}: {card: ReviewCard}) {
   const language = useSetting('explanationLang');
   const {height, fontScale} = useWindowDimensions();
   const isLinkFixed = height / fontScale >= MIN_HEIGHT_FOR_FIXED_LINK;
+  const {playback} = useServices();
+  const scrollRef = useRef<ScrollView>(null);
+
+  /** The picture of a clip would push a scrolling link's Stop button out of view. */
+  function revealClip(): void {
+    if (!isLinkFixed && playback.store.getState().session?.hasPicture) {
+      scrollRef.current?.scrollToEnd({animated: false});
+    }
+  }
 
   const meaning = context && selectMeaning(context, language);
   const definition = selectDefinition(phrase, language);
@@ -63,7 +73,12 @@ export function CardBack({card: {phrase, context}}: {card: ReviewCard}) {
 
   return (
     <>
-      <ScrollView testID="card-back" contentContainerStyle={tw`grow`}>
+      <ScrollView
+        ref={scrollRef}
+        onContentSizeChange={revealClip}
+        testID="card-back"
+        contentContainerStyle={tw`grow`}
+      >
         <View style={tw`grow gap-3 px-5 pb-3 pt-5`}>
           <BackHeading phrase={phrase} />
           {Boolean(meaning) && <ContextMeaning meaning={meaning} />}
