@@ -12,7 +12,7 @@ import {
 } from './schemas';
 
 const MAX_TEXT_LENGTH = 400;
-const MAX_TOKEN_COUNT = 1000;
+const MAX_TOKEN_COUNT = 2000;
 
 const INSTRUCTIONS = [
   'You explain English to a Chinese-speaking learner. "text" is a word, a phrase or a sentence that occurs in "context".',

@@ -66,9 +66,11 @@ export {
   type SentenceMatch,
 } from './reading/search';
 export {
+  findSentence,
   getSentence,
   listMarkedSentences,
   listSectionSentences,
+  listSentences,
   type Mark,
   type MarkedSentence,
   type SentenceDetail,

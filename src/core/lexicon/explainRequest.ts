@@ -9,7 +9,7 @@ import {
 } from '@core/corpus';
 import type {Database} from '@core/db';
 
-import {createServerLookup} from './serverLookup';
+import {createServerLookup, MODEL_WAIT_MS} from './serverLookup';
 import type {LookupContext} from './types';
 
 /** Asks for what a Phrase lacked when it was saved. */
@@ -54,7 +54,8 @@ export async function handleExplainRequest(
   const entry =
     entries.find(candidate => candidate.lemma === lemma) ??
     entries[0] ??
-    (await server.fetchExplainedEntries(lemma, lookupContext))[0];
+    (await server.fetchExplainedEntries(lemma, lookupContext, MODEL_WAIT_MS))
+      .entries[0];
   if (!entry) {
     return;
   }

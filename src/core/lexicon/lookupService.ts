@@ -10,10 +10,15 @@ import {
 import type {ApiClient} from '@core/api';
 
 import {orderEntries} from './matchOrder';
-import {createServerLookup, getUnavailableStatus} from './serverLookup';
+import {
+  createServerLookup,
+  getUnavailableStatus,
+  MODEL_WAIT_MS,
+} from './serverLookup';
 import type {
   ContextMeanings,
   DictionaryProvider,
+  LookupAnswer,
   LookupContext,
   LookupMatch,
   LookupRequest,
@@ -24,6 +29,8 @@ import type {
 export interface LookupService {
   /** Asks the server only if no dictionary on the phone has the text or a part of it. */
   lookUpText(request: LookupRequest): Promise<LookupResult>;
+  /** Waits for the language model, which `lookUpText` never does. Resolves with null if it has no answer. */
+  generateMatch(request: LookupRequest): Promise<LookupMatch | null>;
   /** Resolves with the entry of exactly `lemma`, such as a Phrase's. */
   lookUpLemma(lemma: string): Promise<LookupResult>;
   /** Falls back to the entry's own glosses, so that the learner can always pick one. */
@@ -37,11 +44,6 @@ interface LookupDependencies {
   api: Pick<ApiClient, 'request'>;
   /** Returns the phone's dictionaries in order of priority. */
   getProviders(): readonly DictionaryProvider[];
-}
-
-interface Answer {
-  source: LookupSource;
-  entries: DictionaryEntry[];
 }
 
 async function findProviderEntries(
@@ -63,7 +65,7 @@ async function findProviderEntries(
 
 async function collectMatches(
   forms: LookupForm[],
-  findAnswer: (form: string) => Promise<Answer | null>,
+  findAnswer: (form: string) => Promise<LookupAnswer | null>,
   context?: LookupContext,
 ): Promise<LookupMatch[]> {
   const textStart = context?.span[0] ?? 0;
@@ -112,7 +114,7 @@ export function createLookupService({
   async function askProviders(
     form: string,
     findEntries = findProviderEntries,
-  ): Promise<Answer | null> {
+  ): Promise<LookupAnswer | null> {
     for (const provider of getProviders()) {
       const entries = await findEntries(provider, form);
       if (entries.length > 0) {
@@ -122,8 +124,24 @@ export function createLookupService({
     return null;
   }
 
-  async function askServer(form: string): Promise<Answer> {
+  async function askServer(form: string): Promise<LookupAnswer> {
     return {source: 'server', entries: await server.fetchEntries(form)};
+  }
+
+  function collectExplainedMatches(
+    {text, context}: LookupRequest,
+    maxWaitMs: number,
+  ): Promise<LookupMatch[]> {
+    return collectMatches(
+      listLookupForms(text).wholeForms.slice(0, 1),
+      form =>
+        server.fetchExplainedEntries(
+          form,
+          context ?? {sentence: form, span: [0, form.length]},
+          maxWaitMs,
+        ),
+      context,
+    );
   }
 
   return {
@@ -131,20 +149,19 @@ export function createLookupService({
       const {wholeForms, partForms} = listLookupForms(text, offset);
       // The server removes possessives and contractions itself.
       const serverForms = wholeForms.slice(0, 1);
-      const askExplainer = async (form: string): Promise<Answer> => ({
-        source: 'explanation',
-        entries: await server.fetchExplainedEntries(
-          form,
-          context ?? {sentence: form, span: [0, form.length]},
-        ),
-      });
       return runSteps([
         () => collectMatches(wholeForms, askProviders, context),
         () => collectMatches(partForms, askProviders, context),
         () => collectMatches(serverForms, askServer, context),
         () => collectMatches(partForms, askServer, context),
-        () => collectMatches(serverForms, askExplainer, context),
+        () => collectExplainedMatches({text, context}, 0),
       ]);
+    },
+    async generateMatch(request) {
+      const {matches} = await runSteps([
+        () => collectExplainedMatches(request, MODEL_WAIT_MS),
+      ]);
+      return matches.find(({source}) => source === 'model') ?? null;
     },
     lookUpLemma(lemma) {
       const forms = listLookupForms(lemma).wholeForms.slice(0, 1);

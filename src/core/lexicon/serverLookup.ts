@@ -13,10 +13,12 @@ import {
   SignInRequiredError,
 } from '@core/api';
 
-import type {LookupContext, UnavailableStatus} from './types';
+import type {LookupAnswer, LookupContext, UnavailableStatus} from './types';
 
 /** The learner is waiting, so a stalled connection fails early. */
 const TIMEOUT_MS = 6000;
+/** For requests that the learner does not wait for. It is the server's maximum. */
+export const MODEL_WAIT_MS = 20_000;
 
 function ignoreNotFound(error: unknown): null {
   if (error instanceof ApiError && error.code === 'word_not_found') {
@@ -45,29 +47,35 @@ export function createServerLookup(
   api: Pick<ApiClient, 'request'>,
   signal?: AbortSignal,
 ) {
-  async function fetchMeanings(
+  function fetchExplanation(
     {sentence, span: [start, end]}: LookupContext,
     lemma: string,
-  ): Promise<ContextMeaning[]> {
-    const explanation = await api
+    maxWaitMs: number,
+  ) {
+    return api
       .request('post', '/explain', {
         body: {
           text: sentence.slice(start, Math.min(end, start + MAX_LEMMA_LENGTH)),
           context: sentence.slice(0, MAX_SNIPPET_LENGTH),
           offset: start,
           lemma,
+          maxWaitMs,
           // `senses` has both languages whatever the value.
           lang: 'zh',
         },
-        timeoutMs: TIMEOUT_MS,
+        timeoutMs: TIMEOUT_MS + maxWaitMs,
         signal,
       })
       .catch(ignoreNotFound);
-    return explanation?.senses ?? [];
   }
 
   return {
-    fetchMeanings,
+    async fetchMeanings(
+      context: LookupContext,
+      lemma: string,
+    ): Promise<ContextMeaning[]> {
+      return (await fetchExplanation(context, lemma, 0))?.senses ?? [];
+    },
     async fetchEntries(word: string): Promise<DictionaryEntry[]> {
       const result = await api
         .request('get', '/lexicon/{word}', {
@@ -78,19 +86,27 @@ export function createServerLookup(
         .catch(ignoreNotFound);
       return result?.entries ?? [];
     },
+    /** The server waits up to `maxWaitMs` for its language model. */
     async fetchExplainedEntries(
       form: string,
       context: LookupContext,
-    ): Promise<DictionaryEntry[]> {
-      const meanings = await fetchMeanings(context, form);
-      return meanings.slice(0, 1).map(({meaningZh, meaningEn}) => ({
-        lemma: form,
-        headword: form,
-        kind: form.includes(' ') ? 'expression' : 'word',
-        reading: null,
-        sensesZh: createSenseGroups(meaningZh),
-        sensesEn: createSenseGroups(meaningEn),
-      }));
+      maxWaitMs: number,
+    ): Promise<LookupAnswer> {
+      const explanation = await fetchExplanation(context, form, maxWaitMs);
+      const {origin, senses = []} = explanation ?? {};
+      const definitions =
+        origin === 'model' ? senses.slice(-1) : senses.slice(0, 1);
+      return {
+        source: origin === 'model' ? 'model' : 'explanation',
+        entries: definitions.map(({meaningZh, meaningEn}) => ({
+          lemma: form,
+          headword: form,
+          kind: form.includes(' ') ? 'expression' : 'word',
+          reading: null,
+          sensesZh: createSenseGroups(meaningZh),
+          sensesEn: createSenseGroups(meaningEn),
+        })),
+      };
     },
   };
 }

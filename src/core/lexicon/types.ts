@@ -1,6 +1,7 @@
 import type {ContextMeaning, DictionaryEntry, Span} from '@phrasetrail/corpus';
 
-export type LookupSource = 'imported' | 'core' | 'server' | 'explanation';
+export type LookupSource =
+  'imported' | 'core' | 'server' | 'explanation' | 'model';
 
 /** A dictionary on the phone. */
 export interface DictionaryProvider {
@@ -26,6 +27,11 @@ export interface LookupRequest {
   /** The tapped position in `text`. */
   offset?: number;
   context?: LookupContext;
+}
+
+export interface LookupAnswer {
+  source: LookupSource;
+  entries: DictionaryEntry[];
 }
 
 export interface LookupMatch {

@@ -18,6 +18,7 @@ import {Headword} from './Headword';
 import {MeaningPicker} from './MeaningPicker';
 import {MissingDefinition} from './MissingDefinition';
 import {OccurrenceSummary} from './OccurrenceSummary';
+import {OwnDefinition} from './OwnDefinition';
 import {SaveButtons} from './SaveButtons';
 
 interface Props {
@@ -100,6 +101,7 @@ export function EntryView({
             onRetry={entry.retry}
           />
         )}
+        <OwnDefinition entry={entry} language={language} />
       </ScrollView>
       <OccurrenceSummary entry={entry} />
       <SaveButtons entry={entry} meaning={meanings.current} />

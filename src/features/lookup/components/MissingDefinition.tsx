@@ -3,6 +3,7 @@ import CloudOff from 'lucide-react-native/icons/cloud-off';
 import LogIn from 'lucide-react-native/icons/log-in';
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import SearchX from 'lucide-react-native/icons/search-x';
+import Sparkles from 'lucide-react-native/icons/sparkles';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {useStore} from 'zustand';
@@ -15,6 +16,7 @@ import type {EntryStatus} from '../logic/useEntry';
 
 const CAUSES = {
   notFound: {icon: SearchX, isRetryable: false},
+  generating: {icon: Sparkles, isRetryable: false},
   invalidText: {icon: SearchX, isRetryable: false},
   needsConnection: {icon: CloudOff, isRetryable: true},
   needsSignIn: {icon: LogIn, isRetryable: false},

@@ -6,13 +6,14 @@ import {
   type PhraseContext,
   QUERY_TABLES,
 } from '@core/corpus';
-import type {LookupResult} from '@core/lexicon';
+import {createLookupContext, type LookupResult} from '@core/lexicon';
 import {useDatabaseQuery} from '@core/query';
 import {useServices} from '@core/services';
 
 import type {Candidate} from './candidates';
 
-export type EntryStatus = LookupResult['status'] | 'loading' | 'failed';
+export type EntryStatus =
+  LookupResult['status'] | 'loading' | 'generating' | 'failed';
 export type Entry = ReturnType<typeof useEntry>;
 
 function getStatus(query: UseQueryResult<LookupResult>): EntryStatus {
@@ -44,7 +45,22 @@ export function useEntry(
   });
 
   const dictionaryQuery = needsLemmaLookup ? lemmaQuery : textQuery;
-  const match = candidate.match ?? lemmaQuery.data?.matches[0];
+  const dictionaryStatus = getStatus(dictionaryQuery);
+  const dictionaryMatch = candidate.match ?? lemmaQuery.data?.matches[0];
+  const source = dictionaryMatch?.source;
+  const modelQuery = useQuery({
+    queryKey: ['lookup', 'model', lemma, context],
+    queryFn: () =>
+      lookupService.generateMatch({
+        text: lemma,
+        context: context ? createLookupContext(context) : undefined,
+      }),
+    enabled: source === 'explanation' || dictionaryStatus === 'notFound',
+  });
+  const match = modelQuery.data ?? dictionaryMatch;
+  const status: EntryStatus = modelQuery.isFetching
+    ? 'generating'
+    : dictionaryStatus;
   const dictionaryFields = match && createPhraseFields(match.entry);
   const {phrase, meaning, isContextStored} = phraseQuery.data ?? {};
   return {
@@ -66,7 +82,11 @@ export function useEntry(
     storedMeaning: meaning,
     isSaved:
       phrase?.state === 'saved' && (!context || Boolean(isContextStored)),
-    status: getStatus(dictionaryQuery),
+    /** True if no available dictionary has the entry. */
+    isUnlisted: source
+      ? source === 'explanation' || source === 'model'
+      : dictionaryStatus !== 'loading',
+    status,
     retry: () => dictionaryQuery.refetch(),
   };
 }

@@ -16,7 +16,7 @@ export function useMeanings(entry: Entry, isListOpen: boolean) {
   const {context, match, storedMeaning, fields} = entry;
 
   const query = useQuery({
-    queryKey: ['lookup', 'meanings', fields.lemma, context],
+    queryKey: ['lookup', 'meanings', fields.lemma, context, match?.source],
     queryFn:
       match && context
         ? () =>

@@ -3,9 +3,11 @@ import {useTranslation} from 'react-i18next';
 import {Pressable, View} from 'react-native';
 
 import type {LookupTarget} from '@features/lookup';
+import {SelectionTranslationSheet} from '@features/translation';
 import {useTheme} from '@ui/theme';
 import type {Source} from '@core/corpus';
 import {useServices} from '@core/services';
+import type {TextSelection} from '@core/translation';
 
 import {usePagePathQuery} from '../logic/queries';
 import type {PageBridge} from '../logic/usePageBridge';
@@ -28,6 +30,8 @@ export function PageView({bridge, onLookUp, ...sectionProps}: Props) {
   const {WebView} = useServices().platform;
   const pagePathQuery = usePagePathQuery();
   const [height, setHeight] = useState(0);
+  const [translatedSelection, setTranslatedSelection] =
+    useState<TextSelection | null>(null);
   const {status, selection, popup, sendCommand} = bridge;
   const listSentences = () => sendCommand({type: 'listSentences'});
 
@@ -77,11 +81,18 @@ export function PageView({bridge, onLookUp, ...sectionProps}: Props) {
           onClose={bridge.closePopup}
         />
       )}
+      {translatedSelection && (
+        <SelectionTranslationSheet
+          selection={translatedSelection}
+          onClose={() => setTranslatedSelection(null)}
+        />
+      )}
       {selection && (
         <SelectionBar
           selection={selection}
           pageHeight={height}
           onLookUp={onLookUp}
+          onTranslate={setTranslatedSelection}
           onExpand={() => sendCommand({type: 'expandSelection'})}
           onDismiss={() => sendCommand({type: 'clearSelection'})}
         />

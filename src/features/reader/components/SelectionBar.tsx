@@ -1,5 +1,6 @@
 import {useIsFocused} from '@react-navigation/native';
 import Copy from 'lucide-react-native/icons/copy';
+import Languages from 'lucide-react-native/icons/languages';
 import Quote from 'lucide-react-native/icons/quote';
 import Search from 'lucide-react-native/icons/search';
 import SquareDashedText from 'lucide-react-native/icons/square-dashed-text';
@@ -12,6 +13,7 @@ import {Icon, type IconComponent, Text, Touchable} from '@ui/components';
 import {showSnackbar} from '@ui/overlays';
 import {useTheme} from '@ui/theme';
 import {useServices} from '@core/services';
+import type {TextSelection} from '@core/translation';
 
 import type {PageSelection} from '../bridge';
 import {
@@ -38,7 +40,7 @@ function Action({icon, label, onPress}: ActionProps) {
       accessibilityRole="button"
       aria-label={label}
       disabled={!onPress}
-      style={tw`min-w-16 shrink items-center gap-1 px-1.5 py-2.5`}
+      style={tw`min-w-14 shrink items-center gap-1 px-1.5 py-2.5`}
       onPress={onPress}
     >
       <Icon icon={icon} color="background" />
@@ -73,6 +75,7 @@ interface Props {
   selection: PageSelection;
   pageHeight: number;
   onLookUp(target: LookupTarget): void;
+  onTranslate(selection: TextSelection): void;
   onExpand(): void;
   onDismiss(): void;
 }
@@ -81,6 +84,7 @@ export function SelectionBar({
   selection,
   pageHeight,
   onLookUp,
+  onTranslate,
   onExpand,
   onDismiss,
 }: Props) {
@@ -113,6 +117,11 @@ export function SelectionBar({
     onLookUp(target);
   }
 
+  function translateText(): void {
+    onDismiss();
+    onTranslate({text, parts: selection.parts});
+  }
+
   function copyText(): void {
     clipboard.setText(text);
     onDismiss();
@@ -136,6 +145,11 @@ export function SelectionBar({
         icon={Search}
         label={t('selection.lookUp')}
         onPress={lookupTarget && (() => lookUpTarget(lookupTarget))}
+      />
+      <Action
+        icon={Languages}
+        label={t('selection.translate')}
+        onPress={translateText}
       />
       <Action
         icon={SquareDashedText}

@@ -14,6 +14,7 @@ import settings from './settings.json';
 import sourceFile from './sourceFile.json';
 import transcript from './transcript.json';
 import transcription from './transcription.json';
+import translation from './translation.json';
 
 export const en = {
   auth,
@@ -32,4 +33,5 @@ export const en = {
   sourceFile,
   transcript,
   transcription,
+  translation,
 };

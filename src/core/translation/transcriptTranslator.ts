@@ -1,0 +1,96 @@
+import type {ApiClient} from '@core/api';
+import {listSentences} from '@core/corpus';
+import type {Queryable} from '@core/db';
+import {createTaskLoop, type SyncEngine} from '@core/sync';
+
+import {
+  getUnavailableCause,
+  TRANSLATION_TIMEOUT_MS,
+  type UnavailableCause,
+} from './requests';
+
+export type TranscriptTranslationStatus =
+  'idle' | 'translating' | UnavailableCause;
+
+interface TranscriptTranslatorOptions {
+  database: Queryable;
+  api: Pick<ApiClient, 'request'>;
+  syncEngine: Pick<SyncEngine, 'syncNow'>;
+  sourceId: string;
+  /** Returns the index of the Sentence at the learner's position. */
+  getSentenceIndex(): number;
+  onStatusChange(status: TranscriptTranslationStatus): void;
+}
+
+const LOOKAHEAD_SENTENCE_COUNT = 24;
+const LOOKBEHIND_SENTENCE_COUNT = 4;
+
+/**
+ * Returns a loop whose run translates the Sentences around the learner's
+ * position. It reads the position again before each batch.
+ */
+export function createTranscriptTranslator({
+  database,
+  api,
+  syncEngine,
+  sourceId,
+  getSentenceIndex,
+  onStatusChange,
+}: TranscriptTranslatorOptions) {
+  /** A Sentence without a valid translation is not requested twice. */
+  const attemptedIds = new Set<string>();
+  let hasFailed = false;
+
+  async function findNextSentenceId(): Promise<string | undefined> {
+    const index = getSentenceIndex();
+    const sentences = await listSentences(database, sourceId, [
+      index - LOOKBEHIND_SENTENCE_COUNT,
+      index + LOOKAHEAD_SENTENCE_COUNT,
+    ]);
+    const candidates = sentences.filter(
+      ({id, translation}) => translation === null && !attemptedIds.has(id),
+    );
+    const next = candidates.find(({sentenceIndex}) => sentenceIndex >= index);
+    return (next ?? candidates[0])?.id;
+  }
+
+  async function translateBatches(
+    signal: AbortSignal,
+  ): Promise<TranscriptTranslationStatus> {
+    let firstSentenceId = await findNextSentenceId();
+    if (!firstSentenceId) {
+      return 'idle';
+    }
+    // A retry keeps the status of the failure, so that its message does not flicker.
+    if (!hasFailed) {
+      onStatusChange('translating');
+    }
+    // The server must have the Sentences and the learner's edits first.
+    await syncEngine.syncNow();
+    while (firstSentenceId) {
+      const {sentenceIds} = await api.request('post', '/translate/sentences', {
+        body: {firstSentenceId},
+        timeoutMs: TRANSLATION_TIMEOUT_MS,
+        signal,
+      });
+      if (!sentenceIds) {
+        return 'unavailable';
+      }
+      onStatusChange('translating');
+      sentenceIds.forEach(id => attemptedIds.add(id));
+      await syncEngine.syncNow();
+      firstSentenceId = await findNextSentenceId();
+    }
+    return 'idle';
+  }
+
+  return createTaskLoop(async signal => {
+    const status = await translateBatches(signal).catch(getUnavailableCause);
+    onStatusChange(status);
+    hasFailed = status !== 'idle';
+    if (hasFailed) {
+      // The loop retries a rejected run with backoff.
+      throw new Error(`Translation ended with status ${status}`);
+    }
+  });
+}

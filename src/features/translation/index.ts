@@ -1,0 +1,2 @@
+export {SelectionTranslationSheet} from './components/SelectionTranslationSheet';
+export {SentenceTranslation} from './components/SentenceTranslation';
