@@ -5,7 +5,6 @@ import {
   getPresentColumns,
   type RecordFields,
   type RecordsByEntity,
-  splitIntoBatches,
   TABLES,
 } from '@phrasetrail/corpus';
 
@@ -35,14 +34,13 @@ export async function insertRecords<Entity extends EntityName>(
 ): Promise<void> {
   const {name, columns} = TABLES[entity];
   const columnNames = columns.map(column => column.name).join(', ');
-  const placeholders = `(${columns.map(() => '?').join(', ')})`;
-  for (const batch of splitIntoBatches(records)) {
-    await transaction.modify(
-      name,
-      `INSERT INTO ${name} (${columnNames}) VALUES ${batch.map(() => placeholders).join(', ')} ${conflictClause}`,
-      batch.flatMap(record => encodeFields(columns, record)),
-    );
-  }
+  const values = columns.map((_, index) => `value ->> ${index}`).join(', ');
+  // One JSON parameter is faster than binding each value. SQLite requires a WHERE before ON CONFLICT.
+  await transaction.modify(
+    name,
+    `INSERT INTO ${name} (${columnNames}) SELECT ${values} FROM json_each(?) WHERE true ${conflictClause}`,
+    [JSON.stringify(records.map(record => encodeFields(columns, record)))],
+  );
 }
 
 /** Inserts or overwrites `records`. An identical row is not written, so no trigger fires. */
