@@ -118,7 +118,7 @@ module.exports = {
     restrictImports(['src/core/**'], CORE_LAYER),
     restrictImports(
       [
-        'src/core/{account,api,corpus,db,formats,lexicon,scheduler,session,sourceFiles,sync}/**',
+        'src/core/{account,api,corpus,db,formats,lexicon,podcasts,scheduler,session,sourceFiles,sync}/**',
       ],
       [...CORE_LAYER, 'react'],
     ),
