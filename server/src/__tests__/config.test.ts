@@ -1,4 +1,4 @@
-import {parseConfig} from '../config';
+import {parseConfig, parseProductionConfig} from '../config';
 
 const REQUIRED_VARIABLES = {
   AUTH_SECRET: 'a'.repeat(32),
@@ -23,4 +23,19 @@ test.each([
 
 test('an empty variable takes its default', () => {
   expect(parseConfig({...REQUIRED_VARIABLES, PORT: ''}).port).toBe(3000);
+});
+
+test('production requires a language model', () => {
+  expect(() => parseProductionConfig(REQUIRED_VARIABLES)).toThrow(
+    'LANGUAGE_MODEL_URL',
+  );
+});
+
+test("a language model's address requires its name", () => {
+  expect(() =>
+    parseConfig({
+      ...REQUIRED_VARIABLES,
+      LANGUAGE_MODEL_URL: 'http://model.example/v1',
+    }),
+  ).toThrow('LANGUAGE_MODEL_NAME');
 });

@@ -43,10 +43,9 @@ export const TRANSLATION_ROUTES = [
     maxRequestsPerMinute: 120,
     body: z.object({firstSentenceId: z.uuid()}),
     response: z.object({
-      sentenceIds: z.array(z.string()).nullable().meta({
-        description:
-          'The batch, including Sentences whose translation was invalid or outdated. Null if the language model is unavailable.',
-      }),
+      isAvailable: z
+        .boolean()
+        .meta({description: 'False if the language model gave no result.'}),
     }),
     errors: {404: 'The user has no Sentence with `firstSentenceId`.'},
     async handle({userId, body}, {database, translator}) {
@@ -59,7 +58,7 @@ export const TRANSLATION_ROUTES = [
           'No Sentence has the id firstSentenceId',
         );
       }
-      return {sentenceIds: await translateSentences(scope, translator, first)};
+      return {isAvailable: await translateSentences(scope, translator, first)};
     },
   }),
 ];

@@ -45,17 +45,14 @@ function storeTranslation(
   }
 }
 
-/**
- * Translates one batch that starts at `first`. Resolves with the ids of its
- * Sentences, or with null if translation is unavailable.
- */
+/** Translates one batch that starts at `first`. Resolves with false if translation is unavailable. */
 export async function translateSentences(
   scope: UserScope,
   translator: Translator,
   first: SentenceRecord,
-): Promise<string[] | null> {
+): Promise<boolean> {
   if (first.translation !== null) {
-    return [first.id];
+    return true;
   }
   const readContext = (startIndex: number) =>
     listSentenceRange(scope, first.sourceId, [
@@ -73,7 +70,7 @@ export async function translateSentences(
     priority: 'playback',
   });
   if (!translations) {
-    return null;
+    return false;
   }
   scope.database.write(() => {
     for (const [index, sentence] of batch.entries()) {
@@ -83,5 +80,5 @@ export async function translateSentences(
       }
     }
   });
-  return batch.map(({id}) => id);
+  return true;
 }

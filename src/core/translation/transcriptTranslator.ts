@@ -1,3 +1,5 @@
+import type {SentenceRecord} from '@phrasetrail/corpus';
+
 import type {ApiClient} from '@core/api';
 import {listSentences} from '@core/corpus';
 import type {Queryable} from '@core/db';
@@ -37,28 +39,29 @@ export function createTranscriptTranslator({
   getSentenceIndex,
   onStatusChange,
 }: TranscriptTranslatorOptions) {
-  /** A Sentence without a valid translation is not requested twice. */
-  const attemptedIds = new Set<string>();
+  /** By Sentence id. A text without a valid translation starts only one batch. */
+  const attemptedTexts = new Map<string, string>();
   let hasFailed = false;
 
-  async function findNextSentenceId(): Promise<string | undefined> {
+  async function findNextSentence(): Promise<SentenceRecord | undefined> {
     const index = getSentenceIndex();
     const sentences = await listSentences(database, sourceId, [
       index - LOOKBEHIND_SENTENCE_COUNT,
       index + LOOKAHEAD_SENTENCE_COUNT,
     ]);
     const candidates = sentences.filter(
-      ({id, translation}) => translation === null && !attemptedIds.has(id),
+      ({id, text, translation}) =>
+        translation === null && attemptedTexts.get(id) !== text,
     );
     const next = candidates.find(({sentenceIndex}) => sentenceIndex >= index);
-    return (next ?? candidates[0])?.id;
+    return next ?? candidates[0];
   }
 
   async function translateBatches(
     signal: AbortSignal,
   ): Promise<TranscriptTranslationStatus> {
-    let firstSentenceId = await findNextSentenceId();
-    if (!firstSentenceId) {
+    let sentence = await findNextSentence();
+    if (!sentence) {
       return 'idle';
     }
     // A retry keeps the status of the failure, so that its message does not flicker.
@@ -67,19 +70,19 @@ export function createTranscriptTranslator({
     }
     // The server must have the Sentences and the learner's edits first.
     await syncEngine.syncNow();
-    while (firstSentenceId) {
-      const {sentenceIds} = await api.request('post', '/translate/sentences', {
-        body: {firstSentenceId},
+    while (sentence) {
+      const {isAvailable} = await api.request('post', '/translate/sentences', {
+        body: {firstSentenceId: sentence.id},
         timeoutMs: TRANSLATION_TIMEOUT_MS,
         signal,
       });
-      if (!sentenceIds) {
+      if (!isAvailable) {
         return 'unavailable';
       }
       onStatusChange('translating');
-      sentenceIds.forEach(id => attemptedIds.add(id));
+      attemptedTexts.set(sentence.id, sentence.text);
       await syncEngine.syncNow();
-      firstSentenceId = await findNextSentenceId();
+      sentence = await findNextSentence();
     }
     return 'idle';
   }
