@@ -3,6 +3,7 @@ export * from './editing';
 export * from './lemmaKey';
 export * from './limits';
 export * from './lookup';
+export * from './membership';
 export * from './records';
 export * from './sync';
 export * from './tables';

@@ -20,6 +20,9 @@ export const MIN_DAILY_NEW_LIMIT = 1;
 export const MAX_DAILY_NEW_LIMIT = 200;
 export const DEFAULT_DAILY_NEW_LIMIT = 20;
 
+export const MIN_LINK_SCORE = 0.75;
+export const MAX_NEIGHBOR_COUNT = 12;
+
 export const SIGN_IN_CODE_LENGTH = 6;
 
 export const MAX_CHANGES_PER_REQUEST = 500;
