@@ -12,6 +12,7 @@ import {
   pickMediaFiles,
   submitVideoLink,
 } from '../support/media';
+import {postponeTranscription} from '../support/transcription';
 
 async function playFirstSource(page: Page) {
   await page.getByTestId('source-title').first().tap();
@@ -41,6 +42,7 @@ test('a cached video shows its mark and plays offline', async ({
   });
   await signIn(page, email);
   await submitVideoLink(page, t, `【潮汐】${site.url}/Tides.mp4，快来看`);
+  await postponeTranscription(page);
   await expect(getSourceRow(page)).toContainText(t('sourceFile:status.cached'));
 
   site.close();

@@ -10,6 +10,7 @@ import {
   pickMediaFiles,
   submitVideoLink,
 } from '../support/media';
+import {postponeTranscription} from '../support/transcription';
 
 function startMediaSite() {
   const {content} = createVideoFile('', 75);
@@ -109,6 +110,9 @@ test('media', async ({page, email, t, captureScreenshot}) => {
   ]) {
     await submitVideoLink(page, t, site.url + encodeURI(path));
     await expect(page.getByTestId('video-link-screen')).toBeHidden();
+    if (path !== '/harbor') {
+      await postponeTranscription(page);
+    }
   }
   await expect(getSourceRow(page, 'How Tides')).toContainText('58%');
   await captureScreenshot('media-library');

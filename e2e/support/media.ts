@@ -1,6 +1,7 @@
 import {expect, type Page} from '@playwright/test';
 
 import type {Translate} from './fixtures';
+import {postponeTranscription} from './transcription';
 
 export {
   createAudioFile,
@@ -43,6 +44,9 @@ export async function importMedia(
   await page.getByTestId('import-button').tap();
   await pickMediaFiles(page, t, files);
   await expect(page.getByTestId('import-screen')).toBeHidden();
+  if (files.length === 1) {
+    await postponeTranscription(page);
+  }
   await expect(
     page.getByTestId('source-status-ready').nth(rowCount),
   ).toBeVisible();

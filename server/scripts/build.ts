@@ -17,7 +17,7 @@ await build({
     worker: 'src/worker.ts',
     pdfWorker: 'src/pdfWorker.ts',
     articleWorker: 'src/articleWorker.ts',
-    speechWorker: 'src/speechWorker.ts',
+    speechProcess: 'src/speechProcess.ts',
     rotateEpoch: 'src/rotateEpoch.ts',
   },
   outdir: outputDirectory,

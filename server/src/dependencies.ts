@@ -74,7 +74,7 @@ export function createDependencies(
       logger,
       getTime,
     }),
-    transcriber = createTranscriber(config, logger),
+    transcriber = createTranscriber(config.speechModelDirectory),
     jobQueue = createJobQueue({
       database,
       logger,

@@ -36,7 +36,6 @@ export async function startServer(
       dependencies.languageModel.close();
       await httpServer.close();
       await dependencies.jobQueue.close();
-      await dependencies.transcriber.close();
       dependencies.lexicon.close();
       dependencies.database.close();
     },

@@ -59,7 +59,6 @@ export function createFakeTranscriber() {
         pause = {positionMs, onPause};
       }),
     transcribeFile,
-    close: async () => {},
   };
   return transcriber;
 }

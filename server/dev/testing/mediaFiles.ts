@@ -56,6 +56,13 @@ export function createAudioFile(
   };
 }
 
+/** FLAC, which decodes to exactly `seconds` and stays small. */
+export function encodeSilence(seconds: number): Buffer {
+  return encodeMedia(
+    `-f lavfi -i anullsrc=r=16000:cl=mono:n=16000 -t ${seconds} -frame_size 16000 -f flac`,
+  );
+}
+
 function formatSrtTime(seconds: number): string {
   return new Date(seconds * 1000).toISOString().slice(11, 23).replace('.', ',');
 }

@@ -66,8 +66,11 @@ export async function createPdfAccount(server: TestServer) {
     return (await response.json()) as SyncResponse;
   }
 
-  async function createSource(bytes: Uint8Array): Promise<string> {
-    const source = buildPdfSource(bytes);
+  async function createSource(
+    bytes: Uint8Array,
+    fields: Partial<SourceRecord> = {},
+  ): Promise<string> {
+    const source = {...buildPdfSource(bytes), ...fields};
     await syncChanges({
       operation: 'insert',
       entity: 'source',
@@ -84,5 +87,5 @@ export async function createPdfAccount(server: TestServer) {
       bytes,
     );
 
-  return {postJson, syncChanges, createSource, uploadFile};
+  return {accessToken, postJson, syncChanges, createSource, uploadFile};
 }

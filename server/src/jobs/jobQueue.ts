@@ -14,11 +14,9 @@ import {
 } from '../extraction/jobHandlers';
 import type {PdfFunctions} from '../pdfWorker';
 import {MINUTE_MS} from '../time';
-import {
-  type Transcriber,
-  TRANSCRIPTION_THREAD_COUNT,
-} from '../transcription/transcriber';
+import type {Transcriber} from '../transcription/transcriber';
 import {createTranscriptionJobHandler} from '../transcription/transcriptionJob';
+import {getEntryPointPath} from './entryPoints';
 import {createJobRunner} from './jobRunner';
 import {hasJobs, insertJob} from './repository';
 import type {JobKind} from './types';
@@ -32,7 +30,7 @@ const PARSER_MEMORY_BYTES = 1024 ** 3;
 const PARSER_IDLE_TIMEOUT_MS = 10 * MINUTE_MS;
 const PDF_THREAD_COUNT = 2;
 
-/** For a runner whose jobs start their own processes or workers. */
+/** For a runner whose jobs start their own processes. */
 const EMPTY_POOL: WorkerPool<{}> = {
   start: () => undefined,
   run: name => Promise.reject(new Error(`The pool has no function ${name}`)),
@@ -140,7 +138,7 @@ export function createJobQueue({
       handlers: [
         createTranscriptionJobHandler({...handlerOptions, transcriber}),
       ],
-      maxConcurrentUsers: TRANSCRIPTION_THREAD_COUNT,
+      maxConcurrentUsers: 2,
       pool: EMPTY_POOL,
     }),
   ];

@@ -11,7 +11,7 @@ export type JobKind =
 export interface JobControls {
   signal: AbortSignal;
   /** Takes a value from 0 to 1. A worker that stops reporting is terminated. */
-  reportProgress(progress: number, partialResult?: unknown): void;
+  reportProgress(progress: number): void;
 }
 
 /** Runs in a worker. Its input and result must be structured-cloneable. */
@@ -28,8 +28,6 @@ export type RunInWorker<Functions extends JobFunctions> = <
   functionName: Name,
   input: Parameters<Functions[Name]>[0],
   signal?: AbortSignal,
-  /** Receives what the function passes to `reportProgress`. */
-  onPartialResult?: (partialResult: never) => void,
 ) => Promise<Awaited<ReturnType<Functions[Name]>>>;
 
 export interface JobContext {

@@ -1,27 +1,12 @@
-import {join} from 'node:path';
-import {pathToFileURL} from 'node:url';
 import {MessageChannel} from 'node:worker_threads';
 
 import type {Logger} from 'pino';
 import {Piscina} from 'piscina';
 
-import {SERVER_DIRECTORY} from '../paths';
+import {getExecArgv} from './entryPoints';
 import type {JobFunctions, RunInWorker} from './types';
 import {startWatchdog, type WorkerLimits} from './workerLimits';
 import type {WorkerTask} from './workerTask';
-
-const TYPESCRIPT_EXEC_ARGV = [
-  '--import=tsx',
-  `--import=${pathToFileURL(join(SERVER_DIRECTORY, 'scripts/registerTsxHooks.js'))}`,
-];
-
-export function getEntryPointPath(name: string): string {
-  const isSource = import.meta.url.endsWith('.ts');
-  return join(
-    SERVER_DIRECTORY,
-    isSource ? `src/${name}.ts` : `dist/${name}.js`,
-  );
-}
 
 export interface WorkerPoolOptions extends WorkerLimits {
   logger: Logger;
@@ -65,7 +50,7 @@ export function createWorkerPool<Functions extends JobFunctions>({
     if (piscina === null) {
       piscina = new Piscina({
         filename: entryPointPath,
-        execArgv: entryPointPath.endsWith('.ts') ? TYPESCRIPT_EXEC_ARGV : [],
+        execArgv: getExecArgv(entryPointPath),
         workerData,
         minThreads: idleTimeoutMs ? minThreadCount : threadCount,
         maxThreads: threadCount,
@@ -79,15 +64,14 @@ export function createWorkerPool<Functions extends JobFunctions>({
   return {
     start: ensureStarted,
 
-    async run(functionName, input, signal, onPartialResult) {
+    async run(functionName, input, signal) {
       signal?.throwIfAborted();
       const {port1: localPort, port2: port} = new MessageChannel();
       const closePort = () => localPort.close();
       const watchdog = startWatchdog(functionName, limits);
-      localPort.on('message', ({progress, partialResult}) => {
+      localPort.on('message', (progress: number) => {
         logger.trace({functionName, progress}, 'Job progress');
         watchdog.resetTimeout();
-        onPartialResult?.(partialResult as never);
       });
       signal?.addEventListener('abort', closePort);
       try {

@@ -22,8 +22,7 @@ export function createTaskHandler(functions: JobFunctions) {
     port.once('close', () => controller.abort());
     return jobFunction(input as never, {
       signal: controller.signal,
-      reportProgress: (progress, partialResult) =>
-        port.postMessage({progress, partialResult}),
+      reportProgress: progress => port.postMessage(progress),
     });
   };
 }

@@ -1,16 +1,16 @@
-import type {TimedText} from '@phrasetrail/speech';
-import type {Logger} from 'pino';
+import {fork} from 'node:child_process';
 
-import type {Config} from '../config';
-import {createWorkerPool, getEntryPointPath} from '../jobs/workerPool';
+import type {Checkpoint, TimedText} from '@phrasetrail/speech';
+
+import {getEntryPointPath, getExecArgv} from '../jobs/entryPoints';
+import {startWatchdog} from '../jobs/workerLimits';
 import type {
   RecognitionControls,
   RecognitionInput,
 } from '../speech/recognizeFile';
-import type {SpeechFunctions} from '../speechWorker';
 import {MINUTE_MS} from '../time';
 
-export const TRANSCRIPTION_THREAD_COUNT = 2;
+const PROGRESS_TIMEOUT_MS = 5 * MINUTE_MS;
 
 export interface Transcriber {
   /** Resolves with the sentences that follow `input.checkpoint`. */
@@ -18,30 +18,57 @@ export interface Transcriber {
     input: RecognitionInput,
     controls: RecognitionControls,
   ): Promise<TimedText[]>;
-  close(): Promise<void>;
 }
 
-/** Runs the speech model in workers that are spawned on demand. */
-export function createTranscriber(
-  {speechModelDirectory}: Pick<Config, 'speechModelDirectory'>,
-  logger: Logger,
-): Transcriber {
-  const pool = createWorkerPool<SpeechFunctions>({
-    logger,
-    entryPointPath: getEntryPointPath('speechWorker'),
-    workerData: null,
-    threadCount: TRANSCRIPTION_THREAD_COUNT,
-    idleTimeoutMs: 5 * MINUTE_MS,
-    progressTimeoutMs: 5 * MINUTE_MS,
-  });
+export interface SpeechTask {
+  input: RecognitionInput;
+  speechModelDirectory: string | undefined;
+}
+
+export interface SpeechMessage {
+  sentences: TimedText[];
+  /** Absent in the last message. */
+  checkpoint?: Checkpoint;
+}
+
+/**
+ * Runs each file in a process of its own. A worker thread does not suffice,
+ * because onnxruntime-node cannot be loaded again once its threads have exited.
+ */
+export function createTranscriber(speechModelDirectory?: string): Transcriber {
   return {
-    transcribeFile: (input, {signal, onCheckpoint}) =>
-      pool.run(
-        'recognizeFile',
-        {...input, speechModelDirectory},
-        signal,
-        onCheckpoint,
-      ),
-    close: pool.close,
+    transcribeFile(input, {signal, onCheckpoint}) {
+      const path = getEntryPointPath('speechProcess');
+      const watchdog = startWatchdog('transcribeFile', {
+        progressTimeoutMs: PROGRESS_TIMEOUT_MS,
+      });
+      const child = fork(path, {
+        execArgv: getExecArgv(path),
+        env: {PATH: process.env.PATH},
+        signal: AbortSignal.any([signal, watchdog.signal]),
+        killSignal: 'SIGKILL',
+      });
+      return new Promise<TimedText[]>((resolve, reject) => {
+        child.on('error', reject);
+        child.on('close', (code, signalName) =>
+          reject(new Error(`speechProcess ended with ${code ?? signalName}`)),
+        );
+        child.on('message', ({sentences, checkpoint}: SpeechMessage) => {
+          if (!checkpoint) {
+            return resolve(sentences);
+          }
+          watchdog.resetTimeout();
+          try {
+            onCheckpoint({sentences, checkpoint});
+          } catch (error) {
+            reject(error);
+          }
+        });
+        child.send({input, speechModelDirectory} satisfies SpeechTask);
+      }).finally(() => {
+        watchdog.stop();
+        child.removeAllListeners('message').kill('SIGKILL');
+      });
+    },
   };
 }

@@ -16,6 +16,11 @@ import type {TransferControls, TransferDependencies} from './types';
 const MAX_ATTEMPT_COUNT = 3;
 const STORAGE_LIMIT_STATUS = 403;
 const FILE_MISMATCH_STATUS = 422;
+/** A link's download is uploaded only for a cloud transcription. */
+const IS_UPLOAD_WAITING = `cache_state = 'cached' AND transfer_error IS NULL
+  AND NOT is_file_uploaded AND NOT is_refused
+  AND (media_link IS NULL OR coalesce(downloaded_file, file) ->> 'sha256' =
+    (SELECT upload_sha256 FROM cloud_transcriptions WHERE source_id = sources.id AND NOT has_failed))`;
 
 /** Queues each stopped upload again, unless the learner cancelled it. */
 export async function clearUploadErrors(database: Database): Promise<void> {
@@ -105,10 +110,7 @@ export function createUploadTask(
   return async function uploadFiles(signal: AbortSignal): Promise<void> {
     const attemptedIds = new Set<string>();
     while (true) {
-      const sources = await listSourcesWithFiles(
-        database,
-        "cache_state = 'cached' AND transfer_error IS NULL AND NOT is_file_uploaded AND NOT is_refused AND media_link IS NULL",
-      );
+      const sources = await listSourcesWithFiles(database, IS_UPLOAD_WAITING);
       const source = sources
         .filter(filter)
         .find(({id}) => !attemptedIds.has(id));

@@ -15,4 +15,8 @@ export {
   SPEECH_MODEL_BYTES,
   type SpeechModelFiles,
 } from './modelFiles';
-export {canTranscribe, getTranscriptionError} from './sourceState';
+export {
+  canTranscribe,
+  getTranscriptionError,
+  isTranscriptionErrorCode,
+} from './sourceState';

@@ -14,10 +14,16 @@ export function canTranscribe(source: SourceSummary): boolean {
   );
 }
 
+export function isTranscriptionErrorCode(
+  errorCode: string | null,
+): errorCode is TranscriptionErrorCode {
+  return TRANSCRIPTION_ERROR_CODES.some(code => code === errorCode);
+}
+
 export function getTranscriptionError({
   errorCode,
 }: SourceSummary): TranscriptionErrorCode | null {
-  return TRANSCRIPTION_ERROR_CODES.find(code => code === errorCode) ?? null;
+  return isTranscriptionErrorCode(errorCode) ? errorCode : null;
 }
 
 /** A conversion replaces the file, so a transcription waits for it. */

@@ -4,7 +4,9 @@ import {useEffect, useRef} from 'react';
 import {useTranslation} from 'react-i18next';
 
 import {getImportErrorMessage} from '@features/sourceFile';
+import {offerTranscription} from '@features/transcription';
 import type {ImportRequest} from '@core/corpus';
+import {useAccount} from '@core/services';
 
 export type ImportOptions = Pick<ImportRequest, 'folderId' | 'signal'>;
 type ImportTask = (options: ImportOptions) => Promise<unknown>;
@@ -13,12 +15,19 @@ type ImportTask = (options: ImportOptions) => Promise<unknown>;
 export function useImportSource(folderId: string | null) {
   const {t} = useTranslation('import');
   const navigation = useNavigation();
+  const {database} = useAccount();
   // A ref, because the second tap of a double tap can arrive before the next render.
   const controllerRef = useRef<AbortController | null>(null);
   const {mutate, reset, error, isPending, isSuccess} = useMutation({
     mutationFn: ({task, signal}: {task: ImportTask; signal: AbortSignal}) =>
       task({folderId, signal}),
     meta: {isErrorHandled: true},
+    onMutate: () => Date.now(),
+    async onSettled(_result, _error, {signal}, startedAt) {
+      if (startedAt && !signal.aborted) {
+        await offerTranscription(database, startedAt);
+      }
+    },
   });
 
   useEffect(() => () => controllerRef.current?.abort(), []);

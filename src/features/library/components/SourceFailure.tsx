@@ -2,8 +2,10 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Lock from 'lucide-react-native/icons/lock';
 import {useTranslation} from 'react-i18next';
 
+import {TranscriptionMark} from '@features/transcription';
 import {ActionTag, Tag} from '@ui/components';
 import type {SourceErrorCode, SourceSummary} from '@core/corpus';
+import {isTranscriptionErrorCode} from '@core/transcription';
 
 import {useRetrySource, useSourceNavigation} from '../logic/sourceActions';
 
@@ -19,6 +21,9 @@ export function SourceFailure({source}: {source: SourceSummary}) {
   const retrySource = useRetrySource();
   const {openReader} = useSourceNavigation(source);
   const errorCode = source.errorCode ?? 'unknown';
+  if (isTranscriptionErrorCode(errorCode)) {
+    return <TranscriptionMark source={source} />;
+  }
   const label = t(`failure.${errorCode}`);
 
   if (errorCode === 'passwordRequired' || errorCode === 'passwordIncorrect') {

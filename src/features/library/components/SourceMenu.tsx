@@ -1,4 +1,5 @@
 import {useNavigation} from '@react-navigation/native';
+import AudioLines from 'lucide-react-native/icons/audio-lines';
 import Captions from 'lucide-react-native/icons/captions';
 import CircleMinus from 'lucide-react-native/icons/circle-minus';
 import CloudDownload from 'lucide-react-native/icons/cloud-download';
@@ -9,9 +10,11 @@ import Trash from 'lucide-react-native/icons/trash';
 import {useTranslation} from 'react-i18next';
 
 import {useTransferActions} from '@features/sourceFile';
+import {openModelPicker} from '@features/transcription';
 import {MenuSheet} from '@ui/overlays';
 import {isMediaSource, type SourceSummary} from '@core/corpus';
 import {getFileStatus} from '@core/sourceFiles';
+import {canTranscribe} from '@core/transcription';
 
 import {useSourceNavigation} from '../logic/sourceActions';
 
@@ -25,7 +28,12 @@ interface Props {
 }
 
 export function SourceMenu({source, onSelect, onClose}: Props) {
-  const {t} = useTranslation(['library', 'common', 'sourceFile']);
+  const {t} = useTranslation([
+    'library',
+    'common',
+    'sourceFile',
+    'transcription',
+  ]);
   const navigation = useNavigation();
   const {openPhrases} = useSourceNavigation(source);
   const {downloadFile} = useTransferActions(source.id);
@@ -39,6 +47,15 @@ export function SourceMenu({source, onSelect, onClose}: Props) {
       onPress: downloadFile,
     },
     {label: t('source.viewPhrases'), icon: Quote, onPress: openPhrases},
+    canTranscribe(source) && {
+      label: t(
+        source.sentenceCount > 0
+          ? 'transcription:transcribeAgain'
+          : 'transcription:transcribe',
+      ),
+      icon: AudioLines,
+      onPress: () => openModelPicker(source),
+    },
     isMediaSource(source) && {
       label: t(
         source.sentenceCount > 0

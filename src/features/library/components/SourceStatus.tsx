@@ -6,6 +6,7 @@ import {ActivityIndicator, View} from 'react-native';
 import {useStore} from 'zustand';
 
 import {ConversionMark, FileMark} from '@features/sourceFile';
+import {TranscriptionMark} from '@features/transcription';
 import {Icon, ProgressBar, Tag, Text, Touchable} from '@ui/components';
 import {useTheme} from '@ui/theme';
 import {isMediaSource, type SourceSummary} from '@core/corpus';
@@ -63,6 +64,7 @@ export function SourceStatus({source, connection}: Props) {
     source.type === 'text' ||
     (!isUsable && source.isFileUploaded) ||
     status === 'storing' ||
+    (status === 'transcribing' && isUsable) ||
     (status === 'refused' &&
       source.cacheState === 'cached' &&
       !source.mediaLink) ||
@@ -72,6 +74,8 @@ export function SourceStatus({source, connection}: Props) {
     switch (status) {
       case 'ready':
         return <PhraseCount source={source} />;
+      case 'transcribing':
+        return <TranscriptionMark source={source} />;
       case 'failed':
         return <SourceFailure source={source} />;
       case 'refused':

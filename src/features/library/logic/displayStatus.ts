@@ -16,8 +16,8 @@ export function getDisplayStatus(
   if (isStoring) {
     return 'storing';
   }
-  if (source.status === 'failed') {
-    return 'failed';
+  if (source.status === 'failed' || source.status === 'transcribing') {
+    return source.status;
   }
   if (source.isRefused) {
     return 'refused';

@@ -6,6 +6,7 @@ import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 
 import {FileMark} from '@features/sourceFile';
+import {hasTranscriptionMark, TranscriptionMark} from '@features/transcription';
 import {ActionTag, ProgressBar, Tag, Text} from '@ui/components';
 import {useTheme} from '@ui/theme';
 import type {SourceSummary} from '@core/corpus';
@@ -26,6 +27,9 @@ function TranscriptMark({source}: {source: SourceSummary}) {
   const {podcasts} = useAccount();
   const request = useTranscriptRequest(source.id);
   const retry = useMutation({mutationFn: podcasts.retryTranscripts});
+  if (hasTranscriptionMark(source)) {
+    return <TranscriptionMark source={source} />;
+  }
   if (source.sentenceCount > 0) {
     return <TranscriptTag />;
   }
@@ -78,7 +82,7 @@ export function EpisodeState({episode, source}: Props) {
       {source ? (
         <>
           <TranscriptMark source={source} />
-          <FileMark source={source} />
+          {source.status !== 'transcribing' && <FileMark source={source} />}
           <PlaybackProgress progress={source.progress} />
         </>
       ) : (

@@ -4,6 +4,7 @@ import {useMemo} from 'react';
 import {useTranslation} from 'react-i18next';
 
 import {getImportErrorMessage} from '@features/sourceFile';
+import {offerTranscription} from '@features/transcription';
 import {showSnackbar} from '@ui/overlays';
 import type {Episode} from '@core/formats';
 import {getEpisodeKey, type Podcast} from '@core/podcasts';
@@ -37,7 +38,7 @@ export function useEpisodeActions(
 ): EpisodeActions {
   const {t} = useTranslation('import');
   const navigation = useNavigation();
-  const {podcasts, sourceFiles} = useAccount();
+  const {database, podcasts, sourceFiles} = useAccount();
   const {mutate: downloadFile} = useMutation({
     mutationFn: (sourceId: string) => sourceFiles.downloadFile(sourceId),
   });
@@ -46,9 +47,13 @@ export function useEpisodeActions(
     mutationFn: ({episode}: EpisodeImport) =>
       podcasts.importEpisode(podcast, episode, folderId),
     meta: {isErrorHandled: true},
-    onSuccess(sourceId, {episode, shouldDownload}) {
+    onMutate: () => Date.now(),
+    async onSuccess(sourceId, {episode, shouldDownload}, startedAt) {
       if (shouldDownload && !episode.isHls) {
         downloadFile(sourceId);
+      }
+      if (episode.transcriptUrls.length === 0) {
+        await offerTranscription(database, startedAt);
       }
     },
     onError: error => showSnackbar({message: getImportErrorMessage(t, error)}),

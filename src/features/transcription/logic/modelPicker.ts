@@ -27,6 +27,8 @@ export async function offerTranscription(
       source.createdAt >= startedAt &&
       source.status === 'ready' &&
       source.sentenceCount === 0 &&
+      // A conversion may bring embedded subtitles.
+      source.conversion === null &&
       canTranscribe(source),
   );
   if (sources.length > 0) {

@@ -1,0 +1,71 @@
+import {encodeSilence} from '../../server/dev/testing/mediaFiles';
+import {expect, goOffline, signIn, test} from '../support';
+import {getSourceRow} from '../support/import';
+import {
+  createAudioFile,
+  createSubtitleFile,
+  importMedia,
+  pickMediaFiles,
+} from '../support/media';
+import {tapButton} from '../support/phrases';
+import {openPlayer} from '../support/player';
+import {chooseModel} from '../support/transcription';
+
+test('transcription', async ({page, context, email, t, captureScreenshot}) => {
+  test.slow();
+  async function importAudio(file) {
+    await page.getByTestId('import-button').tap();
+    await pickMediaFiles(page, t, [file]);
+    await expect(page.getByTestId('model-option-local')).toBeInViewport();
+  }
+  async function capturePlayer(name) {
+    await openPlayer(page);
+    await tapButton(page, t('playback:pause'));
+    await captureScreenshot(name);
+    await tapButton(page, t('back'));
+  }
+
+  await signIn(page, email);
+  await importAudio({
+    name: 'A Short History of Tea.flac',
+    content: encodeSilence(1862),
+  });
+  await captureScreenshot('transcription-picker-limit');
+  await chooseModel(page, 'cloud');
+  await expect(page.getByTestId('transcription-failure')).toBeVisible({
+    timeout: 60_000,
+  });
+  await capturePlayer('transcription-player-limit');
+
+  // Holds each job at 58%.
+  await context.route('**/transcribe', route =>
+    route.fulfill({json: {jobId: crypto.randomUUID()}}),
+  );
+  await context.route('**/jobs/*', route =>
+    route.fulfill({json: {status: 'transcribing', progress: 0.58}}),
+  );
+  await importMedia(page, t, [
+    createAudioFile('Salt Roads.mp3', 42),
+    createSubtitleFile('Salt Roads.srt', [[0, 4, 'We set off at dawn.']]),
+  ]);
+  await getSourceRow(page).getByLabel(t('library:source.menu')).tap();
+  await tapButton(page, t('transcription:transcribeAgain'));
+  await page.getByTestId('model-option-cloud').tap();
+  await captureScreenshot('transcription-picker-replace');
+  await chooseModel(page, 'cloud');
+  await expect(getSourceRow(page)).toContainText('58%');
+  await capturePlayer('transcription-player-banner');
+
+  await importAudio(createAudioFile('Why We Put Things Off.mp3', 200));
+  await chooseModel(page, 'cloud');
+  await expect(getSourceRow(page)).toContainText('58%');
+  await captureScreenshot('transcription-library');
+  await capturePlayer('transcription-player');
+
+  await goOffline(page);
+  await captureScreenshot('transcription-offline');
+  await page.getByTestId('settings-button').tap();
+  await page.getByTestId('transcription-model-row').tap();
+  await expect(page.getByTestId('model-option-local')).toBeInViewport();
+  await captureScreenshot('transcription-setting');
+});

@@ -1,0 +1,33 @@
+import {mkdtempSync, rmSync} from 'node:fs';
+import {tmpdir} from 'node:os';
+import {join} from 'node:path';
+
+import {synthesizeSpeech} from '../../../dev/testing/speechFiles';
+import {createTranscriber} from '../transcriber';
+
+const DAYS = ['Monday', 'Tuesday', 'Wednesday', 'Thursday', 'Friday', 'Sunday'];
+
+test('the real model continues from a checkpoint without losing or repeating words', async () => {
+  const directory = mkdtempSync(join(tmpdir(), 'phrasetrail-speech-'));
+  const transcriber = createTranscriber();
+  onTestFinished(() => rmSync(directory, {recursive: true}));
+  const text = DAYS.map(
+    day => `We walked to the old market on ${day} morning.`,
+  );
+  const path = synthesizeSpeech(text.join(' '), join(directory, 'speech.mp3'));
+  const input = {path, durationMs: 60_000};
+  const {signal} = new AbortController();
+  const onCheckpoint = vi.fn();
+
+  await transcriber.transcribeFile(input, {signal, onCheckpoint});
+  const [state] = await vi.waitUntil(() => onCheckpoint.mock.calls[0]);
+  const remainder = await transcriber.transcribeFile(
+    {...input, checkpoint: state.checkpoint},
+    {signal, onCheckpoint},
+  );
+
+  const transcript = [...state.sentences, ...remainder]
+    .map(sentence => sentence.text)
+    .join(' ');
+  expect(transcript.match(/\w+day/g)).toEqual(DAYS);
+}, 120_000);
