@@ -20,11 +20,7 @@ import {getEntryPointPath} from './entryPoints';
 import {createJobRunner} from './jobRunner';
 import {hasJobs, insertJob} from './repository';
 import type {JobKind} from './types';
-import {
-  createWorkerPool,
-  getEntryPointPath,
-  type WorkerPool,
-} from './workerPool';
+import {createWorkerPool, type WorkerPool} from './workerPool';
 
 const PARSER_MEMORY_BYTES = 1024 ** 3;
 const PARSER_IDLE_TIMEOUT_MS = 10 * MINUTE_MS;
