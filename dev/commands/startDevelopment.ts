@@ -75,6 +75,7 @@ Phrasetrail is running.
   Metro    ${getLocalUrl(metroPort)}  (for npm run ios and npm run android)
 
 To sign in, enter any email address. The code appears here and in the inbox.
+member@example.com is a member, and so is any member*@example.com.
 Press Ctrl-C to stop.
 `);
 }

@@ -1,13 +1,18 @@
 import {DEFAULT_DATA_DIRECTORY, parseConfig, portSchema} from '../src/config';
+import {ensureEmbeddingsBuilt} from '../src/embeddings/ensureEmbeddingsBuilt';
 import {ensureLexiconBuilt} from '../src/lexicon/ensureLexiconBuilt';
 import {LEXICON_DIRECTORY} from '../src/lexicon/files';
 import {startServer} from '../src/server';
 import {waitForShutdownSignal} from '../src/shutdown';
 import {startInbox} from './inbox/inbox';
 import {loadAuthSecret} from './loadAuthSecret';
+import {enableTestMembers} from './testMembers';
 
 await ensureLexiconBuilt(LEXICON_DIRECTORY, ({step, fraction}) => {
   console.log(`Building the lexicon, ${Math.round(fraction * 100)}%: ${step}`);
+});
+await ensureEmbeddingsBuilt(LEXICON_DIRECTORY, ({step, fraction}) => {
+  console.log(`Building embeddings, ${Math.round(fraction * 100)}%: ${step}`);
 });
 
 const inbox = await startInbox({
@@ -28,6 +33,7 @@ const server = await startServer(
     MAIL_FROM: 'Phrasetrail <sign-in@phrasetrail.test>',
   }),
 );
+enableTestMembers(server.dependencies.database);
 
 console.log(`Server ready at ${server.url}, inbox at ${inbox.url}`);
 

@@ -8,6 +8,7 @@ CREATE TABLE users (
   voice TEXT NOT NULL,
   daily_new_limit INTEGER NOT NULL,
   transcription_model TEXT NOT NULL DEFAULT 'local',
+  member_until INTEGER,
   created_at INTEGER NOT NULL
 ) STRICT;
 

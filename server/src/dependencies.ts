@@ -6,6 +6,8 @@ import {type Logger, pino} from 'pino';
 import type {Config} from './config';
 import type {Database} from './database/database';
 import {openDatabase} from './database/openDatabase';
+import {openEmbeddings} from './embeddings/openEmbeddings';
+import type {Embeddings} from './embeddings/types';
 import {createExplainer, type Explainer} from './explanation/explainer';
 import {createModelExplainer} from './explanation/modelExplainer';
 import {type ActiveUploads, createActiveUploads} from './files/activeUploads';
@@ -36,6 +38,7 @@ export interface Dependencies {
   logger: Logger;
   mailer: Mailer;
   lexicon: Lexicon;
+  embeddings: Embeddings;
   languageModel: LanguageModel;
   explainer: Explainer;
   translator: Translator;
@@ -65,6 +68,7 @@ export function createDependencies(
     database = openDatabase(join(config.dataDirectory, 'phrasetrail.sqlite')),
     mailer = createSmtpMailer(config),
     lexicon = openLexicon(LEXICON_DIRECTORY),
+    embeddings = openEmbeddings(lexicon),
     languageModel = createLanguageModel(config.languageModel, database, logger),
     explainer = createModelExplainer(createExplainer(lexicon), languageModel),
     translator = createTranslator(languageModel),
@@ -92,6 +96,7 @@ export function createDependencies(
     logger,
     mailer,
     lexicon,
+    embeddings,
     languageModel,
     explainer,
     translator,

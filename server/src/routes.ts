@@ -6,6 +6,7 @@ import {FILE_ROUTES} from './files/routes';
 import {HEALTH_ROUTES} from './health/routes';
 import type {Route} from './http/route';
 import {LEXICON_ROUTES} from './lexicon/routes';
+import {LINK_ROUTES} from './links/routes';
 import {SPEECH_MODEL_ROUTES} from './speechModel/routes';
 import {SYNC_ROUTES} from './sync/routes';
 import {TRANSCRIPTION_ROUTES} from './transcription/routes';
@@ -22,6 +23,7 @@ export const ROUTES: readonly Route[] = [
   ...TRANSCRIPTION_ROUTES,
   ...LEXICON_ROUTES,
   ...EXPLANATION_ROUTES,
+  ...LINK_ROUTES,
   ...TRANSLATION_ROUTES,
   ...DOCUMENT_ROUTES,
   ...SPEECH_MODEL_ROUTES,

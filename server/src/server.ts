@@ -36,6 +36,7 @@ export async function startServer(
       dependencies.languageModel.close();
       await httpServer.close();
       await dependencies.jobQueue.close();
+      dependencies.embeddings.close();
       dependencies.lexicon.close();
       dependencies.database.close();
     },

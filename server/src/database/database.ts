@@ -1,7 +1,7 @@
 import type {SqlRow, SqlValue} from '@phrasetrail/corpus';
 import type Sqlite from 'better-sqlite3';
 
-type SqlParameters = readonly SqlValue[];
+type SqlParameters = readonly (SqlValue | Uint8Array)[];
 
 export interface Database {
   selectAll<Row = SqlRow>(sql: string, parameters?: SqlParameters): Row[];

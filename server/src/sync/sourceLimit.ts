@@ -1,12 +1,14 @@
 import type {Config} from '../config';
-import type {UserScope} from '../records/userScope';
+import {hasMembership, type MembershipScope} from '../users/membership';
 
-/** Returns how many more Sources the user may add. */
-export function getRemainingSourceCount({
-  database,
-  userId,
-  config,
-}: UserScope & {config: Config}): number {
+/** Returns how many more Sources the user may add. For a member it is the largest safe integer, as JSON has no Infinity. */
+export function getRemainingSourceCount(
+  scope: MembershipScope & {config: Config},
+): number {
+  if (hasMembership(scope)) {
+    return Number.MAX_SAFE_INTEGER;
+  }
+  const {database, userId, config} = scope;
   const row = database.selectOne(
     'SELECT count(*) AS source_count FROM sources WHERE user_id = ?',
     [userId],

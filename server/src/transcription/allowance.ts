@@ -1,5 +1,6 @@
 import type {UserScope} from '../records/userScope';
 import {MINUTE_MS} from '../time';
+import {hasMembership, type MembershipScope} from '../users/membership';
 import {listTranscriptions, type Transcription} from './repository';
 
 const FREE_ALLOWANCE_MS = 30 * MINUTE_MS;
@@ -16,11 +17,16 @@ export function getChargedMs({
   return status === 'cancelled' ? positionMs : durationMs;
 }
 
-/** Returns how much more audio the user may transcribe on the server. */
+/** Returns what is left of the free allowance. */
 export function getRemainingTranscriptionMs(scope: UserScope): number {
   const chargedMs = listTranscriptions(scope).reduce(
     (sum, transcription) => sum + getChargedMs(transcription),
     0,
   );
   return Math.max(FREE_ALLOWANCE_MS - chargedMs, 0);
+}
+
+/** Returns how much more audio the user may transcribe on the server. */
+export function getTranscriptionLimitMs(scope: MembershipScope): number {
+  return hasMembership(scope) ? Infinity : getRemainingTranscriptionMs(scope);
 }

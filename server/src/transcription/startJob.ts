@@ -7,7 +7,7 @@ import {enqueueExtraction} from '../jobs';
 import {updateRecord} from '../records/repository';
 import {AudioError, measureAudioDuration} from '../speech/decodeAudio';
 import type {SyncContext} from '../sync/rules/types';
-import {getChargedMs, getRemainingTranscriptionMs} from './allowance';
+import {getChargedMs, getTranscriptionLimitMs} from './allowance';
 import {
   cancelTranscriptions,
   findTranscriptionOfFile,
@@ -70,7 +70,7 @@ function reserveJob(
   cancelTranscriptions(context, sourceId);
   assertAllowance(
     durationMs - (existing ? getChargedMs(existing) : 0),
-    getRemainingTranscriptionMs(context),
+    getTranscriptionLimitMs(context),
   );
   const id = existing?.id ?? createId();
   queueTranscription(context, {id, sourceId, fileSha256, durationMs});
@@ -98,7 +98,7 @@ export async function startJob(
     file.sha256,
   )?.durationMs;
   if (durationMs === undefined) {
-    const remainingMs = getRemainingTranscriptionMs(context);
+    const remainingMs = getTranscriptionLimitMs(context);
     durationMs = await measureFile(filePath, remainingMs);
     // Past `remainingMs` the result is only a lower bound, which must not be stored.
     assertAllowance(durationMs, remainingMs);

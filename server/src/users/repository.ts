@@ -12,7 +12,7 @@ type UserRow = Omit<User, 'autoPronounce' | 'remainingTranscriptionMs'> & {
 /** Throws if there is no user with `userId`. */
 export function getUser(database: Database, userId: string): User {
   const row = database.selectOne<UserRow>(
-    `SELECT id, email, explanation_lang AS explanationLang,
+    `SELECT id, email, explanation_lang AS explanationLang, member_until AS memberUntil,
        auto_pronounce AS autoPronounce, voice, daily_new_limit AS dailyNewLimit,
        transcription_model AS transcriptionModel
      FROM users WHERE id = ?`,

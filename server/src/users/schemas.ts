@@ -23,6 +23,7 @@ export const userSchema = z
   .object({
     id: z.string(),
     email: z.string(),
+    memberUntil: z.int().nullable(),
     remainingTranscriptionMs: z.int(),
     ...studySettingsSchema.shape,
   })

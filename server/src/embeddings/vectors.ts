@@ -1,0 +1,54 @@
+export const DIMENSION_COUNT = 100;
+
+export function createVector(): Float32Array {
+  return new Float32Array(DIMENSION_COUNT);
+}
+
+/** Returns a view of one row of a matrix that is stored row by row. */
+export function getRow(matrix: Float32Array, rowIndex: number): Float32Array {
+  const start = rowIndex * DIMENSION_COUNT;
+  return matrix.subarray(start, start + DIMENSION_COUNT);
+}
+
+/** Multiplies `vector` with one row of `matrix`, which can be a single vector. */
+export function computeDotProduct(
+  vector: Float32Array,
+  matrix: Float32Array,
+  rowIndex = 0,
+): number {
+  const start = rowIndex * DIMENSION_COUNT;
+  let sum = 0;
+  for (let index = 0; index < DIMENSION_COUNT; index++) {
+    sum += vector[index]! * matrix[start + index]!;
+  }
+  return sum;
+}
+
+/** Adds `weight` times `vector` to `target`. */
+export function addVector(
+  target: Float32Array,
+  vector: Float32Array,
+  weight: number,
+): void {
+  for (let index = 0; index < DIMENSION_COUNT; index++) {
+    target[index]! += vector[index]! * weight;
+  }
+}
+
+/** Scales `vector` to length 1 in place. A zero vector stays zero. */
+export function normalizeVector(vector: Float32Array): Float32Array {
+  const length = Math.sqrt(computeDotProduct(vector, vector)) || 1;
+  for (let index = 0; index < DIMENSION_COUNT; index++) {
+    vector[index]! /= length;
+  }
+  return vector;
+}
+
+export function encodeFloats(values: Float32Array): Uint8Array {
+  return new Uint8Array(values.buffer, values.byteOffset, values.byteLength);
+}
+
+export function decodeFloats(bytes: Uint8Array): Float32Array {
+  // The copy is aligned to 4 bytes, which `bytes` need not be.
+  return new Float32Array(new Uint8Array(bytes).buffer);
+}

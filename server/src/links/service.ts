@@ -1,0 +1,84 @@
+import {setImmediate as yieldToEventLoop} from 'node:timers/promises';
+
+import {
+  createPhraseFields,
+  MAX_NEIGHBOR_COUNT,
+  MIN_LINK_SCORE,
+} from '@phrasetrail/corpus';
+
+import type {Dependencies} from '../dependencies';
+import {findBaseEntry} from '../embeddings/meanings';
+import type {ScoredLemma, Term} from '../embeddings/types';
+import {resolveLemma} from '../records/lemmas';
+import type {UserScope} from '../records/userScope';
+import {listTerms} from './repository';
+import type {Links, Neighbor} from './schemas';
+import {getFamilyKey, rankSuggestions, type ScoredTerm} from './suggestions';
+
+type LinkContext = UserScope & Pick<Dependencies, 'embeddings' | 'lexicon'>;
+
+/** Returns the user's Phrases that link to `center`, the closest first. */
+async function findOwnTerms(
+  context: LinkContext,
+  center: Term,
+  similarLemmas: ScoredLemma[],
+): Promise<ScoredTerm[]> {
+  const {embeddings} = context;
+  const indexedScores = new Map(
+    similarLemmas.map(({lemma, score}) => [lemma, score]),
+  );
+  const ownTerms: ScoredTerm[] = [];
+  let page = listTerms(context, '');
+  while (page.length > 0) {
+    for (const term of page) {
+      const score = embeddings.isIndexed(term.lemma)
+        ? (indexedScores.get(term.lemma) ?? 0)
+        : embeddings.scoreTerms(center, term);
+      if (score >= MIN_LINK_SCORE && term.lemma !== center.lemma) {
+        ownTerms.push({...term, score});
+      }
+    }
+    await yieldToEventLoop();
+    page = listTerms(context, page.at(-1)!.lemma);
+  }
+  return ownTerms.sort((left, right) => right.score - left.score);
+}
+
+export async function findLinks(
+  context: LinkContext,
+  center: Term,
+): Promise<Links> {
+  const {embeddings, lexicon} = context;
+  const entry = findBaseEntry(lexicon, center.lemma);
+  const base = entry ? createPhraseFields(entry) : center;
+
+  function createNeighbor(term: ScoredTerm): Neighbor {
+    const {lemma, score, definitionZh, definitionEn} = term;
+    const isOpposite = embeddings.areOpposites(base.lemma, lemma);
+    return {lemma, score, isOpposite, definitionZh, definitionEn};
+  }
+
+  const similarLemmas = embeddings.findSimilarLemmas(center);
+  const ownTerms = await findOwnTerms(context, center, similarLemmas);
+  const neighbors = ownTerms.slice(0, MAX_NEIGHBOR_COUNT).map(createNeighbor);
+
+  const newLemmas = similarLemmas.filter(
+    ({lemma}) => resolveLemma(context, lemma).status === 'new',
+  );
+  const familyKeys = new Set(
+    [base, ...neighbors].map(({lemma}) => getFamilyKey(lemma)),
+  );
+  for (const term of rankSuggestions(lexicon, entry, newLemmas)) {
+    if (neighbors.length === MAX_NEIGHBOR_COUNT) {
+      break;
+    }
+    const neighbor = createNeighbor(term);
+    const familyKey = getFamilyKey(term.lemma);
+    if (neighbor.isOpposite || !familyKeys.has(familyKey)) {
+      familyKeys.add(familyKey);
+      neighbors.push(neighbor);
+    }
+  }
+  const {definitionZh, definitionEn} = base;
+  return {definitionZh, definitionEn, neighbors};
+}
