@@ -25,11 +25,7 @@ async function startFixture() {
     {length: 60},
     (_, index) => `Ferry ${index} has left.`,
   );
-  const sourceId = await importText(phone, {
-    kind: 'text',
-    title: 'Ferries',
-    text: texts.join(' '),
-  });
+  const sourceId = await importText(phone, texts.join(' '));
   const readSentences = (device = phone) =>
     listSentences(device.database, sourceId, [0, 60]);
   const sentences = await readSentences();

@@ -74,7 +74,10 @@ export async function seekTo(page: Page, timeSec: number) {
 }
 
 export function getCurrentWord(page: Page, word: string) {
-  return page.getByTestId('current-sentence').getByText(word);
+  return page
+    .getByTestId('current-sentence')
+    .getByTestId('tappable-sentence')
+    .getByText(word);
 }
 
 export async function saveCurrentWord(page: Page, word: string) {

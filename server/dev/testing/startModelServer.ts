@@ -32,7 +32,7 @@ export async function startModelServer(
     },
     {host: '127.0.0.1', port: 0},
   );
-  onTestFinished(() => void server.close());
+  onTestFinished(server.close);
   return {
     requests,
     config: {

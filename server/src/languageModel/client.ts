@@ -1,3 +1,5 @@
+import type {ReadableStream} from 'node:stream/web';
+
 import PQueue from 'p-queue';
 import type {Logger} from 'pino';
 import {z} from 'zod';
@@ -78,7 +80,7 @@ async function readContent(response: Response): Promise<string> {
   }
   const chunks: Uint8Array[] = [];
   let byteCount = 0;
-  for await (const chunk of response.body) {
+  for await (const chunk of response.body as ReadableStream<Uint8Array>) {
     byteCount += chunk.length;
     if (byteCount > MAX_RESPONSE_BYTES) {
       throw new Error(`Response exceeds ${MAX_RESPONSE_BYTES} bytes`);

@@ -23,7 +23,6 @@ import type {
   LookupMatch,
   LookupRequest,
   LookupResult,
-  LookupSource,
 } from './types';
 
 export interface LookupService {

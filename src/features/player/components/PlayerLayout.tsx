@@ -6,7 +6,7 @@ import {useStore} from 'zustand';
 import {Screen} from '@ui/components';
 import {ThemeProvider, useTheme} from '@ui/theme';
 import type {Source} from '@core/corpus';
-import {useServices} from '@core/services';
+import {useServices, useSetting} from '@core/services';
 
 import {usePlayerContext} from '../logic/playerContext';
 import {useFullScreen} from '../logic/useFullScreen';
@@ -16,6 +16,7 @@ import {NoTranscript} from './NoTranscript';
 import {PlayerHeader} from './PlayerHeader';
 import {PlayerNotice} from './PlayerNotice';
 import {Transcript} from './Transcript';
+import {TranscriptTranslation} from './TranscriptTranslation';
 import {VideoStage} from './VideoStage';
 
 const PICTURE_ASPECT_RATIO = 16 / 9;
@@ -37,6 +38,7 @@ export function PlayerLayout({source, hasFile, onOpenTools}: Props) {
   const {player, sentences, isTextHidden} = usePlayerContext();
   const {width, height} = useWindowDimensions();
   const {bottom: paddingBottom} = useSafeAreaInsets();
+  const showsTranslation = useSetting('showsTranslation');
   const isFocused = useIsFocused();
   const isDictating = useStore(
     player.listeningStore,
@@ -90,6 +92,9 @@ export function PlayerLayout({source, hasFile, onOpenTools}: Props) {
             />
           </ThemeProvider>
         </View>
+      )}
+      {showsTranslation && sentences.length > 0 && (
+        <TranscriptTranslation showsStatus={!isFullScreen && !isDictating} />
       )}
       {!isFullScreen && (
         <>

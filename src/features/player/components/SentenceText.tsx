@@ -3,6 +3,7 @@ import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 
 import {TappableSentence} from '@features/lookup';
+import {SentenceTranslation} from '@features/translation';
 import {Icon, Text, type TextVariant, Touchable} from '@ui/components';
 import {useTheme} from '@ui/theme';
 import type {Mark, TimedSentence} from '@core/corpus';
@@ -59,14 +60,8 @@ export function SentenceText({sentence, variant, isCentered = false}: Props) {
           onPress: () => saveSentence(sentence),
         }}
       />
-      {showsTranslation && Boolean(sentence.translation) && (
-        <Text
-          variant="caption"
-          color="text-secondary"
-          style={isCentered && tw`text-center`}
-        >
-          {sentence.translation}
-        </Text>
+      {showsTranslation && (
+        <SentenceTranslation sentence={sentence} isCentered={isCentered} />
       )}
     </>
   );

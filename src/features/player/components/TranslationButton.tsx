@@ -3,7 +3,6 @@ import Languages from 'lucide-react-native/icons/languages';
 import {useTranslation} from 'react-i18next';
 
 import {RoundButton} from '@ui/components';
-import {showSnackbar} from '@ui/overlays';
 import {useServices, useSetting} from '@core/services';
 
 import {usePlayerContext} from '../logic/playerContext';
@@ -12,8 +11,7 @@ export function TranslationButton() {
   const {t} = useTranslation('player');
   const {settings} = useServices();
   const {sentences} = usePlayerContext();
-  const hasTranslation = sentences.some(sentence => sentence.translation);
-  const isOn = useSetting('showsTranslation') && hasTranslation;
+  const isOn = useSetting('showsTranslation');
   const {mutate: updateSettings} = useMutation({mutationFn: settings.update});
 
   if (sentences.length === 0) {
@@ -24,11 +22,7 @@ export function TranslationButton() {
       icon={Languages}
       tone={isOn ? 'accent' : 'plain'}
       label={t(isOn ? 'hideTranslation' : 'showTranslation')}
-      onPress={() =>
-        hasTranslation
-          ? updateSettings({showsTranslation: !isOn})
-          : showSnackbar({message: t('noTranslation')})
-      }
+      onPress={() => updateSettings({showsTranslation: !isOn})}
     />
   );
 }
