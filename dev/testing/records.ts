@@ -74,6 +74,7 @@ export function buildPhrase(
     state: 'suggested',
     origin: 'auto',
     isFavorite: false,
+    usefulness: 0,
     createdAt: 0,
     updatedAt: 0,
     ...fields,

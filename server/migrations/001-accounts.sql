@@ -8,6 +8,8 @@ CREATE TABLE users (
   voice TEXT NOT NULL,
   daily_new_limit INTEGER NOT NULL,
   transcription_model TEXT NOT NULL DEFAULT 'local',
+  -- NULL until the learner answers or skips the level question.
+  level TEXT,
   member_until INTEGER,
   created_at INTEGER NOT NULL
 ) STRICT;

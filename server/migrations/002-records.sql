@@ -91,6 +91,7 @@ CREATE TABLE phrases (
   state TEXT NOT NULL,
   origin TEXT NOT NULL,
   is_favorite INTEGER NOT NULL,
+  usefulness INTEGER NOT NULL DEFAULT 0,
   created_at INTEGER NOT NULL,
   updated_at INTEGER NOT NULL,
   PRIMARY KEY (user_id, id),

@@ -1,6 +1,7 @@
 export * from './batches';
 export * from './editing';
 export * from './lemmaKey';
+export * from './levels';
 export * from './limits';
 export * from './lookup';
 export * from './membership';

@@ -189,6 +189,8 @@ export interface PhraseRecord {
   state: PhraseState;
   origin: PhraseOrigin;
   isFavorite: boolean;
+  /** The server's score at the learner's level, from 0 to `MAX_USEFULNESS`. */
+  usefulness: number;
   createdAt: number;
   updatedAt: number;
 }

@@ -88,6 +88,7 @@ export const TABLES = {
     state: 'scalar',
     origin: 'scalar',
     isFavorite: 'boolean',
+    usefulness: 'scalar',
     createdAt: 'scalar',
     updatedAt: 'scalar',
   } satisfies FieldEncodings<'phrase'>),

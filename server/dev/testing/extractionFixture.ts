@@ -89,6 +89,7 @@ export function createExtractionFixture(filePath: string) {
         state: 'saved',
         origin: 'manual',
         isFavorite: false,
+        usefulness: 0,
         createdAt: 0,
         updatedAt: 0,
         ...fields,

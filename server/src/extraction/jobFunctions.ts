@@ -3,6 +3,8 @@ import {setImmediate} from 'node:timers/promises';
 import {
   BATCH_SIZE,
   createPhraseFields,
+  type Level,
+  LEVELS,
   type OccurrenceRecord,
   type PhraseFields,
 } from '@phrasetrail/corpus';
@@ -15,8 +17,8 @@ import {readExpressions} from './expressionData';
 import type {WordMatch} from './expressionMatcher';
 import {createExtractor, getSpans} from './extractor';
 import type {SavedLemma} from './lemmaMatcher';
-import {getDifficulty, isAboveLevel, type Level} from './level';
 import type {Word} from './matching/sentenceAnalyzer';
+import {getUsefulness} from './usefulness';
 
 export type ExtractionFunctions = ReturnType<typeof createExtractionFunctions>;
 
@@ -37,13 +39,17 @@ export interface FoundOccurrence extends Pick<
 export interface PageResult {
   occurrences: FoundOccurrence[];
   /** The lemmas that may become new Phrases. */
-  suggestions: Map<string, PhraseFields>;
+  suggestions: Map<string, PhraseFields & {usefulness: number}>;
 }
 
 export function createExtractionFunctions(lexicon: Lexicon) {
   const extractor = createExtractor(lexicon);
   const senseRanker = createSenseRanker(lexicon);
-  const getCachedDifficulty = memoize(lemma => getDifficulty(lexicon, lemma));
+  const listScoresByLevel = memoize(lemma =>
+    LEVELS.map(level => getUsefulness(lexicon, lemma, level)),
+  );
+  const getScore = (lemma: string, level: Level) =>
+    listScoresByLevel(lemma)[LEVELS.indexOf(level)] ?? 0;
 
   function findInText(
     text: string,
@@ -90,7 +96,7 @@ export function createExtractionFunctions(lexicon: Lexicon) {
     ): Promise<PageResult> {
       const {matchLemmas} = extractor.createLemmaMatcher(savedLemmas);
       const isSuggested = ({lemma}: {lemma: string}) =>
-        isAboveLevel(getCachedDifficulty(lemma), level);
+        getScore(lemma, level) > 0;
       const occurrences = await findInTexts(texts, controls, text =>
         findInText(text, words => [
           ...extractor.matchPhrases(words).filter(isSuggested),
@@ -102,10 +108,19 @@ export function createExtractionFunctions(lexicon: Lexicon) {
       const suggestions = new Map(
         [...newLemmas]
           .flatMap(lemma => lexicon.findEntry(lemma) ?? [])
-          .map(entry => [entry.lemma, createPhraseFields(entry)]),
+          .map(entry => [
+            entry.lemma,
+            {
+              ...createPhraseFields(entry),
+              usefulness: getScore(entry.lemma, level),
+            },
+          ]),
       );
       return {occurrences, suggestions};
     },
+
+    scoreLemmas: async ({lemmas, level}: {lemmas: string[]; level: Level}) =>
+      new Map(lemmas.map(lemma => [lemma, getScore(lemma, level)])),
 
     createPrefilter: async (savedLemmas: SavedLemma[]) =>
       extractor.createLemmaMatcher(savedLemmas).createPrefilter(),

@@ -1,11 +1,11 @@
 import {type SourceStatus, splitIntoBatches} from '@phrasetrail/corpus';
 
-import type {JobContext, JobHandler} from '../jobs/types';
+import type {JobContext, JobHandler, RunInWorker} from '../jobs/types';
 import {findRecord, updateRecord} from '../records/repository';
 import {resolveId} from '../records/tombstones';
 import type {ExtractionFunctions, PageResult} from './jobFunctions';
-import {DEFAULT_LEVEL} from './level';
 import {
+  getLevel,
   listSavedLemmas,
   listSourceIds,
   readSentencePages,
@@ -62,18 +62,35 @@ function updateSourceStatus(context: JobContext, status: SourceStatus): void {
   });
 }
 
+function extractSources(
+  context: JobContext,
+  runInWorker: RunInWorker<ExtractionFunctions>,
+): Promise<void> {
+  const input = {
+    savedLemmas: listSavedLemmas(context),
+    level: getLevel(context),
+  };
+  return processSources(context, context.subjectIds, texts =>
+    runInWorker('extractPhrases', {...input, texts}, context.signal),
+  );
+}
+
 export const extractionHandler: JobHandler<ExtractionFunctions> = {
   kind: 'extraction',
   maxBatchSize: 1,
   async run(context, runInWorker) {
     updateSourceStatus(context, 'extracting');
-    const input = {savedLemmas: listSavedLemmas(context), level: DEFAULT_LEVEL};
-    await processSources(context, context.subjectIds, texts =>
-      runInWorker('extractPhrases', {...input, texts}, context.signal),
-    );
+    await extractSources(context, runInWorker);
     updateSourceStatus(context, 'ready');
   },
   recordFailure: context => updateSourceStatus(context, 'failed'),
+};
+
+/** Adds the suggestions of a lower level to a Source, and leaves its status alone. */
+export const reextractionHandler: JobHandler<ExtractionFunctions> = {
+  kind: 'reextraction',
+  maxBatchSize: 1,
+  run: extractSources,
 };
 
 /** Extracts from edited Sentences, and leaves the status of their Source alone. */
@@ -86,7 +103,7 @@ export const sentenceExtractionHandler: JobHandler<ExtractionFunctions> = {
     );
     const input = {
       savedLemmas: listSavedLemmas(context),
-      level: DEFAULT_LEVEL,
+      level: getLevel(context),
       texts: sentences.map(({text}) => text),
     };
     const result = await runInWorker('extractPhrases', input, context.signal);

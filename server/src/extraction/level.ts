@@ -1,15 +1,18 @@
+import {type Level, LEVELS} from '@phrasetrail/corpus';
+
 import type {Lexicon} from '../lexicon/types';
-import {BASIC_EXPRESSIONS} from './wordLists';
 
-/** What a learner already knows: the most frequent words and the word lists of some exams. */
-export interface Level {
-  maxFrequencyRank: number;
-  examTags: string[];
-}
-
-export const DEFAULT_LEVEL: Level = {
-  maxFrequencyRank: 3500,
-  examTags: ['zk', 'gk', 'cet4'],
+/** The words that each level adds to those before it: the most frequent ones and its exam lists. */
+const VOCABULARIES: Record<
+  Level,
+  {maxFrequencyRank: number; examTags: string[]}
+> = {
+  gaokao: {maxFrequencyRank: 2500, examTags: ['zk', 'gk']},
+  cet4: {maxFrequencyRank: 3500, examTags: ['cet4']},
+  cet6: {maxFrequencyRank: 5000, examTags: ['cet6']},
+  kaoyan: {maxFrequencyRank: 5500, examTags: ['ky']},
+  ielts: {maxFrequencyRank: 7500, examTags: ['ielts', 'toefl']},
+  gre: {maxFrequencyRank: 11_000, examTags: ['gre']},
 };
 
 /** Endings and spellings that do not make a known word harder, each with its replacement. */
@@ -24,17 +27,23 @@ const TRANSPARENT_VARIANTS: [RegExp, string][] = [
   [/-/, ''],
 ];
 
-interface Difficulty {
+interface WordDifficulty {
+  /** The number of the first level that includes the word, or one more than the last. */
+  levelNumber: number;
+  /** Infinity for an unranked word. */
   frequencyRank: number;
-  examTags: string[];
+}
+
+/** Counts from 1, like the levels in the lexicon. */
+export function getLevelNumber(level: Level): number {
+  return LEVELS.indexOf(level) + 1;
 }
 
 /** A word is as easy as the easiest word that it is a form or variant of. */
-export function getDifficulty(lexicon: Lexicon, lemma: string): Difficulty {
-  if (lemma.includes(' ')) {
-    const frequencyRank = BASIC_EXPRESSIONS.has(lemma) ? 0 : Infinity;
-    return {frequencyRank, examTags: []};
-  }
+export function getWordDifficulty(
+  lexicon: Lexicon,
+  lemma: string,
+): WordDifficulty {
   const relatedLemmas = new Set([
     lemma,
     ...lexicon.findBaseForms(lemma),
@@ -45,20 +54,17 @@ export function getDifficulty(lexicon: Lexicon, lemma: string): Difficulty {
   const entries = [...relatedLemmas].flatMap(
     key => lexicon.findEntry(key) ?? [],
   );
-  return {
-    frequencyRank: Math.min(
-      ...entries.flatMap(entry => entry.frequencyRank ?? []),
-    ),
-    examTags: entries.flatMap(entry => entry.examTags),
-  };
-}
-
-export function isAboveLevel(
-  {frequencyRank, examTags}: Difficulty,
-  level: Level,
-): boolean {
-  return (
-    frequencyRank > level.maxFrequencyRank &&
-    !examTags.some(tag => level.examTags.includes(tag))
+  const frequencyRank = Math.min(
+    ...entries.flatMap(entry => entry.frequencyRank ?? []),
   );
+  const examTags = entries.flatMap(entry => entry.examTags);
+  const firstLevel = LEVELS.find(
+    level =>
+      frequencyRank <= VOCABULARIES[level].maxFrequencyRank ||
+      VOCABULARIES[level].examTags.some(tag => examTags.includes(tag)),
+  );
+  return {
+    levelNumber: firstLevel ? getLevelNumber(firstLevel) : LEVELS.length + 1,
+    frequencyRank,
+  };
 }

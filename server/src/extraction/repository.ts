@@ -1,4 +1,8 @@
-import type {SentenceRecord} from '@phrasetrail/corpus';
+import {
+  DEFAULT_LEVEL,
+  type Level,
+  type SentenceRecord,
+} from '@phrasetrail/corpus';
 
 import type {UserScope} from '../records/userScope';
 import type {SavedLemma} from './lemmaMatcher';
@@ -31,6 +35,14 @@ export function* readSentencePages(
       yield page;
     }
   }
+}
+
+export function getLevel({database, userId}: UserScope): Level {
+  const row = database.selectOne<{level: Level | null}>(
+    'SELECT level FROM users WHERE id = ?',
+    [userId],
+  );
+  return row?.level ?? DEFAULT_LEVEL;
 }
 
 export function listSourceIds({database, userId}: UserScope): string[] {

@@ -10,8 +10,10 @@ import {
   EXTRACTION_THREAD_COUNT,
   extractionHandler,
   lemmaSearchHandler,
+  reextractionHandler,
   sentenceExtractionHandler,
 } from '../extraction/jobHandlers';
+import {rerankingHandler} from '../extraction/rerankingJob';
 import type {PdfFunctions} from '../pdfWorker';
 import {MINUTE_MS} from '../time';
 import type {Transcriber} from '../transcription/transcriber';
@@ -89,6 +91,8 @@ export function createJobQueue({
       handlers: [
         extractionHandler,
         sentenceExtractionHandler,
+        reextractionHandler,
+        rerankingHandler,
         lemmaSearchHandler,
       ],
       // These jobs send each thread one page at a time, so several share the pool evenly.

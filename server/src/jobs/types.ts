@@ -3,6 +3,8 @@ import type {Database} from '../database/database';
 export type JobKind =
   | 'extraction'
   | 'sentenceExtraction'
+  | 'reextraction'
+  | 'reranking'
   | 'lemmaSearch'
   | 'pdfParsing'
   | 'conversion'

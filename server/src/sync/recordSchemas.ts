@@ -15,6 +15,7 @@ import {
   MAX_SNIPPET_LENGTH,
   MAX_TITLE_LENGTH,
   MAX_URI_LENGTH,
+  MAX_USEFULNESS,
   PHRASE_KINDS,
   PHRASE_ORIGINS,
   PHRASE_STATES,
@@ -164,6 +165,7 @@ const phraseSchema = z.object({
   state: z.enum(PHRASE_STATES),
   origin: z.enum(PHRASE_ORIGINS),
   isFavorite: z.boolean(),
+  usefulness: countSchema.max(MAX_USEFULNESS),
   createdAt: timeSchema,
   updatedAt: timeSchema,
 });

@@ -14,7 +14,7 @@ export function getUser(database: Database, userId: string): User {
   const row = database.selectOne<UserRow>(
     `SELECT id, email, explanation_lang AS explanationLang, member_until AS memberUntil,
        auto_pronounce AS autoPronounce, voice, daily_new_limit AS dailyNewLimit,
-       transcription_model AS transcriptionModel
+       transcription_model AS transcriptionModel, level
      FROM users WHERE id = ?`,
     [userId],
   );
@@ -59,7 +59,7 @@ export function updateSettings(
   database.modify(
     `UPDATE users
      SET explanation_lang = ?, auto_pronounce = ?, voice = ?, daily_new_limit = ?,
-       transcription_model = ?
+       transcription_model = ?, level = ?
      WHERE id = ?`,
     [
       user.explanationLang,
@@ -67,6 +67,7 @@ export function updateSettings(
       user.voice,
       user.dailyNewLimit,
       user.transcriptionModel,
+      user.level,
       userId,
     ],
   );

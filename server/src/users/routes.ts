@@ -1,6 +1,7 @@
 import {defineRoute} from '../http/route';
-import {getUser, updateSettings} from './repository';
+import {getUser} from './repository';
 import {settingsUpdateSchema, userSchema} from './schemas';
+import {changeSettings} from './service';
 
 export const USER_ROUTES = [
   defineRoute({
@@ -22,7 +23,7 @@ export const USER_ROUTES = [
     maxRequestsPerMinute: 120,
     body: settingsUpdateSchema,
     response: userSchema,
-    handle: ({userId, body}, {database}) =>
-      updateSettings(database, userId, body),
+    handle: ({userId, body}, {database, jobQueue}) =>
+      changeSettings({database, userId}, jobQueue, body),
   }),
 ];

@@ -1,4 +1,5 @@
 import {
+  LEVELS,
   MAX_DAILY_NEW_LIMIT,
   MIN_DAILY_NEW_LIMIT,
   TRANSCRIPTION_MODELS,
@@ -13,6 +14,13 @@ const studySettingsSchema = z.object({
   voice: z.enum(['en-US', 'en-GB']),
   dailyNewLimit: z.int().min(MIN_DAILY_NEW_LIMIT).max(MAX_DAILY_NEW_LIMIT),
   transcriptionModel: z.enum(TRANSCRIPTION_MODELS),
+  level: z
+    .enum(LEVELS)
+    .nullable()
+    .meta({
+      description:
+        'Null until the learner answers or skips the level question.',
+    }),
 });
 
 export const settingsUpdateSchema = studySettingsSchema

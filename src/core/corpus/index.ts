@@ -131,6 +131,7 @@ export {
   type PhraseEdit,
   setPhraseFavorite,
 } from './phrases/editing';
+export {markKnown, unmarkKnown} from './phrases/known';
 export {
   countPhrases,
   listPhrases,
@@ -145,7 +146,12 @@ export {
   type OccurrenceCursor,
   type PhraseOccurrence,
 } from './phrases/occurrences';
-export {addToReviewNow, type PhraseInput, savePhrase} from './phrases/saving';
+export {
+  addToReviewNow,
+  type PhraseInput,
+  savePhrase,
+  savePhrases,
+} from './phrases/saving';
 export {
   joinSentences,
   saveSnippet,

@@ -11,3 +11,4 @@ export {moveOccurrences, renameSyncedPhrase} from './renamePhrase';
 export * from './syncedWrites';
 export type {TableName} from './tableNames';
 export {v7 as createId} from 'uuid';
+export {createRankScoreSql} from './rankScore';

@@ -1,6 +1,7 @@
 import {
   type CardMode,
   DEFAULT_DAILY_NEW_LIMIT,
+  DEFAULT_LEVEL,
   type SortMode,
 } from '@phrasetrail/corpus';
 import {createStore, type StoreApi} from 'zustand/vanilla';
@@ -26,6 +27,8 @@ export interface DeviceSettings {
   playbackRate: number;
   uploadsOnMobileData: boolean;
   showsTranslation: boolean;
+  /** Whether the Reader and the Player mark suggested and saved Phrases. */
+  showsMarks: boolean;
   readerFontSize: number;
   /** A multiple of the font size. */
   readerLineHeight: number;
@@ -40,6 +43,7 @@ const DEFAULT_STUDY_SETTINGS: StudySettings = {
   voice: 'en-US',
   dailyNewLimit: DEFAULT_DAILY_NEW_LIMIT,
   transcriptionModel: 'local',
+  level: DEFAULT_LEVEL,
 };
 const STUDY_SETTING_NAMES = Object.keys(
   DEFAULT_STUDY_SETTINGS,
@@ -53,6 +57,7 @@ const DEFAULT_DEVICE_SETTINGS: DeviceSettings = {
   playbackRate: 1,
   uploadsOnMobileData: false,
   showsTranslation: true,
+  showsMarks: true,
   readerFontSize: 19,
   readerLineHeight: 1.7,
   readerTheme: 'original',

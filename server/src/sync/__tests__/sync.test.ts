@@ -51,6 +51,7 @@ function buildPhrase(fields = {}) {
     state: 'saved',
     origin: 'manual',
     isFavorite: false,
+    usefulness: 0,
     createdAt: 0,
     updatedAt: 0,
     ...fields,

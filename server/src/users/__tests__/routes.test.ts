@@ -24,6 +24,7 @@ test('a new user has the default settings', async () => {
     voice: 'en-US',
     dailyNewLimit: 20,
     transcriptionModel: 'local',
+    level: null,
     memberUntil: null,
     remainingTranscriptionMs: 30 * 60_000,
   });

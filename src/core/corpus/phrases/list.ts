@@ -1,6 +1,6 @@
 import type {SqlRow, SqlValue} from '@phrasetrail/corpus';
 
-import type {Queryable} from '@core/db';
+import {createRankScoreSql, type Queryable} from '@core/db';
 
 import type {Page} from '../page';
 import {selectCount} from '../selectCount';
@@ -13,7 +13,12 @@ import {
 import {decodePhrase, type Phrase} from './details';
 import {createSearchConditions, createSearchTiers} from './search';
 
-export const PHRASE_SORT_MODES = ['count', 'recent', 'alphabetical'] as const;
+export const PHRASE_SORT_MODES = [
+  'usefulness',
+  'count',
+  'recent',
+  'alphabetical',
+] as const;
 export type PhraseSortMode = (typeof PHRASE_SORT_MODES)[number];
 
 export interface PhraseQuery extends PhraseFilter {
@@ -33,6 +38,11 @@ export interface PhraseCursor {
 
 const PAGE_SIZE = 50;
 
+const PHRASES_WITH_SOURCE_COUNT = `phrases CROSS JOIN (
+  SELECT phrase_rowid AS counted_rowid, occurrence_count AS source_count
+  FROM source_phrases WHERE source_id = ?
+) ON counted_rowid = +phrases.rowid`;
+
 function selectRows(
   queryable: Queryable,
   query: PhraseQuery,
@@ -40,11 +50,10 @@ function selectRows(
   cursor: PhraseCursor | null,
 ): Promise<SqlRow[]> {
   const {sourceId, sortMode} = query;
-  const countSql = sourceId
-    ? '(SELECT occurrence_count FROM source_phrases WHERE source_id = ? AND phrase_rowid = phrases.rowid)'
-    : 'occurrence_count';
+  const countColumn = sourceId ? 'source_count' : 'occurrence_count';
   const sortColumn = {
-    count: 'filtered_count',
+    usefulness: sourceId ? createRankScoreSql(countColumn) : 'rank_score',
+    count: countColumn,
     recent: 'updated_at',
     alphabetical: 'lemma',
   }[sortMode];
@@ -60,9 +69,10 @@ function selectRows(
   const {sql, parameters} = combineConditions(conditions);
   // The subquery sorts keys only, so that whole rows are read just for the page.
   return queryable.selectAll(
-    `SELECT phrases.*, filtered_count, ${sortColumn} AS sort_value FROM (
-      SELECT rowid AS page_rowid, ${countSql} AS filtered_count FROM phrases WHERE ${sql}
-      ORDER BY ${sortColumn} ${direction}, id ${direction} LIMIT ${PAGE_SIZE + 1}
+    `SELECT phrases.*, filtered_count, sort_value FROM (
+      SELECT phrases.rowid AS page_rowid, ${countColumn} AS filtered_count, ${sortColumn} AS sort_value
+      FROM ${sourceId ? PHRASES_WITH_SOURCE_COUNT : 'phrases'} WHERE ${sql}
+      ORDER BY sort_value ${direction}, id ${direction} LIMIT ${PAGE_SIZE + 1}
     ) CROSS JOIN phrases ON phrases.rowid = page_rowid
     ORDER BY sort_value ${direction}, id ${direction}`,
     sourceId ? [sourceId, ...parameters] : parameters,

@@ -9,7 +9,7 @@ import {type Database, type Transaction, updateSyncedRecord} from '@core/db';
 import {requireFound} from '../corpusError';
 import {findCardOfPhrase, getNextEventTime} from '../review/cards';
 import {type PhraseContext, resolveContext} from './context';
-import {storePhrase} from './storePhrase';
+import {type PhraseContent, storePhrase} from './storePhrase';
 import {parseLemma} from './validation';
 
 /** A stored Phrase is a valid input, which saves it from a list. */
@@ -29,14 +29,10 @@ function getSurfaceForm({text, spans}: PhraseContext): string {
   return words.join(' ').slice(0, MAX_LEMMA_LENGTH);
 }
 
-async function storeInput(
-  transaction: Transaction,
-  input: PhraseInput,
-  now: number,
-): Promise<string> {
+export function createPhraseContent(input: PhraseInput): PhraseContent {
   const {context, reading = null, definitionZh = '', definitionEn = ''} = input;
   const lemma = parseLemma(input.lemma, input.kind ?? 'word');
-  const content = {
+  return {
     lemma,
     text: (context && getSurfaceForm(context)) || lemma,
     kind: input.kind ?? (lemma.includes(' ') ? 'expression' : 'word'),
@@ -45,8 +41,16 @@ async function storeInput(
     definitionZh: definitionZh.slice(0, MAX_DEFINITION_LENGTH),
     definitionEn: definitionEn.slice(0, MAX_DEFINITION_LENGTH),
   };
-  const resolvedContext = context
-    ? await resolveContext(transaction, context)
+}
+
+async function storeInput(
+  transaction: Transaction,
+  input: PhraseInput,
+  now: number,
+): Promise<string> {
+  const content = createPhraseContent(input);
+  const resolvedContext = input.context
+    ? await resolveContext(transaction, input.context)
     : null;
   return storePhrase(transaction, content, resolvedContext, now);
 }
@@ -58,6 +62,19 @@ export function savePhrase(
   now: number,
 ): Promise<string> {
   return database.write(transaction => storeInput(transaction, input, now));
+}
+
+/** Saves all of `inputs` or none. Their new Cards enter the queue in this order. */
+export function savePhrases(
+  database: Database,
+  inputs: PhraseInput[],
+  now: number,
+): Promise<void> {
+  return database.write(async transaction => {
+    for (const input of inputs) {
+      await storeInput(transaction, input, now);
+    }
+  });
 }
 
 /** Saves like `savePhrase`, and puts the Card first in today's queue. */

@@ -1,6 +1,7 @@
 import {
   type CardContext,
   decodeRow,
+  MAX_USEFULNESS,
   type PhraseFields,
   type PhraseRecord,
   type RecordFields,
@@ -72,6 +73,7 @@ async function upsertPhrase(
       state: 'saved',
       origin: 'manual',
       isFavorite: false,
+      usefulness: MAX_USEFULNESS,
       createdAt: now,
       updatedAt: now,
     };

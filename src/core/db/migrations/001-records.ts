@@ -57,6 +57,7 @@ export const CREATE_RECORDS = [
     state TEXT NOT NULL,
     origin TEXT NOT NULL,
     is_favorite INTEGER NOT NULL,
+    usefulness INTEGER NOT NULL DEFAULT 0,
     created_at INTEGER NOT NULL,
     updated_at INTEGER NOT NULL
   )`,

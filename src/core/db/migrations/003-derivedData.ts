@@ -1,3 +1,5 @@
+import {createRankScoreSql} from '../rankScore';
+
 const COUNT_NEW_OCCURRENCE = `
   INSERT INTO source_phrases (source_id, phrase_rowid, occurrence_count)
   SELECT sources.id, phrases.rowid, 1 FROM sources, phrases
@@ -66,6 +68,10 @@ const CREATE_PHRASE_LIST = [
   // Each sort index holds the filter columns, so a filtered page reads only its own table rows.
   `CREATE INDEX phrases_in_count_order
   ON phrases (occurrence_count, id, state, kind, is_favorite) WHERE is_visible = 1`,
+  `ALTER TABLE phrases ADD COLUMN rank_score INTEGER
+  GENERATED ALWAYS AS (${createRankScoreSql('occurrence_count')}) VIRTUAL`,
+  `CREATE INDEX phrases_in_usefulness_order
+  ON phrases (rank_score, id, state, kind, is_favorite) WHERE is_visible = 1`,
   'CREATE INDEX phrases_in_update_order ON phrases (updated_at, id, state, kind, is_favorite)',
   'CREATE INDEX phrases_in_lemma_order ON phrases (lemma, id, state, kind, is_favorite)',
 ];
@@ -112,6 +118,22 @@ const CREATE_SEARCH_INDEX = [
   BEGIN ${UNINDEX_OLD_PHRASE} ${INDEX_NEW_PHRASE} END`,
 ];
 
+const COPY_KNOWN_STATE = `
+  UPDATE cards SET is_known = NOT is_known WHERE rowid = new.rowid
+    AND is_known <> EXISTS (SELECT 1 FROM phrases WHERE id = new.phrase_id AND state = 'known');`;
+
+/** A Card follows its Phrase's state, so no sync conflict can leave a known Phrase in the queue. */
+const CREATE_KNOWN_FLAG = [
+  'ALTER TABLE cards ADD COLUMN is_known INTEGER NOT NULL DEFAULT 0',
+  `CREATE TRIGGER flag_cards_of_known_phrase AFTER UPDATE OF state ON phrases
+  WHEN new.state <> old.state
+  BEGIN UPDATE cards SET is_known = new.state = 'known' WHERE phrase_id = new.id; END`,
+  `CREATE TRIGGER flag_inserted_card AFTER INSERT ON cards
+  BEGIN ${COPY_KNOWN_STATE} END`,
+  `CREATE TRIGGER flag_moved_card AFTER UPDATE OF phrase_id ON cards
+  BEGIN ${COPY_KNOWN_STATE} END`,
+];
+
 /** `refreshSchedules` writes these columns. The defaults are the schedule of a new Card. */
 const CREATE_SCHEDULES = [
   "ALTER TABLE cards ADD COLUMN state TEXT NOT NULL DEFAULT 'new'",
@@ -124,9 +146,10 @@ const CREATE_SCHEDULES = [
   'ALTER TABLE cards ADD COLUMN first_study_day INTEGER',
   'ALTER TABLE cards ADD COLUMN last_study_day INTEGER',
   'ALTER TABLE cards ADD COLUMN last_reviewed_at INTEGER',
+  ...CREATE_KNOWN_FLAG,
   `ALTER TABLE cards ADD COLUMN queue TEXT GENERATED ALWAYS AS (
     CASE
-      WHEN is_suspended = 1 THEN 'suspended'
+      WHEN is_suspended = 1 OR is_known = 1 THEN 'suspended'
       WHEN prioritized_at > coalesce(last_reviewed_at, -1) THEN 'prioritized'
       ELSE state
     END

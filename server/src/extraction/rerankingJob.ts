@@ -1,0 +1,68 @@
+import {BATCH_SIZE} from '@phrasetrail/corpus';
+
+import type {JobHandler} from '../jobs/types';
+import {updateRecord} from '../records/repository';
+import {replaceWithTombstone} from '../records/tombstones';
+import type {UserScope} from '../records/userScope';
+import {IS_SUGGESTION} from '../sync/suggestions';
+import type {ExtractionFunctions} from './jobFunctions';
+import {getLevel} from './repository';
+
+function listUnsavedLemmas(
+  {database, userId}: UserScope,
+  afterLemma: string,
+): string[] {
+  return database
+    .selectAll<{lemma: string}>(
+      `SELECT lemma FROM phrases WHERE user_id = ? AND lemma > ? AND state != 'saved'
+       ORDER BY lemma LIMIT ${BATCH_SIZE}`,
+      [userId, afterLemma],
+    )
+    .map(row => row.lemma);
+}
+
+/** Reads the Phrase again, because the learner may have saved it since it was listed. */
+function storeUsefulness(
+  scope: UserScope,
+  lemma: string,
+  usefulness: number,
+): void {
+  const phrase = scope.database.selectOne<{
+    id: string;
+    usefulness: number;
+    isSuggestion: number;
+  }>(
+    `SELECT id, usefulness, ${IS_SUGGESTION} AS isSuggestion
+     FROM phrases WHERE user_id = ? AND lemma = ?`,
+    [scope.userId, lemma],
+  );
+  if (phrase?.isSuggestion && usefulness === 0) {
+    replaceWithTombstone(scope, 'phrase', phrase.id, {cause: 'pruned'});
+  } else if (phrase && phrase.usefulness !== usefulness) {
+    updateRecord(scope, 'phrase', phrase.id, {usefulness});
+  }
+}
+
+/** Scores the unsaved Phrases at the current level, and withdraws the suggestions within it. */
+export const rerankingHandler: JobHandler<ExtractionFunctions> = {
+  kind: 'reranking',
+  maxBatchSize: 1,
+  async run(context, runInWorker) {
+    const level = getLevel(context);
+    let afterLemma: string | undefined = '';
+    while (afterLemma !== undefined) {
+      const lemmas = listUnsavedLemmas(context, afterLemma);
+      const scores = await runInWorker(
+        'scoreLemmas',
+        {lemmas, level},
+        context.signal,
+      );
+      context.database.write(() =>
+        scores.forEach((score, lemma) =>
+          storeUsefulness(context, lemma, score),
+        ),
+      );
+      afterLemma = lemmas[BATCH_SIZE - 1];
+    }
+  },
+};
