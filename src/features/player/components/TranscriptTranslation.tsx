@@ -15,8 +15,11 @@ export function TranscriptTranslation({showsStatus}: {showsStatus: boolean}) {
   const {t} = useTranslation('translation');
   const {player, sentences} = usePlayerContext();
   const status = useTranscriptTranslation();
+  // The next Sentence counts too, so that one gap in bilingual subtitles does not move the list.
   const isTranslated = useStore(player.listeningStore, ({sentenceIndex}) =>
-    Boolean(sentences[Math.max(sentenceIndex, 0)]?.translation),
+    [sentenceIndex, sentenceIndex + 1].some(
+      index => sentences[index]?.translation,
+    ),
   );
   if (!showsStatus || isTranslated || status === 'idle') {
     return null;

@@ -40,7 +40,11 @@ function Action({icon, label, onPress}: ActionProps) {
       accessibilityRole="button"
       aria-label={label}
       disabled={!onPress}
-      style={tw`min-w-14 shrink items-center gap-1 px-1.5 py-2.5`}
+      style={tw.style(
+        'min-w-13 items-center gap-1 px-1.5 py-2.5',
+        // A label of one word would break inside the word.
+        label.includes(' ') && 'shrink',
+      )}
       onPress={onPress}
     >
       <Icon icon={icon} color="background" />
