@@ -1,9 +1,7 @@
-import {spawn} from 'node:child_process';
 import {createInterface} from 'node:readline';
 
+import {startFfmpeg} from '../startFfmpeg';
 import {ConversionError} from './conversionError';
-
-const MAX_LOG_LENGTH = 4000;
 
 interface Invocation {
   inputPath: string;
@@ -13,40 +11,15 @@ interface Invocation {
   onOutputLine(line: string): void;
 }
 
-/**
- * Runs `program` on one Matroska file and resolves with the end of its error log.
- * The fixed demuxer keeps a playlist or a concat script from naming other inputs.
- */
+/** Runs `program` on one Matroska file and resolves with the end of its error log. */
 export async function runOnMatroska(
   program: 'ffmpeg' | 'ffprobe',
-  {inputPath, options, signal, onOutputLine}: Invocation,
+  {onOutputLine, ...invocation}: Invocation,
 ): Promise<string> {
-  const inputOptions = [
-    ...['-v', 'error'],
-    ...['-protocol_whitelist', 'file'],
-    ...['-f', 'matroska'],
-    ...['-i', `file:${inputPath}`],
-  ];
-  const child = spawn(program, [...inputOptions, ...options], {
-    // The server's secrets stay out of a process that parses uploads.
-    env: {PATH: process.env.PATH},
-    stdio: ['ignore', 'pipe', 'pipe'],
-    signal,
-    killSignal: 'SIGKILL',
-  });
-  let log = '';
-  let failure: Error | undefined;
-  child.on('error', error => {
-    failure = error;
-  });
-  child.stderr.on('data', chunk => {
-    log = (log + chunk).slice(-MAX_LOG_LENGTH);
-  });
-  createInterface(child.stdout).on('line', onOutputLine);
-  const exitCode = await new Promise(resolve => child.on('close', resolve));
-  if (failure) {
-    throw failure;
-  }
+  const inputOptions = ['-f', 'matroska'];
+  const child = startFfmpeg(program, {...invocation, inputOptions});
+  createInterface(child.output).on('line', onOutputLine);
+  const {exitCode, log} = await child.waitForExit();
   if (exitCode !== 0) {
     throw new ConversionError(
       program === 'ffprobe' ? 'damaged' : 'unknown',

@@ -1,10 +1,11 @@
 import {spawnSync} from 'node:child_process';
-import {mkdtempSync, rmSync, writeFileSync} from 'node:fs';
+import {mkdtempSync, readFileSync, rmSync, writeFileSync} from 'node:fs';
 import {tmpdir} from 'node:os';
 import {join} from 'node:path';
 
 import {SERVER_DIRECTORY} from '../../../src/paths';
 import {buildPdf, layOutLines} from '../../testing/buildPdf';
+import {synthesizeSpeech} from '../../testing/speechFiles';
 
 const directory = mkdtempSync(join(tmpdir(), 'phrasetrail-inspect-'));
 afterAll(() => rmSync(directory, {recursive: true}));
@@ -36,5 +37,24 @@ test('prints an error and exits with 1 for a damaged PDF', () => {
   expect(inspectFile('damaged.pdf', '%PDF-1.7')).toEqual({
     status: 1,
     output: {error: expect.stringMatching(/^damaged: /)},
+  });
+});
+
+test('prints the timed sentences of an audio file', () => {
+  const text = 'Good morning and welcome to the program.';
+  const bytes = readFileSync(
+    synthesizeSpeech(text, join(directory, 'speech.mp3')),
+  );
+  expect(inspectFile('Episode 1.MP3', bytes).output).toEqual({
+    title: 'Episode 1',
+    sentences: [
+      {
+        text,
+        translation: null,
+        startMs: expect.any(Number),
+        endMs: expect.any(Number),
+        page: null,
+      },
+    ],
   });
 });
