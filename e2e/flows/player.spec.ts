@@ -1,11 +1,4 @@
-import {
-  expect,
-  longPress,
-  pressAndroidBack,
-  signIn,
-  swipe,
-  test,
-} from '../support';
+import {expect, longPress, pressAndroidBack, signIn, test} from '../support';
 import {waitForMediaState} from '../support/audiobook';
 import {closeLookup} from '../support/lookup';
 import {tapButton} from '../support/phrases';
@@ -73,7 +66,9 @@ test('a learner studies an episode and listens on in the mini player', async ({
   await closeLookup(page);
   await waitForMediaState(page, {isPlaying: true});
 
-  await swipe(page.getByTestId('transcript'), 'up', 330);
+  // A swipe has momentum, which would race with the next tap.
+  await page.getByTestId('transcript').hover();
+  await page.mouse.wheel(0, 600);
   await tapButton(page, t('player:returnToCurrent'));
   await expect(page.getByTestId('current-sentence')).toBeInViewport();
   await seekTo(page, 71);
