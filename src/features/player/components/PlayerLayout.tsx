@@ -3,6 +3,7 @@ import {StatusBar, useWindowDimensions, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {useStore} from 'zustand';
 
+import {TranscriptionBanner} from '@features/transcription';
 import {Screen} from '@ui/components';
 import {ThemeProvider, useTheme} from '@ui/theme';
 import type {Source} from '@core/corpus';
@@ -57,6 +58,9 @@ export function PlayerLayout({source, hasFile, onOpenTools}: Props) {
   const controls = (
     <>
       <PlayerNotice source={source} hasFile={hasFile} />
+      {sentences.length > 0 && !isFullScreen && (
+        <TranscriptionBanner source={source} />
+      )}
       {(!isDictating || height >= MIN_HEIGHT_FOR_DICTATION_CONTROLS) && (
         <Controls hasFile={hasFile} onOpenTools={onOpenTools} />
       )}
