@@ -44,6 +44,7 @@ test('three pasted paragraphs become ready with counted phrases', async ({
 }) => {
   await importText(page, t, {text: SAMPLE_TEXT});
   await page.getByTestId('phrase-count').tap();
+  await page.getByRole('button', {name: t('sourceDetail:viewAll')}).tap();
 
   const rows = page.getByTestId('phrase-row');
   await expect(rows.nth(4)).toBeVisible();

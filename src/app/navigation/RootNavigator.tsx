@@ -22,9 +22,15 @@ import {
   SearchScreen,
 } from '@features/reader';
 import {ReviewSessionScreen} from '@features/review';
-import {SettingsScreen, StorageScreen} from '@features/settings';
+import {
+  LevelQuestionScreen,
+  SettingsScreen,
+  StorageScreen,
+} from '@features/settings';
+import {SourceDetailScreen} from '@features/sourceDetail';
 import {ModelPickerHost} from '@features/transcription';
 import type {StackRoutes} from '@core/navigation';
+import {useSetting} from '@core/services';
 
 import {TabNavigator} from './TabNavigator';
 
@@ -35,10 +41,14 @@ const Stack = createNativeStackNavigator<StackRoutes>();
  * and dialogs, which are siblings of this navigator.
  */
 export function RootNavigator({hasAccount}: {hasAccount: boolean}) {
+  const hasLevel = useSetting('level') !== null;
   return (
     <>
       <Stack.Navigator screenOptions={{headerShown: false}}>
-        {hasAccount && (
+        {hasAccount && !hasLevel && (
+          <Stack.Screen name="LevelQuestion" component={LevelQuestionScreen} />
+        )}
+        {hasAccount && hasLevel && (
           <>
             <Stack.Screen name="Tabs" component={TabNavigator} />
             <Stack.Screen name="Import" component={ImportScreen} />
@@ -47,6 +57,7 @@ export function RootNavigator({hasAccount}: {hasAccount: boolean}) {
             <Stack.Screen name="ChooseMedia" component={ChooseMediaScreen} />
             <Stack.Screen name="Podcasts" component={PodcastsScreen} />
             <Stack.Screen name="Podcast" component={PodcastScreen} />
+            <Stack.Screen name="SourceDetail" component={SourceDetailScreen} />
             <Stack.Screen name="Reader" component={ReaderScreen} />
             <Stack.Screen name="ReaderContents" component={ContentsScreen} />
             <Stack.Screen name="ReaderSearch" component={SearchScreen} />

@@ -57,6 +57,11 @@ export {
   TRANSCRIPTION_ERROR_CODES,
   type TranscriptionErrorCode,
 } from './sources/queries';
+export {
+  getSourceVocabulary,
+  type SourcePhrase,
+  type SourceVocabulary,
+} from './sources/vocabulary';
 
 // Reading
 export {listCues} from './reading/cues';

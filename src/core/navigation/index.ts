@@ -27,6 +27,8 @@ export type StackRoutes = {
   ChooseMedia: undefined;
   Podcasts: {folderId: string | null};
   Podcast: {urlKey: string; folderId: string | null};
+  LevelQuestion: undefined;
+  SourceDetail: {sourceId: string};
   Reader: {
     sourceId: string;
     /** Highlights that Sentence and leaves the reading position alone. */

@@ -1,6 +1,8 @@
 export {ContextMeaning} from './components/ContextMeaning';
 export {Headword} from './components/Headword';
+export {KnownToggle} from './components/KnownToggle';
 export {LookupSheet} from './components/LookupSheet';
+export {MarksSwitchRow} from './components/MarksSwitchRow';
 export {PronounceButton} from './components/PronounceButton';
 export {TappableSentence} from './components/TappableSentence';
 export type {LookupTarget} from './logic/candidates';

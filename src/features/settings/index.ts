@@ -1,2 +1,3 @@
+export {LevelQuestionScreen} from './screens/LevelQuestionScreen';
 export {SettingsScreen} from './screens/SettingsScreen';
 export {StorageScreen} from './screens/StorageScreen';

@@ -96,6 +96,13 @@ function updatePhrase(
     ...(isRenamed && prepareRename(context, phrase, lemma)),
     ...fields,
   };
+  // A device can undo "known" before it has pulled the Card that another device saved.
+  if (
+    newFields.state === 'suggested' &&
+    findRecords(context, 'card', {phraseId: phrase.id}).length > 0
+  ) {
+    newFields.state = 'saved';
+  }
   updateRecord(context, 'phrase', phrase.id, newFields);
 
   const {state = phrase.state} = newFields;

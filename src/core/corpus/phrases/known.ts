@@ -1,3 +1,5 @@
+import {createLemmaKey} from '@phrasetrail/corpus';
+
 import {
   createId,
   type Database,
@@ -59,7 +61,7 @@ export function unmarkKnown(
   return database.write(async transaction => {
     const rows = await transaction.selectAll<{id: string}>(
       "SELECT id FROM phrases WHERE lemma = ? AND state = 'known'",
-      [lemma],
+      [createLemmaKey(lemma)],
     );
     for (const {id} of rows) {
       const card = await findCardOfPhrase(transaction, id);

@@ -1,9 +1,10 @@
-import {useNavigation} from '@react-navigation/native';
+import {useNavigation, useRoute} from '@react-navigation/native';
 import AudioLines from 'lucide-react-native/icons/audio-lines';
 import Captions from 'lucide-react-native/icons/captions';
 import CircleMinus from 'lucide-react-native/icons/circle-minus';
 import CloudDownload from 'lucide-react-native/icons/cloud-download';
 import FolderInput from 'lucide-react-native/icons/folder-input';
+import Info from 'lucide-react-native/icons/info';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Quote from 'lucide-react-native/icons/quote';
 import Trash from 'lucide-react-native/icons/trash';
@@ -35,7 +36,8 @@ export function SourceMenu({source, onSelect, onClose}: Props) {
     'transcription',
   ]);
   const navigation = useNavigation();
-  const {openPhrases} = useSourceNavigation(source);
+  const isInDetail = useRoute().name === 'SourceDetail';
+  const {openDetail, openPhrases} = useSourceNavigation(source);
   const {downloadFile} = useTransferActions(source.id);
   const isDownloadable = ['remote', 'linked'].includes(
     getFileStatus(source, false),
@@ -45,6 +47,11 @@ export function SourceMenu({source, onSelect, onClose}: Props) {
       label: t('source.download'),
       icon: CloudDownload,
       onPress: downloadFile,
+    },
+    !isInDetail && {
+      label: t('source.viewDetail'),
+      icon: Info,
+      onPress: openDetail,
     },
     {label: t('source.viewPhrases'), icon: Quote, onPress: openPhrases},
     canTranscribe(source) && {

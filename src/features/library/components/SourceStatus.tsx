@@ -20,7 +20,7 @@ import {SourceFailure} from './SourceFailure';
 function PhraseCount({source}: {source: SourceSummary}) {
   const {tw} = useTheme();
   const {t} = useTranslation('library');
-  const {openPhrases} = useSourceNavigation(source);
+  const {openDetail} = useSourceNavigation(source);
   if (isMediaSource(source) && source.sentenceCount === 0) {
     return <Tag label={t('source.noSubtitles')} />;
   }
@@ -34,7 +34,7 @@ function PhraseCount({source}: {source: SourceSummary}) {
       role="button"
       hitSlop={12}
       style={tw`max-w-full flex-row items-center rounded-sm bg-yellow-soft py-1 pl-2 pr-1`}
-      onPress={openPhrases}
+      onPress={openDetail}
     >
       <Text variant="tag" color="yellow-text" style={tw`shrink`}>
         {t('source.phraseCount', {count: source.phraseCount})}

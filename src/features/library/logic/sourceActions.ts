@@ -22,7 +22,12 @@ export function useSourceNavigation({
         ? openSource(type, {sourceId})
         : showSnackbar({message: t('source.notReadable')}),
     openPhrases: () =>
-      navigation.navigate('Tabs', {screen: 'Phrases', params: {sourceId}}),
+      navigation.navigate(
+        'Tabs',
+        {screen: 'Phrases', params: {sourceId}},
+        {pop: true},
+      ),
+    openDetail: () => navigation.navigate('SourceDetail', {sourceId}),
   };
 }
 

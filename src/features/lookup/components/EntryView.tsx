@@ -15,6 +15,7 @@ import {useEntry} from '../logic/useEntry';
 import {useMeanings} from '../logic/useMeanings';
 import {Definition} from './Definition';
 import {Headword} from './Headword';
+import {KnownToggle} from './KnownToggle';
 import {MeaningPicker} from './MeaningPicker';
 import {MissingDefinition} from './MissingDefinition';
 import {OccurrenceSummary} from './OccurrenceSummary';
@@ -75,7 +76,12 @@ export function EntryView({
             headword={entry.headword}
             reading={entry.fields.reading}
             kind={entry.fields.kind}
-          />
+          >
+            <KnownToggle
+              phrase={entry.fields}
+              isKnown={entry.phrase?.state === 'known'}
+            />
+          </Headword>
           {toolbar}
         </View>
         {context && (entry.match || meanings.current) && (

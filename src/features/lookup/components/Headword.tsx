@@ -1,4 +1,5 @@
 import type {PhraseKind} from '@phrasetrail/corpus';
+import type {PropsWithChildren} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 
@@ -17,23 +18,34 @@ interface Props {
   kind?: PhraseKind;
 }
 
-export function Headword({headword, reading, kind}: Props) {
+/** `children` are further actions. */
+export function Headword({
+  headword,
+  reading,
+  kind,
+  children,
+}: PropsWithChildren<Props>) {
   const {tw} = useTheme();
   const {t} = useTranslation();
   const details = [reading && `/${reading}/`, kind && t(`phraseKind.${kind}`)];
   return (
-    <View style={tw`flex-row items-center gap-3`}>
-      <View style={tw`flex-1`}>
-        <Text
-          testID="headword"
-          role="heading"
-          variant={headword.length > MAX_TITLE_LENGTH ? 'heading' : 'title'}
-        >
-          {headword}
-        </Text>
-        <Text color="text-secondary" style={tw`min-h-5.5`}>
-          {details.filter(Boolean).join(' · ')}
-        </Text>
+    <View style={tw`flex-row items-center gap-2`}>
+      <View
+        style={tw`flex-1 flex-row flex-wrap items-center justify-between gap-x-2`}
+      >
+        <View style={tw`shrink`}>
+          <Text
+            testID="headword"
+            role="heading"
+            variant={headword.length > MAX_TITLE_LENGTH ? 'heading' : 'title'}
+          >
+            {headword}
+          </Text>
+          <Text color="text-secondary" style={tw`min-h-5.5`}>
+            {details.filter(Boolean).join(' · ')}
+          </Text>
+        </View>
+        {children}
       </View>
       <PronounceButton text={headword} />
     </View>

@@ -1,3 +1,4 @@
+import type {PhraseState} from '@phrasetrail/corpus';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import Folder from 'lucide-react-native/icons/folder';
 import Heart from 'lucide-react-native/icons/heart';
@@ -26,7 +27,7 @@ export function FilterBar({controls, library}: Props) {
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   const {filter, scopeName, hasFilter, updateFilter, clearFilters} = controls;
 
-  const renderStatePill = (state: 'saved' | 'suggested') => (
+  const renderStatePill = (state: PhraseState) => (
     <Pill
       label={t(`filter.${state}`)}
       isSelected={filter.state === state}
@@ -69,6 +70,7 @@ export function FilterBar({controls, library}: Props) {
           onPress={() => updateFilter({isSnippet: !filter.isSnippet})}
         />
         {renderStatePill('suggested')}
+        {renderStatePill('known')}
       </ScrollView>
       {scopeName !== undefined && (
         <View

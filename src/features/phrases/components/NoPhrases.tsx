@@ -1,5 +1,6 @@
 import {useNavigation} from '@react-navigation/native';
 import Bookmark from 'lucide-react-native/icons/bookmark';
+import Check from 'lucide-react-native/icons/check';
 import Heart from 'lucide-react-native/icons/heart';
 import ListFilter from 'lucide-react-native/icons/list-filter';
 import Plus from 'lucide-react-native/icons/plus';
@@ -15,6 +16,7 @@ import {PendingState} from './PendingPhrases';
 
 const FILTER_APPEARANCES = {
   saved: {icon: Bookmark, tone: 'accent'},
+  known: {icon: Check, tone: 'accent'},
   favorites: {icon: Heart, tone: 'coral'},
   snippets: {icon: Quote, tone: 'yellow'},
   filters: {icon: ListFilter, tone: 'neutral'},
@@ -32,7 +34,7 @@ function getFilterName({filter, scopeName}: FilterControls) {
   if (isSnippet) {
     return 'snippets';
   }
-  return state === 'saved' ? 'saved' : 'filters';
+  return state === 'saved' || state === 'known' ? state : 'filters';
 }
 
 interface Props {

@@ -6,6 +6,7 @@ import {View} from 'react-native';
 
 import {
   Headword,
+  KnownToggle,
   PronounceButton,
   selectDefinition,
   TappableSentence,
@@ -57,6 +58,7 @@ export function PhraseCard({phrase, onEdit}: Props) {
   const {t} = useTranslation('phrases');
   const definition = selectDefinition(phrase, useSetting('explanationLang'));
   const isSnippet = phrase.kind === 'snippet';
+  const isKnown = phrase.state === 'known';
   const {pronouncer} = useServices();
 
   // A snippet can take minutes to read aloud.
@@ -89,7 +91,9 @@ export function PhraseCard({phrase, onEdit}: Props) {
           headword={phrase.lemma}
           reading={phrase.reading}
           kind={phrase.kind}
-        />
+        >
+          <KnownToggle phrase={phrase} isKnown={isKnown} />
+        </Headword>
       )}
       {definition === '' ? (
         <Button
@@ -103,7 +107,7 @@ export function PhraseCard({phrase, onEdit}: Props) {
         <CollapsibleDefinition definition={definition} />
       )}
       <View style={tw`flex-row flex-wrap gap-1.5`}>
-        <ReviewStateTag card={phrase.card} />
+        {!isKnown && <ReviewStateTag card={phrase.card} />}
         {!isSnippet && phrase.occurrenceCount > 0 && (
           <Tag
             tone="yellow"

@@ -35,7 +35,7 @@ export function PhraseRow({phrase, onPress, onDelete}: Props) {
     text,
     definition,
     t('occurrenceCount', {count}),
-    isSaved && t('filter.saved'),
+    phrase.state !== 'suggested' && t(`filter.${phrase.state}`),
   ];
 
   return (
@@ -80,6 +80,9 @@ export function PhraseRow({phrase, onPress, onDelete}: Props) {
         </View>
         {isSnippet && (
           <Tag tone="yellow" label={t('common:phraseKind.snippet')} />
+        )}
+        {phrase.state === 'known' && (
+          <Tag tone="accent" label={t('filter.known')} />
         )}
         {!isSnippet && count > 0 && (
           <Tag label={t('countTag', {value: count})} />

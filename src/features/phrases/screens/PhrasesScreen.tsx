@@ -30,7 +30,10 @@ export function PhrasesScreen(props: PhrasesScreenProps) {
   const library = libraryQuery.data;
   const controls = usePhraseFilter(props, library);
   const {filter, hasFilter, updateFilter} = controls;
-  const [sortMode, setSortMode] = useState<PhraseSortMode>('count');
+  const [selectedSortMode, setSortMode] = useState<PhraseSortMode>();
+  const hasSuggestions = !filter.state || filter.state === 'suggested';
+  const sortMode =
+    selectedSortMode ?? (hasSuggestions ? 'usefulness' : 'count');
   const [lookupText, setLookupText] = useState<string | null>(null);
   const totalCount = usePhraseCount({}) ?? 0;
   const isFiltered = hasFilter || filter.searchText !== '';

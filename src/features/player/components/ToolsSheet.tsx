@@ -5,6 +5,7 @@ import Replace from 'lucide-react-native/icons/replace';
 import {useTranslation} from 'react-i18next';
 import {useStore} from 'zustand';
 
+import {MarksSwitchRow} from '@features/lookup';
 import {ListGroup, ListRow, SwitchRow} from '@ui/components';
 import {Sheet, useCloseSheet} from '@ui/overlays';
 import type {MediaPlayer} from '@core/audio';
@@ -54,6 +55,7 @@ function TranscriptTools({
         isOn={isTextHidden}
         onChange={onTextHiddenChange}
       />
+      <MarksSwitchRow />
       <ListRow
         icon={Keyboard}
         label={t('dictation.title')}

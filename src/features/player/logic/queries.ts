@@ -7,6 +7,7 @@ import {
   type TimedSentence,
 } from '@core/corpus';
 import {useDatabaseQuery} from '@core/query';
+import {useSetting} from '@core/services';
 
 const MARK_PAGE_SIZE = 25;
 
@@ -31,6 +32,7 @@ export function useMarks(
   sourceId: string,
   {id, sentenceIndex}: TimedSentence,
 ): Mark[] {
+  const showsMarks = useSetting('showsMarks');
   const firstIndex = sentenceIndex - (sentenceIndex % MARK_PAGE_SIZE);
   const {data: sentences} = useDatabaseQuery({
     queryKey: ['player', 'marks', sourceId, firstIndex],
@@ -41,5 +43,6 @@ export function useMarks(
         firstIndex + MARK_PAGE_SIZE,
       ]),
   });
-  return sentences?.find(sentence => sentence.id === id)?.marks ?? [];
+  const marks = sentences?.find(sentence => sentence.id === id)?.marks;
+  return showsMarks && marks ? marks : [];
 }

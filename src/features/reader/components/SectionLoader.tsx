@@ -3,6 +3,7 @@ import {useIsFocused} from '@react-navigation/native';
 import {useEffect} from 'react';
 
 import {getSectionRange, type Source} from '@core/corpus';
+import {useSetting} from '@core/services';
 
 import type {PageCommand, PageSentence} from '../bridge';
 import {useSectionQuery} from '../logic/queries';
@@ -42,15 +43,18 @@ export function SectionLoader({
   const isFocused = useIsFocused();
   const query = useSectionQuery(source.id, sectionIndex, isFocused);
   const {data} = query;
+  const showsMarks = useSetting('showsMarks');
   const [firstSentenceIndex] = getSectionRange(source, sectionIndex);
 
   useEffect(() => {
     if (data && isFocused) {
-      const sentences = data.map(sentence =>
-        sentence.sentenceIndex === highlight?.sentenceIndex
-          ? addHighlight(sentence, highlight)
-          : sentence,
-      );
+      const sentences = data
+        .map(sentence => (showsMarks ? sentence : {...sentence, marks: []}))
+        .map(sentence =>
+          sentence.sentenceIndex === highlight?.sentenceIndex
+            ? addHighlight(sentence, highlight)
+            : sentence,
+        );
       sendCommand({
         type: 'setSection',
         sectionIndex,
@@ -61,6 +65,7 @@ export function SectionLoader({
   }, [
     data,
     isFocused,
+    showsMarks,
     highlight,
     sectionIndex,
     firstSentenceIndex,

@@ -5,7 +5,8 @@ import type {PropsWithChildren} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 
-import {Pill, RoundButton, Text} from '@ui/components';
+import {MarksSwitchRow} from '@features/lookup';
+import {ListGroup, Pill, RoundButton, Text} from '@ui/components';
 import {Sheet} from '@ui/overlays';
 import {useTheme} from '@ui/theme';
 import {useServices, useSetting} from '@core/services';
@@ -92,6 +93,9 @@ export function TextSettingsSheet({onClose}: {onClose(): void}) {
         selectedTheme={selectedTheme}
         onSelect={readerTheme => updateSettings({readerTheme})}
       />
+      <ListGroup>
+        <MarksSwitchRow />
+      </ListGroup>
     </Sheet>
   );
 }

@@ -1,4 +1,9 @@
-import {EXPLANATION_LANGUAGES} from '@phrasetrail/corpus';
+import {
+  DEFAULT_LEVEL,
+  EXPLANATION_LANGUAGES,
+  LEVELS,
+} from '@phrasetrail/corpus';
+import GraduationCap from 'lucide-react-native/icons/graduation-cap';
 import Languages from 'lucide-react-native/icons/languages';
 import Layers from 'lucide-react-native/icons/layers';
 import Speech from 'lucide-react-native/icons/speech';
@@ -27,6 +32,15 @@ export function StudySettingsGroup() {
   return (
     <>
       <ListGroup>
+        <ChoiceRow
+          label={t('level.label')}
+          icon={GraduationCap}
+          tone="accent"
+          values={LEVELS}
+          selectedValue={values.level ?? DEFAULT_LEVEL}
+          getLabel={level => t(`level.names.${level}`)}
+          onSelect={level => updateSettings({level})}
+        />
         <ChoiceRow
           label={t('explanationLang.label')}
           icon={Languages}

@@ -11,6 +11,7 @@ import podcasts from './podcasts.json';
 import reader from './reader.json';
 import review from './review.json';
 import settings from './settings.json';
+import sourceDetail from './sourceDetail.json';
 import sourceFile from './sourceFile.json';
 import transcript from './transcript.json';
 import transcription from './transcription.json';
@@ -30,6 +31,7 @@ export const zh = {
   reader,
   review,
   settings,
+  sourceDetail,
   sourceFile,
   transcript,
   transcription,

@@ -1,0 +1,1 @@
+export {SourceDetailScreen} from './screens/SourceDetailScreen';

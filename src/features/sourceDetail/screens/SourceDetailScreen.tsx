@@ -1,0 +1,90 @@
+import {useFocusEffect} from '@react-navigation/native';
+import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical';
+import {useCallback, useState} from 'react';
+import {useTranslation} from 'react-i18next';
+
+import {
+  SourceOverlay,
+  type SourceOverlayState,
+  SourceStatus,
+} from '@features/library';
+import {
+  QueryFallback,
+  RoundButton,
+  Screen,
+  ScreenFooter,
+  ScreenScrollView,
+  StackHeader,
+} from '@ui/components';
+import {useTheme} from '@ui/theme';
+import type {ScreenProps} from '@core/navigation';
+import {useConnectionState} from '@core/services';
+
+import {ContinueButton} from '../components/ContinueButton';
+import {SourceHeading} from '../components/SourceHeading';
+import {VocabularyLists} from '../components/VocabularyLists';
+import {VocabularyStats} from '../components/VocabularyStats';
+import {useSourceDetail} from '../logic/useSourceDetail';
+
+export function SourceDetailScreen({
+  route,
+  navigation,
+}: ScreenProps<'SourceDetail'>) {
+  const {tw} = useTheme();
+  const {t} = useTranslation('library');
+  const connection = useConnectionState();
+  const query = useSourceDetail(route.params.sourceId);
+  const [overlay, setOverlay] = useState<SourceOverlayState | null>(null);
+
+  const isDeleted = query.data === null;
+  useFocusEffect(
+    useCallback(() => {
+      if (isDeleted) {
+        navigation.goBack();
+      }
+    }, [isDeleted, navigation]),
+  );
+
+  if (!query.data) {
+    return (
+      <Screen testID="source-detail-screen">
+        <StackHeader />
+        <QueryFallback query={query} />
+      </Screen>
+    );
+  }
+  const {source, folders, vocabulary} = query.data;
+  // The figures would be wrong while Occurrences are still arriving.
+  const isComplete =
+    source.status === 'ready' && !source.isDownloading && !source.isRefused;
+  return (
+    <Screen testID="source-detail-screen">
+      <StackHeader>
+        <RoundButton
+          icon={EllipsisVertical}
+          label={t('source.menu')}
+          onPress={() => setOverlay({kind: 'menu', source})}
+        />
+      </StackHeader>
+      <ScreenScrollView contentContainerStyle={tw`pb-2 pt-1`}>
+        <SourceHeading source={source} folders={folders} />
+        {!isComplete && (
+          <SourceStatus source={source} connection={connection} />
+        )}
+        {isComplete && source.wordCount > 0 && (
+          <VocabularyStats
+            vocabulary={vocabulary}
+            phraseCount={source.phraseCount}
+          />
+        )}
+        <VocabularyLists source={source} vocabulary={vocabulary} />
+      </ScreenScrollView>
+      <ScreenFooter>
+        <ContinueButton source={source} />
+      </ScreenFooter>
+      {overlay && (
+        <SourceOverlay {...overlay} folders={folders} onChange={setOverlay} />
+      )}
+    </Screen>
+  );
+}
