@@ -5,6 +5,7 @@ import {
 import BookOpen from 'lucide-react-native/icons/book-open';
 import Layers from 'lucide-react-native/icons/layers';
 import Quote from 'lucide-react-native/icons/quote';
+import Waypoints from 'lucide-react-native/icons/waypoints';
 import {use} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
@@ -19,6 +20,7 @@ const ICONS: Record<keyof TabRoutes, IconComponent> = {
   Library: BookOpen,
   Phrases: Quote,
   Review: Layers,
+  Network: Waypoints,
 };
 const SLIDE_DURATION_MS = 200;
 const MIN_BOTTOM_MARGIN = 12;

@@ -4,6 +4,7 @@ import {
 } from '@react-navigation/bottom-tabs';
 
 import {LibraryScreen} from '@features/library';
+import {NetworkScreen} from '@features/network';
 import {PhrasesScreen} from '@features/phrases';
 import {ReviewScreen} from '@features/review';
 import type {TabRoutes} from '@core/navigation';
@@ -22,6 +23,7 @@ export function TabNavigator() {
       <Tab.Screen name="Library" component={LibraryScreen} />
       <Tab.Screen name="Phrases" component={PhrasesScreen} />
       <Tab.Screen name="Review" component={ReviewScreen} />
+      <Tab.Screen name="Network" component={NetworkScreen} />
     </Tab.Navigator>
   );
 }

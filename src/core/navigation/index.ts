@@ -15,6 +15,8 @@ export type TabRoutes = {
   /** `sourceId` filters the list to one Source. */
   Phrases: {sourceId: string} | undefined;
   Review: undefined;
+  /** `lemma` is the center of the graph. */
+  Network: {lemma: string} | undefined;
 };
 
 export type StackRoutes = {

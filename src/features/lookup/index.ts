@@ -7,6 +7,7 @@ export {PronounceButton} from './components/PronounceButton';
 export {TappableSentence} from './components/TappableSentence';
 export type {LookupTarget} from './logic/candidates';
 export {selectDefinition, selectMeaning} from './logic/explanations';
+export {getLookupText} from './logic/lookupText';
 export {usePronounce} from './logic/pronunciation';
 export {useLookupSheetHeight} from './logic/sheetHeight';
 export {useSaveSnippet} from './logic/useSaveSnippet';

@@ -3,6 +3,7 @@ import {CREATE_SYNC_STATE} from './002-sync';
 import {CREATE_DERIVED_DATA} from './003-derivedData';
 import {CREATE_PODCASTS} from './004-podcasts';
 import {CREATE_TRANSCRIPTION} from './005-transcription';
+import {CREATE_LINKS} from './006-links';
 
 /** The statements of one schema version. A released migration never changes. */
 export type Migration = readonly string[];
@@ -13,4 +14,5 @@ export const MIGRATIONS: readonly Migration[] = [
   CREATE_DERIVED_DATA,
   CREATE_PODCASTS,
   CREATE_TRANSCRIPTION,
+  CREATE_LINKS,
 ];

@@ -12,7 +12,7 @@ import {useTheme} from '@ui/theme';
 import type {PhraseSortMode, SourceSummary} from '@core/corpus';
 import {usePullToSync} from '@core/services';
 
-import {getLookupText} from '../logic/lookupText';
+import {getLookupText} from '@features/lookup';
 import {useNextPage} from '../logic/useNextPage';
 import {usePendingStatus} from '../logic/usePendingStatus';
 import type {FilterControls} from '../logic/usePhraseFilter';

@@ -2,6 +2,7 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import Trash from 'lucide-react-native/icons/trash';
 import {useTranslation} from 'react-i18next';
 
+import {RelatedPhrases} from '@features/network';
 import {RoundButton, Screen, StackHeader} from '@ui/components';
 import type {ScreenProps} from '@core/navigation';
 
@@ -56,7 +57,14 @@ export function WordDetailScreen({
       </StackHeader>
       <ContextList
         phrase={phrase}
-        header={<PhraseCard phrase={phrase} onEdit={openEditor} />}
+        header={
+          <>
+            <PhraseCard phrase={phrase} onEdit={openEditor} />
+            {phrase.kind !== 'snippet' && (
+              <RelatedPhrases lemma={phrase.lemma} />
+            )}
+          </>
+        }
       />
       {!phrase.card && <SaveFooter phrase={phrase} />}
     </Screen>

@@ -84,6 +84,9 @@ function CloudCost({durationMs}: {durationMs: number}) {
   if (!allowance) {
     return <Tag tone="yellow" label={t('cloud.needsSignIn')} />;
   }
+  if (allowance.remainingMs === Infinity) {
+    return <Tag tone="yellow" label={t('cloud.unlimited')} />;
+  }
   const isExceeded = durationMs > allowance.remainingMs;
   return (
     <>

@@ -1,13 +1,16 @@
-import {useSessionState} from '@core/services';
+import {useIsMember, useSessionState} from '@core/services';
 
 export const MINUTE_MS = 60_000;
 
-/** The cloud allowance as of the last sync, or null for a guest. */
+/** The cloud allowance as of the last sync, or null for a guest. A member's is infinite. */
 export function useAllowance() {
   const session = useSessionState();
+  const isMember = useIsMember();
   if (session.status !== 'signedIn') {
     return null;
   }
-  const remainingMs = session.user.remainingTranscriptionMs;
+  const remainingMs = isMember
+    ? Infinity
+    : session.user.remainingTranscriptionMs;
   return {remainingMs, remainingMinutes: Math.floor(remainingMs / MINUTE_MS)};
 }

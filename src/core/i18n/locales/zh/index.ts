@@ -3,6 +3,7 @@ import common from './common.json';
 import importing from './import.json';
 import library from './library.json';
 import lookup from './lookup.json';
+import network from './network.json';
 import pdf from './pdf.json';
 import phrases from './phrases.json';
 import playback from './playback.json';
@@ -23,6 +24,7 @@ export const zh = {
   import: importing,
   library,
   lookup,
+  network,
   pdf,
   phrases,
   playback,

@@ -1,0 +1,2 @@
+export {RelatedPhrases} from './components/RelatedPhrases';
+export {NetworkScreen} from './screens/NetworkScreen';

@@ -1,0 +1,74 @@
+import {useIsFocused} from '@react-navigation/native';
+import {useQuery} from '@tanstack/react-query';
+
+import {ApiError, NetworkError} from '@core/api';
+import {listPhrases, QUERY_TABLES} from '@core/corpus';
+import {findInitialLemma, getNetwork, refreshLinks} from '@core/network';
+import {useDatabaseQuery} from '@core/query';
+import {useAccount, useConnectionState, useServices} from '@core/services';
+
+export type LinkFailure = 'offline' | 'locked' | 'failed';
+
+const NETWORK_TABLES = [...QUERY_TABLES.phrases, 'links'] as const;
+
+function getLinkFailure(error: Error): LinkFailure {
+  if (error instanceof ApiError && error.statusCode === 402) {
+    return 'locked';
+  }
+  return error instanceof NetworkError ? 'offline' : 'failed';
+}
+
+/** Reads the stored Links of `lemma`, and refreshes them on focus and after a reconnection. */
+export function useNetwork(lemma: string) {
+  const {api} = useServices();
+  const {database} = useAccount();
+  const enabled = useIsFocused();
+  const isOffline = useConnectionState() === 'offline';
+  const storedQuery = useDatabaseQuery({
+    queryKey: ['network', 'stored', lemma],
+    tables: NETWORK_TABLES,
+    enabled,
+    keepsPreviousData: true,
+    read: () => getNetwork(database, lemma),
+  });
+  const refreshQuery = useQuery({
+    queryKey: ['network', 'refresh', lemma, isOffline],
+    enabled,
+    staleTime: 0,
+    async queryFn() {
+      await refreshLinks({api, database}, lemma, Date.now());
+      return null;
+    },
+  });
+  const error = storedQuery.error ?? refreshQuery.error;
+  return {
+    network: storedQuery.data,
+    failure: error && getLinkFailure(error),
+    refetch: () => Promise.all([storedQuery.refetch(), refreshQuery.refetch()]),
+  };
+}
+
+export function useInitialLemma() {
+  return useDatabaseQuery({
+    queryKey: ['network', 'initialLemma'],
+    tables: QUERY_TABLES.phrases,
+    enabled: useIsFocused(),
+    read: findInitialLemma,
+  });
+}
+
+/** Reads the first page of the Phrases that match `searchText`, without snippets. */
+export function useSearchResults(searchText: string) {
+  return useDatabaseQuery({
+    queryKey: ['network', 'search', searchText],
+    tables: QUERY_TABLES.phrases,
+    keepsPreviousData: true,
+    async read(database) {
+      const page = await listPhrases(database, {
+        searchText,
+        sortMode: 'recent',
+      });
+      return page.items.filter(({kind}) => kind !== 'snippet');
+    },
+  });
+}
