@@ -26,8 +26,8 @@ import type {LocalDependencies, RunControls} from './localTypes';
 import {MODEL_DIRECTORY} from './modelFiles';
 
 /**
- * Runs from one checkpoint. The system takes the codec from an app in the background,
- * which another attempt mends. The limit also ends a task that crashes the app.
+ * The number of runs from one checkpoint. A retry recovers when the system reclaims
+ * the codec of an app in the background, and the limit ends a task that crashes the app.
  */
 const MAX_ATTEMPT_COUNT = 3;
 /** Audio without a Sentence still gets a checkpoint at this interval. */

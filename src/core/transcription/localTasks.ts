@@ -1,3 +1,4 @@
+import {getStatusWithoutTranscription} from '@phrasetrail/corpus';
 import type {Checkpoint} from '@phrasetrail/speech';
 
 import {
@@ -142,9 +143,8 @@ export async function dequeueTask(
     return;
   }
   await updateTask(transaction, sourceId, 'queue_index = NULL');
-  const cancelledStatus = source.sentenceCount > 0 ? 'queued' : 'ready';
   await updateSyncedRecord(transaction, 'source', sourceId, {
-    status: errorCode ? 'failed' : cancelledStatus,
+    status: errorCode ? 'failed' : getStatusWithoutTranscription(source),
     errorCode,
   });
 }

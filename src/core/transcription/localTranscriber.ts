@@ -6,6 +6,7 @@ import type {SourceSummary} from '@core/corpus';
 import {runTask} from './localRun';
 import {dequeueTask, enqueueTask, listQueuedSources} from './localTasks';
 import type {LocalDependencies, LocalProgress} from './localTypes';
+import {isConverting} from './sourceState';
 
 const WAITING: LocalProgress = {phase: 'waiting', progress: 0};
 const NEEDS_CONNECTION: LocalProgress = {phase: 'needsConnection', progress: 0};
@@ -39,16 +40,14 @@ export function createLocalTranscriber(
 
   /** Returns the state of a Source that cannot run yet, or null if it can. */
   function getBlockedState(source: SourceSummary): LocalProgress | null {
-    const isConverting =
-      source.conversion !== null && source.conversion.state !== 'failed';
     const needsServer =
-      isConverting ||
+      isConverting(source) ||
       source.cacheState !== 'cached' ||
       speechModel.store.getState().status !== 'ready';
     if (needsServer && !isConnected) {
       return NEEDS_CONNECTION;
     }
-    return isConverting ? WAITING : null;
+    return isConverting(source) ? WAITING : null;
   }
 
   function startRun(sourceId: string): Run {

@@ -9,6 +9,7 @@ import {useSetting} from '@core/services';
 import {LARGE_FILE_BYTES} from '@core/sourceFiles';
 
 import {useUpdateDeviceSettings} from '../logic/mutations';
+import {SpeechModelRow} from './SpeechModelRow';
 
 interface Props {
   usedBytes: number;
@@ -56,6 +57,7 @@ export function StorageSummary({usedBytes, freeBytes}: Props) {
           }
         />
       </ListGroup>
+      <SpeechModelRow />
     </View>
   );
 }
