@@ -3,8 +3,8 @@ import type {Checkpoint} from '@phrasetrail/speech';
 
 import {
   getSource,
-  type TranscriptionErrorCode,
   type SourceSummary,
+  type TranscriptionErrorCode,
 } from '@core/corpus';
 import {type Queryable, type Transaction, updateSyncedRecord} from '@core/db';
 
