@@ -40,3 +40,25 @@ export function listEntryMeanings(entry: DictionaryEntry): ContextMeaning[] {
     ? chineseMeanings
     : [...chineseMeanings, ...englishMeanings];
 }
+
+const LIKELY_MEANING_SEPARATOR = ' / ';
+
+/** Returns one meaning that offers both, for a sentence that does not decide between them. */
+export function joinLikelyMeanings(
+  first: ContextMeaning,
+  second: ContextMeaning,
+): ContextMeaning {
+  const joinTexts = (...texts: (string | null)[]) =>
+    [...new Set(texts)].filter(Boolean).join(LIKELY_MEANING_SEPARATOR) || null;
+  return {
+    partOfSpeech:
+      first.partOfSpeech === second.partOfSpeech ? first.partOfSpeech : null,
+    meaningZh: joinTexts(first.meaningZh, second.meaningZh),
+    meaningEn: joinTexts(first.meaningEn, second.meaningEn),
+  };
+}
+
+/** Returns several items only for a text from `joinLikelyMeanings`. */
+export function splitLikelyMeanings(text: string): string[] {
+  return text.split(LIKELY_MEANING_SEPARATOR);
+}
