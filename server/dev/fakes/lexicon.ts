@@ -19,6 +19,9 @@ function completeEntry(entry: FakeEntry): LexiconEntry {
     isInWordNet: false,
     isProperName: false,
     isTechnical: false,
+    level: null,
+    register: null,
+    tagCounts: {},
     ...entry,
   };
 }
@@ -31,7 +34,8 @@ export function createFakeLexicon(fakeEntries: FakeEntry[] = []): Lexicon {
     findBaseForms: () => [],
     listInflections: () => [],
     findWordSenses: () => [],
-    listMultiWordEntries: () => entries.filter(({kind}) => kind !== 'word'),
+    findExpressionCandidates: () => [],
+    findPatterns: () => [],
     coreFile: {
       filePath: devNull,
       manifest: {

@@ -8,8 +8,11 @@ import {
 } from '@phrasetrail/corpus';
 import {tokenize} from '@phrasetrail/text';
 
+import {
+  createSentenceAnalyzer,
+  type Word,
+} from '../extraction/matching/sentenceAnalyzer';
 import {resolveEntries} from '../lexicon/service';
-import {type TaggedToken, tagSentence} from '../lexicon/tagger';
 import type {Lexicon, LexiconEntry} from '../lexicon/types';
 import type {Explanation, ExplanationRequest} from './schemas';
 import {createSenseRanker} from './senseRanker';
@@ -53,25 +56,26 @@ export function selectText(
 
 /** Creates the Explainer that uses only the lexicon. */
 export function createExplainer(lexicon: Lexicon) {
-  const {rankSenses} = createSenseRanker(lexicon);
+  const {analyzeSentence} = createSentenceAnalyzer(lexicon);
+  const {rankSenses, selectMeaning} = createSenseRanker(lexicon);
 
   /** The tagger's lemma decides between "saw" and "see". */
   function selectEntry(
     text: string,
-    tokens: TaggedToken[],
+    words: Word[],
     start: number,
   ): LexiconEntry | undefined {
     const entries = resolveEntries(lexicon, text);
-    const token = tokens.find(
+    const word = words.find(
       candidate =>
         candidate.start === start && candidate.end === start + text.length,
     );
-    return entries.find(({lemma}) => lemma === token?.lemma) ?? entries[0];
+    return entries.find(({lemma}) => lemma === word?.lemma) ?? entries[0];
   }
 
   function listComponents(
     text: string,
-    tokens: TaggedToken[],
+    words: Word[],
     start: number,
   ): Component[] {
     return listWords(text).flatMap(word => {
@@ -79,12 +83,12 @@ export function createExplainer(lexicon: Lexicon) {
       function describeLemma(lemma: string): Component {
         const [{meaningZh = null, meaningEn = null} = {}] = rankSenses({
           lemma,
-          tokens,
+          words,
           spans,
         });
         return {label: lemma, meaningZh, meaningEn};
       }
-      const entry = selectEntry(word.text, tokens, start + word.start);
+      const entry = selectEntry(word.text, words, start + word.start);
       return entry
         ? describeLemma(entry.lemma)
         : splitAffix(lexicon, createLemmaKey(word.text), describeLemma);
@@ -96,14 +100,17 @@ export function createExplainer(lexicon: Lexicon) {
       request: ExplanationRequest,
     ): Promise<Explanation | null> {
       const {text, lang, lemma} = request;
-      const tokens = tagSentence(request.context);
+      const words = analyzeSentence(request.context);
       const start = findStart(request);
       const entry =
         (lemma && lexicon.findEntry(createLemmaKey(lemma))) ||
-        selectEntry(text, tokens, start);
+        selectEntry(text, words, start);
       if (entry) {
         const spans: Span[] = [[start, start + text.length]];
-        const senses = rankSenses({lemma: entry.lemma, tokens, spans});
+        const query = {lemma: entry.lemma, words, spans};
+        const senses = [
+          ...new Set([selectMeaning(query) ?? [], rankSenses(query)].flat()),
+        ];
         const {definitionZh, definitionEn} = createPhraseFields(entry);
         return {
           origin: 'lexicon',
@@ -115,7 +122,7 @@ export function createExplainer(lexicon: Lexicon) {
           senses,
         };
       }
-      const components = listComponents(text, tokens, start);
+      const components = listComponents(text, words, start);
       if (components.length === 0) {
         return null;
       }

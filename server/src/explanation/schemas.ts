@@ -43,9 +43,10 @@ export const explanationSchema = z
       description: 'In `lang`, or in the other language if the entry lacks it.',
     }),
     contextMeaning: z.string(),
-    senses: z
-      .array(contextMeaningSchema)
-      .meta({description: 'In both languages, the best fit first.'}),
+    senses: z.array(contextMeaningSchema).meta({
+      description:
+        'In both languages, the best fit first. If the ranking is unsure, the first item joins the two likeliest senses with " / ".',
+    }),
   })
   .meta({id: 'Explanation'});
 

@@ -1,100 +1,46 @@
-import type {Lexicon, MultiWordEntry} from '../lexicon/types';
-import type {Expression} from './expressionData';
-import {findAnchor, findLexiconPattern} from './lexiconPatterns';
-import {getNextWords, isName} from './matching/grammar';
-import {matchPattern} from './matching/matchPattern';
-import {
-  getRequiredElements,
-  parsePattern,
-  type Pattern,
-} from './matching/pattern';
+import {memoize} from '../lexicon/memoize';
+import type {Lexicon} from '../lexicon/types';
+import {isName} from './matching/grammar';
+import {listSenseRules, matchSenseRule} from './matching/senseRules';
 import type {Word} from './matching/sentenceAnalyzer';
 import {FUNCTION_WORDS} from './wordLists';
 
 const MAX_ANCHOR_DISTANCE = 10;
-const PRIORITIES = {dataFile: 2, wordNet: 1, ecdict: 0};
 
 export interface WordMatch {
   lemma: string;
   wordIndexes: number[];
 }
 
-interface Candidate {
-  lemma: string;
-  /** Decides between overlapping matches of equal length. */
+interface RankedMatch extends WordMatch {
   priority: number;
-  /** Undefined until first needed, and null for an entry that is not an expression. */
-  pattern?: Pattern | null;
+  /** The number of words in the match's gaps. */
+  gapLength: number;
 }
 
-type RankedMatch = WordMatch & Pick<Candidate, 'priority'>;
-
-/** Candidates by their first word, then by an anchor: a later word that every match has. */
-type CandidateIndex = Map<string, Map<string, Candidate[]>>;
-
-/** ECDICT's "give way to" and "catch one's eye" would displace the shorter matches of the data files. */
-function isCoveredBy(lemmas: Set<string>, entry: MultiWordEntry): boolean {
-  const {lemma, isInWordNet} = entry;
-  const variant = lemma
-    .replace(/ (to|of|with|for|in|on|at)$/, '')
-    .replace(" one's ", " someone's ");
-  return lemmas.has(lemma) || (!isInWordNet && lemmas.has(variant));
+function groupLemmasByAnchor(lexicon: Lexicon, firstWord: string) {
+  const lemmasByAnchor = new Map<string, string[]>();
+  for (const {anchor, lemma} of lexicon.findExpressionCandidates(firstWord)) {
+    lemmasByAnchor.set(anchor, [...(lemmasByAnchor.get(anchor) ?? []), lemma]);
+  }
+  return lemmasByAnchor.size > 0 ? lemmasByAnchor : null;
 }
 
-function createIndex(
-  lexicon: Lexicon,
-  expressions: Expression[],
-): CandidateIndex {
-  const index: CandidateIndex = new Map();
-
-  function addCandidate(head: string, anchor: string, candidate: Candidate) {
-    const candidatesByAnchor = index.get(head) ?? new Map();
-    const candidates = candidatesByAnchor.get(anchor) ?? [];
-    index.set(head, candidatesByAnchor.set(anchor, [...candidates, candidate]));
-  }
-
-  for (const {lemma, patterns} of expressions) {
-    for (const pattern of patterns.map(parsePattern)) {
-      const elements = getRequiredElements(pattern);
-      const candidate = {lemma, priority: PRIORITIES.dataFile, pattern};
-      for (const head of elements[0]?.keys ?? []) {
-        elements
-          .at(-1)
-          ?.keys.forEach(key => addCandidate(head, key, candidate));
-      }
-    }
-  }
-
-  const dataFileLemmas = new Set(expressions.map(({lemma}) => lemma));
-  for (const entry of lexicon.listMultiWordEntries()) {
-    const {lemma, isInWordNet} = entry;
-    const anchor = findAnchor(entry);
-    if (anchor && !isCoveredBy(dataFileLemmas, entry)) {
-      const priority = isInWordNet ? PRIORITIES.wordNet : PRIORITIES.ecdict;
-      addCandidate(lemma.slice(0, lemma.indexOf(' ')), anchor, {
-        lemma,
-        priority,
-      });
-    }
-  }
-  return index;
-}
-
-function endsWithName(words: Word[], wordIndexes: number[]): boolean {
-  const lastIndex = Math.max(...wordIndexes);
+function endsWithName(words: Word[], lastIndex: number): boolean {
   return (
     !FUNCTION_WORDS.has(words[lastIndex]?.key ?? '') && isName(words, lastIndex)
   );
 }
 
-/** The longer match wins. */
+/** The longer match wins, then the one from the better source, then the more compact one. */
 function removeOverlaps(matches: RankedMatch[]): WordMatch[] {
   const usedIndexes = new Set<number>();
   return matches
     .sort(
       (left, right) =>
         right.wordIndexes.length - left.wordIndexes.length ||
-        right.priority - left.priority,
+        right.priority - left.priority ||
+        left.gapLength - right.gapLength,
     )
     .filter(({wordIndexes}) => {
       if (wordIndexes.some(index => usedIndexes.has(index))) {
@@ -106,52 +52,57 @@ function removeOverlaps(matches: RankedMatch[]): WordMatch[] {
 }
 
 /** Returns a function that finds the expressions of a sentence. No two share a word. */
-export function createExpressionMatcher(
-  lexicon: Lexicon,
-  expressions: Expression[],
-) {
-  const candidateIndex = createIndex(lexicon, expressions);
-
-  function getPattern(candidate: Candidate): Pattern | null {
-    if (candidate.pattern === undefined) {
-      const entry = lexicon.findEntry(candidate.lemma);
-      const source = entry && findLexiconPattern(lexicon, entry);
-      candidate.pattern = source ? parsePattern(source) : null;
-    }
-    return candidate.pattern;
-  }
+export function createExpressionMatcher(lexicon: Lexicon) {
+  const getLemmasByAnchor = memoize(word => groupLemmasByAnchor(lexicon, word));
+  const getRules = memoize(lemma =>
+    listSenseRules(lexicon, lemma).filter(({pattern}) => !pattern.isFree),
+  );
 
   function collectMatches(
+    lemmas: string[] | undefined,
     words: Word[],
-    index: number,
-    candidates: Candidate[] | undefined,
+    startIndex: number,
     matches: RankedMatch[],
   ) {
-    if (!candidates) {
+    if (!lemmas) {
       return;
     }
-    for (const candidate of candidates) {
-      const pattern = getPattern(candidate);
-      const wordIndexes = pattern && matchPattern(pattern, words, index);
-      if (wordIndexes && !endsWithName(words, wordIndexes)) {
-        const {lemma, priority} = candidate;
-        matches.push({lemma, priority, wordIndexes});
+    for (const lemma of lemmas) {
+      for (const rule of getRules(lemma)) {
+        const wordIndexes = matchSenseRule(rule, words, startIndex);
+        const lastIndex = wordIndexes?.at(-1) ?? startIndex;
+        const {priority, senseIndex} = rule.record;
+        if (
+          wordIndexes &&
+          (senseIndex !== null || !endsWithName(words, lastIndex))
+        ) {
+          const gapLength = lastIndex + 1 - startIndex - wordIndexes.length;
+          matches.push({lemma, wordIndexes, priority, gapLength});
+        }
       }
     }
   }
 
   return function matchExpressions(words: Word[]): WordMatch[] {
     const matches: RankedMatch[] = [];
-    words.forEach((word, index) => {
-      for (const head of word.forms) {
-        const byAnchor = candidateIndex.get(head);
-        if (!byAnchor) {
+    words.forEach(({forms}, startIndex) => {
+      for (const form of forms) {
+        const lemmasByAnchor = getLemmasByAnchor(form);
+        if (!lemmasByAnchor) {
           continue;
         }
-        for (const next of getNextWords(words, index, MAX_ANCHOR_DISTANCE)) {
-          collectMatches(words, index, byAnchor.get(next.key), matches);
-          if (next.lemma !== next.key) {
-            collectMatches(words, index, byAnchor.get(next.lemma), matches);
+        const nextWords = words.slice(
+          startIndex + 1,
+          startIndex + 1 + MAX_ANCHOR_DISTANCE,
+        );
+        for (const next of nextWords) {
+          for (const anchor of next.forms) {
+            collectMatches(
+              lemmasByAnchor.get(anchor),
+              words,
+              startIndex,
+              matches,
+            );
           }
         }
       }

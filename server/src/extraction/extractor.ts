@@ -2,7 +2,6 @@ import type {Span} from '@phrasetrail/corpus';
 
 import {memoize} from '../lexicon/memoize';
 import type {Lexicon} from '../lexicon/types';
-import {readExpressions} from './expressionData';
 import {createExpressionMatcher, type WordMatch} from './expressionMatcher';
 import {createLemmaMatcherFactory} from './lemmaMatcher';
 import {isName} from './matching/grammar';
@@ -15,6 +14,12 @@ export interface PhraseMatch {
   lemma: string;
   spans: Span[];
 }
+
+/** A number, an ordinal, a fraction or a compound with one: "eighty-seven", "two-thirds", "five-year". */
+const NUMERAL = new RegExp(
+  '^(?:(?:twen|thir|for|fif|six|seven|eigh|nine)t(?:y|ie(?:th|s))|(?:thir|four|fif|six|seven|eigh|nine)teen(?:th)?|eleven(?:th)?|twel(?:ve|fth))(?:-|$)' +
+    '|^(?:one|two|three|four|five|six|seven|eight|nine|ten)-(?:half|third|quarter|\\w+th|year|month|week|day|hour|minute|hundred|thousand)',
+);
 
 /** Returns one span for each run of consecutive words. */
 export function getSpans(words: Word[], wordIndexes: number[]): Span[] {
@@ -32,7 +37,8 @@ function isContentWord(lexicon: Lexicon, lemma: string): boolean {
   if (
     !/^\p{L}[\p{L}-]{2,}$/u.test(lemma) ||
     FUNCTION_WORDS.has(lemma) ||
-    EXCLUDED_LEMMAS.has(lemma)
+    EXCLUDED_LEMMAS.has(lemma) ||
+    NUMERAL.test(lemma)
   ) {
     return false;
   }
@@ -45,16 +51,15 @@ function isContentWord(lexicon: Lexicon, lemma: string): boolean {
 }
 
 export function createExtractor(lexicon: Lexicon) {
-  const expressions = readExpressions();
   const analyzer = createSentenceAnalyzer(lexicon);
-  const matchExpressions = createExpressionMatcher(lexicon, expressions);
+  const matchExpressions = createExpressionMatcher(lexicon);
   const isListable = memoize(lemma => isContentWord(lexicon, lemma));
 
   /** Finds the expressions, and the content words outside them, of every level. */
   function matchPhrases(words: Word[]): WordMatch[] {
     const expressionMatches = matchExpressions(words);
     const matches: WordMatch[] = [];
-    for (const [index, {lemma}] of words.entries()) {
+    words.forEach(({lemma}, index) => {
       const expression = expressionMatches.find(({wordIndexes}) =>
         wordIndexes.includes(index),
       );
@@ -63,12 +68,12 @@ export function createExtractor(lexicon: Lexicon) {
       } else if (!expression && isListable(lemma) && !isName(words, index)) {
         matches.push({lemma, wordIndexes: [index]});
       }
-    }
+    });
     return matches;
   }
 
   function extractPhrases(text: string): PhraseMatch[] {
-    const {words} = analyzer.analyzeSentence(text);
+    const words = analyzer.analyzeSentence(text);
     return matchPhrases(words).map(({lemma, wordIndexes}) => ({
       lemma,
       spans: getSpans(words, wordIndexes),
@@ -77,11 +82,7 @@ export function createExtractor(lexicon: Lexicon) {
 
   return {
     analyzeSentence: analyzer.analyzeSentence,
-    createLemmaMatcher: createLemmaMatcherFactory(
-      lexicon,
-      expressions,
-      analyzer,
-    ),
+    createLemmaMatcher: createLemmaMatcherFactory(lexicon, analyzer),
     matchPhrases,
     extractPhrases,
   };

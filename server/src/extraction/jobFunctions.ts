@@ -13,7 +13,6 @@ import {createSenseRanker} from '../explanation/senseRanker';
 import type {JobControls} from '../jobs/types';
 import {memoize} from '../lexicon/memoize';
 import type {Lexicon} from '../lexicon/types';
-import {readExpressions} from './expressionData';
 import type {WordMatch} from './expressionMatcher';
 import {createExtractor, getSpans} from './extractor';
 import type {SavedLemma} from './lemmaMatcher';
@@ -55,10 +54,10 @@ export function createExtractionFunctions(lexicon: Lexicon) {
     text: string,
     matchWords: (words: Word[]) => WordMatch[],
   ) {
-    const {words, tokens} = extractor.analyzeSentence(text);
+    const words = extractor.analyzeSentence(text);
     return matchWords(words).map(({lemma, wordIndexes}) => {
       const spans = getSpans(words, wordIndexes);
-      const [meaning] = senseRanker.rankSenses({lemma, tokens, spans});
+      const meaning = senseRanker.selectMeaning({lemma, words, spans});
       const {meaningZh = null, meaningEn = null} = meaning ?? {};
       return {lemma, spans, meaningZh, meaningEn};
     });
@@ -81,11 +80,6 @@ export function createExtractionFunctions(lexicon: Lexicon) {
       }
     }
     return occurrences;
-  }
-
-  // Loads the tagger, compiles the hot code and caches common words before the first job.
-  for (const {lemma, senses} of readExpressions()) {
-    findInText(`“${lemma}”: ${senses[0]?.en}.`, extractor.matchPhrases);
   }
 
   return {

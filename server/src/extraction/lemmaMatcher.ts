@@ -3,7 +3,6 @@ import {tokenize} from '@phrasetrail/text';
 
 import {memoize} from '../lexicon/memoize';
 import type {Lexicon} from '../lexicon/types';
-import type {Expression} from './expressionData';
 import type {WordMatch} from './expressionMatcher';
 import {
   derivePattern,
@@ -16,6 +15,7 @@ import {
   parsePattern,
   type Pattern,
 } from './matching/pattern';
+import {listSenseRules, matchSenseRule} from './matching/senseRules';
 import type {SentenceAnalyzer, Word} from './matching/sentenceAnalyzer';
 import {FUNCTION_WORDS} from './wordLists';
 
@@ -35,8 +35,8 @@ export interface LemmaMatcher {
 
 interface Query {
   lemma: string;
-  /** Null for a single word. */
-  pattern: Pattern | null;
+  /** Returns the indexes of a match from `startIndex`. Null for a single word. */
+  matchAt: ((words: Word[], startIndex: number) => number[] | null) | null;
   /** Every match has one of these words or an inflection of one. */
   anchors: string[];
 }
@@ -64,7 +64,27 @@ function isFormOf(word: Word, lemma: string): boolean {
   if (lemma === word.key || lemma === word.bareKey) {
     return word.defaultLemma !== lemma || isRegularBase(word.lemma);
   }
-  return word.lemma === word.bareKey && isRegularBase(lemma);
+  return word.defaultLemma === word.bareKey && isRegularBase(lemma);
+}
+
+/** The senses of one lemma can match the same words, which count once. */
+function matchExpressionQueries(
+  queries: Set<Query>,
+  words: Word[],
+): WordMatch[] {
+  const matches: WordMatch[] = [];
+  for (const {lemma, matchAt} of queries) {
+    for (const startIndex of words.keys()) {
+      const wordIndexes = matchAt?.(words, startIndex);
+      const isRepeat = (match: WordMatch) =>
+        match.lemma === lemma &&
+        match.wordIndexes.some(index => wordIndexes?.includes(index));
+      if (wordIndexes && !matches.some(isRepeat)) {
+        matches.push({lemma, wordIndexes});
+      }
+    }
+  }
+  return matches;
 }
 
 function createPrefilter(lexicon: Lexicon, anchors: string[]): RegExp | null {
@@ -85,13 +105,8 @@ function createPrefilter(lexicon: Lexicon, anchors: string[]): RegExp | null {
 /** Returns a function that creates the matcher for one learner's saved lemmas. */
 export function createLemmaMatcherFactory(
   lexicon: Lexicon,
-  expressions: Expression[],
   {getWordForm}: SentenceAnalyzer,
 ): (savedLemmas: SavedLemma[]) => LemmaMatcher {
-  const patternsByLemma = new Map(
-    expressions.map(({lemma, patterns}) => [lemma, patterns]),
-  );
-
   const isFrequent = memoize(lemma => {
     const rank = lexicon.findEntry(lemma)?.frequencyRank ?? Infinity;
     return rank <= MAX_SKIPPED_IMPORT_RANK;
@@ -107,11 +122,25 @@ export function createLemmaMatcherFactory(
 
   const getQueries = memoize((lemma): Query[] => {
     if (splitLemma(lemma).length < 2) {
-      return [{lemma, pattern: null, anchors: [lemma]}];
+      return [{lemma, matchAt: null, anchors: [lemma]}];
     }
-    return (patternsByLemma.get(lemma) ?? derivePatterns(lemma))
+    const rules = listSenseRules(lexicon, lemma).filter(
+      ({record}) => record.senseIndex !== null,
+    );
+    if (rules.length > 0) {
+      return rules.map(rule => ({
+        lemma,
+        anchors: selectAnchors(rule.pattern),
+        matchAt: (words, index) => matchSenseRule(rule, words, index),
+      }));
+    }
+    return derivePatterns(lemma)
       .map(parsePattern)
-      .map(pattern => ({lemma, pattern, anchors: selectAnchors(pattern)}));
+      .map(pattern => ({
+        lemma,
+        anchors: selectAnchors(pattern),
+        matchAt: (words, index) => matchPattern(pattern, words, index),
+      }));
   });
 
   return savedLemmas => {
@@ -131,27 +160,19 @@ export function createLemmaMatcherFactory(
 
     function matchLemmas(words: Word[]): WordMatch[] {
       const matches: WordMatch[] = [];
-      const lemmasByPattern = new Map<Pattern, string>();
+      const expressionQueries = new Set<Query>();
       for (const [index, word] of words.entries()) {
         for (const form of word.forms) {
-          for (const {lemma, pattern} of queriesByAnchor.get(form) ?? []) {
-            if (pattern) {
-              lemmasByPattern.set(pattern, lemma);
-            } else if (isFormOf(word, lemma)) {
-              matches.push({lemma, wordIndexes: [index]});
+          for (const query of queriesByAnchor.get(form) ?? []) {
+            if (query.matchAt) {
+              expressionQueries.add(query);
+            } else if (isFormOf(word, query.lemma)) {
+              matches.push({lemma: query.lemma, wordIndexes: [index]});
             }
           }
         }
       }
-      for (const [pattern, lemma] of lemmasByPattern) {
-        for (const index of words.keys()) {
-          const wordIndexes = matchPattern(pattern, words, index);
-          if (wordIndexes) {
-            matches.push({lemma, wordIndexes});
-          }
-        }
-      }
-      return matches;
+      return [...matches, ...matchExpressionQueries(expressionQueries, words)];
     }
 
     return {

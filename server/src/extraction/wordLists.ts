@@ -3,10 +3,20 @@ import {join} from 'node:path';
 
 import {SERVER_DIRECTORY} from '../paths';
 
-/** Reads items separated by commas or line breaks. `#` starts a comment. */
-function readList(fileName: string): ReadonlySet<string> {
+/** `#` starts a comment. */
+function readDataFile(fileName: string): string {
   const text = readFileSync(join(SERVER_DIRECTORY, 'data', fileName), 'utf8');
-  const items = text.replace(/#.*/g, '').split(/[,\n]/);
+  return text.replace(/#.*/g, '');
+}
+
+export function readTable(fileName: string): string[][] {
+  const lines = readDataFile(fileName).split(/\r?\n/).filter(Boolean);
+  return lines.map(line => line.split('\t'));
+}
+
+/** Reads items separated by commas or line breaks. */
+function readList(fileName: string): ReadonlySet<string> {
+  const items = readDataFile(fileName).split(/[,\n]/);
   return new Set(items.map(item => item.trim()).filter(Boolean));
 }
 

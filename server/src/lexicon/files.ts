@@ -2,11 +2,14 @@ import {createHash} from 'node:crypto';
 import {existsSync, readdirSync, readFileSync, statSync} from 'node:fs';
 import {join, resolve} from 'node:path';
 
-import {readExpressions} from '../extraction/expressionData';
 import {SERVER_DIRECTORY} from '../paths';
 
-/** Raise it with each change to the builder's output or to a data package. */
-const BUILDER_VERSION = 1;
+/** Raise it with each change to `buildBase`'s output or to a data package. */
+const BASE_VERSION = 1;
+/** Raise it with each change to `buildLexicon`'s output, and with `BASE_VERSION`. */
+const BUILD_VERSION = 2;
+
+const DATA_DIRECTORY = join(SERVER_DIRECTORY, 'data', 'lexicon');
 
 export const LEXICON_DIRECTORY = join(SERVER_DIRECTORY, '.data', 'lexicon');
 export const BASE_DIRECTORY_PREFIX = 'lexicon-base-';
@@ -16,7 +19,7 @@ export const CORE_FILE_NAME = 'core.sqlite';
 export const MANIFEST_FILE_NAME = 'core.json';
 
 const BUILD_NAME = new RegExp(
-  `^${BUILD_DIRECTORY_PREFIX}${BUILDER_VERSION}-[0-9a-f]+$`,
+  `^${BUILD_DIRECTORY_PREFIX}${BUILD_VERSION}-[0-9a-f]+$`,
 );
 
 export function readGlossLines(): string[] {
@@ -25,22 +28,37 @@ export function readGlossLines(): string[] {
     .filter(line => line !== '' && !line.startsWith('#'));
 }
 
-function getLayerVersion(data: unknown): string {
+export interface DataFile {
+  name: string;
+  text: string;
+}
+
+export function readDataFiles(): DataFile[] {
+  return readdirSync(DATA_DIRECTORY)
+    .filter(name => name.endsWith('.tsv'))
+    .sort()
+    .map(name => ({
+      name,
+      text: readFileSync(join(DATA_DIRECTORY, name), 'utf8'),
+    }));
+}
+
+function getLayerVersion(builderVersion: number, data: unknown): string {
   const hash = createHash('sha256').update(JSON.stringify(data)).digest('hex');
-  return `${BUILDER_VERSION}-${hash.slice(0, 8)}`;
+  return `${builderVersion}-${hash.slice(0, 8)}`;
 }
 
 /** Returns the subdirectory of `directory` for the dictionaries with the current glosses. */
 export function getBaseDirectory(directory: string): string {
-  const version = getLayerVersion(readGlossLines());
+  const version = getLayerVersion(BASE_VERSION, readGlossLines());
   return resolve(directory, BASE_DIRECTORY_PREFIX + version);
 }
 
-/** Returns the subdirectory of `directory` for that base with the current expressions. */
+/** Returns the subdirectory of `directory` for that base with the current data files. */
 export function getBuildDirectory(directory: string): string {
-  const version = getLayerVersion([
+  const version = getLayerVersion(BUILD_VERSION, [
     readGlossLines(),
-    readExpressions().map(({lemma, kind, senses}) => [lemma, kind, senses]),
+    readDataFiles(),
   ]);
   return resolve(directory, BUILD_DIRECTORY_PREFIX + version);
 }

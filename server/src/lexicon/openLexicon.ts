@@ -16,7 +16,15 @@ import {
   MANIFEST_FILE_NAME,
 } from './files';
 import {memoize} from './memoize';
-import type {Lexicon, LexiconEntry, WordSense} from './types';
+import type {
+  ExpressionCandidate,
+  Lexicon,
+  LexiconEntry,
+  LexiconReader,
+  PatternRecord,
+  Register,
+  WordSense,
+} from './types';
 
 export interface LexiconRow extends EntryRow {
   frequency_rank: number | null;
@@ -26,11 +34,16 @@ export interface LexiconRow extends EntryRow {
   is_in_wordnet: number;
   is_proper_name: number;
   is_technical: number;
+  level: number | null;
+  register: Register | null;
+  tag_counts: string | null;
 }
 
 interface SenseRow {
   tag_count: number;
   meaning_zh: string | null;
+  level: number | null;
+  cues: string;
   part_of_speech: PartOfSpeech | null;
   lemmas: string;
   definition: string;
@@ -53,6 +66,9 @@ function decodeLexiconRow(row: LexiconRow): LexiconEntry {
     isInWordNet: row.is_in_wordnet === 1,
     isProperName: row.is_proper_name === 1,
     isTechnical: row.is_technical === 1,
+    level: row.level,
+    register: row.register,
+    tagCounts: row.tag_counts ? JSON.parse(row.tag_counts) : {},
   });
 }
 
@@ -60,6 +76,8 @@ function decodeSenseRow(row: SenseRow): WordSense {
   return {
     tagCount: row.tag_count,
     meaningZh: row.meaning_zh,
+    level: row.level,
+    cues: row.cues,
     synset: {
       partOfSpeech: row.part_of_speech,
       lemmas: splitList(row.lemmas),
@@ -70,9 +88,7 @@ function decodeSenseRow(row: SenseRow): WordSense {
   };
 }
 
-export function createLexiconReader(
-  database: Database,
-): Omit<Lexicon, 'coreFile' | 'close'> {
+export function createLexiconReader(database: Database): LexiconReader {
   return {
     findEntry: memoize(lemma => {
       const row = database.selectOne<LexiconRow>(
@@ -99,24 +115,25 @@ export function createLexiconReader(
     findWordSenses: lemma =>
       database
         .selectAll<SenseRow>(
-          `SELECT tag_count, meaning_zh, part_of_speech, lemmas, definition,
-             keywords, related_keywords
+          `SELECT tag_count, meaning_zh, level, cues, part_of_speech, lemmas,
+             definition, keywords, related_keywords
            FROM senses JOIN synsets ON synsets.id = senses.synset_id
            WHERE lemma = ? ORDER BY position`,
           [lemma],
         )
         .map(decodeSenseRow),
-    listMultiWordEntries: () =>
-      database
-        .selectAll<Pick<LexiconRow, 'lemma' | 'kind' | 'is_in_wordnet'>>(
-          `SELECT lemma, kind, is_in_wordnet FROM entries
-           WHERE kind != 'word' AND is_proper_name = 0 AND is_technical = 0`,
-        )
-        .map(row => ({
-          lemma: row.lemma,
-          kind: row.kind,
-          isInWordNet: row.is_in_wordnet === 1,
-        })),
+    findExpressionCandidates: firstWord =>
+      database.selectAll<ExpressionCandidate>(
+        'SELECT lemma, anchor FROM expression_index WHERE first_word = ?',
+        [firstWord],
+      ),
+    findPatterns: lemma =>
+      database.selectAll<PatternRecord>(
+        `SELECT source, sense_index AS senseIndex, priority, cues,
+           literal_cues AS literalCues
+         FROM patterns WHERE lemma = ? ORDER BY rowid`,
+        [lemma],
+      ),
   };
 }
 

@@ -15,14 +15,50 @@ export interface EntryAttributes {
   isTechnical: boolean;
 }
 
-export type LexiconEntry = DictionaryEntry & EntryAttributes;
+export const REGISTERS = [
+  'neutral',
+  'informal',
+  'formal',
+  'literary',
+  'slang',
+] as const;
 
-export type MultiWordEntry = Pick<
-  LexiconEntry,
-  'lemma' | 'kind' | 'isInWordNet'
->;
+export type Register = (typeof REGISTERS)[number];
 
-/** A WordNet concept, or a sense of one of the project's own expressions. */
+/** An entry as the base layer has it. */
+export type BaseEntry = DictionaryEntry & EntryAttributes;
+
+export interface LexiconEntry extends BaseEntry {
+  /**
+   * 1 高考, 2 CET-4, 3 CET-6, 4 考研, 5 IELTS/TOEFL or 6 GRE. Like `register`, it
+   * describes the commonest extracted sense, and is null outside data/lexicon.
+   */
+  level: number | null;
+  register: Register | null;
+  /** How often the lemma has each part of speech in WordNet's tagged corpus. */
+  tagCounts: Partial<Record<PartOfSpeech, number>>;
+}
+
+/** An expression that can start with a given word. */
+export interface ExpressionCandidate {
+  lemma: string;
+  /** A later word that every match has. */
+  anchor: string;
+}
+
+export interface PatternRecord {
+  source: string;
+  /** The index in `findWordSenses`, or null for a pattern derived from a dictionary. */
+  senseIndex: number | null;
+  /** Decides between overlapping matches of equal length. */
+  priority: number;
+  /** The tab-separated words that occur near this sense. */
+  cues: string;
+  /** The tab-separated words that occur near a literal use of the same words. */
+  literalCues: string;
+}
+
+/** A WordNet concept, or a sense of data/lexicon. */
 export interface Synset {
   partOfSpeech: PartOfSpeech | null;
   /** The synonyms, as lemma keys. */
@@ -40,6 +76,10 @@ export interface WordSense {
   tagCount: number;
   /** The one or two Chinese glosses that match the synset best. */
   meaningZh: string | null;
+  /** Null for a sense of WordNet. */
+  level: number | null;
+  /** The tab-separated words that occur near this sense and not near the others. */
+  cues: string;
 }
 
 export interface CoreManifest {
@@ -61,11 +101,14 @@ export interface Lexicon {
   findBaseForms(form: string): string[];
   /** Returns the inflections of all `lemmas`. Each call scans a table. */
   listInflections(lemmas: string[]): string[];
-  /** Returns the WordNet senses, the most frequent first. */
+  /** Returns the senses of data/lexicon and then WordNet's, each with the most frequent first. */
   findWordSenses(lemma: string): WordSense[];
-  /** Lists the entries of several words, without names and technical terms. */
-  listMultiWordEntries(): MultiWordEntry[];
+  findExpressionCandidates(firstWord: string): ExpressionCandidate[];
+  /** Returns nothing for a word, and for an entry that is a free combination. */
+  findPatterns(lemma: string): PatternRecord[];
   /** The subset that phones download. */
   coreFile: {filePath: string; manifest: CoreManifest};
   close(): void;
 }
+
+export type LexiconReader = Omit<Lexicon, 'coreFile' | 'close'>;

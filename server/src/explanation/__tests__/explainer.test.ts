@@ -13,7 +13,7 @@ function explainText(text, context, options = {}) {
 it.each([
   ['spring', 'The spring in the lock broke.', /^弹簧$/],
   ['spring', 'We met last spring.', /^春天$/],
-  ['bank', 'We sat on the bank of the river.', /^[岸堤，]+$/],
+  ['bank', 'We sat on the bank of the river.', /^河岸$/],
   ['bank', 'I put money in the bank.', /^银行$/],
   ['book', 'Please book a table.', /预订/],
   ['saw', 'I saw him.', /^看见/],

@@ -1,23 +1,8 @@
 import {tokenize} from '@phrasetrail/text';
 
-import type {Lexicon, LexiconEntry} from '../../lexicon/types';
+import type {LexiconEntry, LexiconReader} from '../../lexicon/types';
 import {FUNCTION_WORDS} from '../wordLists';
-import {isParticle, PREPOSITIONS} from './wordClasses';
-
-const SLOTS = new Map([
-  ['sb', 'someone'],
-  ['somebody', 'someone'],
-  ['someone', 'someone'],
-  ['sth', 'something'],
-  ['something', 'something'],
-  ["sb's", "someone's"],
-  ["somebody's", "someone's"],
-  ["someone's", "someone's"],
-]);
-
-export function isSlot(word: string): boolean {
-  return SLOTS.has(word) || word === "one's" || word === 'oneself';
-}
+import {isParticle, isSlot, PREPOSITIONS, SLOTS} from './wordClasses';
 
 /** Returns the words of `lemma` in pattern syntax. A slot at either end is dropped. */
 export function splitLemma(lemma: string): string[] {
@@ -36,7 +21,7 @@ function hasVerbSense(entry: LexiconEntry | null): boolean {
   return entry?.sensesEn.some(group => group.partOfSpeech === 'v') ?? false;
 }
 
-export function isVerbPhrase(lexicon: Lexicon, lemma: string): boolean {
+export function isVerbPhrase(lexicon: LexiconReader, lemma: string): boolean {
   const words = splitLemma(lemma);
   const entry = lexicon.findEntry(lemma);
   if (entry?.isInWordNet) {
@@ -56,7 +41,7 @@ export function derivePlainPattern(lemma: string): string {
 }
 
 /** Returns a pattern for a multi-word `lemma` that the data files lack. */
-export function derivePattern(lexicon: Lexicon, lemma: string): string {
+export function derivePattern(lexicon: LexiconReader, lemma: string): string {
   const words = splitLemma(lemma);
   if (!isVerbPhrase(lexicon, lemma)) {
     return derivePlainPattern(lemma);

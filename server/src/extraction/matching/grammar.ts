@@ -4,7 +4,6 @@ import {
   DAY_ADVERBS,
   DETERMINERS,
   OBJECT_PRONOUNS,
-  OTHER_PRONOUNS,
   PATH_NOUNS,
   POSSESSIVES,
   SUBJECT_PRONOUNS,
@@ -18,12 +17,13 @@ export function getPreviousWord(words: Word[], index: number): Word | null {
   return word?.separator === '' ? word : null;
 }
 
+/** Returns the word after `index`, unless punctuation separates the two. */
+export function getNextWord(words: Word[], index: number): Word | undefined {
+  return words[index]?.separator === '' ? words[index + 1] : undefined;
+}
+
 /** Returns at most `count` words after `index`, up to the next punctuation. */
-export function getNextWords(
-  words: Word[],
-  index: number,
-  count: number,
-): Word[] {
+function getNextWords(words: Word[], index: number, count: number): Word[] {
   let lastIndex = index;
   while (lastIndex < index + count && words[lastIndex]?.separator === '') {
     lastIndex++;
@@ -39,7 +39,7 @@ function isPossessive({key}: Word): boolean {
   return POSSESSIVES.has(key) || key.endsWith("'s");
 }
 
-export function isCapitalized({text}: Word): boolean {
+function isCapitalized({text}: Word): boolean {
   return /^\p{Lu}/u.test(text) && !/^I(['’]|$)/.test(text);
 }
 
@@ -52,16 +52,20 @@ export function isName(words: Word[], index: number): boolean {
   const startsSentence =
     !previous ||
     (/[.!?:"“‘]/.test(previous.separator) && !isCapitalized(previous));
-  const [next] = getNextWords(words, index, 1);
+  const next = getNextWord(words, index);
   if (!startsSentence || (next && isCapitalized(next))) {
     return true;
   }
-  // The tagger marks most rare words as names here, as in "Meticulous planning".
+  // The tagger can mark rare words as names here, as in "Meticulous planning".
   return word.tag === 'PROPN' && next?.tag !== 'NOUN' && next?.tag !== 'DET';
 }
 
-/** The tagger often mistakes verbs for nouns, so the previous word decides too. */
-export function canBeVerb(words: Word[], index: number): boolean {
+/** The tagger can mistake a verb for a noun, so the previous word decides too. */
+export function canBeVerb(
+  words: Word[],
+  index: number,
+  isDistinctive: boolean,
+): boolean {
   const word = words[index];
   const previous = getPreviousWord(words, index);
   if (!word || !previous) {
@@ -70,7 +74,12 @@ export function canBeVerb(words: Word[], index: number): boolean {
   if (DETERMINERS.has(previous.key)) {
     return false;
   }
-  if (word.tag === 'VERB' || word.tag === 'AUX' || previous.key === 'to') {
+  if (
+    word.tag === 'VERB' ||
+    word.tag === 'AUX' ||
+    previous.key === 'to' ||
+    isDistinctive
+  ) {
     return true;
   }
   return (
@@ -81,8 +90,13 @@ export function canBeVerb(words: Word[], index: number): boolean {
 }
 
 export function isPassive(words: Word[], index: number): boolean {
+  let auxiliaryIndex = index;
+  while (getPreviousWord(words, auxiliaryIndex)?.tag === 'ADV') {
+    auxiliaryIndex--;
+  }
+  const forms = getPreviousWord(words, auxiliaryIndex)?.forms ?? [];
   return (
-    getPreviousWord(words, index)?.lemma === 'be' &&
+    (forms.includes('be') || forms.includes('get')) &&
     !words[index]?.key.endsWith('ing')
   );
 }
@@ -104,6 +118,16 @@ export function isFollowedByObject(words: Word[], index: number): boolean {
     : NOMINAL_TAGS.has(first.tag);
 }
 
+/** Returns the index after the noun phrase that follows `index`, or null without one. */
+export function findObjectEnd(words: Word[], index: number): number | null {
+  let lastIndex = index;
+  let next = getNextWord(words, lastIndex);
+  while (next && (NOMINAL_TAGS.has(next.tag) || next.tag === 'ADJ')) {
+    next = getNextWord(words, ++lastIndex);
+  }
+  return isFollowedByObject(words, index) ? lastIndex + 1 : null;
+}
+
 export function isFollowedByPath(words: Word[], index: number): boolean {
   const [first, second] = getNextWords(words, index, 2);
   return first?.key === 'the' && PATH_NOUNS.has(second?.key ?? '');
@@ -117,11 +141,7 @@ export function isNounPhrase(words: Word[]): boolean {
       return false;
     }
     if (!previous || ['of', 'all', 'both'].includes(previous.key)) {
-      return (
-        NOMINAL_TAGS.has(word.tag) ||
-        OTHER_PRONOUNS.has(word.key) ||
-        (word.tag === 'ADJ' && !isLast)
-      );
+      return NOMINAL_TAGS.has(word.tag) || (word.tag === 'ADJ' && !isLast);
     }
     if (OBJECT_PRONOUNS.has(previous.key)) {
       return word.key === 'all' || word.key === 'both';

@@ -1,113 +1,82 @@
-import {FUNCTION_WORDS} from '../wordLists';
 import {
   canBeVerb,
-  getNextWords,
   getPreviousWord,
-  isFollowedByObject,
-  isFollowedByPath,
   isNounPhrase,
   isPassive,
   isPossessorPhrase,
 } from './grammar';
 import type {GapElement, Pattern, WordElement} from './pattern';
+import {type Attempt, canEndAt} from './patternEnd';
 import type {Word} from './sentenceAnalyzer';
 import {
-  AMBIGUOUS_PARTICLES,
+  DETERMINERS,
+  isContentWord,
   isParticle,
-  OBJECT_PRONOUNS,
   PARTICLE_MODIFIERS,
+  PREPOSITIONS,
 } from './wordClasses';
 
 const MAX_GAP_LENGTH = 5;
+const MAX_MODIFIER_COUNT = 2;
+const MAX_AUXILIARY_COUNT = 4;
+const MIN_LENGTH_WITH_COMMA = 4;
 
-interface Attempt {
-  pattern: Pattern;
-  words: Word[];
-  startIndex: number;
-}
-
-function matchesWord({keys, lemmas}: WordElement, word: Word): boolean {
+function matchesWord(
+  {keys, lemmas, isPossessive}: WordElement,
+  word: Word,
+): boolean {
   return (
     keys.includes(word.key) ||
-    lemmas.some(lemma => word.baseForms.includes(lemma))
+    lemmas.some(lemma => word.baseForms.includes(lemma)) ||
+    (isPossessive && word.key !== word.bareKey && word.tag !== 'PRON')
   );
 }
 
-/** Accepts "take good care of", "is not supposed to" and "pick it right up". */
-function isModifier(previous: Word, word: Word, next: Word): boolean {
-  if (isParticle(next.key)) {
-    return PARTICLE_MODIFIERS.has(word.key);
-  }
-  if (previous.lemma === 'be' || previous.baseForms.includes('be')) {
-    return word.tag === 'ADV' || word.key === 'not';
-  }
-  return word.tag === 'ADJ' && !FUNCTION_WORDS.has(next.key);
+/** A match ends at punctuation, except for a comma in a long fixed pattern: "so far, so good". */
+function getWord({pattern, words, startIndex}: Attempt, index: number) {
+  const separator = index === startIndex ? '' : words[index - 1]?.separator;
+  const allowsComma =
+    !pattern.startsWithVerb &&
+    !pattern.isPassive &&
+    pattern.elements.length >= MIN_LENGTH_WITH_COMMA;
+  return separator === '' || (separator === ',' && allowsComma)
+    ? words[index]
+    : undefined;
 }
 
-/** Tells whether the particle at `endIndex` starts a prepositional phrase instead. */
-function isPreposition(
-  {pattern, words, startIndex}: Attempt,
-  endIndex: number,
+/** Accepts "take good care of", "rely heavily on", "is not supposed to" and "pick it right up". */
+function isModifier(
+  attempt: Attempt,
+  {keys: [nextKey = '']}: WordElement,
+  index: number,
 ): boolean {
-  const particle = words[endIndex]?.key ?? '';
-  const nextKey = getNextWords(words, endIndex, 1)[0]?.key ?? '';
-  if (isFollowedByPath(words, endIndex)) {
-    return true;
-  }
-  if (particle === 'out' && nextKey === 'of') {
-    return true;
-  }
-  if (!pattern.isSeparable || !isFollowedByObject(words, endIndex)) {
-    return false;
-  }
-  // A verb has one object, and a pronoun object precedes the particle.
-  return (
-    endIndex > startIndex + 1 ||
-    (AMBIGUOUS_PARTICLES.has(particle) &&
-      (OBJECT_PRONOUNS.has(nextKey) ||
-        /^\d/.test(words[endIndex]?.separator ?? '') ||
-        isPassive(words, startIndex)))
-  );
-}
-
-function canEndAt(attempt: Attempt, endIndex: number): boolean {
-  const {pattern, words} = attempt;
-  const [next] = getNextWords(words, endIndex, 1);
-  if (next && pattern.mustEndClause) {
-    return false;
-  }
-  if (next && pattern.forbiddenNextWords.includes(next.key)) {
-    return false;
-  }
-  if (pattern.isIntransitive && isFollowedByObject(words, endIndex)) {
-    return false;
-  }
-  const lastKey = words[endIndex]?.key ?? '';
-  if (pattern.startsWithVerb && isParticle(lastKey)) {
-    return !isPreposition(attempt, endIndex);
-  }
-  // The last word must not modify a noun, as in "in public schools".
-  return (
-    FUNCTION_WORDS.has(lastKey) ||
-    next?.tag !== 'NOUN' ||
-    !isFollowedByObject(words, endIndex)
-  );
-}
-
-/** A match cannot cross punctuation, so there is no word after it. */
-function getWord({words, startIndex}: Attempt, index: number) {
-  const isJoined = index === startIndex || words[index - 1]?.separator === '';
-  return isJoined ? words[index] : undefined;
-}
-
-function canSkipWord(attempt: Attempt, index: number): boolean {
-  if (!attempt.pattern.startsWithVerb || index === attempt.startIndex) {
-    return false;
-  }
-  const previous = getWord(attempt, index - 1);
+  const {pattern, words, startIndex} = attempt;
+  const previous = words[index - 1];
   const word = getWord(attempt, index);
-  const next = getWord(attempt, index + 1);
-  return Boolean(previous && word && next && isModifier(previous, word, next));
+  if (!word || !previous || index === startIndex || !pattern.allowsModifiers) {
+    return false;
+  }
+  if (isParticle(nextKey) || PREPOSITIONS.has(nextKey)) {
+    return (
+      (isParticle(nextKey) &&
+        PARTICLE_MODIFIERS.has(word.key) &&
+        (word.key !== 'back' || pattern.isSeparable)) ||
+      (!pattern.isSeparable && word.tag === 'ADV' && word.key.endsWith('ly'))
+    );
+  }
+  if (previous.forms.includes('be')) {
+    return word.tag === 'ADV';
+  }
+  const followsDeterminer =
+    DETERMINERS.has(previous.key) || previous.key === 'her';
+  return (
+    isContentWord(nextKey) &&
+    (word.tag === 'ADJ' ||
+      word.tag === 'ADV' ||
+      (followsDeterminer &&
+        isContentWord(word.key) &&
+        pattern.elements.length > 3))
+  );
 }
 
 function matchWord(
@@ -124,17 +93,58 @@ function matchWord(
   return laterIndexes && [index, ...laterIndexes];
 }
 
-function matchGap(
+function matchModifiedWord(
   attempt: Attempt,
-  {type}: GapElement,
+  element: WordElement,
   elementIndex: number,
   index: number,
 ) {
-  const canFillGap = type === 'object' ? isNounPhrase : isPossessorPhrase;
+  const maxEnd = index + MAX_MODIFIER_COUNT;
+  for (
+    let end = index + 1;
+    end <= maxEnd && isModifier(attempt, element, end - 1);
+    end++
+  ) {
+    const indexes = matchWord(attempt, element, elementIndex, end);
+    if (indexes) {
+      return indexes;
+    }
+  }
+  return null;
+}
+
+function canFillGap(
+  {words}: Attempt,
+  {type}: GapElement,
+  start: number,
+  end: number,
+): boolean {
+  const gapWords = words.slice(start, end);
+  if (type === 'auxiliary') {
+    return (
+      gapWords.length <= MAX_AUXILIARY_COUNT &&
+      isPassive(words, end) &&
+      gapWords.every(
+        ({tag, lemma}) =>
+          ['AUX', 'ADV', 'PART'].includes(tag) || lemma === 'have',
+      )
+    );
+  }
+  return type === 'object'
+    ? isNounPhrase(gapWords)
+    : isPossessorPhrase(gapWords);
+}
+
+function matchGap(
+  attempt: Attempt,
+  element: GapElement,
+  elementIndex: number,
+  index: number,
+) {
   const maxEnd = index + MAX_GAP_LENGTH;
   for (let end = index + 1; end <= maxEnd && getWord(attempt, end - 1); end++) {
     const indexes = matchElements(attempt, elementIndex + 1, end);
-    if (indexes && canFillGap(attempt.words.slice(index, end))) {
+    if (indexes && canFillGap(attempt, element, index, end)) {
       return indexes;
     }
   }
@@ -150,7 +160,13 @@ function matchElements(
   if (!element) {
     return canEndAt(attempt, index - 1) ? [] : null;
   }
-  const matchWithoutElement = element.isOptional
+  // The object of a passive verb is its subject: "I was talked into it".
+  const isOptional =
+    element.isOptional ||
+    (element.type === 'object' &&
+      elementIndex === 1 &&
+      isPassive(attempt.words, attempt.startIndex));
+  const matchWithoutElement = isOptional
     ? matchElements(attempt, elementIndex + 1, index)
     : null;
   if (element.type !== 'word') {
@@ -161,9 +177,7 @@ function matchElements(
   return (
     matchWord(attempt, element, elementIndex, index) ??
     matchWithoutElement ??
-    (canSkipWord(attempt, index)
-      ? matchWord(attempt, element, elementIndex, index + 1)
-      : null)
+    matchModifiedWord(attempt, element, elementIndex, index)
   );
 }
 
@@ -176,7 +190,10 @@ export function matchPattern(
   if (pattern.mustStartClause && getPreviousWord(words, startIndex)) {
     return null;
   }
-  if (pattern.startsWithVerb && !canBeVerb(words, startIndex)) {
+  if (
+    pattern.startsWithVerb &&
+    !canBeVerb(words, startIndex, pattern.contentWordCount > 1)
+  ) {
     return null;
   }
   return matchElements({pattern, words, startIndex}, 0, startIndex);

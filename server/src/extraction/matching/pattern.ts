@@ -1,4 +1,9 @@
-import {isParticle, POSSESSIVES, REFLEXIVES} from './wordClasses';
+import {
+  isContentWord,
+  isParticle,
+  POSSESSIVES,
+  REFLEXIVES,
+} from './wordClasses';
 
 export interface WordElement {
   type: 'word';
@@ -6,12 +11,14 @@ export interface WordElement {
   keys: string[];
   /** The words that also match in any inflection. */
   lemmas: string[];
+  /** Whether a noun with 's matches too. */
+  isPossessive: boolean;
   isOptional: boolean;
 }
 
 /** Words that the expression surrounds but does not include. */
 export interface GapElement {
-  type: 'object' | 'possessor';
+  type: 'object' | 'possessor' | 'auxiliary';
   isOptional: boolean;
 }
 
@@ -19,17 +26,58 @@ type Element = WordElement | GapElement;
 
 export interface Pattern {
   elements: Element[];
+  contentWordCount: number;
   startsWithVerb: boolean;
+  isPassive: boolean;
+  allowsModifiers: boolean;
   /** Whether it ends with a particle that can follow the verb's object. */
   isSeparable: boolean;
   mustStartClause: boolean;
   mustEndClause: boolean;
   isIntransitive: boolean;
   forbiddenNextWords: string[];
+  /** Whether the words are usually literal, so that a match needs one of the sense's cues. */
+  needsCue: boolean;
+  /** Whether the sense is a free combination, which is explained but not suggested. */
+  isFree: boolean;
+}
+
+const ALTERNATIVES = "[A-Za-z][A-Za-z'-]*[~+]?(?:\\|[A-Za-z][A-Za-z'-]*[~+]?)*";
+const PART = new RegExp(
+  `^(?:!?${ALTERNATIVES}|\\(${ALTERNATIVES}\\)|\\*|<(?:intr|start|end|cue|free)>)$`,
+);
+
+export function isValidPattern(source: string): boolean {
+  return source.split(' ').every(part => PART.test(part));
+}
+
+/** Keeps the first alternative of each word, and drops gaps, optional words and conditions. */
+export function getHeadword(source: string): string {
+  return source
+    .split(' ')
+    .flatMap(part => /^[a-z][a-z'-]*/i.exec(part) ?? [])
+    .join(' ');
+}
+
+/** Makes each spelling of each word of `source` an alternative. */
+export function addSpellings(
+  source: string,
+  listSpellings: (word: string) => string[],
+): string {
+  return source.replace(/([a-z'-]+)([~+]?)/g, (_, word: string, mark: string) =>
+    listSpellings(word)
+      .map(spelling => spelling + mark)
+      .join('|'),
+  );
 }
 
 function parseElement(source: string): Element {
-  const word = {type: 'word' as const, lemmas: [], isOptional: false};
+  const word = {
+    type: 'word' as const,
+    lemmas: [],
+    isPossessive: false,
+    isOptional: false,
+  };
   switch (source) {
     case '*':
       return {type: 'object', isOptional: true};
@@ -38,17 +86,23 @@ function parseElement(source: string): Element {
       return {type: 'object', isOptional: false};
     case "someone's":
       return {type: 'possessor', isOptional: false};
+    case '<passive>':
+      return {type: 'auxiliary', isOptional: false};
     case "one's":
-      return {...word, keys: [...POSSESSIVES]};
+      return {...word, keys: [...POSSESSIVES], isPossessive: true};
     case 'oneself':
       return {...word, keys: [...REFLEXIVES]};
   }
-  const alternatives = source.replace(/[()]/g, '').split('|');
+  const alternatives = source
+    .replace(/[()]/g, '')
+    .split('|')
+    .flatMap(text => (/^an?$/.test(text) ? ['a', 'an'] : text));
   const removeMark = (alternative: string) => alternative.replace(/[~+]$/, '');
   return {
     type: 'word',
     keys: alternatives.map(removeMark),
     lemmas: alternatives.filter(text => /[~+]$/.test(text)).map(removeMark),
+    isPossessive: false,
     isOptional: source.startsWith('('),
   };
 }
@@ -56,11 +110,23 @@ function parseElement(source: string): Element {
 /** docs/extraction.md describes the syntax. */
 export function parsePattern(source: string): Pattern {
   const parts = source.split(' ');
-  const elementSources = parts.filter(part => !/^[<!]/.test(part));
+  const elementSources = parts.filter(
+    part => part === '<passive>' || !/^[<!]/.test(part),
+  );
   const elements = elementSources.map(parseElement);
+  const startsWithVerb = elementSources[0]?.endsWith('~') ?? false;
+  const contentWordCount = getRequiredElements({elements}).filter(({keys}) =>
+    isContentWord(keys[0] ?? ''),
+  ).length;
   return {
     elements,
-    startsWithVerb: elementSources[0]?.endsWith('~') ?? false,
+    contentWordCount,
+    startsWithVerb,
+    isPassive: parts.includes('<passive>'),
+    allowsModifiers:
+      startsWithVerb || (contentWordCount > 1 && elements.length > 2),
+    needsCue: parts.includes('<cue>'),
+    isFree: parts.includes('<free>'),
     isSeparable:
       elements.length === 3 &&
       elements[1]?.type === 'object' &&
@@ -75,7 +141,9 @@ export function parsePattern(source: string): Pattern {
 }
 
 /** Returns the word elements that every match contains. */
-export function getRequiredElements(pattern: Pattern): WordElement[] {
+export function getRequiredElements(
+  pattern: Pick<Pattern, 'elements'>,
+): WordElement[] {
   return pattern.elements.filter(
     (element): element is WordElement =>
       element.type === 'word' && !element.isOptional,

@@ -1,4 +1,6 @@
-function createWordSet(words: string): ReadonlySet<string> {
+import {FUNCTION_WORDS} from '../wordLists';
+
+export function createWordSet(words: string): ReadonlySet<string> {
   return new Set(words.split(' '));
 }
 
@@ -8,11 +10,6 @@ export const REFLEXIVES = createWordSet(
 );
 export const SUBJECT_PRONOUNS = createWordSet('i he she we they there who');
 export const OBJECT_PRONOUNS = createWordSet('me you him it us them');
-
-/** Pronouns that the tagger often mistakes for other words. */
-export const OTHER_PRONOUNS = createWordSet(
-  'that this everything something anything nothing everyone someone anyone',
-);
 
 /** Words that only a noun or its modifiers can follow. */
 export const DETERMINERS = createWordSet(
@@ -43,6 +40,33 @@ export const ADVERBIAL_NOUNS = createWordSet(
 export const PATH_NOUNS = createWordSet(
   'street road lane path avenue stairs steps staircase ladder hill mountain slope river stream hall hallway corridor aisle chimney window',
 );
+
+export const PLACE_NOUNS = createWordSet(
+  'room house home building kitchen bedroom bathroom hall office store shop library garden yard park field forest wood street road alley town village cave tunnel water sea river lake',
+);
+export const CALENDAR_NOUNS = createWordSet(
+  'monday tuesday wednesday thursday friday saturday sunday january february april june july august september october november december',
+);
+
+/** The dictionaries' placeholders, each with its element in pattern syntax. */
+export const SLOTS = new Map([
+  ['sb', 'someone'],
+  ['somebody', 'someone'],
+  ['someone', 'someone'],
+  ['sth', 'something'],
+  ['something', 'something'],
+  ["sb's", "someone's"],
+  ["somebody's", "someone's"],
+  ["someone's", "someone's"],
+]);
+
+export function isSlot(word: string): boolean {
+  return SLOTS.has(word) || word === "one's" || word === 'oneself';
+}
+
+export function isContentWord(word: string): boolean {
+  return !FUNCTION_WORDS.has(word) && !isSlot(word) && !isParticle(word);
+}
 
 export function isParticle(word: string): boolean {
   return ADVERBIAL_PARTICLES.has(word) || AMBIGUOUS_PARTICLES.has(word);

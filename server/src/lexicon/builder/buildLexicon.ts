@@ -4,24 +4,44 @@ import {join} from 'node:path';
 import Sqlite from 'better-sqlite3';
 
 import {createDatabase} from '../../database/database';
-import {readExpressions} from '../../extraction/expressionData';
-import {LEXICON_FILE_NAME} from '../files';
+import {LEXICON_FILE_NAME, readDataFiles} from '../files';
 import type {BuildProgress} from './buildBase';
 import {writeCoreLexicon} from './coreLexicon';
-import {insertExpressions} from './expressions';
+import {parseDataEntries} from './dataEntries';
+import {insertDataEntries} from './insertDataEntries';
+import {BUILD_SCHEMA} from './lexiconTables';
+import {insertDictionaryPatterns} from './patternTables';
+import {readWordNet} from './wordNet';
 
-/** Writes the base with data/expressions, the phone's core subset and its manifest to `outputDirectory`. */
+const UPDATE_TAG_COUNTS = `
+  UPDATE entries SET tag_counts = totals.tag_counts
+  FROM (
+    SELECT lemma, json_group_object(part_of_speech, total) AS tag_counts
+    FROM (
+      SELECT lemma, part_of_speech, sum(tag_count) AS total
+      FROM senses JOIN synsets ON synsets.id = synset_id
+      WHERE tag_count > 0 GROUP BY lemma, part_of_speech
+    ) GROUP BY lemma
+  ) AS totals
+  WHERE entries.lemma = totals.lemma`;
+
+/** Writes the base with data/lexicon, the phone's core subset and its manifest to `outputDirectory`. */
 export function buildLexicon(
   baseDirectory: string,
   outputDirectory: string,
   onProgress: (progress: BuildProgress) => void,
 ): void {
-  onProgress({step: 'Adding expressions', fraction: 0.93});
+  onProgress({step: 'Adding expressions', fraction: 0.85});
   const filePath = join(outputDirectory, LEXICON_FILE_NAME);
   copyFileSync(join(baseDirectory, LEXICON_FILE_NAME), filePath);
-  const database = createDatabase(new Sqlite(filePath));
+  const database = createDatabase(new Sqlite(filePath).exec(BUILD_SCHEMA));
   try {
-    database.write(() => insertExpressions(database, readExpressions()));
+    database.write(() => {
+      const entries = parseDataEntries(readDataFiles());
+      insertDataEntries(database, entries, readWordNet());
+      database.modify(UPDATE_TAG_COUNTS);
+      insertDictionaryPatterns(database);
+    });
     onProgress({step: 'Writing the core lexicon', fraction: 0.95});
     writeCoreLexicon(outputDirectory, database);
   } finally {

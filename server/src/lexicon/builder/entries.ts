@@ -1,6 +1,6 @@
 import type {PartOfSpeech, PhraseKind, SenseGroup} from '@phrasetrail/corpus';
 
-import type {LexiconEntry} from '../types';
+import type {BaseEntry} from '../types';
 import {parseTranslation} from './chineseSenses';
 import {createEmptyRow, type EcdictRow, getFrequencyRank} from './ecdict';
 import {isHeadword} from './inflections';
@@ -14,7 +14,7 @@ export interface Sources {
 }
 
 export interface BuiltEntry {
-  entry: LexiconEntry;
+  entry: BaseEntry;
   senses: SourceSense[];
 }
 
@@ -108,7 +108,7 @@ function buildEntry(
   const nameSpelling =
     senses[0]?.word ?? row.word.replace(/^./, first => first.toUpperCase());
   const definitionEn = row.revision?.definitionEn;
-  const entry: LexiconEntry = {
+  const entry: BaseEntry = {
     lemma,
     headword: (isProperName ? nameSpelling : row.word).trim(),
     kind: classifyLemma(lemma, wordNet),

@@ -1,7 +1,7 @@
 import {encodeEntryRow} from '@phrasetrail/corpus';
 
 import type {Database} from '../../database/database';
-import type {LexiconEntry, Synset} from '../types';
+import type {BaseEntry, Synset} from '../types';
 import type {BuiltEntry, Sources} from './entries';
 import {createGlossAligner} from './glossAlignment';
 import {type KeywordExtractor, listLinkedSynsets} from './keywords';
@@ -32,6 +32,23 @@ export const LEXICON_SCHEMA = `
     meaning_zh TEXT, PRIMARY KEY (lemma, position)
   ) WITHOUT ROWID;`;
 
+/** What the second layer adds to its copy of the base. `tag_counts` is JSON. */
+export const BUILD_SCHEMA = `
+  ALTER TABLE entries ADD COLUMN level INTEGER;
+  ALTER TABLE entries ADD COLUMN register TEXT;
+  ALTER TABLE entries ADD COLUMN tag_counts TEXT;
+  ALTER TABLE senses ADD COLUMN level INTEGER;
+  ALTER TABLE senses ADD COLUMN cues TEXT DEFAULT '';
+  CREATE TABLE patterns (
+    lemma TEXT, source TEXT, sense_index INTEGER, priority INTEGER, cues TEXT,
+    literal_cues TEXT
+  );
+  CREATE INDEX patterns_by_lemma ON patterns (lemma);
+  CREATE TABLE expression_index (
+    first_word TEXT, anchor TEXT, lemma TEXT,
+    PRIMARY KEY (first_word, anchor, lemma)
+  ) WITHOUT ROWID;`;
+
 const MAX_RELATED_KEYWORDS = 60;
 
 interface SenseRecord {
@@ -45,11 +62,15 @@ interface SenseRecord {
 /** Replaces any entry with the same lemma. `isCore` includes it in the phone's subset. */
 export function insertEntry(
   database: Database,
-  entry: LexiconEntry,
+  entry: BaseEntry,
   isCore: boolean,
 ): void {
   database.modify(
-    'REPLACE INTO entries VALUES (?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?)',
+    `REPLACE INTO entries (
+       lemma, headword, kind, reading, senses_zh, senses_en, frequency_rank,
+       exam_tags, collins_stars, is_oxford_core, is_in_wordnet, is_proper_name,
+       is_technical, is_core
+     ) VALUES (?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?)`,
     [
       ...Object.values(encodeEntryRow(entry)),
       entry.frequencyRank,
@@ -80,13 +101,17 @@ export function insertSynset(
 }
 
 export function insertSense(database: Database, sense: SenseRecord): void {
-  database.modify('INSERT INTO senses VALUES (?, ?, ?, ?, ?)', [
-    sense.lemma,
-    sense.position,
-    sense.synsetId,
-    sense.tagCount,
-    sense.meaningZh,
-  ]);
+  database.modify(
+    `INSERT INTO senses (lemma, position, synset_id, tag_count, meaning_zh)
+     VALUES (?, ?, ?, ?, ?)`,
+    [
+      sense.lemma,
+      sense.position,
+      sense.synsetId,
+      sense.tagCount,
+      sense.meaningZh,
+    ],
+  );
 }
 
 export function insertInflections(database: Database, sources: Sources): void {

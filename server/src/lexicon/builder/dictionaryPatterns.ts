@@ -1,17 +1,18 @@
-import type {Lexicon, LexiconEntry, MultiWordEntry} from '../lexicon/types';
 import {
   derivePattern,
-  isSlot,
   isVerbPhrase,
   splitLemma,
   startsWithPreposition,
-} from './matching/derivePattern';
+} from '../../extraction/matching/derivePattern';
 import {
   ADVERBIAL_PARTICLES,
+  isContentWord,
   isParticle,
+  isSlot,
   PREPOSITIONS,
-} from './matching/wordClasses';
-import {EXCLUDED_LEMMAS, FUNCTION_WORDS} from './wordLists';
+} from '../../extraction/matching/wordClasses';
+import {EXCLUDED_LEMMAS} from '../../extraction/wordLists';
+import type {LexiconEntry, LexiconReader} from '../types';
 
 /** A rarer verb selects its preposition ("dispose of"); a commoner one takes any ("shop at"). */
 const MIN_PREPOSITIONAL_VERB_RANK = 2500;
@@ -27,19 +28,15 @@ function listGlosses(entry: LexiconEntry | null): string[] {
 }
 
 /** "open the door" (开门) translates "door" (门), whereas "hit the sack" (睡觉) has no sack. */
-function isLiteral(lexicon: Lexicon, entry: LexiconEntry, word: string) {
+function isLiteral(lexicon: LexiconReader, entry: LexiconEntry, word: string) {
   const translation = listGlosses(entry).join();
   return [word, ...lexicon.findBaseForms(word)]
     .flatMap(lemma => listGlosses(lexicon.findEntry(lemma)))
     .some(gloss => translation.includes(gloss.replace(/(?<=.)[的地]$/, '')));
 }
 
-function isContentWord(word: string): boolean {
-  return !FUNCTION_WORDS.has(word) && !isSlot(word) && !isParticle(word);
-}
-
 function deriveTwoWordVerbPattern(
-  lexicon: Lexicon,
+  lexicon: LexiconReader,
   [verb = '', complement = '']: string[],
 ): string | null {
   if (verb === 'be' || (MOTION_VERBS.has(verb) && isParticle(complement))) {
@@ -59,7 +56,7 @@ function deriveTwoWordVerbPattern(
 }
 
 /** Judges an entry that only ECDICT has: most of those are free combinations. */
-function isIdiomatic(lexicon: Lexicon, entry: LexiconEntry): boolean {
+function isIdiomatic(lexicon: LexiconReader, entry: LexiconEntry): boolean {
   const words = splitLemma(entry.lemma);
   const contentWords = words.filter(isContentWord);
   const isVerb = isVerbPhrase(lexicon, entry.lemma);
@@ -90,38 +87,22 @@ function isIdiomatic(lexicon: Lexicon, entry: LexiconEntry): boolean {
   );
 }
 
-/**
- * Returns the word under which to index an entry, or null if its spelling
- * rules it out. It reads nothing, because it runs on every entry at start.
- */
-export function findAnchor({
-  lemma,
-  isInWordNet,
-}: MultiWordEntry): string | null {
+/** Rules out most entries by their spelling, before any is read. */
+export function canBeExpression(lemma: string, isInWordNet: boolean): boolean {
   const words = lemma.replace(/\b(sb|sth)\./g, '$1').split(' ');
-  const lastWord = words.at(-1) ?? '';
-  if (
-    !isInWordNet &&
-    words.length === 2 &&
-    !ASPECTUAL_PARTICLES.has(lastWord)
-  ) {
-    return null;
-  }
-  if (EXCLUDED_LEMMAS.has(lemma) || words.some(word => /[^a-z'-]/.test(word))) {
-    return null;
-  }
-  const fixedWords = words.slice(1).filter(word => !isSlot(word));
-  const canEndWithAnchor = isInWordNet || words.length === 2;
   return (
-    fixedWords.findLast(isContentWord) ??
-    (canEndWithAnchor ? fixedWords.at(-1) : null) ??
-    null
+    (isInWordNet ||
+      words.length > 2 ||
+      ASPECTUAL_PARTICLES.has(words[1] ?? '')) &&
+    words.length > 1 &&
+    !EXCLUDED_LEMMAS.has(lemma) &&
+    words.every(word => /^[a-z][a-z'-]*,?$/.test(word))
   );
 }
 
 /** Returns the pattern of a multi-word entry, or null without evidence that it is an expression. */
-export function findLexiconPattern(
-  lexicon: Lexicon,
+export function findDictionaryPattern(
+  lexicon: LexiconReader,
   entry: LexiconEntry,
 ): string | null {
   const words = splitLemma(entry.lemma);

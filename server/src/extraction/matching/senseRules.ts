@@ -1,0 +1,35 @@
+import type {Lexicon, PatternRecord} from '../../lexicon/types';
+import {hasCue, isLiteralUse} from './cues';
+import {matchPattern} from './matchPattern';
+import type {Pattern} from './pattern';
+import {parseVariants} from './patternVariants';
+import type {Word} from './sentenceAnalyzer';
+
+/** One form of one sense of an expression. */
+export interface SenseRule {
+  pattern: Pattern;
+  record: PatternRecord;
+}
+
+export function listSenseRules(lexicon: Lexicon, lemma: string): SenseRule[] {
+  return lexicon
+    .findPatterns(lemma)
+    .flatMap(record =>
+      parseVariants(record.source).map(pattern => ({pattern, record})),
+    );
+}
+
+/** Matches like `matchPattern`, but rejects the same words in a literal use. */
+export function matchSenseRule(
+  {pattern, record}: SenseRule,
+  words: Word[],
+  startIndex: number,
+): number[] | null {
+  const wordIndexes = matchPattern(pattern, words, startIndex);
+  if (!wordIndexes || isLiteralUse(record, words, wordIndexes)) {
+    return null;
+  }
+  return !pattern.needsCue || hasCue(record.cues, words, wordIndexes)
+    ? wordIndexes
+    : null;
+}
