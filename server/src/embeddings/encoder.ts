@@ -1,7 +1,12 @@
 import {segmentGloss} from './glosses';
-import type {Meaning} from './meanings';
+import type {Meaning, Sense} from './meanings';
 import type {Embedding} from './types';
-import {addVector, createVector, normalizeVector} from './vectors';
+import {
+  addVector,
+  createVector,
+  normalizeVector,
+  subtractVector,
+} from './vectors';
 import type {FindVector} from './vectorTable';
 
 export interface VectorSources {
@@ -9,7 +14,7 @@ export interface VectorSources {
   findGlossVector: FindVector;
 }
 
-const WEIGHTS = {word: 1.3, senses: 1, glosses: 0.8};
+const WEIGHTS = {word: 1.3, senses: 1, relatedWords: 0.7, glosses: 0.8};
 
 function sumVectors(
   findVector: FindVector,
@@ -25,12 +30,19 @@ function sumVectors(
   return normalizeVector(sum);
 }
 
-function sumSenses({senses}: Meaning, findWordVector: FindVector) {
+function listDefiningWords({synonyms, definition}: Sense): string[] {
+  return [...synonyms, ...(definition.toLowerCase().match(/[a-z]{2,}/g) ?? [])];
+}
+
+function sumSenses(
+  {senses}: Meaning,
+  findWordVector: FindVector,
+  listWords: (sense: Sense) => string[],
+) {
   const sum = createVector();
-  for (const {weight, synonyms, definition} of senses) {
-    const words = definition.toLowerCase().match(/[a-z]{2,}/g) ?? [];
-    const keys = [...synonyms, ...words].map(word => [word, 1] as const);
-    addVector(sum, sumVectors(findWordVector, keys), weight);
+  for (const sense of senses) {
+    const keys = listWords(sense).map(word => [word, 1] as const);
+    addVector(sum, sumVectors(findWordVector, keys), sense.weight);
   }
   return normalizeVector(sum);
 }
@@ -49,7 +61,7 @@ function expandGlosses({glosses}: Meaning, findGlossVector: FindVector) {
 }
 
 /**
- * Returns the embedding before whitening, or null if no part of `meaning` has a
+ * Returns the embedding before centering, or null if no part of `meaning` has a
  * vector. A phrase's own words are left out: they would make "put off" similar
  * to "put on".
  */
@@ -59,9 +71,16 @@ export function encodeMeaning(
 ): Embedding | null {
   const glosses = expandGlosses(meaning, findGlossVector);
   const word = sumVectors(findWordVector, [[meaning.lemma, 1]]);
+  const senses = sumSenses(meaning, findWordVector, listDefiningWords);
+  const related = sumSenses(
+    meaning,
+    findWordVector,
+    sense => sense.relatedWords,
+  );
   const vector = createVector();
   addVector(vector, word, WEIGHTS.word);
-  addVector(vector, sumSenses(meaning, findWordVector), WEIGHTS.senses);
+  addVector(vector, senses, WEIGHTS.senses);
+  addVector(vector, related, WEIGHTS.relatedWords);
   addVector(vector, sumVectors(findGlossVector, glosses), WEIGHTS.glosses);
   if (vector.every(value => value === 0)) {
     return null;
@@ -74,4 +93,12 @@ export function encodeMeaning(
     vector: normalizeVector(vector),
     features: new Map([...glosses, ...synsets]),
   };
+}
+
+/** Removes what all entries of the lexicon have in common, which is `mean`. */
+export function centerEmbedding(
+  {vector, features}: Embedding,
+  mean: Float32Array,
+): Embedding {
+  return {vector: normalizeVector(subtractVector(vector, mean)), features};
 }

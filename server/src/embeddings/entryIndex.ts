@@ -8,26 +8,22 @@ import {
   encodeFloats,
   getRow,
 } from './vectors';
-import type {Whitening} from './whitening';
 
 /** `entry_matrix` has one row, so that loading it is one read. `lemmas` is tab-separated. */
 export const ENTRY_INDEX_SCHEMA = `
-  CREATE TABLE entry_matrix (lemmas TEXT, vectors BLOB, mean BLOB, whitening BLOB);
+  CREATE TABLE entry_matrix (lemmas TEXT, vectors BLOB, mean BLOB);
   CREATE TABLE entry_features (row_index INTEGER PRIMARY KEY, features TEXT);`;
 
 export interface IndexEntry extends Embedding {
   lemma: string;
 }
 
-type MatrixRow = {lemmas: string} & Record<
-  'vectors' | 'mean' | 'whitening',
-  Uint8Array
->;
+type MatrixRow = {lemmas: string; vectors: Uint8Array; mean: Uint8Array};
 
 export function writeEntryIndex(
   database: Database,
   entries: IndexEntry[],
-  {mean, matrix}: Whitening,
+  mean: Float32Array,
 ): void {
   const vectors = new Float32Array(entries.length * DIMENSION_COUNT);
   for (const [rowIndex, {vector, features}] of entries.entries()) {
@@ -37,9 +33,10 @@ export function writeEntryIndex(
       JSON.stringify([...features]),
     ]);
   }
-  database.modify('INSERT INTO entry_matrix VALUES (?, ?, ?, ?)', [
+  database.modify('INSERT INTO entry_matrix VALUES (?, ?, ?)', [
     entries.map(({lemma}) => lemma).join('\t'),
-    ...[vectors, mean, matrix].map(encodeFloats),
+    encodeFloats(vectors),
+    encodeFloats(mean),
   ]);
 }
 
@@ -59,10 +56,7 @@ export function readEntryIndex(database: Database) {
 
   return {
     lemmas: new Set(lemmas),
-    whitening: {
-      mean: decodeFloats(row.mean),
-      matrix: decodeFloats(row.whitening),
-    },
+    mean: decodeFloats(row.mean),
     /** Lists the entries whose cosine with `vector` is at least `MIN_LINK_COSINE`. */
     listCandidates(vector: Float32Array): IndexEntry[] {
       const candidates: IndexEntry[] = [];

@@ -2,11 +2,13 @@ import type {Lexicon, LexiconEntry, WordSense} from '../lexicon/types';
 import {listGlossStems} from './glosses';
 import type {Term} from './types';
 
-interface Sense {
+export interface Sense {
   /** 1 for the most frequent sense. */
   weight: number;
   synonyms: string[];
   definition: string;
+  /** The words of the synsets that this one links to. */
+  relatedWords: string[];
 }
 
 /** What an embedding is computed from. */
@@ -45,7 +47,12 @@ function describeSense(
   weight: number,
 ): Sense {
   const synonyms = synset.lemmas.filter(synonym => synonym !== lemma);
-  return {weight, synonyms, definition: synset.definition};
+  return {
+    weight,
+    synonyms,
+    definition: synset.definition,
+    relatedWords: synset.relatedKeywords.split('\t'),
+  };
 }
 
 /** A word has one meaning, like its GloVe vector. A phrase has one per sense, as their mean would match none. */
@@ -85,7 +92,14 @@ export function describeTerm(lexicon: Lexicon, term: Term): Meaning[] {
     : [
         {
           lemma: term.lemma,
-          senses: [{weight: 1, synonyms: [], definition: term.definitionEn}],
+          senses: [
+            {
+              weight: 1,
+              synonyms: [],
+              definition: term.definitionEn,
+              relatedWords: [],
+            },
+          ],
           glosses: weighGlosses([term.definitionZh]),
         },
       ];

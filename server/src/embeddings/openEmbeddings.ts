@@ -7,7 +7,7 @@ import Sqlite from 'better-sqlite3';
 import {createDatabase, type Database} from '../database/database';
 import {memoize} from '../lexicon/memoize';
 import type {Lexicon} from '../lexicon/types';
-import {encodeMeaning} from './encoder';
+import {centerEmbedding, encodeMeaning} from './encoder';
 import {readEntryIndex} from './entryIndex';
 import {
   getIndexDirectory,
@@ -20,7 +20,6 @@ import {areDirectAntonyms, hasContrast} from './opposites';
 import {computeFeatureOverlap, scoreEmbeddings} from './score';
 import type {Embedding, Embeddings, Term} from './types';
 import {createVectorFinder} from './vectorTable';
-import {whitenVector} from './whitening';
 
 /** Lemmas whose features overlap this much share a main meaning. */
 const MIN_SYNONYM_OVERLAP = 0.3;
@@ -67,10 +66,7 @@ function loadEmbeddings(lexicon: Lexicon): Embeddings {
   const embedTermJson = memoize((json): Embedding[] =>
     describeTerm(lexicon, JSON.parse(json))
       .flatMap(meaning => encodeMeaning(meaning, sources) ?? [])
-      .map(({vector, features}) => ({
-        vector: whitenVector(index.whitening, vector),
-        features,
-      })),
+      .map(embedding => centerEmbedding(embedding, index.mean)),
   );
 
   function embedTerm({

@@ -35,6 +35,20 @@ export function addVector(
   }
 }
 
+export function subtractVector(vector: Float32Array, subtrahend: Float32Array) {
+  const difference = vector.slice();
+  addVector(difference, subtrahend, -1);
+  return difference;
+}
+
+export function computeMean(vectors: Float32Array[]): Float32Array {
+  const mean = createVector();
+  for (const vector of vectors) {
+    addVector(mean, vector, 1 / vectors.length);
+  }
+  return mean;
+}
+
 /** Scales `vector` to length 1 in place. A zero vector stays zero. */
 export function normalizeVector(vector: Float32Array): Float32Array {
   const length = Math.sqrt(computeDotProduct(vector, vector)) || 1;

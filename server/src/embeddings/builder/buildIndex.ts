@@ -5,12 +5,17 @@ import {writeSqliteFile} from '../../lexicon/builder/sqliteFile';
 import {LEXICON_FILE_NAME} from '../../lexicon/files';
 import {openLexicon} from '../../lexicon/openLexicon';
 import type {Lexicon, LexiconEntry} from '../../lexicon/types';
-import {encodeMeaning} from '../encoder';
+import {centerEmbedding, encodeMeaning} from '../encoder';
 import {ENTRY_INDEX_SCHEMA, writeEntryIndex} from '../entryIndex';
 import {getWordsDirectory, INDEX_FILE_NAME, WORDS_FILE_NAME} from '../files';
 import {describeEntry, weighEntryGlosses} from '../meanings';
 import {openLayerFile} from '../openEmbeddings';
-import {addVector, createVector, normalizeVector} from '../vectors';
+import {
+  addVector,
+  computeMean,
+  createVector,
+  normalizeVector,
+} from '../vectors';
 import {
   createVectorFinder,
   type FindVector,
@@ -18,17 +23,15 @@ import {
   VECTOR_SCHEMA,
   type WeightedVector,
 } from '../vectorTable';
-import {fitWhitening, whitenVector} from '../whitening';
 
 const MAX_FREQUENCY_RANK = 15_000;
-/** The whitening is fitted to one in this many entries. */
-const WHITENING_SAMPLE_STEP = 3;
+const SUGGESTED_EXAM_TAGS = ['cet4', 'cet6', 'ky', 'ielts'];
 
-function isSuggestible({lemma, kind, frequencyRank}: LexiconEntry): boolean {
-  return (
-    kind !== 'word' ||
-    (lemma.length > 2 && (frequencyRank ?? Infinity) <= MAX_FREQUENCY_RANK)
-  );
+function isSuggestible(entry: LexiconEntry): boolean {
+  const isCommon =
+    (entry.frequencyRank ?? Infinity) <= MAX_FREQUENCY_RANK ||
+    entry.examTags.some(tag => SUGGESTED_EXAM_TAGS.includes(tag));
+  return entry.kind !== 'word' || (isCommon && entry.lemma.length > 2);
 }
 
 /** Lists the ranked words, the common phrasal verbs and the entries of data/, whose synset ids are negative. */
@@ -89,20 +92,16 @@ function writeIndex(
     });
     return embedding ? {...embedding, lemma: meaning.lemma} : [];
   });
-  const whitening = fitWhitening(
-    encodedEntries
-      .filter((_, index) => index % WHITENING_SAMPLE_STEP === 0)
-      .map(({vector}) => vector),
-  );
+  const mean = computeMean(encodedEntries.map(({vector}) => vector));
   const indexEntries = encodedEntries.map(entry => ({
-    ...entry,
-    vector: whitenVector(whitening, entry.vector),
+    ...centerEmbedding(entry, mean),
+    lemma: entry.lemma,
   }));
   writeSqliteFile(filePath, VECTOR_SCHEMA + ENTRY_INDEX_SCHEMA, database => {
     glossVectors.forEach((vector, gloss) =>
       insertVector(database, gloss, vector),
     );
-    writeEntryIndex(database, indexEntries, whitening);
+    writeEntryIndex(database, indexEntries, mean);
   });
 }
 

@@ -8,8 +8,8 @@ import {WORDS_FILE_NAME} from '../files';
 import {ANTONYM_SCHEMA} from '../opposites';
 import {DIMENSION_COUNT} from '../vectors';
 import {insertVector, VECTOR_SCHEMA} from '../vectorTable';
-import {fitWhitening, whitenVector} from '../whitening';
 import {insertAntonyms} from './antonyms';
+import {fitWhitening, whitenVector} from './whitening';
 
 interface GloveFile {
   /** The most frequent first. */

@@ -1,17 +1,18 @@
 import {
   addVector,
   computeDotProduct,
-  createVector,
+  computeMean,
   DIMENSION_COUNT,
   getRow,
   normalizeVector,
-} from './vectors';
+  subtractVector,
+} from '../vectors';
 
 /**
  * A transform to zero mean and identity covariance. Without it, sums of word
  * vectors share a few directions, and any two definitions look similar.
  */
-export interface Whitening {
+interface Whitening {
   mean: Float32Array;
   matrix: Float32Array;
 }
@@ -20,20 +21,11 @@ function multiplyMatrix(matrix: Float32Array, vector: Float32Array) {
   return vector.map((_, index) => computeDotProduct(vector, matrix, index));
 }
 
-function subtractMean(vector: Float32Array, mean: Float32Array) {
-  const difference = vector.slice();
-  addVector(difference, mean, -1);
-  return difference;
-}
-
 export function fitWhitening(vectors: Float32Array[]): Whitening {
-  const mean = createVector();
-  for (const vector of vectors) {
-    addVector(mean, vector, 1 / vectors.length);
-  }
+  const mean = computeMean(vectors);
   const covariance = new Float32Array(DIMENSION_COUNT ** 2);
   for (const vector of vectors) {
-    const centered = subtractMean(vector, mean);
+    const centered = subtractVector(vector, mean);
     centered.forEach((value, index) =>
       addVector(getRow(covariance, index), centered, value / vectors.length),
     );
@@ -56,5 +48,5 @@ export function fitWhitening(vectors: Float32Array[]): Whitening {
 
 /** Returns a new vector of length 1. */
 export function whitenVector({mean, matrix}: Whitening, vector: Float32Array) {
-  return normalizeVector(multiplyMatrix(matrix, subtractMean(vector, mean)));
+  return normalizeVector(multiplyMatrix(matrix, subtractVector(vector, mean)));
 }
