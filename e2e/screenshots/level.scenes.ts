@@ -33,7 +33,7 @@ test('the level question, Source detail and known Phrases', async ({
 
   await page.getByTestId('continue-button').tap();
   await waitForReader(page);
-  await tapWord(page, 'bakery');
+  await tapWord(page, 'skeptical');
   await expect(page.getByTestId('definition')).toBeVisible();
   await captureScreenshot('level-lookup');
   await page.getByTestId('known-toggle').tap();
@@ -42,7 +42,7 @@ test('the level question, Source detail and known Phrases', async ({
   await tapButton(page, t('sourceDetail:viewAll'));
   await tapButton(page, t('phrases:filter.known'));
   await captureScreenshot('level-known-phrases');
-  await openWordDetail(page, 'bakery');
+  await openWordDetail(page, 'skeptical');
   await captureScreenshot('level-known-detail');
   await tapButton(page, t('back'));
 

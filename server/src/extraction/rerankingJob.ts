@@ -1,7 +1,7 @@
 import {BATCH_SIZE} from '@phrasetrail/corpus';
 
 import type {JobHandler} from '../jobs/types';
-import {updateRecord} from '../records/repository';
+import {findRecords, updateRecord} from '../records/repository';
 import {replaceWithTombstone} from '../records/tombstones';
 import type {UserScope} from '../records/userScope';
 import {IS_SUGGESTION} from '../sync/suggestions';
@@ -21,6 +21,14 @@ function listUnsavedLemmas(
     .map(row => row.lemma);
 }
 
+/** The Occurrences need their own tombstones, because an offline device may restore the Phrase. */
+function withdrawSuggestion(scope: UserScope, phraseId: string): void {
+  for (const {id} of findRecords(scope, 'occurrence', {phraseId})) {
+    replaceWithTombstone(scope, 'occurrence', id, {cause: 'pruned'});
+  }
+  replaceWithTombstone(scope, 'phrase', phraseId, {cause: 'pruned'});
+}
+
 /** Reads the Phrase again, because the learner may have saved it since it was listed. */
 function storeUsefulness(
   scope: UserScope,
@@ -37,7 +45,7 @@ function storeUsefulness(
     [scope.userId, lemma],
   );
   if (phrase?.isSuggestion && usefulness === 0) {
-    replaceWithTombstone(scope, 'phrase', phrase.id, {cause: 'pruned'});
+    withdrawSuggestion(scope, phrase.id);
   } else if (phrase && phrase.usefulness !== usefulness) {
     updateRecord(scope, 'phrase', phrase.id, {usefulness});
   }
