@@ -4,7 +4,6 @@ import {getSourceRow} from '../support/import';
 import {
   createAudioFile,
   createSubtitleFile,
-  importMedia,
   pickMediaFiles,
 } from '../support/media';
 import {tapButton} from '../support/phrases';
@@ -44,10 +43,12 @@ test('transcription', async ({page, context, email, t, captureScreenshot}) => {
   await context.route('**/jobs/*', route =>
     route.fulfill({json: {status: 'transcribing', progress: 0.58}}),
   );
-  await importMedia(page, t, [
+  await page.getByTestId('import-button').tap();
+  await pickMediaFiles(page, t, [
     createAudioFile('Salt Roads.mp3', 42),
     createSubtitleFile('Salt Roads.srt', [[0, 4, 'We set off at dawn.']]),
   ]);
+  await expect(page.getByTestId('phrase-count')).toBeVisible();
   await getSourceRow(page).getByLabel(t('library:source.menu')).tap();
   await tapButton(page, t('transcription:transcribeAgain'));
   await page.getByTestId('model-option-cloud').tap();
