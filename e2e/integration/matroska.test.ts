@@ -1,4 +1,4 @@
-import {cpSync, mkdtempSync, rmSync} from 'node:fs';
+import {cpSync, mkdtempSync, readdirSync, rmSync} from 'node:fs';
 import {tmpdir} from 'node:os';
 import {join} from 'node:path';
 
@@ -10,6 +10,7 @@ import {
 } from '@core/corpus';
 
 import {startTestServer} from '../../server/dev/testing/startTestServer';
+import {getPartialDirectory} from '../../server/src/files/paths';
 import {startFileFixture} from './support/fileFixture';
 import {
   createMatroskaFile,
@@ -157,6 +158,46 @@ test('a cancelled conversion leaves the file unchanged', async () => {
     conversion: null,
     file: {name: 'lesson.mkv'},
   });
+});
+
+test('a cancellation while ffmpeg runs discards the output', async () => {
+  const {server, phone} = await startFileFixture();
+  const {config, database, jobQueue} = server.dependencies;
+  const id = await importMatroska(phone, LESSON);
+  await phone.syncFiles();
+  // Cancels at the job's first progress report, so that no timing is involved.
+  database.modify(`CREATE TEMP TRIGGER cancel_conversion AFTER UPDATE OF conversion ON sources
+    WHEN new.conversion ->> 'progress' > 0
+    BEGIN UPDATE sources SET conversion = NULL; END`);
+  jobQueue.start();
+  await jobQueue.waitUntilIdle();
+  await phone.sync();
+  expect(await phone.getSource(id)).toMatchObject({
+    conversion: null,
+    file: {name: 'lesson.mkv'},
+  });
+  expect(readdirSync(getPartialDirectory(config.dataDirectory))).toEqual([]);
+});
+
+test('a Matroska file is a duplicate of its conversion', async () => {
+  const {server, phone} = await startFileFixture();
+  const id = await importMatroska(phone, LESSON);
+  await runJobs(server, phone);
+  await expect(importMatroska(phone, LESSON)).rejects.toMatchObject({
+    code: 'duplicate',
+    source: {id},
+  });
+});
+
+test('a Matroska file does not become the cached copy of its conversion', async () => {
+  const {server, phone, tablet} = await startFileFixture();
+  const id = await importMatroska(phone, LESSON);
+  await runJobs(server, phone);
+  await tablet.sync();
+  await expect(importMatroska(tablet, LESSON)).rejects.toMatchObject({
+    code: 'duplicate',
+  });
+  expect(await tablet.getFileStatus(id)).toBe('remote');
 });
 
 test('a conversion completes on a server that restarts from the stored data', async () => {

@@ -98,6 +98,8 @@ export interface SourceFile {
   size: number;
   /** Lowercase hexadecimal. */
   sha256: string;
+  /** That of the imported file, if the server converted it into this one. */
+  originalSha256?: string;
 }
 
 /** The public address from which a video or a podcast streams and downloads. */

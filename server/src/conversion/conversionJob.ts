@@ -82,7 +82,12 @@ export function createConversionJobHandler({
       media.path,
       getStoredFilePath(dataDirectory, userId, sourceId, 'file'),
     );
-    const file = {name: oldFile.name.replace(/mkv$/, extension), size, sha256};
+    const file = {
+      name: oldFile.name.replace(/mkv$/, extension),
+      size,
+      sha256,
+      originalSha256: oldFile.sha256,
+    };
     database.write(() =>
       updateRecord(context, 'source', sourceId, {
         file,

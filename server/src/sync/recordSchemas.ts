@@ -82,11 +82,14 @@ const positionSchema = z.object({
   movedAt: timeSchema,
 });
 
+const sha256Schema = z.string().regex(/^[0-9a-f]{64}$/);
+
 function createFileSchema(maxBytes: number) {
   return z.object({
     name: z.string().max(MAX_FILE_NAME_LENGTH),
     size: countSchema.max(maxBytes),
-    sha256: z.string().regex(/^[0-9a-f]{64}$/),
+    sha256: sha256Schema,
+    originalSha256: sha256Schema.optional(),
   });
 }
 

@@ -15,7 +15,8 @@ export async function findSourceByHash(
   sha256: string,
 ): Promise<Source | null> {
   const row = await queryable.selectOne<{id: string}>(
-    "SELECT id FROM sources WHERE is_deleted = 0 AND file ->> 'sha256' = ?",
+    `SELECT id FROM sources
+    WHERE is_deleted = 0 AND ? IN (file ->> 'sha256', file ->> 'originalSha256')`,
     [sha256],
   );
   return row && getSource(queryable, row.id);

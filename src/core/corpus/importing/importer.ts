@@ -95,7 +95,8 @@ export function createImporter({
         if (!(
           error instanceof DuplicateSourceError &&
           isFileAbsent(error.source) &&
-          (await files.getSize(path))
+          // The input of a conversion cannot restore its output.
+          (await files.getSize(path)) === error.source.file?.size
         )) {
           throw error;
         }
