@@ -24,7 +24,7 @@ export function ContinueCard({
 }: ContinueReading) {
   const {tw, colors} = useTheme();
   const {t} = useTranslation('library');
-  const {openReader} = useSourceNavigation(source);
+  const {openContent} = useSourceNavigation(source);
   const lengthLabel = useLengthLabel(source);
   const hasSections = source.sections.length > 1;
   const details = [
@@ -41,7 +41,7 @@ export function ContinueCard({
     <PressableCard
       testID="continue-card"
       contentStyle={tw`bg-brand`}
-      onPress={openReader}
+      onPress={openContent}
     >
       <View aria-hidden style={tw`absolute right-0 top-0`}>
         <Svg width={96} height={82} viewBox="0 0 96 82">

@@ -19,7 +19,7 @@ const RETRYABLE_CODES: SourceErrorCode[] = [
 export function SourceFailure({source}: {source: SourceSummary}) {
   const {t} = useTranslation(['library', 'common']);
   const retrySource = useRetrySource();
-  const {openReader} = useSourceNavigation(source);
+  const {openContent} = useSourceNavigation(source);
   const errorCode = source.errorCode ?? 'unknown';
   if (isTranscriptionErrorCode(errorCode)) {
     return <TranscriptionMark source={source} />;
@@ -33,7 +33,7 @@ export function SourceFailure({source}: {source: SourceSummary}) {
         icon={Lock}
         label={label}
         actionLabel={t('source.enterPassword')}
-        onPress={openReader}
+        onPress={openContent}
       />
     );
   }

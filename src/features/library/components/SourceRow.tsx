@@ -48,7 +48,7 @@ export const SourceRow = memo(function SourceRowContent({
 }: Props) {
   const {tw} = useTheme();
   const {t} = useTranslation('library');
-  const {openReader} = useSourceNavigation(source);
+  const {openContent} = useSourceNavigation(source);
   const openMenu = () => onOpenMenu(source);
   return (
     // An accessible row would hide its buttons from screen readers, so the title has its actions.
@@ -57,7 +57,7 @@ export const SourceRow = memo(function SourceRowContent({
       accessible={false}
       role="none"
       style={tw`flex-row items-center pl-3.5`}
-      onPress={openReader}
+      onPress={openContent}
       onLongPress={openMenu}
     >
       <SourceCover
@@ -74,7 +74,7 @@ export const SourceRow = memo(function SourceRowContent({
             {name: 'longpress', label: t('source.menu')},
           ]}
           onAccessibilityAction={({nativeEvent}) =>
-            nativeEvent.actionName === 'activate' ? openReader() : openMenu()
+            nativeEvent.actionName === 'activate' ? openContent() : openMenu()
           }
         >
           <Text testID="source-title" variant="subheading" numberOfLines={2}>

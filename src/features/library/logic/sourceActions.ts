@@ -17,7 +17,7 @@ export function useSourceNavigation({
   const openSource = useOpenSource();
   return {
     // A PDF shows its pages, and media plays, without Sentences.
-    openReader: () =>
+    openContent: () =>
       isReadable || type === 'pdf' || isMediaSource({type})
         ? openSource(type, {sourceId})
         : showSnackbar({message: t('source.notReadable')}),

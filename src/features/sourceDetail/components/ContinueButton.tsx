@@ -9,7 +9,7 @@ import type {Source} from '@core/corpus';
 
 export function ContinueButton({source}: {source: Source}) {
   const {t} = useTranslation(['sourceDetail', 'library']);
-  const {openReader} = useSourceNavigation(source);
+  const {openContent} = useSourceNavigation(source);
   const activity = getActivity(source.type);
   const {position, progress} = source;
 
@@ -27,7 +27,7 @@ export function ContinueButton({source}: {source: Source}) {
       testID="continue-button"
       icon={activity === 'reading' ? BookOpen : Play}
       label={getLabel()}
-      onPress={openReader}
+      onPress={openContent}
     />
   );
 }
