@@ -15,6 +15,9 @@ export interface VectorSources {
 }
 
 const WEIGHTS = {word: 1.3, senses: 1, relatedWords: 0.7, glosses: 0.8};
+/** A Chinese modifier precedes its head: 突然攻击 is closer to 攻击 than to 突然. */
+const HEAD_SHARE = 0.7;
+const MODIFIER_SHARE = 0.25;
 
 function sumVectors(
   findVector: FindVector,
@@ -52,12 +55,33 @@ function expandGlosses({glosses}: Meaning, findGlossVector: FindVector) {
   const expanded = new Map(glosses);
   for (const [stem, weight] of glosses) {
     const segments = segmentGloss(stem, key => findGlossVector(key) !== null);
-    for (const segment of segments) {
-      const share = weight / segments.length;
+    for (const [index, segment] of segments.entries()) {
+      const isLast = index === segments.length - 1;
+      const share = weight * (isLast ? HEAD_SHARE : MODIFIER_SHARE);
       expanded.set(segment, Math.max(share, expanded.get(segment) ?? 0));
     }
   }
   return expanded;
+}
+
+function weighCharacters({glosses}: Meaning): Map<string, number> {
+  const weights = new Map<string, number>();
+  for (const [gloss, weight] of glosses) {
+    for (const character of gloss) {
+      weights.set(character, weight + (weights.get(character) ?? 0));
+    }
+  }
+  const length = Math.hypot(...weights.values());
+  return new Map(
+    [...weights].map(([character, weight]) => [character, weight / length]),
+  );
+}
+
+function listMentions({senses}: Meaning): Embedding['mentions'] {
+  return senses.flatMap((sense): Embedding['mentions'] => [
+    [`\t${listDefiningWords(sense).join('\t')}\t`, sense.weight],
+    [`\t${sense.relatedWords.join('\t')}\t`, sense.weight / 2],
+  ]);
 }
 
 /**
@@ -90,15 +114,22 @@ export function encodeMeaning(
     .filter(({synonyms}) => synonyms.length > 0)
     .map(({definition, weight}) => [definition, weight] as const);
   return {
+    lemma: meaning.lemma,
+    senseIndex: meaning.senseIndex ?? 0,
     vector: normalizeVector(vector),
     features: new Map([...glosses, ...synsets]),
+    characters: weighCharacters(meaning),
+    mentions: listMentions(meaning),
   };
 }
 
 /** Removes what all entries of the lexicon have in common, which is `mean`. */
 export function centerEmbedding(
-  {vector, features}: Embedding,
+  embedding: Embedding,
   mean: Float32Array,
 ): Embedding {
-  return {vector: normalizeVector(subtractVector(vector, mean)), features};
+  return {
+    ...embedding,
+    vector: normalizeVector(subtractVector(embedding.vector, mean)),
+  };
 }

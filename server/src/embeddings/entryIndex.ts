@@ -12,25 +12,22 @@ import {
 /** `entry_matrix` has one row, so that loading it is one read. `lemmas` is tab-separated. */
 export const ENTRY_INDEX_SCHEMA = `
   CREATE TABLE entry_matrix (lemmas TEXT, vectors BLOB, mean BLOB);
-  CREATE TABLE entry_features (row_index INTEGER PRIMARY KEY, features TEXT);`;
-
-export interface IndexEntry extends Embedding {
-  lemma: string;
-}
+  CREATE TABLE entry_features (row_index INTEGER PRIMARY KEY, json TEXT);`;
 
 type MatrixRow = {lemmas: string; vectors: Uint8Array; mean: Uint8Array};
 
 export function writeEntryIndex(
   database: Database,
-  entries: IndexEntry[],
+  entries: Embedding[],
   mean: Float32Array,
 ): void {
   const vectors = new Float32Array(entries.length * DIMENSION_COUNT);
-  for (const [rowIndex, {vector, features}] of entries.entries()) {
+  for (const [rowIndex, entry] of entries.entries()) {
+    const {vector, features, characters, mentions, senseIndex} = entry;
     getRow(vectors, rowIndex).set(vector);
     database.modify('INSERT INTO entry_features VALUES (?, ?)', [
       rowIndex,
-      JSON.stringify([...features]),
+      JSON.stringify([[...features], [...characters], mentions, senseIndex]),
     ]);
   }
   database.modify('INSERT INTO entry_matrix VALUES (?, ?, ?)', [
@@ -45,21 +42,28 @@ export function readEntryIndex(database: Database) {
   const lemmas = row.lemmas.split('\t');
   const vectors = decodeFloats(row.vectors);
 
-  function readEntry(lemma: string, rowIndex: number): IndexEntry {
-    const {features} = database.selectOne<{features: string}>(
-      'SELECT features FROM entry_features WHERE row_index = ?',
+  function readEntry(lemma: string, rowIndex: number): Embedding {
+    const {json} = database.selectOne<{json: string}>(
+      'SELECT json FROM entry_features WHERE row_index = ?',
       [rowIndex],
     )!;
-    const vector = getRow(vectors, rowIndex);
-    return {lemma, vector, features: new Map(JSON.parse(features))};
+    const [features, characters, mentions, senseIndex] = JSON.parse(json);
+    return {
+      lemma,
+      senseIndex,
+      vector: getRow(vectors, rowIndex),
+      features: new Map(features),
+      characters: new Map(characters),
+      mentions,
+    };
   }
 
   return {
     lemmas: new Set(lemmas),
     mean: decodeFloats(row.mean),
     /** Lists the entries whose cosine with `vector` is at least `MIN_LINK_COSINE`. */
-    listCandidates(vector: Float32Array): IndexEntry[] {
-      const candidates: IndexEntry[] = [];
+    listCandidates(vector: Float32Array): Embedding[] {
+      const candidates: Embedding[] = [];
       lemmas.forEach((lemma, rowIndex) => {
         if (computeDotProduct(vector, vectors, rowIndex) >= MIN_LINK_COSINE) {
           candidates.push(readEntry(lemma, rowIndex));

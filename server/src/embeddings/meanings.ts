@@ -14,6 +14,8 @@ export interface Sense {
 /** What an embedding is computed from. */
 export interface Meaning {
   lemma: string;
+  /** Set if this is one sense of a phrase. */
+  senseIndex?: number;
   senses: Sense[];
   /** The weight of each Chinese gloss stem, at most 1. */
   glosses: Map<string, number>;
@@ -55,20 +57,8 @@ function describeSense(
   };
 }
 
-/** A word has one meaning, like its GloVe vector. A phrase has one per sense, as their mean would match none. */
-export function describeEntry(
-  lexicon: Lexicon,
-  entry: LexiconEntry,
-): Meaning[] {
+function describeWord(entry: LexiconEntry, wordSenses: WordSense[]): Meaning {
   const {lemma} = entry;
-  const wordSenses = lexicon.findWordSenses(lemma);
-  if (entry.kind !== 'word' && wordSenses.length > 1) {
-    return wordSenses.slice(0, MAX_PHRASE_SENSE_COUNT).map(sense => ({
-      lemma,
-      senses: [describeSense(lemma, sense, 1)],
-      glosses: weighGlosses([sense.meaningZh ?? '']),
-    }));
-  }
   const maxTagCount = Math.max(...wordSenses.map(({tagCount}) => tagCount));
   const senses = wordSenses
     .slice(0, MAX_WORD_SENSE_COUNT)
@@ -76,7 +66,51 @@ export function describeEntry(
       const frequency = (sense.tagCount + 1) / (maxTagCount + 1);
       return describeSense(lemma, sense, Math.sqrt(frequency / (index + 1)));
     });
-  return [{lemma, senses, glosses: weighEntryGlosses(entry)}];
+  return {lemma, senses, glosses: weighEntryGlosses(entry)};
+}
+
+/** Joins `sense` with the first of `wordNetSenses` that shares a keyword, which adds synonyms. */
+function describePhraseSense(
+  lemma: string,
+  sense: WordSense,
+  wordNetSenses: WordSense[],
+): Meaning {
+  const keywords = sense.synset.keywords
+    .split('\t')
+    .filter(keyword => !lemma.includes(keyword));
+  const match = wordNetSenses.find(({synset}) =>
+    synset.keywords.split('\t').some(keyword => keywords.includes(keyword)),
+  );
+  const senses = match && sense.level !== null ? [sense, match] : [sense];
+  return {
+    lemma,
+    senses: senses.map(part => describeSense(lemma, part, 1)),
+    glosses: weighGlosses([sense.meaningZh ?? '']),
+  };
+}
+
+/** A word has one meaning, like its GloVe vector. A phrase has one per sense, as their mean would match none. */
+export function describeEntry(
+  lexicon: Lexicon,
+  entry: LexiconEntry,
+): Meaning[] {
+  const senses = lexicon.findWordSenses(entry.lemma);
+  const wordNetSenses = senses.filter(({level}) => level === null);
+  const dataSenses = senses.filter(({level}) => level !== null);
+  if (entry.kind === 'word' || senses.length === 0) {
+    return [
+      describeWord(
+        entry,
+        wordNetSenses.length > 0 ? wordNetSenses : dataSenses,
+      ),
+    ];
+  }
+  return (dataSenses.length > 0 ? dataSenses : wordNetSenses)
+    .slice(0, MAX_PHRASE_SENSE_COUNT)
+    .map((sense, senseIndex) => ({
+      ...describePhraseSense(entry.lemma, sense, wordNetSenses),
+      senseIndex,
+    }));
 }
 
 /** Returns the entry of `lemma`, or of its base form if it is only an inflection. */

@@ -4,7 +4,8 @@ export const ANTONYM_SCHEMA = `CREATE TABLE antonyms (
   lemma TEXT, antonym TEXT, is_direct INTEGER, PRIMARY KEY (lemma, antonym)
 ) WITHOUT ROWID;`;
 
-const NEGATIVE_PREFIX = /^(?:un|in|im|il|ir|dis|non-?)/;
+/** "in" is left to WordNet, because of words such as "invaluable". */
+const NEGATIVE_PREFIX = /^(?:un|dis|non-?)/;
 
 function findAntonymRow(database: Database, lemma: string, antonym: string) {
   return database.selectOne<{is_direct: number}>(

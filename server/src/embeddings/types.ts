@@ -24,7 +24,14 @@ export interface Embeddings {
 }
 
 export interface Embedding {
+  lemma: string;
+  /** 0 for a word, and for the most frequent sense of a phrase. */
+  senseIndex: number;
   vector: Float32Array;
   /** The weight of each Chinese gloss and synset, at most 1. */
   features: Map<string, number>;
+  /** The weight of each character of the glosses, as a vector of length 1. */
+  characters: Map<string, number>;
+  /** The words in and around each sense, between tabs, and their weight. */
+  mentions: [words: string, weight: number][];
 }

@@ -90,13 +90,12 @@ function writeIndex(
       findWordVector,
       findGlossVector: gloss => glossVectors.get(gloss) ?? null,
     });
-    return embedding ? {...embedding, lemma: meaning.lemma} : [];
+    return embedding ?? [];
   });
   const mean = computeMean(encodedEntries.map(({vector}) => vector));
-  const indexEntries = encodedEntries.map(entry => ({
-    ...centerEmbedding(entry, mean),
-    lemma: entry.lemma,
-  }));
+  const indexEntries = encodedEntries.map(entry =>
+    centerEmbedding(entry, mean),
+  );
   writeSqliteFile(filePath, VECTOR_SCHEMA + ENTRY_INDEX_SCHEMA, database => {
     glossVectors.forEach((vector, gloss) =>
       insertVector(database, gloss, vector),
