@@ -114,11 +114,20 @@ export function createMediaPlayer(options: MediaSessionOptions) {
         playSentence(index);
       }
     },
+    /** Keeps the state of the current Sentence if only texts or distant times have changed. */
     setTimeline(nextTimeline: Timeline): void {
-      timeline = nextTimeline;
-      listeningStore.setState(
-        locateSentence(timeline, statusStore.getState().positionMs),
+      const {sentenceIndex} = listeningStore.getState();
+      const hasChanged = [sentenceIndex, sentenceIndex + 1].some(
+        index =>
+          timeline[index]?.startMs !== nextTimeline[index]?.startMs ||
+          timeline[index]?.endMs !== nextTimeline[index]?.endMs,
       );
+      timeline = nextTimeline;
+      if (hasChanged) {
+        listeningStore.setState(
+          locateSentence(timeline, statusStore.getState().positionMs),
+        );
+      }
     },
     setModes: (modes: Partial<ListeningModes>) =>
       listeningStore.setState(modes),

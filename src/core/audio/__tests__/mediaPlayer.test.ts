@@ -179,3 +179,27 @@ describe('checkpoints', () => {
     expect(timesMs).toEqual([2000]);
   });
 });
+
+describe('a transcript that is read again with the same times', () => {
+  const createTimeline = () => [
+    {startMs: 0, endMs: 2000},
+    {startMs: 2000, endMs: 4000},
+  ];
+
+  function playAndReload(modes) {
+    const {player, advanceTime} = createSimulatedPlayer();
+    player.setTimeline(createTimeline());
+    player.setModes(modes);
+    advanceTime(3000);
+    player.setTimeline(createTimeline());
+    return player.listeningStore.getState();
+  }
+
+  test('keeps the Sentence of a dictation', () => {
+    expect(playAndReload({isDictating: true}).sentenceIndex).toBe(0);
+  });
+
+  test('keeps the pass number of a loop', () => {
+    expect(playAndReload({loopCount: 3}).passNumber).toBe(2);
+  });
+});
