@@ -45,18 +45,28 @@ function createAbortError(path: string): Error {
   return new Error(`Download to ${path} was aborted`);
 }
 
-/** Also excludes the target's subdirectory from iCloud backups, since it can be downloaded again. */
-export async function downloadToFile(
-  request: TransferRequest,
-): Promise<{statusCode: number}> {
-  const {directory} = splitPath(request.path);
+/**
+ * Creates the subdirectory of `path` and excludes it from iCloud backups, since
+ * it can be downloaded again. Rejects if `signal` has aborted by then.
+ */
+export async function prepareDownload(
+  path: string,
+  signal: AbortSignal | undefined,
+): Promise<void> {
+  const {directory} = splitPath(path);
   if (directory !== '') {
     await mkdir(getAbsolutePath(directory), {
       NSURLIsExcludedFromBackupKey: true,
     });
   }
-  if (request.signal?.aborted) {
-    throw createAbortError(request.path);
+  if (signal?.aborted) {
+    throw createAbortError(path);
   }
+}
+
+export async function downloadToFile(
+  request: TransferRequest,
+): Promise<{statusCode: number}> {
+  await prepareDownload(request.path, request.signal);
   return {statusCode: await runDownloadJob(request)};
 }

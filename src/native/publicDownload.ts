@@ -4,6 +4,7 @@ import BlobUtil, {
 
 import type {DownloadPublicUrl, PublicResponse} from '@core/platform';
 
+import {prepareDownload} from './download';
 import {fileStore} from './fileStore';
 import {getAbsolutePath} from './paths';
 
@@ -39,6 +40,7 @@ export const downloadPublicUrl: DownloadPublicUrl = async ({
   signal,
   onProgress,
 }) => {
+  await prepareDownload(path, signal);
   const task = BlobUtil.config({path: getAbsolutePath(path)}).fetch(
     'GET',
     url,

@@ -1,3 +1,5 @@
+import {mkdir} from '@dr.pogodin/react-native-fs';
+
 import {downloadPublicUrl} from '../publicDownload';
 
 let mockTask;
@@ -6,6 +8,7 @@ jest.mock('react-native-blob-util', () => ({
 }));
 jest.mock('@dr.pogodin/react-native-fs', () => ({
   DocumentDirectoryPath: '/documents',
+  mkdir: jest.fn(),
 }));
 jest.mock('../fileStore', () => ({fileStore: {getSize: async () => 300}}));
 jest.useFakeTimers();
@@ -17,7 +20,7 @@ const INFO = {
 };
 const RESPONSE = {statusCode: 200, headers: {'content-type': 'text/html'}};
 
-function startDownload() {
+async function startDownload() {
   const controller = new AbortController();
   const onProgress = jest.fn();
   const stateChange = jest.fn();
@@ -30,11 +33,12 @@ function startDownload() {
   Object.assign(mockTask, {taskId: 'own', stateChange, cancel});
   const result = downloadPublicUrl({
     url: 'https://news.example/',
-    path: 'page',
+    path: 'links/page',
     headers: {},
     signal: controller.signal,
     onProgress,
   });
+  await jest.advanceTimersByTimeAsync(0);
   return {
     result,
     controller,
@@ -45,13 +49,13 @@ function startDownload() {
 }
 
 test('resolves with lowercase header names', async () => {
-  const {result, finishTask} = startDownload();
+  const {result, finishTask} = await startDownload();
   finishTask();
   expect(await result).toEqual(RESPONSE);
 });
 
 test("reports the file's size with the response of its own task", async () => {
-  const {emitState, onProgress} = startDownload();
+  const {emitState, onProgress} = await startDownload();
   emitState(INFO);
   emitState({...INFO, taskId: 'other', status: 404});
   await jest.advanceTimersByTimeAsync(200);
@@ -59,7 +63,14 @@ test("reports the file's size with the response of its own task", async () => {
 });
 
 test('cancels the task when the signal aborts', async () => {
-  const {result, controller} = startDownload();
+  const {result, controller} = await startDownload();
   controller.abort();
   await expect(result).rejects.toThrow('canceled');
+});
+
+test('excludes the target directory from backups', async () => {
+  await startDownload();
+  expect(mkdir).toHaveBeenCalledWith('/documents/links', {
+    NSURLIsExcludedFromBackupKey: true,
+  });
 });
