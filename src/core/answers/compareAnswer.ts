@@ -1,6 +1,8 @@
 import type {Span} from '@phrasetrail/corpus';
 import {diffArrays} from 'diff';
 
+import {listNumberSpellings} from './numberSpellings';
+
 /** A number with separators, or letters and digits with inner apostrophes. */
 const WORD = /\d+(?:[.,]\d+)+|[\p{L}\p{M}\p{N}]+(?:['‘’][\p{L}\p{M}]+)*/gu;
 
@@ -14,7 +16,12 @@ export interface AnswerComparison {
   extraSpans: Span[];
 }
 
-function listWords(text: string): {key: string; span: Span}[] {
+interface Word {
+  key: string;
+  span: Span;
+}
+
+function listWords(text: string): Word[] {
   return [...text.matchAll(WORD)].map(({0: word, index}) => ({
     key: word
       .normalize('NFKD')
@@ -25,13 +32,45 @@ function listWords(text: string): {key: string; span: Span}[] {
   }));
 }
 
-/** Compares word by word. Case, punctuation, accents and full-width forms do not count. */
+/** Replaces each run of `words` that spells a numeral of `allWords` by that numeral. */
+function mergeSpelledNumbers(words: Word[], allWords: Word[]): Word[] {
+  const spellings = [...new Set(allWords.map(({key}) => key))]
+    .flatMap(numeral =>
+      listNumberSpellings(numeral).map(text => ({
+        numeral,
+        keys: text.split(' '),
+      })),
+    )
+    .sort((left, right) => right.keys.length - left.keys.length);
+  let nextIndex = 0;
+  return words.flatMap((word, index): Word[] => {
+    if (index < nextIndex) {
+      return [];
+    }
+    const spelling = spellings.find(({keys}) =>
+      keys.every((key, offset) => key === words[index + offset]?.key),
+    );
+    if (!spelling) {
+      return [word];
+    }
+    nextIndex = index + spelling.keys.length;
+    const lastWord = words[nextIndex - 1] ?? word;
+    return [{key: spelling.numeral, span: [word.span[0], lastWord.span[1]]}];
+  });
+}
+
+/**
+ * Compares word by word. Case, punctuation, accents, full-width forms and
+ * whether a number is written in digits do not count.
+ */
 export function compareAnswer(
   expectedText: string,
   answer: string,
 ): AnswerComparison {
-  const expectedWords = listWords(expectedText);
-  const changes = diffArrays(expectedWords, listWords(answer), {
+  const allWords = listWords(`${expectedText} ${answer}`);
+  const expectedWords = mergeSpelledNumbers(listWords(expectedText), allWords);
+  const answerWords = mergeSpelledNumbers(listWords(answer), allWords);
+  const changes = diffArrays(expectedWords, answerWords, {
     comparator: (left, right) => left.key === right.key,
   });
   const listSpans = (kind: 'added' | 'removed') =>

@@ -1,1 +1,2 @@
 export {compareAnswer} from './compareAnswer';
+export {spellCardinal} from './numberSpellings';

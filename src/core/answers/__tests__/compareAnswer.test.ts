@@ -19,6 +19,29 @@ test.each([
   expect(compareAnswer(expectedText, answer).isCorrect).toBe(true);
 });
 
+test.each([
+  ['Wait 20 minutes.', 'wait twenty minutes'],
+  ['She is forty-two.', 'she is 42'],
+  ['From 20 to 21.', 'from twenty to twenty one'],
+  ['Room 105.', 'room one hundred and five'],
+  ['About 100 boats.', 'about a hundred boats'],
+  ['It cost 2,500,000.', 'it cost two million five hundred thousand'],
+  ['It cost 1,500.', 'it cost fifteen hundred'],
+  ['In 1999.', 'in nineteen ninety-nine'],
+  ['In 1905.', 'in nineteen oh five'],
+  ['The 21st and the 30th.', 'the twenty-first and the thirtieth'],
+  ['Add 2.5 cups.', 'add two point five cups'],
+])('digits equal their spelling in %s', (expectedText, answer) => {
+  expect(compareAnswer(expectedText, answer).isCorrect).toBe(true);
+});
+
+test('the spelling of another number is a difference', () => {
+  expect(listDifferences('Gate 13.', 'gate thirty')).toEqual({
+    missed: ['13'],
+    extra: ['thirty'],
+  });
+});
+
 test('an omitted word does not shift the words after it', () => {
   expect(listDifferences('We ran out of time.', 'we ran of time')).toEqual({
     missed: ['out'],
