@@ -1,7 +1,7 @@
 export const SAMPLE_RATE = 16_000;
 
 /** Raise it with each change to how the server prepares the model's files. */
-export const MODEL_FORMAT_VERSION = 1;
+export const MODEL_FORMAT_VERSION = 2;
 
 export const MODEL_FILE_NAMES = {
   config: 'config.json',

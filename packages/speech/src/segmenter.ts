@@ -1,7 +1,7 @@
 import {countFrames, type Frame} from './voiceDetector';
 
-/** Moonshine tiny skips and repeats words in longer segments. */
-const MAX_SEGMENT_MS = 10000;
+/** A longer segment gives the model more context, and delays its sentences. */
+const MAX_SEGMENT_MS = 12_000;
 /** The silence that is kept on each side of speech. The model reads a longer pause as a full stop. */
 const PADDING_MS = 288;
 /** A pause of this length ends an utterance. */

@@ -85,10 +85,11 @@ function exposeCrossAttention(branch: Graph): void {
     createNode('Concat', layers, ['attention/heads'], {axis: 1}),
     createNode('ReduceMean', ['attention/heads'], ['attention/mean'], {
       axes: [1],
-      keepdims: 0,
     }),
+    // The export declares a wrong shape, about which ONNX Runtime would warn at each step.
+    createNode('Flatten', ['attention/mean'], ['attention/flat'], {axis: 0}),
   );
-  branch.outputs.push(createValue('attention/mean', ELEMENT_TYPES.float));
+  branch.outputs.push(createValue('attention/flat', ELEMENT_TYPES.float));
 }
 
 /** Selects the token in the graph, because Hermes takes milliseconds to scan the logits. */

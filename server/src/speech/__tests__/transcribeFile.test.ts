@@ -41,6 +41,7 @@ describe('the real model', () => {
     const texts = [
       TEXT,
       'We left the house early in the morning and walked down to the river.',
+      'Nobody wanted to go home before it was dark.',
       'My brother wanted to take the boat across, but the water was too high.',
     ];
     const sentences = await transcribe(
