@@ -13,6 +13,7 @@ import Animated, {useAnimatedStyle, withTiming} from 'react-native-reanimated';
 
 import {MiniPlayer} from '@features/player';
 import {Icon, type IconComponent, Text, Touchable} from '@ui/components';
+import {SnackbarAnchor} from '@ui/overlays';
 import {useTheme} from '@ui/theme';
 import type {TabRoutes} from '@core/navigation';
 
@@ -45,53 +46,55 @@ export function FloatingTabBar({state, navigation, insets}: BottomTabBarProps) {
       ]}
       onLayout={event => setTabBarHeight?.(event.nativeEvent.layout.height)}
     >
-      <MiniPlayer />
-      <View
-        style={[
-          tw`w-full max-w-110 rounded-full border border-divider bg-surface p-1`,
-          {boxShadow: `0px 6px 20px ${tw.color('scrim/15')}`},
-        ]}
-      >
-        <View role="tablist" style={tw`flex-row`}>
-          <Animated.View
-            style={[
-              tw`absolute inset-y-0 rounded-full bg-accent`,
-              indicatorStyle,
-            ]}
-          />
-          {state.routes.map((route, index) => {
-            const name = route.name as keyof TabRoutes;
-            const isSelected = index === state.index;
-            const color = isSelected ? 'on-accent' : 'text-secondary';
-            return (
-              <Touchable
-                key={route.key}
-                role="tab"
-                aria-selected={isSelected}
-                style={tw`min-h-12.5 flex-1 items-center justify-center gap-0.5 py-1`}
-                onPress={() => {
-                  navigation.emit({
-                    type: 'tabPress',
-                    target: route.key,
-                    canPreventDefault: true,
-                  });
-                  navigation.navigate(route.name, route.params);
-                }}
-              >
-                <Icon icon={ICONS[name]} color={color} />
-                <Text
-                  variant="tag"
-                  color={color}
-                  numberOfLines={1}
-                  maxFontSizeMultiplier={1.2}
+      <SnackbarAnchor style={tw`w-full items-center`}>
+        <MiniPlayer />
+        <View
+          style={[
+            tw`w-full max-w-110 rounded-full border border-divider bg-surface p-1`,
+            {boxShadow: `0px 6px 20px ${tw.color('scrim/15')}`},
+          ]}
+        >
+          <View role="tablist" style={tw`flex-row`}>
+            <Animated.View
+              style={[
+                tw`absolute inset-y-0 rounded-full bg-accent`,
+                indicatorStyle,
+              ]}
+            />
+            {state.routes.map((route, index) => {
+              const name = route.name as keyof TabRoutes;
+              const isSelected = index === state.index;
+              const color = isSelected ? 'on-accent' : 'text-secondary';
+              return (
+                <Touchable
+                  key={route.key}
+                  role="tab"
+                  aria-selected={isSelected}
+                  style={tw`min-h-12.5 flex-1 items-center justify-center gap-0.5 py-1`}
+                  onPress={() => {
+                    navigation.emit({
+                      type: 'tabPress',
+                      target: route.key,
+                      canPreventDefault: true,
+                    });
+                    navigation.navigate(route.name, route.params);
+                  }}
                 >
-                  {t(`tabs.${name}`)}
-                </Text>
-              </Touchable>
-            );
-          })}
+                  <Icon icon={ICONS[name]} color={color} />
+                  <Text
+                    variant="tag"
+                    color={color}
+                    numberOfLines={1}
+                    maxFontSizeMultiplier={1.2}
+                  >
+                    {t(`tabs.${name}`)}
+                  </Text>
+                </Touchable>
+              );
+            })}
+          </View>
         </View>
-      </View>
+      </SnackbarAnchor>
     </View>
   );
 }

@@ -6,11 +6,13 @@ import {create} from 'zustand';
 import {Text, Touchable} from '../components';
 import {useAnnouncement} from '../components/useAnnouncement';
 import {useTheme} from '../theme';
+import {useAnchorHeight} from './SnackbarAnchor';
 
 const MESSAGE_DURATION_MS = 3000;
 const ACTION_DURATION_MS = 6000;
-/** Clears the tab bar and a screen's footer. */
-const BOTTOM_OFFSET = 84;
+/** Clears a screen's footer. */
+const MIN_BOTTOM_OFFSET = 84;
+const ANCHOR_MARGIN = 20;
 
 interface Snackbar {
   message: string;
@@ -36,6 +38,10 @@ export function SnackbarHost() {
   const {tw} = useTheme();
   const insets = useSafeAreaInsets();
   const snackbar = useCurrentSnackbar();
+  const bottomOffset = Math.max(
+    useAnchorHeight() + ANCHOR_MARGIN,
+    MIN_BOTTOM_OFFSET,
+  );
   useAnnouncement(snackbar?.message);
 
   useEffect(() => {
@@ -58,10 +64,11 @@ export function SnackbarHost() {
   const {message, action} = snackbar;
   return (
     <View
+      testID="snackbar"
       pointerEvents={action ? 'box-none' : 'none'}
       style={[
         tw`absolute inset-x-4 items-center`,
-        {bottom: insets.bottom + BOTTOM_OFFSET},
+        {bottom: insets.bottom + bottomOffset},
       ]}
     >
       <View

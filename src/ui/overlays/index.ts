@@ -3,4 +3,5 @@ export {ChoiceSheet, type MenuItem, MenuList, MenuSheet} from './MenuSheet';
 export {Overlay, OverlayHost} from './Overlay';
 export {Sheet, useCloseSheet} from './Sheet';
 export {showSnackbar, SnackbarHost} from './Snackbar';
+export {SnackbarAnchor} from './SnackbarAnchor';
 export {UnsavedChangesGuard} from './UnsavedChangesGuard';

@@ -5,6 +5,7 @@ import {useStore} from 'zustand';
 
 import {TranscriptionBanner} from '@features/transcription';
 import {Screen} from '@ui/components';
+import {SnackbarAnchor} from '@ui/overlays';
 import {ThemeProvider, useTheme} from '@ui/theme';
 import type {Source} from '@core/corpus';
 import {useServices, useSetting} from '@core/services';
@@ -56,7 +57,7 @@ export function PlayerLayout({source, hasFile, onOpenTools}: Props) {
   const orientation = isDictating ? 'portrait' : lockedOrientation;
   const transcript = isDictating ? <Dictation /> : <Transcript />;
   const controls = (
-    <>
+    <SnackbarAnchor>
       <PlayerNotice source={source} hasFile={hasFile} />
       {sentences.length > 0 && !isFullScreen && (
         <TranscriptionBanner source={source} />
@@ -64,7 +65,7 @@ export function PlayerLayout({source, hasFile, onOpenTools}: Props) {
       {(!isDictating || height >= MIN_HEIGHT_FOR_DICTATION_CONTROLS) && (
         <Controls hasFile={hasFile} onOpenTools={onOpenTools} />
       )}
-    </>
+    </SnackbarAnchor>
   );
 
   return (
