@@ -5,15 +5,11 @@ import {useStore} from 'zustand';
 
 import {Text, Touchable} from '@ui/components';
 import {useTheme} from '@ui/theme';
-import {
-  formatTimestamp,
-  getRepeatInterval,
-  hasOverlap,
-  shiftInterval,
-} from '@core/audio';
+import {formatTimestamp, shiftInterval} from '@core/audio';
 import type {TimedSentence} from '@core/corpus';
 
 import {usePlayerContext} from '../logic/playerContext';
+import {useRepeatRole} from '../logic/useRepeatRole';
 import {SentenceText} from './SentenceText';
 
 interface Props {
@@ -35,10 +31,7 @@ export const TranscriptRow = memo(function Row({
     player.listeningStore,
     state => state.sentenceIndex === index,
   );
-  const isRepeated = useStore(player.listeningStore, state => {
-    const repeat = getRepeatInterval(state);
-    return repeat !== null && hasOverlap(repeat, interval);
-  });
+  const repeatRole = useRepeatRole(index);
   const time = formatTimestamp(interval.startMs);
 
   function playSentence(): void {
@@ -52,7 +45,7 @@ export const TranscriptRow = memo(function Row({
       testID={isCurrent ? 'current-sentence' : 'transcript-row'}
       style={tw.style(
         'mx-2 mb-1 flex-row rounded-md pr-3',
-        isRepeated && 'bg-yellow-soft',
+        repeatRole && 'bg-yellow-soft',
         isCurrent && 'bg-accent-soft',
       )}
       onPress={playSentence}
@@ -72,6 +65,11 @@ export const TranscriptRow = memo(function Row({
         >
           {time}
         </Text>
+        {repeatRole && repeatRole !== 'inner' && (
+          <Text variant="tag" maxFontSizeMultiplier={1.2}>
+            {t(`repeat.captions.${repeatRole}`)}
+          </Text>
+        )}
       </Touchable>
       <View style={tw`flex-1 justify-center py-2.5`}>
         <SentenceText
