@@ -5,10 +5,11 @@ import {
   waitFor,
   within,
 } from '@testing-library/react-native';
-import {AppState} from 'react-native';
+import {AppState, StyleSheet} from 'react-native';
 
+import {showSnackbar} from '@ui/overlays';
 import * as themeProvider from '@ui/theme/ThemeProvider';
-import {savePhrase} from '@core/corpus';
+import {attachSubtitles, savePhrase} from '@core/corpus';
 import {buildContext} from '@dev/testing/corpus';
 import {
   createEpisodeApp,
@@ -124,6 +125,46 @@ test('locking the phone hands A-B repeat to the native player', async () => {
     repeats: true,
     source: {range: {startMs: 1000, endMs: 2000}},
   });
+});
+
+test('the rows at A and B have captions', async () => {
+  const {playUntil} = await openPlayer();
+  playUntil(1500);
+  await pressButton('Set A');
+  playUntil(7500);
+  await pressButton('Set B');
+  const getCaption = time =>
+    within(screen.getByLabelText(`Play from ${time}`)).queryByText(/^[AB]$/)
+      ?.props.children;
+  expect(['0:01', '0:04', '0:07'].map(getCaption)).toEqual([
+    'A',
+    undefined,
+    'B',
+  ]);
+});
+
+test('an open menu gains the Sentence actions when the transcript arrives', async () => {
+  const app = await createEpisodeApp({sentenceCount: 0});
+  await renderPlayer(app);
+  fireEvent.press(screen.getByTestId('player-menu-button'));
+  await act(() =>
+    attachSubtitles(
+      app.database,
+      app.source.id,
+      '1\n00:00:01,000 --> 00:00:02,000\nAll aboard.',
+    ),
+  );
+  expect(await screen.findByText('Edit this sentence')).toBeOnTheScreen();
+});
+
+test('a snackbar appears above the controls', async () => {
+  await openPlayer();
+  fireEvent(screen.getByTestId('player-controls'), 'layout', {
+    nativeEvent: {layout: {height: 300}},
+  });
+  act(() => showSnackbar({message: 'Saved'}));
+  const {style} = screen.getByTestId('snackbar').props;
+  expect(StyleSheet.flatten(style).bottom).toBeGreaterThan(300);
 });
 
 test('the subtitle offset delays the current Sentence', async () => {
