@@ -54,6 +54,12 @@ test('known Phrases lose their marks, and the other marks can be hidden', async 
   await expect.poll(listUnderlinedTexts).toContain('skeptical');
   expect(await listUnderlinedTexts()).not.toContain('came across');
 
+  await tapWord(page, 'skeptical');
+  await expect(page.getByTestId('entry-tags')).toContainText(
+    t('lookup:examTag.toefl'),
+  );
+  await closeLookup(page);
+
   await tapWord(page, 'came');
   await page.getByTestId('known-toggle').tap();
   await closeLookup(page);

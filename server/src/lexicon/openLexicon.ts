@@ -5,6 +5,7 @@ import {
   decodeEntryRow,
   type EntryRow,
   type PartOfSpeech,
+  type Register,
 } from '@phrasetrail/corpus';
 import Sqlite from 'better-sqlite3';
 
@@ -22,7 +23,6 @@ import type {
   LexiconEntry,
   LexiconReader,
   PatternRecord,
-  Register,
   WordSense,
 } from './types';
 

@@ -2,6 +2,7 @@ import {
   MAX_LEMMA_LENGTH,
   PARTS_OF_SPEECH,
   PHRASE_KINDS,
+  REGISTERS,
 } from '@phrasetrail/corpus';
 import {z} from 'zod';
 
@@ -25,6 +26,8 @@ export const dictionaryEntrySchema = z
     reading: readingSchema,
     sensesZh: z.array(senseGroupSchema),
     sensesEn: z.array(senseGroupSchema),
+    examTags: z.array(z.string()).optional(),
+    register: z.enum(REGISTERS).nullish(),
   })
   .meta({id: 'DictionaryEntry'});
 

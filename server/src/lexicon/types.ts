@@ -1,4 +1,8 @@
-import type {DictionaryEntry, PartOfSpeech} from '@phrasetrail/corpus';
+import type {
+  DictionaryEntry,
+  PartOfSpeech,
+  Register,
+} from '@phrasetrail/corpus';
 
 export interface EntryAttributes {
   /** The rank in COCA, or else in the BNC. 1 is the most frequent word. */
@@ -14,16 +18,6 @@ export interface EntryAttributes {
   /** Whether every Chinese sense has a domain label, such as medicine or law. */
   isTechnical: boolean;
 }
-
-export const REGISTERS = [
-  'neutral',
-  'informal',
-  'formal',
-  'literary',
-  'slang',
-] as const;
-
-export type Register = (typeof REGISTERS)[number];
 
 /** An entry as the base layer has it. */
 export type BaseEntry = DictionaryEntry & EntryAttributes;

@@ -19,6 +19,16 @@ export const PARTS_OF_SPEECH = [
 /** The abbreviation that dictionaries print, without its period. */
 export type PartOfSpeech = (typeof PARTS_OF_SPEECH)[number];
 
+export const REGISTERS = [
+  'neutral',
+  'informal',
+  'formal',
+  'literary',
+  'slang',
+] as const;
+
+export type Register = (typeof REGISTERS)[number];
+
 export interface SenseGroup {
   partOfSpeech: PartOfSpeech | null;
   /** The most common first. */
@@ -35,6 +45,9 @@ export interface DictionaryEntry {
   reading: string | null;
   sensesZh: SenseGroup[];
   sensesEn: SenseGroup[];
+  /** Only the bundled dictionary has these two fields. */
+  examTags?: string[];
+  register?: Register | null;
 }
 
 /** One short sense, in the form that an Occurrence stores. */

@@ -1,5 +1,10 @@
 import type {PhraseKind} from '../records';
-import type {DictionaryEntry, PartOfSpeech, SenseGroup} from './entry';
+import type {
+  DictionaryEntry,
+  PartOfSpeech,
+  Register,
+  SenseGroup,
+} from './entry';
 
 /** Raise it when a released app could no longer read the core lexicon's tables. */
 export const CORE_LEXICON_VERSION = 1;
@@ -13,6 +18,9 @@ export type EntryRow = {
   reading: string | null;
   senses_zh: string;
   senses_en: string;
+  /** Tab-separated. */
+  exam_tags?: string;
+  register?: Register | null;
 };
 
 /** One line per group, with tabs between the part of speech and the glosses. */
@@ -51,5 +59,7 @@ export function decodeEntryRow(row: EntryRow): DictionaryEntry {
     reading: row.reading,
     sensesZh: decodeSenses(row.senses_zh),
     sensesEn: decodeSenses(row.senses_en),
+    examTags: row.exam_tags?.split('\t').filter(Boolean),
+    register: row.register,
   };
 }

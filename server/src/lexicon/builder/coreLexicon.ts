@@ -17,7 +17,7 @@ import {writeSqliteFile} from './sqliteFile';
 
 /** `forms.lemmas` is tab-separated, the most likely first. */
 const CORE_SCHEMA = `
-  CREATE TABLE entries (${ENTRY_COLUMNS}) WITHOUT ROWID;
+  CREATE TABLE entries (${ENTRY_COLUMNS}, exam_tags TEXT NOT NULL, register TEXT) WITHOUT ROWID;
   CREATE TABLE forms (form TEXT PRIMARY KEY, lemmas TEXT NOT NULL) WITHOUT ROWID;
   CREATE TABLE notices (text TEXT NOT NULL);`;
 
@@ -112,13 +112,15 @@ export function writeCoreLexicon(
       ]);
     }
     for (const row of entries.values()) {
-      database.modify('INSERT INTO entries VALUES (?, ?, ?, ?, ?, ?)', [
+      database.modify('INSERT INTO entries VALUES (?, ?, ?, ?, ?, ?, ?, ?)', [
         row.lemma,
         row.headword,
         row.kind,
         row.reading,
         row.senses_zh,
         row.senses_en,
+        row.exam_tags,
+        row.register,
       ]);
     }
     for (const {form, lemmaList} of inflections) {

@@ -1,10 +1,13 @@
-import {type PartOfSpeech, type PhraseKind} from '@phrasetrail/corpus';
+import {
+  type PartOfSpeech,
+  type PhraseKind,
+  REGISTERS,
+} from '@phrasetrail/corpus';
 import Papa from 'papaparse';
 import {z} from 'zod';
 
 import {getHeadword, isValidPattern} from '../../extraction/matching/pattern';
 import type {DataFile} from '../files';
-import {REGISTERS} from '../types';
 
 const PARTS_OF_SPEECH = {
   noun: 'n',

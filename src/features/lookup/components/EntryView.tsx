@@ -14,6 +14,7 @@ import {useContentHeight} from '../logic/sheetHeight';
 import {useEntry} from '../logic/useEntry';
 import {useMeanings} from '../logic/useMeanings';
 import {Definition} from './Definition';
+import {EntryTags} from './EntryTags';
 import {Headword} from './Headword';
 import {KnownToggle} from './KnownToggle';
 import {MeaningPicker} from './MeaningPicker';
@@ -107,6 +108,7 @@ export function EntryView({
             onRetry={entry.retry}
           />
         )}
+        {entry.match && <EntryTags entry={entry.match.entry} />}
         <OwnDefinition entry={entry} language={language} />
       </ScrollView>
       <OccurrenceSummary entry={entry} />
