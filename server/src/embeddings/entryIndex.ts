@@ -38,16 +38,24 @@ export function writeEntryIndex(
 }
 
 export function readEntryIndex(database: Database) {
-  const row = database.selectOne<MatrixRow>('SELECT * FROM entry_matrix')!;
+  const row = database.selectOne<MatrixRow>('SELECT * FROM entry_matrix');
+  if (!row) {
+    throw new Error('Table entry_matrix has no row');
+  }
   const lemmas = row.lemmas.split('\t');
   const vectors = decodeFloats(row.vectors);
 
   function readEntry(lemma: string, rowIndex: number): Embedding {
-    const {json} = database.selectOne<{json: string}>(
+    const featureRow = database.selectOne<{json: string}>(
       'SELECT json FROM entry_features WHERE row_index = ?',
       [rowIndex],
-    )!;
-    const [features, characters, mentions, senseIndex] = JSON.parse(json);
+    );
+    if (!featureRow) {
+      throw new Error(`Table entry_features has no row_index ${rowIndex}`);
+    }
+    const [features, characters, mentions, senseIndex] = JSON.parse(
+      featureRow.json,
+    );
     return {
       lemma,
       senseIndex,

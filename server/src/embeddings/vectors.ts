@@ -19,7 +19,7 @@ export function computeDotProduct(
   const start = rowIndex * DIMENSION_COUNT;
   let sum = 0;
   for (let index = 0; index < DIMENSION_COUNT; index++) {
-    sum += vector[index]! * matrix[start + index]!;
+    sum += (vector[index] ?? 0) * (matrix[start + index] ?? 0);
   }
   return sum;
 }
@@ -31,7 +31,7 @@ export function addVector(
   weight: number,
 ): void {
   for (let index = 0; index < DIMENSION_COUNT; index++) {
-    target[index]! += vector[index]! * weight;
+    target[index] = (target[index] ?? 0) + (vector[index] ?? 0) * weight;
   }
 }
 
@@ -53,7 +53,7 @@ export function computeMean(vectors: Float32Array[]): Float32Array {
 export function normalizeVector(vector: Float32Array): Float32Array {
   const length = Math.sqrt(computeDotProduct(vector, vector)) || 1;
   for (let index = 0; index < DIMENSION_COUNT; index++) {
-    vector[index]! /= length;
+    vector[index] = (vector[index] ?? 0) / length;
   }
   return vector;
 }

@@ -28,9 +28,11 @@ async function findOwnTerms(
     similarLemmas.map(({lemma, score}) => [lemma, score]),
   );
   const ownTerms: ScoredTerm[] = [];
-  let page = listTerms(context, '');
+  let previousLemma = '';
+  let page = listTerms(context, previousLemma);
   while (page.length > 0) {
     for (const term of page) {
+      previousLemma = term.lemma;
       const score = embeddings.isIndexed(term.lemma)
         ? (indexedScores.get(term.lemma) ?? 0)
         : embeddings.scoreTerms(center, term);
@@ -39,7 +41,7 @@ async function findOwnTerms(
       }
     }
     await yieldToEventLoop();
-    page = listTerms(context, page.at(-1)!.lemma);
+    page = listTerms(context, previousLemma);
   }
   return ownTerms.sort((left, right) => right.score - left.score);
 }

@@ -7,6 +7,7 @@ export interface Size {
 
 /** `x` and `y` are the offset of a node's midpoint from that of the center node. */
 export interface NodeFrame extends Size {
+  label: string;
   x: number;
   y: number;
 }
@@ -65,6 +66,7 @@ export function computeLayout(
   const ringWidth = Math.min(viewport.width, MAX_RING_WIDTH) - 2 * MARGIN;
   const limits = {maxWidth: MAX_NODE_WIDTH, fontScale};
   const center = {
+    label: centerLabel,
     x: 0,
     y: 0,
     ...measureNode(centerLabel, 'center', {
@@ -74,6 +76,7 @@ export function computeLayout(
   };
   const wrapWidth = ringWidth / 2 - COLUMN_GAP;
   const neighbors = neighborLabels.map(label => ({
+    label,
     x: 0,
     y: 0,
     ...measureNode(label, 'neighbor', {...limits, wrapWidth}),

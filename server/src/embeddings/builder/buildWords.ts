@@ -40,7 +40,7 @@ export async function buildWords(
     .filter(word => /^[a-z][a-z-]*$/.test(word))
     .slice(0, MAX_WORD_COUNT);
   const getVector = (word: string) =>
-    new Float32Array(glove.vectors[word]!.slice(0, DIMENSION_COUNT));
+    new Float32Array(glove.vectors[word]?.slice(0, DIMENSION_COUNT) ?? []);
 
   onProgress({step: 'Converting the word vectors', fraction: 0.3});
   const whitening = fitWhitening(

@@ -1,5 +1,3 @@
-import {countRows, seedSource} from '@dev/testing/corpus';
-import {openTestDatabase} from '@dev/testing/database';
 import {NetworkError} from '@core/api';
 import {
   commitPhraseDeletion,
@@ -8,6 +6,8 @@ import {
   savePhrase,
   undoPhraseDeletion,
 } from '@core/corpus';
+import {countRows, seedSource} from '@dev/testing/corpus';
+import {openTestDatabase} from '@dev/testing/database';
 
 import {findInitialLemma, getNetwork, refreshLinks} from '..';
 

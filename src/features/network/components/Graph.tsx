@@ -33,6 +33,10 @@ function GraphCanvas({
   const labels = neighbors.map(({lemma}) => lemma);
   const layout = computeLayout(center.lemma, labels, viewport, fontScale);
   const {width, height, frames} = layout;
+  const nodes = frames.map(frame => ({
+    frame,
+    neighbor: neighbors.find(({lemma}) => lemma === frame.label),
+  }));
   const {gesture, transformStyle} = usePanAndZoom(layout, center.lemma);
 
   return (
@@ -48,21 +52,24 @@ function GraphCanvas({
             height={height}
             viewBox={`${-width / 2} ${-height / 2} ${width} ${height}`}
           >
-            {neighbors.map((neighbor, index) => (
-              <GraphEdge
-                key={neighbor.lemma}
-                neighbor={neighbor}
-                frame={frames[index + 1]!}
-              />
-            ))}
+            {nodes.map(
+              ({frame, neighbor}) =>
+                neighbor && (
+                  <GraphEdge
+                    key={frame.label}
+                    neighbor={neighbor}
+                    frame={frame}
+                  />
+                ),
+            )}
           </Svg>
           {/* One list keyed by lemma, so that a neighbor moves to the center. */}
-          {[center.lemma, ...labels].map((lemma, index) => (
-            <AnimatedFrame key={lemma} frame={frames[index]!}>
-              {index === 0 ? (
-                <CenterNode node={center} onOpen={actions.onOpen} />
+          {nodes.map(({frame, neighbor}) => (
+            <AnimatedFrame key={frame.label} frame={frame}>
+              {neighbor ? (
+                <NeighborNode node={neighbor} {...actions} />
               ) : (
-                <NeighborNode node={neighbors[index - 1]!} {...actions} />
+                <CenterNode node={center} onOpen={actions.onOpen} />
               )}
             </AnimatedFrame>
           ))}

@@ -75,6 +75,7 @@ export function CenterNode({
   const {label} = useNodeTexts(node);
   return (
     <Touchable
+      accessibilityRole="button"
       testID="center-node"
       aria-label={label}
       style={tw`flex-1 rounded-xl bg-outline p-0.5 pb-1.5`}
@@ -103,6 +104,7 @@ export function NeighborNode({
         style={tw`absolute inset-x-0 inset-y-0.5 rounded-lg border-[1.5px] border-outline bg-${fill}`}
       />
       <Touchable
+        accessibilityRole="button"
         aria-label={label}
         style={tw`flex-1 justify-center pl-2.5`}
         onPress={() => onOpen(node)}
@@ -110,6 +112,7 @@ export function NeighborNode({
         <NodeLabel lemma={node.lemma} kind="neighbor" />
       </Touchable>
       <Touchable
+        accessibilityRole="button"
         aria-label={t('centerOn', {lemma: node.lemma})}
         style={tw`w-11 items-center justify-center`}
         onPress={() => onCenter(node.lemma)}

@@ -24,6 +24,7 @@ function NeighborRow({
   return (
     <View testID="neighbor-row" style={tw`flex-row items-center pr-1.5`}>
       <Touchable
+        accessibilityRole="button"
         aria-label={label}
         style={tw`min-h-17 flex-1 justify-center gap-1 py-3 pl-3.5`}
         onPress={() => onOpen(neighbor)}

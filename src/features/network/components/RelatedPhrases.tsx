@@ -34,6 +34,7 @@ function NeighborChip({
   const {fill} = STATE_APPEARANCES[neighbor.learningState];
   return (
     <Touchable
+      accessibilityRole="button"
       testID="related-phrase"
       aria-label={label}
       style={tw`py-1`}

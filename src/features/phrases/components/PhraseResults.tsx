@@ -2,6 +2,7 @@ import BookA from 'lucide-react-native/icons/book-a';
 import {useTranslation} from 'react-i18next';
 import {RefreshControl, View} from 'react-native';
 
+import {getLookupText} from '@features/lookup';
 import {
   ListGroup,
   ListRow,
@@ -12,7 +13,6 @@ import {useTheme} from '@ui/theme';
 import type {PhraseSortMode, SourceSummary} from '@core/corpus';
 import {usePullToSync} from '@core/services';
 
-import {getLookupText} from '@features/lookup';
 import {useNextPage} from '../logic/useNextPage';
 import {usePendingStatus} from '../logic/usePendingStatus';
 import type {FilterControls} from '../logic/usePhraseFilter';
