@@ -14,7 +14,7 @@ export function createFakeTranscriber() {
 
   function waitIfPaused(positionMs: number, signal: AbortSignal) {
     return new Promise<unknown>(resolve => {
-      if (pause?.positionMs !== positionMs) {
+      if (signal.aborted || pause?.positionMs !== positionMs) {
         return resolve(null);
       }
       pause.onPause(() => resolve(null));

@@ -12,7 +12,8 @@ test('the real model continues from a checkpoint without losing or repeating wor
   const transcriber = createTranscriber();
   onTestFinished(() => rmSync(directory, {recursive: true}));
   const text = DAYS.map(
-    day => `We walked to the old market on ${day} morning.`,
+    day =>
+      `We walked to the old house on ${day} morning. Then we went home for lunch.`,
   );
   const path = synthesizeSpeech(text.join(' '), join(directory, 'speech.mp3'));
   const input = {path, durationMs: 60_000};
@@ -20,7 +21,7 @@ test('the real model continues from a checkpoint without losing or repeating wor
   const onCheckpoint = vi.fn();
 
   await transcriber.transcribeFile(input, {signal, onCheckpoint});
-  const [state] = await vi.waitUntil(() => onCheckpoint.mock.calls[0]);
+  const [state] = onCheckpoint.mock.calls[0];
   const remainder = await transcriber.transcribeFile(
     {...input, checkpoint: state.checkpoint},
     {signal, onCheckpoint},
