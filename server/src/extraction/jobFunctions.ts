@@ -44,11 +44,14 @@ export interface PageResult {
 export function createExtractionFunctions(lexicon: Lexicon) {
   const extractor = createExtractor(lexicon);
   const senseRanker = createSenseRanker(lexicon);
-  const listScoresByLevel = memoize(lemma =>
-    LEVELS.map(level => getUsefulness(lexicon, lemma, level)),
+  const scorersByLevel = new Map(
+    LEVELS.map(level => [
+      level,
+      memoize(lemma => getUsefulness(lexicon, lemma, level)),
+    ]),
   );
   const getScore = (lemma: string, level: Level) =>
-    listScoresByLevel(lemma)[LEVELS.indexOf(level)] ?? 0;
+    scorersByLevel.get(level)?.(lemma) ?? 0;
 
   function findInText(
     text: string,

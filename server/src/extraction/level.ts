@@ -20,7 +20,7 @@ const TRANSPARENT_VARIANTS: [RegExp, string][] = [
   [/(ly|ness)$/, ''],
   [/i(ly|ness)$/, 'y'],
   [/bly$/, 'ble'],
-  [/ically$/, 'ic'],
+  [/ical(ly)?$/, 'ic'],
   [/(?<=.{3})our/, 'or'],
   [/is(e|ation)$/, 'iz$1'],
   [/wards$/, 'ward'],

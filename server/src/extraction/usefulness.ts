@@ -8,22 +8,22 @@ import {BASIC_EXPRESSIONS} from './wordLists';
 const MAX_FIT_POINTS = 30;
 const FIT_POINTS_PER_LEVEL = 4;
 /** The cost of each easier level, whose items may well be known already. */
-const FIT_POINTS_PER_EASIER_LEVEL = 14;
+const FIT_POINTS_PER_EASIER_LEVEL = 21;
 
 const MAX_FREQUENCY_POINTS = 16;
 const COMMON_WORD_RANK = 4000;
 const RARE_WORD_RANK = 30_000;
 const POINTS_PER_EXAM_TAG = 3;
 /** For a headword that is also a form of another word ("editing"). */
-const INFLECTION_PENALTY = 12;
+const INFLECTION_PENALTY = 9;
 
 const EXPRESSION_POINTS = 28;
 const LITERARY_PENALTY = 10;
 /** The whole score of an expression without a level, whose match and gloss are less reliable. */
 const LONG_TAIL_POINTS = 12;
 
-/** For a basic verb with a preposition or a direction, which is often literal ("speak of"). */
-const TRANSPARENT_VERB_PENALTY = 16;
+const LITERAL_USE_PENALTY = 20;
+const MAX_AMBIGUOUS_WORD_RANK = 300;
 const IDIOMATIC_PARTICLE =
   / (up|down|off|out|over|across|through|forward|after|into)\b/;
 
@@ -57,39 +57,53 @@ function scoreWord(
   );
 }
 
-function isBasicWord(lexicon: Lexicon, word: string): boolean {
-  return getWordDifficulty(lexicon, word.replace(/'s$/, '')).levelNumber === 1;
+function listWordDifficulties(lexicon: Lexicon, lemma: string) {
+  return lemma
+    .split(' ')
+    .map(word => getWordDifficulty(lexicon, word.replace(/(n't|'s)$/, '')));
+}
+
+function isIdiomatic({kind, lemma}: LexiconEntry): boolean {
+  return kind === 'phrasalVerb'
+    ? IDIOMATIC_PARTICLE.test(lemma)
+    : kind === 'idiom';
+}
+
+/** True for a basic verb with a preposition ("speak of"), and for very common words ("have a point"). */
+function isOftenLiteral(lexicon: Lexicon, entry: LexiconEntry): boolean {
+  if (isIdiomatic(entry)) {
+    return false;
+  }
+  const words = listWordDifficulties(lexicon, entry.lemma);
+  return entry.kind === 'phrasalVerb'
+    ? words[0]?.levelNumber === 1
+    : words.every(word => word.frequencyRank <= MAX_AMBIGUOUS_WORD_RANK);
 }
 
 function scoreExpression(
   lexicon: Lexicon,
-  {lemma, kind, level, register}: LexiconEntry,
+  entry: LexiconEntry,
   learnerLevelNumber: number,
 ): number {
+  const {lemma, kind, level, register} = entry;
   if (BASIC_EXPRESSIONS.has(lemma)) {
     return 0;
   }
-  const areWordsBasic = lemma
-    .split(' ')
-    .map(word => isBasicWord(lexicon, word));
   if (level === null) {
-    const isPlain = kind === 'expression' && areWordsBasic.every(Boolean);
-    return isPlain ? 0 : LONG_TAIL_POINTS;
+    const hasOnlyBasicWords = listWordDifficulties(lexicon, lemma).every(
+      word => word.levelNumber === 1,
+    );
+    return kind === 'expression' && hasOnlyBasicWords ? 0 : LONG_TAIL_POINTS;
   }
-  const isVerb = kind === 'phrasalVerb';
-  const isIdiomatic = isVerb
-    ? IDIOMATIC_PARTICLE.test(lemma)
-    : kind === 'idiom';
   const levelDistance = level - learnerLevelNumber;
   // Learners master idiomatic expressions later than the words of the same exam.
-  if (levelDistance < (isIdiomatic ? -1 : 1)) {
+  if (levelDistance < (isIdiomatic(entry) ? -1 : 1)) {
     return 0;
   }
-  const isTransparent = isVerb && !isIdiomatic && areWordsBasic[0];
   return (
     getFitPoints(levelDistance) +
     EXPRESSION_POINTS -
-    (isTransparent ? TRANSPARENT_VERB_PENALTY : 0) -
+    (isOftenLiteral(lexicon, entry) ? LITERAL_USE_PENALTY : 0) -
     (register === 'literary' ? LITERARY_PENALTY : 0)
   );
 }
