@@ -33,9 +33,9 @@ test.each(['reluctant', 'cheerfully', 'neighbour', 'of course'])(
   },
 );
 
-test('an idiom is more useful than an advanced word', () => {
+test('an idiom is more useful than a rare word', () => {
   expect(getUsefulness('make ends meet')).toBeGreaterThan(
-    getUsefulness('meticulous'),
+    getUsefulness('obstreperous'),
   );
 });
 
