@@ -7,7 +7,6 @@ import {
   pickMediaFiles,
 } from '../support/media';
 import {tapButton} from '../support/phrases';
-import {openPlayer} from '../support/player';
 import {chooseModel} from '../support/transcription';
 
 test('transcription', async ({page, context, email, t, captureScreenshot}) => {
@@ -17,8 +16,8 @@ test('transcription', async ({page, context, email, t, captureScreenshot}) => {
     await pickMediaFiles(page, t, [file]);
     await expect(page.getByTestId('model-option-local')).toBeInViewport();
   }
-  async function capturePlayer(name) {
-    await openPlayer(page);
+  async function capturePlayer(title, name) {
+    await getSourceRow(page, title).getByTestId('source-title').tap();
     await tapButton(page, t('playback:pause'));
     await captureScreenshot(name);
     await tapButton(page, t('back'));
@@ -34,7 +33,7 @@ test('transcription', async ({page, context, email, t, captureScreenshot}) => {
   await expect(page.getByTestId('transcription-failure')).toBeVisible({
     timeout: 60_000,
   });
-  await capturePlayer('transcription-player-limit');
+  await capturePlayer('Tea', 'transcription-player-limit');
 
   // Holds each job at 58%.
   await context.route('**/transcribe', route =>
@@ -49,19 +48,22 @@ test('transcription', async ({page, context, email, t, captureScreenshot}) => {
     createSubtitleFile('Salt Roads.srt', [[0, 4, 'We set off at dawn.']]),
   ]);
   await expect(page.getByTestId('phrase-count')).toBeVisible();
-  await getSourceRow(page).getByLabel(t('library:source.menu')).tap();
+  await getSourceRow(page, 'Salt').getByLabel(t('library:source.menu')).tap();
   await tapButton(page, t('transcription:transcribeAgain'));
   await page.getByTestId('model-option-cloud').tap();
   await captureScreenshot('transcription-picker-replace');
   await chooseModel(page, 'cloud');
-  await expect(getSourceRow(page)).toContainText('58%');
-  await capturePlayer('transcription-player-banner');
+  await expect(getSourceRow(page, 'Salt')).toContainText('58%');
+  await capturePlayer('Salt', 'transcription-player-banner');
 
   await importAudio(createAudioFile('Why We Put Things Off.mp3', 200));
   await chooseModel(page, 'cloud');
-  await expect(getSourceRow(page)).toContainText('58%');
+  await expect(getSourceRow(page, 'Why')).toContainText('58%');
+  await page
+    .getByTestId('transcription-failure')
+    .evaluate(element => element.scrollIntoView({block: 'center'}));
   await captureScreenshot('transcription-library');
-  await capturePlayer('transcription-player');
+  await capturePlayer('Why', 'transcription-player');
 
   await goOffline(page);
   await captureScreenshot('transcription-offline');
