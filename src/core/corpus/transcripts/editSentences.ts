@@ -18,7 +18,7 @@ import {
 } from '@core/db';
 
 import {requireFound, requireLength} from '../corpusError';
-import {findSentence, listSentences} from '../reading/sentences';
+import {findSentence} from '../reading/sentences';
 import {getSource} from '../sources/queries';
 import {listSourceCards, type SourceCard} from './sourceCards';
 
@@ -31,23 +31,55 @@ export interface SentenceUpdate {
   fields: SentenceFields;
 }
 
+interface SentenceOccurrence {
+  occurrence: OccurrenceRecord;
+  isSnippet: boolean;
+}
+
+async function readOccurrencesBySentenceId(
+  transaction: Transaction,
+  updates: SentenceUpdate[],
+): Promise<Record<string, SentenceOccurrence[]>> {
+  const rows = await transaction.selectAll(
+    `SELECT occurrences.*, kind FROM occurrences JOIN phrases ON phrases.id = phrase_id
+    WHERE sentence_id IN (SELECT value FROM json_each(?))`,
+    [JSON.stringify(updates.map(({sentence}) => sentence.id))],
+  );
+  const groups: Record<string, SentenceOccurrence[]> = {};
+  for (const row of rows) {
+    const occurrence = decodeRow('occurrence', row);
+    const group = (groups[occurrence.sentenceId] ??= []);
+    group.push({occurrence, isSnippet: row.kind === 'snippet'});
+  }
+  return groups;
+}
+
+async function readPrecedingTextsByIndex(
+  transaction: Transaction,
+  sourceId: string,
+  updates: SentenceUpdate[],
+): Promise<Map<number, string>> {
+  const indices = updates.map(({sentence}) => sentence.sentenceIndex - 1);
+  const rows = await transaction.selectAll<{
+    sentenceIndex: number;
+    text: string;
+  }>(
+    `SELECT sentence_index AS sentenceIndex, text FROM sentences
+    WHERE source_id = ? AND sentence_index IN (SELECT value FROM json_each(?))`,
+    [sourceId, JSON.stringify(indices)],
+  );
+  return new Map(rows.map(({sentenceIndex, text}) => [sentenceIndex, text]));
+}
+
 /** Resolves with the removed Occurrences. The server moves its own, so nothing is logged. */
 async function moveOccurrences(
   transaction: Transaction,
   {before, after}: SentenceEdit,
+  occurrences: SentenceOccurrence[] | undefined,
 ): Promise<OccurrenceRecord[]> {
-  if (before.text === after.text) {
+  if (!occurrences || before.text === after.text) {
     return [];
   }
-  const rows = await transaction.selectAll(
-    `SELECT occurrences.*, kind FROM occurrences
-    JOIN phrases ON phrases.id = phrase_id WHERE sentence_id = ?`,
-    [before.id],
-  );
-  const occurrences = rows.map(row => ({
-    occurrence: decodeRow('occurrence', row),
-    isSnippet: row.kind === 'snippet',
-  }));
   const {removed, kept} = mapOccurrences(occurrences, before.text, after.text);
   const removedIds = removed.map(({id}) => id);
   await deleteRecords(transaction, 'occurrence', removedIds);
@@ -65,6 +97,12 @@ export async function updateSentences(
 ): Promise<OccurrenceRecord[]> {
   const source = requireFound(await getSource(transaction, sourceId), sourceId);
   const cards = await listSourceCards(transaction, sourceId);
+  const occurrences = await readOccurrencesBySentenceId(transaction, updates);
+  const textsByIndex = await readPrecedingTextsByIndex(
+    transaction,
+    sourceId,
+    updates,
+  );
   const changedCards = new Set<SourceCard>();
   const removedOccurrences: OccurrenceRecord[] = [];
   let {wordCount} = source;
@@ -76,13 +114,13 @@ export async function updateSentences(
       [0, MAX_SENTENCE_LENGTH],
       'invalidSentence',
     );
-    const [preceding] = await listSentences(transaction, sourceId, [
-      before.sentenceIndex - 1,
-      before.sentenceIndex,
-    ]);
-    const edit = {before, after, precedingText: preceding?.text ?? null};
+    const precedingText = textsByIndex.get(before.sentenceIndex - 1) ?? null;
+    const edit = {before, after, precedingText};
+    textsByIndex.set(after.sentenceIndex, after.text);
     await updateSyncedRecord(transaction, 'sentence', before.id, fields);
-    removedOccurrences.push(...(await moveOccurrences(transaction, edit)));
+    removedOccurrences.push(
+      ...(await moveOccurrences(transaction, edit, occurrences[before.id])),
+    );
     wordCount += countWords(after.text) - countWords(before.text);
     for (const card of cards) {
       const context = mapCardContext(card.context, edit, card.isSnippet);
