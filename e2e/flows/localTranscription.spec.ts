@@ -1,7 +1,6 @@
 import {expect, goOffline, signIn, test} from '../support';
 import {pickMediaFiles} from '../support/media';
 import {tapButton} from '../support/phrases';
-import {openPlayer} from '../support/player';
 import {openSettings} from '../support/settings';
 import {chooseModel, createSpeechFile} from '../support/transcription';
 
@@ -15,7 +14,8 @@ test('the real model downloads once, transcribes offline and can be removed', as
     await page.getByTestId('import-button').tap();
     await pickMediaFiles(page, t, [createSpeechFile(fileName, `${text}.`)]);
     await chooseModel(page, 'local');
-    await openPlayer(page);
+    const [title] = fileName.split('.');
+    await page.getByTestId('source-row').getByText(title).tap();
     await expect(page.getByTestId('tappable-sentence')).toContainText(text, {
       timeout: 90_000,
     });

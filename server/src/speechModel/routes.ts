@@ -9,11 +9,9 @@ const fileNameSchema = z.enum(Object.values(MODEL_FILE_NAMES));
 
 const manifestSchema = z
   .object({
-    formatVersion: z
-      .int()
-      .meta({
-        description: 'An app loads only the format that it was built for.',
-      }),
+    formatVersion: z.int().meta({
+      description: 'An app loads only the format that it was built for.',
+    }),
     files: z.array(
       z.object({
         name: fileNameSchema,
