@@ -10,7 +10,7 @@ test('work on an offline device outlives the withdrawal of its suggestions', asy
   });
   const {database, jobQueue} = server.dependencies;
   const userId = phone.session.store.getState().user.id;
-  await importText(phone, {text: 'She was meticulous, amiable and frugal.'});
+  await importText(phone, 'She was meticulous, amiable and frugal.');
   await phone.sync();
   await jobQueue.waitUntilIdle();
   expect(getLemmas(await expectConvergence())).toHaveLength(3);
