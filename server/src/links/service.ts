@@ -46,6 +46,17 @@ async function findOwnTerms(
   return ownTerms.sort((left, right) => right.score - left.score);
 }
 
+/** Gives the last free slot to the best opposite, which synonyms would otherwise displace. */
+function limitNeighbors(neighbors: Neighbor[], ownCount: number): Neighbor[] {
+  const oppositeIndex = neighbors.findIndex(({isOpposite}) => isOpposite);
+  const lastIndex = MAX_NEIGHBOR_COUNT - 1;
+  return oppositeIndex > lastIndex && ownCount < MAX_NEIGHBOR_COUNT
+    ? neighbors.filter(
+        (_, index) => index < lastIndex || index === oppositeIndex,
+      )
+    : neighbors.slice(0, MAX_NEIGHBOR_COUNT);
+}
+
 export async function findLinks(
   context: LinkContext,
   center: Term,
@@ -71,9 +82,6 @@ export async function findLinks(
     [base, ...neighbors].map(({lemma}) => getFamilyKey(lemma)),
   );
   for (const term of rankSuggestions(lexicon, entry, newLemmas)) {
-    if (neighbors.length === MAX_NEIGHBOR_COUNT) {
-      break;
-    }
     const neighbor = createNeighbor(term);
     const familyKey = getFamilyKey(term.lemma);
     if (neighbor.isOpposite || !familyKeys.has(familyKey)) {
@@ -82,5 +90,9 @@ export async function findLinks(
     }
   }
   const {definitionZh, definitionEn} = base;
-  return {definitionZh, definitionEn, neighbors};
+  return {
+    definitionZh,
+    definitionEn,
+    neighbors: limitNeighbors(neighbors, ownTerms.length),
+  };
 }

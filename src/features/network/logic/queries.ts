@@ -1,5 +1,6 @@
 import {useIsFocused} from '@react-navigation/native';
 import {useQuery} from '@tanstack/react-query';
+import {useEffect} from 'react';
 
 import {ApiError, NetworkError} from '@core/api';
 import {listPhrases, QUERY_TABLES} from '@core/corpus';
@@ -40,6 +41,15 @@ export function useNetwork(lemma: string) {
       return null;
     },
   });
+  // Deleting the center's Phrase removes its Links while they are on show.
+  const isMissing = enabled && storedQuery.data?.neighbors === null;
+  const {refetch: refetchLinks} = refreshQuery;
+  useEffect(() => {
+    if (isMissing) {
+      refetchLinks({cancelRefetch: false});
+    }
+  }, [isMissing, refetchLinks]);
+
   const error = storedQuery.error ?? refreshQuery.error;
   return {
     network: storedQuery.data,
