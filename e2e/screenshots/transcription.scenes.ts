@@ -50,7 +50,7 @@ test('transcription', async ({page, context, email, t, captureScreenshot}) => {
   await expect(page.getByTestId('phrase-count')).toBeVisible();
   await getSourceRow(page, 'Salt').getByLabel(t('library:source.menu')).tap();
   await tapButton(page, t('transcription:transcribeAgain'));
-  await page.getByTestId('model-option-cloud').tap();
+  await expect(page.getByTestId('model-option-local')).toBeInViewport();
   await captureScreenshot('transcription-picker-replace');
   await chooseModel(page, 'cloud');
   await expect(getSourceRow(page, 'Salt')).toContainText('58%');
@@ -66,6 +66,7 @@ test('transcription', async ({page, context, email, t, captureScreenshot}) => {
   await capturePlayer('Why', 'transcription-player');
 
   await goOffline(page);
+  await tapButton(page, t('retry'));
   await captureScreenshot('transcription-offline');
   await page.getByTestId('settings-button').tap();
   await page.getByTestId('transcription-model-row').tap();

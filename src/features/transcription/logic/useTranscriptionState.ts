@@ -72,7 +72,9 @@ export function useTranscriptionProgress(
   const model = 'cloud';
   const step = getCloudStep(source, request);
   if (!isOnline) {
-    return {model, phase: 'needsConnection', progress: null};
+    // A submitted job continues without this device.
+    const phase = step === 'pollJob' ? 'transcribing' : 'needsConnection';
+    return {model, phase, progress: null};
   }
   if (step === 'pollJob' && request.progress !== null) {
     return {model, phase: 'transcribing', progress: request.progress};
