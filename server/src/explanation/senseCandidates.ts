@@ -1,4 +1,8 @@
-import {type ContextMeaning, listEntryMeanings} from '@phrasetrail/corpus';
+import {
+  type ContextMeaning,
+  listEntryMeanings,
+  type PartOfSpeech,
+} from '@phrasetrail/corpus';
 
 import {
   listSenseRules,
@@ -13,17 +17,21 @@ export interface SenseCandidate {
   cues: string;
   keywords: string;
   relatedKeywords: string;
+  /** The embedding of `cues` and `keywords`, once it is needed. */
+  vector?: Float32Array;
   /** Empty unless this is a sense of an expression of the data files. */
   rules: SenseRule[];
 }
 
-const DATA_ORDER_PENALTY = 1;
+const DATA_ORDER_PENALTY = 1.2;
 const DATA_LEVEL_PENALTY = 0.3;
-const WORDNET_ORDER_PENALTY = 0.3;
+const WORDNET_ORDER_PENALTY = 0.5;
 const MISSING_CHINESE_PENALTY = 3;
 const UNALIGNED_GLOSS_SCORE = -1.5;
 /** Puts a dictionary's senses behind those of the data files whatever the context. */
 const SUPERSEDED_PENALTY = 1000;
+/** For a dictionary's sense with a part of speech that the data files omit. */
+const RARE_PART_OF_SPEECH_PENALTY = 4;
 
 function getPriorScore(
   {level, tagCount, meaningZh}: WordSense,
@@ -38,6 +46,19 @@ function getPriorScore(
     WORDNET_ORDER_PENALTY * order -
     (meaningZh ? 0 : MISSING_CHINESE_PENALTY)
   );
+}
+
+function getDictionaryPenalty(
+  dataSenses: WordSense[],
+  partOfSpeech: PartOfSpeech | null,
+): number {
+  const isSuperseded = dataSenses.some(
+    ({synset}) => !synset.partOfSpeech || synset.partOfSpeech === partOfSpeech,
+  );
+  if (isSuperseded) {
+    return SUPERSEDED_PENALTY;
+  }
+  return dataSenses.length > 0 ? RARE_PART_OF_SPEECH_PENALTY : 0;
 }
 
 /** Lists the glosses of `lemma` that none of `candidates` has. */
@@ -64,9 +85,8 @@ export function listSenseCandidates(
   lemma: string,
 ): SenseCandidate[] {
   const senses = lexicon.findWordSenses(lemma);
-  const dataSenseCount = senses.filter(({level}) => level !== null).length;
+  const dataSenses = senses.filter(({level}) => level !== null);
   const rules = lemma.includes(' ') ? listSenseRules(lexicon, lemma) : [];
-  const penalty = dataSenseCount > 0 ? SUPERSEDED_PENALTY : 0;
   const aligned = senses.map((sense, index): SenseCandidate => {
     const {partOfSpeech, definition, keywords, relatedKeywords} = sense.synset;
     return {
@@ -76,9 +96,10 @@ export function listSenseCandidates(
         meaningEn: definition,
       },
       priorScore:
-        index < dataSenseCount
+        index < dataSenses.length
           ? getPriorScore(sense, index)
-          : getPriorScore(sense, index - dataSenseCount) - penalty,
+          : getPriorScore(sense, index - dataSenses.length) -
+            getDictionaryPenalty(dataSenses, partOfSpeech),
       cues: sense.cues,
       keywords,
       relatedKeywords,
@@ -88,7 +109,9 @@ export function listSenseCandidates(
   const unaligned = listUnalignedMeanings(lexicon, lemma, aligned).map(
     meaning => ({
       meaning,
-      priorScore: UNALIGNED_GLOSS_SCORE - penalty,
+      priorScore:
+        UNALIGNED_GLOSS_SCORE -
+        getDictionaryPenalty(dataSenses, meaning.partOfSpeech),
       cues: '',
       keywords: '',
       relatedKeywords: '',

@@ -9,9 +9,10 @@ import {memoize} from '../lexicon/memoize';
 import type {Lexicon} from '../lexicon/types';
 import {listSenseCandidates} from './senseCandidates';
 import {createSenseScorer} from './senseScores';
+import {createWordEmbedder} from './senseVectors';
 
 /** The ranking is unsure if a different meaning scores within this of the best. */
-const MIN_DECISIVE_MARGIN = 0.75;
+const MIN_DECISIVE_MARGIN = 0.6;
 
 export interface SenseQuery {
   lemma: string;
@@ -44,6 +45,7 @@ function hasDifferentGloss(
 
 export function createSenseRanker(lexicon: Lexicon): SenseRanker {
   const getCandidates = memoize(lemma => listSenseCandidates(lexicon, lemma));
+  const embedWords = createWordEmbedder(lexicon);
 
   function scoreSenses({lemma, words, spans}: SenseQuery) {
     const candidates = getCandidates(lemma);
@@ -56,7 +58,7 @@ export function createSenseRanker(lexicon: Lexicon): SenseRanker {
         wordIndexes.push(index);
       }
     });
-    const scoreSense = createSenseScorer(lemma, words, wordIndexes);
+    const scoreSense = createSenseScorer(lemma, words, wordIndexes, embedWords);
     return candidates
       .map(candidate => ({
         meaning: candidate.meaning,

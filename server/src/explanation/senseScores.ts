@@ -1,5 +1,6 @@
 import type {PartOfSpeech} from '@phrasetrail/corpus';
 
+import {computeDotProduct} from '../embeddings/vectors';
 import {isKeyword} from '../extraction/matching/cues';
 import {isFollowedByObject, isPassive} from '../extraction/matching/grammar';
 import {matchSenseRule} from '../extraction/matching/senseRules';
@@ -8,14 +9,16 @@ import type {UniversalTag} from '../extraction/tagging/tags';
 import {FUNCTION_WORDS} from '../extraction/wordLists';
 import {hasKeyword} from '../lexicon/keywordList';
 import type {SenseCandidate} from './senseCandidates';
+import type {EmbedWords} from './senseVectors';
 
 /** Scores are on the scale of the logarithm of a sense's frequency. */
 const PART_OF_SPEECH_SCORE = 5;
-const CUE_SCORE = 4;
-const FUNCTION_WORD_CUE_SCORE = 1;
-const KEYWORD_SCORE = 3.5;
-const RELATED_KEYWORD_SCORE = 1.5;
-const UNMATCHED_PATTERN_PENALTY = 20;
+const SIMILARITY_SCORE = 8;
+const CUE_SCORE = 3;
+const FUNCTION_WORD_CUE_SCORE = 1.5;
+const KEYWORD_SCORE = 2;
+const RELATED_KEYWORD_SCORE = 1;
+const MATCHED_PATTERN_SCORE = 20;
 const MISSING_OBJECT_PENALTY = 2;
 /** A word with this many others between it and the target counts half as much as an adjacent one. */
 const HALF_WEIGHT_DISTANCE = 4;
@@ -100,12 +103,15 @@ function scorePattern(
         endIndex > startIndex + 1 ||
         isFollowedByObject(words, endIndex) ||
         isPassive(words, startIndex);
-      return rule.pattern.isSeparable && !hasObject
-        ? -MISSING_OBJECT_PENALTY
-        : 0;
+      const lacksObject = rule.pattern.isSeparable && !hasObject;
+      return (
+        MATCHED_PATTERN_SCORE +
+        (rule.pattern.needsCue ? CUE_SCORE : 0) -
+        (lacksObject ? MISSING_OBJECT_PENALTY : 0)
+      );
     }
   }
-  return rules.length > 0 ? -UNMATCHED_PATTERN_PENALTY : 0;
+  return 0;
 }
 
 /** Returns a function that scores a sense of `lemma`, which is at `wordIndexes` in `words`. */
@@ -113,6 +119,7 @@ export function createSenseScorer(
   lemma: string,
   words: Word[],
   wordIndexes: number[],
+  embedWords: EmbedWords,
 ) {
   const [startIndex = -1] = wordIndexes;
   const tag = words[startIndex]?.tag;
@@ -121,10 +128,29 @@ export function createSenseScorer(
   const partsOfSpeech =
     (tag && isTagReliable && PARTS_OF_SPEECH_BY_TAG[tag]) || [];
   const context = weighContext(lemma, words, wordIndexes);
+  const contextVector = embedWords(
+    context
+      .filter(({isFunctionWord}) => !isFunctionWord)
+      .map(({word, weight}) => [word.lemma, weight]),
+  );
+
+  function scoreSimilarity(candidate: SenseCandidate): number {
+    candidate.vector ??= embedWords(
+      `${candidate.cues}\t${candidate.keywords}`
+        .split('\t')
+        .filter(word => word !== lemma)
+        .map(word => [word, 1]),
+    );
+    return (
+      SIMILARITY_SCORE * computeDotProduct(candidate.vector, contextVector)
+    );
+  }
 
   return function scoreSense(candidate: SenseCandidate): number {
     let score =
-      candidate.priorScore + scorePattern(candidate, words, startIndex);
+      candidate.priorScore +
+      scoreSimilarity(candidate) +
+      scorePattern(candidate, words, startIndex);
     if (partsOfSpeech.includes(candidate.meaning.partOfSpeech)) {
       score += PART_OF_SPEECH_SCORE;
     }

@@ -91,12 +91,13 @@ export function createExpressionMatcher(lexicon: Lexicon) {
         if (!lemmasByAnchor) {
           continue;
         }
-        const nextWords = words.slice(
-          startIndex + 1,
-          startIndex + 1 + MAX_ANCHOR_DISTANCE,
-        );
-        for (const next of nextWords) {
-          for (const anchor of next.forms) {
+        const maxIndex = startIndex + MAX_ANCHOR_DISTANCE;
+        for (
+          let index = startIndex + 1;
+          index <= maxIndex && index < words.length;
+          index++
+        ) {
+          for (const anchor of words[index]?.forms ?? []) {
             collectMatches(
               lemmasByAnchor.get(anchor),
               words,

@@ -13,7 +13,7 @@ import {matchPattern} from './matching/matchPattern';
 import {
   getRequiredElements,
   parsePattern,
-  type Pattern,
+  selectAnchors,
 } from './matching/pattern';
 import {listSenseRules, matchSenseRule} from './matching/senseRules';
 import type {SentenceAnalyzer, Word} from './matching/sentenceAnalyzer';
@@ -39,16 +39,6 @@ interface Query {
   matchAt: ((words: Word[], startIndex: number) => number[] | null) | null;
   /** Every match has one of these words or an inflection of one. */
   anchors: string[];
-}
-
-/** The longest word stands in for the rarest. */
-function selectAnchors(pattern: Pattern): string[] {
-  const getScore = ([word = '']: string[]) =>
-    FUNCTION_WORDS.has(word) ? 0 : word.length;
-  const [anchors = []] = getRequiredElements(pattern)
-    .map(element => element.keys)
-    .sort((left, right) => getScore(right) - getScore(left));
-  return anchors;
 }
 
 /**
@@ -130,7 +120,7 @@ export function createLemmaMatcherFactory(
     if (rules.length > 0) {
       return rules.map(rule => ({
         lemma,
-        anchors: selectAnchors(rule.pattern),
+        anchors: selectAnchors(getRequiredElements(rule.pattern)),
         matchAt: (words, index) => matchSenseRule(rule, words, index),
       }));
     }
@@ -138,7 +128,7 @@ export function createLemmaMatcherFactory(
       .map(parsePattern)
       .map(pattern => ({
         lemma,
-        anchors: selectAnchors(pattern),
+        anchors: selectAnchors(getRequiredElements(pattern)),
         matchAt: (words, index) => matchPattern(pattern, words, index),
       }));
   });

@@ -58,3 +58,52 @@ it('explains an unlisted derivative by its parts', async () => {
 it('has no explanation for an unknown word', async () => {
   expect(await explainText('blorp', 'A blorp.')).toBeNull();
 });
+
+it.each([
+  ['took off', 'The plane took off.', /^起飞$/],
+  ['took off', 'She took off her gloves.', /^脱下/],
+  ['ran into', 'We ran into difficulties.', /^遇到/],
+])('explains the expression "%s" in "%s"', async (text, context, expected) => {
+  expect((await explainText(text, context)).contextMeaning).toMatch(expected);
+});
+
+it('prefers a sense whose pattern matches to one with a cue', async () => {
+  const {contextMeaning} = await explainText(
+    'took it off',
+    'On the plane he took it off.',
+  );
+  expect(contextMeaning).not.toContain('起飞');
+});
+
+describe('a word with two equally common senses', () => {
+  function createSense(meaningZh, definition, cues) {
+    const synset = {
+      partOfSpeech: 'n',
+      definition,
+      keywords: '',
+      relatedKeywords: '',
+    };
+    return {synset, meaningZh, cues, tagCount: 0, level: null};
+  }
+  const senses = [
+    createSense('蝙蝠', 'an animal', 'cave'),
+    createSense('球棒', 'a club', 'ball'),
+  ];
+  const batExplainer = createExplainer({
+    ...lexicon,
+    findWordSenses: () => senses,
+  });
+  const explainBat = context =>
+    batExplainer.explainText({text: 'bat', context, lang: 'zh'});
+
+  it('gets both if the sentence does not decide', async () => {
+    expect((await explainBat('What a bat!')).senses[0]).toMatchObject({
+      meaningZh: '蝙蝠 / 球棒',
+      meaningEn: 'an animal / a club',
+    });
+  });
+
+  it('gets one if the sentence has a cue', async () => {
+    expect((await explainBat('A bat and a ball.')).contextMeaning).toBe('球棒');
+  });
+});

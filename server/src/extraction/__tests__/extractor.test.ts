@@ -53,7 +53,7 @@ describe('expressions', () => {
     'He put the book on the table.',
     'She looked up the street.',
     'She tried the hat on him.',
-    'The photo was taken in 1999.',
+    'The castle was taken in 1999.',
     'It was my turn, down by the lake.',
     'The young man said the same.',
     'She opened the door and walked in.',

@@ -10,6 +10,7 @@ import {
 } from './wordClasses';
 
 const NOMINAL_TAGS = new Set(['DET', 'PRON', 'NOUN', 'PROPN', 'NUM']);
+const NOUN_MODIFIER_TAGS = new Set(['ADJ', 'ADP', 'NUM', 'DET', 'NOUN']);
 
 /** Returns the word before `index`, unless punctuation separates the two. */
 export function getPreviousWord(words: Word[], index: number): Word | null {
@@ -71,21 +72,23 @@ export function canBeVerb(
   if (!word || !previous) {
     return true;
   }
+  const isGerund = word.key.endsWith('ing');
   if (DETERMINERS.has(previous.key)) {
+    return isDistinctive && isGerund;
+  }
+  // A bare form after a preposition is a noun: "a bag for take out".
+  if (
+    /^(at|for|from|of|with)$/.test(previous.key) &&
+    word.baseForms.length === 0
+  ) {
     return false;
   }
-  if (
-    word.tag === 'VERB' ||
-    word.tag === 'AUX' ||
-    previous.key === 'to' ||
-    isDistinctive
-  ) {
+  if (word.tag === 'VERB' || word.tag === 'AUX' || isGerund || isDistinctive) {
     return true;
   }
   return (
-    word.key.endsWith('ing') ||
-    (!['ADJ', 'ADP', 'NUM', 'DET'].includes(previous.tag) &&
-      !isCapitalized(word))
+    previous.key === 'to' ||
+    (!NOUN_MODIFIER_TAGS.has(previous.tag) && !isCapitalized(word))
   );
 }
 
@@ -102,13 +105,15 @@ export function isPassive(words: Word[], index: number): boolean {
 }
 
 export function isFollowedByObject(words: Word[], index: number): boolean {
-  const [first, second] = getNextWords(words, index, 2);
+  const [first, second, third] = getNextWords(words, index, 3);
   if (!first) {
     return /^[\d$£“‘]/.test(words[index]?.separator ?? '');
   }
   const isGerund = first.key.endsWith('ing') && first.baseForms.length > 0;
   const isAdverbial =
     DAY_ADVERBS.has(first.key) ||
+    (first.key === 'one' && second?.key === 'by') ||
+    [second?.key, third?.key].includes('times') ||
     (first.key !== 'the' && ADVERBIAL_NOUNS.has(second?.key ?? ''));
   if (isGerund || isAdverbial || isSubjectPronoun(first)) {
     return false;

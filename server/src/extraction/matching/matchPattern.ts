@@ -32,16 +32,19 @@ function matchesWord(
   );
 }
 
-/** A match ends at punctuation, except for a comma in a long fixed pattern: "so far, so good". */
+/** A match ends at punctuation, except for a comma in a long fixed pattern ("so far, so good") and for scare quotes. */
 function getWord({pattern, words, startIndex}: Attempt, index: number) {
-  const separator = index === startIndex ? '' : words[index - 1]?.separator;
-  const allowsComma =
-    !pattern.startsWithVerb &&
-    !pattern.isPassive &&
-    pattern.elements.length >= MIN_LENGTH_WITH_COMMA;
-  return separator === '' || (separator === ',' && allowsComma)
-    ? words[index]
-    : undefined;
+  const separator = words[index - 1]?.separator ?? '';
+  if (index === startIndex || separator === '') {
+    return words[index];
+  }
+  const isJoined =
+    separator === ','
+      ? !pattern.startsWithVerb &&
+        !pattern.isPassive &&
+        pattern.elements.length >= MIN_LENGTH_WITH_COMMA
+      : pattern.contentWordCount > 1 && /^['"‘’“”]$/.test(separator);
+  return isJoined ? words[index] : undefined;
 }
 
 /** Accepts "take good care of", "rely heavily on", "is not supposed to" and "pick it right up". */

@@ -1,3 +1,4 @@
+import {memoize} from '../../lexicon/memoize';
 import {
   isContentWord,
   isParticle,
@@ -11,6 +12,7 @@ export interface WordElement {
   keys: string[];
   /** The words that also match in any inflection. */
   lemmas: string[];
+  isContentWord: boolean;
   /** Whether a noun with 's matches too. */
   isPossessive: boolean;
   isOptional: boolean;
@@ -71,13 +73,25 @@ export function addSpellings(
   );
 }
 
-function parseElement(source: string): Element {
-  const word = {
-    type: 'word' as const,
-    lemmas: [],
-    isPossessive: false,
-    isOptional: false,
-  };
+function listKeys(alternative: string): string[] {
+  switch (alternative) {
+    case "one's":
+      return [...POSSESSIVES];
+    case 'oneself':
+      return [...REFLEXIVES];
+    case 'a':
+    case 'an':
+      return ['a', 'an'];
+    case 'around':
+    case 'round':
+      return ['around', 'round'];
+    default:
+      return [alternative.replace(/[~+]$/, '')];
+  }
+}
+
+/** Most elements recur in many patterns. */
+const parseElement = memoize((source): Element => {
   switch (source) {
     case '*':
       return {type: 'object', isOptional: true};
@@ -88,24 +102,18 @@ function parseElement(source: string): Element {
       return {type: 'possessor', isOptional: false};
     case '<passive>':
       return {type: 'auxiliary', isOptional: false};
-    case "one's":
-      return {...word, keys: [...POSSESSIVES], isPossessive: true};
-    case 'oneself':
-      return {...word, keys: [...REFLEXIVES]};
   }
-  const alternatives = source
-    .replace(/[()]/g, '')
-    .split('|')
-    .flatMap(text => (/^an?$/.test(text) ? ['a', 'an'] : text));
-  const removeMark = (alternative: string) => alternative.replace(/[~+]$/, '');
+  const alternatives = source.replace(/[()]/g, '').split('|');
+  const keys = alternatives.flatMap(listKeys);
   return {
     type: 'word',
-    keys: alternatives.map(removeMark),
-    lemmas: alternatives.filter(text => /[~+]$/.test(text)).map(removeMark),
-    isPossessive: false,
+    keys,
+    lemmas: alternatives.filter(text => /[~+]$/.test(text)).flatMap(listKeys),
+    isContentWord: isContentWord(keys[0] ?? ''),
+    isPossessive: alternatives.includes("one's"),
     isOptional: source.startsWith('('),
   };
-}
+});
 
 /** docs/extraction.md describes the syntax. */
 export function parsePattern(source: string): Pattern {
@@ -115,8 +123,8 @@ export function parsePattern(source: string): Pattern {
   );
   const elements = elementSources.map(parseElement);
   const startsWithVerb = elementSources[0]?.endsWith('~') ?? false;
-  const contentWordCount = getRequiredElements({elements}).filter(({keys}) =>
-    isContentWord(keys[0] ?? ''),
+  const contentWordCount = getRequiredElements({elements}).filter(
+    element => element.isContentWord,
   ).length;
   return {
     elements,
@@ -147,5 +155,15 @@ export function getRequiredElements(
   return pattern.elements.filter(
     (element): element is WordElement =>
       element.type === 'word' && !element.isOptional,
+  );
+}
+
+/** Returns the alternatives of the longest content word, which stands in for the rarest. */
+export function selectAnchors(elements: WordElement[]): string[] {
+  const getScore = (element: WordElement) =>
+    element.isContentWord ? (element.keys[0]?.length ?? 0) : 0;
+  return (
+    elements.toSorted((left, right) => getScore(left) - getScore(right)).at(-1)
+      ?.keys ?? []
   );
 }

@@ -63,6 +63,15 @@ export function canEndAt(attempt: Attempt, endIndex: number): boolean {
     return false;
   }
   const lastKey = words[endIndex]?.key ?? '';
+  // The "to" of "it takes to train them" starts an infinitive.
+  if (
+    pattern.startsWithVerb &&
+    pattern.elements.length === 2 &&
+    words[endIndex]?.tag === 'PART' &&
+    next?.tag === 'VERB'
+  ) {
+    return next.key.endsWith('ing');
+  }
   if (pattern.startsWithVerb && isParticle(lastKey)) {
     return !isPreposition(attempt, endIndex);
   }

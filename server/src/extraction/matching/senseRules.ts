@@ -1,8 +1,7 @@
 import type {Lexicon, PatternRecord} from '../../lexicon/types';
 import {hasCue, isLiteralUse} from './cues';
 import {matchPattern} from './matchPattern';
-import type {Pattern} from './pattern';
-import {parseVariants} from './patternVariants';
+import {parsePattern, type Pattern} from './pattern';
 import type {Word} from './sentenceAnalyzer';
 
 /** One form of one sense of an expression. */
@@ -14,9 +13,7 @@ export interface SenseRule {
 export function listSenseRules(lexicon: Lexicon, lemma: string): SenseRule[] {
   return lexicon
     .findPatterns(lemma)
-    .flatMap(record =>
-      parseVariants(record.source).map(pattern => ({pattern, record})),
-    );
+    .map(record => ({pattern: parsePattern(record.source), record}));
 }
 
 /** Matches like `matchPattern`, but rejects the same words in a literal use. */

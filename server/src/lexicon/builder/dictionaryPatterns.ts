@@ -17,6 +17,13 @@ import type {LexiconEntry, LexiconReader} from '../types';
 /** A rarer verb selects its preposition ("dispose of"); a commoner one takes any ("shop at"). */
 const MIN_PREPOSITIONAL_VERB_RANK = 2500;
 
+/** A rarer noun makes a short phrase distinctive: "in the limelight". */
+const MIN_DISTINCTIVE_RANK = 4000;
+/** A noun phrase of commoner words only is free: "a good job". */
+const MIN_SAYING_RANK = 800;
+/** A longer phrase that starts with a noun is a saying. */
+const MAX_COMPOUND_LENGTH = 4;
+
 /** With these a particle is a direction ("walk in"), except where the data files say otherwise. */
 const MOTION_VERBS = new Set(
   'come go get walk run drive ride move climb jump stay'.split(' '),
@@ -50,12 +57,12 @@ function deriveTwoWordVerbPattern(
     return `${verb}~ ${isParticle(complement) ? '* ' : ''}${complement}`;
   }
   if (isParticle(complement)) {
-    return `${verb}~ * ${complement} <intr>`;
+    return complement === 'about' ? null : `${verb}~ * ${complement} <intr>`;
   }
   return PREPOSITIONS.has(complement) ? null : `${verb}~ ${complement}`;
 }
 
-/** Judges an entry that only ECDICT has: most of those are free combinations. */
+/** Judges an entry that only ECDICT has, or a noun of WordNet: most of those are free combinations. */
 function isIdiomatic(lexicon: LexiconReader, entry: LexiconEntry): boolean {
   const words = splitLemma(entry.lemma);
   const contentWords = words.filter(isContentWord);
@@ -63,16 +70,24 @@ function isIdiomatic(lexicon: LexiconReader, entry: LexiconEntry): boolean {
   if (words.length === 2) {
     return isVerb && ASPECTUAL_PARTICLES.has(words[1] ?? '');
   }
-  // An infinitive such as "to ask sb for sth" repeats the entry without "to".
-  if (words[0] === 'to' && isContentWord(words[1] ?? '')) {
-    return false;
-  }
   const isFigurative = (word: string) => !isLiteral(lexicon, entry, word);
-  if (!isVerb && !startsWithPreposition(words) && words[0] !== 'as') {
-    return (
-      words.length > 3 &&
+  const getRank = (word: string) =>
+    lexicon.findEntry(lexicon.findBaseForms(word)[0] ?? word)?.frequencyRank ??
+    0;
+  if (
+    !isVerb &&
+    !startsWithPreposition(words) &&
+    !/^(as|like)$/.test(words[0] ?? '')
+  ) {
+    const isPhrase =
       contentWords.length > 1 &&
-      contentWords.every(isFigurative)
+      contentWords.length < words.length &&
+      contentWords.some(word => getRank(word) >= MIN_SAYING_RANK);
+    return (
+      isPhrase &&
+      (words.length > MAX_COMPOUND_LENGTH
+        ? contentWords.some(isFigurative)
+        : contentWords.every(isFigurative))
     );
   }
   // With three content words or slots, a chance combination is unlikely.
@@ -82,21 +97,35 @@ function isIdiomatic(lexicon: LexiconReader, entry: LexiconEntry): boolean {
   // "be ready to" and "in the field" are too short to tell from ordinary grammar.
   const isLongEnough =
     words[0] === 'be' ? contentWords.length > 1 : isVerb || words.length > 3;
+  const lastWordRank = getRank(words.at(-1) ?? '');
   return (
-    isLongEnough && words.slice(1).filter(isContentWord).some(isFigurative)
+    (isLongEnough || lastWordRank >= MIN_DISTINCTIVE_RANK) &&
+    words.slice(1).filter(isContentWord).some(isFigurative)
   );
+}
+
+/** Spells out the slots of "give sb. a lift" and "set ... free", and drops the "to" of an infinitive. */
+export function getReadableLemma(lemma: string, isInWordNet: boolean): string {
+  if (isInWordNet) {
+    return lemma;
+  }
+  const words = splitLemma(lemma.replace(/\.{3,}/g, ' something '));
+  const isInfinitive = words[0] === 'to' && isContentWord(words[1] ?? '');
+  return words.slice(isInfinitive ? 1 : 0).join(' ');
 }
 
 /** Rules out most entries by their spelling, before any is read. */
 export function canBeExpression(lemma: string, isInWordNet: boolean): boolean {
-  const words = lemma.replace(/\b(sb|sth)\./g, '$1').split(' ');
+  const words = lemma.split(' ');
+  const hasFunctionWord = !words.every(isContentWord);
   return (
+    /^[a-z][a-z' ,-]*$/.test(
+      lemma.replace(/(?<=sb|sth)\.|\.{3,}|[.!]$/g, ''),
+    ) &&
     (isInWordNet ||
-      words.length > 2 ||
-      ASPECTUAL_PARTICLES.has(words[1] ?? '')) &&
-    words.length > 1 &&
-    !EXCLUDED_LEMMAS.has(lemma) &&
-    words.every(word => /^[a-z][a-z'-]*,?$/.test(word))
+      words.length === 3 ||
+      (words.length > 3 && hasFunctionWord) ||
+      ASPECTUAL_PARTICLES.has(words[1] ?? ''))
   );
 }
 
@@ -107,6 +136,8 @@ export function findDictionaryPattern(
 ): string | null {
   const words = splitLemma(entry.lemma);
   if (
+    words.length < 2 ||
+    EXCLUDED_LEMMAS.has(entry.lemma) ||
     !words.some(isContentWord) ||
     !(entry.isInWordNet || isIdiomatic(lexicon, entry))
   ) {
@@ -118,7 +149,9 @@ export function findDictionaryPattern(
       : derivePattern(lexicon, entry.lemma);
   }
   if (entry.sensesEn[0]?.partOfSpeech === 'n') {
-    return entry.collinsStars > 0 ? derivePattern(lexicon, entry.lemma) : null;
+    return entry.collinsStars > 0 || isIdiomatic(lexicon, entry)
+      ? derivePattern(lexicon, entry.lemma)
+      : null;
   }
   // An adjective such as "turned on" takes no object.
   const condition = isParticle(words.at(-1) ?? '') ? '<intr>' : '!of';

@@ -1,42 +1,51 @@
 import type {Database} from '../../database/database';
-import {splitLemma} from '../../extraction/matching/derivePattern';
-import {getRequiredElements} from '../../extraction/matching/pattern';
-import {parseVariants} from '../../extraction/matching/patternVariants';
-import {isContentWord} from '../../extraction/matching/wordClasses';
+import {
+  getRequiredElements,
+  parsePattern,
+  selectAnchors,
+} from '../../extraction/matching/pattern';
 import {createLexiconReader} from '../openLexicon';
 import type {LexiconEntry, LexiconReader, PatternRecord} from '../types';
-import {canBeExpression, findDictionaryPattern} from './dictionaryPatterns';
+import {
+  canBeExpression,
+  findDictionaryPattern,
+  getReadableLemma,
+} from './dictionaryPatterns';
 import {insertEntry} from './lexiconTables';
+import {listVariants} from './patternVariants';
 
-export const PRIORITIES = {dataFile: 2, wordNet: 1, ecdict: 0};
+export const PRIORITIES = {dataFile: 4, wordNet: 2, ecdict: 0};
+const VARIANT_PRIORITY_PENALTY = 1;
 
+function insertIndexRows(database: Database, lemma: string, source: string) {
+  const [first, ...others] = getRequiredElements(parsePattern(source));
+  for (const firstWord of first?.keys ?? []) {
+    for (const anchor of selectAnchors(others)) {
+      database.modify('REPLACE INTO expression_index VALUES (?, ?, ?)', [
+        firstWord,
+        anchor,
+        lemma,
+      ]);
+    }
+  }
+}
+
+/** Inserts `record` and its variants. */
 export function insertPattern(
   database: Database,
   lemma: string,
-  {source, senseIndex, priority, cues, literalCues}: PatternRecord,
+  record: PatternRecord,
 ): void {
-  database.modify('INSERT INTO patterns VALUES (?, ?, ?, ?, ?, ?)', [
-    lemma,
-    source,
-    senseIndex,
-    priority,
-    cues,
-    literalCues,
-  ]);
-  for (const pattern of parseVariants(source)) {
-    const [first, ...others] = getRequiredElements(pattern);
-    const anchor =
-      others.findLast(({keys}) => isContentWord(keys[0] ?? '')) ??
-      others.at(-1);
-    for (const firstWord of first?.keys ?? []) {
-      for (const anchorWord of anchor?.keys ?? []) {
-        database.modify('REPLACE INTO expression_index VALUES (?, ?, ?)', [
-          firstWord,
-          anchorWord,
-          lemma,
-        ]);
-      }
-    }
+  for (const [index, source] of listVariants(record.source).entries()) {
+    database.modify('INSERT INTO patterns VALUES (?, ?, ?, ?, ?, ?)', [
+      lemma,
+      source,
+      record.senseIndex,
+      record.priority - (index > 0 ? VARIANT_PRIORITY_PENALTY : 0),
+      record.cues,
+      record.literalCues,
+    ]);
+    insertIndexRows(database, lemma, source);
   }
 }
 
@@ -71,7 +80,7 @@ function insertReadableEntry(
   if (!database.selectOne('SELECT 1 FROM entries WHERE lemma = ?', [lemma])) {
     insertEntry(
       database,
-      {...entry, lemma, headword: lemma, reading: null},
+      {...entry, lemma, headword: lemma, reading: null, isProperName: false},
       false,
     );
   }
@@ -80,23 +89,25 @@ function insertReadableEntry(
 /** Adds a pattern for each entry of WordNet and ECDICT that is an expression outside the data files. */
 export function insertDictionaryPatterns(database: Database): void {
   const lexicon = createLexiconReader(database);
+  // A proverb is marked as a name because of its first capital.
   const rows = database
     .selectAll<{lemma: string; is_in_wordnet: number}>(
       `SELECT lemma, is_in_wordnet FROM entries
-       WHERE kind != 'word' AND is_proper_name = 0 AND is_technical = 0`,
+       WHERE kind != 'word' AND is_technical = 0
+         AND (is_proper_name = 0 OR (lemma GLOB '* * * *' AND headword NOT GLOB '?*[A-Z]*'))`,
     )
     .filter(row => canBeExpression(row.lemma, row.is_in_wordnet === 1));
+  const insertedLemmas = new Set<string>();
   for (const row of rows) {
     const entry = lexicon.findEntry(row.lemma);
-    const source = entry && findDictionaryPattern(lexicon, entry);
-    if (!entry || !source) {
-      continue;
-    }
-    const hasAbbreviation = /\b(sb|sth|somebody)\b/.test(entry.lemma);
-    const lemma = hasAbbreviation
-      ? splitLemma(entry.lemma).join(' ')
-      : entry.lemma;
-    if (!isInDataFiles(lexicon, lemma, entry.isInWordNet)) {
+    const lemma = getReadableLemma(row.lemma, row.is_in_wordnet === 1);
+    const source = entry && findDictionaryPattern(lexicon, {...entry, lemma});
+    if (
+      source &&
+      !insertedLemmas.has(lemma) &&
+      !isInDataFiles(lexicon, lemma, entry.isInWordNet)
+    ) {
+      insertedLemmas.add(lemma);
       insertReadableEntry(database, entry, lemma);
       insertPattern(database, lemma, {
         source,

@@ -1,3 +1,4 @@
+import {splitLikelyMeanings} from '@phrasetrail/corpus';
 import type {PropsWithChildren, ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
@@ -22,10 +23,12 @@ export function ContextMeaning({
 }: PropsWithChildren<Props>) {
   const {tw} = useTheme();
   const {t} = useTranslation('lookup');
+  const likelyMeanings = splitLikelyMeanings(meaning ?? '');
+  const isUnsure = likelyMeanings.length > 1;
   return (
     <View style={tw`gap-1 rounded-md bg-yellow-soft px-3.5 py-3`}>
       <Text variant="captionStrong" color="yellow-text" style={tw`max-w-[62%]`}>
-        {t('meaning.title')}
+        {t(isUnsure ? 'meaning.unsureTitle' : 'meaning.title')}
       </Text>
       {meaning ? (
         <Text
@@ -33,7 +36,11 @@ export function ContextMeaning({
           variant="label"
           style={tw`text-study leading-6`}
         >
-          {meaning}
+          {isUnsure
+            ? likelyMeanings
+                .map((text, index) => `${index + 1}. ${text}`)
+                .join('\n')
+            : meaning}
         </Text>
       ) : (
         <Text color="yellow-text" style={tw`leading-6`}>

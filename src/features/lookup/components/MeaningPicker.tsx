@@ -1,6 +1,7 @@
 import {
   type ExplanationLanguage,
   listDistinctMeanings,
+  splitLikelyMeanings,
 } from '@phrasetrail/corpus';
 import Check from 'lucide-react-native/icons/check';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
@@ -34,7 +35,9 @@ export function MeaningPicker({
   const {t} = useTranslation('lookup');
   const {current, isLoading, status} = meanings;
   const currentText = current ? selectMeaning(current, language) : null;
-  const options = listDistinctMeanings(meanings.options, language);
+  const options = listDistinctMeanings(meanings.options, language).filter(
+    option => splitLikelyMeanings(option.meaningZh ?? '').length === 1,
+  );
   const hasAlternatives = options.some(
     option => selectMeaning(option, language) !== currentText,
   );

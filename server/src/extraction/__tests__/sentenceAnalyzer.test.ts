@@ -1,0 +1,40 @@
+import {LEXICON_DIRECTORY} from '../../lexicon/files';
+import {openLexicon} from '../../lexicon/openLexicon';
+import {createSentenceAnalyzer} from '../matching/sentenceAnalyzer';
+import {TAGS} from '../tagging/tags';
+import {readTable} from '../wordLists';
+
+const lexicon = openLexicon(LEXICON_DIRECTORY);
+const {analyzeSentence} = createSentenceAnalyzer(lexicon);
+afterAll(() => lexicon.close());
+
+it.each([
+  ['saw', 'I saw him.', 'VERB', 'see'],
+  ['saw', 'He bought a saw.', 'NOUN', 'saw'],
+  ['leaves', 'She leaves at noon.', 'VERB', 'leave'],
+  ['leaves', 'The leaves are red.', 'NOUN', 'leaf'],
+  ['means', 'It means nothing.', 'VERB', 'mean'],
+  ['London', 'London is large.', 'PROPN', 'london'],
+  [
+    're\u00admark\u00adable',
+    'A re\u00admark\u00adable day.',
+    'ADJ',
+    'remarkable',
+  ],
+])('reads "%s" in "%s" as the %s "%s"', (wordText, text, tag, lemma) => {
+  expect(
+    analyzeSentence(text).find(word => word.text === wordText),
+  ).toMatchObject({tag, lemma});
+});
+
+it('has transition scores in the order of its tags', () => {
+  expect(readTable('tagTransitions.tsv')[0].slice(1)).toEqual(TAGS);
+});
+
+it('knows every tag of the closed-class words', () => {
+  expect(TAGS).toEqual(
+    expect.arrayContaining(
+      readTable('closedClassWords.tsv').map(([tag]) => tag),
+    ),
+  );
+});
