@@ -1,4 +1,11 @@
-import {expect, longPress, pressAndroidBack, signIn, test} from '../support';
+import {
+  expect,
+  longPress,
+  pressAndroidBack,
+  signIn,
+  swipe,
+  test,
+} from '../support';
 import {waitForMediaState} from '../support/audiobook';
 import {closeLookup} from '../support/lookup';
 import {tapButton} from '../support/phrases';
@@ -66,10 +73,9 @@ test('a learner studies an episode and listens on in the mini player', async ({
   await closeLookup(page);
   await waitForMediaState(page, {isPlaying: true});
 
-  // A swipe has momentum, which would race with the next tap.
-  await page.getByTestId('transcript').hover();
-  await page.mouse.wheel(0, 600);
-  await tapButton(page, t('player:returnToCurrent'));
+  await swipe(page.getByTestId('transcript'), 'up', 330);
+  // The swipe still has momentum. Chromium would discard a tap, but not a click.
+  await page.getByRole('button', {name: t('player:returnToCurrent')}).click();
   await expect(page.getByTestId('current-sentence')).toBeInViewport();
   await seekTo(page, 71);
   await expect(getCurrentWord(page, 'prices')).toBeInViewport();

@@ -9,7 +9,8 @@ import type {TimedSentence} from '@core/corpus';
 const VIEW_POSITION = 0.3;
 /** A longer move is not animated. */
 const MAX_ANIMATED_ROW_COUNT = 3;
-const MAX_SCROLL_ATTEMPT_COUNT = 5;
+/** An attempt takes at least 200 ms, so these outlast the momentum of a swipe. */
+const MAX_SCROLL_ATTEMPT_COUNT = 15;
 
 /** Keeps the current Sentence in view until the learner scrolls. */
 export function useFollowing({listeningStore}: MediaPlayer) {
@@ -34,10 +35,17 @@ export function useFollowing({listeningStore}: MediaPlayer) {
     return rowHeight < listHeight ? VIEW_POSITION : 0;
   }
 
-  /** Scrolls again if the momentum of an earlier swipe carries the row away, but yields to a new drag. */
+  function stopFollowingIfHidden(): void {
+    if (!activeScrollRef.current && isCurrentRowHidden()) {
+      setIsFollowing(false);
+    }
+  }
+
+  /** Scrolls again while the momentum of an earlier swipe moves the list, but yields to a new drag. */
   async function scrollToCurrentRow(isAnimated: boolean): Promise<void> {
     const scroll = Symbol('scroll');
     activeScrollRef.current = scroll;
+    let previousOffset: number | undefined;
     for (let count = 0; count < MAX_SCROLL_ATTEMPT_COUNT; count++) {
       await listRef.current?.scrollToIndex({
         index: getRowIndex(),
@@ -47,11 +55,14 @@ export function useFollowing({listeningStore}: MediaPlayer) {
       if (activeScrollRef.current !== scroll) {
         return;
       }
-      if (!isCurrentRowHidden()) {
+      const offset = listRef.current?.getAbsoluteLastScrollOffset();
+      if (!isCurrentRowHidden() && (isAnimated || offset === previousOffset)) {
         break;
       }
+      previousOffset = offset;
     }
     activeScrollRef.current = null;
+    stopFollowingIfHidden();
   }
 
   const followSentence = useEffectEvent((rowCount: number) => {
@@ -80,14 +91,7 @@ export function useFollowing({listeningStore}: MediaPlayer) {
       setIsFollowing(false);
     },
     // A screen reader, a pointer and a tap on the status bar scroll without a drag.
-    onViewableItemsChanged({changed}) {
-      const hasLeftView = changed.some(
-        row => row.index === getRowIndex() && !row.isViewable,
-      );
-      if (hasLeftView && !activeScrollRef.current) {
-        setIsFollowing(false);
-      }
-    },
+    onScroll: stopFollowingIfHidden,
   };
 
   return {
