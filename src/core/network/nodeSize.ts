@@ -37,7 +37,7 @@ function countLines(
   return Math.min(lineCount, NODE_METRICS.maxLineCount);
 }
 
-/** Wraps `label` at `wrapWidth`. A single word widens the node up to `maxWidth` before it breaks. */
+/** Wraps `label` at `wrapWidth`, which grows with the text. A single word widens the node up to `maxWidth` before it breaks. */
 export function measureNode(
   label: string,
   kind: 'center' | 'neighbor',
@@ -54,7 +54,7 @@ export function measureNode(
     fontScale;
   const wordWidths = label.split(' ').map(measureText);
   const wrappedWidth = Math.max(
-    Math.min(measureText(label), limits.wrapWidth - inset),
+    Math.min(measureText(label), limits.wrapWidth * fontScale - inset),
     ...wordWidths,
   );
   const lineWidth = Math.min(

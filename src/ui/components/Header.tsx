@@ -17,7 +17,13 @@ export function TabHeader({
   const {tw} = useTheme();
   return (
     <View style={tw`min-h-15 flex-row items-center gap-1 pl-4 pr-3.5`}>
-      <Text role="heading" variant="title" numberOfLines={1} style={tw`flex-1`}>
+      <Text
+        role="heading"
+        variant="title"
+        numberOfLines={1}
+        adjustsFontSizeToFit
+        style={tw`flex-1`}
+      >
         {title}
       </Text>
       {children}
