@@ -7,6 +7,7 @@ import {
   openPhrasesTab,
   openWordDetail,
   searchPhrases,
+  sortPhrasesByCount,
   tapButton,
 } from '../support/phrases';
 import {getMarkedTexts, openSource, tapWord} from '../support/reader';
@@ -18,6 +19,8 @@ test.describe('with an imported text', () => {
   test.beforeEach(async ({page, t}) => {
     await importText(page, t, {title: SAMPLE_TITLE, text: SAMPLE_TEXT});
     await openPhrasesTab(page, t);
+    await sortPhrasesByCount(page, t);
+    await expect(page.getByTestId('phrase-text').first()).toBeVisible();
   });
 
   test('an edited lemma is found by a search and shown on reopening', async ({

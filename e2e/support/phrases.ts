@@ -11,6 +11,13 @@ export function searchPhrases(page: Page, searchText: string) {
   return page.getByTestId('phrase-search-input').fill(searchText);
 }
 
+export async function sortPhrasesByCount(page: Page, t: Translate) {
+  const choice = page.getByRole('radio', {name: t('phrases:sort.count')});
+  await tapButton(page, t('phrases:sort.title'));
+  await choice.tap();
+  await expect(choice).toBeHidden();
+}
+
 export function getPhraseRow(page: Page, lemma: string) {
   return page
     .getByTestId('phrase-row')
