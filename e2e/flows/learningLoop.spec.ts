@@ -6,6 +6,7 @@ import {
   getPhraseRow,
   openPhrasesTab,
   searchPhrases,
+  sortPhrasesByCount,
   tapButton,
 } from '../support/phrases';
 import {getMarkedTexts, openSource, waitForReader} from '../support/reader';
@@ -24,6 +25,7 @@ const SENTENCE =
 async function expectPhraseCount(page: Page, t: Translate) {
   await openPhrasesTab(page, t);
   await searchPhrases(page, 'give up');
+  await sortPhrasesByCount(page, t);
   await expect(getPhraseRow(page, 'give up')).toContainText('2');
 }
 

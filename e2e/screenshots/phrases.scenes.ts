@@ -7,6 +7,7 @@ import {
   openPhrasesTab,
   openWordDetail,
   searchPhrases,
+  sortPhrasesByCount,
   tapButton,
 } from '../support/phrases';
 import {openSource, saveSentenceSnippet} from '../support/reader';
@@ -75,6 +76,7 @@ test('phrases and word detail', async ({page, t, captureScreenshot}) => {
   await searchPhrases(page, '');
   await expect(page.getByTestId('phrase-row').nth(6)).toBeAttached();
   await captureScreenshot('phrases-list');
+  await sortPhrasesByCount(page, t);
   await swipe(getPhraseRow(page, 'give up'), 'left');
   await captureScreenshot('phrases-swipe');
 
