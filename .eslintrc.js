@@ -115,12 +115,10 @@ module.exports = {
     restrictImports(['src/app/**'], APP_LAYER),
     restrictImports(['src/features/**'], [...APP_LAYER, 'app']),
     restrictImports(['src/ui/**'], UI_LAYER),
-    restrictImports(['src/core/**'], CORE_LAYER),
+    restrictImports(['src/core/**'], [...CORE_LAYER, 'react']),
     restrictImports(
-      [
-        'src/core/{account,api,corpus,db,formats,lexicon,podcasts,scheduler,session,sourceFiles,sync}/**',
-      ],
-      [...CORE_LAYER, 'react'],
+      ['src/core/{i18n,navigation,platform,query,services}/**'],
+      CORE_LAYER,
     ),
     restrictImports(['server/src/**'], ['development', 'core']),
   ],
