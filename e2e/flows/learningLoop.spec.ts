@@ -6,7 +6,6 @@ import {
   getPhraseRow,
   openPhrasesTab,
   searchPhrases,
-  sortPhrasesByCount,
   tapButton,
 } from '../support/phrases';
 import {getMarkedTexts, openSource, waitForReader} from '../support/reader';
@@ -25,7 +24,6 @@ const SENTENCE =
 async function expectPhraseCount(page: Page, t: Translate) {
   await openPhrasesTab(page, t);
   await searchPhrases(page, 'give up');
-  await sortPhrasesByCount(page, t);
   await expect(getPhraseRow(page, 'give up')).toContainText('2');
 }
 

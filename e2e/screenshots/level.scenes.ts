@@ -33,16 +33,18 @@ test('the level question, Source detail and known Phrases', async ({
 
   await page.getByTestId('continue-button').tap();
   await waitForReader(page);
-  await tapWord(page, 'skeptical');
+  await tapWord(page, 'bakery');
   await expect(page.getByTestId('definition')).toBeVisible();
   await captureScreenshot('level-lookup');
+  await closeLookup(page);
+  await tapWord(page, 'came');
   await page.getByTestId('known-toggle').tap();
   await closeLookup(page);
   await tapButton(page, t('back'));
   await tapButton(page, t('sourceDetail:viewAll'));
   await tapButton(page, t('phrases:filter.known'));
   await captureScreenshot('level-known-phrases');
-  await openWordDetail(page, 'skeptical');
+  await openWordDetail(page, 'come across');
   await captureScreenshot('level-known-detail');
   await tapButton(page, t('back'));
 
