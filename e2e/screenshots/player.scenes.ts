@@ -1,4 +1,14 @@
-import {expect, signIn, swipe, test} from '../support';
+import {serveContent} from '@dev/testing/webSite';
+
+import {
+  expect,
+  goOffline,
+  goOnline,
+  longPress,
+  signIn,
+  swipe,
+  test,
+} from '../support';
 import {createAudioFile, importMedia} from '../support/media';
 import {tapButton} from '../support/phrases';
 import {
@@ -9,6 +19,13 @@ import {
   saveCurrentWord,
   seekTo,
 } from '../support/player';
+import {
+  getEpisodeRow,
+  openPodcastList,
+  startPodcastHost,
+  submitFeedLink,
+  tapEpisodeButton,
+} from '../support/podcasts';
 import {openReviewTab, showAnswer, startReview} from '../support/review';
 
 test('video player', async ({page, email, t, captureScreenshot}) => {
@@ -72,4 +89,45 @@ test('podcast player', async ({page, email, t, captureScreenshot}) => {
   await openPlayer(page);
   await page.locator('video').dispatchEvent('error', {bubbles: false});
   await captureScreenshot('player-failed');
+});
+
+test('linked episode', async ({page, email, t, captureScreenshot}) => {
+  const host = await startPodcastHost();
+  const sourceRow = page.getByTestId('source-row');
+  await signIn(page, email);
+  await openPodcastList(page, t);
+  await page.getByTestId('add-podcast-button').tap();
+  await submitFeedLink(page, t, host.feedUrl);
+  await tapEpisodeButton(page, 'Ferry', t('podcasts:episode.download'));
+  await expect(getEpisodeRow(page, 'Ferry')).toContainText(
+    t('sourceFile:status.cached'),
+  );
+  await page.reload();
+  await sourceRow.getByLabel(t('library:source.menu')).tap();
+  await page.getByText(t('sourceFile:removal.action')).tap();
+  await tapButton(page, t('sourceFile:removal.confirm'));
+  await expect(sourceRow).toContainText(t('sourceFile:status.linked'));
+
+  await goOffline(page);
+  await sourceRow.getByText('Ferry').tap();
+  await expect(page.getByText(t('player:notice.offline'))).toBeVisible();
+  await captureScreenshot('player-offline');
+  await tapButton(page, t('back'));
+
+  await goOnline(page);
+  host.routes['/audio.mp3'] = serveContent(
+    createAudioFile('audio.mp3', 75).content,
+    'audio/mpeg',
+  );
+  await sourceRow.getByLabel(t('library:source.menu')).tap();
+  await tapButton(page, t('library:source.download'));
+  await expect(sourceRow).toContainText(t('sourceFile:status.cached'));
+  await sourceRow.getByText('Ferry').tap();
+  await expect(page.getByText(t('player:notice.staleTimings'))).toBeVisible();
+  await captureScreenshot('player-stale-timings');
+
+  await longPress(page.getByText('tide'));
+  await expect(page.getByTestId('snackbar')).toBeVisible();
+  await captureScreenshot('player-sentence-saved');
+  host.close();
 });

@@ -203,6 +203,13 @@ test('the transcript of a stream stays readable offline', async () => {
   expect(screen.getByLabelText('Ferry 0 has left.')).toBeVisible();
 });
 
+test('a stream is not loaded offline', async () => {
+  const app = await createEpisodeApp();
+  app.platform.connectivity.setConnected(false);
+  const {Video} = await renderPlayer(app);
+  expect(Video.props).toBeNull();
+});
+
 test('stale timings are reported until the learner confirms them', async () => {
   await renderPlayer(await createStaleEpisodeApp());
   fireEvent.press(screen.getByText('It’s in sync'));
