@@ -80,8 +80,9 @@ export function useFollowing({listeningStore}: MediaPlayer) {
 
   const listProps: Partial<FlashListProps<TimedSentence>> = {
     initialScrollIndex: Math.max(initialScrollIndex - 1, 0),
-    // The list starts at the previous row, which can fill it.
+    // The initial scroll is not the learner's. It ends at the previous row, which can fill the list.
     onLoad() {
+      setIsFollowing(true);
       if (isCurrentRowHidden()) {
         void scrollToCurrentRow(false);
       }
