@@ -4,7 +4,7 @@ import CircleCheck from 'lucide-react-native/icons/circle-check';
 import GraduationCap from 'lucide-react-native/icons/graduation-cap';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {View} from 'react-native';
+import {useWindowDimensions, View} from 'react-native';
 
 import {
   Button,
@@ -21,11 +21,16 @@ import {useTheme} from '@ui/theme';
 
 import {useUpdateStudySettings} from '../logic/mutations';
 
+/** The window height, divided by the font scale, below which the choices need more room. */
+const MAX_COMPACT_HEIGHT = 740;
+
 /** Shown while the account has no level. Skipping stores the default, so no device asks again. */
 export function LevelQuestionScreen() {
   const {tw} = useTheme();
   const {t} = useTranslation('settings', {keyPrefix: 'level'});
   const {mutate: updateSettings} = useUpdateStudySettings();
+  const {height, fontScale} = useWindowDimensions();
+  const isCompact = height / fontScale < MAX_COMPACT_HEIGHT;
   const [selectedLevel, setSelectedLevel] = useState(DEFAULT_LEVEL);
   return (
     <Screen testID="level-question-screen">
@@ -39,8 +44,10 @@ export function LevelQuestionScreen() {
       </View>
       <ScreenScrollView contentContainerStyle={tw`pb-2 pt-0`}>
         <View style={tw`items-start gap-2 px-1`}>
-          <IconBadge icon={GraduationCap} tone="accent" size="large" />
-          <Text role="heading" variant="title">
+          {!isCompact && (
+            <IconBadge icon={GraduationCap} tone="accent" size="large" />
+          )}
+          <Text role="heading" variant={isCompact ? 'heading' : 'title'}>
             {t('question')}
           </Text>
           <Text color="text-secondary">{t('explanation')}</Text>

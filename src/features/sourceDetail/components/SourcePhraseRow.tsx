@@ -2,7 +2,7 @@ import Check from 'lucide-react-native/icons/check';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import Plus from 'lucide-react-native/icons/plus';
 import {useTranslation} from 'react-i18next';
-import {View} from 'react-native';
+import {useWindowDimensions, View} from 'react-native';
 
 import {selectDefinition, selectMeaning} from '@features/lookup';
 import {Icon, RoundButton, Tag, Text, Touchable} from '@ui/components';
@@ -12,6 +12,9 @@ import {usePushScreen} from '@core/navigation';
 import {useSetting} from '@core/services';
 
 import {useMarkKnown, useSavePhrases} from '../logic/mutations';
+
+/** The window width, divided by the font scale, below which the lemma needs the count's room. */
+const MIN_WIDTH_FOR_COUNT = 310;
 
 interface Props {
   phrase: SourcePhrase;
@@ -43,6 +46,7 @@ function SuggestionActions({phrase}: Props) {
 export function SourcePhraseRow({phrase}: Props) {
   const {tw} = useTheme();
   const {t} = useTranslation('phrases');
+  const {width, fontScale} = useWindowDimensions();
   const pushScreen = usePushScreen();
   const language = useSetting('explanationLang');
   const {lemma, state, context, filteredOccurrenceCount: count} = phrase;
@@ -70,7 +74,9 @@ export function SourcePhraseRow({phrase}: Props) {
             {meaning}
           </Text>
         </View>
-        <Tag label={t('countTag', {value: count})} />
+        {width / fontScale >= MIN_WIDTH_FOR_COUNT && (
+          <Tag label={t('countTag', {value: count})} />
+        )}
         {state === 'saved' && <Icon icon={ChevronRight} color="text-muted" />}
       </Touchable>
       {state === 'suggested' && <SuggestionActions phrase={phrase} />}
