@@ -4,13 +4,11 @@ import {
   usePreventRemove,
 } from '@react-navigation/native';
 import {useState} from 'react';
-import {useTranslation} from 'react-i18next';
 
-import {Dialog} from './Dialog';
+import {DiscardDialog} from './DiscardDialog';
 
 /** Asks for confirmation before the learner leaves a screen that has unsaved input. */
 export function UnsavedChangesGuard({hasChanges}: {hasChanges: boolean}) {
-  const {t} = useTranslation();
   const navigation = useNavigation();
   const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(
     null,
@@ -21,14 +19,9 @@ export function UnsavedChangesGuard({hasChanges}: {hasChanges: boolean}) {
     return null;
   }
   return (
-    <Dialog
-      isDestructive
-      title={t('unsavedChanges.title')}
-      message={t('unsavedChanges.message')}
-      confirmLabel={t('unsavedChanges.discard')}
-      cancelLabel={t('unsavedChanges.keepEditing')}
-      onConfirm={() => navigation.dispatch(blockedAction)}
-      onCancel={() => setBlockedAction(null)}
+    <DiscardDialog
+      onDiscard={() => navigation.dispatch(blockedAction)}
+      onKeepEditing={() => setBlockedAction(null)}
     />
   );
 }

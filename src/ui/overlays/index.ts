@@ -1,4 +1,5 @@
 export {Dialog} from './Dialog';
+export {DiscardDialog} from './DiscardDialog';
 export {ChoiceSheet, type MenuItem, MenuList, MenuSheet} from './MenuSheet';
 export {Overlay, OverlayHost} from './Overlay';
 export {Sheet, useCloseSheet} from './Sheet';
