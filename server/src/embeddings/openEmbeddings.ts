@@ -2,10 +2,10 @@ import {existsSync} from 'node:fs';
 import {dirname, join} from 'node:path';
 
 import {MIN_LINK_SCORE} from '@phrasetrail/corpus';
-import Sqlite from 'better-sqlite3';
 
-import {createDatabase, type Database} from '../database/database';
+import type {Database} from '../database/database';
 import {memoize} from '../lexicon/memoize';
+import {openReadOnlyDatabase} from '../lexicon/openReadOnlyDatabase';
 import type {Lexicon} from '../lexicon/types';
 import {centerEmbedding, encodeMeaning} from './encoder';
 import {readEntryIndex} from './entryIndex';
@@ -30,9 +30,7 @@ export function openLayerFile(directory: string, fileName: string): Database {
       `No embeddings in ${directory}. Run "npm run build:lexicon" in server/ and restart.`,
     );
   }
-  return createDatabase(
-    new Sqlite(join(directory, fileName), {readonly: true}),
-  );
+  return openReadOnlyDatabase(join(directory, fileName));
 }
 
 /** Returns the highest result of `compare` over all pairs, or 0 if there is none. */

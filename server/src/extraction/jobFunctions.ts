@@ -85,6 +85,14 @@ export function createExtractionFunctions(lexicon: Lexicon) {
     return occurrences;
   }
 
+  // Compiles the hot code and caches common words before the first job.
+  for (const {lemma} of lexicon.findExpressionCandidates('go')) {
+    const [definition] = lexicon.findEntry(lemma)?.sensesEn[0]?.glosses ?? [];
+    if (definition) {
+      findInText(`“${lemma}”: ${definition}.`, extractor.matchPhrases);
+    }
+  }
+
   return {
     /** Finds the saved lemmas, and everything above `level`. */
     async extractPhrases(

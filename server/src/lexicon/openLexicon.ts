@@ -7,9 +7,8 @@ import {
   type PartOfSpeech,
   type Register,
 } from '@phrasetrail/corpus';
-import Sqlite from 'better-sqlite3';
 
-import {createDatabase, type Database} from '../database/database';
+import type {Database} from '../database/database';
 import {
   CORE_FILE_NAME,
   findBuildDirectory,
@@ -17,6 +16,7 @@ import {
   MANIFEST_FILE_NAME,
 } from './files';
 import {memoize} from './memoize';
+import {openReadOnlyDatabase} from './openReadOnlyDatabase';
 import type {
   ExpressionCandidate,
   Lexicon,
@@ -50,8 +50,6 @@ interface SenseRow {
   keywords: string;
   related_keywords: string;
 }
-
-const MAX_MAPPED_BYTES = 256 * 1024 * 1024;
 
 function splitList(text: string): string[] {
   return text === '' ? [] : text.split('\t');
@@ -145,13 +143,9 @@ export function openLexicon(directory: string): Lexicon {
       `No lexicon in ${directory}. Run "npm run build:lexicon" in server/.`,
     );
   }
-  const connection = new Sqlite(join(buildDirectory, LEXICON_FILE_NAME), {
-    readonly: true,
-  });
-  // On a read-only connection this keeps the shared lock between queries.
-  connection.pragma('locking_mode = EXCLUSIVE');
-  connection.pragma(`mmap_size = ${MAX_MAPPED_BYTES}`);
-  const database = createDatabase(connection);
+  const database = openReadOnlyDatabase(
+    join(buildDirectory, LEXICON_FILE_NAME),
+  );
 
   return {
     ...createLexiconReader(database),
