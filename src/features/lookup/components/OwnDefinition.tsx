@@ -7,10 +7,11 @@ import PenLine from 'lucide-react-native/icons/pen-line';
 import {useState} from 'react';
 import {useForm} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
+import {Keyboard} from 'react-native';
 import {z} from 'zod';
 
 import {Button, FormInput} from '@ui/components';
-import {Dialog} from '@ui/overlays';
+import {Dialog, DiscardDialog} from '@ui/overlays';
 import {useTheme} from '@ui/theme';
 
 import type {Entry} from '../logic/useEntry';
@@ -28,7 +29,7 @@ function DefinitionDialog({
 }: Props & {onClose(): void}) {
   const {tw} = useTheme();
   const {t} = useTranslation(['lookup', 'common']);
-  const {control, handleSubmit} = useForm({
+  const {control, getValues, handleSubmit} = useForm({
     defaultValues: {definition: ''},
     resolver: zodResolver(
       z.object({
@@ -44,24 +45,43 @@ function DefinitionDialog({
     ),
   });
   const saving = useSaveOwnDefinition(entry, language, onClose);
+  const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
+
+  function requestClose() {
+    if (getValues('definition').trim() === '') {
+      onClose();
+    } else {
+      Keyboard.dismiss();
+      setIsConfirmingDiscard(true);
+    }
+  }
+
   return (
-    <Dialog
-      title={entry.headword}
-      confirmLabel={t('common:save')}
-      isConfirming={saving.isPending}
-      onConfirm={handleSubmit(({definition}) => saving.mutate(definition))}
-      onCancel={onClose}
-    >
-      <FormInput
-        testID="own-definition-input"
-        control={control}
-        name="definition"
-        label={t('ownDefinition.label')}
-        autoFocus
-        multiline
-        style={tw`max-h-40 min-h-24`}
-      />
-    </Dialog>
+    <>
+      <Dialog
+        title={entry.headword}
+        confirmLabel={t('common:save')}
+        isConfirming={saving.isPending}
+        onConfirm={handleSubmit(({definition}) => saving.mutate(definition))}
+        onCancel={requestClose}
+      >
+        <FormInput
+          testID="own-definition-input"
+          control={control}
+          name="definition"
+          label={t('ownDefinition.label')}
+          autoFocus
+          multiline
+          style={tw`max-h-40 min-h-24`}
+        />
+      </Dialog>
+      {isConfirmingDiscard && (
+        <DiscardDialog
+          onDiscard={onClose}
+          onKeepEditing={() => setIsConfirmingDiscard(false)}
+        />
+      )}
+    </>
   );
 }
 
