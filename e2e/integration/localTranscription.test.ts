@@ -4,6 +4,7 @@ import {buildSrt} from '@dev/testing/subtitles';
 
 import {
   importSpeech,
+  interceptDecoding,
   listTexts,
   SCRIPT,
   startLocalFixture,
@@ -157,5 +158,48 @@ describe('cancelling', () => {
     await localTranscriber.cancel(secondId);
 
     expect((await phone.getSource(secondId)).status).toBe('ready');
+  });
+});
+
+describe('cancelling on another device', () => {
+  /** The tablet cancels before it has received a Sentence. */
+  async function cancelOnTablet() {
+    const fixture = await startLocalFixture({startJobs: true});
+    const {phone, tablet} = fixture;
+    const id = await importSpeech(phone);
+    const pause = new Promise<() => void>(resolve =>
+      interceptDecoding(phone, 20_000, () => new Promise<void>(resolve)),
+    );
+    interceptDecoding(phone, 0, async () => {
+      await phone.sync();
+      await tablet.sync();
+      await tablet.account.cloudTranscriber.cancel(id);
+      await tablet.sync();
+    });
+    await phone.account.localTranscriber.transcribe(id);
+    onTestFinished(await pause);
+    await phone.sync();
+    return {...fixture, id};
+  }
+
+  test("stops this device's run", async () => {
+    const {phone, id} = await cancelOnTablet();
+    const {localTranscriber, database} = phone.account;
+
+    await vi.waitFor(
+      () => expect(localTranscriber.store.getState()).toEqual({}),
+      10_000,
+    );
+    expect(await isTranscriptPartial(database, id)).toBe(true);
+  });
+
+  test('extracts the Sentences that were recognized meanwhile', async () => {
+    const {server, phone} = await cancelOnTablet();
+    await server.dependencies.jobQueue.waitUntilIdle();
+    await phone.sync();
+
+    expect(
+      await phone.account.database.selectAll('SELECT lemma FROM phrases'),
+    ).toContainEqual({lemma: 'give up'});
   });
 });

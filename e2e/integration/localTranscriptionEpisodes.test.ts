@@ -49,6 +49,22 @@ test('downloads an episode first, and keeps the hash of the transcribed bytes', 
   });
 });
 
+test('Cancel stops the download of the episode', async () => {
+  const {phone} = await startLocalFixture();
+  let onRequest;
+  const request = new Promise(resolve => (onRequest = resolve));
+  const site = await startSite({'/episode.wav': () => onRequest()});
+  const id = await importEpisode(phone, `${site.url}/episode.wav`);
+  await phone.account.localTranscriber.transcribe(id);
+  await request;
+  await phone.account.localTranscriber.cancel(id);
+
+  expect(await phone.getSource(id)).toMatchObject({
+    status: 'ready',
+    cacheState: 'none',
+  });
+});
+
 test('starts over if the file changes between a cancellation and the next request', async () => {
   const {phone, id, listSentences, downloadChangedAudio} =
     await startWithEpisode();

@@ -19,7 +19,7 @@ export async function ensureModel(
   );
 }
 
-/** An abort ends the wait only. The download has its own progress and Cancel in the Library. */
+/** An abort ends the wait only, not the download. */
 async function waitForDownload(
   {sourceFiles}: LocalDependencies,
   sourceId: string,

@@ -149,6 +149,17 @@ export async function dequeueTask(
   });
 }
 
+/** Stops the tasks whose Source another device has taken out of the status `transcribing`. */
+export async function dequeueWithdrawnTasks(
+  transaction: Transaction,
+): Promise<void> {
+  await transaction.modify(
+    'local_transcriptions',
+    `UPDATE local_transcriptions SET queue_index = NULL
+    WHERE source_id NOT IN (SELECT id FROM sources WHERE status = 'transcribing')`,
+  );
+}
+
 /** Counts a run on the file `fileSha256`. A task whose checkpoint refers to other bytes starts over. */
 export async function startAttempt(
   transaction: Transaction,

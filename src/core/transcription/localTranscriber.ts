@@ -1,10 +1,15 @@
 import {createStore, type StoreApi} from 'zustand/vanilla';
 
 import {createSerialQueue} from '@core/async';
-import type {SourceSummary} from '@core/corpus';
+import {getSource, type SourceSummary} from '@core/corpus';
 
 import {runTask} from './localRun';
-import {dequeueTask, enqueueTask, listQueuedSources} from './localTasks';
+import {
+  dequeueTask,
+  dequeueWithdrawnTasks,
+  enqueueTask,
+  listQueuedSources,
+} from './localTasks';
 import type {LocalDependencies, LocalProgress} from './localTypes';
 import {isConverting} from './sourceState';
 
@@ -17,7 +22,7 @@ export interface LocalTranscriber {
   store: StoreApi<Record<string, LocalProgress | undefined>>;
   /** Resolves once the Source is queued. After a cancellation or a failure, the work continues where it stopped. */
   transcribe(sourceId: string): Promise<void>;
-  /** Keeps the Sentences so far. None is added after it resolves. */
+  /** Stops the file's download too, and keeps the Sentences so far. None is added after it resolves. */
   cancel(sourceId: string): Promise<void>;
   close(): Promise<void>;
 }
@@ -31,7 +36,7 @@ interface Run {
 export function createLocalTranscriber(
   dependencies: LocalDependencies,
 ): LocalTranscriber {
-  const {database, platform, speechModel, onError} = dependencies;
+  const {database, platform, speechModel, sourceFiles, onError} = dependencies;
   const store: LocalTranscriber['store'] = createStore(() => ({}));
   const runSerially = createSerialQueue();
   let run: Run | null = null;
@@ -69,10 +74,21 @@ export function createLocalTranscriber(
     return {sourceId, controller, result};
   }
 
+  async function refreshQueue(): Promise<SourceSummary[]> {
+    const sources = await listQueuedSources(database);
+    const activeSources = sources.filter(
+      ({status}) => status === 'transcribing',
+    );
+    if (activeSources.length < sources.length) {
+      await database.write(dequeueWithdrawnTasks);
+    }
+    return activeSources;
+  }
+
   /** Makes the run and `store` match the queue. */
   async function applyQueue(): Promise<void> {
     await speechModel.whenLoaded;
-    const sources = isClosed ? [] : await listQueuedSources(database);
+    const sources = isClosed ? [] : await refreshQueue();
     const runnableIds = sources
       .filter(source => !getBlockedState(source))
       .map(({id}) => id);
@@ -113,10 +129,15 @@ export function createLocalTranscriber(
       await runSerially(applyQueue);
     },
     async cancel(sourceId) {
+      const wasQueued = store.getState()[sourceId] !== undefined;
       await database.write(transaction =>
         dequeueTask(transaction, sourceId, null),
       );
       await runSerially(applyQueue);
+      const source = await getSource(database, sourceId);
+      if (wasQueued && source?.cacheState === 'downloading') {
+        await sourceFiles.cancelTransfer(sourceId);
+      }
     },
     async close() {
       isClosed = true;

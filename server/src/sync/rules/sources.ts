@@ -70,6 +70,18 @@ function resolveFile(
   return incoming;
 }
 
+/** True for Sentences that a phone transcribed after another device cancelled. They still need extraction. */
+function hasLateSentences(
+  {status, sentenceCount}: SourceRecord,
+  fields: RecordFields<'source'>,
+): boolean {
+  return (
+    !fields.status &&
+    (status === 'ready' || status === 'extracting') &&
+    (fields.sentenceCount ?? 0) > sentenceCount
+  );
+}
+
 /** Starts the next job of each Source whose last Sentence or file has arrived. */
 export function startExtractions(context: SyncContext): void {
   startPdfParsing(context);
@@ -124,6 +136,9 @@ export const SOURCE_RULES: EntityRules<'source'> = {
     });
     if (fields.status && fields.status !== 'transcribing') {
       cancelTranscriptions(context, source.id);
+    }
+    if (hasLateSentences(source, fields)) {
+      updateRecord(context, 'source', source.id, {status: 'queued'});
     }
     if (fields.sentenceCount) {
       deleteSupersededSentences(context, source.id, fields.sentenceCount);
