@@ -49,7 +49,7 @@ describe('a Source', () => {
     expect(screen.getByText('1 expression')).toBeVisible();
   });
 
-  test('lists only its own Phrases when its count is pressed', async () => {
+  test('lists only its own Phrases from its detail', async () => {
     await seedSource(app.database, {
       sentences: ['A gale and a squall.'],
       phrases: [{lemma: 'gale'}, {lemma: 'squall'}],
@@ -57,6 +57,7 @@ describe('a Source', () => {
     await seedSource(app.database, {phrases: [{lemma: 'harbor'}]});
     renderApp(app);
     await pressControl('1 expression');
+    fireEvent.press(await screen.findByText('View all in Phrases'));
     expect(await screen.findAllByTestId('phrase-row')).toHaveLength(1);
   });
 
