@@ -1,9 +1,15 @@
-import {editSentence, listSentences, saveSnippet} from '@core/corpus';
+import {
+  editSentence,
+  listSentences,
+  savePhrase,
+  saveSnippet,
+} from '@core/corpus';
 import {createSession} from '@core/session';
 import {
   createTranscriptTranslator,
   translateSelection,
 } from '@core/translation';
+import {buildContext} from '@dev/testing/corpus';
 
 import {createFakeTranslator} from '../../server/dev/fakes/translator';
 import {importText} from './support/actions';
@@ -121,6 +127,47 @@ describe('a transcript', () => {
     translator.isAvailable = false;
     await translateFrom(0);
     expect(statuses).toEqual(['translating', 'unavailable']);
+  });
+});
+
+describe("an edit of a Sentence's English", () => {
+  const TEXT = 'Ferry 0 has not left.';
+
+  it('replaces the generated translation', async () => {
+    const {translateFrom, phone, sentences, readSentences} =
+      await startFixture();
+    await translateFrom(0);
+    await editSentence(phone.database, sentences[0].id, {text: TEXT});
+    await phone.sync();
+    await translateFrom(0);
+    expect((await readSentences())[0].translation).toBe(`译：${TEXT}`);
+  });
+
+  it('replaces the generated translation of its Card', async () => {
+    const {
+      translateFrom,
+      phone,
+      sentences,
+      readSentences,
+      readCardTranslation,
+    } = await startFixture();
+    await translateFrom(0);
+    const context = buildContext((await readSentences())[0], 'Ferry');
+    await savePhrase(phone.database, {lemma: 'ferry', context}, Date.now());
+    await phone.sync();
+    await editSentence(phone.database, sentences[0].id, {text: TEXT});
+    expect(await readCardTranslation()).toBe(`译：${TEXT}`);
+  });
+
+  it('keeps a translation that the learner corrected', async () => {
+    const {translateFrom, phone, sentences, readSentences} =
+      await startFixture();
+    await translateFrom(0);
+    for (const fields of [{translation: '船走了。'}, {text: TEXT}]) {
+      await editSentence(phone.database, sentences[0].id, fields);
+      await phone.sync();
+    }
+    expect((await readSentences())[0].translation).toBe('船走了。');
   });
 });
 

@@ -10,3 +10,11 @@ CREATE TABLE completions (
 
 CREATE INDEX cards_without_translation ON cards (user_id, created_at)
   WHERE context IS NOT NULL AND context ->> 'translation' IS NULL;
+
+-- The Sentences whose translation is the language model's, not a subtitle's or the learner's.
+CREATE TABLE generated_translations (
+  user_id TEXT NOT NULL REFERENCES users (id) ON DELETE CASCADE,
+  sentence_id TEXT NOT NULL,
+  PRIMARY KEY (user_id, sentence_id),
+  FOREIGN KEY (user_id, sentence_id) REFERENCES sentences (user_id, id) ON DELETE CASCADE
+) STRICT, WITHOUT ROWID;

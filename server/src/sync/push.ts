@@ -100,7 +100,7 @@ function hasAllSentences(
 
 /**
  * Applies the changes in order. The returned cursor skips the Sentences that
- * they wrote, unless the device has yet to pull earlier ones.
+ * they wrote, unless a rule altered one or the device has yet to pull earlier ones.
  */
 export async function pushChanges(
   context: SyncContext,
@@ -114,7 +114,7 @@ export async function pushChanges(
       const canSkipSentences = hasAllSentences(context, cursor);
       group.forEach(change => applyOrReject(context, change));
       startExtractions(context);
-      if (canSkipSentences) {
+      if (canSkipSentences && !context.hasAlteredSentences) {
         cursor.revisions.sentence = getRevision(context);
       }
     });

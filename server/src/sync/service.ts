@@ -13,7 +13,13 @@ export function createSyncContext(
   dependencies: Dependencies,
   userId: string,
 ): SyncContext {
-  return {...dependencies, userId, refusedSourceIds: [], rejectedChangeIds: []};
+  return {
+    ...dependencies,
+    userId,
+    refusedSourceIds: [],
+    rejectedChangeIds: [],
+    hasAlteredSentences: false,
+  };
 }
 
 function createResponse(

@@ -32,3 +32,25 @@ export function listUntranslatedCardIds(
     )
     .map(({id}) => id);
 }
+
+export function markTranslationGenerated(
+  {database, userId}: UserScope,
+  sentenceId: string,
+): void {
+  database.modify(
+    'INSERT OR IGNORE INTO generated_translations (user_id, sentence_id) VALUES (?, ?)',
+    [userId, sentenceId],
+  );
+}
+
+/** Returns true if the Sentence's translation was marked. */
+export function unmarkTranslationGenerated(
+  {database, userId}: UserScope,
+  sentenceId: string,
+): boolean {
+  const deletedRowCount = database.modify(
+    'DELETE FROM generated_translations WHERE user_id = ? AND sentence_id = ?',
+    [userId, sentenceId],
+  );
+  return deletedRowCount === 1;
+}

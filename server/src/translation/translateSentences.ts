@@ -3,7 +3,7 @@ import type {SentenceRecord} from '@phrasetrail/corpus';
 import {findRecord, updateRecord} from '../records/repository';
 import type {UserScope} from '../records/userScope';
 import {updateCardContexts} from '../sync/rules/sentences';
-import {listSentenceRange} from './repository';
+import {listSentenceRange, markTranslationGenerated} from './repository';
 import type {Translator} from './translator';
 
 const MAX_BATCH_SIZE = 8;
@@ -41,6 +41,7 @@ function storeTranslation(
   if (before?.text === original.text && before.translation === null) {
     const after = {...before, translation};
     updateRecord(scope, 'sentence', before.id, {translation});
+    markTranslationGenerated(scope, before.id);
     updateCardContexts(scope, {before, after, precedingText: null});
   }
 }

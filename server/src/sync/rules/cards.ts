@@ -1,6 +1,11 @@
-import {type CardRecord, mergeCardFields} from '@phrasetrail/corpus';
+import {
+  type CardContext,
+  type CardRecord,
+  mergeCardFields,
+} from '@phrasetrail/corpus';
 
 import {
+  findRecord,
   findRecords,
   insertRecords,
   touchRecord,
@@ -31,6 +36,21 @@ export function mergeIntoExistingCard(
   return true;
 }
 
+/** A phone's copy of a Sentence can carry a translation that the server has since removed. */
+function resolveTranslation(
+  scope: UserScope,
+  stored: CardContext | null,
+  incoming: CardContext,
+): CardContext {
+  const {sentenceId, text} = incoming;
+  const sentence = sentenceId
+    ? findRecord(scope, 'sentence', sentenceId)
+    : null;
+  return sentence?.text === text && stored?.text === text
+    ? {...incoming, translation: sentence.translation ?? stored.translation}
+    : incoming;
+}
+
 export const CARD_RULES: EntityRules<'card'> = {
   parents: {phraseId: 'phrase'},
   insert(context, card) {
@@ -39,5 +59,13 @@ export const CARD_RULES: EntityRules<'card'> = {
       touchRecord(context, 'phrase', card.phraseId);
       insertRecords(context, 'card', [card]);
     }
+  },
+  update(scope, card, fields) {
+    updateRecord(scope, 'card', card.id, {
+      ...fields,
+      context:
+        fields.context &&
+        resolveTranslation(scope, card.context, fields.context),
+    });
   },
 };

@@ -9,6 +9,7 @@ import {
 import {findRecord, findRecords, updateRecord} from '../../records/repository';
 import {replaceWithTombstone} from '../../records/tombstones';
 import type {UserScope} from '../../records/userScope';
+import {unmarkTranslationGenerated} from '../../translation/repository';
 import {deleteOccurrencesAndPrune, pruneSuggestions} from '../purge';
 import type {EntityRules} from './types';
 
@@ -96,8 +97,15 @@ export const SENTENCE_RULES: EntityRules<'sentence'> = {
     const after = {...before, ...fields};
     updateRecord(context, 'sentence', id, fields);
     const isTextChanged = after.text !== before.text;
-    if (!isTextChanged && after.translation === before.translation) {
+    const isTranslationChanged = after.translation !== before.translation;
+    if (!isTextChanged && !isTranslationChanged) {
       return;
+    }
+    const wasGenerated = unmarkTranslationGenerated(context, id);
+    if (wasGenerated && !isTranslationChanged) {
+      after.translation = null;
+      updateRecord(context, 'sentence', id, {translation: null});
+      context.hasAlteredSentences = true;
     }
     const [preceding] = findRecords(context, 'sentence', {
       sourceId,

@@ -11,6 +11,8 @@ export interface SyncContext extends UserScope, Dependencies {
   /** These two lists grow while one request is applied. */
   refusedSourceIds: string[];
   rejectedChangeIds: string[];
+  /** Set once a rule stores a Sentence that differs from the device's, which must then pull it. */
+  hasAlteredSentences: boolean;
 }
 
 /** How the server applies a phone's changes to one entity. Without a rule, it stores them as sent. */
