@@ -8,6 +8,7 @@ import {IS_SUGGESTION} from '../sync/suggestions';
 import type {ExtractionFunctions} from './jobFunctions';
 import {getLevel} from './repository';
 
+/** A known Phrase with a Card counts as saved, because undoing "known" makes it so. */
 function listUnsavedLemmas(
   {database, userId}: UserScope,
   afterLemma: string,
@@ -15,6 +16,7 @@ function listUnsavedLemmas(
   return database
     .selectAll<{lemma: string}>(
       `SELECT lemma FROM phrases WHERE user_id = ? AND lemma > ? AND state != 'saved'
+         AND NOT EXISTS (SELECT 1 FROM cards WHERE user_id = phrases.user_id AND phrase_id = phrases.id)
        ORDER BY lemma LIMIT ${BATCH_SIZE}`,
       [userId, afterLemma],
     )

@@ -9,7 +9,7 @@ import {insertRecords} from '../records/repository';
 import type {FoundOccurrence, PageResult} from './jobFunctions';
 import {hasOccurrence, isSentenceCurrent, type Sentence} from './repository';
 
-/** Inserts the Phrase if it is a new suggestion. Returns null if the lemma is unwanted. */
+/** Inserts the Phrase if it is a new suggestion. Returns null if `lemma` is deleted or not in `suggestions`. */
 function ensurePhraseId(
   context: JobContext,
   {lemma, spans}: FoundOccurrence,

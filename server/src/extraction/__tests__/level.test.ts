@@ -1,6 +1,9 @@
+import {MAX_USEFULNESS} from '@phrasetrail/corpus';
+import {v7 as createId} from 'uuid';
+
 import {createExtractionFixture} from '../../../dev/testing/extractionFixture';
 import {findPhraseByLemma} from '../../records/lemmas';
-import {updateRecord} from '../../records/repository';
+import {insertRecords, updateRecord} from '../../records/repository';
 import {changeSettings} from '../../users/service';
 
 const {jobQueue, createAccount, close} = createExtractionFixture(':memory:');
@@ -81,3 +84,29 @@ test.each([{state: 'saved'}, {state: 'known'}, {origin: 'manual'}])(
     expect(findPhrase('meticulous')).toMatchObject(fields);
   },
 );
+
+test('a level change keeps the score of a saved Phrase that is marked known', async () => {
+  const phrase = account.insertPhrase('tide', {
+    state: 'known',
+    usefulness: MAX_USEFULNESS,
+  });
+  insertRecords(account, 'card', [
+    {
+      id: createId(),
+      phraseId: phrase.id,
+      mode: 'recall',
+      context: null,
+      isSuspended: false,
+      prioritizedAt: null,
+      createdAt: 0,
+    },
+  ]);
+  await changeLevel('gre');
+  expect(getUsefulness('tide')).toBe(MAX_USEFULNESS);
+});
+
+test("a level change leaves another account's suggestions", async () => {
+  changeSettings(createAccount(), jobQueue, {level: 'gre'});
+  await jobQueue.waitUntilIdle();
+  expect(findPhrase('meticulous')).toMatchObject({state: 'suggested'});
+});

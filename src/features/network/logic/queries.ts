@@ -41,7 +41,7 @@ export function useNetwork(lemma: string) {
       return null;
     },
   });
-  // Deleting the center's Phrase removes its Links while they are on show.
+  // Deleting the center's Phrase removes its Links while they are displayed.
   const isMissing = enabled && storedQuery.data?.neighbors === null;
   const {refetch: refetchLinks} = refreshQuery;
   useEffect(() => {
