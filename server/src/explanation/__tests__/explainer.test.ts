@@ -63,6 +63,9 @@ it.each([
   ['took off', 'The plane took off.', /^起飞$/],
   ['took off', 'She took off her gloves.', /^脱下/],
   ['ran into', 'We ran into difficulties.', /^遇到/],
+  ['put up', 'We put up a tent.', /^搭建$/],
+  ['succumbed to', 'He succumbed to his injuries.', /^死于/],
+  ['set aside', 'The court set aside the verdict.', /^撤销/],
 ])('explains the expression "%s" in "%s"', async (text, context, expected) => {
   expect((await explainText(text, context)).contextMeaning).toMatch(expected);
 });
