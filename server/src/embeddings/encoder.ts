@@ -9,7 +9,7 @@ import {
 } from './vectors';
 import type {FindVector} from './vectorTable';
 
-export interface VectorSources {
+interface VectorSources {
   findWordVector: FindVector;
   findGlossVector: FindVector;
 }

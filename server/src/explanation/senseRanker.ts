@@ -22,7 +22,7 @@ export interface SenseQuery {
   spans: readonly Span[];
 }
 
-export interface SenseRanker {
+interface SenseRanker {
   /** Returns every sense of `lemma`, the best fit first. */
   rankSenses(query: SenseQuery): ContextMeaning[];
   /** Returns the best sense, joined with the next if the ranking is unsure. */
@@ -71,15 +71,15 @@ export function createSenseRanker(lexicon: Lexicon): SenseRanker {
     rankSenses: query => scoreSenses(query).map(({meaning}) => meaning),
     selectMeaning(query) {
       const [best, ...others] = scoreSenses(query);
-      const rival =
+      const alternative =
         best &&
         others.find(
           ({meaning, score}) =>
             best.score - score < MIN_DECISIVE_MARGIN &&
             hasDifferentGloss(best.meaning, meaning),
         );
-      return rival
-        ? joinLikelyMeanings(best.meaning, rival.meaning)
+      return alternative
+        ? joinLikelyMeanings(best.meaning, alternative.meaning)
         : best?.meaning;
     },
   };

@@ -6,7 +6,7 @@ import {addVector, createVector, normalizeVector} from '../embeddings/vectors';
 import {createVectorFinder, type FindVector} from '../embeddings/vectorTable';
 import type {Lexicon} from '../lexicon/types';
 
-export type WeightedWord = [word: string, weight: number];
+type WeightedWord = [word: string, weight: number];
 
 /** Returns the direction of the words' weighted sum. Frequent words count less. */
 export type EmbedWords = (words: WeightedWord[]) => Float32Array;

@@ -10,7 +10,7 @@ import {EXCLUDED_LEMMAS, FUNCTION_WORDS} from './wordLists';
 
 export type Extractor = ReturnType<typeof createExtractor>;
 
-export interface PhraseMatch {
+interface PhraseMatch {
   lemma: string;
   spans: Span[];
 }

@@ -25,7 +25,7 @@ const NON_ASCII_WORD_CHARACTER = '[\\u00ad-\\u036f\\ufb00-\\ufb06]';
 
 export type SavedLemma = Pick<PhraseRecord, 'lemma' | 'origin'>;
 
-export interface LemmaMatcher {
+interface LemmaMatcher {
   /** A faster and looser test than `canMatch`. Null if all lemmas are skipped. */
   createPrefilter(): RegExp | null;
   /** False only if `text` has none of the lemmas. It does not tag. */

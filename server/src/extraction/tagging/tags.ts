@@ -2,7 +2,7 @@
  * The tagger's tags, each with its Universal POS tag. They follow the Penn
  * Treebank, with separate tags for articles, auxiliaries and contractions.
  */
-export const UNIVERSAL_TAGS = {
+const UNIVERSAL_TAGS = {
   BOUNDARY: 'PUNCT',
   COMMA: 'PUNCT',
   NN: 'NOUN',

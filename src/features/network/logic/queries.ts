@@ -8,7 +8,7 @@ import {findInitialLemma, getNetwork, refreshLinks} from '@core/network';
 import {useDatabaseQuery} from '@core/query';
 import {useAccount, useConnectionState, useServices} from '@core/services';
 
-export type LinkFailure = 'offline' | 'locked' | 'failed';
+type LinkFailure = 'offline' | 'locked' | 'failed';
 
 const NETWORK_TABLES = [...QUERY_TABLES.phrases, 'links'] as const;
 
