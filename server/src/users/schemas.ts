@@ -14,13 +14,9 @@ const studySettingsSchema = z.object({
   voice: z.enum(['en-US', 'en-GB']),
   dailyNewLimit: z.int().min(MIN_DAILY_NEW_LIMIT).max(MAX_DAILY_NEW_LIMIT),
   transcriptionModel: z.enum(TRANSCRIPTION_MODELS),
-  level: z
-    .enum(LEVELS)
-    .nullable()
-    .meta({
-      description:
-        'Null until the learner answers or skips the level question.',
-    }),
+  level: z.enum(LEVELS).nullable().meta({
+    description: 'Null until the learner answers or skips the level question.',
+  }),
 });
 
 export const settingsUpdateSchema = studySettingsSchema
