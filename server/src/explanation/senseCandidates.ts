@@ -14,16 +14,19 @@ export interface SenseCandidate {
   meaning: ContextMeaning;
   /** On the scale of the logarithm of the sense's frequency. */
   priorScore: number;
+  isWordNetSense: boolean;
   cues: string;
   keywords: string;
   relatedKeywords: string;
-  /** The embedding of `cues` and `keywords`, once it is needed. */
+  /** The result of `embedSense`, once it is needed. */
   vector?: Float32Array;
   /** Empty unless this is a sense of an expression of the data files. */
   rules: SenseRule[];
 }
 
-const DATA_ORDER_PENALTY = 1.2;
+const DATA_ORDER_PENALTY = 0.3;
+/** For the order among the senses of one part of speech. */
+const DATA_GROUP_ORDER_PENALTY = 1.1;
 const DATA_LEVEL_PENALTY = 0.3;
 const WORDNET_ORDER_PENALTY = 0.5;
 const MISSING_CHINESE_PENALTY = 3;
@@ -33,13 +36,21 @@ const SUPERSEDED_PENALTY = 1000;
 /** For a dictionary's sense with a part of speech that the data files omit. */
 const RARE_PART_OF_SPEECH_PENALTY = 4;
 
+/** `earlierSenses` are those before the sense in its own source: the data files or WordNet. */
 function getPriorScore(
-  {level, tagCount, meaningZh}: WordSense,
-  position: number,
+  {level, tagCount, meaningZh, synset}: WordSense,
+  earlierSenses: WordSense[],
 ): number {
-  const order = Math.log(position + 1);
+  const order = Math.log(earlierSenses.length + 1);
   if (level !== null) {
-    return -DATA_ORDER_PENALTY * order - DATA_LEVEL_PENALTY * level;
+    const groupIndex = earlierSenses.filter(
+      earlier => earlier.synset.partOfSpeech === synset.partOfSpeech,
+    ).length;
+    return (
+      -DATA_ORDER_PENALTY * order -
+      DATA_GROUP_ORDER_PENALTY * Math.log(groupIndex + 1) -
+      DATA_LEVEL_PENALTY * level
+    );
   }
   return (
     Math.log(tagCount + 1) -
@@ -97,9 +108,10 @@ export function listSenseCandidates(
       },
       priorScore:
         index < dataSenses.length
-          ? getPriorScore(sense, index)
-          : getPriorScore(sense, index - dataSenses.length) -
+          ? getPriorScore(sense, senses.slice(0, index))
+          : getPriorScore(sense, senses.slice(dataSenses.length, index)) -
             getDictionaryPenalty(dataSenses, partOfSpeech),
+      isWordNetSense: sense.level === null,
       cues: sense.cues,
       keywords,
       relatedKeywords,
@@ -112,6 +124,7 @@ export function listSenseCandidates(
       priorScore:
         UNALIGNED_GLOSS_SCORE -
         getDictionaryPenalty(dataSenses, meaning.partOfSpeech),
+      isWordNetSense: false,
       cues: '',
       keywords: '',
       relatedKeywords: '',

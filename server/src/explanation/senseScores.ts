@@ -9,19 +9,21 @@ import type {UniversalTag} from '../extraction/tagging/tags';
 import {FUNCTION_WORDS} from '../extraction/wordLists';
 import {hasKeyword} from '../lexicon/keywordList';
 import type {SenseCandidate} from './senseCandidates';
-import type {EmbedWords} from './senseVectors';
+import {embedSense, type EmbedWords} from './senseVectors';
 
 /** Scores are on the scale of the logarithm of a sense's frequency. */
 const PART_OF_SPEECH_SCORE = 5;
-const SIMILARITY_SCORE = 8;
-const CUE_SCORE = 3;
-const FUNCTION_WORD_CUE_SCORE = 1.5;
-const KEYWORD_SCORE = 2;
+const SIMILARITY_SCORE = 9;
+/** A word's own vector is closest to its commonest senses, which WordNet's small counts often miss. */
+const TYPICALITY_SCORE = 2.75;
+const CUE_SCORE = 4;
+const FUNCTION_WORD_CUE_SCORE = 2.5;
+const KEYWORD_SCORE = 1.5;
 const RELATED_KEYWORD_SCORE = 1;
 const MATCHED_PATTERN_SCORE = 20;
 const MISSING_OBJECT_PENALTY = 2;
-/** A word with this many others between it and the target counts half as much as an adjacent one. */
-const HALF_WEIGHT_DISTANCE = 4;
+/** A word with this many content words between it and the target counts half as much as an adjacent one. */
+const HALF_WEIGHT_DISTANCE = 2;
 const MAX_CONTEXT_DISTANCE = 25;
 
 const PARTS_OF_SPEECH_BY_TAG: Partial<
@@ -60,13 +62,22 @@ function weighContext(
   words.forEach((word, index) => {
     const distance = Math.max(firstIndex - index, index - lastIndex, 1) - 1;
     const isFunctionWord = FUNCTION_WORDS.has(word.key);
-    const weight = 1 / (1 + distance / HALF_WEIGHT_DISTANCE);
     if (
-      distance <= (isFunctionWord ? 0 : MAX_CONTEXT_DISTANCE) &&
-      word.lemma !== lemma &&
-      !wordIndexes.includes(index) &&
-      weight > (context.get(word.lemma)?.weight ?? 0)
+      distance > (isFunctionWord ? 0 : MAX_CONTEXT_DISTANCE) ||
+      word.lemma === lemma ||
+      wordIndexes.includes(index)
     ) {
+      return;
+    }
+    const gap =
+      index < firstIndex
+        ? words.slice(index + 1, firstIndex)
+        : words.slice(lastIndex + 1, index);
+    const contentWordCount = gap.filter(
+      ({key}) => !FUNCTION_WORDS.has(key),
+    ).length;
+    const weight = 1 / (1 + contentWordCount / HALF_WEIGHT_DISTANCE);
+    if (weight > (context.get(word.lemma)?.weight ?? 0)) {
       context.set(word.lemma, {word, weight, isFunctionWord});
     }
   });
@@ -133,16 +144,21 @@ export function createSenseScorer(
       .filter(({isFunctionWord}) => !isFunctionWord)
       .map(({word, weight}) => [word.lemma, weight]),
   );
+  const lemmaVector = embedWords([[lemma, 1]]);
 
   function scoreSimilarity(candidate: SenseCandidate): number {
-    candidate.vector ??= embedWords(
-      `${candidate.cues}\t${candidate.keywords}`
-        .split('\t')
-        .filter(word => word !== lemma)
-        .map(word => [word, 1]),
-    );
+    const vector = (candidate.vector ??= embedSense(
+      candidate,
+      lemma,
+      embedWords,
+    ));
+    // The order of the data files' senses is more reliable than their vectors.
+    const typicality = candidate.isWordNetSense
+      ? computeDotProduct(vector, lemmaVector)
+      : 0;
     return (
-      SIMILARITY_SCORE * computeDotProduct(candidate.vector, contextVector)
+      SIMILARITY_SCORE * computeDotProduct(vector, contextVector) +
+      TYPICALITY_SCORE * typicality
     );
   }
 

@@ -5,6 +5,9 @@ import {openLayerFile} from '../embeddings/openEmbeddings';
 import {addVector, createVector, normalizeVector} from '../embeddings/vectors';
 import {createVectorFinder, type FindVector} from '../embeddings/vectorTable';
 import type {Lexicon} from '../lexicon/types';
+import type {SenseCandidate} from './senseCandidates';
+
+const RELATED_KEYWORDS_WEIGHT = 0.6;
 
 type WeightedWord = [word: string, weight: number];
 
@@ -29,4 +32,22 @@ export function createWordEmbedder(lexicon: Lexicon): EmbedWords {
     }
     return normalizeVector(sum);
   };
+}
+
+/** Embeds the extended gloss of a sense: its own words and those of its linked synsets, without `lemma`. */
+export function embedSense(
+  {cues, keywords, relatedKeywords}: SenseCandidate,
+  lemma: string,
+  embedWords: EmbedWords,
+): Float32Array {
+  const embedList = (list: string) =>
+    embedWords(
+      list
+        .split('\t')
+        .filter(word => word !== lemma)
+        .map(word => [word, 1]),
+    );
+  const vector = embedList(`${cues}\t${keywords}`);
+  addVector(vector, embedList(relatedKeywords), RELATED_KEYWORDS_WEIGHT);
+  return normalizeVector(vector);
 }

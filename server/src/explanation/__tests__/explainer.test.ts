@@ -13,6 +13,10 @@ function explainText(text, context, options = {}) {
 it.each([
   ['spring', 'The spring in the lock broke.', /^弹簧$/],
   ['spring', 'We met last spring.', /^春天$/],
+  ['spring', 'A steel spring in the old clock snapped.', /^弹簧$/],
+  ['interest', 'The interest rate rose.', /^利息$/],
+  ['flat', 'They took a furnished flat.', /^公寓$/],
+  ['ring', 'No finger could coax a ring from the bell.', /^铃声$/],
   ['bank', 'We sat on the bank of the river.', /^河岸$/],
   ['bank', 'I put money in the bank.', /^银行$/],
   ['book', 'Please book a table.', /预订/],
@@ -101,9 +105,16 @@ describe('a word with two equally common senses', () => {
 
   it('gets both if the sentence does not decide', async () => {
     expect((await explainBat('What a bat!')).senses[0]).toMatchObject({
-      meaningZh: '蝙蝠 / 球棒',
-      meaningEn: 'an animal / a club',
+      meaningZh: '球棒 / 蝙蝠',
+      meaningEn: 'a club / an animal',
     });
+  });
+
+  it('measures the distance of a cue in content words', async () => {
+    const {contextMeaning} = await explainBat(
+      'The ball hit a big bat that had been in a cave.',
+    );
+    expect(contextMeaning).toBe('蝙蝠');
   });
 
   it('gets one if the sentence has a cue', async () => {
