@@ -2,7 +2,7 @@ import type {PartOfSpeech} from '@phrasetrail/corpus';
 
 import {computeDotProduct} from '../embeddings/vectors';
 import {isKeyword} from '../extraction/matching/cues';
-import {isFollowedByObject, isPassive} from '../extraction/matching/grammar';
+import {hasObject} from '../extraction/matching/grammar';
 import {matchSenseRule} from '../extraction/matching/senseRules';
 import type {Word} from '../extraction/matching/sentenceAnalyzer';
 import type {UniversalTag} from '../extraction/tagging/tags';
@@ -110,11 +110,8 @@ function scorePattern(
   for (const rule of rules) {
     const endIndex = matchSenseRule(rule, words, startIndex)?.at(-1);
     if (endIndex !== undefined) {
-      const hasObject =
-        endIndex > startIndex + 1 ||
-        isFollowedByObject(words, endIndex) ||
-        isPassive(words, startIndex);
-      const lacksObject = rule.pattern.isSeparable && !hasObject;
+      const lacksObject =
+        rule.pattern.isSeparable && !hasObject(words, startIndex, endIndex);
       return (
         MATCHED_PATTERN_SCORE +
         (rule.pattern.needsCue ? CUE_SCORE : 0) -

@@ -1,6 +1,6 @@
-import {memoize} from '../lexicon/memoize';
+import {createStringMap, memoize} from '../lexicon/memoize';
 import type {Lexicon} from '../lexicon/types';
-import {isName} from './matching/grammar';
+import {hasObject, isName} from './matching/grammar';
 import {listSenseRules, matchSenseRule} from './matching/senseRules';
 import type {Word} from './matching/sentenceAnalyzer';
 import {FUNCTION_WORDS} from './wordLists';
@@ -16,14 +16,17 @@ interface RankedMatch extends WordMatch {
   priority: number;
   /** The number of words in the match's gaps. */
   gapLength: number;
+  /** Whether a transitive verb has no object: "she lay down" as "lay down". */
+  lacksObject: boolean;
 }
 
 function groupLemmasByAnchor(lexicon: Lexicon, firstWord: string) {
-  const lemmasByAnchor = new Map<string, string[]>();
-  for (const {anchor, lemma} of lexicon.findExpressionCandidates(firstWord)) {
-    lemmasByAnchor.set(anchor, [...(lemmasByAnchor.get(anchor) ?? []), lemma]);
+  const candidates = lexicon.findExpressionCandidates(firstWord);
+  const lemmasByAnchor = createStringMap<string[]>();
+  for (const {anchor, lemma} of candidates) {
+    (lemmasByAnchor[anchor] ??= []).push(lemma);
   }
-  return lemmasByAnchor.size > 0 ? lemmasByAnchor : null;
+  return candidates.length > 0 ? lemmasByAnchor : null;
 }
 
 function endsWithName(words: Word[], lastIndex: number): boolean {
@@ -32,7 +35,7 @@ function endsWithName(words: Word[], lastIndex: number): boolean {
   );
 }
 
-/** The longer match wins, then the one from the better source, then the more compact one. */
+/** The longer match wins, then the one from the better source, then the more compact one, then the one that lacks no object. */
 function removeOverlaps(matches: RankedMatch[]): WordMatch[] {
   const usedIndexes = new Set<number>();
   return matches
@@ -40,7 +43,8 @@ function removeOverlaps(matches: RankedMatch[]): WordMatch[] {
       (left, right) =>
         right.wordIndexes.length - left.wordIndexes.length ||
         right.priority - left.priority ||
-        left.gapLength - right.gapLength,
+        left.gapLength - right.gapLength ||
+        Number(left.lacksObject) - Number(right.lacksObject),
     )
     .filter(({wordIndexes}) => {
       if (wordIndexes.some(index => usedIndexes.has(index))) {
@@ -77,7 +81,15 @@ export function createExpressionMatcher(lexicon: Lexicon) {
           (senseIndex !== null || !endsWithName(words, lastIndex))
         ) {
           const gapLength = lastIndex + 1 - startIndex - wordIndexes.length;
-          matches.push({lemma, wordIndexes, priority, gapLength});
+          matches.push({
+            lemma,
+            wordIndexes,
+            priority,
+            gapLength,
+            lacksObject:
+              rule.pattern.isSeparable &&
+              !hasObject(words, startIndex, lastIndex),
+          });
         }
       }
     }
@@ -98,12 +110,7 @@ export function createExpressionMatcher(lexicon: Lexicon) {
           index++
         ) {
           for (const anchor of words[index]?.forms ?? []) {
-            collectMatches(
-              lemmasByAnchor.get(anchor),
-              words,
-              startIndex,
-              matches,
-            );
+            collectMatches(lemmasByAnchor[anchor], words, startIndex, matches);
           }
         }
       }

@@ -1,18 +1,26 @@
 const MAX_CACHE_SIZE = 30_000;
 
+/** Returns an object without a prototype. V8 interns its keys, so it finds a recurring string faster than a Map does. */
+export function createStringMap<Value>(): Record<string, Value> {
+  return Object.create(null);
+}
+
 /** Caches `compute` by its argument. The cache is emptied when it is full. */
 export function memoize<Value>(
   compute: (key: string) => Value,
 ): (key: string) => Value {
-  const cache = new Map<string, Value>();
+  let cache = createStringMap<Value>();
+  let cacheSize = 0;
   return key => {
-    let value = cache.get(key);
+    let value = cache[key];
     if (value === undefined) {
-      if (cache.size >= MAX_CACHE_SIZE) {
-        cache.clear();
+      if (cacheSize >= MAX_CACHE_SIZE) {
+        cache = createStringMap();
+        cacheSize = 0;
       }
       value = compute(key);
-      cache.set(key, value);
+      cache[key] = value;
+      cacheSize++;
     }
     return value;
   };

@@ -1,16 +1,16 @@
 import type {Word} from './sentenceAnalyzer';
 import {
+  ADVERBIAL_ENDS,
   ADVERBIAL_NOUNS,
+  CALENDAR_NOUNS,
   DAY_ADVERBS,
   DETERMINERS,
   OBJECT_PRONOUNS,
-  PATH_NOUNS,
   POSSESSIVES,
   SUBJECT_PRONOUNS,
 } from './wordClasses';
 
 const NOMINAL_TAGS = new Set(['DET', 'PRON', 'NOUN', 'PROPN', 'NUM']);
-const NOUN_MODIFIER_TAGS = new Set(['ADJ', 'ADP', 'NUM', 'DET', 'NOUN']);
 
 /** Returns the word before `index`, unless punctuation separates the two. */
 export function getPreviousWord(words: Word[], index: number): Word | null {
@@ -40,7 +40,7 @@ function isPossessive({key}: Word): boolean {
   return POSSESSIVES.has(key) || key.endsWith("'s");
 }
 
-function isCapitalized({text}: Word): boolean {
+export function isCapitalized({text}: Word): boolean {
   return /^\p{Lu}/u.test(text) && !/^I(['’]|$)/.test(text);
 }
 
@@ -61,37 +61,6 @@ export function isName(words: Word[], index: number): boolean {
   return word.tag === 'PROPN' && next?.tag !== 'NOUN' && next?.tag !== 'DET';
 }
 
-/** The tagger can mistake a verb for a noun, so the previous word decides too. */
-export function canBeVerb(
-  words: Word[],
-  index: number,
-  isDistinctive: boolean,
-): boolean {
-  const word = words[index];
-  const previous = getPreviousWord(words, index);
-  if (!word || !previous) {
-    return true;
-  }
-  const isGerund = word.key.endsWith('ing');
-  if (DETERMINERS.has(previous.key)) {
-    return isDistinctive && isGerund;
-  }
-  // A bare form after a preposition is a noun: "a bag for take out".
-  if (
-    /^(at|for|from|of|with)$/.test(previous.key) &&
-    word.baseForms.length === 0
-  ) {
-    return false;
-  }
-  if (word.tag === 'VERB' || word.tag === 'AUX' || isGerund || isDistinctive) {
-    return true;
-  }
-  return (
-    previous.key === 'to' ||
-    (!NOUN_MODIFIER_TAGS.has(previous.tag) && !isCapitalized(word))
-  );
-}
-
 export function isPassive(words: Word[], index: number): boolean {
   let auxiliaryIndex = index;
   while (getPreviousWord(words, auxiliaryIndex)?.tag === 'ADV') {
@@ -104,23 +73,64 @@ export function isPassive(words: Word[], index: number): boolean {
   );
 }
 
+/** Accepts "today", "last Sunday", "a bit", "three weeks ago" and "one by one". */
+function startsAdverbial(first: Word, second?: Word, third?: Word): boolean {
+  const isDay = (word?: Word) => CALENDAR_NOUNS.has(word?.key ?? '');
+  return (
+    DAY_ADVERBS.has(first.key) ||
+    isDay(first) ||
+    (first.key === 'one' && second?.key === 'by') ||
+    [second, third].some(word => ADVERBIAL_ENDS.has(word?.key ?? '')) ||
+    (first.key !== 'the' &&
+      !POSSESSIVES.has(first.key) &&
+      (ADVERBIAL_NOUNS.has(second?.lemma ?? '') || isDay(second)))
+  );
+}
+
+/** Finds the next clause in unpunctuated text: "took it off it was tight". */
+function startsClause(first: Word, second?: Word): boolean {
+  return (
+    isSubjectPronoun(first) ||
+    (/^(it|you|this|that)$/.test(first.key) && second?.tag === 'AUX')
+  );
+}
+
 export function isFollowedByObject(words: Word[], index: number): boolean {
   const [first, second, third] = getNextWords(words, index, 3);
   if (!first) {
     return /^[\d$£“‘]/.test(words[index]?.separator ?? '');
   }
   const isGerund = first.key.endsWith('ing') && first.baseForms.length > 0;
-  const isAdverbial =
-    DAY_ADVERBS.has(first.key) ||
-    (first.key === 'one' && second?.key === 'by') ||
-    [second?.key, third?.key].includes('times') ||
-    (first.key !== 'the' && ADVERBIAL_NOUNS.has(second?.key ?? ''));
-  if (isGerund || isAdverbial || isSubjectPronoun(first)) {
+  if (
+    isGerund ||
+    startsAdverbial(first, second, third) ||
+    startsClause(first, second)
+  ) {
     return false;
   }
   return first.tag === 'ADJ'
     ? ['ADJ', 'NOUN', 'PROPN'].includes(second?.tag ?? '')
     : NOMINAL_TAGS.has(first.tag);
+}
+
+/** Tells whether a verb has an object before its particle, after it, or as its passive subject. */
+export function hasObject(
+  words: Word[],
+  verbIndex: number,
+  particleIndex: number,
+): boolean {
+  return (
+    particleIndex > verbIndex + 1 ||
+    isFollowedByObject(words, particleIndex) ||
+    isPassive(words, verbIndex)
+  );
+}
+
+export function isFollowedByNumber(words: Word[], index: number): boolean {
+  return (
+    /^[\d$£]/.test(words[index]?.separator ?? '') ||
+    getNextWord(words, index)?.tag === 'NUM'
+  );
 }
 
 /** Returns the index after the noun phrase that follows `index`, or null without one. */
@@ -133,12 +143,7 @@ export function findObjectEnd(words: Word[], index: number): number | null {
   return isFollowedByObject(words, index) ? lastIndex + 1 : null;
 }
 
-export function isFollowedByPath(words: Word[], index: number): boolean {
-  const [first, second] = getNextWords(words, index, 2);
-  return first?.key === 'the' && PATH_NOUNS.has(second?.key ?? '');
-}
-
-export function isNounPhrase(words: Word[]): boolean {
+function isSimpleNounPhrase(words: Word[]): boolean {
   return words.every((word, index) => {
     const previous = words[index - 1];
     const isLast = index === words.length - 1;
@@ -160,6 +165,15 @@ export function isNounPhrase(words: Word[]): boolean {
       (word.tag === 'ADJ' && !isLast)
     );
   });
+}
+
+/** Accepts one noun phrase, or two joined by "and". */
+export function isNounPhrase(words: Word[]): boolean {
+  const andIndex = words.findIndex(({key}) => key === 'and');
+  return andIndex > 0 && andIndex < words.length - 1
+    ? isSimpleNounPhrase(words.slice(0, andIndex)) &&
+        isSimpleNounPhrase(words.slice(andIndex + 1))
+    : isSimpleNounPhrase(words);
 }
 
 /** Accepts "my", "Tom's" and "her old friend's". */

@@ -1,5 +1,4 @@
 import {
-  canBeVerb,
   getPreviousWord,
   isNounPhrase,
   isPassive,
@@ -8,6 +7,7 @@ import {
 import type {GapElement, Pattern, WordElement} from './pattern';
 import {type Attempt, canEndAt} from './patternEnd';
 import type {Word} from './sentenceAnalyzer';
+import {canBeVerb} from './verbContext';
 import {
   DETERMINERS,
   isContentWord,
@@ -193,11 +193,14 @@ export function matchPattern(
   if (pattern.mustStartClause && getPreviousWord(words, startIndex)) {
     return null;
   }
-  if (
+  const wordIndexes = matchElements(
+    {pattern, words, startIndex},
+    0,
+    startIndex,
+  );
+  return wordIndexes &&
     pattern.startsWithVerb &&
     !canBeVerb(words, startIndex, pattern.contentWordCount > 1)
-  ) {
-    return null;
-  }
-  return matchElements({pattern, words, startIndex}, 0, startIndex);
+    ? null
+    : wordIndexes;
 }

@@ -1,8 +1,8 @@
 import {FUNCTION_WORDS} from '../wordLists';
 import {
   getNextWord,
+  isFollowedByNumber,
   isFollowedByObject,
-  isFollowedByPath,
   isPassive,
 } from './grammar';
 import type {Pattern} from './pattern';
@@ -10,6 +10,7 @@ import type {Word} from './sentenceAnalyzer';
 import {
   AMBIGUOUS_PARTICLES,
   CALENDAR_NOUNS,
+  DIRECTION_WORDS,
   isParticle,
   OBJECT_PRONOUNS,
 } from './wordClasses';
@@ -17,24 +18,50 @@ import {
 /** A longer pattern is no chance combination, whatever follows it. */
 const MAX_AMBIGUOUS_LENGTH = 3;
 
+const OPPOSITE_PARTICLES = new Map([
+  ['up', 'down'],
+  ['in', 'out'],
+  ['back', 'forth'],
+]);
+
 export interface Attempt {
   pattern: Pattern;
   words: Word[];
   startIndex: number;
 }
 
-/** Tells whether the particle at `endIndex` starts a prepositional phrase instead. */
+/** Accepts the particle of "up to ten", "up and down" and "down south". */
+function startsFixedAdverb(words: Word[], index: number): boolean {
+  const next = getNextWord(words, index);
+  const afterNext = getNextWord(words, index + 1);
+  switch (next?.key) {
+    case 'to':
+      return words[index]?.key === 'up' && isFollowedByNumber(words, index + 1);
+    case 'and':
+      return (
+        OPPOSITE_PARTICLES.get(words[index]?.key ?? '') ===
+        (afterNext?.key ?? '')
+      );
+    default:
+      return (
+        words[index]?.key !== 'off' &&
+        DIRECTION_WORDS.has(next?.key ?? '') &&
+        afterNext?.tag !== 'NOUN'
+      );
+  }
+}
+
+/** Tells whether the particle at `endIndex` belongs to the noun phrase after it instead. */
 function isPreposition(
   {pattern, words, startIndex}: Attempt,
   endIndex: number,
 ): boolean {
   const {key: particle = '', separator = ''} = words[endIndex] ?? {};
-  const nextKey = getNextWord(words, endIndex)?.key ?? '';
+  const {key: nextKey = '', tag: nextTag} = getNextWord(words, endIndex) ?? {};
   const isAmbiguous = AMBIGUOUS_PARTICLES.has(particle);
   if (
-    isFollowedByPath(words, endIndex) ||
-    (particle === 'out' && nextKey === 'of') ||
-    (isAmbiguous && (/^[\d$£]/.test(separator) || CALENDAR_NOUNS.has(nextKey)))
+    isAmbiguous &&
+    (/^[\d$£]/.test(separator) || CALENDAR_NOUNS.has(nextKey))
   ) {
     return true;
   }
@@ -42,11 +69,14 @@ function isPreposition(
     return false;
   }
   // A verb has one object, and a pronoun object precedes the particle.
-  const hasObject = endIndex > startIndex + 1 || isPassive(words, startIndex);
-  return (
-    (isAmbiguous || particle === 'off' || particle === 'down') &&
-    (hasObject || OBJECT_PRONOUNS.has(nextKey))
-  );
+  const hasGap = endIndex > startIndex + 1;
+  if (isAmbiguous || particle === 'off' || particle === 'down') {
+    return (
+      hasGap || isPassive(words, startIndex) || OBJECT_PRONOUNS.has(nextKey)
+    );
+  }
+  // The particle of "drives a pick up truck" is part of a compound.
+  return hasGap && nextTag === 'NOUN' && words[endIndex - 1]?.tag === 'NOUN';
 }
 
 /** Checks what follows a match whose last word is at `endIndex`. */
@@ -73,7 +103,9 @@ export function canEndAt(attempt: Attempt, endIndex: number): boolean {
     return next.key.endsWith('ing');
   }
   if (pattern.startsWithVerb && isParticle(lastKey)) {
-    return !isPreposition(attempt, endIndex);
+    return (
+      !isPreposition(attempt, endIndex) && !startsFixedAdverb(words, endIndex)
+    );
   }
   if (
     FUNCTION_WORDS.has(lastKey) ||

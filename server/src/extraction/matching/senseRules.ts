@@ -1,5 +1,6 @@
 import type {Lexicon, PatternRecord} from '../../lexicon/types';
 import {hasCue, isLiteralUse} from './cues';
+import {isDirectionalUse} from './direction';
 import {matchPattern} from './matchPattern';
 import {parsePattern, type Pattern} from './pattern';
 import type {Word} from './sentenceAnalyzer';
@@ -23,7 +24,12 @@ export function matchSenseRule(
   startIndex: number,
 ): number[] | null {
   const wordIndexes = matchPattern(pattern, words, startIndex);
-  if (!wordIndexes || isLiteralUse(record, words, wordIndexes)) {
+  if (
+    !wordIndexes ||
+    isLiteralUse(record, words, wordIndexes) ||
+    (pattern.startsWithVerb &&
+      isDirectionalUse(record.cues, words, wordIndexes))
+  ) {
     return null;
   }
   return !pattern.needsCue || hasCue(record.cues, words, wordIndexes)

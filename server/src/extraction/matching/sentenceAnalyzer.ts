@@ -2,11 +2,11 @@ import {type Token, tokenize} from '@phrasetrail/text';
 
 import {memoize} from '../../lexicon/memoize';
 import type {Lexicon} from '../../lexicon/types';
-import {selectAnalyses} from '../tagging/tagger';
+import {tagWords} from '../tagging/tagger';
 import type {UniversalTag} from '../tagging/tags';
 import {createWordForm, type WordForm} from '../tagging/wordForm';
 
-export interface Word extends Token, Omit<WordForm, 'analyses'> {
+export interface Word extends Token, WordForm {
   tag: UniversalTag;
   /** The likeliest lemma in this sentence. */
   lemma: string;
@@ -27,31 +27,39 @@ function normalizeCase(text: string): string {
     : text.replace(/[A-Z]+/g, letters => letters.toLowerCase());
 }
 
+/** Returns an untagged word. An object literal is faster than spreading `token` and `form`. */
+function createWord(token: Token, form: WordForm, separator: string): Word {
+  return {
+    text: token.text,
+    start: token.start,
+    end: token.end,
+    key: form.key,
+    bareKey: form.bareKey,
+    baseForms: form.baseForms,
+    forms: form.forms,
+    defaultLemma: form.defaultLemma,
+    analyses: form.analyses,
+    tag: 'NOUN',
+    lemma: form.defaultLemma,
+    separator,
+  };
+}
+
 export function createSentenceAnalyzer(lexicon: Lexicon): SentenceAnalyzer {
   const getWordForm = memoize(text => createWordForm(lexicon, text));
 
   function analyzeSentence(originalText: string): Word[] {
     const text = normalizeCase(originalText);
-    const observations = tokenize(text).map((token, index, tokens) => ({
-      token,
-      form: getWordForm(token.text),
-      separator: text.slice(token.end, tokens[index + 1]?.start).trim(),
-    }));
-    const analyses = selectAnalyses(observations);
-    // An object literal is faster than spreading `token` and `form`.
-    return observations.map(({token, form, separator}, index) => ({
-      text: token.text,
-      start: token.start,
-      end: token.end,
-      key: form.key,
-      bareKey: form.bareKey,
-      baseForms: form.baseForms,
-      forms: form.forms,
-      defaultLemma: form.defaultLemma,
-      tag: analyses[index]?.tag ?? 'NOUN',
-      lemma: analyses[index]?.lemma ?? form.defaultLemma,
-      separator,
-    }));
+    const tokens = tokenize(text);
+    // Not `map`: once optimized it returns another kind of array, which makes V8 recompile every reader of `words`.
+    const words: Word[] = [];
+    for (const token of tokens) {
+      const nextStart = tokens.at(words.length + 1)?.start;
+      const separator = text.slice(token.end, nextStart).trim();
+      words.push(createWord(token, getWordForm(token.text), separator));
+    }
+    tagWords(words);
+    return words;
   }
 
   return {getWordForm, analyzeSentence};

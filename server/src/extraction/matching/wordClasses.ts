@@ -34,12 +34,20 @@ export const PARTICLE_MODIFIERS = createWordSet('right straight back all way');
 export const DAY_ADVERBS = createWordSet('today tonight tomorrow yesterday');
 /** Nouns that end an adverbial, which is not an object: "last night", "a bit". */
 export const ADVERBIAL_NOUNS = createWordSet(
-  'morning afternoon evening night day week weekend month year time bit lot little while',
+  'morning afternoon evening night day week weekend month year time bit lot little while second minute moment',
 );
+/** Words that make a noun phrase an adverbial: "two years ago". */
+export const ADVERBIAL_ENDS = createWordSet('times ago');
 /** Nouns after which a particle gives a direction: "look up the street". */
 export const PATH_NOUNS = createWordSet(
-  'street road lane path avenue stairs steps staircase ladder hill mountain slope river stream hall hallway corridor aisle chimney window',
+  'street road lane path avenue stairs steps staircase ladder hill mountain slope river stream hall hallway corridor aisle chimney window door coast highway trail',
 );
+/** Verbs whose particle gives a direction if an object follows: "fell off his bike". */
+export const DIRECTED_MOTION_VERBS = createWordSet(
+  'bounce climb come crawl drift drip fall flow fly go hop hurry jump leap march race ride run rush sail slide stroll swim trickle tumble walk wander',
+);
+/** Words that form an adverb of place with a preceding particle: "down south". */
+export const DIRECTION_WORDS = createWordSet('north south east west front');
 
 export const PLACE_NOUNS = createWordSet(
   'room house home building kitchen bedroom bathroom hall office store shop library garden yard park field forest wood street road alley town village cave tunnel water sea river lake',

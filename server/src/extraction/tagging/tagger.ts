@@ -15,20 +15,27 @@ const SEPARATOR_ANALYSES = {
   CD: [createAnalysis('CD', '', 1)],
 };
 
-interface Observation {
-  form: {analyses: Analysis[]};
+interface TaggedWord extends Pick<Analysis, 'tag' | 'lemma'> {
+  analyses: Analysis[];
   /** The punctuation and digits after the word. */
   separator: string;
 }
 
 interface Path {
+  /** Null for a separator. */
+  word: TaggedWord | null;
   analysis: Analysis;
   score: number;
   previous: Path | null;
 }
 
-function extendPaths(paths: Path[], analyses: Analysis[]): Path[] {
-  return analyses.map(analysis => {
+function extendPaths(
+  paths: Path[],
+  word: TaggedWord | null,
+  analyses: Analysis[],
+): Path[] {
+  const extendedPaths: Path[] = [];
+  for (const analysis of analyses) {
     let previous = null;
     let bestScore = -Infinity;
     for (const path of paths) {
@@ -40,28 +47,33 @@ function extendPaths(paths: Path[], analyses: Analysis[]): Path[] {
         previous = path;
       }
     }
-    return {analysis, score: bestScore + analysis.score, previous};
-  });
+    extendedPaths.push({
+      word,
+      analysis,
+      score: bestScore + analysis.score,
+      previous,
+    });
+  }
+  return extendedPaths;
 }
 
-/** Returns the likeliest analysis of each word: the Viterbi path of a bigram model. */
-export function selectAnalyses(observations: Observation[]): Analysis[] {
-  let paths: Path[] = [{analysis: SENTENCE_START, score: 0, previous: null}];
-  for (const {form, separator} of observations) {
-    paths = extendPaths(paths, form.analyses);
-    if (separator !== '') {
-      paths = extendPaths(
-        paths,
-        SEPARATOR_ANALYSES[getSeparatorTag(separator)],
-      );
+/** Sets each word's `tag` and `lemma` to its likeliest analysis: the Viterbi path of a bigram model. */
+export function tagWords(words: TaggedWord[]): void {
+  let paths: Path[] = [
+    {word: null, analysis: SENTENCE_START, score: 0, previous: null},
+  ];
+  for (const word of words) {
+    paths = extendPaths(paths, word, word.analyses);
+    if (word.separator !== '') {
+      const analyses = SEPARATOR_ANALYSES[getSeparatorTag(word.separator)];
+      paths = extendPaths(paths, null, analyses);
     }
   }
-  const analyses: Analysis[] = [];
-  let [path = null] = extendPaths(paths, SEPARATOR_ANALYSES.BOUNDARY);
+  let [path = null] = extendPaths(paths, null, SEPARATOR_ANALYSES.BOUNDARY);
   for (; path; path = path.previous) {
-    if (path.analysis.lemma !== '') {
-      analyses.push(path.analysis);
+    if (path.word) {
+      path.word.tag = path.analysis.tag;
+      path.word.lemma = path.analysis.lemma;
     }
   }
-  return analyses.reverse();
 }

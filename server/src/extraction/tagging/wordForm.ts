@@ -78,9 +78,11 @@ export function createWordForm(lexicon: Lexicon, text: string): WordForm {
     : listLemmaCandidates(bareKey).guessed;
   const defaultLemma = listedLemma ?? bareKey;
   const analyses =
-    CLOSED_CLASS_ANALYSES.get(key)?.map(analysis => ({
-      ...analysis,
+    CLOSED_CLASS_ANALYSES.get(key)?.map(({tagIndex, tag, score}) => ({
+      tagIndex,
+      tag,
       lemma: defaultLemma,
+      score,
     })) ??
     listOpenClassAnalyses(
       text,
