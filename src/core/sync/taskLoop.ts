@@ -8,7 +8,7 @@ export interface TaskLoop {
   runNow(): Promise<void>;
   /** Requests a run within `delayMs`. It has no effect while a retry is waiting. */
   scheduleRun(delayMs: number): void;
-  /** Requests a run without delay, also while a retry is waiting. */
+  /** Requests a run without delay and resets the backoff, because a new connection's first request often fails. */
   resume(): void;
   /** Enables timers. Before this call, only `runNow` runs the task. */
   start(): void;
@@ -86,7 +86,10 @@ export function createTaskLoop(
         setTimer(delayMs);
       }
     },
-    resume: () => setTimer(0),
+    resume() {
+      failureCount = 0;
+      setTimer(0);
+    },
     start() {
       isStarted = true;
     },

@@ -73,3 +73,14 @@ test('stop aborts the current run and leaves no timer', async () => {
 
   expect([runTimes.length, jest.getTimerCount()]).toEqual([1, 0]);
 });
+
+test('resume resets the retry delay', async () => {
+  const {loop, runTimes} = startLoop(() => Promise.reject(new Error('Failed')));
+  await loop.runNow();
+  await jest.advanceTimersByTimeAsync(4000);
+
+  loop.resume();
+  await jest.advanceTimersByTimeAsync(1000);
+
+  expect(runTimes).toEqual([0, 1000, 3000, 4000, 5000]);
+});
