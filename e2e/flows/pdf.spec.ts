@@ -75,11 +75,10 @@ test('a password entered once offline opens the pages, and later the text', asyn
   await expect(page.getByText(t('pdf:password.incorrect'))).toBeVisible();
   await submitPassword(page, t, 'tide');
   await expectPdfPage(page, 1);
-  await swipe(page.getByTestId('pdf-pages'), 'left');
+  await swipe(page.getByTestId('pdf-pages'), 'left', 250);
   await expectPdfPage(page, 2);
 
-  // Chromium takes a tap that follows a swipe as the end of its fling.
-  await page.getByRole('button', {name: t('back')}).click();
+  await page.getByRole('button', {name: t('back')}).tap();
   await openPdf(page, 'Voyage');
   await expectPdfPage(page, 2);
   await goOnline(page);

@@ -47,8 +47,7 @@ test.describe('with an imported text', () => {
   test('Undo restores a row that was deleted by a swipe', async ({page, t}) => {
     const row = getPhraseRow(page, 'give up');
     await swipe(row, 'left');
-    // Chromium discards a tap that interrupts the swipe's fling, but not a click.
-    await page.getByRole('button', {name: t('common:delete')}).click();
+    await page.getByRole('button', {name: t('common:delete')}).tap();
     await expect(row).toBeHidden();
 
     await tapButton(page, t('common:undo'));

@@ -1,9 +1,9 @@
 import {
   expect,
+  fling,
   longPress,
   pressAndroidBack,
   signIn,
-  swipe,
   test,
 } from '../support';
 import {waitForMediaState} from '../support/audiobook';
@@ -73,17 +73,19 @@ test('a learner studies an episode and listens on in the mini player', async ({
   await closeLookup(page);
   await waitForMediaState(page, {isPlaying: true});
 
-  await swipe(page.getByTestId('transcript'), 'up', 330);
-  // The swipe still has momentum. Chromium would discard a tap, but not a click.
+  await fling(page.getByTestId('transcript'), 'up', 330);
   await page.getByRole('button', {name: t('player:returnToCurrent')}).click();
   await expect(page.getByTestId('current-sentence')).toBeInViewport();
   await seekTo(page, 71);
   await expect(getCurrentWord(page, 'prices')).toBeInViewport();
 
-  await longPress(getCurrentWord(page, 'prices'));
-  await expect(
-    page.getByText(t('reader:selection.snippetSaved')),
-  ).toBeVisible();
+  // The scroll that follows the seek cancels a press.
+  await expect(async () => {
+    await longPress(getCurrentWord(page, 'prices'));
+    await expect(
+      page.getByText(t('reader:selection.snippetSaved')),
+    ).toBeVisible({timeout: 3000});
+  }).toPass();
 
   await tapButton(page, t('back'));
   await expect(page.getByTestId('mini-player')).toBeVisible();

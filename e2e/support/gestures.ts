@@ -2,6 +2,8 @@ import type {Locator, Page} from '@playwright/test';
 
 const LONG_PRESS_DURATION_MS = 700;
 const SWIPE_STEP_COUNT = 10;
+/** Chromium gives a finger no velocity once it has rested for about 80 ms. */
+const REST_DURATION_MS = 200;
 const DIRECTIONS = {
   left: {x: -1, y: 0},
   right: {x: 1, y: 0},
@@ -45,8 +47,8 @@ export async function longPress(locator: Locator) {
   await touch.end();
 }
 
-/** Drags one finger `distance` points from the center of `locator`. */
-export async function swipe(
+/** Drags one finger `distance` points from the center of `locator`, and leaves it down. */
+async function startDrag(
   locator: Locator,
   direction: keyof typeof DIRECTIONS,
   distance = 150,
@@ -60,5 +62,18 @@ export async function swipe(
       y: center.y + DIRECTIONS[direction].y * offset,
     });
   }
+  return touch;
+}
+
+/** Drags and releases without momentum. */
+export async function swipe(...drag: Parameters<typeof startDrag>) {
+  const touch = await startDrag(...drag);
+  await new Promise(resolve => setTimeout(resolve, REST_DURATION_MS));
+  await touch.end();
+}
+
+/** Drags and releases with momentum. Chromium discards the next tap, but not a click. */
+export async function fling(...drag: Parameters<typeof startDrag>) {
+  const touch = await startDrag(...drag);
   await touch.end();
 }

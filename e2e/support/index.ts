@@ -8,6 +8,6 @@ export {
   pressAndroidBack,
 } from './device';
 export {test, type Translate} from './fixtures';
-export {longPress, swipe} from './gestures';
+export {fling, longPress, swipe} from './gestures';
 export {readSignInCode, signIn} from './signIn';
 export {finishUtterances, getUtterances} from './speech';
