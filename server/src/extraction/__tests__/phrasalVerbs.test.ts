@@ -33,6 +33,7 @@ it.each([
   ['a plural after "be"', 'There were signs up everywhere.', 'sign up'],
   ['a compound in the object', 'He drives an old pick up truck.', 'drive up'],
   ['an upper limit', 'It may take up to six weeks.', 'take up'],
+  ['an estimate', 'We sat about twenty minutes.', 'sit around'],
   ['opposite directions', 'He looked up and down.', 'look up'],
   ['a compass direction', 'They work up north.', 'work up'],
   ['the path of a motion', 'Tears ran down her neck.', 'run down'],

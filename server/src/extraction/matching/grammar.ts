@@ -1,6 +1,5 @@
 import type {Word} from './sentenceAnalyzer';
 import {
-  ADVERBIAL_ENDS,
   ADVERBIAL_NOUNS,
   CALENDAR_NOUNS,
   DAY_ADVERBS,
@@ -80,7 +79,7 @@ function startsAdverbial(first: Word, second?: Word, third?: Word): boolean {
     DAY_ADVERBS.has(first.key) ||
     isDay(first) ||
     (first.key === 'one' && second?.key === 'by') ||
-    [second, third].some(word => ADVERBIAL_ENDS.has(word?.key ?? '')) ||
+    [second?.key, third?.key].includes('times') ||
     (first.key !== 'the' &&
       !POSSESSIVES.has(first.key) &&
       (ADVERBIAL_NOUNS.has(second?.lemma ?? '') || isDay(second)))

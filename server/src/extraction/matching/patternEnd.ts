@@ -59,9 +59,13 @@ function isPreposition(
   const {key: particle = '', separator = ''} = words[endIndex] ?? {};
   const {key: nextKey = '', tag: nextTag} = getNextWord(words, endIndex) ?? {};
   const isAmbiguous = AMBIGUOUS_PARTICLES.has(particle);
+  const isEstimate =
+    pattern.isIntransitive &&
+    /^(about|around|over)$/.test(particle) &&
+    nextTag === 'NUM';
   if (
     isAmbiguous &&
-    (/^[\d$£]/.test(separator) || CALENDAR_NOUNS.has(nextKey))
+    (/^[\d$£]/.test(separator) || CALENDAR_NOUNS.has(nextKey) || isEstimate)
   ) {
     return true;
   }

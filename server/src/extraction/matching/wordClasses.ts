@@ -36,8 +36,6 @@ export const DAY_ADVERBS = createWordSet('today tonight tomorrow yesterday');
 export const ADVERBIAL_NOUNS = createWordSet(
   'morning afternoon evening night day week weekend month year time bit lot little while second minute moment',
 );
-/** Words that make a noun phrase an adverbial: "two years ago". */
-export const ADVERBIAL_ENDS = createWordSet('times ago');
 /** Nouns after which a particle gives a direction: "look up the street". */
 export const PATH_NOUNS = createWordSet(
   'street road lane path avenue stairs steps staircase ladder hill mountain slope river stream hall hallway corridor aisle chimney window door coast highway trail',
