@@ -8,6 +8,17 @@ import {
 const ARTICLE = /^(a|an|the)(\||$)/;
 const INTRANSITIVE_VERB = /^(be|come|fall|get|go|have)~/;
 const OBJECT_SLOT = /^(\*|someone|something)$/;
+const POSSESSIVE_SLOT = /^(some)?one's$/;
+/** "the+", "one's+" or "(some+)". The group is the determiner without its mark. */
+const VARIABLE_DETERMINER = /^(\(?(?:an?|the|some|one's|someone's))\+/;
+/** Matches "a few", "a lot of", "all of your" and no determiner at all. */
+const ANY_DETERMINER_PARTS = [
+  '(all|most|half|much|such|too)',
+  '(of)',
+  "(a|the|this|that|these|those|any|some|no|every|another|one's)",
+  '(few|little|lot|bit|many|several)',
+  '(of)',
+];
 
 /** With this many content words a pattern is no chance combination, so its details may vary. */
 const MIN_DISTINCTIVE_WORD_COUNT = 3;
@@ -25,17 +36,55 @@ function isAdposition(part?: string): boolean {
   return isParticle(getFirstWord(part)) || PREPOSITIONS.has(getFirstWord(part));
 }
 
+function markInflection(part: string): string {
+  return /^[a-z]+$/.test(part) && isContentWord(part) ? `${part}+` : part;
+}
+
+/** "lose~ one's head" also matches "lost their heads". */
+function inflectPossessedNouns(parts: string[]): string[] {
+  return parts.map((part, index) =>
+    POSSESSIVE_SLOT.test(parts[index - 1] ?? '')
+      ? part.replace(/^[a-z]+$/, '$&+')
+      : part,
+  );
+}
+
 /** "bark~ up the wrong tree" also matches "barked up some wrong trees". */
 function relaxParts(parts: string[]): string[] {
   if (countContentWords(parts) < MIN_DISTINCTIVE_WORD_COUNT) {
     return parts;
   }
-  return parts.map((part, index) => {
-    if (index > 0 && (ARTICLE.test(part) || part === "one's")) {
-      return "(a|the|this|that|these|those|any|some|no|another|one's)";
-    }
-    return /^[a-z]+$/.test(part) && isContentWord(part) ? `${part}+` : part;
-  });
+  return parts.flatMap((part, index) =>
+    index > 0 && (ARTICLE.test(part) || part === "one's")
+      ? ANY_DETERMINER_PARTS
+      : markInflection(part),
+  );
+}
+
+/** "weather~ the+ storm" occurs as "weathered many storms". */
+function createDeterminerVariant(parts: string[]) {
+  const index = parts.findIndex(part => VARIABLE_DETERMINER.test(part));
+  return index < 0
+    ? null
+    : [
+        ...parts.slice(0, index),
+        ...ANY_DETERMINER_PARTS,
+        ...parts.slice(index + 1).map(markInflection),
+      ];
+}
+
+/** "whet~ someone's appetite" occurs as "whetted the appetite of investors". */
+function createOfPhraseVariant(parts: string[]) {
+  return parts.at(-2) === "someone's" && countContentWords(parts) >= 2
+    ? [...parts.with(-2, 'the'), 'of']
+    : null;
+}
+
+/** "the coast is clear" occurs as "the coast's clear". */
+function createContractedVariant(parts: string[]) {
+  const index = parts.findIndex(part => getFirstWord(part) === 'is');
+  const subject = getFirstWord(parts[index - 1]);
+  return subject ? parts.toSpliced(index - 1, 2, `${subject}'s`) : null;
 }
 
 /** "break~ the ice" occurs as "the ice was broken". */
@@ -73,7 +122,7 @@ function createShiftedVariant([verb = '', ...parts]: string[]) {
     : null;
 }
 
-/** "a bed of roses" occurs after "no", and "open~ a can of worms" after other verbs. */
+/** "a bed of roses" occurs after "no", and "open~ a can of worms" after other verbs. "like a dog" is too common. */
 function createHeadlessVariant([first = '', ...parts]: string[]) {
   const startIndex = parts.findIndex(
     part =>
@@ -84,7 +133,7 @@ function createHeadlessVariant([first = '', ...parts]: string[]) {
   const remainder = parts.slice(startIndex);
   const minLength = ARTICLE.test(first) ? 2 : 3;
   const isDistinctive =
-    countContentWords(remainder) >= 2 &&
+    countContentWords(remainder.filter(part => part !== 'like')) >= 2 &&
     remainder.filter(getFirstWord).length >= minLength &&
     !isAdposition(remainder.at(-1));
   return (ARTICLE.test(first) || first.endsWith('~')) && isDistinctive
@@ -104,12 +153,20 @@ function createIntransitiveVariant(parts: string[]) {
 
 /** Returns `source`, and the patterns of the other forms that the expression takes. */
 export function listVariants(source: string): string[] {
-  const parts = relaxParts(source.split(' '));
+  const markedParts = source.split(' ');
+  const strictParts = inflectPossessedNouns(
+    markedParts.map(part => part.replace(VARIABLE_DETERMINER, '$1')),
+  );
+  const parts = relaxParts(strictParts);
+  const shiftedParts = createShiftedVariant(parts);
   return [
     parts,
-    createPassiveVariant(parts),
-    createShiftedVariant(parts),
-    createHeadlessVariant(source.split(' ')),
+    createPassiveVariant(parts) ?? createPassiveVariant(shiftedParts ?? []),
+    shiftedParts,
+    createHeadlessVariant(strictParts),
     createIntransitiveVariant(parts),
+    createDeterminerVariant(markedParts),
+    createOfPhraseVariant(parts),
+    createContractedVariant(parts),
   ].flatMap(variant => variant?.join(' ') ?? []);
 }
