@@ -16,7 +16,11 @@ interface ArchiveStorage {
 }
 
 async function readEntries(blob: Blob, options?: GetEntriesOptions) {
-  const reader = new ZipReader(new BlobReader(blob), {useWebWorkers: false});
+  const reader = new ZipReader(new BlobReader(blob), {
+    useWebWorkers: false,
+    // Streaming writers such as fflate give an entry's two headers different flags.
+    checkLocalDirectory: false,
+  });
   try {
     return await reader.getEntries(options);
   } catch (error) {
