@@ -25,6 +25,10 @@ test('lookup', async ({page, t, email, captureScreenshot}) => {
     .tap();
   await page.getByTestId('explanation-language-en').tap();
   await captureScreenshot('lookup-english');
+  await closeLookup(page);
+
+  await tapWord(page, 'steel');
+  await page.getByTestId('explanation-language-en').tap();
   await page.getByTestId('fold-definition-button').tap();
   await captureScreenshot('lookup-long-definition');
   await closeLookup(page);
