@@ -10,6 +10,7 @@ import {LEXICON_DIRECTORY} from '../../src/lexicon/files';
 import {findRecords, insertRecords} from '../../src/records/repository';
 import {findOrCreateUser} from '../../src/users/repository';
 import {createFakeTranscriber} from '../fakes/transcriber';
+import {buildSourceRecord} from './buildSourceRecord';
 
 /** Starts the real job queue on the database at `filePath`, without an HTTP server. */
 export function createExtractionFixture(filePath: string) {
@@ -32,32 +33,7 @@ export function createExtractionFixture(filePath: string) {
     function insertSource(texts: string[]): string {
       const sourceId = createId();
       insertRecords(scope, 'source', [
-        {
-          id: sourceId,
-          folderId: null,
-          type: 'text',
-          title: 'Untitled',
-          status: 'queued',
-          errorCode: null,
-          sentenceCount: texts.length,
-          wordCount: 0,
-          sections: [],
-          position: null,
-          createdAt: 0,
-          lastOpenedAt: null,
-          author: null,
-          uri: null,
-          pageCount: null,
-          file: null,
-          cover: null,
-          durationSec: null,
-          subtitleOffsetMs: 0,
-          isTranscriptOutdated: false,
-          mediaLink: null,
-          conversion: null,
-          isFileUploaded: false,
-          isCoverUploaded: false,
-        },
+        buildSourceRecord({id: sourceId, sentenceCount: texts.length}),
       ]);
       const sentences = texts.map((text, sentenceIndex) => ({
         id: createId(),

@@ -4,36 +4,15 @@ import type {Change, SourceRecord} from '@phrasetrail/corpus';
 import {v7 as createId} from 'uuid';
 
 import type {SyncResponse} from '../../src/sync/schemas';
+import {buildSourceRecord} from './buildSourceRecord';
 import type {TestServer} from './startTestServer';
 
 function buildPdfSource(bytes: Uint8Array): SourceRecord {
   const sha256 = createHash('sha256').update(bytes).digest('hex');
-  return {
-    id: createId(),
-    folderId: null,
+  return buildSourceRecord({
     type: 'pdf',
-    title: 'Untitled',
-    status: 'queued',
-    errorCode: null,
-    sentenceCount: 0,
-    wordCount: 0,
-    sections: [],
-    position: null,
-    createdAt: 0,
-    lastOpenedAt: null,
-    author: null,
-    uri: null,
-    pageCount: null,
     file: {name: 'Untitled.pdf', size: bytes.length, sha256},
-    cover: null,
-    durationSec: null,
-    subtitleOffsetMs: 0,
-    isTranscriptOutdated: false,
-    mediaLink: null,
-    conversion: null,
-    isFileUploaded: false,
-    isCoverUploaded: false,
-  };
+  });
 }
 
 /** Signs in a new user, who imports PDFs with the requests that a phone sends. */

@@ -4,6 +4,7 @@ import {readdirSync, statSync} from 'node:fs';
 import {request as createRequest} from 'node:http';
 import {join} from 'node:path';
 
+import {buildSourceRecord} from '../../../dev/testing/buildSourceRecord';
 import {startTestServer} from '../../../dev/testing/startTestServer';
 import {findRecord} from '../../records/repository';
 import {getStoredFilePath} from '../paths';
@@ -12,33 +13,13 @@ export const CONTENT = Buffer.from('0123456789'.repeat(500));
 
 function buildSource(id, fields) {
   const sha256 = createHash('sha256').update(CONTENT).digest('hex');
-  return {
+  return buildSourceRecord({
     id,
-    folderId: null,
     type: 'epub',
     title: 'Tides',
-    status: 'queued',
-    errorCode: null,
-    sentenceCount: 0,
-    wordCount: 0,
-    sections: [],
-    position: null,
-    createdAt: 0,
-    lastOpenedAt: null,
-    author: null,
-    uri: null,
-    pageCount: null,
     file: {name: 'Tides.epub', size: CONTENT.length, sha256},
-    cover: null,
-    durationSec: null,
-    subtitleOffsetMs: 0,
-    isTranscriptOutdated: false,
-    mediaLink: null,
-    conversion: null,
-    isFileUploaded: false,
-    isCoverUploaded: false,
     ...fields,
-  };
+  });
 }
 
 /** Starts a server whose user has one Source, with CONTENT as its file that is not uploaded yet. */
