@@ -11,3 +11,4 @@ export {getLookupText} from './logic/lookupText';
 export {usePronounce} from './logic/pronunciation';
 export {useLookupSheetHeight} from './logic/sheetHeight';
 export {useSaveSnippet} from './logic/useSaveSnippet';
+export {useStopPronunciationOnBlur} from './logic/useStopPronunciationOnBlur';

@@ -1,6 +1,5 @@
-import {useFocusEffect} from '@react-navigation/native';
 import Plus from 'lucide-react-native/icons/plus';
-import {useCallback, useState} from 'react';
+import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 
@@ -10,11 +9,12 @@ import {
   PronounceButton,
   selectDefinition,
   TappableSentence,
+  useStopPronunciationOnBlur,
 } from '@features/lookup';
 import {Button, Card, Tag, Text, Touchable} from '@ui/components';
 import {useTheme} from '@ui/theme';
 import type {PhraseDetail} from '@core/corpus';
-import {useServices, useSetting} from '@core/services';
+import {useSetting} from '@core/services';
 
 import {truncateEnd} from '../logic/excerpt';
 import {ReviewStateTag} from './ReviewStateTag';
@@ -59,17 +59,9 @@ export function PhraseCard({phrase, onEdit}: Props) {
   const definition = selectDefinition(phrase, useSetting('explanationLang'));
   const isSnippet = phrase.kind === 'snippet';
   const isKnown = phrase.state === 'known';
-  const {pronouncer} = useServices();
 
   // A snippet can take minutes to read aloud.
-  useFocusEffect(
-    useCallback(
-      () => () => {
-        void pronouncer.stop();
-      },
-      [pronouncer],
-    ),
-  );
+  useStopPronunciationOnBlur();
 
   return (
     <Card contentStyle={tw`gap-2.5`}>

@@ -1,14 +1,13 @@
 import type {Grade} from '@phrasetrail/corpus';
-import {useFocusEffect} from '@react-navigation/native';
 import Eye from 'lucide-react-native/icons/eye';
-import {useCallback, useState} from 'react';
+import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 
+import {useStopPronunciationOnBlur} from '@features/lookup';
 import {Button, Card, ScreenFooter} from '@ui/components';
 import {useTheme} from '@ui/theme';
 import type {ReviewCard} from '@core/corpus';
 import type {LocalTime} from '@core/scheduler';
-import {useServices} from '@core/services';
 
 import {CardBack} from './CardBack';
 import {CardFront} from './CardFront';
@@ -27,17 +26,9 @@ interface Props {
 export function Flashcard({card, isInitiallyRevealed, ...gradeProps}: Props) {
   const {tw} = useTheme();
   const {t} = useTranslation('review');
-  const {pronouncer} = useServices();
   const [isRevealed, setIsRevealed] = useState(isInitiallyRevealed);
 
-  useFocusEffect(
-    useCallback(
-      () => () => {
-        void pronouncer.stop();
-      },
-      [pronouncer],
-    ),
-  );
+  useStopPronunciationOnBlur();
 
   return (
     <>
