@@ -1,4 +1,5 @@
 export * from './batches';
+export * from './dictionaries';
 export * from './editing';
 export * from './lemmaKey';
 export * from './levels';
