@@ -106,6 +106,7 @@ export function buildCard(
     mode: 'recall',
     context: null,
     isSuspended: false,
+    isImported: false,
     prioritizedAt: null,
     createdAt: 0,
     ...fields,

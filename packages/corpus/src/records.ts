@@ -233,6 +233,8 @@ export interface CardRecord {
   mode: CardMode;
   context: CardContext | null;
   isSuspended: boolean;
+  /** True for a Card from a word list, until the learner saves its Phrase elsewhere. */
+  isImported: boolean;
   /** The time of "Add to review now". A later ReviewLog ends its effect. */
   prioritizedAt: number | null;
   createdAt: number;

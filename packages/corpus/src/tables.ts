@@ -98,6 +98,7 @@ export const TABLES = {
     mode: 'scalar',
     context: 'json',
     isSuspended: 'boolean',
+    isImported: 'boolean',
     prioritizedAt: 'scalar',
     createdAt: 'scalar',
   } satisfies FieldEncodings<'card'>),

@@ -204,6 +204,7 @@ const cardSchema = z.object({
   mode: z.enum(CARD_MODES),
   context: cardContextSchema.nullable(),
   isSuspended: z.boolean(),
+  isImported: z.boolean().default(false),
   prioritizedAt: timeSchema.nullable(),
   createdAt: timeSchema,
 });

@@ -29,10 +29,17 @@ function createRecordsSchema(operations: string[]) {
 
 const updateSchema = createEntityUnion(entity => {
   const recordSchema: z.ZodObject = RECORD_SCHEMAS[entity];
+  // A default would overwrite each field that the update omits.
+  const fields = Object.entries(recordSchema.omit({id: true}).shape).map(
+    ([name, schema]) => [
+      name,
+      schema instanceof z.ZodDefault ? schema.unwrap() : schema,
+    ],
+  );
   return {
     operation: z.literal('update'),
     id: idSchema,
-    fields: recordSchema.omit({id: true}).partial(),
+    fields: z.object(Object.fromEntries(fields)).partial(),
   };
 });
 
@@ -40,6 +47,7 @@ const deleteSchema = z.object({
   operation: z.literal('delete'),
   entity: z.enum(ENTITY_NAMES),
   ids: z.array(idSchema).max(BATCH_SIZE),
+  isUndo: z.boolean().optional(),
 });
 
 const mergeSchema = z.object({

@@ -25,6 +25,8 @@ const DEPENDENT_TABLES = {
   cloud_transcriptions: [],
   link_centers: ['links'],
   links: [],
+  word_lists: [],
+  word_list_entries: [],
   changes: [],
   rejected_changes: [],
   deletions: [],

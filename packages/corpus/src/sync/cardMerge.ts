@@ -18,6 +18,7 @@ export function mergeCardFields(
     context,
     mode,
     isSuspended: target.isSuspended && duplicate.isSuspended,
+    isImported: target.isImported && duplicate.isImported,
     prioritizedAt: priorityTimes.length > 0 ? Math.max(...priorityTimes) : null,
     createdAt: older.createdAt,
   };

@@ -21,6 +21,8 @@ export interface DeleteChange {
   operation: 'delete';
   entity: EntityName;
   ids: string[];
+  /** Undoes the import of these Phrases, whose lemmas can then still be suggested. */
+  isUndo?: boolean;
 }
 
 /** A write that a phone sends. It holds at most `BATCH_SIZE` records or ids. */

@@ -97,6 +97,7 @@ test('a level change keeps the score of a saved Phrase that is marked known', as
       mode: 'recall',
       context: null,
       isSuspended: false,
+      isImported: false,
       prioritizedAt: null,
       createdAt: 0,
     },

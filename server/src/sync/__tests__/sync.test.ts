@@ -65,6 +65,7 @@ function buildCard(phraseId) {
     mode: 'recall',
     context: null,
     isSuspended: false,
+    isImported: false,
     prioritizedAt: null,
     createdAt: 0,
   };

@@ -159,6 +159,7 @@ async function upsertCard(
         mode,
         context,
         isSuspended: false,
+        isImported: false,
         prioritizedAt: null,
         createdAt: now,
       },

@@ -4,6 +4,7 @@ import {CREATE_DERIVED_DATA} from './003-derivedData';
 import {CREATE_PODCASTS} from './004-podcasts';
 import {CREATE_TRANSCRIPTION} from './005-transcription';
 import {CREATE_LINKS} from './006-links';
+import {CREATE_WORD_LISTS} from './007-wordLists';
 
 /** The statements of one schema version. A released migration never changes. */
 export type Migration = readonly string[];
@@ -15,4 +16,5 @@ export const MIGRATIONS: readonly Migration[] = [
   CREATE_PODCASTS,
   CREATE_TRANSCRIPTION,
   CREATE_LINKS,
+  CREATE_WORD_LISTS,
 ];

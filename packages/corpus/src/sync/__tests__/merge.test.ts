@@ -64,6 +64,7 @@ describe('mergeCardFields', () => {
     mode: 'recall',
     context: null,
     isSuspended: false,
+    isImported: false,
     prioritizedAt: null,
     createdAt: 1,
   };

@@ -73,6 +73,7 @@ test('a Card that arrives for a known Phrase stays out of the queue', async () =
     mode: 'recall',
     context: null,
     isSuspended: false,
+    isImported: false,
     prioritizedAt: null,
     createdAt: 0,
   };

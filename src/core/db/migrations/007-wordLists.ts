@@ -1,0 +1,21 @@
+export const CREATE_WORD_LISTS = [
+  'ALTER TABLE cards ADD COLUMN is_imported INTEGER NOT NULL DEFAULT 0',
+  "CREATE INDEX new_cards_in_order ON cards (queue, is_imported, created_at, id) WHERE queue = 'new'",
+  `CREATE TABLE word_lists (
+    id TEXT PRIMARY KEY,
+    name TEXT NOT NULL,
+    state TEXT NOT NULL,
+    created_at INTEGER NOT NULL,
+    -- NULL while the list is being imported or undone.
+    result TEXT
+  )`,
+  `CREATE TABLE word_list_entries (
+    list_id TEXT NOT NULL REFERENCES word_lists (id),
+    lemma TEXT NOT NULL,
+    -- The Phrase before the import, or NULL if the import created it.
+    snapshot TEXT,
+    -- The Phrase's updated_at after the import.
+    updated_at INTEGER NOT NULL,
+    PRIMARY KEY (list_id, lemma)
+  ) WITHOUT ROWID`,
+];
