@@ -11,6 +11,7 @@ export const MAX_LEMMA_LENGTH = 100;
 export const MAX_SNIPPET_LENGTH = 4000;
 export const MAX_DEFINITION_LENGTH = 4000;
 export const MAX_FEED_DESCRIPTION_LENGTH = 2000;
+export const MAX_SEEN_RANGE_COUNT = 200;
 export const MAX_URI_LENGTH = 8000;
 export const MAX_FILE_BYTES = 2 * 1024 ** 3;
 export const MAX_ARTICLE_BYTES = 5 * 1024 ** 2;

@@ -263,6 +263,20 @@ export interface FeedRecord {
   createdAt: number;
 }
 
+/** A half-open range of Sentence indexes, or of milliseconds in a video or an episode. */
+export type SeenRange = [start: number, end: number];
+
+/** Study of one Source on one day. Only the app launch that created it writes it, so it has no conflicts. */
+export interface ActivityRecord {
+  id: string;
+  /** The Source may be deleted. */
+  sourceId: string;
+  studyDay: number;
+  readingMs: number;
+  listeningMs: number;
+  seenRanges: SeenRange[];
+}
+
 export interface RecordsByEntity {
   folder: FolderRecord;
   feed: FeedRecord;
@@ -270,6 +284,7 @@ export interface RecordsByEntity {
   phrase: PhraseRecord;
   card: CardRecord;
   reviewLog: ReviewLogRecord;
+  activity: ActivityRecord;
   sentence: SentenceRecord;
   occurrence: OccurrenceRecord;
 }

@@ -110,6 +110,14 @@ export const TABLES = {
     studyDay: 'scalar',
     durationMs: 'scalar',
   } satisfies FieldEncodings<'reviewLog'>),
+  activity: defineTable('activities', {
+    id: 'scalar',
+    sourceId: 'scalar',
+    studyDay: 'scalar',
+    readingMs: 'scalar',
+    listeningMs: 'scalar',
+    seenRanges: 'json',
+  } satisfies FieldEncodings<'activity'>),
   sentence: defineTable('sentences', {
     id: 'scalar',
     sourceId: 'scalar',

@@ -17,6 +17,8 @@ const MAX_PAGE_TEXT_LENGTH = 512 * 1024;
 
 /** The rows of one table that match `condition`, in the order of their revisions. */
 interface Stream {
+  /** Absent for tombstones, which are of any entity. */
+  entity?: EntityName;
   tableName: string;
   condition: string;
   convertRows(rows: SqlRow[]): PulledChange[];
@@ -30,6 +32,7 @@ export interface Page {
 
 function defineStream(entity: EntityName, condition = 'TRUE'): Stream {
   return {
+    entity,
     tableName: TABLES[entity].name,
     condition,
     convertRows(rows) {
@@ -74,6 +77,7 @@ const STREAMS: Record<EntityName | 'tombstone' | 'suggestion', Stream> = {
   phrase: defineStream('phrase', `NOT (${IS_SUGGESTION})`),
   card: defineStream('card'),
   reviewLog: defineStream('reviewLog'),
+  activity: defineStream('activity'),
   suggestion: defineStream('phrase', IS_SUGGESTION),
   sentence: defineStream('sentence'),
   occurrence: defineStream('occurrence'),
@@ -92,8 +96,16 @@ function getTextLength(rows: SqlRow[]): number {
 /**
  * Reads the next page after `startCursor`. A stream begins only when the earlier
  * ones are drained, and nothing yields in between, so no row precedes its parent.
+ * The stream of an entity outside `entityNames` keeps its revision.
  */
-export function pullPage(scope: UserScope, startCursor: Cursor): Page {
+export function pullPage(
+  scope: UserScope,
+  startCursor: Cursor,
+  entityNames: string[],
+): Page {
+  const streams = Object.entries(STREAMS).filter(
+    ([, {entity}]) => !entity || entityNames.includes(entity),
+  );
   const latestRevision = getRevision(scope);
   const revisions = {...startCursor.revisions};
   const cursor = {...startCursor, revisions};
@@ -101,7 +113,7 @@ export function pullPage(scope: UserScope, startCursor: Cursor): Page {
   let rowCount = 0;
   let textLength = 0;
 
-  for (const [name, stream] of Object.entries(STREAMS)) {
+  for (const [name, stream] of streams) {
     while ((revisions[name] ?? 0) < latestRevision) {
       if (
         rowCount >= MAX_PAGE_ROW_COUNT ||

@@ -10,6 +10,7 @@ import {
   MAX_FILE_BYTES,
   MAX_FOLDER_NAME_LENGTH,
   MAX_SECTIONS_PER_SOURCE,
+  MAX_SEEN_RANGE_COUNT,
   MAX_SENTENCE_LENGTH,
   MAX_SENTENCES_PER_SOURCE,
   MAX_SNIPPET_LENGTH,
@@ -218,6 +219,15 @@ const reviewLogSchema = z.object({
   durationMs: countSchema,
 });
 
+const activitySchema = z.object({
+  id: idSchema,
+  sourceId: idSchema,
+  studyDay: z.int(),
+  readingMs: countSchema,
+  listeningMs: countSchema,
+  seenRanges: z.array(spanSchema).max(MAX_SEEN_RANGE_COUNT),
+});
+
 export const RECORD_SCHEMAS = {
   folder: folderSchema.meta({id: 'Folder'}),
   feed: feedSchema.meta({id: 'Feed'}),
@@ -225,6 +235,7 @@ export const RECORD_SCHEMAS = {
   phrase: phraseSchema.meta({id: 'Phrase'}),
   card: cardSchema.meta({id: 'Card'}),
   reviewLog: reviewLogSchema.meta({id: 'ReviewLog'}),
+  activity: activitySchema.meta({id: 'Activity'}),
   sentence: sentenceSchema.meta({id: 'Sentence'}),
   occurrence: occurrenceSchema.meta({id: 'Occurrence'}),
 } satisfies {[Entity in EntityName]: z.ZodType<RecordsByEntity[Entity]>};

@@ -12,6 +12,8 @@ import {userSchema} from '../users/schemas';
 import {idSchema, RECORD_SCHEMAS} from './recordSchemas';
 
 const MAX_CURSOR_LENGTH = 2000;
+const MAX_ENTITY_COUNT = 100;
+const DEFAULT_ENTITY_NAMES = ENTITY_NAMES.filter(name => name !== 'activity');
 
 function createEntityUnion(createShape: (entity: EntityName) => z.ZodRawShape) {
   const options = ENTITY_NAMES.map(entity =>
@@ -80,6 +82,14 @@ export const syncRequestSchema = z
   .object({
     cursor: z.string().max(MAX_CURSOR_LENGTH).nullable(),
     changes: z.array(envelopeSchema).max(MAX_CHANGES_PER_REQUEST),
+    entityNames: z
+      .array(z.string())
+      .max(MAX_ENTITY_COUNT)
+      .default(DEFAULT_ENTITY_NAMES)
+      .meta({
+        description:
+          'The entities that this version of the app can store. It pulls no others.',
+      }),
     shouldPull: z
       .boolean()
       .meta({description: 'False while the device has more changes to send.'}),

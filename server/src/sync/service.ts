@@ -69,7 +69,7 @@ export async function exchangeChanges(
   return createResponse(
     context,
     request.shouldPull
-      ? pullPage(context, cursor)
+      ? pullPage(context, cursor, request.entityNames)
       : {changes: [], cursor, hasMore: true},
   );
 }

@@ -17,6 +17,7 @@ const DEPENDENT_TABLES = {
   occurrences: ['sources', 'phrases'],
   cards: ['review_logs'],
   review_logs: [],
+  activities: [],
   feeds: [],
   episode_lists: [],
   transcript_requests: [],

@@ -6,4 +6,12 @@ export {
   previewInterval,
   type Schedule,
 } from './schedule';
-export {getLocalTime, getStudyDay, type LocalTime} from './studyDay';
+export {
+  DAY_MS,
+  getLocalTime,
+  getStudyDay,
+  getStudyDayStart,
+  type LocalTime,
+  MAX_STUDY_DAY_SHIFT,
+  MINUTE_MS,
+} from './studyDay';

@@ -1,3 +1,5 @@
+import {ENTITY_NAMES} from '@phrasetrail/corpus';
+
 import {type ApiClient, ApiError, type ApiSchemas} from '@core/api';
 import {purgeDeletedSources} from '@core/corpus';
 import type {Database} from '@core/db';
@@ -34,6 +36,7 @@ async function sendOutboxPage(
       body: {
         cursor: state?.cursor ?? null,
         changes: page.changes,
+        entityNames: ENTITY_NAMES,
         shouldPull: !page.hasMore,
       },
       compressBody: page.changes.length > 0,

@@ -15,6 +15,7 @@ export const ENTITY_RULES: {[Entity in EntityName]: EntityRules<Entity>} = {
   phrase: PHRASE_RULES,
   card: CARD_RULES,
   reviewLog: {parents: {cardId: 'card'}},
+  activity: {},
   sentence: SENTENCE_RULES,
   occurrence: OCCURRENCE_RULES,
 };

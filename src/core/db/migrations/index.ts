@@ -5,6 +5,7 @@ import {CREATE_PODCASTS} from './004-podcasts';
 import {CREATE_TRANSCRIPTION} from './005-transcription';
 import {CREATE_LINKS} from './006-links';
 import {CREATE_WORD_LISTS} from './007-wordLists';
+import {CREATE_STATS} from './008-stats';
 
 /** The statements of one schema version. A released migration never changes. */
 export type Migration = readonly string[];
@@ -17,4 +18,5 @@ export const MIGRATIONS: readonly Migration[] = [
   CREATE_TRANSCRIPTION,
   CREATE_LINKS,
   CREATE_WORD_LISTS,
+  CREATE_STATS,
 ];
