@@ -1,10 +1,12 @@
 import {type Account, openAccount} from '@core/account';
+import {createActivityRecorder} from '@core/activity';
 import {createImporter, resumeInterruptedWork} from '@core/corpus';
 import {createSourceFormats} from '@core/formats';
 import {handleExplainRequest} from '@core/lexicon';
 import {deleteLinkDownloads} from '@core/links';
 import {createPdfPasswords} from '@core/pdf';
 import {createPodcasts} from '@core/podcasts';
+import {getLocalTime} from '@core/scheduler';
 import type {
   AccountServices,
   AppServices,
@@ -109,11 +111,18 @@ export async function openAccountServices(
     sourceFiles,
     onError: logError,
   });
+  const activityRecorder = createActivityRecorder({
+    database,
+    playback,
+    getTime: () => getLocalTime(Date.now()),
+    onError: logError,
+  });
   const resumedWork = resumeInterruptedWork(database, files, importer).catch(
     logError,
   );
   return {
     ...account,
+    activityRecorder,
     cloudTranscriber,
     importer,
     localTranscriber,
@@ -123,6 +132,7 @@ export async function openAccountServices(
     async close() {
       // Stopping stores the position, so the database must still be open.
       playback.stop(playback.store.getState().session);
+      await activityRecorder.close();
       await resumedWork;
       await cloudTranscriber.close();
       await localTranscriber.close();

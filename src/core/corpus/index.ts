@@ -148,6 +148,7 @@ export {
 } from './phrases/list';
 export {
   listOccurrences,
+  listOccurrencesWhere,
   type OccurrenceCursor,
   type PhraseOccurrence,
 } from './phrases/occurrences';

@@ -1,4 +1,5 @@
 import type {Account} from '@core/account';
+import type {ActivityRecorder} from '@core/activity';
 import type {ApiClient} from '@core/api';
 import type {Playback, Pronouncer} from '@core/audio';
 import type {Importer} from '@core/corpus';
@@ -36,6 +37,7 @@ export interface QueuedRequests {
 
 /** The services of the signed-in user or of the guest. */
 export interface AccountServices extends Account<QueuedRequests> {
+  activityRecorder: ActivityRecorder;
   cloudTranscriber: CloudTranscriber;
   importer: Importer;
   localTranscriber: LocalTranscriber;

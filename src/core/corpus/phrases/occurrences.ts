@@ -116,6 +116,16 @@ function decodeOccurrence(
   };
 }
 
+/** Lists the first page of the Occurrences for which the SQL `condition` holds. It does not set `isCardContext`. */
+export async function listOccurrencesWhere(
+  queryable: Queryable,
+  condition: string,
+  parameters: SqlValue[],
+): Promise<PhraseOccurrence[]> {
+  const rows = await selectOccurrenceRows(queryable, condition, parameters);
+  return rows.slice(0, PAGE_SIZE).map(row => decodeOccurrence(row, null));
+}
+
 /** Lists one page of Occurrences: the Card's own first, then in reading order from the oldest Source. */
 export async function listOccurrences(
   queryable: Queryable,

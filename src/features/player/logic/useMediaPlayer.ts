@@ -117,7 +117,7 @@ export function useMediaPlayer(
   linkedSentenceId: string | undefined,
 ) {
   const {playback, settings} = useServices();
-  const {database} = useAccount();
+  const {activityRecorder, database} = useAccount();
   const isLinked = linkedSentenceId !== undefined;
   const timeline = useMemo(
     () =>
@@ -139,6 +139,7 @@ export function useMediaPlayer(
       getRate: () => settings.store.getState().playbackRate,
     });
     newPlayer.setTimeline(timeline);
+    activityRecorder.trackSession(newPlayer.session, {sourceId: source.id});
     if (isLinked) {
       newPlayer.moveToSentence(
         sentences.findIndex(({id}) => id === linkedSentenceId),

@@ -23,6 +23,7 @@ export interface AudiobookProps extends PageControls {
 function usePlayer(source: Source, cues: Cue[]) {
   const {t} = useTranslation('playback');
   const {playback, platform, settings} = useServices();
+  const {activityRecorder} = useAccount();
   const [player] = useState(() =>
     createAudiobookPlayer({
       playback,
@@ -40,6 +41,15 @@ function usePlayer(source: Source, cues: Cue[]) {
       onError: () => showSnackbar({message: t('audiobook.failed')}),
     }),
   );
+  useEffect(() => {
+    activityRecorder.trackSession(player.session, {
+      sourceId: source.id,
+      getSeenRange() {
+        const {cue} = player.store.getState();
+        return cue && [cue.sentenceIndex, cue.sentenceIndex + 1];
+      },
+    });
+  }, [activityRecorder, player, source.id]);
   return player;
 }
 

@@ -1,0 +1,34 @@
+import type {Queryable} from '@core/db';
+
+import {isActiveDay, listRecordedDays, type RecordedDay} from './dayTotals';
+
+export interface Streak {
+  /** Consecutive active days up to today, or up to yesterday while today is not active. */
+  dayCount: number;
+  longestDayCount: number;
+  includesToday: boolean;
+}
+
+/** `days` are in ascending order. */
+export function computeStreak(days: RecordedDay[], today: number): Streak {
+  let lastActiveDay = -Infinity;
+  let dayCount = 0;
+  let longestDayCount = 0;
+  for (const {studyDay} of days.filter(isActiveDay)) {
+    dayCount = studyDay === lastActiveDay + 1 ? dayCount + 1 : 1;
+    longestDayCount = Math.max(longestDayCount, dayCount);
+    lastActiveDay = studyDay;
+  }
+  return {
+    dayCount: lastActiveDay >= today - 1 ? dayCount : 0,
+    longestDayCount,
+    includesToday: lastActiveDay >= today,
+  };
+}
+
+export async function getStreak(
+  queryable: Queryable,
+  today: number,
+): Promise<Streak> {
+  return computeStreak(await listRecordedDays(queryable, today), today);
+}
