@@ -22,3 +22,4 @@ export * from './sourceFormat';
 export {createSourceFormats} from './sourceFormats';
 export {ChineseOnlyError, parseSubtitles} from './subtitles/parseSubtitles';
 export {hasSubtitleExtension} from './subtitles/subtitleFormat';
+export * from './wordList';
