@@ -9,7 +9,9 @@ const ES_MODULE_PACKAGES = [
   'entities',
   'htmlparser2',
   'jschardet',
+  'linebreak',
   'lucide-react-native',
+  'unicode-trie',
   'uuid',
 ];
 

@@ -8,6 +8,7 @@ import {createNodeArchiveReader} from '../node/archiveReader';
 import {createNodeDatabaseDriver} from '../node/databaseDriver';
 import {createNodeFileStore} from '../node/fileStore';
 import {createNodePublicDownload} from '../node/publicDownload';
+import {readFont} from '../node/readFont';
 import {encodeGzipBody} from '../shared/encodeGzipBody';
 import {
   createFakeAudioDecoder,
@@ -73,6 +74,8 @@ export function createTestPlatform<Overrides extends Partial<Platform> = {}>(
     downloadPublicUrl: createNodePublicDownload(documentDirectory),
     audioDecoder: createFakeAudioDecoder(files),
     loadInferenceEngine: async () => createFakeInferenceEngine([]),
+    shareFile: async () => {},
+    readFont,
     encodeGzipBody,
     getLanguageTags: () => ['en-US'],
   } satisfies Platform;

@@ -19,7 +19,9 @@ import {NativePdfView} from './NativePdfView';
 import {NativeVideo} from './NativeVideo';
 import {NativeWebView} from './NativeWebView';
 import {downloadPublicUrl} from './publicDownload';
+import {readFont} from './readFont';
 import {secureStorage} from './secureStorage';
+import {shareFile} from './shareFile';
 import {createSpeechSynthesizer} from './speechSynthesizer';
 
 export function createNativePlatform(): Platform {
@@ -45,6 +47,8 @@ export function createNativePlatform(): Platform {
     PdfView: NativePdfView,
     downloadPublicUrl,
     audioDecoder,
+    shareFile,
+    readFont,
     loadInferenceEngine,
     getLanguageTags: () => getLocales().map(locale => locale.languageTag),
     // React Native gzips a string body itself when Content-Encoding is gzip.

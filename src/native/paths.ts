@@ -5,9 +5,13 @@ export function getAbsolutePath(path: string): string {
   return `${DocumentDirectoryPath}/${path}`;
 }
 
-export function getFileUrl(path: string): string {
-  const segments = getAbsolutePath(path).split('/');
+export function createFileUrl(absolutePath: string): string {
+  const segments = absolutePath.split('/');
   return `file://${segments.map(encodeURIComponent).join('/')}`;
+}
+
+export function getFileUrl(path: string): string {
+  return createFileUrl(getAbsolutePath(path));
 }
 
 /** On iOS, /var is a symbolic link to /private/var, and a URL can name either. */

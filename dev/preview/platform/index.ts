@@ -5,6 +5,8 @@ import {encodeGzipBody} from '../../shared/encodeGzipBody';
 import {filePicker} from '../files/filePicker';
 import {fileStore} from '../files/fileStore';
 import {getFile, openWritableFile} from '../files/opfs';
+import {readFont} from '../files/readFont';
+import {shareFile} from '../files/shareFile';
 import {CanvasPdfView} from '../pdf/CanvasPdfView';
 import {downloadPublicUrl} from '../publicUrls/downloadPublicUrl';
 import {audioDecoder, loadInferenceEngine} from '../speech/workerClient';
@@ -41,6 +43,8 @@ export function createPreviewPlatform(): Platform {
     PdfView: CanvasPdfView,
     downloadPublicUrl,
     audioDecoder,
+    shareFile,
+    readFont,
     loadInferenceEngine,
     encodeGzipBody,
     getLanguageTags: () => [...navigator.languages],

@@ -111,6 +111,7 @@ export {
 export type {WordReplacement} from './transcripts/wordReplacement';
 
 // Phrases
+export {type BulkChange, type BulkOptions, changePhrases} from './phrases/bulk';
 export type {PhraseFilter} from './phrases/conditions';
 export type {ContextMeaning, PhraseContext} from './phrases/context';
 export {
@@ -128,9 +129,15 @@ export {
 export {
   findPhraseByLemma,
   getPhrase,
+  listPhrasesById,
   type Phrase,
   type PhraseDetail,
 } from './phrases/details';
+export {
+  getDisplayText,
+  selectDefinition,
+  selectMeaning,
+} from './phrases/displayText';
 export {
   editPhrase,
   type PhraseEdit,
@@ -139,6 +146,7 @@ export {
 export {markKnown, unmarkKnown} from './phrases/known';
 export {
   countPhrases,
+  listPhraseIds,
   listPhrases,
   PHRASE_SORT_MODES,
   type PhraseCursor,

@@ -15,6 +15,7 @@ import type {InferenceEngine} from './inference';
 import type {OrientationLockProps} from './orientation';
 import type {PdfViewProps} from './pdfView';
 import type {DownloadPublicUrl} from './publicDownload';
+import type {ShareFile} from './sharing';
 import type {VideoProps} from './video';
 import type {WebViewProps} from './webView';
 
@@ -27,6 +28,7 @@ export type * from './inference';
 export type * from './orientation';
 export type * from './pdfView';
 export type * from './publicDownload';
+export type * from './sharing';
 export type * from './video';
 export type * from './webView';
 
@@ -53,6 +55,9 @@ export interface Platform {
   PdfView: ComponentType<PdfViewProps>;
   downloadPublicUrl: DownloadPublicUrl;
   audioDecoder: AudioDecoder;
+  shareFile: ShareFile;
+  /** Reads a font that the app packages, from assets/fonts or generated/fonts. */
+  readFont(fileName: string): Promise<Uint8Array>;
   loadInferenceEngine(): Promise<InferenceEngine>;
   /** Returns the phone's BCP 47 language tags in order of preference. */
   getLanguageTags(): string[];

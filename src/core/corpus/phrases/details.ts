@@ -60,3 +60,16 @@ export function findPhraseByLemma(
 ): Promise<PhraseDetail | null> {
   return selectPhraseDetail(queryable, 'lemma', createLemmaKey(lemma));
 }
+
+/** Lists the Phrases in the order of `phraseIds`, without those that are deleted. */
+export async function listPhrasesById(
+  queryable: Queryable,
+  phraseIds: readonly string[],
+): Promise<Phrase[]> {
+  const rows = await queryable.selectAll(
+    `SELECT phrases.* FROM json_each(?) AS ids CROSS JOIN phrases ON phrases.id = ids.value
+    WHERE is_visible = 1 ORDER BY ids.key`,
+    [JSON.stringify(phraseIds)],
+  );
+  return rows.map(decodePhrase);
+}

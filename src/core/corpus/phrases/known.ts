@@ -4,6 +4,7 @@ import {
   createId,
   type Database,
   insertSyncedRecords,
+  type Transaction,
   updateSyncedRecord,
 } from '@core/db';
 
@@ -53,6 +54,18 @@ export function markKnown(
 }
 
 /** Makes a known Phrase saved again if it has a Card, and otherwise a suggestion. */
+export async function restoreKnownPhrase(
+  transaction: Transaction,
+  phraseId: string,
+  now: number,
+): Promise<void> {
+  const card = await findCardOfPhrase(transaction, phraseId);
+  await updateSyncedRecord(transaction, 'phrase', phraseId, {
+    state: card ? 'saved' : 'suggested',
+    updatedAt: now,
+  });
+}
+
 export function unmarkKnown(
   database: Database,
   lemma: string,
@@ -64,11 +77,7 @@ export function unmarkKnown(
       [createLemmaKey(lemma)],
     );
     for (const {id} of rows) {
-      const card = await findCardOfPhrase(transaction, id);
-      await updateSyncedRecord(transaction, 'phrase', id, {
-        state: card ? 'saved' : 'suggested',
-        updatedAt: now,
-      });
+      await restoreKnownPhrase(transaction, id, now);
     }
   });
 }

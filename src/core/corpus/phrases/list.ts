@@ -43,13 +43,7 @@ const PHRASES_WITH_SOURCE_COUNT = `phrases CROSS JOIN (
   FROM source_phrases WHERE source_id = ?
 ) ON counted_rowid = +phrases.rowid`;
 
-function selectRows(
-  queryable: Queryable,
-  query: PhraseQuery,
-  rowConditions: Condition[],
-  cursor: PhraseCursor | null,
-): Promise<SqlRow[]> {
-  const {sourceId, sortMode} = query;
+function getSortSql({sourceId, sortMode}: PhraseQuery) {
   const countColumn = sourceId ? 'source_count' : 'occurrence_count';
   const sortColumn = {
     usefulness: sourceId ? createRankScoreSql(countColumn) : 'rank_score',
@@ -59,6 +53,19 @@ function selectRows(
   }[sortMode];
   const [direction, comparison] =
     sortMode === 'alphabetical' ? ['ASC', '>'] : ['DESC', '<'];
+  const table = sourceId ? PHRASES_WITH_SOURCE_COUNT : 'phrases';
+  return {table, countColumn, sortColumn, direction, comparison};
+}
+
+function selectRows(
+  queryable: Queryable,
+  query: PhraseQuery,
+  rowConditions: Condition[],
+  cursor: PhraseCursor | null,
+): Promise<SqlRow[]> {
+  const {sourceId} = query;
+  const {table, countColumn, sortColumn, direction, comparison} =
+    getSortSql(query);
   const conditions = [...rowConditions];
   if (cursor) {
     conditions.push({
@@ -71,7 +78,7 @@ function selectRows(
   return queryable.selectAll(
     `SELECT phrases.*, filtered_count, sort_value FROM (
       SELECT phrases.rowid AS page_rowid, ${countColumn} AS filtered_count, ${sortColumn} AS sort_value
-      FROM ${sourceId ? PHRASES_WITH_SOURCE_COUNT : 'phrases'} WHERE ${sql}
+      FROM ${table} WHERE ${sql}
       ORDER BY sort_value ${direction}, id ${direction} LIMIT ${PAGE_SIZE + 1}
     ) CROSS JOIN phrases ON phrases.rowid = page_rowid
     ORDER BY sort_value ${direction}, id ${direction}`,
@@ -113,13 +120,35 @@ export async function listPhrases(
   return {items, nextCursor: null};
 }
 
+async function createMatchCondition(
+  queryable: Queryable,
+  filter: PhraseFilter,
+) {
+  return combineConditions([
+    ...(await createFilterConditions(queryable, filter, 'count')),
+    ...(await createSearchConditions(queryable, filter)),
+  ]);
+}
+
+/** Lists the ids of all matches by `sortMode`, without regard to a search's relevance. */
+export async function listPhraseIds(
+  queryable: Queryable,
+  query: PhraseQuery,
+): Promise<string[]> {
+  const {sourceId} = query;
+  const {table, sortColumn, direction} = getSortSql(query);
+  const {sql, parameters} = await createMatchCondition(queryable, query);
+  const rows = await queryable.selectAll<{id: string}>(
+    `SELECT id FROM ${table} WHERE ${sql} ORDER BY ${sortColumn} ${direction}, id ${direction}`,
+    sourceId ? [sourceId, ...parameters] : parameters,
+  );
+  return rows.map(row => row.id);
+}
+
 export async function countPhrases(
   queryable: Queryable,
   filter: PhraseFilter = {},
 ): Promise<number> {
-  const {sql, parameters} = combineConditions([
-    ...(await createFilterConditions(queryable, filter, 'count')),
-    ...(await createSearchConditions(queryable, filter)),
-  ]);
+  const {sql, parameters} = await createMatchCondition(queryable, filter);
   return selectCount(queryable, `phrases WHERE ${sql}`, parameters);
 }

@@ -1,0 +1,105 @@
+import * as fontkit from '@cantoo/fontkit';
+import {
+  CustomFontSubsetEmbedder,
+  type PDFContext,
+  type PDFRef,
+} from '@cantoo/pdf-lib';
+
+/** PDF measures glyphs in thousandths of the font size. */
+export const UNITS_PER_EM = 1000;
+const GLYPH_CODE_LENGTH = 4;
+/** PDF marks a subset by six capital letters before the font's name. */
+const SUBSET_TAG = 'PHRASE+';
+
+/** A character with its combining marks, shaped in one font. */
+export interface Cluster {
+  text: string;
+  font: EmbeddedFont;
+  /** In `UNITS_PER_EM`. */
+  width: number;
+  /** The elements of a `TJ` array that draw it. */
+  operands: string;
+}
+
+export interface EmbeddedFont {
+  name: string;
+  hasGlyphs(text: string): boolean;
+  /** Adds the glyphs of `text` to the subset. Returns null if the font lacks one. */
+  shapeCluster(text: string): Cluster | null;
+  /** Returns the change to the advance of `left`, in `UNITS_PER_EM`. */
+  getKerning(left: string, right: string): number;
+  /** Writes the subset. Resolves with null if no glyph was used. */
+  embedSubset(context: PDFContext): Promise<PDFRef | null>;
+}
+
+/** Shaping is slow without a JIT, so each cluster and each kerning pair is shaped once. */
+export async function createEmbeddedFont(
+  name: string,
+  bytes: Uint8Array,
+): Promise<EmbeddedFont> {
+  const embedder = await CustomFontSubsetEmbedder.for(
+    fontkit,
+    bytes,
+    SUBSET_TAG + name,
+  );
+  const clusters = new Map<string, Cluster | null>();
+  const kerningByPair = new Map<string, number>();
+
+  function createCluster(text: string): Cluster {
+    const codes = embedder.encodeText(text).asString();
+    const {glyphs, positions} = embedder.font.layout(text);
+    let width = 0;
+    let operands = '';
+    positions.forEach(({xAdvance, xOffset}, index) => {
+      const start = index * GLYPH_CODE_LENGTH;
+      const code = codes.slice(start, start + GLYPH_CODE_LENGTH);
+      const excess = xOffset + (glyphs[index]?.advanceWidth ?? 0) - xAdvance;
+      operands += `${formatShift(xOffset * embedder.scale)}<${code}>${formatShift(-excess * embedder.scale)}`;
+      width += xAdvance * embedder.scale;
+    });
+    return {text, font, width, operands};
+  }
+
+  function measureKerning(pair: string): number {
+    const {glyphs, positions} = embedder.font.layout(pair, {liga: false});
+    const kerning =
+      (positions[0]?.xAdvance ?? 0) - (glyphs[0]?.advanceWidth ?? 0);
+    return kerning * embedder.scale;
+  }
+
+  const font: EmbeddedFont = {
+    name,
+    hasGlyphs: text =>
+      [...text].every(character =>
+        embedder.font.hasGlyphForCodePoint(character.codePointAt(0) ?? 0),
+      ),
+    shapeCluster(text) {
+      let cluster = clusters.get(text);
+      if (cluster === undefined) {
+        cluster = font.hasGlyphs(text) ? createCluster(text) : null;
+        clusters.set(text, cluster);
+      }
+      return cluster;
+    },
+    getKerning(left, right) {
+      const pair = left + right;
+      let kerning = kerningByPair.get(pair);
+      if (kerning === undefined) {
+        kerning = measureKerning(pair);
+        kerningByPair.set(pair, kerning);
+      }
+      return kerning;
+    },
+    embedSubset: async context =>
+      [...clusters.values()].some(Boolean)
+        ? embedder.embedIntoContext(context)
+        : null,
+  };
+  return font;
+}
+
+/** Returns the element of a `TJ` array that moves right by `distance`, in `UNITS_PER_EM`. */
+export function formatShift(distance: number): string {
+  const roundedDistance = Math.round(distance);
+  return roundedDistance === 0 ? '' : ` ${-roundedDistance}`;
+}
