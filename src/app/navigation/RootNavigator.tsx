@@ -28,6 +28,7 @@ import {
   StorageScreen,
 } from '@features/settings';
 import {SourceDetailScreen} from '@features/sourceDetail';
+import {StatsScreen} from '@features/stats';
 import {ModelPickerHost} from '@features/transcription';
 import type {StackRoutes} from '@core/navigation';
 import {useSetting} from '@core/services';
@@ -72,6 +73,7 @@ export function RootNavigator({hasAccount}: {hasAccount: boolean}) {
               name="ReviewSession"
               component={ReviewSessionScreen}
             />
+            <Stack.Screen name="Stats" component={StatsScreen} />
             <Stack.Screen name="Settings" component={SettingsScreen} />
             <Stack.Screen name="Storage" component={StorageScreen} />
           </>

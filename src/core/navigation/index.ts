@@ -60,6 +60,7 @@ export type StackRoutes = {
   WordDetail: {phraseId: string};
   EditPhrase: {phraseId: string};
   ReviewSession: undefined;
+  Stats: undefined;
   Settings: undefined;
   Storage: undefined;
 };

@@ -1,3 +1,5 @@
+import type {SeenRange} from '@phrasetrail/corpus';
+
 import type {Queryable} from '@core/db';
 import type {PdfOutlineEntry} from '@core/platform';
 
@@ -28,6 +30,23 @@ export async function getFirstSentenceIndex(
     [sourceId, page, sourceId],
   );
   return row?.sentenceIndex ?? 0;
+}
+
+/** Resolves with the Sentences that start on `page`. The range is empty if there is none. */
+export async function getPageSentenceRange(
+  queryable: Queryable,
+  sourceId: string,
+  page: number,
+): Promise<SeenRange> {
+  const row = await queryable.selectOne<{
+    startIndex: number | null;
+    endIndex: number | null;
+  }>(
+    `SELECT min(sentence_index) AS startIndex, max(sentence_index) + 1 AS endIndex
+    FROM sentences WHERE source_id = ? AND page = ?`,
+    [sourceId, page],
+  );
+  return [row?.startIndex ?? 0, row?.endIndex ?? 0];
 }
 
 /** Lists the titled Sections with their pages, for a file without bookmarks. */

@@ -30,6 +30,7 @@ export {SectionTitle} from './SectionTitle';
 export {Slider} from './Slider';
 export {SOURCE_TYPE_ICONS, SourceTypeIcon} from './SourceTypeIcon';
 export {SwitchRow} from './SwitchRow';
+export {StatTiles} from './StatTiles';
 export {Tag} from './Tag';
 export {Text, type TextVariant} from './Text';
 export {Touchable} from './Touchable';

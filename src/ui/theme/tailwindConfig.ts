@@ -37,6 +37,9 @@ const LIGHT_COLORS = {
   'yellow-soft': '#fff4bd',
   'yellow-text': '#594c00',
   highlight: '#ffe24c',
+  'chart-main': '#006b5f',
+  'chart-new': '#2dd4bf',
+  'chart-saved': '#f2c418',
 };
 
 export type Colors = typeof LIGHT_COLORS;
@@ -60,6 +63,9 @@ const DARK_COLORS: Colors = {
   'yellow-soft': '#433b1c',
   'yellow-text': '#fde68a',
   highlight: '#6b5a12',
+  'chart-main': '#14a394',
+  'chart-new': '#99f6e4',
+  'chart-saved': '#fde68a',
 };
 
 const COLORS = {light: LIGHT_COLORS, dark: DARK_COLORS};

@@ -6,7 +6,7 @@ import {useStore} from 'zustand';
 import {showSnackbar} from '@ui/overlays';
 import {createAudiobookPlayer, type Cue} from '@core/audio';
 import {getAudioFilePath, getSourceCoverPath, type Source} from '@core/corpus';
-import {useServices} from '@core/services';
+import {useAccount, useServices} from '@core/services';
 
 import {findCueOnPage, findNextCue} from './pageRules';
 import {useListeningPosition} from './useListeningPosition';

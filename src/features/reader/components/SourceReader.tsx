@@ -9,8 +9,13 @@ import type {ScreenProps} from '@core/navigation';
 
 import {AUDIOBOOK_BAR_HEIGHT, AudiobookBar} from '../audiobook/AudiobookBar';
 import type {PageTarget, TextPosition} from '../bridge';
-import {getPositionTarget, getSectionTarget} from '../logic/positions';
+import {
+  getPositionTarget,
+  getSectionTarget,
+  getVisibleRange,
+} from '../logic/positions';
 import {usePageBridge} from '../logic/usePageBridge';
+import {useReadingActivity} from '../logic/useReadingActivity';
 import {useReadingPosition} from '../logic/useReadingPosition';
 import {useReturnLocation} from '../logic/useReturnLocation';
 import {PageLookup} from './PageLookup';
@@ -67,6 +72,15 @@ export function SourceReader({
     onLinkFollow: () => origin.recordJump(location),
     onWordTap: setLookupTarget,
   });
+
+  const recordInteraction = useReadingActivity(
+    source.id,
+    location && bridge.status === 'visible' ? getVisibleRange(location) : null,
+  );
+  useEffect(
+    () => recordInteraction(),
+    [recordInteraction, lookupTarget, bridge.selection, bridge.popup],
+  );
 
   function jumpToTarget(target: PageTarget, highlight?: Highlight): void {
     origin.recordJump(location);

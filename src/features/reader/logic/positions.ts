@@ -1,4 +1,4 @@
-import type {Section, SourceRecord} from '@phrasetrail/corpus';
+import type {Section, SeenRange, SourceRecord} from '@phrasetrail/corpus';
 
 import {
   findSectionIndex,
@@ -73,6 +73,14 @@ export function computeProgress(
   const isLastPage =
     sectionEnd === source.sentenceCount && pageIndex === pageCount - 1;
   return isLastPage ? 1 : position.sentenceIndex / source.sentenceCount;
+}
+
+/** Returns the Sentences that are on the page, whole or in part. */
+export function getVisibleRange({start, end}: PageLocation): SeenRange {
+  return [
+    start.sentenceIndex,
+    end.sentenceIndex + (end.charOffset > 0 ? 1 : 0),
+  ];
 }
 
 /** Returns the position of `phraseId` in `sentence`, or else of its first saved Phrase, or else its start. */

@@ -15,10 +15,11 @@ import type {PdfDocumentInfo} from '@core/platform';
 import {useAccount, useServices} from '@core/services';
 
 import {FOOTER_HEIGHT} from '../components/ReaderFooter';
+import {useReadingActivity} from '../logic/useReadingActivity';
 import {LoadFailure} from './LoadFailure';
 import {MissingTextNotice} from './MissingTextNotice';
 import {PagesFooter} from './PagesFooter';
-import {useSectionPagesQuery} from './queries';
+import {usePageRangeQuery, useSectionPagesQuery} from './queries';
 import {usePdfDocument} from './usePdfDocument';
 
 interface Props {
@@ -52,6 +53,11 @@ export function PagesReader({
   });
   const info = pdf.error ? null : pdf.info;
   const outline = info?.outline.length ? info.outline : sectionPages;
+  const pageRange = usePageRangeQuery(source.id, page).data ?? null;
+  const recordInteraction = useReadingActivity(
+    source.id,
+    info ? pageRange : null,
+  );
 
   function handleLoad(loadedInfo: PdfDocumentInfo): void {
     pdf.handleLoad(loadedInfo);
@@ -109,7 +115,11 @@ export function PagesReader({
       {!source.isReadable && !pdf.error && (
         <MissingTextNotice source={source} />
       )}
-      <View testID="pdf-pages" style={tw`flex-1 bg-surface-muted`}>
+      <View
+        testID="pdf-pages"
+        style={tw`flex-1 bg-surface-muted`}
+        onTouchStart={recordInteraction}
+      >
         {pdf.password !== undefined && (
           <PdfView
             key={pdf.loadCount}

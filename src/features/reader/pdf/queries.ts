@@ -1,7 +1,11 @@
 import {useQuery} from '@tanstack/react-query';
 
 import type {Source} from '@core/corpus';
-import {getSentencePage, listSectionPages} from '@core/pdf';
+import {
+  getPageSentenceRange,
+  getSentencePage,
+  listSectionPages,
+} from '@core/pdf';
 import {useDatabaseQuery} from '@core/query';
 import {useAccount} from '@core/services';
 
@@ -11,6 +15,15 @@ export function useSentencePageQuery(sourceId: string, sentenceIndex: number) {
     tables: [],
     keepsPreviousData: true,
     read: database => getSentencePage(database, sourceId, sentenceIndex),
+  });
+}
+
+export function usePageRangeQuery(sourceId: string, page: number) {
+  return useDatabaseQuery({
+    queryKey: ['reader', 'pageRange', sourceId, page],
+    tables: ['sentences'],
+    keepsPreviousData: true,
+    read: database => getPageSentenceRange(database, sourceId, page),
   });
 }
 

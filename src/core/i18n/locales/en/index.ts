@@ -14,6 +14,7 @@ import review from './review.json';
 import settings from './settings.json';
 import sourceDetail from './sourceDetail.json';
 import sourceFile from './sourceFile.json';
+import stats from './stats.json';
 import transcript from './transcript.json';
 import transcription from './transcription.json';
 import translation from './translation.json';
@@ -35,6 +36,7 @@ export const en = {
   settings,
   sourceDetail,
   sourceFile,
+  stats,
   transcript,
   transcription,
   translation,

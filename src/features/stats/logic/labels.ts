@@ -1,0 +1,30 @@
+import type {TFunction} from 'i18next';
+
+import {getDate} from '@core/activity';
+import {MINUTE_MS} from '@core/scheduler';
+
+export type Translate = TFunction<'stats'>;
+
+type DateFormat = 'weekday' | 'shortDay' | 'day' | 'shortMonth' | 'month';
+
+export function formatDate(
+  t: Translate,
+  format: DateFormat,
+  studyDay: number,
+): string {
+  return t(`date.${format}`, {date: getDate(studyDay)});
+}
+
+export function formatDuration(t: Translate, durationMs: number): string {
+  const totalMinutes = Math.floor(durationMs / MINUTE_MS);
+  const hours = Math.floor(totalMinutes / 60);
+  const minutes = totalMinutes % 60;
+  if (hours > 0) {
+    return minutes > 0
+      ? t('duration.hoursAndMinutes', {hours, minutes})
+      : t('duration.hours', {hours});
+  }
+  return minutes === 0 && durationMs > 0
+    ? t('duration.underMinute')
+    : t('duration.minutes', {minutes});
+}
