@@ -1,16 +1,21 @@
-import {copyFile, mkdtemp, rm} from 'node:fs/promises';
+import {copyFile, mkdtemp, readFile, rm} from 'node:fs/promises';
 import {tmpdir} from 'node:os';
 import path from 'node:path';
+import {parseArgs} from 'node:util';
 
 import {
+  assertTextSize,
   createEpubFormat,
+  decodeText,
   detectFormat,
   FeedError,
   ImportError,
+  listWords,
   type ParsedDocument,
   parseFeed,
   parseFile,
   readFileHeader,
+  readWordTable,
   removeExtension,
 } from '@core/formats';
 
@@ -51,17 +56,18 @@ async function parseInput(
   return {...document, title: title ?? removeExtension(fileName)};
 }
 
-async function inspectFile(filePath: string | undefined) {
-  if (!filePath) {
-    throw new Error('Usage: npm run -s inspect -- FILE');
-  }
+async function inspectWordList(filePath: string) {
+  const bytes = await readFile(filePath);
+  assertTextSize(bytes.length);
+  const table = readWordTable(decodeText(bytes));
+  const {words} = await listWords(table, table.likelyColumns);
+  return {words: words.map(({word, definition}) => ({word, definition}))};
+}
+
+async function inspectSource(filePath: string) {
   const directory = await mkdtemp(path.join(tmpdir(), 'phrasetrail-inspect-'));
   try {
-    // npm runs scripts in the project root, and INIT_CWD is the caller's directory.
-    await copyFile(
-      path.resolve(process.env.INIT_CWD ?? '', filePath),
-      path.join(directory, INPUT.filePath),
-    );
+    await copyFile(filePath, path.join(directory, INPUT.filePath));
     const feed = await inspectFeed(directory, filePath);
     if (feed) {
       return feed;
@@ -85,6 +91,21 @@ async function inspectFile(filePath: string | undefined) {
   }
 }
 
+async function inspectFile() {
+  const {values, positionals} = parseArgs({
+    options: {'word-list': {type: 'boolean'}},
+    allowPositionals: true,
+  });
+  if (!positionals[0]) {
+    throw new Error('Usage: npm run -s inspect -- [--word-list] FILE');
+  }
+  // npm runs scripts in the project root, and INIT_CWD is the caller's directory.
+  const filePath = path.resolve(process.env.INIT_CWD ?? '', positionals[0]);
+  return values['word-list']
+    ? inspectWordList(filePath)
+    : inspectSource(filePath);
+}
+
 function printJson(value: unknown): void {
   console.log(JSON.stringify(value, null, 2));
 }
@@ -98,4 +119,4 @@ function printError(error: Error): void {
   process.exitCode = 1;
 }
 
-inspectFile(process.argv[2]).then(printJson, printError);
+inspectFile().then(printJson, printError);

@@ -14,6 +14,7 @@ import {
 } from '../records/tombstones';
 import {getEditedFields, markFieldsEdited} from './editedFields';
 import {ENTITY_RULES} from './rules';
+import {undoImportedPhrases} from './rules/phrases';
 import type {SyncContext} from './rules/types';
 
 function getParents(entity: EntityName): [field: string, parent: EntityName][] {
@@ -142,7 +143,11 @@ export function applyChange(context: SyncContext, change: Change): void {
       applyUpdate(context, entity, change.id, change.fields);
       break;
     case 'delete':
-      change.ids.forEach(id => applyDelete(context, entity, id));
+      if (entity === 'phrase' && change.isUndo) {
+        undoImportedPhrases(context, change.ids);
+      } else {
+        change.ids.forEach(id => applyDelete(context, entity, id));
+      }
       break;
     default:
       for (const record of change.records) {

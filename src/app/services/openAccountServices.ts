@@ -18,6 +18,7 @@ import {
   createCloudTranscriber,
   createLocalTranscriber,
 } from '@core/transcription';
+import {undoUnfinishedWordLists} from '@core/wordLists';
 
 function logError(error: unknown): void {
   console.error(error);
@@ -120,6 +121,7 @@ export async function openAccountServices(
   const resumedWork = resumeInterruptedWork(database, files, importer).catch(
     logError,
   );
+  const wordListCleanup = undoUnfinishedWordLists(database).catch(logError);
   return {
     ...account,
     activityRecorder,
@@ -134,6 +136,7 @@ export async function openAccountServices(
       playback.stop(playback.store.getState().session);
       await activityRecorder.close();
       await resumedWork;
+      await wordListCleanup;
       await cloudTranscriber.close();
       await localTranscriber.close();
       await podcasts.close();

@@ -100,6 +100,8 @@ async function copyDatabase(guest: Database, account: Database): Promise<void> {
   );
   await copyLocalTable(guest, account, 'local_transcriptions');
   await copyLocalTable(guest, account, 'staged_sentences');
+  await copyLocalTable(guest, account, 'word_lists');
+  await copyLocalTable(guest, account, 'word_list_entries');
   await copyTable(guest, account, 'changes', insertChanges);
 }
 

@@ -20,6 +20,7 @@ export {
 export {DuplicateSourceError} from './importing/duplicates';
 export {createImporter, type Importer} from './importing/importer';
 export {getInputDirectory} from './importing/inputFiles';
+export {readPickedText} from './importing/readPickedText';
 export {
   assertFileSize,
   assertSameFile,
@@ -121,6 +122,7 @@ export {
   setContextMeaning,
 } from './phrases/contextMeanings';
 export {
+  commitPendingDeletions,
   commitPhraseDeletion,
   commitPhraseDeletions,
   deletePhrase,

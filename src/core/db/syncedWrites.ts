@@ -1,6 +1,7 @@
 import {
   BATCH_SIZE,
   decodeRow,
+  type DeleteChange,
   type EntityName,
   type RecordFields,
   type RecordsByEntity,
@@ -27,12 +28,10 @@ async function logExtractedPhrases(
     return;
   }
   const rows = await transaction.selectAll(
-    'SELECT * FROM phrases WHERE id IN (SELECT value FROM json_each(?))',
+    "SELECT * FROM phrases WHERE id IN (SELECT value FROM json_each(?)) AND origin = 'auto'",
     [JSON.stringify(phraseIds)],
   );
-  const records = rows
-    .map(row => decodeRow('phrase', row))
-    .filter(phrase => phrase.origin === 'auto');
+  const records = rows.map(row => decodeRow('phrase', row));
   if (records.length > 0) {
     await appendChange(transaction, {
       operation: 'insert',
@@ -77,6 +76,7 @@ async function deleteSyncedBatch(
   transaction: Transaction,
   entity: EntityName,
   ids: string[],
+  options?: Pick<DeleteChange, 'isUndo'>,
 ): Promise<void> {
   await logExtractedPhrases(transaction, entity === 'phrase' ? ids : []);
   await deleteRecords(transaction, entity, ids);
@@ -85,7 +85,12 @@ async function deleteSyncedBatch(
     'INSERT OR IGNORE INTO deletions (entity, id) SELECT ?, value FROM json_each(?)',
     [entity, JSON.stringify(ids)],
   );
-  await appendChange(transaction, {operation: 'delete', entity, ids});
+  await appendChange(transaction, {
+    operation: 'delete',
+    entity,
+    ids,
+    ...options,
+  });
 }
 
 export async function deleteSyncedRecords(
@@ -95,6 +100,16 @@ export async function deleteSyncedRecords(
 ): Promise<void> {
   for (const batch of splitIntoBatches(ids)) {
     await deleteSyncedBatch(transaction, entity, batch);
+  }
+}
+
+/** Unlike other deletes of Phrases, this one lets the server suggest their lemmas again. */
+export async function deleteImportedPhrases(
+  transaction: Transaction,
+  ids: string[],
+): Promise<void> {
+  for (const batch of splitIntoBatches(ids)) {
+    await deleteSyncedBatch(transaction, 'phrase', batch, {isUndo: true});
   }
 }
 

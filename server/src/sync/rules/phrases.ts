@@ -5,9 +5,11 @@ import {
   type RecordFields,
 } from '@phrasetrail/corpus';
 
+import {listSourceIds} from '../../extraction/repository';
 import {enqueueLemmaSearch} from '../../jobs';
 import {findPhraseByLemma, redirectLemmas} from '../../records/lemmas';
 import {
+  findRecord,
   findRecords,
   insertRecords,
   touchRecord,
@@ -17,6 +19,7 @@ import {replaceWithTombstone} from '../../records/tombstones';
 import type {UserScope} from '../../records/userScope';
 import {markFieldsEdited} from '../editedFields';
 import {mergeIntoExistingCard} from './cards';
+import {completeImportedPhrase} from './importedPhrases';
 import {mergeIntoExistingOccurrence} from './occurrences';
 import type {EntityRules, SyncContext} from './types';
 
@@ -105,11 +108,45 @@ function updatePhrase(
   }
   updateRecord(context, 'phrase', phrase.id, newFields);
 
-  const {state = phrase.state} = newFields;
-  if (state === 'saved' && (isRenamed || phrase.state !== 'saved')) {
+  const {state = phrase.state, origin} = newFields;
+  // The search skips a frequent word for as long as it only comes from a word list.
+  const isNewlySaved =
+    phrase.state !== 'saved' ||
+    (phrase.origin === 'imported' && origin === 'manual');
+  if (state === 'saved' && (isRenamed || isNewlySaved)) {
     // A save that arrives through a merge is an edit too.
     markFieldsEdited(context, phrase.id, ['state', 'origin']);
     enqueueLemmaSearch(context.jobQueue, context.userId, phrase.id);
+  }
+}
+
+function deleteDescendants(scope: UserScope, phraseId: string): void {
+  for (const {entity, id} of findDescendants(scope, phraseId)) {
+    replaceWithTombstone(scope, entity, id, {cause: 'deleted'});
+  }
+}
+
+/**
+ * Deletes the Phrases of an undone word list, and leaves their lemmas free to be
+ * suggested. One that another device has saved or reviewed is sent back instead.
+ */
+export function undoImportedPhrases(context: SyncContext, ids: string[]): void {
+  for (const {id, origin} of ids.flatMap(
+    phraseId => findRecord(context, 'phrase', phraseId) ?? [],
+  )) {
+    const isReviewed = findDescendants(context, id).some(
+      ({entity}) => entity === 'reviewLog',
+    );
+    if (origin === 'manual' || isReviewed) {
+      touchWithDescendants(context, id);
+    } else {
+      deleteDescendants(context, id);
+      replaceWithTombstone(context, 'phrase', id, {cause: 'deleted'});
+    }
+  }
+  // Extraction attached these lemmas to the list's Phrases instead of suggesting them.
+  for (const sourceId of listSourceIds(context)) {
+    context.jobQueue.enqueue(context.userId, 'reextraction', sourceId);
   }
 }
 
@@ -124,7 +161,9 @@ export const PHRASE_RULES: EntityRules<'phrase'> = {
       updatePhrase(context, target, mergePhraseFields(target, phrase));
       return;
     }
-    insertRecords(context, 'phrase', [phrase]);
+    insertRecords(context, 'phrase', [
+      completeImportedPhrase(context.lexicon, phrase),
+    ]);
     if (phrase.state === 'saved') {
       enqueueLemmaSearch(context.jobQueue, context.userId, phrase.id);
     }
@@ -139,8 +178,6 @@ export const PHRASE_RULES: EntityRules<'phrase'> = {
   },
   prepareDelete(context, phrase) {
     redirectLemmas(context, phrase, null);
-    for (const {entity, id} of findDescendants(context, phrase.id)) {
-      replaceWithTombstone(context, entity, id, {cause: 'deleted'});
-    }
+    deleteDescendants(context, phrase.id);
   },
 };

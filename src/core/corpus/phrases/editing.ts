@@ -25,9 +25,9 @@ export type PhraseEdit = Partial<
   Pick<PhraseRecord, 'lemma' | 'definitionZh' | 'definitionEn'>
 >;
 
-/** A Phrase that the learner has changed is `manual`, so that it outlives its Sources. */
+/** A Phrase that the learner has changed is `manual`, so that it outlives its Sources and its word list. */
 function getOriginChange({origin}: PhraseRecord): RecordFields<'phrase'> {
-  return origin === 'auto' ? {origin: 'manual'} : {};
+  return origin === 'manual' ? {} : {origin: 'manual'};
 }
 
 /** Returns the fields other than the lemma that `edit` changes. */

@@ -48,7 +48,7 @@ function getSaveChanges(
   if (phrase.state !== 'saved') {
     fields.state = 'saved';
   }
-  if (phrase.origin === 'auto') {
+  if (phrase.origin !== 'manual') {
     fields.origin = 'manual';
   }
   if (phrase.kind === 'snippet' && content.kind !== 'snippet') {
@@ -164,8 +164,12 @@ async function upsertCard(
         createdAt: now,
       },
     ]);
-  } else if (context) {
-    await updateSyncedRecord(transaction, 'card', card.id, {mode, context});
+  } else if (context || card.isImported) {
+    await updateSyncedRecord(transaction, 'card', card.id, {
+      mode,
+      context,
+      isImported: false,
+    });
   }
 }
 

@@ -1,12 +1,7 @@
-import {
-  assertTextSize,
-  ChineseOnlyError,
-  decodeText,
-  parseSubtitles,
-} from '@core/formats';
+import {ChineseOnlyError, parseSubtitles} from '@core/formats';
 import type {FileStore, PickedFile} from '@core/platform';
 
-import {copyPickedFile} from '../importing/restoreFile';
+import {readPickedText} from '../importing/readPickedText';
 import {getSourceDirectory} from '../sources/paths';
 
 export interface Subtitles {
@@ -35,13 +30,6 @@ export async function readSubtitleFile(
   file: PickedFile,
 ): Promise<Subtitles> {
   const path = `${getSourceDirectory(sourceId)}/pickedSubtitles`;
-  assertTextSize(file.size ?? 0);
-  try {
-    assertTextSize(await copyPickedFile(files, file, path));
-    const text = decodeText(await files.readBytes(path));
-    const sentenceCount = await countSentences(text);
-    return {fileName: file.name, text, sentenceCount};
-  } finally {
-    await files.delete(path);
-  }
+  const text = await readPickedText(files, file, path);
+  return {fileName: file.name, text, sentenceCount: await countSentences(text)};
 }

@@ -1,6 +1,4 @@
-import {decodeText} from '../decodeText';
 import {ImportError} from '../importError';
-import {assertTextSize} from '../limits';
 import {assertPlainText} from '../plainText/assertPlainText';
 import {detectDelimiter, readDelimitedRows} from './delimitedRows';
 import {guessColumns, type WordColumns} from './guessColumns';
@@ -50,9 +48,8 @@ function readRows({body, delimiter: declaredDelimiter}: Preamble): string[][] {
 }
 
 /** Reads a word list of any supported layout. Throws an `ImportError` for bad input. */
-export function readWordTable(bytes: Uint8Array): WordTable {
-  assertTextSize(bytes.length);
-  const text = decodeText(bytes).replace(/\r\n?/g, '\n');
+export function readWordTable(content: string): WordTable {
+  const text = content.replace(/\r\n?/g, '\n');
   assertCount('line', text.split('\n').length, MAX_LINE_COUNT);
   const preamble = readPreamble(text);
   const allRows = readRows(preamble);

@@ -1,0 +1,139 @@
+import {BATCH_SIZE} from '@phrasetrail/corpus';
+
+import {createTimeSlicer} from '@core/async';
+import {
+  type Database,
+  deleteImportedPhrases,
+  deleteSyncedRecords,
+  type Transaction,
+} from '@core/db';
+
+import {setWordListResult} from './repository';
+import {
+  findStoredPhrases,
+  type StoredPhrase,
+  updateMergedFields,
+} from './storedPhrases';
+import type {UndoEntry} from './types';
+
+interface RemovedEntry extends UndoEntry {
+  importedAt: number;
+  /** The next list with this lemma, if it found the Phrase as this list left it. */
+  nextListId: string | null;
+}
+
+async function removeNextEntries(
+  transaction: Transaction,
+  listId: string,
+): Promise<RemovedEntry[]> {
+  const rows = await transaction.selectAll<
+    Omit<RemovedEntry, 'snapshot'> & {snapshot: string | null}
+  >(
+    `SELECT lemma, snapshot, updated_at AS updatedAt, created_at AS importedAt, (
+       SELECT min(list_id) FROM word_list_entries AS later
+       WHERE later.list_id IN (SELECT id FROM word_lists WHERE id > entry.list_id)
+         AND later.lemma = entry.lemma AND later.snapshot ->> 'updatedAt' = entry.updated_at
+     ) AS nextListId
+     FROM word_list_entries AS entry JOIN word_lists ON id = list_id
+     WHERE list_id = ? LIMIT ?`,
+    [listId, BATCH_SIZE],
+  );
+  await transaction.modify(
+    'word_list_entries',
+    'DELETE FROM word_list_entries WHERE list_id = ? AND lemma IN (SELECT value FROM json_each(?))',
+    [listId, JSON.stringify(rows.map(({lemma}) => lemma))],
+  );
+  return rows.map(row => ({
+    ...row,
+    snapshot: JSON.parse(row.snapshot ?? 'null'),
+  }));
+}
+
+function hasLaterWork(
+  {phrase, lastReviewedAt}: StoredPhrase,
+  {snapshot, updatedAt, importedAt}: RemovedEntry,
+): boolean {
+  return (
+    phrase.updatedAt !== updatedAt ||
+    (phrase.origin === 'manual' && snapshot?.origin !== 'manual') ||
+    (lastReviewedAt !== null &&
+      (!snapshot?.hasCard || lastReviewedAt >= importedAt))
+  );
+}
+
+/** Resolves with the number of Phrases that stay as they are. */
+async function undoEntries(
+  transaction: Transaction,
+  entries: RemovedEntry[],
+): Promise<number> {
+  const storedPhrases = await findStoredPhrases(transaction, entries);
+  const createdPhraseIds: string[] = [];
+  let keptCount = 0;
+  for (const entry of entries) {
+    const {lemma, snapshot, nextListId} = entry;
+    const stored = storedPhrases.get(lemma);
+    if (!stored) {
+      continue;
+    }
+    if (nextListId) {
+      // The Phrase stays for that list, whose undo then reverts both imports.
+      await transaction.modify(
+        'word_list_entries',
+        'UPDATE word_list_entries SET snapshot = ? WHERE list_id = ? AND lemma = ?',
+        [snapshot && JSON.stringify(snapshot), nextListId, lemma],
+      );
+      keptCount++;
+    } else if (hasLaterWork(stored, entry)) {
+      keptCount++;
+    } else if (snapshot) {
+      // The Card goes first, because the server keeps a Phrase with a Card saved.
+      const cardIds = stored.cardId && !snapshot.hasCard ? [stored.cardId] : [];
+      await deleteSyncedRecords(transaction, 'card', cardIds);
+      await updateMergedFields(transaction, stored.phrase, snapshot);
+    } else {
+      createdPhraseIds.push(stored.phrase.id);
+    }
+  }
+  await deleteImportedPhrases(transaction, createdPhraseIds);
+  return keptCount;
+}
+
+/**
+ * Deletes the Phrases that a list added and restores those that it changed.
+ * Resolves with the number that stay, for later work or for a later list.
+ */
+export async function undoWordList(
+  database: Database,
+  listId: string,
+): Promise<number> {
+  await setWordListResult(database, listId, null);
+  const yieldIfDue = createTimeSlicer();
+  let keptCount = 0;
+  let entryCount;
+  do {
+    entryCount = await database.write(async transaction => {
+      const entries = await removeNextEntries(transaction, listId);
+      keptCount += await undoEntries(transaction, entries);
+      return entries.length;
+    });
+    await yieldIfDue();
+  } while (entryCount === BATCH_SIZE);
+  await database.write(transaction =>
+    transaction.modify('word_lists', 'DELETE FROM word_lists WHERE id = ?', [
+      listId,
+    ]),
+  );
+  return keptCount;
+}
+
+/** Undoes each list whose import or undo the app's last exit interrupted. Call it once at start. */
+export async function undoUnfinishedWordLists(
+  database: Database,
+): Promise<void> {
+  const rows = await database.selectAll<{id: string}>(
+    'SELECT id FROM word_lists WHERE result IS NULL',
+  );
+  for (const {id} of rows) {
+    await undoWordList(database, id);
+  }
+}
