@@ -10,6 +10,7 @@ import {createNodeFileStore} from '../node/fileStore';
 import {createNodePublicDownload} from '../node/publicDownload';
 import {readFont} from '../node/readFont';
 import {encodeGzipBody} from '../shared/encodeGzipBody';
+import {createFakeReminders} from './fakeReminders';
 import {
   createFakeAudioDecoder,
   createFakeInferenceEngine,
@@ -66,6 +67,8 @@ export function createTestPlatform<Overrides extends Partial<Platform> = {}>(
     speech: createFakeSpeechSynthesizer(),
     haptics: createFakeHaptics(),
     clipboard: createMemoryClipboard(),
+    reminders: createFakeReminders(),
+    TimePicker: () => null,
     Video: createFakeVideo(),
     OrientationLock: () => null,
     unplayableExtensions: ['mkv', 'ogg'],

@@ -1,6 +1,7 @@
 import {mkdir, writeFile} from 'node:fs/promises';
 import {dirname, join} from 'node:path';
 
+import {createLatchedEvent} from '@core/async';
 import type {
   Clipboard,
   Connectivity,
@@ -100,11 +101,13 @@ interface FakeFilePicker extends FilePicker {
   /** Sets what the learner picks. With null, the learner cancels. */
   setFile(file: PickableFile | null): void;
   setFiles(files: PickableFile[]): void;
+  emitDenial(): void;
 }
 
 export function createFakeFilePicker(
   documentDirectory: string,
 ): FakeFilePicker {
+  const denialEvent = createLatchedEvent();
   let currentFiles: PickableFile[] = [];
 
   async function pickFiles() {
@@ -130,5 +133,7 @@ export function createFakeFilePicker(
     },
     pickFile: async () => (await pickFiles())[0] ?? null,
     pickFiles,
+    subscribeToDenials: denialEvent.subscribe,
+    emitDenial: denialEvent.emit,
   };
 }

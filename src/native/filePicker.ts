@@ -8,6 +8,7 @@ import {
   types,
 } from '@react-native-documents/picker';
 
+import {createLatchedEvent} from '@core/async';
 import type {FileKind, FilePicker, PickedFile} from '@core/platform';
 
 import {fileStore, moveIntoStore} from './fileStore';
@@ -26,6 +27,18 @@ const FILE_KINDS: Record<FileKind, {type: string[]; fallbackName: string}> = {
   subtitles: {type: [types.allFiles], fallbackName: 'Subtitles.srt'},
 };
 
+/** The library passes on only the system's message, which iOS writes in the app's language. */
+const ACCESS_DENIED_MESSAGE =
+  /permission|not permitted|has no access|EACCES|EPERM|权限/i;
+
+const denialEvent = createLatchedEvent();
+
+function reportIfDenied(errorMessage: string): void {
+  if (ACCESS_DENIED_MESSAGE.test(errorMessage)) {
+    denialEvent.emit();
+  }
+}
+
 async function copyDocument(
   document: DocumentPickerResponse,
   path: string,
@@ -39,6 +52,7 @@ async function copyDocument(
     if (document.size === 0) {
       return fileStore.writeText(path, '');
     }
+    reportIfDenied(copy.copyError);
     throw new Error(
       `Cannot copy the picked file to ${path}: ${copy.copyError}`,
     );
@@ -66,11 +80,11 @@ async function pickDocuments(
       copyTo: path => copyDocument(document, path),
     }));
   } catch (error) {
-    if (
-      isErrorWithCode(error) &&
-      error.code === errorCodes.OPERATION_CANCELED
-    ) {
-      return [];
+    if (isErrorWithCode(error)) {
+      if (error.code === errorCodes.OPERATION_CANCELED) {
+        return [];
+      }
+      reportIfDenied(error.message);
     }
     throw error;
   }
@@ -82,4 +96,5 @@ export const filePicker: FilePicker = {
     return file ?? null;
   },
   pickFiles: kind => pickDocuments(kind, {allowMultiSelection: true}),
+  subscribeToDenials: denialEvent.subscribe,
 };

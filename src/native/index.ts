@@ -16,10 +16,12 @@ import {haptics} from './haptics';
 import {loadInferenceEngine} from './inferenceEngine';
 import {NativeOrientationLock} from './NativeOrientationLock';
 import {NativePdfView} from './NativePdfView';
+import {NativeTimePicker} from './NativeTimePicker';
 import {NativeVideo} from './NativeVideo';
 import {NativeWebView} from './NativeWebView';
 import {downloadPublicUrl} from './publicDownload';
 import {readFont} from './readFont';
+import {createReminders} from './reminders';
 import {secureStorage} from './secureStorage';
 import {shareFile} from './shareFile';
 import {createSpeechSynthesizer} from './speechSynthesizer';
@@ -40,6 +42,8 @@ export function createNativePlatform(): Platform {
       getText: () => Clipboard.getString(),
       setText: text => Clipboard.setString(text),
     },
+    reminders: createReminders(),
+    TimePicker: NativeTimePicker,
     Video: NativeVideo,
     OrientationLock: NativeOrientationLock,
     unplayableExtensions: OperatingSystem.OS === 'ios' ? ['mkv', 'ogg'] : [],

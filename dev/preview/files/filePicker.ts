@@ -43,4 +43,6 @@ export const filePicker: FilePicker = {
   pickFile: async kind =>
     (await openFileDialog(kind, {multiple: false}))[0] ?? null,
   pickFiles: kind => openFileDialog(kind, {multiple: true}),
+  // A browser grants access to each file that the learner picks.
+  subscribeToDenials: () => () => undefined,
 };

@@ -1,4 +1,4 @@
-import {Appearance, BackHandler, TextInput} from 'react-native';
+import {Appearance, BackHandler, Linking, TextInput} from 'react-native';
 
 type AppearanceListener = Parameters<typeof Appearance.addChangeListener>[0];
 type BackPressListener = Parameters<typeof BackHandler.addEventListener>[1];
@@ -51,6 +51,10 @@ function installBackHandler() {
 export function installMissingApis() {
   installColorSchemeOverride();
   installBackHandler();
+  Linking.openSettings = async () =>
+    console.info(
+      'A phone opens the settings of the app here. Use the site settings of the browser.',
+    );
   Object.assign(TextInput.State, {
     currentlyFocusedInput: () => TextInput.State.currentlyFocusedField(),
   });

@@ -19,8 +19,10 @@ import {
   haptics,
   speech,
 } from './device';
+import {HtmlTimePicker} from './HtmlTimePicker';
 import {HtmlVideo} from './HtmlVideo';
 import {IframeWebView} from './IframeWebView';
+import {createBrowserReminders} from './reminders';
 
 export function createPreviewPlatform(): Platform {
   return {
@@ -35,6 +37,8 @@ export function createPreviewPlatform(): Platform {
     speech,
     haptics,
     clipboard,
+    reminders: createBrowserReminders(),
+    TimePicker: HtmlTimePicker,
     Video: HtmlVideo,
     OrientationLock: BrowserOrientationLock,
     // As on an iPhone.

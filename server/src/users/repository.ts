@@ -14,7 +14,7 @@ export function getUser(database: Database, userId: string): User {
   const row = database.selectOne<UserRow>(
     `SELECT id, email, explanation_lang AS explanationLang, member_until AS memberUntil,
        auto_pronounce AS autoPronounce, voice, daily_new_limit AS dailyNewLimit,
-       transcription_model AS transcriptionModel, level
+       transcription_model AS transcriptionModel, level, reminder_time AS reminderTime
      FROM users WHERE id = ?`,
     [userId],
   );
@@ -59,7 +59,7 @@ export function updateSettings(
   database.modify(
     `UPDATE users
      SET explanation_lang = ?, auto_pronounce = ?, voice = ?, daily_new_limit = ?,
-       transcription_model = ?, level = ?
+       transcription_model = ?, level = ?, reminder_time = ?
      WHERE id = ?`,
     [
       user.explanationLang,
@@ -68,6 +68,7 @@ export function updateSettings(
       user.dailyNewLimit,
       user.transcriptionModel,
       user.level,
+      user.reminderTime,
       userId,
     ],
   );

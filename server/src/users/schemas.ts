@@ -13,6 +13,10 @@ const studySettingsSchema = z.object({
   autoPronounce: z.boolean(),
   voice: z.enum(['en-US', 'en-GB']),
   dailyNewLimit: z.int().min(MIN_DAILY_NEW_LIMIT).max(MAX_DAILY_NEW_LIMIT),
+  reminderTime: z.iso.time({precision: -1}).nullable().meta({
+    description:
+      'HH:mm in the time zone of each device, or null for no reminder.',
+  }),
   transcriptionModel: z.enum(TRANSCRIPTION_MODELS),
   level: z.enum(LEVELS).nullable().meta({
     description: 'Null until the learner answers or skips the level question.',

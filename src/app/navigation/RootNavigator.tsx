@@ -21,6 +21,7 @@ import {
   ReaderScreen,
   SearchScreen,
 } from '@features/reader';
+import {ReminderScheduler} from '@features/reminder';
 import {ReviewSessionScreen} from '@features/review';
 import {
   LevelQuestionScreen,
@@ -33,6 +34,7 @@ import {ModelPickerHost} from '@features/transcription';
 import type {StackRoutes} from '@core/navigation';
 import {useSetting} from '@core/services';
 
+import {FileAccessHost} from '../FileAccessHost';
 import {TabNavigator} from './TabNavigator';
 
 const Stack = createNativeStackNavigator<StackRoutes>();
@@ -82,6 +84,8 @@ export function RootNavigator({hasAccount}: {hasAccount: boolean}) {
         <Stack.Screen name="VerifyCode" component={VerifyCodeScreen} />
       </Stack.Navigator>
       {hasAccount && <ModelPickerHost />}
+      <FileAccessHost />
+      <ReminderScheduler hasAccount={hasAccount} />
     </>
   );
 }

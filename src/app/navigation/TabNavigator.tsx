@@ -6,6 +6,7 @@ import {
 import {LibraryScreen} from '@features/library';
 import {NetworkScreen} from '@features/network';
 import {PhrasesScreen} from '@features/phrases';
+import {useOpenReviewOnPress} from '@features/reminder';
 import {ReviewScreen} from '@features/review';
 import type {TabRoutes} from '@core/navigation';
 
@@ -18,6 +19,7 @@ function renderTabBar(props: BottomTabBarProps) {
 }
 
 export function TabNavigator() {
+  useOpenReviewOnPress();
   return (
     <Tab.Navigator tabBar={renderTabBar} screenOptions={{headerShown: false}}>
       <Tab.Screen name="Library" component={LibraryScreen} />

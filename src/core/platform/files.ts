@@ -1,3 +1,5 @@
+import type {Unsubscribe} from './device';
+
 export interface TransferRequest {
   url: string;
   path: string;
@@ -59,4 +61,6 @@ export interface FilePicker {
   pickFile(kind: FileKind): Promise<PickedFile | null>;
   /** Lets the learner select several files. Resolves with none if they cancel. */
   pickFiles(kind: FileKind): Promise<PickedFile[]>;
+  /** Calls `listener` when a pick or a copy rejects because the system denies access. */
+  subscribeToDenials(listener: () => void): Unsubscribe;
 }

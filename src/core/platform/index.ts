@@ -16,6 +16,7 @@ import type {OrientationLockProps} from './orientation';
 import type {PdfViewProps} from './pdfView';
 import type {DownloadPublicUrl} from './publicDownload';
 import type {ShareFile} from './sharing';
+import type {Reminders, TimePickerProps} from './reminders';
 import type {VideoProps} from './video';
 import type {WebViewProps} from './webView';
 
@@ -28,6 +29,7 @@ export type * from './inference';
 export type * from './orientation';
 export type * from './pdfView';
 export type * from './publicDownload';
+export type * from './reminders';
 export type * from './sharing';
 export type * from './video';
 export type * from './webView';
@@ -47,6 +49,8 @@ export interface Platform {
   speech: SpeechSynthesizer;
   haptics: Haptics;
   clipboard: Clipboard;
+  reminders: Reminders;
+  TimePicker: ComponentType<TimePickerProps>;
   Video: ComponentType<VideoProps>;
   /** The extensions of the media containers that `Video` cannot open. */
   unplayableExtensions: readonly string[];

@@ -42,6 +42,7 @@ const DEFAULT_STUDY_SETTINGS: StudySettings = {
   autoPronounce: false,
   voice: 'en-US',
   dailyNewLimit: DEFAULT_DAILY_NEW_LIMIT,
+  reminderTime: null,
   transcriptionModel: 'local',
   level: DEFAULT_LEVEL,
 };
@@ -90,11 +91,10 @@ export function createSettings(storage: KeyValueStore): Settings {
       store.setState(JSON.parse((await storage.getItem(STORAGE_KEY)) ?? '{}'));
     },
     loadStudySettings(serverSettings, unsentChanges) {
+      // A user that an older version stored lacks the newer settings.
+      const settings = {...DEFAULT_STUDY_SETTINGS, ...serverSettings};
       const values = Object.fromEntries(
-        STUDY_SETTING_NAMES.map(name => [
-          name,
-          (serverSettings ?? DEFAULT_STUDY_SETTINGS)[name],
-        ]),
+        STUDY_SETTING_NAMES.map(name => [name, settings[name]]),
       );
       store.setState(Object.assign(values, ...unsentChanges));
     },

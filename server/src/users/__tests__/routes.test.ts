@@ -25,6 +25,7 @@ test('a new user has the default settings', async () => {
     dailyNewLimit: 20,
     transcriptionModel: 'local',
     level: null,
+    reminderTime: null,
     memberUntil: null,
     remainingTranscriptionMs: 30 * 60_000,
   });
@@ -48,6 +49,24 @@ test('an update does not affect another user', async () => {
   await client.patch('/me').send({dailyNewLimit: 1});
   expect((await otherClient.get('/me')).body.dailyNewLimit).toBe(20);
 });
+
+test.each(['07:05', null])(
+  'reminderTime %j replaces the stored one',
+  async reminderTime => {
+    const client = await createClient('reminder@example.com');
+    await client.patch('/me').send({reminderTime: '21:00'});
+    await client.patch('/me').send({reminderTime});
+    expect((await client.get('/me')).body.reminderTime).toBe(reminderTime);
+  },
+);
+
+test.each(['24:00', '9:00', '21:00:00', '', 2100])(
+  'reminderTime %j is refused',
+  async reminderTime => {
+    const client = await createClient('reminder@example.com');
+    expect((await client.patch('/me').send({reminderTime})).status).toBe(400);
+  },
+);
 
 test('an update cannot change the email', async () => {
   const client = await createClient('fixed@example.com');

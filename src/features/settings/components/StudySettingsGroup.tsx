@@ -12,6 +12,7 @@ import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useStore} from 'zustand';
 
+import {ReminderRow} from '@features/reminder';
 import {ListGroup, ListRow, SwitchRow} from '@ui/components';
 import type {Voice} from '@core/platform';
 import {useServices} from '@core/services';
@@ -72,6 +73,9 @@ export function StudySettingsGroup() {
           tone="accent"
           value={String(values.dailyNewLimit)}
           onPress={() => setIsEditingLimit(true)}
+        />
+        <ReminderRow
+          onChange={reminderTime => updateSettings({reminderTime})}
         />
       </ListGroup>
       {isEditingLimit && (

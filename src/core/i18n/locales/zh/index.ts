@@ -10,6 +10,7 @@ import playback from './playback.json';
 import player from './player.json';
 import podcasts from './podcasts.json';
 import reader from './reader.json';
+import reminder from './reminder.json';
 import review from './review.json';
 import settings from './settings.json';
 import sourceDetail from './sourceDetail.json';
@@ -32,6 +33,7 @@ export const zh = {
   player,
   podcasts,
   reader,
+  reminder,
   review,
   settings,
   sourceDetail,

@@ -1,0 +1,3 @@
+export {ReminderRow} from './components/ReminderRow';
+export {ReminderScheduler} from './components/ReminderScheduler';
+export {useOpenReviewOnPress} from './logic/useOpenReviewOnPress';
