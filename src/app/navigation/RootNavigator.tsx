@@ -22,7 +22,11 @@ import {
   SearchScreen,
 } from '@features/reader';
 import {ReminderScheduler} from '@features/reminder';
-import {ReviewSessionScreen} from '@features/review';
+import {
+  ReviewScopesScreen,
+  ReviewSessionScreen,
+  SuspendedCardsScreen,
+} from '@features/review';
 import {
   LevelQuestionScreen,
   SettingsScreen,
@@ -76,6 +80,11 @@ export function RootNavigator({hasAccount}: {hasAccount: boolean}) {
               component={ReviewSessionScreen}
             />
             <Stack.Screen name="Stats" component={StatsScreen} />
+            <Stack.Screen name="ReviewScopes" component={ReviewScopesScreen} />
+            <Stack.Screen
+              name="SuspendedCards"
+              component={SuspendedCardsScreen}
+            />
             <Stack.Screen name="Settings" component={SettingsScreen} />
             <Stack.Screen name="Storage" component={StorageScreen} />
           </>

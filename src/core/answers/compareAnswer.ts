@@ -1,10 +1,7 @@
 import type {Span} from '@phrasetrail/corpus';
-import {diffArrays} from 'diff';
 
 import {listNumberSpellings} from './numberSpellings';
-
-/** A number with separators, or letters and digits with inner apostrophes. */
-const WORD = /\d+(?:[.,]\d+)+|[\p{L}\p{M}\p{N}]+(?:['‘’][\p{L}\p{M}]+)*/gu;
+import {diffTokens, listWords, type Token} from './tokens';
 
 export interface AnswerComparison {
   isCorrect: boolean;
@@ -16,24 +13,8 @@ export interface AnswerComparison {
   extraSpans: Span[];
 }
 
-interface Word {
-  key: string;
-  span: Span;
-}
-
-function listWords(text: string): Word[] {
-  return [...text.matchAll(WORD)].map(({0: word, index}) => ({
-    key: word
-      .normalize('NFKD')
-      .replace(/[\p{M},]/gu, '')
-      .replace(/[‘’]/g, "'")
-      .toLowerCase(),
-    span: [index, index + word.length],
-  }));
-}
-
 /** Replaces each run of `words` that spells a numeral of `allWords` by that numeral. */
-function mergeSpelledNumbers(words: Word[], allWords: Word[]): Word[] {
+function mergeSpelledNumbers(words: Token[], allWords: Token[]): Token[] {
   const spellings = [...new Set(allWords.map(({key}) => key))]
     .flatMap(numeral =>
       listNumberSpellings(numeral).map(text => ({
@@ -43,7 +24,7 @@ function mergeSpelledNumbers(words: Word[], allWords: Word[]): Word[] {
     )
     .sort((left, right) => right.keys.length - left.keys.length);
   let nextIndex = 0;
-  return words.flatMap((word, index): Word[] => {
+  return words.flatMap((word, index): Token[] => {
     if (index < nextIndex) {
       return [];
     }
@@ -70,15 +51,7 @@ export function compareAnswer(
   const allWords = listWords(`${expectedText} ${answer}`);
   const expectedWords = mergeSpelledNumbers(listWords(expectedText), allWords);
   const answerWords = mergeSpelledNumbers(listWords(answer), allWords);
-  const changes = diffArrays(expectedWords, answerWords, {
-    comparator: (left, right) => left.key === right.key,
-  });
-  const listSpans = (kind: 'added' | 'removed') =>
-    changes.flatMap(change =>
-      change[kind] ? change.value.map(word => word.span) : [],
-    );
-  const missedSpans = listSpans('removed');
-  const extraSpans = listSpans('added');
+  const {missedSpans, extraSpans} = diffTokens(expectedWords, answerWords);
   return {
     isCorrect: missedSpans.length === 0 && extraSpans.length === 0,
     wordCount: expectedWords.length,

@@ -177,10 +177,12 @@ export {
 // Review
 export {type Card, refreshSchedules} from './review/cards';
 export {type Answer, gradeCard, undoGrade} from './review/grading';
+export {getNextCard, getReviewCard, type ReviewCard} from './review/queue';
+export {getReviewResults, type ReviewResults} from './review/results';
+export {listReviewScopes, type ReviewScope} from './review/scope';
+export {getReviewSummary, type ReviewSummary} from './review/summary';
 export {
-  getNextCard,
-  getReviewCard,
-  getReviewSummary,
-  type ReviewCard,
-  type ReviewSummary,
-} from './review/queue';
+  countSuspendedPhrases,
+  listSuspendedPhrases,
+  setCardSuspended,
+} from './review/suspension';

@@ -7,7 +7,7 @@ import {
 import type {NativeStackScreenProps} from '@react-navigation/native-stack';
 import {useCallback} from 'react';
 
-import {isMediaSource} from '@core/corpus';
+import {isMediaSource, type ReviewScope} from '@core/corpus';
 import type {PdfOutlineEntry} from '@core/platform';
 
 export type TabRoutes = {
@@ -59,7 +59,9 @@ export type StackRoutes = {
   EditSentence: {sentenceId: string};
   WordDetail: {phraseId: string};
   EditPhrase: {phraseId: string};
-  ReviewSession: undefined;
+  ReviewSession: {scope: ReviewScope} | undefined;
+  ReviewScopes: undefined;
+  SuspendedCards: undefined;
   Stats: undefined;
   Settings: undefined;
   Storage: undefined;

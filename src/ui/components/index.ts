@@ -35,3 +35,4 @@ export {Tag} from './Tag';
 export {Text, type TextVariant} from './Text';
 export {Touchable} from './Touchable';
 export {TrailIllustration} from './TrailIllustration';
+export {useAnnouncement} from './useAnnouncement';

@@ -1,40 +1,23 @@
 import type {SqlRow, SqlValue} from '@phrasetrail/corpus';
 
 import type {Queryable} from '@core/db';
-import {getStudyDay, type LocalTime} from '@core/scheduler';
+import {
+  getStudyDay,
+  type LocalTime,
+  MAX_STUDY_DAY_SHIFT,
+} from '@core/scheduler';
 
 import {decodePhrase, type Phrase} from '../phrases/details';
 import {selectCount} from '../selectCount';
 import {type Card, decodeCard} from './cards';
+import {createScopeCondition, type ReviewScope} from './scope';
 
 export interface ReviewCard extends Card {
   phrase: Phrase;
 }
 
-export interface ReviewSummary {
-  newCount: number;
-  relearningCount: number;
-  dueCount: number;
-  /** The sum of the three counts above. */
-  remainingCount: number;
-  /** The new Cards that the daily limit keeps out of today's queue. */
-  waitingNewCount: number;
-  /** The number of grades given on this study day. */
-  reviewedCount: number;
-  /** 0 if a Card remains today, 1 for tomorrow, and null if there is no Card. */
-  daysUntilNextCard: number | null;
-}
-
-/** Time zones span 26 hours, so a move to the west sets the study day back by at most 2. */
-const MAX_STUDY_DAY_SHIFT = 2;
-
-/** The Cards of Phrases that are not pending deletion. A further condition follows with AND. */
-const ACTIVE_CARDS = `cards WHERE cards.rowid NOT IN (
-  SELECT rowid FROM cards WHERE phrase_id IN (SELECT id FROM phrases WHERE is_pending_deletion = 1)
-)`;
-
-/** Resolves with how many more new Cards the daily limit allows. */
-async function getNewCardAllowance(
+/** Resolves with how many more new Cards the daily limit allows, in all scopes together. */
+export async function getNewCardAllowance(
   queryable: Queryable,
   today: number,
   dailyNewLimit: number,
@@ -50,17 +33,13 @@ async function getNewCardAllowance(
   return Math.max(dailyNewLimit - startedCount, 0);
 }
 
-/** `order` defaults to that of the index `cards_by_queue`. */
-function selectFirstCard(
-  queryable: Queryable,
-  condition: string,
-  parameters: SqlValue[] = [],
-  order = 'due_day, created_at, id',
-): Promise<SqlRow | null> {
-  return queryable.selectOne(
-    `SELECT * FROM ${ACTIVE_CARDS} AND ${condition} ORDER BY ${order} LIMIT 1`,
-    parameters,
-  );
+function createCardSelector(queryable: Queryable, scope?: ReviewScope) {
+  const scopeCondition = createScopeCondition(scope);
+  return (condition: string, order: string, parameters: SqlValue[] = []) =>
+    queryable.selectOne(
+      `SELECT * FROM cards WHERE ${condition} AND ${scopeCondition.sql} ORDER BY ${order} LIMIT 1`,
+      [...parameters, ...scopeCondition.parameters],
+    );
 }
 
 async function loadReviewCard(
@@ -75,11 +54,17 @@ async function loadReviewCard(
   return phraseRow && {...card, phrase: decodePhrase(phraseRow)};
 }
 
+/** Resolves with the Card of a Phrase, due or not, unless it is suspended, known or deleted. */
 export async function getReviewCard(
   queryable: Queryable,
-  cardId: string,
+  phraseId: string,
 ): Promise<ReviewCard | null> {
-  const row = await selectFirstCard(queryable, 'id = ?', [cardId]);
+  const selectFirstCard = createCardSelector(queryable);
+  const row = await selectFirstCard(
+    "phrase_id = ? AND queue <> 'suspended'",
+    'id',
+    [phraseId],
+  );
   return row && loadReviewCard(queryable, row);
 }
 
@@ -91,27 +76,25 @@ export async function getNextCard(
   queryable: Queryable,
   time: LocalTime,
   dailyNewLimit: number,
+  scope?: ReviewScope,
 ): Promise<ReviewCard | null> {
   const today = getStudyDay(time);
+  const selectFirstCard = createCardSelector(queryable, scope);
   const selectPrioritized = () =>
-    selectFirstCard(
-      queryable,
-      "queue = 'prioritized'",
-      [],
-      'prioritized_at DESC, id DESC',
-    );
+    selectFirstCard("queue = 'prioritized'", 'prioritized_at DESC, id DESC');
   const selectRelearning = (dueBy: number) =>
-    selectFirstCard(
-      queryable,
-      "queue = 'learning' AND relearn_at <= ?",
-      [dueBy],
-      'relearn_at',
-    );
+    selectFirstCard("queue = 'learning' AND relearn_at <= ?", 'relearn_at', [
+      dueBy,
+    ]);
   const selectDue = () =>
-    selectFirstCard(queryable, "queue = 'review' AND due_day <= ?", [today]);
+    selectFirstCard(
+      "queue = 'review' AND due_day <= ?",
+      'due_day, created_at, id',
+      [today],
+    );
   const selectNew = async () =>
     (await getNewCardAllowance(queryable, today, dailyNewLimit)) > 0
-      ? selectFirstCard(queryable, "queue = 'new'")
+      ? selectFirstCard("queue = 'new'", 'is_imported, created_at, id')
       : null;
   const row =
     (await selectPrioritized()) ??
@@ -120,54 +103,4 @@ export async function getNextCard(
     (await selectNew()) ??
     (await selectRelearning(Number.MAX_SAFE_INTEGER));
   return row && loadReviewCard(queryable, row);
-}
-
-/** Applies when no Card remains today. */
-async function getDaysUntilNextCard(
-  queryable: Queryable,
-  today: number,
-): Promise<number | null> {
-  if (await selectFirstCard(queryable, "queue = 'new'")) {
-    return 1;
-  }
-  const row = await selectFirstCard(queryable, "queue = 'review'");
-  return row && Number(row.due_day) - today;
-}
-
-export async function getReviewSummary(
-  queryable: Queryable,
-  time: LocalTime,
-  dailyNewLimit: number,
-): Promise<ReviewSummary> {
-  const today = getStudyDay(time);
-  const countCards = (condition: string, ...parameters: SqlValue[]) =>
-    selectCount(queryable, `${ACTIVE_CARDS} AND ${condition}`, parameters);
-  const countPrioritized = (state: string) =>
-    countCards("queue = 'prioritized' AND state = ?", state);
-
-  const allowance = await getNewCardAllowance(queryable, today, dailyNewLimit);
-  const unstartedCount = await countCards("queue = 'new'");
-  const newCount =
-    Math.min(unstartedCount, allowance) + (await countPrioritized('new'));
-  const relearningCount =
-    (await countCards("queue = 'learning'")) +
-    (await countPrioritized('learning'));
-  const dueCount =
-    (await countCards("queue = 'review' AND due_day <= ?", today)) +
-    (await countPrioritized('review'));
-  const remainingCount = newCount + relearningCount + dueCount;
-  return {
-    newCount,
-    relearningCount,
-    dueCount,
-    remainingCount,
-    waitingNewCount: Math.max(unstartedCount - allowance, 0),
-    reviewedCount: await selectCount(
-      queryable,
-      'review_logs WHERE study_day = ?',
-      [today],
-    ),
-    daysUntilNextCard:
-      remainingCount > 0 ? 0 : await getDaysUntilNextCard(queryable, today),
-  };
 }

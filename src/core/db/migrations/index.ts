@@ -6,6 +6,7 @@ import {CREATE_TRANSCRIPTION} from './005-transcription';
 import {CREATE_LINKS} from './006-links';
 import {CREATE_WORD_LISTS} from './007-wordLists';
 import {CREATE_STATS} from './008-stats';
+import {CREATE_SOURCE_CARDS} from './009-sourceCards';
 
 /** The statements of one schema version. A released migration never changes. */
 export type Migration = readonly string[];
@@ -19,4 +20,5 @@ export const MIGRATIONS: readonly Migration[] = [
   CREATE_LINKS,
   CREATE_WORD_LISTS,
   CREATE_STATS,
+  CREATE_SOURCE_CARDS,
 ];

@@ -1,3 +1,5 @@
+import {useNavigation} from '@react-navigation/native';
+import Layers from 'lucide-react-native/icons/layers';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Trash from 'lucide-react-native/icons/trash';
 import {useTranslation} from 'react-i18next';
@@ -20,7 +22,8 @@ interface Props extends FolderOverlayState {
 
 /** A Folder's menu, or the dialog of one of its actions. */
 export function FolderOverlay({kind, folder, onChange}: Props) {
-  const {t} = useTranslation('library');
+  const {t} = useTranslation(['library', 'review']);
+  const navigation = useNavigation();
   const {database} = useAccount();
   const closeOverlay = () => onChange(null);
 
@@ -30,6 +33,14 @@ export function FolderOverlay({kind, folder, onChange}: Props) {
         <MenuSheet
           title={folder.name}
           items={[
+            {
+              label: t('review:scope.start.folder'),
+              icon: Layers,
+              onPress: () =>
+                navigation.navigate('ReviewSession', {
+                  scope: {kind: 'folder', id: folder.id},
+                }),
+            },
             {
               label: t('folder.rename'),
               icon: Pencil,

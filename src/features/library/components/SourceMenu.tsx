@@ -5,6 +5,7 @@ import CircleMinus from 'lucide-react-native/icons/circle-minus';
 import CloudDownload from 'lucide-react-native/icons/cloud-download';
 import FolderInput from 'lucide-react-native/icons/folder-input';
 import Info from 'lucide-react-native/icons/info';
+import Layers from 'lucide-react-native/icons/layers';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Quote from 'lucide-react-native/icons/quote';
 import Trash from 'lucide-react-native/icons/trash';
@@ -32,6 +33,7 @@ export function SourceMenu({source, onSelect, onClose}: Props) {
   const {t} = useTranslation([
     'library',
     'common',
+    'review',
     'sourceFile',
     'transcription',
   ]);
@@ -54,6 +56,14 @@ export function SourceMenu({source, onSelect, onClose}: Props) {
       onPress: openDetail,
     },
     {label: t('source.viewPhrases'), icon: Quote, onPress: openPhrases},
+    source.phraseCount > 0 && {
+      label: t('review:scope.start.source'),
+      icon: Layers,
+      onPress: () =>
+        navigation.navigate('ReviewSession', {
+          scope: {kind: 'source', id: source.id},
+        }),
+    },
     canTranscribe(source) && {
       label: t(
         source.sentenceCount > 0

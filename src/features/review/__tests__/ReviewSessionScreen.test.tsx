@@ -190,7 +190,7 @@ describe('with two due Cards', () => {
   test('undo restores the Card and its schedule', async () => {
     await answerCard('good');
     await findHeading('reef');
-    fireEvent.press(screen.getByTestId('undo-grade-button'));
+    fireEvent.press(screen.getByTestId('undo-button'));
     await findHeading('tide');
     expect((await getSchedule('tide')).intervalDays).toBe(4);
   });

@@ -15,8 +15,10 @@ import type {Phrase, ReviewCard} from '@core/corpus';
 import {useServices, useSetting} from '@core/services';
 
 import {getSentenceLocation} from '../logic/queries';
+import {AnswerResult} from './AnswerResult';
 import {CardContextView} from './CardContextView';
 import {CardDefinition} from './CardDefinition';
+import {OtherOccurrences} from './OtherOccurrences';
 import {SourceLink} from './SourceLink';
 
 /** In a lower window, at font scale 1, the source link scrolls with the text. */
@@ -40,7 +42,13 @@ function BackHeading({phrase}: {phrase: Phrase}) {
   );
 }
 
-export function CardBack({card: {phrase, context}}: {card: ReviewCard}) {
+interface Props {
+  card: ReviewCard;
+  /** Empty if the learner revealed the back without typing. */
+  typedText: string;
+}
+
+export function CardBack({card: {phrase, context}, typedText}: Props) {
   const {tw} = useTheme();
   const {t} = useTranslation('review');
   const language = useSetting('explanationLang');
@@ -81,12 +89,24 @@ export function CardBack({card: {phrase, context}}: {card: ReviewCard}) {
       >
         <View style={tw`grow gap-3 px-5 pb-3 pt-5`}>
           <BackHeading phrase={phrase} />
+          {context && typedText !== '' && (
+            <AnswerResult
+              answer={{...context, lemma: phrase.lemma}}
+              typedText={typedText}
+            />
+          )}
           {Boolean(meaning) && <ContextMeaning meaning={meaning} />}
           {definition !== '' && !isRedundant && (
             <CardDefinition definition={definition} />
           )}
           {isUnexplained && <Text color="text-muted">{t('noDefinition')}</Text>}
           {context && <CardContextView context={context} />}
+          {phrase.kind !== 'snippet' && (
+            <OtherOccurrences
+              phraseId={phrase.id}
+              onExpand={y => scrollRef.current?.scrollTo({y})}
+            />
+          )}
         </View>
         {!isLinkFixed && sourceLink}
       </ScrollView>

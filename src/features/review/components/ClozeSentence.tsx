@@ -1,15 +1,12 @@
+import {memo, type RefObject} from 'react';
 import {useTranslation} from 'react-i18next';
-import {View} from 'react-native';
+import {type LayoutChangeEvent, View} from 'react-native';
 
 import {Text, type TextVariant} from '@ui/components';
 import {useTheme} from '@ui/theme';
+import type {ClozeAnswer} from '@core/answers';
 
-import {
-  type ClozeAnswer,
-  createCloze,
-  formatCloze,
-  groupIntoRuns,
-} from '../logic/cloze';
+import {createCloze, formatCloze, groupIntoRuns} from '../logic/cloze';
 import {getSentenceVariant} from '../logic/sentenceVariant';
 
 const MIN_BLANK_LENGTH = 3;
@@ -34,11 +31,28 @@ function Blank({length, variant}: {length: number; variant: TextVariant}) {
   );
 }
 
-export function ClozeSentence({answer}: {answer: ClozeAnswer}) {
+interface Props {
+  answer: ClozeAnswer;
+  /** Receives the top edge of the line with the first blank. */
+  blankOffsetRef: RefObject<number>;
+}
+
+/** Memoized, because each keystroke of the answer renders its parent. */
+export const ClozeSentence = memo(function ClozeSentenceView({
+  answer,
+  blankOffsetRef,
+}: Props) {
   const {tw} = useTheme();
   const {t} = useTranslation('review');
   const segments = createCloze(answer);
   const variant = getSentenceVariant(answer.text);
+  const runs = groupIntoRuns(segments);
+  const firstBlankRun = runs.find(run => run.some(({isMarked}) => isMarked));
+
+  function storeBlankOffset(event: LayoutChangeEvent): void {
+    blankOffsetRef.current = event.nativeEvent.layout.y;
+  }
+
   return (
     <View
       accessible
@@ -46,8 +60,12 @@ export function ClozeSentence({answer}: {answer: ClozeAnswer}) {
       aria-label={formatCloze(segments, t('front.blank'))}
     >
       <View aria-hidden style={tw`flex-row flex-wrap`}>
-        {groupIntoRuns(segments).map((run, runIndex) => (
-          <View key={runIndex} style={tw`max-w-full flex-row`}>
+        {runs.map((run, runIndex) => (
+          <View
+            key={runIndex}
+            style={tw`max-w-full flex-row`}
+            onLayout={run === firstBlankRun ? storeBlankOffset : undefined}
+          >
             {run.map(({text, charStart, isMarked}) =>
               isMarked ? (
                 <Blank key={charStart} length={text.length} variant={variant} />
@@ -62,4 +80,4 @@ export function ClozeSentence({answer}: {answer: ClozeAnswer}) {
       </View>
     </View>
   );
-}
+});

@@ -1,6 +1,5 @@
-import {CARD_MODES, type CardMode} from '@phrasetrail/corpus';
+import {CARD_MODES} from '@phrasetrail/corpus';
 import {useNavigation} from '@react-navigation/native';
-import {useMutation} from '@tanstack/react-query';
 import Play from 'lucide-react-native/icons/play';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
@@ -8,9 +7,9 @@ import {View} from 'react-native';
 import {Button, Card, Pill, Tag, Text} from '@ui/components';
 import {useTheme} from '@ui/theme';
 import type {ReviewSummary} from '@core/corpus';
-import {useServices, useSetting} from '@core/services';
 
 import {formatTimeEstimate} from '../logic/labels';
+import {useReviewMode} from '../logic/useReviewMode';
 import {ProgressRing} from './ProgressRing';
 
 const COUNT_TAGS = [
@@ -24,20 +23,16 @@ const MAX_TITLE_COUNT = 999;
 function ModeChoice() {
   const {tw} = useTheme();
   const {t} = useTranslation('review');
-  const {settings} = useServices();
-  const selectedMode = useSetting('reviewMode');
-  const selectMode = useMutation({
-    mutationFn: (reviewMode: CardMode) => settings.update({reviewMode}),
-  });
+  const {reviewMode, selectMode} = useReviewMode();
   return (
     <View style={tw`flex-row flex-wrap gap-x-2`}>
       {CARD_MODES.map(mode => (
         <Pill
           key={mode}
           label={t(`mode.${mode}`)}
-          isSelected={mode === selectedMode}
+          isSelected={mode === reviewMode}
           style={tw`max-w-full grow`}
-          onPress={() => selectMode.mutate(mode)}
+          onPress={() => selectMode(mode)}
         />
       ))}
     </View>

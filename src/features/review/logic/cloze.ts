@@ -1,17 +1,8 @@
-import {
-  type CardContext,
-  createLemmaKey,
-  listLemmaCandidates,
-  type Span,
-} from '@phrasetrail/corpus';
+import {createLemmaKey, type Span} from '@phrasetrail/corpus';
 import {tokenize} from '@phrasetrail/text';
 
+import {type ClozeAnswer, isFormOf} from '@core/answers';
 import {splitIntoSegments, type TextSegment} from '@core/corpus';
-
-/** The Phrase that a cloze Card asks for, and its `spans` in `text`. */
-export interface ClozeAnswer extends Pick<CardContext, 'text' | 'spans'> {
-  lemma: string;
-}
 
 interface Word {
   key: string;
@@ -38,11 +29,6 @@ function listWords(text: string): Word[] {
 function listPatterns({lemma, text, spans}: ClozeAnswer): string[][] {
   const surfaceForm = spans.map(span => text.slice(...span)).join(' ');
   return [lemma, surfaceForm].map(form => listWords(form).map(({key}) => key));
-}
-
-function isFormOf(form: string, lemma: string): boolean {
-  const {known, guessed} = listLemmaCandidates(form);
-  return known.includes(lemma) || guessed.includes(lemma);
 }
 
 function isSameFamily(first: string, second: string): boolean {

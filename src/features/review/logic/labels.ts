@@ -37,3 +37,13 @@ export function formatNextDue(
     ? t('nextDue.tomorrow')
     : t('nextDue.days', {count: daysUntilNextCard});
 }
+
+export function formatQueueState(
+  t: TFunction<'review'>,
+  summary: ReviewSummary,
+): string {
+  const count = summary.remainingCount;
+  return count > 0
+    ? `${t('today.remaining', {count})} · ${formatTimeEstimate(t, summary)}`
+    : formatNextDue(t, summary);
+}

@@ -1,7 +1,13 @@
 import type {CardContext} from '@phrasetrail/corpus';
 
+import {ACTIVITY_TABLES, listSeenOccurrences} from '@core/activity';
 import {
   countPhrases,
+  countSuspendedPhrases,
+  getReviewResults,
+  listReviewScopes,
+  listSuspendedPhrases,
+  type ReviewScope,
   countSources,
   getReviewSummary,
   getSentence,
@@ -10,19 +16,63 @@ import {
 } from '@core/corpus';
 import {useDatabaseQuery} from '@core/query';
 import {getLocalTime} from '@core/scheduler';
-import {useSetting} from '@core/services';
+import {useSetting, useStudyDay} from '@core/services';
 
-import {useStudyDay} from './useStudyDay';
-
-export function useReviewSummary() {
+export function useReviewSummary(scope?: ReviewScope) {
   const dailyNewLimit = useSetting('dailyNewLimit');
   const studyDay = useStudyDay();
   return useDatabaseQuery({
-    queryKey: ['review', 'summary', studyDay, dailyNewLimit],
+    queryKey: ['review', 'summary', studyDay, dailyNewLimit, scope],
     tables: QUERY_TABLES.review,
     keepsPreviousData: true,
     read: database =>
-      getReviewSummary(database, getLocalTime(Date.now()), dailyNewLimit),
+      getReviewSummary(
+        database,
+        getLocalTime(Date.now()),
+        dailyNewLimit,
+        scope,
+      ),
+  });
+}
+
+export function useReviewResults(scope?: ReviewScope) {
+  const studyDay = useStudyDay();
+  return useDatabaseQuery({
+    queryKey: ['review', 'results', studyDay, scope],
+    tables: QUERY_TABLES.review,
+    read: database => getReviewResults(database, studyDay, scope),
+  });
+}
+
+export function useReviewScopes() {
+  return useDatabaseQuery({
+    queryKey: ['review', 'scopes'],
+    tables: ['folders', ...QUERY_TABLES.phrases],
+    read: listReviewScopes,
+  });
+}
+
+export function useSuspendedCount() {
+  return useDatabaseQuery({
+    queryKey: ['review', 'suspendedCount'],
+    tables: QUERY_TABLES.phrases,
+    read: countSuspendedPhrases,
+  });
+}
+
+export function useSuspendedPhrases() {
+  return useDatabaseQuery({
+    queryKey: ['review', 'suspendedPhrases'],
+    tables: QUERY_TABLES.phrases,
+    read: listSuspendedPhrases,
+  });
+}
+
+export function useSeenOccurrences(phraseId: string) {
+  return useDatabaseQuery({
+    queryKey: ['review', 'seenOccurrences', phraseId],
+    tables: ACTIVITY_TABLES,
+    read: database => listSeenOccurrences(database, phraseId),
   });
 }
 

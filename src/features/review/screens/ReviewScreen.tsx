@@ -1,6 +1,7 @@
 import {useTranslation} from 'react-i18next';
 import {RefreshControl} from 'react-native';
 
+import {DailyTasks, StatsHeaderActions} from '@features/stats';
 import {
   QueryFallback,
   Screen,
@@ -11,13 +12,18 @@ import type {ReviewSummary} from '@core/corpus';
 import {usePullToSync} from '@core/services';
 
 import {AllDoneCard} from '../components/AllDoneCard';
-import {DayOverview} from '../components/DayOverview';
 import {NoCardsState} from '../components/NoCardsState';
 import {QueueCard} from '../components/QueueCard';
-import {useReviewSummary} from '../logic/queries';
+import {QueueOptions} from '../components/QueueOptions';
+import {useReviewSummary, useSuspendedCount} from '../logic/queries';
 
-function ReviewContent({summary}: {summary: ReviewSummary}) {
-  if (summary.daysUntilNextCard === null) {
+interface ContentProps {
+  summary: ReviewSummary;
+  suspendedCount: number;
+}
+
+function ReviewContent({summary, suspendedCount}: ContentProps) {
+  if (summary.daysUntilNextCard === null && suspendedCount === 0) {
     return <NoCardsState />;
   }
   return (
@@ -27,21 +33,31 @@ function ReviewContent({summary}: {summary: ReviewSummary}) {
       ) : (
         <AllDoneCard summary={summary} />
       )}
-      <DayOverview summary={summary} />
+      <DailyTasks />
+      <QueueOptions
+        waitingNewCount={summary.waitingNewCount}
+        suspendedCount={suspendedCount}
+      />
     </>
   );
 }
 
 export function ReviewScreen() {
   const {t} = useTranslation();
+  const {data: suspendedCount = 0} = useSuspendedCount();
   const summaryQuery = useReviewSummary();
   const pullToSync = usePullToSync();
   return (
     <Screen testID="review-screen">
-      <TabHeader title={t('tabs.Review')} />
+      <TabHeader title={t('tabs.Review')}>
+        <StatsHeaderActions />
+      </TabHeader>
       {summaryQuery.data ? (
         <ScreenScrollView refreshControl={<RefreshControl {...pullToSync} />}>
-          <ReviewContent summary={summaryQuery.data} />
+          <ReviewContent
+            summary={summaryQuery.data}
+            suspendedCount={suspendedCount}
+          />
         </ScreenScrollView>
       ) : (
         <QueryFallback query={summaryQuery} />

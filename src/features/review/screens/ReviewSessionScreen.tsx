@@ -1,16 +1,21 @@
 import Undo2 from 'lucide-react-native/icons/undo-2';
+import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 
 import {QueryFallback, RoundButton, Screen, StackHeader} from '@ui/components';
+import type {ScreenProps} from '@core/navigation';
 
+import {CardMenu} from '../components/CardMenu';
 import {Flashcard} from '../components/Flashcard';
 import {SessionFinished} from '../components/SessionFinished';
 import {SessionProgress} from '../components/SessionProgress';
 import {useReviewSession} from '../logic/useReviewSession';
 
-export function ReviewSessionScreen() {
+export function ReviewSessionScreen({route}: ScreenProps<'ReviewSession'>) {
   const {t} = useTranslation('review');
-  const {stepQuery, isBusy, submitGrade, submitUndo} = useReviewSession();
+  const scope = route.params?.scope;
+  const {stepQuery, isBusy, submitAction, submitUndo} = useReviewSession(scope);
+  const [wasAnswerTyped, setWasAnswerTyped] = useState(false);
   const step = stepQuery.data;
 
   if (!step) {
@@ -21,31 +26,43 @@ export function ReviewSessionScreen() {
       </Screen>
     );
   }
-  const canUndo = step.logIds.length > 0;
+  const {card} = step;
+  const lastAction = step.history.at(-1);
   return (
     <Screen testID="review-session-screen">
       <StackHeader backAction="close">
         <SessionProgress summary={step.summary} />
         <RoundButton
-          testID="undo-grade-button"
+          testID="undo-button"
           icon={Undo2}
-          label={t('session.undo')}
-          aria-busy={canUndo && isBusy}
-          disabled={!canUndo || isBusy}
+          label={t(`session.undo.${lastAction?.kind ?? 'grade'}`)}
+          aria-busy={Boolean(lastAction) && isBusy}
+          disabled={!lastAction || isBusy}
           onPress={() => submitUndo(step)}
         />
+        {card && (
+          <CardMenu
+            phrase={card.phrase}
+            isBusy={isBusy}
+            onAction={(action, onSuccess) =>
+              submitAction(step, action, onSuccess)
+            }
+          />
+        )}
       </StackHeader>
-      {step.card ? (
+      {card ? (
         <Flashcard
-          key={step.stepIndex}
-          card={step.card}
+          key={`${step.presentationIndex}:${card.phraseId}`}
+          card={card}
           time={step.startTime}
-          isInitiallyRevealed={step.card.id === step.restoredCardId}
+          isInitiallyRevealed={step.isInitiallyRevealed}
+          opensKeyboard={wasAnswerTyped}
           isBusy={isBusy}
-          onGrade={grade => submitGrade(step, grade)}
+          onReveal={setWasAnswerTyped}
+          onGrade={grade => submitAction(step, {kind: 'grade', grade})}
         />
       ) : (
-        <SessionFinished summary={step.summary} />
+        <SessionFinished summary={step.summary} scope={scope} />
       )}
     </Screen>
   );

@@ -8,6 +8,7 @@ import {
   type SourceOverlayState,
   SourceStatus,
 } from '@features/library';
+import {SourceReviewEntry} from '@features/review';
 import {
   QueryFallback,
   RoundButton,
@@ -77,6 +78,7 @@ export function SourceDetailScreen({
             phraseCount={source.phraseCount}
           />
         )}
+        <SourceReviewEntry sourceId={source.id} />
         <VocabularyLists source={source} vocabulary={vocabulary} />
       </ScreenScrollView>
       <ScreenFooter>

@@ -183,7 +183,7 @@ describe('grading a Card with interval 4 and ease 2.5', () => {
       submitGrade(card, GRADES.good),
     ]);
     expect(logIds).toEqual([expect.any(String), null]);
-    const {schedule} = await getReviewCard(database, card.id);
+    const {schedule} = await getReviewCard(database, card.phraseId);
     expect(schedule).toMatchObject({reps: 2, intervalDays: 10});
     expect(await drainQueue()).toEqual(['mast']);
   });
@@ -197,7 +197,10 @@ describe('grading a Card with interval 4 and ease 2.5', () => {
   test('Good ends relearning after the clock is set back', async () => {
     await submitGrade(card, GRADES.again);
     setTime('2027-03-08T09:00+08:00');
-    await submitGrade(await getReviewCard(database, card.id), GRADES.good);
+    await submitGrade(
+      await getReviewCard(database, card.phraseId),
+      GRADES.good,
+    );
     expect((await getSummary()).relearningCount).toBe(0);
   });
 });
