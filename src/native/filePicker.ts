@@ -25,6 +25,8 @@ const FILE_KINDS: Record<FileKind, {type: string[]; fallbackName: string}> = {
   pdf: {type: [types.pdf], fallbackName: 'Document.pdf'},
   // Neither platform has a type for ASS or LRC.
   subtitles: {type: [types.allFiles], fallbackName: 'Subtitles.srt'},
+  // Android providers give a CSV file any of several types.
+  wordList: {type: [types.allFiles], fallbackName: 'Words.csv'},
 };
 
 /** The library passes on only the system's message, which iOS writes in the app's language. */

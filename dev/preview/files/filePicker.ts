@@ -8,6 +8,7 @@ const ACCEPTED_TYPES: Record<FileKind, string> = {
   media: 'video/*,audio/*,.mkv,.srt,.vtt,.ass,.ssa,.lrc',
   pdf: '.pdf,application/pdf',
   subtitles: '.srt,.vtt,.ass,.ssa,.lrc,.json,.txt',
+  wordList: '.csv,.tsv,.txt,.xml',
 };
 
 function createPickedFile(file: File): PickedFile {

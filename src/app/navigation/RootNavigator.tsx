@@ -35,6 +35,7 @@ import {
 import {SourceDetailScreen} from '@features/sourceDetail';
 import {StatsScreen} from '@features/stats';
 import {ModelPickerHost} from '@features/transcription';
+import {WordListResultScreen, WordListsScreen} from '@features/wordLists';
 import type {StackRoutes} from '@core/navigation';
 import {useSetting} from '@core/services';
 
@@ -64,6 +65,11 @@ export function RootNavigator({hasAccount}: {hasAccount: boolean}) {
             <Stack.Screen name="ChooseMedia" component={ChooseMediaScreen} />
             <Stack.Screen name="Podcasts" component={PodcastsScreen} />
             <Stack.Screen name="Podcast" component={PodcastScreen} />
+            <Stack.Screen name="WordLists" component={WordListsScreen} />
+            <Stack.Screen
+              name="WordListResult"
+              component={WordListResultScreen}
+            />
             <Stack.Screen name="SourceDetail" component={SourceDetailScreen} />
             <Stack.Screen name="Reader" component={ReaderScreen} />
             <Stack.Screen name="ReaderContents" component={ContentsScreen} />

@@ -8,7 +8,7 @@ import type {NativeStackScreenProps} from '@react-navigation/native-stack';
 import {useCallback} from 'react';
 
 import {isMediaSource, type ReviewScope} from '@core/corpus';
-import type {PdfOutlineEntry} from '@core/platform';
+import type {PdfOutlineEntry, PickedFile} from '@core/platform';
 
 export type TabRoutes = {
   Library: undefined;
@@ -29,6 +29,9 @@ export type StackRoutes = {
   ChooseMedia: undefined;
   Podcasts: {folderId: string | null};
   Podcast: {urlKey: string; folderId: string | null};
+  /** `file` opens in the preview. */
+  WordLists: {file: PickedFile} | undefined;
+  WordListResult: {listId: string};
   LevelQuestion: undefined;
   SourceDetail: {sourceId: string};
   Reader: {

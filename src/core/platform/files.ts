@@ -54,7 +54,8 @@ export interface PickedFile {
   copyTo(path: string): Promise<void>;
 }
 
-export type FileKind = 'text' | 'epub' | 'pdf' | 'subtitles' | 'media';
+export type FileKind =
+  'text' | 'epub' | 'pdf' | 'subtitles' | 'media' | 'wordList';
 
 export interface FilePicker {
   /** Resolves with null if the learner cancels. */

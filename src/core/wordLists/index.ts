@@ -1,7 +1,7 @@
 export {importWordList} from './importWordList';
 export {readWordListFile} from './readWordListFile';
 export {listWordLists} from './repository';
-export {countOutcomes, OUTCOME_GROUPS, type OutcomeGroup} from './result';
+export {countOutcomes, OUTCOME_GROUPS} from './result';
 export {
   WORD_LIST_STATES,
   type WordList,

@@ -1,5 +1,6 @@
 import Captions from 'lucide-react-native/icons/captions';
 import Check from 'lucide-react-native/icons/check';
+import ListChecks from 'lucide-react-native/icons/list-checks';
 import TextAlignStart from 'lucide-react-native/icons/text-align-start';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
@@ -98,6 +99,13 @@ export function ImportScreen({navigation, route}: ScreenProps<'Import'>) {
               label={t('formats.textFile.title')}
               value={t('formats.textFile.description')}
               onPress={() => openTarget({fileKind: 'text'})}
+            />
+            <ListRow
+              role="button"
+              icon={ListChecks}
+              label={t('formats.wordList.title')}
+              value={t('formats.wordList.description')}
+              onPress={() => navigation.navigate('WordLists')}
             />
           </ListGroup>
         </View>

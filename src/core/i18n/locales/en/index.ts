@@ -19,6 +19,7 @@ import stats from './stats.json';
 import transcript from './transcript.json';
 import transcription from './transcription.json';
 import translation from './translation.json';
+import wordLists from './wordLists.json';
 
 export const en = {
   auth,
@@ -42,4 +43,5 @@ export const en = {
   transcript,
   transcription,
   translation,
+  wordLists,
 };

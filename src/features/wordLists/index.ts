@@ -1,0 +1,2 @@
+export {WordListResultScreen} from './screens/WordListResultScreen';
+export {WordListsScreen} from './screens/WordListsScreen';
