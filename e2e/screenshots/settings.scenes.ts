@@ -18,8 +18,8 @@ test('settings', async ({page, email, t, captureScreenshot}) => {
 
   await signIn(page, email);
   await openSettings(page);
-  await expect(page.getByTestId('dictionary-row')).toContainText(
-    t('settings:dictionary.state.ready'),
+  await expect(page.getByTestId('dictionaries-row')).toContainText(
+    t('dictionaries:core.label'),
   );
   await captureScreenshot('settings');
 
@@ -27,8 +27,6 @@ test('settings', async ({page, email, t, captureScreenshot}) => {
   await captureOverlay('settings-voice');
   await submitDailyLimit(page, t, '500');
   await captureOverlay('settings-daily-limit-invalid');
-  await page.getByTestId('dictionary-row').tap();
-  await captureOverlay('settings-dictionary');
   await page.getByTestId('sync-row').tap();
   await captureOverlay('settings-sync');
 
@@ -47,7 +45,9 @@ test('settings of a guest', async ({page, email, t, captureScreenshot}) => {
   await openSettings(page);
   await captureScreenshot('settings-guest');
 
-  await page.getByTestId('dictionary-row').tap();
+  await page.getByTestId('dictionaries-row').tap();
+  await captureScreenshot('dictionaries-guest');
+  await page.getByTestId('core-dictionary-row').tap();
   await expect(page.getByText('ECDICT')).toBeInViewport();
-  await captureScreenshot('settings-dictionary-offline');
+  await captureScreenshot('dictionaries-built-in-offline');
 });

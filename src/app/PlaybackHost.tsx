@@ -6,11 +6,14 @@ import {PlaybackView} from '@ui/components';
 import {useTheme} from '@ui/theme';
 import {useServices} from '@core/services';
 
-/** Plays sessions without a picture. It is outside the navigator, which detaches the views of covered screens. */
+import {RecordingPlayer} from './RecordingPlayer';
+
+/** Plays recordings and sessions without a picture. It is outside the navigator, which detaches the views of covered screens. */
 export function PlaybackHost() {
   const {tw} = useTheme();
-  const {playback} = useServices();
+  const {playback, pronouncer} = useServices();
   const session = useStore(playback.store, state => state.session);
+  const recording = useStore(pronouncer.store, state => state.recording);
 
   useEffect(() => {
     const subscription = AppState.addEventListener('change', appState =>
@@ -19,12 +22,10 @@ export function PlaybackHost() {
     return () => subscription.remove();
   }, [playback]);
 
-  if (!session || session.hasPicture) {
-    return null;
-  }
   return (
     <View aria-hidden style={tw`absolute size-0 overflow-hidden`}>
-      <PlaybackView session={session} />
+      {session && !session.hasPicture && <PlaybackView session={session} />}
+      {recording && <RecordingPlayer key={recording.id} uri={recording.uri} />}
     </View>
   );
 }

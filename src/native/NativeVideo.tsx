@@ -36,6 +36,7 @@ export function NativeVideo({
   rate,
   repeats,
   playsInBackground,
+  sharesAudioFocus,
   ...events
 }: VideoProps) {
   const videoRef = useRef<VideoRef>(null);
@@ -96,6 +97,7 @@ export function NativeVideo({
       resizeMode="contain"
       ignoreSilentSwitch="ignore"
       playInBackground={playsInBackground}
+      disableFocus={sharesAudioFocus}
       showNotificationControls={playsInBackground}
       progressUpdateInterval={PROGRESS_INTERVAL_MS}
       onLoadStart={() => setHasNativeView(true)}

@@ -22,6 +22,8 @@ const FILE_KINDS: Record<FileKind, {type: string[]; fallbackName: string}> = {
   epub: {type: [types.allFiles], fallbackName: 'Book.epub'},
   // iOS has no type for Matroska or for the subtitles that are picked with a video.
   media: {type: [types.allFiles], fallbackName: 'Video.mp4'},
+  // Neither platform has a type for MDX or StarDict.
+  dictionary: {type: [types.allFiles], fallbackName: 'Dictionary.mdx'},
   pdf: {type: [types.pdf], fallbackName: 'Document.pdf'},
   // Neither platform has a type for ASS or LRC.
   subtitles: {type: [types.allFiles], fallbackName: 'Subtitles.srt'},

@@ -6,6 +6,7 @@ const ACCEPTED_TYPES: Record<FileKind, string> = {
   text: '.txt,text/plain,.srt,.vtt,.ass,.ssa,.lrc',
   epub: '.epub,application/epub+zip',
   media: 'video/*,audio/*,.mkv,.srt,.vtt,.ass,.ssa,.lrc',
+  dictionary: '',
   pdf: '.pdf,application/pdf',
   subtitles: '.srt,.vtt,.ass,.ssa,.lrc,.json,.txt',
   wordList: '.csv,.tsv,.txt,.xml',

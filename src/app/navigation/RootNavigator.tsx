@@ -1,12 +1,14 @@
 import {createNativeStackNavigator} from '@react-navigation/native-stack';
 
 import {SignInScreen, VerifyCodeScreen} from '@features/auth';
+import {DictionariesScreen} from '@features/dictionaries';
 import {
   ChooseMediaScreen,
   ImportScreen,
   PasteTextScreen,
   VideoLinkScreen,
 } from '@features/import';
+import {DictionaryArticleScreen} from '@features/lookup';
 import {EditPhraseScreen, WordDetailScreen} from '@features/phrases';
 import {
   EditSentenceScreen,
@@ -93,6 +95,11 @@ export function RootNavigator({hasAccount}: {hasAccount: boolean}) {
             />
             <Stack.Screen name="Settings" component={SettingsScreen} />
             <Stack.Screen name="Storage" component={StorageScreen} />
+            <Stack.Screen name="Dictionaries" component={DictionariesScreen} />
+            <Stack.Screen
+              name="DictionaryArticle"
+              component={DictionaryArticleScreen}
+            />
           </>
         )}
         <Stack.Screen name="SignIn" component={SignInScreen} />

@@ -1,4 +1,5 @@
 import {createPlayback, createPronouncer} from '@core/audio';
+import {createImportedLexicon} from '@core/dictionaries';
 import {createCoreLexicon, createLookupService} from '@core/lexicon';
 import type {Platform} from '@core/platform';
 import type {AppServices} from '@core/services';
@@ -10,6 +11,7 @@ export function createAppServices(platform: Platform): AppServices {
   const {api, session} = createSession(platform);
   const settings = createSettings(platform.storage);
   const coreLexicon = createCoreLexicon(platform, api);
+  const importedLexicon = createImportedLexicon(console.error);
   const pronouncer = createPronouncer(
     platform.speech,
     () => settings.store.getState().voice,
@@ -20,9 +22,10 @@ export function createAppServices(platform: Platform): AppServices {
     session,
     settings,
     coreLexicon,
+    importedLexicon,
     lookupService: createLookupService({
       api,
-      getProviders: () => [coreLexicon],
+      getProviders: () => [importedLexicon, coreLexicon],
     }),
     pronouncer,
     playback: createPlayback(pronouncer),

@@ -1,6 +1,10 @@
 import {type Account, openAccount} from '@core/account';
 import {createActivityRecorder} from '@core/activity';
 import {createImporter, resumeInterruptedWork} from '@core/corpus';
+import {
+  handleDeleteDictionaryRequest,
+  openDictionaries,
+} from '@core/dictionaries';
 import {createSourceFormats} from '@core/formats';
 import {handleExplainRequest} from '@core/lexicon';
 import {deleteLinkDownloads} from '@core/links';
@@ -26,7 +30,15 @@ function logError(error: unknown): void {
 
 /** Opens the data of `user`, or of the guest if it is null, and resumes its background work. */
 export async function openAccountServices(
-  {platform, api, session, settings, playback, speechModel}: AppServices,
+  {
+    platform,
+    api,
+    session,
+    settings,
+    playback,
+    importedLexicon,
+    speechModel,
+  }: AppServices,
   user: User | null,
 ): Promise<AccountServices> {
   function loadStudySettings(latestUser: User | null): void {
@@ -41,6 +53,7 @@ export async function openAccountServices(
     api,
     userId: user?.id ?? null,
     requestHandlers: {
+      deleteDictionary: handleDeleteDictionaryRequest,
       explain: handleExplainRequest,
       async updateUser(body, context) {
         const updatedUser = await context.api.request('patch', '/me', {
@@ -52,7 +65,7 @@ export async function openAccountServices(
         await session.updateUser(updatedUser);
       },
     },
-    independentKinds: ['explain'],
+    independentKinds: ['deleteDictionary', 'explain'],
     onUser(latestUser) {
       loadStudySettings(latestUser);
       session.updateUser(latestUser).catch(logError);
@@ -118,6 +131,14 @@ export async function openAccountServices(
     getTime: () => getLocalTime(Date.now()),
     onError: logError,
   });
+  const dictionaries = await openDictionaries({
+    platform,
+    userId: user?.id ?? null,
+    api,
+    requestQueue: account.requestQueue,
+    lexicon: importedLexicon,
+    onError: logError,
+  });
   const resumedWork = resumeInterruptedWork(database, files, importer).catch(
     logError,
   );
@@ -126,6 +147,7 @@ export async function openAccountServices(
     ...account,
     activityRecorder,
     cloudTranscriber,
+    dictionaries,
     importer,
     localTranscriber,
     sourceFiles,
@@ -137,6 +159,7 @@ export async function openAccountServices(
       await activityRecorder.close();
       await resumedWork;
       await wordListCleanup;
+      await dictionaries.close();
       await cloudTranscriber.close();
       await localTranscriber.close();
       await podcasts.close();

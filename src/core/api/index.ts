@@ -1,5 +1,5 @@
 export {createApiClient} from './client';
-export {downloadVerifiedFile} from './downloadVerifiedFile';
+export {downloadVerifiedFile, storeVerifiedFile} from './downloadVerifiedFile';
 export {
   ApiError,
   NetworkError,

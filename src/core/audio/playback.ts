@@ -59,7 +59,8 @@ export function createPlayback(pronouncer: Pronouncer) {
   let resumesOnFocusGain = false;
 
   function updateSuspension(): void {
-    const isSpeaking = pronouncer.store.getState().speakingText !== null;
+    const {speakingText, recording} = pronouncer.store.getState();
+    const isSpeaking = speakingText !== null || recording !== null;
     store.setState({isSuspended: isSpeaking || suspensions.size > 0});
   }
   pronouncer.store.subscribe(updateSuspension);

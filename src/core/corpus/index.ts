@@ -24,6 +24,7 @@ export {readPickedText} from './importing/readPickedText';
 export {
   assertFileSize,
   assertSameFile,
+  copyPickedFile,
   restoreSourceFile,
 } from './importing/restoreFile';
 export type {

@@ -8,13 +8,13 @@ import {createStore, type StoreApi} from 'zustand/vanilla';
 import type {ApiClient} from '@core/api';
 import type {Platform, Unsubscribe} from '@core/platform';
 
-import {createCoreDatabase} from './coreDatabase';
 import {
   deleteOtherFiles,
   downloadCoreFile,
   findStoredPath,
   getCorePath,
 } from './coreFiles';
+import {createDictionaryDatabase} from './dictionaryDatabase';
 import type {DictionaryProvider} from './types';
 
 /** The status stays `ready` during an update, because the old file still answers. */
@@ -43,7 +43,7 @@ export function createCoreLexicon(
   api: Pick<ApiClient, 'requestPublic'>,
 ): CoreLexicon {
   const store = createStore<CoreLexiconState>(() => ({status: 'absent'}));
-  const database = createCoreDatabase(platform.databases);
+  const database = createDictionaryDatabase(platform.databases);
   const abortController = new AbortController();
   let opening: Promise<void> | undefined;
   let updating: Promise<void> | undefined;

@@ -4,6 +4,10 @@ export {
   createCoreLexicon,
 } from './coreLexicon';
 export {
+  createDictionaryDatabase,
+  type DictionaryDatabase,
+} from './dictionaryDatabase';
+export {
   createLookupContext,
   type ExplainRequest,
   handleExplainRequest,

@@ -1,15 +1,14 @@
 import {
   type DictionaryEntry,
   listEntryMeanings,
-  listLemmaCandidates,
   listLookupForms,
   type LookupForm,
-  selectEntries,
 } from '@phrasetrail/corpus';
 
 import type {ApiClient} from '@core/api';
 
-import {orderEntries} from './matchOrder';
+import {orderHits} from './matchOrder';
+import {findFormHits, findLemmaHits} from './providerLookup';
 import {
   createServerLookup,
   getUnavailableStatus,
@@ -18,8 +17,8 @@ import {
 import type {
   ContextMeanings,
   DictionaryProvider,
-  LookupAnswer,
   LookupContext,
+  LookupHit,
   LookupMatch,
   LookupRequest,
   LookupResult,
@@ -45,26 +44,9 @@ interface LookupDependencies {
   getProviders(): readonly DictionaryProvider[];
 }
 
-async function findProviderEntries(
-  provider: DictionaryProvider,
-  form: string,
-): Promise<DictionaryEntry[]> {
-  const candidates = listLemmaCandidates(
-    form,
-    await provider.findLemmas?.(form),
-  );
-  const entries = await provider.findEntries([
-    ...candidates.known,
-    ...candidates.guessed,
-  ]);
-  return selectEntries(candidates, lemma =>
-    entries.find(entry => entry.lemma === lemma),
-  );
-}
-
 async function collectMatches(
   forms: LookupForm[],
-  findAnswer: (form: string) => Promise<LookupAnswer | null>,
+  findHits: (form: string) => Promise<LookupHit[]>,
   context?: LookupContext,
 ): Promise<LookupMatch[]> {
   const textStart = context?.span[0] ?? 0;
@@ -73,12 +55,10 @@ async function collectMatches(
     form,
     span: [start, end],
   } of forms) {
-    const answer = await findAnswer(form);
-    for (const entry of orderEntries(answer?.entries ?? [], form, context)) {
-      if (answer && !matches.has(entry.lemma)) {
-        matches.set(entry.lemma, {
-          entry,
-          source: answer.source,
+    for (const hit of orderHits(await findHits(form), form, context)) {
+      if (!matches.has(hit.entry.lemma)) {
+        matches.set(hit.entry.lemma, {
+          ...hit,
           span: [textStart + start, textStart + end],
         });
       }
@@ -110,21 +90,11 @@ export function createLookupService({
 }: LookupDependencies): LookupService {
   const server = createServerLookup(api);
 
-  async function askProviders(
-    form: string,
-    findEntries = findProviderEntries,
-  ): Promise<LookupAnswer | null> {
-    for (const provider of getProviders()) {
-      const entries = await findEntries(provider, form);
-      if (entries.length > 0) {
-        return {source: provider.source, entries};
-      }
-    }
-    return null;
-  }
+  const askProviders = (form: string) => findFormHits(getProviders(), form);
 
-  async function askServer(form: string): Promise<LookupAnswer> {
-    return {source: 'server', entries: await server.fetchEntries(form)};
+  async function askServer(form: string): Promise<LookupHit[]> {
+    const entries = await server.fetchEntries(form);
+    return entries.map(entry => ({entry, source: 'server'}));
   }
 
   function collectExplainedMatches(
@@ -166,9 +136,7 @@ export function createLookupService({
       const forms = listLookupForms(lemma).wholeForms.slice(0, 1);
       return runSteps([
         () =>
-          collectMatches(forms, () =>
-            askProviders(lemma, provider => provider.findEntries([lemma])),
-          ),
+          collectMatches(forms, () => findLemmaHits(getProviders(), [lemma])),
         async () => {
           const matches = await collectMatches(forms, askServer);
           return matches.filter(({entry}) => entry.lemma === lemma);

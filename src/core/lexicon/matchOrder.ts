@@ -1,6 +1,6 @@
-import {createLemmaKey, type DictionaryEntry} from '@phrasetrail/corpus';
+import {createLemmaKey} from '@phrasetrail/corpus';
 
-import type {LookupContext} from './types';
+import type {LookupContext, LookupHit} from './types';
 
 const NOUN_CUE = /\b(?:a|an|the|my|your|his|its|our|their|very)$/;
 const VERB_CUE = /\b(?:i|you|he|she|we|they|who|have|has|had|having)$/;
@@ -9,13 +9,13 @@ const VERB_CUE = /\b(?:i|you|he|she|we|they|who|have|has|had|having)$/;
  * Orders the entries of one form. The headword is first in "the saw" and when
  * it is typed; the base form is first in "she saw". Otherwise the order stays.
  */
-export function orderEntries(
-  entries: DictionaryEntry[],
+export function orderHits(
+  hits: LookupHit[],
   form: string,
   context: LookupContext | undefined,
-): DictionaryEntry[] {
-  const headwords = entries.filter(({lemma}) => lemma === form);
-  const baseForms = entries.filter(({lemma}) => lemma !== form);
+): LookupHit[] {
+  const headwords = hits.filter(({entry}) => entry.lemma === form);
+  const baseForms = hits.filter(({entry}) => entry.lemma !== form);
   const precedingText = createLemmaKey(
     context?.sentence.slice(0, context.span[0]) ?? '',
   );
@@ -24,5 +24,5 @@ export function orderEntries(
   if (!context || hasNounCue || form.includes("'")) {
     return [...headwords, ...baseForms];
   }
-  return VERB_CUE.test(precedingText) ? [...baseForms, ...headwords] : entries;
+  return VERB_CUE.test(precedingText) ? [...baseForms, ...headwords] : hits;
 }

@@ -13,7 +13,7 @@ import {
   SignInRequiredError,
 } from '@core/api';
 
-import type {LookupAnswer, LookupContext, UnavailableStatus} from './types';
+import type {LookupContext, LookupHit, UnavailableStatus} from './types';
 
 /** The learner is waiting, so a stalled connection fails early. */
 const TIMEOUT_MS = 6000;
@@ -91,22 +91,22 @@ export function createServerLookup(
       form: string,
       context: LookupContext,
       maxWaitMs: number,
-    ): Promise<LookupAnswer> {
+    ): Promise<LookupHit[]> {
       const explanation = await fetchExplanation(context, form, maxWaitMs);
       const {origin, senses = []} = explanation ?? {};
       const definitions =
         origin === 'model' ? senses.slice(-1) : senses.slice(0, 1);
-      return {
+      return definitions.map(({meaningZh, meaningEn}) => ({
         source: origin === 'model' ? 'model' : 'explanation',
-        entries: definitions.map(({meaningZh, meaningEn}) => ({
+        entry: {
           lemma: form,
           headword: form,
           kind: form.includes(' ') ? 'expression' : 'word',
           reading: null,
           sensesZh: createSenseGroups(meaningZh),
           sensesEn: createSenseGroups(meaningEn),
-        })),
-      };
+        },
+      }));
     },
   };
 }

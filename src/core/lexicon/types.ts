@@ -13,6 +13,11 @@ export interface DictionaryProvider {
    * Without it, inflections resolve by rule.
    */
   findLemmas?(form: string): Promise<string[]>;
+  /**
+   * Resolves with the lemmas to which the dictionary refers `form`. They answer
+   * only if no provider has `form`, since an idiom can refer to one of its words.
+   */
+  findRedirects?(form: string): Promise<string[]>;
 }
 
 /** A sentence, and the range in it of the text that is looked up. */
@@ -29,14 +34,14 @@ export interface LookupRequest {
   context?: LookupContext;
 }
 
-export interface LookupAnswer {
-  source: LookupSource;
-  entries: DictionaryEntry[];
-}
-
-export interface LookupMatch {
+export interface LookupHit {
   entry: DictionaryEntry;
   source: LookupSource;
+  /** The built-in entry that an imported one precedes. */
+  coreEntry?: DictionaryEntry;
+}
+
+export interface LookupMatch extends LookupHit {
   /** The words that `entry` explains: in the sentence, or without one in `text`. */
   span: Span;
 }

@@ -68,6 +68,9 @@ export type StackRoutes = {
   Stats: undefined;
   Settings: undefined;
   Storage: undefined;
+  Dictionaries: undefined;
+  /** `anchor` is the `id` of the element to scroll to. */
+  DictionaryArticle: {word: string; dictionaryId: string; anchor?: string};
 };
 
 export type ScreenProps<Name extends keyof StackRoutes> =

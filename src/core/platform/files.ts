@@ -55,7 +55,7 @@ export interface PickedFile {
 }
 
 export type FileKind =
-  'text' | 'epub' | 'pdf' | 'subtitles' | 'media' | 'wordList';
+  'text' | 'epub' | 'pdf' | 'subtitles' | 'media' | 'dictionary' | 'wordList';
 
 export interface FilePicker {
   /** Resolves with null if the learner cancels. */

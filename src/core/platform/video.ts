@@ -53,4 +53,6 @@ export interface VideoProps extends VideoEvents {
   repeats: boolean;
   /** Keeps playing in the background, with lock-screen controls. It is fixed at mount. */
   playsInBackground: boolean;
+  /** Leaves Android's audio focus with the app's other player. */
+  sharesAudioFocus?: boolean;
 }

@@ -3,6 +3,7 @@ import type {ActivityRecorder} from '@core/activity';
 import type {ApiClient} from '@core/api';
 import type {Playback, Pronouncer} from '@core/audio';
 import type {Importer} from '@core/corpus';
+import type {Dictionaries, ImportedLexicon} from '@core/dictionaries';
 import type {CoreLexicon, ExplainRequest, LookupService} from '@core/lexicon';
 import type {PdfPasswords} from '@core/pdf';
 import type {Platform} from '@core/platform';
@@ -25,12 +26,14 @@ export interface AppServices {
   pronouncer: Pronouncer;
   playback: Playback;
   coreLexicon: CoreLexicon;
+  importedLexicon: ImportedLexicon;
   lookupService: LookupService;
   speechModel: SpeechModelFiles;
 }
 
 /** The parameters of each kind of request that can wait for a connection. */
 export interface QueuedRequests {
+  deleteDictionary: {id: string};
   explain: ExplainRequest;
   updateUser: Partial<StudySettings>;
 }
@@ -39,6 +42,7 @@ export interface QueuedRequests {
 export interface AccountServices extends Account<QueuedRequests> {
   activityRecorder: ActivityRecorder;
   cloudTranscriber: CloudTranscriber;
+  dictionaries: Dictionaries;
   importer: Importer;
   localTranscriber: LocalTranscriber;
   pdfPasswords: PdfPasswords;

@@ -12,3 +12,4 @@ export {usePronounce} from './logic/pronunciation';
 export {useLookupSheetHeight} from './logic/sheetHeight';
 export {useSaveSnippet} from './logic/useSaveSnippet';
 export {useStopPronunciationOnBlur} from './logic/useStopPronunciationOnBlur';
+export {DictionaryArticleScreen} from './screens/DictionaryArticleScreen';

@@ -22,6 +22,7 @@ test('a missing speech engine is reported without a rejection', async () => {
 
   expect(pronouncer.store.getState()).toEqual({
     speakingText: null,
+    recording: null,
     isUnavailable: true,
   });
 });

@@ -1,3 +1,4 @@
+import BookA from 'lucide-react-native/icons/book-a';
 import Captions from 'lucide-react-native/icons/captions';
 import Check from 'lucide-react-native/icons/check';
 import ListChecks from 'lucide-react-native/icons/list-checks';
@@ -106,6 +107,13 @@ export function ImportScreen({navigation, route}: ScreenProps<'Import'>) {
               label={t('formats.wordList.title')}
               value={t('formats.wordList.description')}
               onPress={() => navigation.navigate('WordLists')}
+            />
+            <ListRow
+              role="button"
+              icon={BookA}
+              label={t('formats.dictionary.title')}
+              value={t('formats.dictionary.description')}
+              onPress={() => navigation.navigate('Dictionaries')}
             />
           </ListGroup>
         </View>

@@ -1,8 +1,4 @@
-import {
-  createPhraseFields,
-  type ExplanationLanguage,
-  PARTS_OF_SPEECH,
-} from '@phrasetrail/corpus';
+import {PARTS_OF_SPEECH} from '@phrasetrail/corpus';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
@@ -10,25 +6,10 @@ import {View} from 'react-native';
 import {Text, Touchable} from '@ui/components';
 import {useTheme} from '@ui/theme';
 
-import {selectDefinition} from '../logic/explanations';
-import type {Entry} from '../logic/useEntry';
+import type {PlainDefinition} from '../logic/definitions';
 import {PartOfSpeechLabel} from './PartOfSpeechLabel';
 
 const FOLDED_LINE_COUNT = 3;
-
-function getDefinitionSource(
-  {phrase, match, fields}: Entry,
-  language: ExplanationLanguage,
-) {
-  if (
-    match &&
-    selectDefinition(createPhraseFields(match.entry), language) ===
-      selectDefinition(fields, language)
-  ) {
-    return match.source;
-  }
-  return phrase?.origin === 'auto' ? 'core' : 'saved';
-}
 
 function DefinitionLine({line}: {line: string}) {
   const partOfSpeech = PARTS_OF_SPEECH.find(name =>
@@ -42,17 +23,15 @@ function DefinitionLine({line}: {line: string}) {
   );
 }
 
-interface Props {
-  entry: Entry;
-  language: ExplanationLanguage;
+interface Props extends PlainDefinition {
   isExpanded: boolean;
   onExpandedChange(isExpanded: boolean): void;
 }
 
 /** The definition and its source. A long one is folded. */
 export function Definition({
-  entry,
-  language,
+  text,
+  source,
   isExpanded,
   onExpandedChange,
 }: Props) {
@@ -61,7 +40,7 @@ export function Definition({
   const [visibleHeight, setVisibleHeight] = useState(Infinity);
   const [fullHeight, setFullHeight] = useState(0);
   const isFoldable = isExpanded || fullHeight > visibleHeight + 1;
-  const lines = selectDefinition(entry.fields, language)
+  const lines = text
     .split(/^/m)
     .map((line, index) => <DefinitionLine key={index} line={line} />);
 
@@ -83,7 +62,7 @@ export function Definition({
         {lines}
       </Text>
       <Text variant="caption" color="text-muted" style={tw`mt-0.5 max-w-[70%]`}>
-        {t(`source.${getDefinitionSource(entry, language)}`)}
+        {t(`source.${source}`)}
       </Text>
       {isFoldable && (
         <Touchable

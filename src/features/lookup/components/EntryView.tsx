@@ -4,21 +4,20 @@ import {type ReactNode, useRef, useState} from 'react';
 import {View} from 'react-native';
 import {ScrollView} from 'react-native-gesture-handler';
 
+import {useArticles} from '@features/dictionaries';
 import {useTheme} from '@ui/theme';
 import type {PhraseContext} from '@core/corpus';
 import type {LookupResult} from '@core/lexicon';
 
 import type {Candidate} from '../logic/candidates';
-import {selectDefinition} from '../logic/explanations';
 import {useContentHeight} from '../logic/sheetHeight';
 import {useEntry} from '../logic/useEntry';
 import {useMeanings} from '../logic/useMeanings';
-import {Definition} from './Definition';
+import {Definitions} from './Definitions';
 import {EntryTags} from './EntryTags';
 import {Headword} from './Headword';
 import {KnownToggle} from './KnownToggle';
 import {MeaningPicker} from './MeaningPicker';
-import {MissingDefinition} from './MissingDefinition';
 import {OccurrenceSummary} from './OccurrenceSummary';
 import {OwnDefinition} from './OwnDefinition';
 import {SaveButtons} from './SaveButtons';
@@ -43,18 +42,25 @@ export function EntryView({
   const {tw} = useTheme();
   const scrollViewRef = useRef<ScrollView>(null);
   const headerHeightRef = useRef(0);
+  const wasUnfoldedRef = useRef(false);
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   const [isDefinitionExpanded, setIsDefinitionExpanded] = useState(false);
   const entry = useEntry(candidate, context, textQuery);
   const meanings = useMeanings(entry, isPickerOpen);
+  const {data: articles = []} = useArticles(candidate.lemma);
   const height = useContentHeight();
 
   /** An unfolded part takes the header's room. A taller sheet would hide the sentence. */
   function scrollToUnfoldedPart(): void {
-    const isUnfolded = isPickerOpen || isDefinitionExpanded;
-    scrollViewRef.current?.scrollTo({
-      y: isUnfolded ? headerHeightRef.current : 0,
-    });
+    const isUnfolded =
+      isPickerOpen || (isDefinitionExpanded && articles.length === 0);
+    // An article also changes the content's size, when it loads or its tab changes.
+    if (isUnfolded || wasUnfoldedRef.current) {
+      scrollViewRef.current?.scrollTo({
+        y: isUnfolded ? headerHeightRef.current : 0,
+      });
+    }
+    wasUnfoldedRef.current = isUnfolded;
   }
 
   return (
@@ -95,19 +101,13 @@ export function EntryView({
             />
           </View>
         )}
-        {selectDefinition(entry.fields, language) ? (
-          <Definition
-            entry={entry}
-            language={language}
-            isExpanded={isDefinitionExpanded}
-            onExpandedChange={setIsDefinitionExpanded}
-          />
-        ) : (
-          <MissingDefinition
-            status={entry.isPhraseLoading ? 'loading' : entry.status}
-            onRetry={entry.retry}
-          />
-        )}
+        <Definitions
+          entry={entry}
+          articles={articles}
+          language={language}
+          isExpanded={isDefinitionExpanded}
+          onExpandedChange={setIsDefinitionExpanded}
+        />
         {entry.match && <EntryTags entry={entry.match.entry} />}
         <OwnDefinition entry={entry} language={language} />
       </ScrollView>

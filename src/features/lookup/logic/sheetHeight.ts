@@ -1,10 +1,14 @@
 import {useWindowDimensions} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
+import {useEnabledDictionaries} from '@features/dictionaries';
+
 const CONTENT_HEIGHT = 412;
+/** Added while an imported dictionary is enabled. */
+const ARTICLE_HEIGHT = 110;
 /** The part of the height that grows with the font scale. */
 const TEXT_HEIGHT = 240;
-/** Large text grows the content up to this share of the window's height. */
+/** The content grows up to this share of the window's height. */
 const MAX_WINDOW_RATIO = 0.62;
 /** The Sheet's handle and bottom padding. */
 const FRAME_HEIGHT = 36;
@@ -14,8 +18,10 @@ const TOP_MARGIN = 28;
 export function useContentHeight(): number {
   const {height, fontScale} = useWindowDimensions();
   const {top, bottom} = useSafeAreaInsets();
+  const articleHeight =
+    useEnabledDictionaries().length > 0 ? ARTICLE_HEIGHT : 0;
   return Math.min(
-    CONTENT_HEIGHT + TEXT_HEIGHT * Math.max(fontScale - 1, 0),
+    CONTENT_HEIGHT + articleHeight + TEXT_HEIGHT * Math.max(fontScale - 1, 0),
     Math.max(CONTENT_HEIGHT, height * MAX_WINDOW_RATIO),
     height - top - bottom - TOP_MARGIN - FRAME_HEIGHT,
   );

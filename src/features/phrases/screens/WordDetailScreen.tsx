@@ -2,6 +2,7 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import Trash from 'lucide-react-native/icons/trash';
 import {useTranslation} from 'react-i18next';
 
+import {ArticleSection} from '@features/dictionaries';
 import {RelatedPhrases} from '@features/network';
 import {RoundButton, Screen, StackHeader} from '@ui/components';
 import type {ScreenProps} from '@core/navigation';
@@ -61,7 +62,10 @@ export function WordDetailScreen({
           <>
             <PhraseCard phrase={phrase} onEdit={openEditor} />
             {phrase.kind !== 'snippet' && (
-              <RelatedPhrases lemma={phrase.lemma} />
+              <>
+                <ArticleSection word={phrase.lemma} />
+                <RelatedPhrases lemma={phrase.lemma} />
+              </>
             )}
           </>
         }

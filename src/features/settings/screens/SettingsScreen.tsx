@@ -1,12 +1,12 @@
 import {useTranslation} from 'react-i18next';
 
+import {DictionariesRow} from '@features/dictionaries';
 import {ModelSettingRow} from '@features/transcription';
 import {ListGroup, Screen, ScreenScrollView, StackHeader} from '@ui/components';
 import {useSessionState} from '@core/services';
 
 import {AccountCard} from '../components/AccountCard';
 import {AppearanceGroup} from '../components/AppearanceGroup';
-import {DictionaryRow} from '../components/DictionaryRow';
 import {SignOutRow} from '../components/SignOutRow';
 import {StorageRow} from '../components/StorageRow';
 import {StudySettingsGroup} from '../components/StudySettingsGroup';
@@ -30,7 +30,7 @@ export function SettingsScreen() {
               updateSettings({transcriptionModel})
             }
           />
-          <DictionaryRow />
+          <DictionariesRow />
         </ListGroup>
         <AppearanceGroup />
         <ListGroup>

@@ -1,5 +1,6 @@
 import auth from './auth.json';
 import common from './common.json';
+import dictionaries from './dictionaries.json';
 import importing from './import.json';
 import library from './library.json';
 import lookup from './lookup.json';
@@ -24,6 +25,7 @@ import wordLists from './wordLists.json';
 export const en = {
   auth,
   common,
+  dictionaries,
   import: importing,
   library,
   lookup,

@@ -2,8 +2,10 @@ import type {SqlRow, SqlValue} from '@phrasetrail/corpus';
 
 import type {DatabaseDriver, SqlConnection} from '@core/platform';
 
+export type DictionaryDatabase = ReturnType<typeof createDictionaryDatabase>;
+
 /** A read-only connection whose file can be replaced while queries run. */
-export function createCoreDatabase(driver: DatabaseDriver) {
+export function createDictionaryDatabase(driver: DatabaseDriver) {
   let current: {path: string; connection: SqlConnection} | null = null;
   const pendingQueries = new Set<Promise<unknown>>();
 

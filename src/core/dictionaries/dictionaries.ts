@@ -1,0 +1,152 @@
+import type {ApiClient} from '@core/api';
+import {createId} from '@core/db';
+import type {PickedFile, Platform} from '@core/platform';
+import {subscribeToReconnection} from '@core/sourceFiles';
+import type {RequestQueue} from '@core/account';
+
+import {type Dictionary, loadCatalog} from './catalog';
+import {
+  downloadConvertedFile,
+  isConverted,
+  waitForConversion,
+} from './download';
+import {DictionaryError} from './failures';
+import {
+  assertCompleteGroup,
+  type FileGroup,
+  groupDictionaryFiles,
+} from './fileGroups';
+import type {ImportedLexicon} from './importedLexicon';
+import {getDictionaryDirectory, getUploadDirectory} from './paths';
+import {openStoredFiles} from './storedFiles';
+import {createTaskQueue, type TaskControls} from './tasks';
+import {createUpload} from './upload';
+
+interface Dependencies {
+  platform: Pick<Platform, 'connectivity' | 'databases' | 'files' | 'storage'>;
+  /** Null for a guest, who cannot import. */
+  userId: string | null;
+  api: ApiClient;
+  requestQueue: RequestQueue<{deleteDictionary: {id: string}}>;
+  lexicon: ImportedLexicon;
+  onError(error: unknown): void;
+}
+
+export type Dictionaries = Awaited<ReturnType<typeof openDictionaries>>;
+
+export async function handleDeleteDictionaryRequest(
+  params: {id: string},
+  {api, signal}: {api: ApiClient; signal: AbortSignal},
+): Promise<void> {
+  await api.request('delete', '/dictionaries/{id}', {params, signal});
+}
+
+/** Opens an account's dictionaries, and resumes its interrupted imports. */
+export async function openDictionaries(dependencies: Dependencies) {
+  const {platform, userId, requestQueue, onError} = dependencies;
+  const {files} = platform;
+  const api = userId ? dependencies.api.forUser(userId) : dependencies.api;
+  const directory = getDictionaryDirectory(userId);
+  const catalog = await loadCatalog(platform.storage, directory);
+  const storedFiles = await openStoredFiles({
+    ...dependencies,
+    directory,
+    catalog,
+  });
+  const tasks = createTaskQueue(onError);
+  /** The server can still list these. */
+  const deletedIds = new Set(
+    requestQueue.listPending('deleteDictionary').map(({id}) => id),
+  );
+
+  async function installDictionary(id: string, controls: TaskControls) {
+    const dictionary = await waitForConversion(api, id, controls);
+    await downloadConvertedFile({api, files}, dictionary, directory, controls);
+    await storedFiles.openFile(dictionary);
+    await catalog.addDownloaded(dictionary);
+  }
+
+  async function deleteDictionary(id: string): Promise<void> {
+    const {dictionaries, pendingImports} = catalog.store.getState();
+    if ([...dictionaries, ...pendingImports].some(item => item.id === id)) {
+      await requestQueue.enqueue('deleteDictionary', {id});
+      deletedIds.add(id);
+      await catalog.removeDictionary(id);
+    }
+    await storedFiles.deleteFile(id);
+    await files.delete(getUploadDirectory(id));
+  }
+
+  function importGroup(group: FileGroup): void {
+    const id = createId();
+    const {name} = group;
+    const upload = createUpload({api, files}, id, group.files);
+    async function run(controls: TaskControls): Promise<void> {
+      if (userId === null) {
+        throw new DictionaryError('needsSignIn');
+      }
+      assertCompleteGroup(group);
+      await upload.stageFiles(controls);
+      // The server refuses a duplicate of a dictionary whose deletion is queued.
+      if (requestQueue.listPending('deleteDictionary').length > 0) {
+        await requestQueue.flush();
+      }
+      await catalog.addPendingImport({id, name});
+      await upload.sendFiles(controls);
+      await installDictionary(id, controls);
+    }
+    tasks.addTask({id, name, run, rollBack: () => deleteDictionary(id)});
+  }
+
+  for (const {id, name} of catalog.store.getState().pendingImports) {
+    tasks.addTask({
+      id,
+      name,
+      run: controls => installDictionary(id, controls),
+      rollBack: () => deleteDictionary(id),
+    });
+  }
+  const unsubscribe = subscribeToReconnection(platform.connectivity, () => {
+    for (const {id, failure} of tasks.store.getState().tasks) {
+      if (failure?.code === 'network') {
+        tasks.retryTask(id);
+      }
+    }
+  });
+
+  return {
+    store: catalog.store,
+    taskStore: tasks.store,
+    retryTask: tasks.retryTask,
+    cancelTask: tasks.cancelTask,
+    moveDictionary: catalog.moveDictionary,
+    /** Deletes it from the phone now, and from the account once there is a connection. */
+    deleteDictionary,
+    /** Starts a task for each dictionary among `pickedFiles`. */
+    importFiles: (pickedFiles: PickedFile[]) =>
+      groupDictionaryFiles(pickedFiles).forEach(importGroup),
+    downloadDictionary: ({id, name}: Dictionary) =>
+      tasks.addTask({
+        id,
+        name,
+        run: controls => installDictionary(id, controls),
+      }),
+    setEnabled: (id: string, isEnabled: boolean) =>
+      catalog.updateDictionary(id, {isEnabled}),
+    async removeDownload(id: string): Promise<void> {
+      await catalog.updateDictionary(id, {isOnPhone: false});
+      await storedFiles.deleteFile(id);
+    },
+    async refreshList(): Promise<void> {
+      const {dictionaries} = await api.request('get', '/dictionaries');
+      await catalog.mergeAccountList(
+        dictionaries.filter(isConverted).filter(({id}) => !deletedIds.has(id)),
+      );
+    },
+    async close(): Promise<void> {
+      unsubscribe();
+      await tasks.close();
+      await storedFiles.close();
+    },
+  };
+}

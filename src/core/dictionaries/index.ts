@@ -1,0 +1,15 @@
+export type {Dictionary} from './catalog';
+export {
+  type Dictionaries,
+  handleDeleteDictionaryRequest,
+  openDictionaries,
+} from './dictionaries';
+export type {DictionaryFile} from './dictionaryFile';
+export {type DictionaryFailure, isRetryableFailure} from './failures';
+export {
+  type ArticleSummary,
+  createImportedLexicon,
+  type ImportedLexicon,
+} from './importedLexicon';
+export {getArticlePagePath} from './paths';
+export type {DictionaryTask} from './tasks';

@@ -1,0 +1,29 @@
+import {View} from 'react-native';
+
+import {ListGroup} from '@ui/components';
+import {useTheme} from '@ui/theme';
+import {usePushScreen} from '@core/navigation';
+
+import {useArticles} from '../logic/articles';
+import {ArticlePreview} from './ArticlePreview';
+
+/** The imported dictionaries' articles on `word` as a group of a screen, if there are any. */
+export function ArticleSection({word}: {word: string}) {
+  const {tw} = useTheme();
+  const pushScreen = usePushScreen();
+  const {data: summaries = []} = useArticles(word);
+  if (summaries.length === 0) {
+    return null;
+  }
+  return (
+    <ListGroup>
+      <View style={tw`px-3.5 pb-3.5`}>
+        <ArticlePreview
+          word={word}
+          summaries={summaries}
+          onOpen={target => pushScreen('DictionaryArticle', target)}
+        />
+      </View>
+    </ListGroup>
+  );
+}
