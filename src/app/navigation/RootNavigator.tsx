@@ -2,6 +2,7 @@ import {createNativeStackNavigator} from '@react-navigation/native-stack';
 
 import {SignInScreen, VerifyCodeScreen} from '@features/auth';
 import {DictionariesScreen} from '@features/dictionaries';
+import {ExportScreen} from '@features/export';
 import {
   ChooseMediaScreen,
   ImportScreen,
@@ -93,6 +94,7 @@ export function RootNavigator({hasAccount}: {hasAccount: boolean}) {
               name="SuspendedCards"
               component={SuspendedCardsScreen}
             />
+            <Stack.Screen name="Export" component={ExportScreen} />
             <Stack.Screen name="Settings" component={SettingsScreen} />
             <Stack.Screen name="Storage" component={StorageScreen} />
             <Stack.Screen name="Dictionaries" component={DictionariesScreen} />

@@ -2,6 +2,7 @@ import {
   type BottomTabBarProps,
   createBottomTabNavigator,
 } from '@react-navigation/bottom-tabs';
+import {type StyleProp, StyleSheet, type ViewStyle} from 'react-native';
 
 import {LibraryScreen} from '@features/library';
 import {NetworkScreen} from '@features/network';
@@ -15,7 +16,12 @@ import {FloatingTabBar} from './FloatingTabBar';
 const Tab = createBottomTabNavigator<TabRoutes>();
 
 function renderTabBar(props: BottomTabBarProps) {
-  return <FloatingTabBar {...props} />;
+  const {state, descriptors} = props;
+  const focusedKey = state.routes[state.index]?.key ?? '';
+  const style = StyleSheet.flatten(
+    descriptors[focusedKey]?.options.tabBarStyle as StyleProp<ViewStyle>,
+  );
+  return style?.display === 'none' ? null : <FloatingTabBar {...props} />;
 }
 
 export function TabNavigator() {

@@ -7,8 +7,15 @@ import {
 import type {NativeStackScreenProps} from '@react-navigation/native-stack';
 import {useCallback} from 'react';
 
-import {isMediaSource, type ReviewScope} from '@core/corpus';
+import {
+  isMediaSource,
+  type PhraseFilter,
+  type PhraseSortMode,
+  type ReviewScope,
+} from '@core/corpus';
 import type {PdfOutlineEntry, PickedFile} from '@core/platform';
+
+export {useBackAction} from './useBackAction';
 
 export type TabRoutes = {
   Library: undefined;
@@ -66,6 +73,13 @@ export type StackRoutes = {
   ReviewScopes: undefined;
   SuspendedCards: undefined;
   Stats: undefined;
+  /** `title` names the Source or Folder of `filter`. */
+  Export: {
+    phraseIds?: string[];
+    filter?: PhraseFilter;
+    title?: string;
+    sortMode?: PhraseSortMode;
+  };
   Settings: undefined;
   Storage: undefined;
   Dictionaries: undefined;

@@ -27,6 +27,7 @@ export {
 } from './Screen';
 export {SearchInput} from './SearchInput';
 export {SectionTitle} from './SectionTitle';
+export {SelectionMark} from './SelectionMark';
 export {Slider} from './Slider';
 export {SOURCE_TYPE_ICONS, SourceTypeIcon} from './SourceTypeIcon';
 export {SwitchRow} from './SwitchRow';

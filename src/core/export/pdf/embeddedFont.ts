@@ -37,8 +37,9 @@ export async function createEmbeddedFont(
   name: string,
   bytes: Uint8Array,
 ): Promise<EmbeddedFont> {
+  const face = fontkit.create(bytes) as fontkit.Font;
   const embedder = await CustomFontSubsetEmbedder.for(
-    fontkit,
+    {create: () => face},
     bytes,
     SUBSET_TAG + name,
   );
@@ -47,7 +48,7 @@ export async function createEmbeddedFont(
 
   function createCluster(text: string): Cluster {
     const codes = embedder.encodeText(text).asString();
-    const {glyphs, positions} = embedder.font.layout(text);
+    const {glyphs, positions} = face.layout(text);
     let width = 0;
     let operands = '';
     positions.forEach(({xAdvance, xOffset}, index) => {
@@ -61,7 +62,7 @@ export async function createEmbeddedFont(
   }
 
   function measureKerning(pair: string): number {
-    const {glyphs, positions} = embedder.font.layout(pair, {liga: false});
+    const {glyphs, positions} = face.layout(pair, {liga: false});
     const kerning =
       (positions[0]?.xAdvance ?? 0) - (glyphs[0]?.advanceWidth ?? 0);
     return kerning * embedder.scale;
@@ -71,7 +72,7 @@ export async function createEmbeddedFont(
     name,
     hasGlyphs: text =>
       [...text].every(character =>
-        embedder.font.hasGlyphForCodePoint(character.codePointAt(0) ?? 0),
+        face.hasGlyphForCodePoint(character.codePointAt(0) ?? 0),
       ),
     shapeCluster(text) {
       let cluster = clusters.get(text);

@@ -13,7 +13,6 @@ import {CenterSearch} from '../components/CenterSearch';
 import {InitialCenter} from '../components/InitialCenter';
 import {LockedPreview} from '../components/LockedPreview';
 import {NetworkView} from '../components/NetworkView';
-import {useBackAction} from '../logic/useBackAction';
 import {
   type NetworkScreenProps,
   useCenterHistory,

@@ -4,7 +4,7 @@ import Folder from 'lucide-react-native/icons/folder';
 import Heart from 'lucide-react-native/icons/heart';
 import LibraryBig from 'lucide-react-native/icons/library-big';
 import X from 'lucide-react-native/icons/x';
-import {useState} from 'react';
+import {type PropsWithChildren, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ScrollView, View} from 'react-native';
 
@@ -20,8 +20,12 @@ interface Props {
   library: Library;
 }
 
-/** The filter pills and the selected Source or Folder. */
-export function FilterBar({controls, library}: Props) {
+/** The filter pills and the selected Source or Folder. `children` follow the pills. */
+export function FilterBar({
+  controls,
+  library,
+  children,
+}: PropsWithChildren<Props>) {
   const {tw} = useTheme();
   const {t} = useTranslation('phrases');
   const [isPickerOpen, setIsPickerOpen] = useState(false);
@@ -39,39 +43,42 @@ export function FilterBar({controls, library}: Props) {
 
   return (
     <View style={tw`gap-1`}>
-      <ScrollView
-        horizontal
-        keyboardShouldPersistTaps="handled"
-        showsHorizontalScrollIndicator={false}
-        contentContainerStyle={tw`gap-2 px-4`}
-      >
-        <Pill
-          label={t('filter.all')}
-          isSelected={!hasFilter}
-          onPress={clearFilters}
-        />
-        {renderStatePill('saved')}
-        <Pill
-          isLabelHidden
-          icon={Heart}
-          label={t('filter.favorites')}
-          isSelected={Boolean(filter.isFavorite)}
-          onPress={() => updateFilter({isFavorite: !filter.isFavorite})}
-        />
-        <Pill
-          label={t('filter.source')}
-          trailingIcon={ChevronDown}
-          isSelected={scopeName !== undefined}
-          onPress={() => setIsPickerOpen(true)}
-        />
-        <Pill
-          label={t('filter.snippets')}
-          isSelected={Boolean(filter.isSnippet)}
-          onPress={() => updateFilter({isSnippet: !filter.isSnippet})}
-        />
-        {renderStatePill('suggested')}
-        {renderStatePill('known')}
-      </ScrollView>
+      <View style={tw`flex-row items-center pr-3.5`}>
+        <ScrollView
+          horizontal
+          keyboardShouldPersistTaps="handled"
+          showsHorizontalScrollIndicator={false}
+          contentContainerStyle={tw`gap-2 px-4`}
+        >
+          <Pill
+            label={t('filter.all')}
+            isSelected={!hasFilter}
+            onPress={clearFilters}
+          />
+          {renderStatePill('saved')}
+          <Pill
+            isLabelHidden
+            icon={Heart}
+            label={t('filter.favorites')}
+            isSelected={Boolean(filter.isFavorite)}
+            onPress={() => updateFilter({isFavorite: !filter.isFavorite})}
+          />
+          <Pill
+            label={t('filter.source')}
+            trailingIcon={ChevronDown}
+            isSelected={scopeName !== undefined}
+            onPress={() => setIsPickerOpen(true)}
+          />
+          <Pill
+            label={t('filter.snippets')}
+            isSelected={Boolean(filter.isSnippet)}
+            onPress={() => updateFilter({isSnippet: !filter.isSnippet})}
+          />
+          {renderStatePill('suggested')}
+          {renderStatePill('known')}
+        </ScrollView>
+        {children}
+      </View>
       {scopeName !== undefined && (
         <View
           testID="source-filter"

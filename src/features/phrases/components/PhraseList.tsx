@@ -17,6 +17,7 @@ import type {Phrase, PhraseListItem} from '@core/corpus';
 import {usePullToSync} from '@core/services';
 
 import {useDeletePhrase} from '../logic/useDeletePhrase';
+import type {Selection} from '../logic/useSelection';
 import {PhraseRow} from './PhraseRow';
 import {SwipeToDelete} from './SwipeToDelete';
 
@@ -25,14 +26,19 @@ interface ItemProps {
   isFirst: boolean;
   isLast: boolean;
   isSwiped: boolean;
+  /** Undefined outside selection mode. */
+  isSelected?: boolean;
   setSwipedId: Dispatch<SetStateAction<string | null>>;
+  onToggle(phraseId: string): void;
   onDelete(phrase: Phrase): void;
 }
 
 function Item({
   phrase,
   isSwiped,
+  isSelected,
   setSwipedId,
+  onToggle,
   onDelete,
   ...position
 }: ItemProps) {
@@ -46,13 +52,16 @@ function Item({
   return (
     <ListGroupItem {...position}>
       <SwipeToDelete
+        isEnabled={isSelected === undefined}
         isOpen={isSwiped}
         onOpenChange={isOpen => (isOpen ? setSwipedId(phrase.id) : closeRow())}
         onDelete={() => onDelete(phrase)}
       >
         <PhraseRow
           phrase={phrase}
+          isSelected={isSelected}
           onPress={isSwiped ? undefined : openDetail}
+          onToggle={isSwiped ? undefined : () => onToggle(phrase.id)}
           onDelete={() => onDelete(phrase)}
         />
       </SwipeToDelete>
@@ -67,12 +76,21 @@ interface Props {
   /** The list returns to its top when this changes. */
   resetKey: string;
   header: ReactElement;
+  selection: Selection;
   onEndReached(): void;
 }
 
-export function PhraseList({phrases, resetKey, header, onEndReached}: Props) {
+export function PhraseList({
+  phrases,
+  resetKey,
+  header,
+  selection,
+  onEndReached,
+}: Props) {
   const {tw} = useTheme();
-  const paddingBottom = useBottomPadding();
+  const isSelecting = selection.phraseIds !== null;
+  const tabBarPadding = useBottomPadding();
+  const paddingBottom = isSelecting ? 0 : tabBarPadding;
   const pullToSync = usePullToSync();
   const deletePhrase = useDeletePhrase();
   const listRef = useRef<FlashListRef<PhraseListItem>>(null);
@@ -96,8 +114,10 @@ export function PhraseList({phrases, resetKey, header, onEndReached}: Props) {
           phrase={item}
           isFirst={index === 0}
           isLast={index === phrases.length - 1}
-          isSwiped={item.id === swipedId}
+          isSwiped={!isSelecting && item.id === swipedId}
+          isSelected={selection.phraseIds?.has(item.id)}
           setSwipedId={setSwipedId}
+          onToggle={selection.togglePhrase}
           onDelete={deletePhrase}
         />
       )}

@@ -17,6 +17,7 @@ import {useNextPage} from '../logic/useNextPage';
 import {usePendingStatus} from '../logic/usePendingStatus';
 import type {FilterControls} from '../logic/usePhraseFilter';
 import {usePhraseList} from '../logic/usePhraseList';
+import type {Selection} from '../logic/useSelection';
 import {NoPhrases} from './NoPhrases';
 import {PendingNotice} from './PendingPhrases';
 import {PhraseList} from './PhraseList';
@@ -25,11 +26,18 @@ interface Props {
   controls: FilterControls;
   sortMode: PhraseSortMode;
   sources: SourceSummary[];
+  selection: Selection;
   onLookUp(text: string): void;
 }
 
 /** The Phrases that match the search and the filters, or the reason why none do. */
-export function PhraseResults({controls, sortMode, sources, onLookUp}: Props) {
+export function PhraseResults({
+  controls,
+  sortMode,
+  sources,
+  selection,
+  onLookUp,
+}: Props) {
   const {tw} = useTheme();
   const {t} = useTranslation('phrases');
   const {filter} = controls;
@@ -39,7 +47,9 @@ export function PhraseResults({controls, sortMode, sources, onLookUp}: Props) {
   const pendingStatus = usePendingStatus(sources, filter);
   const pullToSync = usePullToSync();
 
-  const lookupText = getLookupText(filter.searchText);
+  const lookupText = selection.phraseIds
+    ? null
+    : getLookupText(filter.searchText);
   const lookupRow = lookupText !== null && (
     <ListGroup>
       <ListRow
@@ -74,6 +84,7 @@ export function PhraseResults({controls, sortMode, sources, onLookUp}: Props) {
   return (
     <PhraseList
       phrases={query.data}
+      selection={selection}
       resetKey={JSON.stringify(phraseQuery)}
       header={
         <View

@@ -3,23 +3,31 @@ import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 
 import {selectDefinition} from '@features/lookup';
-import {Icon, Tag, Text, Touchable} from '@ui/components';
+import {Icon, SelectionMark, Tag, Text, Touchable} from '@ui/components';
 import {useTheme} from '@ui/theme';
-import type {PhraseListItem} from '@core/corpus';
+import {getDisplayText, type PhraseListItem} from '@core/corpus';
 import {useSetting} from '@core/services';
 
-import {getDisplayText} from '../logic/excerpt';
 import {FavoriteButton} from './FavoriteButton';
 
 const EM_SPACE = '\u2003';
 
 interface Props {
   phrase: PhraseListItem;
+  /** Undefined outside selection mode. */
+  isSelected?: boolean;
   onPress?(): void;
+  onToggle?(): void;
   onDelete(): void;
 }
 
-export function PhraseRow({phrase, onPress, onDelete}: Props) {
+export function PhraseRow({
+  phrase,
+  isSelected,
+  onPress,
+  onToggle,
+  onDelete,
+}: Props) {
   const {tw} = useTheme();
   const {t} = useTranslation(['phrases', 'common']);
   const language = useSetting('explanationLang');
@@ -31,6 +39,7 @@ export function PhraseRow({phrase, onPress, onDelete}: Props) {
   const count = phrase.filteredOccurrenceCount;
   const isSnippet = phrase.kind === 'snippet';
   const isSaved = phrase.state === 'saved';
+  const isSelecting = isSelected !== undefined;
   const labelParts = [
     text,
     definition,
@@ -39,18 +48,30 @@ export function PhraseRow({phrase, onPress, onDelete}: Props) {
   ];
 
   return (
-    <View testID="phrase-row" style={tw`flex-row items-center pr-0.5`}>
+    <View
+      testID="phrase-row"
+      style={tw.style('flex-row items-center pr-0.5', {
+        'bg-accent-soft': isSelected === true,
+      })}
+    >
       <Touchable
-        role="button"
+        role={isSelecting ? 'checkbox' : 'button'}
+        aria-checked={isSelected}
         aria-label={labelParts.filter(Boolean).join(', ')}
-        accessibilityActions={[{name: 'delete', label: t('common:delete')}]}
-        style={tw`min-h-17 flex-1 flex-row items-center gap-2 py-3 pl-3.5`}
+        accessibilityActions={
+          isSelecting ? [] : [{name: 'delete', label: t('common:delete')}]
+        }
+        style={tw.style(
+          'min-h-17 flex-1 flex-row items-center gap-2 py-3 pl-3.5',
+          isSelecting && 'pr-3',
+        )}
         onAccessibilityAction={({nativeEvent}) => {
           if (nativeEvent.actionName === 'delete') {
             onDelete();
           }
         }}
-        onPress={onPress}
+        onPress={isSelecting ? onToggle : onPress}
+        onLongPress={onToggle}
       >
         <View style={tw`flex-1 gap-0.5`}>
           <View style={tw`flex-row items-center gap-1.5`}>
@@ -87,8 +108,13 @@ export function PhraseRow({phrase, onPress, onDelete}: Props) {
         {!isSnippet && count > 0 && (
           <Tag label={t('countTag', {value: count})} />
         )}
+        {isSelecting && (
+          <View style={tw`pl-1`}>
+            <SelectionMark isSelected={isSelected} />
+          </View>
+        )}
       </Touchable>
-      <FavoriteButton phrase={phrase} variant="row" />
+      {!isSelecting && <FavoriteButton phrase={phrase} variant="row" />}
     </View>
   );
 }

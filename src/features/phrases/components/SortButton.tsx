@@ -18,7 +18,6 @@ export function SortButton({sortMode, onChange}: Props) {
     <>
       <RoundButton
         icon={ArrowDownWideNarrow}
-        tone="neutral"
         label={t('sort.title')}
         onPress={() => setIsOpen(true)}
       />

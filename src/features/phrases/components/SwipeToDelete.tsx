@@ -57,6 +57,7 @@ function DeleteAction({
 }
 
 interface Props {
+  isEnabled: boolean;
   isOpen: boolean;
   onOpenChange(isOpen: boolean): void;
   onDelete(): void;
@@ -64,6 +65,7 @@ interface Props {
 
 /** A row that reveals Delete when it is swiped left. */
 export function SwipeToDelete({
+  isEnabled,
   isOpen,
   onOpenChange,
   onDelete,
@@ -85,6 +87,7 @@ export function SwipeToDelete({
   return (
     <Swipeable
       ref={swipeableRef}
+      enabled={isEnabled}
       overshootLeft={false}
       overshootRight={false}
       renderRightActions={(_progress, translation, swipeable) => (

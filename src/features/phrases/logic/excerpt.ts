@@ -1,6 +1,6 @@
 import type {CardContext, Span} from '@phrasetrail/corpus';
 
-import type {Phrase} from '@core/corpus';
+import {getDisplayText, type Phrase} from '@core/corpus';
 
 const MAX_ADJACENT_LENGTH = 64;
 const MAX_QUOTED_LENGTH = 32;
@@ -52,11 +52,6 @@ export function createExcerpt({
     focusSpan: shiftSpan([0, text.length]),
     highlightedSpans: spans.map(shiftSpan),
   };
-}
-
-/** A snippet's lemma is only its key: it has lost the case and line breaks of the text. */
-export function getDisplayText({kind, text, lemma}: Phrase): string {
-  return kind === 'snippet' ? text : lemma;
 }
 
 /** Returns the text by which a message quotes `phrase`. */

@@ -12,6 +12,7 @@ import {z} from 'zod';
 import {
   editPhrase,
   findPhraseByLemma,
+  getDisplayText,
   type Phrase,
   type PhraseEdit,
   QUERY_TABLES,
@@ -19,8 +20,6 @@ import {
 } from '@core/corpus';
 import {useDatabaseQuery} from '@core/query';
 import {useAccount} from '@core/services';
-
-import {getDisplayText} from './excerpt';
 
 type FormValues = Required<PhraseEdit>;
 

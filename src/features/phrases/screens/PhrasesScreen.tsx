@@ -1,10 +1,14 @@
-import {useState} from 'react';
+import {useNavigation} from '@react-navigation/native';
+import ListChecks from 'lucide-react-native/icons/list-checks';
+import Share from 'lucide-react-native/icons/share';
+import {useLayoutEffect, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 
 import {LookupSheet} from '@features/lookup';
 import {
   QueryFallback,
+  RoundButton,
   Screen,
   SearchInput,
   TabHeader,
@@ -15,6 +19,8 @@ import type {PhraseSortMode} from '@core/corpus';
 
 import {FilterBar} from '../components/FilterBar';
 import {PhraseResults} from '../components/PhraseResults';
+import {SelectionBar} from '../components/SelectionBar';
+import {SelectionHeader} from '../components/SelectionHeader';
 import {SortButton} from '../components/SortButton';
 import {useLibrary} from '../logic/useLibrary';
 import {
@@ -22,10 +28,12 @@ import {
   usePhraseFilter,
 } from '../logic/usePhraseFilter';
 import {usePhraseCount} from '../logic/usePhraseList';
+import {useSelection} from '../logic/useSelection';
 
 export function PhrasesScreen(props: PhrasesScreenProps) {
   const {tw} = useTheme();
-  const {t} = useTranslation('phrases');
+  const {t} = useTranslation(['phrases', 'export']);
+  const navigation = useNavigation();
   const libraryQuery = useLibrary();
   const library = libraryQuery.data;
   const controls = usePhraseFilter(props, library);
@@ -38,26 +46,56 @@ export function PhrasesScreen(props: PhrasesScreenProps) {
   const totalCount = usePhraseCount({}) ?? 0;
   const isFiltered = hasFilter || filter.searchText !== '';
   const matchCount = usePhraseCount(isFiltered ? filter : {}) ?? totalCount;
+  const selection = useSelection({...filter, sortMode});
+  const isSelecting = selection.phraseIds !== null;
+
+  useLayoutEffect(() => {
+    navigation.setOptions({
+      tabBarStyle: {display: isSelecting ? 'none' : 'flex'},
+    });
+  }, [navigation, isSelecting]);
+
+  const openExport = () =>
+    navigation.navigate('Export', {
+      filter: isFiltered ? filter : undefined,
+      title: controls.scopeName,
+      sortMode,
+    });
 
   return (
     <Screen testID="phrases-screen">
-      <TabHeader title={t('title')}>
-        {totalCount > 0 && (
-          <>
-            <Text
-              testID="phrase-total"
-              variant="caption"
-              color="text-muted"
-              style={tw`max-w-[28%] pr-1 text-right`}
-            >
-              {isFiltered
-                ? t('matches', {matchCount, totalCount})
-                : t('totalCaption', {totalCount})}
-            </Text>
-            <SortButton sortMode={sortMode} onChange={setSortMode} />
-          </>
-        )}
-      </TabHeader>
+      {isSelecting ? (
+        <SelectionHeader selection={selection} />
+      ) : (
+        <TabHeader title={t('title')}>
+          {totalCount > 0 && (
+            <>
+              <Text
+                testID="phrase-total"
+                variant="caption"
+                color="text-muted"
+                style={tw`max-w-[28%] pr-1 text-right`}
+              >
+                {isFiltered
+                  ? t('matches', {matchCount, totalCount})
+                  : t('totalCaption', {totalCount})}
+              </Text>
+              <RoundButton
+                icon={Share}
+                tone="neutral"
+                label={t('export:title')}
+                onPress={openExport}
+              />
+              <RoundButton
+                icon={ListChecks}
+                tone="neutral"
+                label={t('selection.start')}
+                onPress={selection.selectNone}
+              />
+            </>
+          )}
+        </TabHeader>
+      )}
       <View style={tw`gap-2 pb-2 pt-1`}>
         <SearchInput
           testID="phrase-search-input"
@@ -67,7 +105,9 @@ export function PhrasesScreen(props: PhrasesScreenProps) {
           onChangeText={searchText => updateFilter({searchText})}
         />
         {library && (totalCount > 0 || hasFilter) && (
-          <FilterBar controls={controls} library={library} />
+          <FilterBar controls={controls} library={library}>
+            <SortButton sortMode={sortMode} onChange={setSortMode} />
+          </FilterBar>
         )}
       </View>
       {library ? (
@@ -75,10 +115,18 @@ export function PhrasesScreen(props: PhrasesScreenProps) {
           controls={controls}
           sortMode={sortMode}
           sources={library.sources}
+          selection={selection}
           onLookUp={setLookupText}
         />
       ) : (
         <QueryFallback query={libraryQuery} />
+      )}
+      {selection.phraseIds && (
+        <SelectionBar
+          phraseIds={selection.phraseIds}
+          sortMode={sortMode}
+          onFinish={selection.stopSelecting}
+        />
       )}
       {lookupText !== null && (
         <LookupSheet

@@ -1,6 +1,7 @@
 import {useTranslation} from 'react-i18next';
 
 import {DictionariesRow} from '@features/dictionaries';
+import {ExportRow} from '@features/export';
 import {ModelSettingRow} from '@features/transcription';
 import {ListGroup, Screen, ScreenScrollView, StackHeader} from '@ui/components';
 import {useSessionState} from '@core/services';
@@ -31,6 +32,7 @@ export function SettingsScreen() {
             }
           />
           <DictionariesRow />
+          <ExportRow />
         </ListGroup>
         <AppearanceGroup />
         <ListGroup>

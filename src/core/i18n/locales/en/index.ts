@@ -1,6 +1,7 @@
 import auth from './auth.json';
 import common from './common.json';
 import dictionaries from './dictionaries.json';
+import exporting from './export.json';
 import importing from './import.json';
 import library from './library.json';
 import lookup from './lookup.json';
@@ -26,6 +27,7 @@ export const en = {
   auth,
   common,
   dictionaries,
+  export: exporting,
   import: importing,
   library,
   lookup,

@@ -1,0 +1,2 @@
+export {ExportRow} from './components/ExportRow';
+export {ExportScreen} from './screens/ExportScreen';
