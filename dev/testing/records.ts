@@ -1,4 +1,5 @@
 import type {
+  ActivityRecord,
   CardRecord,
   OccurrenceRecord,
   PhraseRecord,
@@ -122,6 +123,18 @@ export function buildReviewLog(
     reviewedAt: 0,
     studyDay: 0,
     durationMs: 4000,
+    ...fields,
+  };
+}
+
+export function buildActivity(fields: Partial<ActivityRecord>): ActivityRecord {
+  return {
+    id: createId(),
+    sourceId: createId(),
+    studyDay: 0,
+    readingMs: 0,
+    listeningMs: 0,
+    seenRanges: [],
     ...fields,
   };
 }
