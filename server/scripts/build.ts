@@ -17,6 +17,7 @@ await build({
     worker: 'src/worker.ts',
     pdfWorker: 'src/pdfWorker.ts',
     articleWorker: 'src/articleWorker.ts',
+    dictionaryWorker: 'src/dictionaryWorker.ts',
     speechProcess: 'src/speechProcess.ts',
     rotateEpoch: 'src/rotateEpoch.ts',
   },

@@ -1,5 +1,6 @@
 import {AUTH_ROUTES} from './auth/routes';
 import {CONVERSION_ROUTES} from './conversion/routes';
+import {DICTIONARY_ROUTES} from './dictionaries/routes';
 import {DOCUMENT_ROUTES} from './documents/routes';
 import {EXPLANATION_ROUTES} from './explanation/routes';
 import {FILE_ROUTES} from './files/routes';
@@ -26,5 +27,6 @@ export const ROUTES: readonly Route[] = [
   ...LINK_ROUTES,
   ...TRANSLATION_ROUTES,
   ...DOCUMENT_ROUTES,
+  ...DICTIONARY_ROUTES,
   ...SPEECH_MODEL_ROUTES,
 ];

@@ -5,6 +5,7 @@ import {
   type Dependencies,
   type DependencyOverrides,
 } from './dependencies';
+import {deleteAbandonedImports} from './dictionaries/service';
 import {reconcileStorage} from './files/storage';
 import {type HttpServer, startHttpServer} from './http/httpServer';
 
@@ -24,6 +25,7 @@ export async function startServer(
 ): Promise<RunningServer> {
   const dependencies = createDependencies(config, overrides);
   await reconcileStorage(dependencies);
+  await deleteAbandonedImports(dependencies);
   const httpServer = await startHttpServer(createApp(dependencies), config);
   if (startJobs) {
     dependencies.jobQueue.start();

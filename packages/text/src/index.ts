@@ -12,6 +12,7 @@ export type {
   DocumentOptions,
   DocumentSentence,
 } from './document/types';
+export {ENCODING_LABELS} from './encodings';
 export {hasHyphenatedEnd, joinLines} from './joinLines';
 export {countHanCharacters, detectLanguage} from './language';
 export {truncateText} from './limitLength';

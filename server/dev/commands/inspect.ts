@@ -1,6 +1,7 @@
 import {readFile} from 'node:fs/promises';
 import {parse, resolve} from 'node:path';
 
+import {DictionaryError} from '../../src/dictionaries/dictionaryError';
 import {parseArticle} from '../../src/documents/article/parseArticle';
 import {DocumentError} from '../../src/documents/documentError';
 import {parsePdf} from '../../src/documents/pdf/parsePdf';
@@ -8,6 +9,7 @@ import {AudioError} from '../../src/speech/decodeAudio';
 import {prepareSpeechModel} from '../../src/speech/prepareModel';
 import {transcribeFile} from '../../src/speech/transcribeFile';
 import {loadLexicon} from '../loadLexicon';
+import {inspectDictionary, isDictionaryPath} from './inspectDictionary';
 
 const MEDIA_EXTENSION =
   /\.(?:3gp|aac|aiff?|avi|caf|flac|flv|m4[abv]|mk[av]|mov|mp[34]|og[agv]|opus|ts|wav|webm|wm[av])$/i;
@@ -51,12 +53,17 @@ async function inspectFile(path?: string, password?: string) {
   }
   // npm runs scripts in the package's directory, and INIT_CWD is the caller's.
   const filePath = resolve(process.env.INIT_CWD ?? '', path);
+  if (isDictionaryPath(filePath)) {
+    return inspectDictionary(filePath);
+  }
   const {title, sentences} = await parseFile(filePath, password);
   return {title: title ?? parse(filePath).name, sentences};
 }
 
 const PRINTED_KEYS = [
   'error',
+  'name',
+  'entryCount',
   'title',
   'sentences',
   'text',
@@ -70,7 +77,9 @@ const result = await inspectFile(...process.argv.slice(2)).catch(
   (error: Error) => {
     process.exitCode = 1;
     const prefix =
-      error instanceof DocumentError || error instanceof AudioError
+      error instanceof DocumentError ||
+      error instanceof AudioError ||
+      error instanceof DictionaryError
         ? `${error.code}: `
         : '';
     return {error: prefix + error.message};

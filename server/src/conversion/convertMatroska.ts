@@ -1,9 +1,9 @@
-import {createHash} from 'node:crypto';
-import {open, readFile} from 'node:fs/promises';
+import {readFile} from 'node:fs/promises';
 import {join} from 'node:path';
 
 import {MAX_FILE_BYTES} from '@phrasetrail/corpus';
 
+import {flushAndHashFile} from '../files/flushAndHashFile';
 import type {JobControls} from '../jobs/types';
 import {ConversionError} from './conversionError';
 import {runOnMatroska} from './ffmpeg';
@@ -41,21 +41,6 @@ function getSubtitleOptions(
     ...['-map', `0:${index}`, '-c:s', format],
     ...['-fs', String(MAX_SUBTITLE_BYTES), '-f', format, `file:${path}`],
   ];
-}
-
-async function flushAndHashFile(path: string) {
-  const file = await open(path, 'r+');
-  try {
-    await file.sync();
-    const {size} = await file.stat();
-    const hash = createHash('sha256');
-    for await (const chunk of file.createReadStream({autoClose: false})) {
-      hash.update(chunk);
-    }
-    return {size, sha256: hash.digest('hex')};
-  } finally {
-    await file.close();
-  }
 }
 
 /** Writes an MP4 to `outputDirectory` without re-encoding the video, and extracts the subtitles in the same pass. */

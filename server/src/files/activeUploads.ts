@@ -1,10 +1,10 @@
-import type {FileRole} from './paths';
-
-interface ActiveUpload {
+export interface ActiveUpload {
   userId: string;
-  sourceId: string;
-  role: FileRole;
-  size: number;
+  /** The id of a Source or a Dictionary. */
+  subjectId: string;
+  /** Tells the subject's files apart. */
+  role: string;
+  reservedBytes: number;
 }
 
 export type ActiveUploads = ReturnType<typeof createActiveUploads>;
@@ -28,11 +28,14 @@ export function createActiveUploads() {
       }
     },
     getReservedBytes: (userId: string) =>
-      listUploads(userId).reduce((sum, {size}) => sum + size, 0),
-    /** Without `role`, it aborts the file and the cover. */
-    abortUploads(userId: string, sourceId: string, role?: FileRole): void {
+      listUploads(userId).reduce(
+        (sum, upload) => sum + upload.reservedBytes,
+        0,
+      ),
+    /** Without `role`, it aborts all of the subject's files. */
+    abortUploads(userId: string, subjectId: string, role?: string): void {
       listUploads(userId)
-        .filter(upload => upload.sourceId === sourceId)
+        .filter(upload => upload.subjectId === subjectId)
         .filter(upload => !role || upload.role === role)
         .forEach(upload => controllers.get(upload)?.abort());
     },

@@ -1,14 +1,6 @@
-import {randomUUID} from 'node:crypto';
-import {mkdirSync, renameSync} from 'node:fs';
-import {rm} from 'node:fs/promises';
 import type {IncomingMessage} from 'node:http';
-import {dirname, join} from 'node:path';
 
-import {
-  MAX_FILE_BYTES,
-  type SourceFile,
-  type SourceRecord,
-} from '@phrasetrail/corpus';
+import type {SourceRecord} from '@phrasetrail/corpus';
 
 import {ApiError} from '../http/apiError';
 import type {FileResponse} from '../http/route';
@@ -18,9 +10,13 @@ import {applyChange} from '../sync/applyChange';
 import {purgeDeletedSources} from '../sync/purge';
 import {startExtractions} from '../sync/rules/sources';
 import type {SyncContext} from '../sync/rules/types';
-import {type FileRole, getPartialDirectory, getStoredFilePath} from './paths';
-import {createMismatchError, receiveFile} from './receiveFile';
-import {getRemainingBytes, refreshUploadFlags} from './storage';
+import {type FileRole, getStoredFilePath} from './paths';
+import {
+  assertStorageAvailable,
+  getRemainingBytes,
+  refreshUploadFlags,
+} from './storage';
+import {assertContentLength, storeUpload} from './storeUpload';
 
 const FLAG_NAMES = {file: 'isFileUploaded', cover: 'isCoverUploaded'} as const;
 
@@ -36,39 +32,6 @@ export function requireSource(
   return source;
 }
 
-function assertContentLength({headers}: IncomingMessage, {size}: SourceFile) {
-  // A chunked body has no Content-Length.
-  const contentLength = Number(headers['content-length'] ?? size);
-  if (contentLength > MAX_FILE_BYTES) {
-    throw new ApiError(
-      413,
-      'body_too_large',
-      `Content-Length exceeds ${MAX_FILE_BYTES} bytes`,
-    );
-  }
-  if (contentLength !== size) {
-    throw createMismatchError();
-  }
-}
-
-/** Synchronous, so that no deletion of the Source can come between the check and the rename. */
-function commitUpload(
-  context: SyncContext,
-  sourceId: string,
-  role: FileRole,
-  partialPath: string,
-): void {
-  const {config, database, userId} = context;
-  const source = requireSource(context, sourceId);
-  const path = getStoredFilePath(config.dataDirectory, userId, sourceId, role);
-  mkdirSync(dirname(path), {recursive: true});
-  renameSync(partialPath, path);
-  database.write(() => {
-    refreshUploadFlags(context, source);
-    startExtractions(context);
-  });
-}
-
 export function getFileStatus(context: SyncContext, sourceId: string) {
   return {
     ...refreshUploadFlags(context, requireSource(context, sourceId)),
@@ -82,42 +45,29 @@ export async function storeFile(
   role: FileRole,
   body: IncomingMessage,
 ): Promise<void> {
-  const {config, userId, activeUploads} = context;
+  const {config, database, userId} = context;
   const expected = requireSource(context, sourceId)[role];
   if (!expected) {
     throw new ApiError(409, 'file_not_declared', `Source has no ${role}`);
   }
   assertContentLength(body, expected);
-  const status = getFileStatus(context, sourceId);
-  if (status[FLAG_NAMES[role]]) {
+  if (getFileStatus(context, sourceId)[FLAG_NAMES[role]]) {
     return;
   }
-  const {size} = expected;
-  if (size > status.remainingBytes) {
-    throw new ApiError(
-      403,
-      'storage_limit',
-      `File size ${size} exceeds the remaining ${status.remainingBytes} bytes`,
-    );
-  }
-
-  const path = join(getPartialDirectory(config.dataDirectory), randomUUID());
-  await activeUploads.runUpload(
-    {userId, sourceId, role, size},
-    async signal => {
-      try {
-        await receiveFile(body, path, {expected, signal});
-        signal.throwIfAborted();
-        commitUpload(context, sourceId, role, path);
-      } catch (error) {
-        // The deletion of the Source aborts its upload.
-        requireSource(context, sourceId);
-        throw error;
-      } finally {
-        await rm(path, {force: true});
-      }
-    },
-  );
+  assertStorageAvailable(context, expected.size);
+  await storeUpload(context, body, {
+    subjectId: sourceId,
+    role,
+    expected,
+    reservedBytes: expected.size,
+    path: getStoredFilePath(config.dataDirectory, userId, sourceId, role),
+    assertSubjectExists: () => requireSource(context, sourceId),
+    onStored: () =>
+      database.write(() => {
+        refreshUploadFlags(context, requireSource(context, sourceId));
+        startExtractions(context);
+      }),
+  });
 }
 
 export function getStoredFile(

@@ -4,6 +4,7 @@ import {rm} from 'node:fs/promises';
 import {decodeRow, type SourceRecord} from '@phrasetrail/corpus';
 
 import type {Dependencies} from '../dependencies';
+import {ApiError} from '../http/apiError';
 import {updateRecord} from '../records/repository';
 import type {UserScope} from '../records/userScope';
 import {
@@ -57,9 +58,10 @@ export function refreshUploadFlags(
 export function getStoredBytes({database, userId}: UserScope): number {
   const row = database.selectOne(
     `SELECT total(is_file_uploaded * (file ->> 'size'))
-       + total(is_cover_uploaded * (cover ->> 'size')) AS stored_bytes
+       + total(is_cover_uploaded * (cover ->> 'size'))
+       + (SELECT total(stored_bytes) FROM dictionaries WHERE user_id = ?) AS stored_bytes
      FROM sources WHERE user_id = ?`,
-    [userId],
+    [userId, userId],
   );
   return Number(row?.stored_bytes);
 }
@@ -70,6 +72,20 @@ export function getRemainingBytes(context: FileContext): number {
   const usedBytes =
     getStoredBytes(context) + activeUploads.getReservedBytes(userId);
   return Math.max(0, config.maxStorageBytesPerUser - usedBytes);
+}
+
+export function assertStorageAvailable(
+  context: FileContext,
+  size: number,
+): void {
+  const remainingBytes = getRemainingBytes(context);
+  if (size > remainingBytes) {
+    throw new ApiError(
+      403,
+      'storage_limit',
+      `File size ${size} exceeds the remaining ${remainingBytes} bytes`,
+    );
+  }
 }
 
 export async function deleteSourceFiles(

@@ -4,6 +4,8 @@ import type {Logger} from 'pino';
 import type {ArticleFunctions} from '../articleWorker';
 import {createConversionJobHandler} from '../conversion/conversionJob';
 import type {Database} from '../database/database';
+import {createDictionaryJobHandler} from '../dictionaries/dictionaryJob';
+import type {DictionaryFunctions} from '../dictionaryWorker';
 import {createPdfJobHandler, type PdfJobHandler} from '../documents/pdfJob';
 import type {ExtractionFunctions} from '../extraction/jobFunctions';
 import {
@@ -27,6 +29,7 @@ import {createWorkerPool, type WorkerPool} from './workerPool';
 const PARSER_MEMORY_BYTES = 1024 ** 3;
 const PARSER_IDLE_TIMEOUT_MS = 10 * MINUTE_MS;
 const PDF_THREAD_COUNT = 2;
+const DICTIONARY_THREAD_COUNT = 2;
 
 /** For a runner whose jobs start their own processes. */
 const EMPTY_POOL: WorkerPool<{}> = {
@@ -119,6 +122,25 @@ export function createJobQueue({
         progressTimeoutMs: 60_000,
         // pdf.js holds the whole file in memory.
         maxMemoryGrowthBytes: MAX_FILE_BYTES + PARSER_MEMORY_BYTES,
+      }),
+    }),
+    createJobRunner<DictionaryFunctions>({
+      ...dependencies,
+      handlers: [
+        createDictionaryJobHandler({
+          dataDirectory,
+          maxStorageBytesPerUser,
+          logger,
+        }),
+      ],
+      maxConcurrentUsers: DICTIONARY_THREAD_COUNT,
+      pool: createWorkerPool({
+        logger,
+        entryPointPath: getEntryPointPath('dictionaryWorker'),
+        workerData: null,
+        threadCount: DICTIONARY_THREAD_COUNT,
+        idleTimeoutMs: PARSER_IDLE_TIMEOUT_MS,
+        progressTimeoutMs: 2 * MINUTE_MS,
       }),
     }),
     createJobRunner({

@@ -8,6 +8,7 @@ export type JobKind =
   | 'lemmaSearch'
   | 'pdfParsing'
   | 'conversion'
+  | 'dictionaryConversion'
   | 'transcription';
 
 export interface JobControls {
@@ -30,6 +31,7 @@ export type RunInWorker<Functions extends JobFunctions> = <
   functionName: Name,
   input: Parameters<Functions[Name]>[0],
   signal?: AbortSignal,
+  onProgress?: (progress: number) => void,
 ) => Promise<Awaited<ReturnType<Functions[Name]>>>;
 
 export interface JobContext {

@@ -64,7 +64,7 @@ export function createWorkerPool<Functions extends JobFunctions>({
   return {
     start: ensureStarted,
 
-    async run(functionName, input, signal) {
+    async run(functionName, input, signal, onProgress) {
       signal?.throwIfAborted();
       const {port1: localPort, port2: port} = new MessageChannel();
       const closePort = () => localPort.close();
@@ -72,6 +72,12 @@ export function createWorkerPool<Functions extends JobFunctions>({
       localPort.on('message', (progress: number) => {
         logger.trace({functionName, progress}, 'Job progress');
         watchdog.resetTimeout();
+        try {
+          onProgress?.(progress);
+        } catch (error) {
+          // An exception in an event listener would end the process.
+          logger.error({err: error, functionName}, 'onProgress failed');
+        }
       });
       signal?.addEventListener('abort', closePort);
       try {

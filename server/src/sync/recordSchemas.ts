@@ -85,7 +85,7 @@ const positionSchema = z.object({
 
 const sha256Schema = z.string().regex(/^[0-9a-f]{64}$/);
 
-function createFileSchema(maxBytes: number) {
+export function createFileSchema(maxBytes: number) {
   return z.object({
     name: z.string().max(MAX_FILE_NAME_LENGTH),
     size: countSchema.max(maxBytes),

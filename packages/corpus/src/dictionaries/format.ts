@@ -16,6 +16,8 @@ export const DICTIONARY_ERROR_CODES = [
   'registrationRequired',
   'passwordProtected',
   'unknownEncoding',
+  /** The CSV is a workbook or another binary file. */
+  'notText',
   /** The CSV has a single column. */
   'missingDefinitions',
   'noEntries',

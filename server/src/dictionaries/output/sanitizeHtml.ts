@@ -1,0 +1,133 @@
+import {Parser} from 'htmlparser2';
+
+import {assertWithinLimit, MAX_ELEMENT_DEPTH} from '../limits';
+import {
+  DROPPED_ELEMENTS,
+  KEPT_ATTRIBUTES,
+  UNWRAPPED_ELEMENTS,
+  VOID_ELEMENTS,
+} from './elements';
+import {createTextCollector} from './entryText';
+import {escapeHtml} from './html';
+import {sanitizeCss} from './sanitizeCss';
+import {
+  type FindResource,
+  rewriteFileUrl,
+  rewriteLinkUrl,
+  rewriteSoundUrl,
+} from './urls';
+
+const ELEMENT_NAME = /^[a-z][\w:-]*$/;
+const DATA_ATTRIBUTE = /^data-[\w-]+$/;
+
+type Attributes = Record<string, string>;
+
+/** Resolves and records what an entry refers to. */
+export interface EntryReferences {
+  findResource: FindResource;
+  findRecording: FindResource;
+  linkStylesheet(url: string): void;
+  addInlineStyle(css: string): void;
+}
+
+function formatAttributes(attributes: Attributes): string {
+  let html = '';
+  for (const name in attributes) {
+    const value = attributes[name] ?? '';
+    if (name === 'style') {
+      html += ` style="${escapeHtml(sanitizeCss(value, () => null))}"`;
+    } else if (KEPT_ATTRIBUTES.has(name) || DATA_ATTRIBUTE.test(name)) {
+      html += ` ${name}="${escapeHtml(value)}"`;
+    }
+  }
+  return html;
+}
+
+/** Returns an empty string if the element is replaced by its content. */
+function formatStartTag(
+  name: string,
+  attributes: Attributes,
+  {findResource, findRecording}: EntryReferences,
+): string {
+  if (UNWRAPPED_ELEMENTS.has(name) || !ELEMENT_NAME.test(name)) {
+    return '';
+  }
+  const keptAttributes = formatAttributes(attributes);
+  if (name === 'img') {
+    const src = rewriteFileUrl(attributes.src?.trim() ?? '', findResource);
+    return src ? `<img src="${escapeHtml(src)}"${keptAttributes}>` : '';
+  }
+  const href =
+    name === 'a' &&
+    rewriteLinkUrl(attributes.href?.trim() ?? '', findRecording);
+  return href
+    ? `<a href="${escapeHtml(href)}"${keptAttributes}>`
+    : `<${name}${keptAttributes}>`;
+}
+
+/** Returns a balanced fragment that runs no script and loads nothing remote, and its text. */
+export function sanitizeHtml(source: string, references: EntryReferences) {
+  const collector = createTextCollector();
+  const endTags: string[] = [];
+  let html = '';
+  /** The number of open elements from the outermost dropped one inward. */
+  let droppedDepth = 0;
+  let droppedText = '';
+  let hasAudioLink = false;
+
+  /** The sources of one audio element are alternatives, so only the first becomes a link. */
+  function appendAudioLink(name: string, {src, data}: Attributes): void {
+    hasAudioLink &&= name === 'source';
+    const href = rewriteSoundUrl(src ?? data ?? '', references.findRecording);
+    if (href && !hasAudioLink) {
+      html += `<a href="${href}">🔊</a>`;
+      hasAudioLink = true;
+    }
+  }
+
+  function openElement(name: string, attributes: Attributes): void {
+    const depth = endTags.length + droppedDepth + 1;
+    assertWithinLimit('Element depth', depth, MAX_ELEMENT_DEPTH);
+    if (droppedDepth > 0 || DROPPED_ELEMENTS.has(name)) {
+      droppedDepth++;
+      droppedText = '';
+      return;
+    }
+    if (name === 'link' && /\.css\b/i.test(attributes.href ?? '')) {
+      references.linkStylesheet(attributes.href ?? '');
+    } else if (name === 'audio' || name === 'source' || name === 'object') {
+      appendAudioLink(name, attributes);
+    }
+    const startTag = formatStartTag(name, attributes, references);
+    html += startTag;
+    endTags.push(startTag && !VOID_ELEMENTS.has(name) ? `</${name}>` : '');
+    collector.openElement(name, attributes);
+  }
+
+  function closeElement(name: string): void {
+    if (droppedDepth === 0) {
+      html += endTags.pop() ?? '';
+      collector.closeElement(name);
+      return;
+    }
+    droppedDepth--;
+    if (name === 'style' && droppedDepth === 0) {
+      references.addInlineStyle(droppedText);
+    }
+  }
+
+  function appendText(text: string): void {
+    if (droppedDepth > 0) {
+      droppedText += text;
+    } else {
+      html += escapeHtml(text);
+      collector.appendText(text);
+    }
+  }
+
+  new Parser(
+    {onopentag: openElement, onclosetag: closeElement, ontext: appendText},
+    {recognizeSelfClosing: true},
+  ).end(source);
+  return {html, text: collector.text};
+}
