@@ -11,6 +11,8 @@ export interface Dictionary {
   entryCount: number;
   /** Of the converted file, in bytes. */
   size: number;
+  /** The `.css` and `.mdd` files that its entries need and that were not imported. */
+  missingFileNames: string[];
   isEnabled: boolean;
   isOnPhone: boolean;
   isInAccount: boolean;
@@ -33,6 +35,7 @@ function createDictionary(remote: ConvertedDictionary): Dictionary {
     name: remote.name,
     entryCount: remote.entryCount,
     size: remote.file.size,
+    missingFileNames: remote.missingFileNames,
     isEnabled: true,
     isOnPhone: false,
     isInAccount: true,

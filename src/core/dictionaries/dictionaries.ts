@@ -77,6 +77,10 @@ export async function openDictionaries(dependencies: Dependencies) {
     await files.delete(getUploadDirectory(id));
   }
 
+  function downloadDictionary({id, name}: Pick<Dictionary, 'id' | 'name'>) {
+    tasks.addTask({id, name, run: controls => installDictionary(id, controls)});
+  }
+
   function importGroup(group: FileGroup): void {
     const id = createId();
     const {name} = group;
@@ -92,8 +96,16 @@ export async function openDictionaries(dependencies: Dependencies) {
         await requestQueue.flush();
       }
       await catalog.addPendingImport({id, name});
-      await upload.sendFiles(controls);
-      await installDictionary(id, controls);
+      const remoteId = await upload.sendFiles(controls);
+      if (remoteId === id) {
+        return installDictionary(id, controls);
+      }
+      const {dictionaries} = catalog.store.getState();
+      if (dictionaries.some(item => item.id === remoteId && item.isOnPhone)) {
+        throw new DictionaryError('duplicate');
+      }
+      await deleteDictionary(id);
+      downloadDictionary({id: remoteId, name});
     }
     tasks.addTask({id, name, run, rollBack: () => deleteDictionary(id)});
   }
@@ -125,14 +137,11 @@ export async function openDictionaries(dependencies: Dependencies) {
     /** Starts a task for each dictionary among `pickedFiles`. */
     importFiles: (pickedFiles: PickedFile[]) =>
       groupDictionaryFiles(pickedFiles).forEach(importGroup),
-    downloadDictionary: ({id, name}: Dictionary) =>
-      tasks.addTask({
-        id,
-        name,
-        run: controls => installDictionary(id, controls),
-      }),
+    downloadDictionary,
     setEnabled: (id: string, isEnabled: boolean) =>
       catalog.updateDictionary(id, {isEnabled}),
+    ignoreMissingFiles: (id: string) =>
+      catalog.updateDictionary(id, {missingFileNames: []}),
     async removeDownload(id: string): Promise<void> {
       await catalog.updateDictionary(id, {isOnPhone: false});
       await storedFiles.deleteFile(id);

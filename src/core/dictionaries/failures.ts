@@ -25,7 +25,6 @@ export interface DictionaryFailure {
 const API_FAILURE_CODES: Record<string, FailureCode> = {
   storage_limit: 'storageLimit',
   dictionary_limit: 'dictionaryLimit',
-  dictionary_exists: 'duplicate',
 };
 
 export class DictionaryError extends Error {

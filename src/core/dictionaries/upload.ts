@@ -38,13 +38,18 @@ export function createUpload(
         throwIfAborted(signal);
       }
     },
-    async sendFiles({signal, reportProgress}: TaskControls): Promise<void> {
+    /** Resolves with another id, and uploads nothing, if the account has a dictionary of the same files. */
+    async sendFiles({signal, reportProgress}: TaskControls): Promise<string> {
       const totalBytes = Math.max(sumSizes(stagedFiles), 1);
-      const {state} = await api.request('put', '/dictionaries/{id}', {
-        params: {id},
-        body: {files: stagedFiles},
-        signal,
-      });
+      const {id: remoteId, state} = await api.request(
+        'put',
+        '/dictionaries/{id}',
+        {
+          params: {id},
+          body: {files: stagedFiles},
+          signal,
+        },
+      );
       while (state === 'uploading' && uploadedCount < stagedFiles.length) {
         const sentBytes = sumSizes(stagedFiles.slice(0, uploadedCount));
         const onProgress = (bytes: number) =>
@@ -61,6 +66,7 @@ export function createUpload(
         uploadedCount++;
       }
       await files.delete(getUploadDirectory(id));
+      return remoteId;
     },
   };
 }

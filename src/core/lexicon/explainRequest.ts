@@ -54,8 +54,8 @@ export async function handleExplainRequest(
   const entry =
     entries.find(candidate => candidate.lemma === lemma) ??
     entries[0] ??
-    (await server.fetchExplainedEntries(lemma, lookupContext, MODEL_WAIT_MS))
-      .entries[0];
+    (await server.fetchExplainedEntries(lemma, lookupContext, MODEL_WAIT_MS))[0]
+      ?.entry;
   if (!entry) {
     return;
   }

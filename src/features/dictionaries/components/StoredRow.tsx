@@ -4,11 +4,12 @@ import ArrowUpToLine from 'lucide-react-native/icons/arrow-up-to-line';
 import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical';
 import HardDrive from 'lucide-react-native/icons/hard-drive';
 import Trash from 'lucide-react-native/icons/trash';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 
-import {RoundButton, SwitchRow} from '@ui/components';
+import {Notice, RoundButton, SwitchRow} from '@ui/components';
 import {type MenuItem, MenuSheet} from '@ui/overlays';
 import {useTheme} from '@ui/theme';
 import type {Dictionary} from '@core/dictionaries';
@@ -67,7 +68,7 @@ function useMenuItems({dictionary, orderedIds, onDelete}: Props): MenuItem[] {
 /** A dictionary on the phone, with its switch and its menu. */
 export function StoredRow(props: Props) {
   const {dictionary} = props;
-  const {id, name, isEnabled} = dictionary;
+  const {id, name, isEnabled, missingFileNames} = dictionary;
   const {tw} = useTheme();
   const {t} = useTranslation('dictionaries');
   const {dictionaries} = useAccount();
@@ -76,23 +77,40 @@ export function StoredRow(props: Props) {
   const menuItems = useMenuItems(props);
   const [isMenuOpen, setIsMenuOpen] = useState(false);
   return (
-    <View testID="stored-dictionary" style={tw`flex-row items-center`}>
-      <View style={tw`-mr-3 flex-1`}>
-        <SwitchRow
-          label={name}
-          description={details}
-          isOn={isEnabled}
-          onChange={isOn =>
-            applyChange(() => dictionaries.setEnabled(id, isOn))
-          }
+    <View testID="stored-dictionary">
+      <View style={tw`flex-row items-center`}>
+        <View style={tw`-mr-3 flex-1`}>
+          <SwitchRow
+            label={name}
+            description={details}
+            isOn={isEnabled}
+            onChange={isOn =>
+              applyChange(() => dictionaries.setEnabled(id, isOn))
+            }
+          />
+        </View>
+        <RoundButton
+          icon={EllipsisVertical}
+          iconColor="text-muted"
+          label={t('menu.open', {name})}
+          onPress={() => setIsMenuOpen(true)}
         />
       </View>
-      <RoundButton
-        icon={EllipsisVertical}
-        iconColor="text-muted"
-        label={t('menu.open', {name})}
-        onPress={() => setIsMenuOpen(true)}
-      />
+      {missingFileNames.length > 0 && (
+        <View style={tw`px-3 pb-3`}>
+          <Notice
+            icon={TriangleAlert}
+            message={t('stored.missingFiles', {
+              files: missingFileNames.join(t('listSeparator')),
+            })}
+            action={{
+              label: t('stored.ignore'),
+              onPress: () =>
+                applyChange(() => dictionaries.ignoreMissingFiles(id)),
+            }}
+          />
+        </View>
+      )}
       {isMenuOpen && (
         <MenuSheet
           title={name}

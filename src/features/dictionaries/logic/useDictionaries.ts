@@ -13,7 +13,7 @@ export function useDictionaryLists() {
   const {dictionaries} = useStore(service.store);
   const {tasks} = useStore(service.taskStore);
   const connection = useConnectionState();
-  // A failure such as a duplicate can mean that the list is outdated.
+  // A failed download can mean that the list is outdated.
   const failureCount = tasks.filter(({failure}) => failure).length;
   const refreshQuery = useQuery({
     queryKey: ['dictionaries', 'refresh', connection, failureCount],

@@ -39,7 +39,7 @@ function labelRecordings(label: string): void {
   const links = [...content.querySelectorAll('a[href^="sound:"]')];
   // The icon can be a picture or a font that did not come with the dictionary.
   links
-    .filter(link => !link.querySelector('img:not([src=""])'))
+    .filter(link => !link.querySelector('img'))
     .filter(link => link.getBoundingClientRect().width === 0)
     .forEach(link => link.append('🔊'));
   links

@@ -92,10 +92,6 @@ img {
   object-fit: contain;
 }
 
-img[src=''] {
-  display: none !important;
-}
-
 /* Most pictures are dark lines on a transparent ground. */
 .article-dark img {
   border-radius: 4px;
