@@ -7,6 +7,7 @@ import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 
 import {RoundButton, Screen, TabHeader} from '@ui/components';
+import {useBackAction} from '@core/navigation';
 import {useIsMember} from '@core/services';
 
 import {CenterSearch} from '../components/CenterSearch';
