@@ -22,28 +22,32 @@ function createEntityUnion(createShape: (entity: EntityName) => z.ZodRawShape) {
   return z.discriminatedUnion('entity', options as [(typeof options)[number]]);
 }
 
-function createRecordsSchema(operations: string[]) {
-  return createEntityUnion(entity => ({
-    operation: z.enum(operations),
-    records: z.array(RECORD_SCHEMAS[entity]).max(BATCH_SIZE),
-  }));
-}
-
-const updateSchema = createEntityUnion(entity => {
-  const recordSchema: z.ZodObject = RECORD_SCHEMAS[entity];
-  // A default would overwrite each field that the update omits.
-  const fields = Object.entries(recordSchema.omit({id: true}).shape).map(
+/** A default applies only to a whole record from a phone. In an update it would overwrite the field. */
+function createSchemaWithoutDefaults(entity: EntityName): z.ZodObject {
+  const fields = Object.entries(RECORD_SCHEMAS[entity].shape).map(
     ([name, schema]) => [
       name,
       schema instanceof z.ZodDefault ? schema.unwrap() : schema,
     ],
   );
-  return {
-    operation: z.literal('update'),
-    id: idSchema,
-    fields: z.object(Object.fromEntries(fields)).partial(),
-  };
-});
+  return z.object(Object.fromEntries(fields));
+}
+
+function createRecordsSchema(
+  operations: string[],
+  getRecordSchema: (entity: EntityName) => z.ZodObject,
+) {
+  return createEntityUnion(entity => ({
+    operation: z.enum(operations),
+    records: z.array(getRecordSchema(entity)).max(BATCH_SIZE),
+  }));
+}
+
+const updateSchema = createEntityUnion(entity => ({
+  operation: z.literal('update'),
+  id: idSchema,
+  fields: createSchemaWithoutDefaults(entity).omit({id: true}).partial(),
+}));
 
 const deleteSchema = z.object({
   operation: z.literal('delete'),
@@ -61,13 +65,17 @@ const mergeSchema = z.object({
 
 // TypeScript cannot infer the unions that `createEntityUnion` builds from ENTITY_NAMES.
 export const changeSchema = z.discriminatedUnion('operation', [
-  createRecordsSchema(['insert', 'upsert']),
+  createRecordsSchema(['insert', 'upsert'], entity => RECORD_SCHEMAS[entity]),
   updateSchema,
   deleteSchema,
 ]) as z.ZodType as z.ZodType<Change>;
 
 const pulledChangeSchema = z
-  .union([createRecordsSchema(['upsert']), mergeSchema, deleteSchema])
+  .union([
+    createRecordsSchema(['upsert'], createSchemaWithoutDefaults),
+    mergeSchema,
+    deleteSchema,
+  ])
   .meta({id: 'PulledChange'}) as z.ZodType as z.ZodType<PulledChange>;
 
 const envelopeSchema = z.object({

@@ -134,8 +134,8 @@ export async function storeBatch(
   await insertSyncedRecords(transaction, 'card', newCards);
   await transaction.modify(
     'word_list_entries',
-    `INSERT INTO word_list_entries (list_id, lemma, snapshot, updated_at)
-     SELECT ?, value ->> 'lemma', value ->> 'snapshot', value ->> 'updatedAt' FROM json_each(?)`,
-    [list.id, JSON.stringify(entries)],
+    `INSERT INTO word_list_entries (list_id, imported_at, lemma, snapshot, updated_at)
+     SELECT ?, ?, value ->> 'lemma', value ->> 'snapshot', value ->> 'updatedAt' FROM json_each(?)`,
+    [list.id, list.createdAt, JSON.stringify(entries)],
   );
 }

@@ -29,13 +29,12 @@ async function removeNextEntries(
   const rows = await transaction.selectAll<
     Omit<RemovedEntry, 'snapshot'> & {snapshot: string | null}
   >(
-    `SELECT lemma, snapshot, updated_at AS updatedAt, created_at AS importedAt, (
+    `SELECT lemma, snapshot, updated_at AS updatedAt, imported_at AS importedAt, (
        SELECT min(list_id) FROM word_list_entries AS later
        WHERE later.list_id IN (SELECT id FROM word_lists WHERE id > entry.list_id)
          AND later.lemma = entry.lemma AND later.snapshot ->> 'updatedAt' = entry.updated_at
      ) AS nextListId
-     FROM word_list_entries AS entry JOIN word_lists ON id = list_id
-     WHERE list_id = ? LIMIT ?`,
+     FROM word_list_entries AS entry WHERE list_id = ? LIMIT ?`,
     [listId, BATCH_SIZE],
   );
   await transaction.modify(
@@ -49,12 +48,14 @@ async function removeNextEntries(
   }));
 }
 
-function hasLaterWork(
+function hasOtherWork(
   {phrase, lastReviewedAt}: StoredPhrase,
   {snapshot, updatedAt, importedAt}: RemovedEntry,
 ): boolean {
   return (
     phrase.updatedAt !== updatedAt ||
+    // The server has merged it with an older Phrase that this device lacked.
+    (!snapshot && phrase.createdAt < importedAt) ||
     (phrase.origin === 'manual' && snapshot?.origin !== 'manual') ||
     (lastReviewedAt !== null &&
       (!snapshot?.hasCard || lastReviewedAt >= importedAt))
@@ -70,7 +71,7 @@ async function undoEntries(
   const createdPhraseIds: string[] = [];
   let keptCount = 0;
   for (const entry of entries) {
-    const {lemma, snapshot, nextListId} = entry;
+    const {lemma, snapshot, importedAt, nextListId} = entry;
     const stored = storedPhrases.get(lemma);
     if (!stored) {
       continue;
@@ -79,11 +80,11 @@ async function undoEntries(
       // The Phrase stays for that list, whose undo then reverts both imports.
       await transaction.modify(
         'word_list_entries',
-        'UPDATE word_list_entries SET snapshot = ? WHERE list_id = ? AND lemma = ?',
-        [snapshot && JSON.stringify(snapshot), nextListId, lemma],
+        'UPDATE word_list_entries SET snapshot = ?, imported_at = ? WHERE list_id = ? AND lemma = ?',
+        [snapshot && JSON.stringify(snapshot), importedAt, nextListId, lemma],
       );
       keptCount++;
-    } else if (hasLaterWork(stored, entry)) {
+    } else if (hasOtherWork(stored, entry)) {
       keptCount++;
     } else if (snapshot) {
       // The Card goes first, because the server keeps a Phrase with a Card saved.

@@ -14,6 +14,8 @@ export const CREATE_WORD_LISTS = [
     lemma TEXT NOT NULL,
     -- The Phrase before the import, or NULL if the import created it.
     snapshot TEXT,
+    -- The time of the import that took the snapshot or created the Phrase.
+    imported_at INTEGER NOT NULL,
     -- The Phrase's updated_at after the import.
     updated_at INTEGER NOT NULL,
     PRIMARY KEY (list_id, lemma)

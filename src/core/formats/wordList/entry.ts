@@ -1,6 +1,7 @@
 /** A character class for Chinese characters, Chinese punctuation and full-width punctuation. */
 const CHINESE = '[\\u3000-\\u9fff\\uff01-\\uff0f\\uff1a-\\uff1f\\uff3b]';
-const PART_OF_SPEECH = '(?:n|v[it]?|ad[jv]|prep|conj|pron|interj|aux|abbr|phr)';
+const PART_OF_SPEECH =
+  '(?:n|v[it]?|ad ?[jv]|prep|conj|pron|interj|aux|abbr|phr)';
 /** These are also words, so they need their period: "modern art", "vitamin a". */
 const AMBIGUOUS_PART_OF_SPEECH = '(?:a|ad|art|int|num|pl|det|modal)';
 const LABEL = `(?:${PART_OF_SPEECH} ?(?:[./&:]|${CHINESE})|${AMBIGUOUS_PART_OF_SPEECH}\\.(?!m\\b))`;
@@ -8,7 +9,7 @@ const LABEL = `(?:${PART_OF_SPEECH} ?(?:[./&:]|${CHINESE})|${AMBIGUOUS_PART_OF_S
 const HEADWORD_END = new RegExp(
   [
     `[(<…]?${CHINESE}`,
-    `(?: |\\()${LABEL}`,
+    `(?:[ (]|(?<=\\)))${LABEL}`,
     // A phonetic transcription.
     '\\[| /\\S',
     // The number of a homograph.

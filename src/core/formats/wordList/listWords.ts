@@ -12,6 +12,7 @@ const SECTION_HEADING =
 const SINGLE_LETTER = /^[a-z]$/i;
 const NON_WORD_LETTER = /^[b-hj-z]$/i;
 const TITLE = /\d|\b(?:words|list|vocabulary|glossary|exported)\b/i;
+const READING_LINE = /^\/[^/\n]+\/\n/;
 const BULLET = /^[*•★☆△▲]+\s*/;
 
 export interface SkippedRow {
@@ -30,10 +31,14 @@ function readEntry(cells: string[], columns: WordColumns): Entry {
     index !== null && cells[index] ? cleanCell(cells[index]) : '';
   // The front of a flashcard can hold a reading or a part of speech after the word.
   const entry = splitEntry(readCell(columns.word).replace(BULLET, ''));
-  const definition = readCell(columns.definition) || entry.definition;
+  const back = readCell(columns.definition);
+  const backReading = READING_LINE.exec(back)?.[0] ?? '';
+  const definition = back.slice(backReading.length) || entry.definition;
   return {
     word: entry.word,
-    reading: parseReading(readCell(columns.reading) || entry.reading),
+    reading: parseReading(
+      readCell(columns.reading) || entry.reading || backReading,
+    ),
     definition:
       definition && `${readCell(columns.partOfSpeech)} ${definition}`.trim(),
   };
