@@ -19,5 +19,5 @@ export const CREATE_WORD_LISTS = [
     -- The Phrase's updated_at after the import.
     updated_at INTEGER NOT NULL,
     PRIMARY KEY (list_id, lemma)
-  ) WITHOUT ROWID`,
+  )`,
 ];
