@@ -1,4 +1,3 @@
-import {rotateEpoch} from '../../server/src/sync/epoch';
 import {
   deleteLemma,
   editLemma,
@@ -7,29 +6,9 @@ import {
   importText,
   saveLemma,
 } from './support/actions';
+import {createBackup} from './support/backup';
 import {syncInOrder} from './support/device';
 import {startSyncFixture} from './support/syncFixture';
-
-/** Copies every table, and returns a function that restores the copy and changes the epoch. */
-function createBackup(database) {
-  const tableNames = database
-    .selectAll("SELECT name FROM sqlite_schema WHERE type = 'table'")
-    .map(row => row.name);
-  for (const name of tableNames) {
-    database.modify(
-      `CREATE TEMP TABLE backup_${name} AS SELECT * FROM ${name}`,
-    );
-  }
-  return function restoreBackup() {
-    database.modify('PRAGMA foreign_keys = OFF');
-    for (const name of tableNames) {
-      database.modify(`DELETE FROM ${name}`);
-      database.modify(`INSERT INTO ${name} SELECT * FROM backup_${name}`);
-    }
-    database.modify('PRAGMA foreign_keys = ON');
-    rotateEpoch(database);
-  };
-}
 
 async function startWithBackup() {
   const fixture = await startSyncFixture();

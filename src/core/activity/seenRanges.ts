@@ -18,6 +18,25 @@ const SENTENCE_LOCATION = `iif(
   sentence_index
 )`;
 
+const OPENED_SOURCE_IDS = `SELECT id FROM sources
+  WHERE EXISTS (SELECT 1 FROM activities WHERE source_id = sources.id) OR position IS NOT NULL`;
+
+const IS_SEEN = `EXISTS (
+  SELECT 1 FROM sources WHERE sources.id = sentences.source_id AND (
+    ${SENTENCE_LOCATION} < ${ASSUMED_RANGE_END} OR EXISTS (
+      SELECT 1 FROM activities, json_each(seen_ranges) AS seen
+      WHERE activities.source_id = sources.id
+        AND ${SENTENCE_LOCATION} BETWEEN seen.value ->> 0 AND (seen.value ->> 1) - 1
+    )
+  )
+)`;
+
+const IS_FIRST_IN_SENTENCE = `NOT EXISTS (
+  SELECT 1 FROM occurrences AS earlier
+  WHERE earlier.sentence_id = occurrences.sentence_id AND earlier.phrase_id = occurrences.phrase_id
+    AND earlier.char_start < occurrences.char_start
+)`;
+
 /** Returns the union of `ranges` as ordered, disjoint ranges. */
 export function mergeRanges(ranges: SeenRange[]): SeenRange[] {
   const merged: SeenRange[] = [];
@@ -51,21 +70,9 @@ export function listSeenOccurrences(
 ): Promise<PhraseOccurrence[]> {
   return listOccurrencesWhere(
     queryable,
-    `occurrences.id IN (
-      SELECT min(occurrences.id) FROM occurrences
-      JOIN sentences ON sentences.id = sentence_id
-      JOIN sources ON sources.id = occurrences.source_id
-      WHERE phrase_id = ?
-        AND NOT EXISTS (
-          SELECT 1 FROM cards WHERE cards.phrase_id = occurrences.phrase_id AND context ->> 'sentenceId' = sentence_id
-        )
-        AND (${SENTENCE_LOCATION} < ${ASSUMED_RANGE_END} OR EXISTS (
-          SELECT 1 FROM activities, json_each(seen_ranges) AS seen
-          WHERE activities.source_id = sources.id
-            AND ${SENTENCE_LOCATION} BETWEEN seen.value ->> 0 AND (seen.value ->> 1) - 1
-        ))
-      GROUP BY sentence_id
-    )`,
-    [phraseId],
+    `phrase_id = ? AND occurrences.source_id IN (${OPENED_SOURCE_IDS})
+      AND sentence_id IS NOT (SELECT context ->> 'sentenceId' FROM cards WHERE cards.phrase_id = ?)
+      AND ${IS_FIRST_IN_SENTENCE} AND ${IS_SEEN}`,
+    [phraseId, phraseId],
   );
 }

@@ -45,6 +45,7 @@ function TaskRow({task}: {task: DailyTask}) {
   return (
     <Touchable
       testID={`task-${name}`}
+      role="button"
       aria-label={t('tasks.label', {title, status})}
       style={tw`flex-row items-center gap-3 px-3.5 py-3`}
       onPress={() => openTask(task)}

@@ -118,6 +118,7 @@ export function Plot({
           <Touchable
             key={label}
             testID="chart-point"
+            role="none"
             focusable={false}
             style={tw`flex-1`}
             onPress={() => onSelect(index)}

@@ -23,6 +23,7 @@ export function StatsHeaderActions() {
       {streak && streak.dayCount > 0 && (
         <Touchable
           testID="streak-button"
+          role="button"
           aria-label={t('streakLabel', {count: streak.dayCount})}
           style={tw`p-0.5`}
           onPress={openStats}
