@@ -55,3 +55,16 @@ test('a word added from the back of a card follows that card', async ({
   await showAnswer(page);
   await expect(page.getByTestId('headword')).toHaveText('lantern');
 });
+
+test('a typed answer is compared with the original sentence', async ({
+  page,
+  t,
+}) => {
+  await tapButton(page, t('back'));
+  await tapButton(page, t('library:source.menu'));
+  await tapButton(page, t('review:scope.start.source'));
+  await page.getByTestId('answer-input').fill('harber');
+  await page.keyboard.press('Enter');
+  await expect(page.getByTestId('typed-difference')).toHaveText('e');
+  await expect(page.getByTestId('expected-difference')).toHaveText('o');
+});

@@ -11,6 +11,8 @@ import {
 } from '../support/review';
 import {submitDailyLimit} from '../support/settings';
 
+const KEYBOARD_HEIGHT = 300;
+
 const TEXT =
   'The crew was skeptical. I never thought we could pull it off. We were meticulous, though.';
 
@@ -42,7 +44,7 @@ test('review', async ({page, email, t, captureScreenshot}) => {
   await saveWord(page, 'meticulous');
   await tapButton(page, t('back'));
   await openReviewTab(page, t);
-  await page.getByText(t('review:overview.dailyNewLimit')).tap();
+  await page.getByText(t('review:dailyNewLimit')).tap();
   await submitDailyLimit(page, t, '3');
   await tapButton(page, t('back'));
   await expect(page.getByText(t('reader:selection.snippetSaved'))).toBeHidden();
@@ -91,6 +93,15 @@ test('review of a long sentence', async ({
   await openReviewTab(page, t);
   await startReview(page);
   await captureScreenshot('review-long-front');
+  const viewport = page.viewportSize();
+  await page.getByTestId('answer-input').fill('ran');
+  await page.setViewportSize({
+    ...viewport,
+    height: viewport.height - KEYBOARD_HEIGHT,
+  });
+  await expect(page.getByTestId('submit-answer-button')).toBeVisible();
+  await captureScreenshot('review-long-keyboard');
+  await page.setViewportSize(viewport);
   await showAnswer(page);
   await captureScreenshot('review-long-back');
   await tapButton(page, t('close'));

@@ -1,5 +1,7 @@
 import {Appearance, BackHandler, Linking, TextInput} from 'react-native';
 
+import {installKeyboardEvents} from './keyboardEvents';
+
 type AppearanceListener = Parameters<typeof Appearance.addChangeListener>[0];
 type BackPressListener = Parameters<typeof BackHandler.addEventListener>[1];
 
@@ -51,6 +53,7 @@ function installBackHandler() {
 export function installMissingApis() {
   installColorSchemeOverride();
   installBackHandler();
+  installKeyboardEvents();
   Linking.openSettings = async () =>
     console.info(
       'A phone opens the settings of the app here. Use the site settings of the browser.',

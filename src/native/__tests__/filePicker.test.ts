@@ -97,3 +97,20 @@ test('rejects with the cause of a failed copy', async () => {
     'Permission denied',
   );
 });
+
+test.each([
+  ['Permission Denial: opening provider', 1],
+  ['open failed: EACCES', 1],
+  ['未能打开文件，因为你没有查看它的权限。', 1],
+  ['No space left on device', 0],
+])('the copy error "%s" reports %i denials', async (copyError, callCount) => {
+  keepLocalCopy.mockResolvedValue([{status: 'error', copyError}]);
+  const listener = jest.fn();
+  filePicker.subscribeToDenials(listener);
+  // A denial of an earlier test is delivered on subscription.
+  listener.mockClear();
+  const file = await pickDocument();
+
+  await expect(file.copyTo('sources/1.txt')).rejects.toThrow(copyError);
+  expect(listener).toHaveBeenCalledTimes(callCount);
+});

@@ -59,3 +59,8 @@ test('the theme stays with the device', async () => {
   await services.settings.update({theme: 'dark'});
   expect(await readSettings(LIN)).toMatchObject({theme: 'dark'});
 });
+
+test('a user that was stored without reminderTime has no reminder', async () => {
+  await services.settings.update({reminderTime: '08:00'});
+  expect((await readSettings(MEI)).reminderTime).toBeNull();
+});

@@ -47,10 +47,12 @@ export function PhraseForm({initialPhrase, phraseId}: Props) {
 
   // An effect runs after the render that turns the guard off.
   useEffect(() => {
-    if (editing.data) {
+    if (editing.data === initialPhrase.id) {
+      navigation.goBack();
+    } else if (editing.data) {
       navigation.popTo('WordDetail', {phraseId: editing.data});
     }
-  }, [editing.data, navigation]);
+  }, [editing.data, initialPhrase.id, navigation]);
 
   return (
     <>

@@ -82,10 +82,14 @@ export function ReminderSheet({
   const permissionRequest = usePermissionRequest();
   const [previousTime, setPreviousTime] = useState(DEFAULT_REMINDER_TIME);
 
+  function enableReminder(newTime: string): void {
+    onChange(newTime);
+    permissionRequest.mutate();
+  }
+
   function toggleReminder(): void {
     if (time === null) {
-      onChange(previousTime);
-      permissionRequest.mutate();
+      enableReminder(previousTime);
     } else {
       setPreviousTime(time);
       onChange(null);
@@ -112,7 +116,10 @@ export function ReminderSheet({
           isOn={time !== null}
           onChange={toggleReminder}
         />
-        {time !== null && <TimeRow time={time} onChange={onChange} />}
+        <TimeRow
+          time={time ?? previousTime}
+          onChange={time === null ? enableReminder : onChange}
+        />
       </ListGroup>
       {missingPermission && !permissionRequest.isPending ? (
         <Notice

@@ -70,7 +70,10 @@ test('the counts follow the study day on focus', async () => {
 
 test('the counts follow the study day on returning to the app', async () => {
   await openTabAndAdvanceClock();
-  const [, notifyAppState] = AppState.addEventListener.mock.lastCall;
-  act(() => notifyAppState('active'));
+  act(() =>
+    AppState.addEventListener.mock.calls.forEach(([, listener]) =>
+      listener('active'),
+    ),
+  );
   expect(await screen.findByText('1 card to go')).toBeVisible();
 });

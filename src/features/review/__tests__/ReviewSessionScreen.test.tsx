@@ -215,7 +215,7 @@ describe('with two due Cards', () => {
     await answerCard('good');
     await answerCard('hard');
     expect(await screen.findByTestId('session-finished')).toHaveTextContent(
-      /2 reviews today.*Next review in 5 days/,
+      /2 reviews in.*Next review in 5 days/,
     );
   });
 });

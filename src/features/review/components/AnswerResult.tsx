@@ -3,7 +3,7 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import CircleX from 'lucide-react-native/icons/circle-x';
 import {useTranslation} from 'react-i18next';
-import {View} from 'react-native';
+import {useWindowDimensions, View} from 'react-native';
 
 import {Icon, Text, useAnnouncement} from '@ui/components';
 import {TONES, useTheme} from '@ui/theme';
@@ -20,6 +20,8 @@ const MARKS = {
   typed: {color: 'coral-text', classes: 'line-through'},
   expected: {color: 'primary', classes: 'underline'},
 } as const;
+/** At font scale 1. It aligns the two answers letter by letter. */
+const LABEL_WIDTH = 64;
 
 interface LineProps {
   kind: keyof typeof MARKS;
@@ -30,10 +32,15 @@ interface LineProps {
 function AnswerLine({kind, text, spans}: LineProps) {
   const {tw} = useTheme();
   const {t} = useTranslation('review');
+  const {fontScale} = useWindowDimensions();
   const {color, classes} = MARKS[kind];
   return (
-    <View accessible style={tw`flex-row flex-wrap items-center gap-x-2`}>
-      <Text variant="caption" color="text-secondary" style={tw`min-w-16`}>
+    <View accessible style={tw`flex-row flex-wrap items-baseline gap-x-2`}>
+      <Text
+        variant="caption"
+        color="text-secondary"
+        style={{minWidth: LABEL_WIDTH * fontScale}}
+      >
         {t(`answer.${kind}`)}
       </Text>
       <Text variant="study" style={tw`shrink`}>

@@ -6,7 +6,7 @@ import {View} from 'react-native';
 import {selectDefinition} from '@features/lookup';
 import {Icon, Text, Touchable} from '@ui/components';
 import {useTheme} from '@ui/theme';
-import type {Phrase} from '@core/corpus';
+import {getDisplayText, type Phrase} from '@core/corpus';
 import {useSetting} from '@core/services';
 
 /** A row that opens Word detail. `children` are an action in place of the chevron. */
@@ -26,7 +26,7 @@ export function PhraseLink({
       >
         <View style={tw`flex-1`}>
           <Text variant="studyStrong" numberOfLines={2}>
-            {phrase.kind === 'snippet' ? phrase.text : phrase.lemma}
+            {getDisplayText(phrase)}
           </Text>
           {definition !== '' && (
             <Text variant="caption" color="text-muted" numberOfLines={1}>

@@ -22,13 +22,13 @@ export function ResultFigures({results}: {results: ReviewResults}) {
         {
           name: 'cards',
           label: t('results.cards'),
-          value: String(cardCount),
+          value: cardCount,
           color: 'text',
         },
         {
           name: 'started',
           label: t('results.started'),
-          value: String(startedCount),
+          value: startedCount,
           color: 'coral-text',
         },
         {

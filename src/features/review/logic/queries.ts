@@ -1,18 +1,19 @@
 import type {CardContext} from '@phrasetrail/corpus';
+import {useIsFocused} from '@react-navigation/native';
 
 import {ACTIVITY_TABLES, listSeenOccurrences} from '@core/activity';
 import {
   countPhrases,
+  countSources,
   countSuspendedPhrases,
   getReviewResults,
-  listReviewScopes,
-  listSuspendedPhrases,
-  type ReviewScope,
-  countSources,
   getReviewSummary,
   getSentence,
   getSource,
+  listReviewScopes,
+  listSuspendedPhrases,
   QUERY_TABLES,
+  type ReviewScope,
 } from '@core/corpus';
 import {useDatabaseQuery} from '@core/query';
 import {getLocalTime} from '@core/scheduler';
@@ -21,9 +22,12 @@ import {useSetting, useStudyDay} from '@core/services';
 export function useReviewSummary(scope?: ReviewScope) {
   const dailyNewLimit = useSetting('dailyNewLimit');
   const studyDay = useStudyDay();
+  const isFocused = useIsFocused();
   return useDatabaseQuery({
     queryKey: ['review', 'summary', studyDay, dailyNewLimit, scope],
     tables: QUERY_TABLES.review,
+    // A list of scopes under a session would otherwise count them all after each grade.
+    enabled: isFocused || !scope,
     keepsPreviousData: true,
     read: database =>
       getReviewSummary(

@@ -36,8 +36,8 @@ export function useReviewSession(scope?: ReviewScope) {
     keepsPreviousData: true,
     read: () => readStep(database, state, dailyNewLimit, scope),
   });
-  const transition = useMutation({
-    mutationFn: (write: () => Promise<SessionState>) => write(),
+  const {mutate: runTransition, isPending} = useMutation({
+    mutationFn: (transition: () => Promise<SessionState>) => transition(),
     onSuccess: nextState => advanceState(nextState),
   });
 
@@ -46,21 +46,20 @@ export function useReviewSession(scope?: ReviewScope) {
   useEffect(() => {
     if (visibleStep) {
       return navigation.addListener('focus', () =>
-        advanceState(reloadCard(visibleStep)),
+        runTransition(async () => reloadCard(visibleStep)),
       );
     }
-  }, [navigation, visibleStep]);
+  }, [navigation, runTransition, visibleStep]);
 
   return {
     stepQuery,
-    isBusy: transition.isPending || stepQuery.isPlaceholderData,
+    isBusy: isPending || stepQuery.isPlaceholderData,
     submitAction: (
       step: SessionStep,
       action: CardAction,
       onSuccess?: () => void,
-    ) =>
-      transition.mutate(() => applyAction(database, step, action), {onSuccess}),
+    ) => runTransition(() => applyAction(database, step, action), {onSuccess}),
     submitUndo: (step: SessionStep) =>
-      transition.mutate(() => undoLastAction(step)),
+      runTransition(() => undoLastAction(step)),
   };
 }
