@@ -5,10 +5,11 @@ import {BULK_INSERT_ROW_COUNT, createId, type Database} from '@core/db';
 import {ImportError, type ParsedWordList} from '@core/formats';
 import type {DictionaryProvider} from '@core/lexicon';
 
+import {createMissingCards} from './createMissingCards';
 import {createPhraseContents, mergeRepeatedEntries} from './phraseContents';
 import {insertWordList, setWordListResult} from './repository';
 import {recordOutcome} from './result';
-import {storeBatch} from './storeBatch';
+import {storePhrases} from './storePhrases';
 import type {WordList, WordListState} from './types';
 import {undoWordList} from './undoWordList';
 
@@ -42,22 +43,41 @@ export async function importWordList(
     recordOutcome(list.result, reason, text);
   }
   const entries = mergeRepeatedEntries(words, list.result);
-  const batches = splitIntoBatches(entries, BULK_INSERT_ROW_COUNT);
+  // In lemma order, a transaction writes few pages of the lemma indexes.
+  const sortedEntries = [...entries].sort((left, right) =>
+    left.lemma < right.lemma ? -1 : 1,
+  );
+  const cardEntries = state === 'saved' ? entries : [];
   const yieldIfDue = createTimeSlicer(request.signal);
+  let storedCount = 0;
+
+  function finishBatch(rowCount: number): Promise<void> {
+    storedCount += rowCount;
+    request.onProgress?.(storedCount / (entries.length + cardEntries.length));
+    return yieldIfDue();
+  }
 
   await insertWordList(database, list);
   try {
-    for (const [index, batch] of batches.entries()) {
+    for (const batch of splitIntoBatches(
+      sortedEntries,
+      BULK_INSERT_ROW_COUNT,
+    )) {
       const contents = await createPhraseContents(
         batch,
         lexicon,
         explanationLanguage,
       );
       await database.write(transaction =>
-        storeBatch(transaction, list, contents),
+        storePhrases(transaction, list, contents),
       );
-      request.onProgress?.((index + 1) / batches.length);
-      await yieldIfDue();
+      await finishBatch(batch.length);
+    }
+    for (const batch of splitIntoBatches(cardEntries, BULK_INSERT_ROW_COUNT)) {
+      await database.write(transaction =>
+        createMissingCards(transaction, batch, now),
+      );
+      await finishBatch(batch.length);
     }
     await setWordListResult(database, list.id, list.result);
   } catch (error) {

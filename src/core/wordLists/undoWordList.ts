@@ -1,7 +1,6 @@
-import {BATCH_SIZE} from '@phrasetrail/corpus';
-
 import {createTimeSlicer} from '@core/async';
 import {
+  BULK_INSERT_ROW_COUNT,
   type Database,
   deleteImportedPhrases,
   deleteSyncedRecords,
@@ -35,7 +34,7 @@ async function removeNextEntries(
          AND later.lemma = entry.lemma AND later.snapshot ->> 'updatedAt' = entry.updated_at
      ) AS nextListId
      FROM word_list_entries AS entry WHERE list_id = ? LIMIT ?`,
-    [listId, BATCH_SIZE],
+    [listId, BULK_INSERT_ROW_COUNT],
   );
   await transaction.modify(
     'word_list_entries',
@@ -118,7 +117,7 @@ export async function undoWordList(
       return entries.length;
     });
     await yieldIfDue();
-  } while (entryCount === BATCH_SIZE);
+  } while (entryCount === BULK_INSERT_ROW_COUNT);
   await database.write(transaction =>
     transaction.modify('word_lists', 'DELETE FROM word_lists WHERE id = ?', [
       listId,

@@ -4,12 +4,12 @@ const PART_OF_SPEECH =
   '(?:n|v[it]?|ad ?[jv]|prep|conj|pron|interj|aux|abbr|phr)';
 /** These are also words, so they need their period: "modern art", "vitamin a". */
 const AMBIGUOUS_PART_OF_SPEECH = '(?:a|ad|art|int|num|pl|det|modal)';
-const LABEL = `(?:${PART_OF_SPEECH} ?(?:[./&:]|${CHINESE})|${AMBIGUOUS_PART_OF_SPEECH}\\.(?!m\\b))`;
+const LABEL = `(?:${PART_OF_SPEECH} ?(?:[./&:]|${CHINESE})|${AMBIGUOUS_PART_OF_SPEECH}\\.(?![a-z]\\b))`;
 
 const HEADWORD_END = new RegExp(
   [
     `[(<…]?${CHINESE}`,
-    `(?:[ (]|(?<=\\)))${LABEL}`,
+    `(?:^|[ (]|(?<=\\)))${LABEL}`,
     // A phonetic transcription.
     '\\[| /\\S',
     // The number of a homograph.

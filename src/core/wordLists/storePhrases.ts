@@ -1,8 +1,4 @@
-import {
-  type CardRecord,
-  MAX_USEFULNESS,
-  type PhraseRecord,
-} from '@phrasetrail/corpus';
+import {MAX_USEFULNESS, type PhraseRecord} from '@phrasetrail/corpus';
 
 import {commitPendingDeletions} from '@core/corpus';
 import {createId, insertSyncedRecords, type Transaction} from '@core/db';
@@ -26,19 +22,6 @@ function createPhrase(content: PhraseContent, list: WordList): PhraseRecord {
     createdAt: list.createdAt,
     updatedAt: list.createdAt,
     ...content,
-  };
-}
-
-function createCard(phraseId: string, list: WordList): CardRecord {
-  return {
-    id: createId(),
-    phraseId,
-    mode: 'recall',
-    context: null,
-    isSuspended: false,
-    isImported: true,
-    prioritizedAt: null,
-    createdAt: list.createdAt,
   };
 }
 
@@ -90,7 +73,7 @@ function createSnapshot({phrase, cardId}: StoredPhrase): PhraseSnapshot {
 }
 
 /** Stores `contents` with what undoing them needs, and adds their outcomes to `list.result`. */
-export async function storeBatch(
+export async function storePhrases(
   transaction: Transaction,
   list: WordList,
   contents: PhraseContent[],
@@ -100,7 +83,6 @@ export async function storeBatch(
   );
   const storedPhrases = await findStoredPhrases(transaction, contents);
   const newPhrases: PhraseRecord[] = [];
-  const newCards: CardRecord[] = [];
   const entries: UndoEntry[] = [];
 
   for (const content of contents) {
@@ -115,23 +97,18 @@ export async function storeBatch(
     if (skipReason) {
       continue;
     }
-    const phrase = stored?.phrase ?? createPhrase(content, list);
     if (stored) {
-      const fields = getMergedFields(phrase, content, list);
-      await updateMergedFields(transaction, phrase, fields);
+      const fields = getMergedFields(stored.phrase, content, list);
+      await updateMergedFields(transaction, stored.phrase, fields);
       const snapshot = createSnapshot(stored);
       entries.push({lemma, snapshot, updatedAt: fields.updatedAt});
     } else {
-      newPhrases.push(phrase);
-      entries.push({lemma, snapshot: null, updatedAt: phrase.updatedAt});
-    }
-    if (list.state === 'saved' && !stored?.cardId) {
-      newCards.push(createCard(phrase.id, list));
+      newPhrases.push(createPhrase(content, list));
+      entries.push({lemma, snapshot: null, updatedAt: list.createdAt});
     }
   }
 
   await insertSyncedRecords(transaction, 'phrase', newPhrases);
-  await insertSyncedRecords(transaction, 'card', newCards);
   await transaction.modify(
     'word_list_entries',
     `INSERT INTO word_list_entries (list_id, imported_at, lemma, snapshot, updated_at)
