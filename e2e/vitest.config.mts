@@ -9,7 +9,11 @@ function resolvePath(relativePath: string): string {
 export default defineConfig({
   root: resolvePath('..'),
   resolve: {
-    alias: {'@core': resolvePath('../src/core'), '@dev': resolvePath('../dev')},
+    alias: {
+      '@app': resolvePath('../src/app'),
+      '@core': resolvePath('../src/core'),
+      '@dev': resolvePath('../dev'),
+    },
   },
   test: {
     include: ['e2e/integration/**/*.test.ts'],

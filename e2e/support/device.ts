@@ -13,20 +13,22 @@ export function pressAndroidBack(page: Page) {
   return page.locator('body').dispatchEvent('keydown', {key: 'Escape'});
 }
 
-/** Taps `trigger`, which opens the file picker, and picks `file`. */
+/** Taps `trigger`, which opens the file picker, and picks `files` together. */
 export async function pickFile(
   trigger: Locator,
-  file: {name: string; content: string | Uint8Array},
+  ...files: {name: string; content: string | Uint8Array}[]
 ) {
   const [fileChooser] = await Promise.all([
     trigger.page().waitForEvent('filechooser'),
     trigger.tap(),
   ]);
-  await fileChooser.setFiles({
-    name: file.name,
-    mimeType: 'application/octet-stream',
-    buffer: Buffer.from(file.content),
-  });
+  await fileChooser.setFiles(
+    files.map(({name, content}) => ({
+      name,
+      mimeType: 'application/octet-stream',
+      buffer: Buffer.from(content),
+    })),
+  );
 }
 
 /** Returns the content of the WebView on the visible screen. */

@@ -34,36 +34,43 @@ function createGroup(files: PickedFile[]): FileGroup {
   };
 }
 
-/**
- * Sorts a selection into dictionaries by base name. A stylesheet or a picture
- * with a name of its own joins each of them.
- */
-export function groupDictionaryFiles(files: PickedFile[]): FileGroup[] {
-  const mainFiles = files.filter(({name}) => MAIN_FILE.test(name));
-  if (mainFiles.length <= 1) {
-    return files.length > 0 ? [createGroup(files)] : [];
+/** Returns the main files of the dictionaries that `file` belongs to. */
+function findMainFiles(file: PickedFile, files: PickedFile[]): PickedFile[] {
+  if (MAIN_FILE.test(file.name)) {
+    return [file];
   }
-  const longestFirst = [...mainFiles].sort(
-    (left, right) => right.name.length - left.name.length,
-  );
-  const findMainFile = (file: PickedFile) =>
-    mainFiles.includes(file)
-      ? file
-      : longestFirst.find(({name}) =>
-          file.name
-            .toLowerCase()
-            .startsWith(`${getBaseName(name).toLowerCase()}.`),
-        );
-  const unmatchedFiles = files.filter(file => !findMainFile(file));
-  const orphans = unmatchedFiles.filter(({name}) => COMPANION_FILE.test(name));
-  const sharedFiles = unmatchedFiles.filter(file => !orphans.includes(file));
-  const groups = mainFiles.map(mainFile =>
-    createGroup([
-      ...files.filter(file => findMainFile(file) === mainFile),
-      ...sharedFiles,
-    ]),
-  );
-  return orphans.length > 0 ? [...groups, createGroup(orphans)] : groups;
+  const isCompanion = COMPANION_FILE.test(file.name);
+  const companionPattern = /\.mdd$/i.test(file.name) ? /\.mdx$/i : /\.ifo$/i;
+  const pattern = isCompanion ? companionPattern : /\.(mdx|ifo)$/i;
+  const candidates = files.filter(({name}) => pattern.test(name));
+  const [namedFile] = candidates
+    .filter(({name}) =>
+      file.name.toLowerCase().startsWith(`${getBaseName(name).toLowerCase()}.`),
+    )
+    .sort((left, right) => right.name.length - left.name.length);
+  if (namedFile) {
+    return [namedFile];
+  }
+  // A stylesheet or a picture often has a name of its own.
+  return isCompanion && candidates.length > 1 ? [] : candidates;
+}
+
+/** Sorts a selection into dictionaries. The files that belong to none form the last group. */
+export function groupDictionaryFiles(files: PickedFile[]): FileGroup[] {
+  const groups = new Map<PickedFile, PickedFile[]>();
+  const unmatchedFiles: PickedFile[] = [];
+  for (const file of files) {
+    const mainFiles = findMainFiles(file, files);
+    for (const mainFile of mainFiles) {
+      groups.set(mainFile, [...(groups.get(mainFile) ?? []), file]);
+    }
+    if (mainFiles.length === 0) {
+      unmatchedFiles.push(file);
+    }
+  }
+  return [...groups.values(), unmatchedFiles]
+    .filter(group => group.length > 0)
+    .map(createGroup);
 }
 
 function listMissingStarDictFiles({name, files}: FileGroup): string[] {

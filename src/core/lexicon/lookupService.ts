@@ -7,7 +7,7 @@ import {
 
 import type {ApiClient} from '@core/api';
 
-import {orderHits} from './matchOrder';
+import {combineMatches, orderHits} from './matchOrder';
 import {findFormHits, findLemmaHits} from './providerLookup';
 import {
   createServerLookup,
@@ -119,8 +119,11 @@ export function createLookupService({
       // The server removes possessives and contractions itself.
       const serverForms = wholeForms.slice(0, 1);
       return runSteps([
-        () => collectMatches(wholeForms, askProviders, context),
-        () => collectMatches(partForms, askProviders, context),
+        async () =>
+          combineMatches(
+            await collectMatches(wholeForms, askProviders, context),
+            await collectMatches(partForms, askProviders, context),
+          ),
         () => collectMatches(serverForms, askServer, context),
         () => collectMatches(partForms, askServer, context),
         () => collectExplainedMatches({text, context}, 0),

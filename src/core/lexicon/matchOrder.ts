@@ -1,6 +1,6 @@
 import {createLemmaKey} from '@phrasetrail/corpus';
 
-import type {LookupContext, LookupHit} from './types';
+import type {LookupContext, LookupHit, LookupMatch} from './types';
 
 const NOUN_CUE = /\b(?:a|an|the|my|your|his|its|our|their|very)$/;
 const VERB_CUE = /\b(?:i|you|he|she|we|they|who|have|has|had|having)$/;
@@ -25,4 +25,26 @@ export function orderHits(
     return [...headwords, ...baseForms];
   }
   return VERB_CUE.test(precedingText) ? [...baseForms, ...headwords] : hits;
+}
+
+/**
+ * Combines the matches of a hyphenated word with those of its parts. The whole
+ * word replaces its parts, unless only the parts are in an imported dictionary.
+ * Those precede a built-in respelling, such as "moss green" for "moss-green".
+ */
+export function combineMatches(
+  wholeMatches: LookupMatch[],
+  partMatches: LookupMatch[],
+): LookupMatch[] {
+  const isImported = ({source}: LookupMatch) => source === 'imported';
+  if (wholeMatches.length === 0) {
+    return partMatches;
+  }
+  if (wholeMatches.some(isImported)) {
+    return wholeMatches;
+  }
+  const importedParts = partMatches.filter(isImported);
+  return wholeMatches.some(({entry}) => entry.lemma.includes('-'))
+    ? [...wholeMatches, ...importedParts]
+    : [...importedParts, ...wholeMatches];
 }

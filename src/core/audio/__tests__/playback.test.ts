@@ -34,6 +34,16 @@ function startPlayback() {
 }
 
 describe('one sound at a time', () => {
+  test('the player is silent for the duration of a recording', async () => {
+    const {pronouncer, isAudible} = startPlayback();
+
+    pronouncer.playRecording('file:///harbor.mp3');
+    expect(isAudible()).toBe(false);
+
+    await pronouncer.stop();
+    expect(isAudible()).toBe(true);
+  });
+
   test('the player is silent for the duration of an utterance', async () => {
     const {pronouncer, isAudible} = startPlayback();
 

@@ -26,3 +26,24 @@ test('a missing speech engine is reported without a rejection', async () => {
     isUnavailable: true,
   });
 });
+
+test('a recording stops the current utterance', () => {
+  const speech = {speak: () => new Promise(() => {}), stop: jest.fn()};
+  const pronouncer = createPronouncer(speech, () => 'en-US');
+  void pronouncer.speak('harbor');
+  speech.stop.mockClear();
+
+  pronouncer.playRecording('file:///harbor.mp3');
+
+  expect(speech.stop).toHaveBeenCalledTimes(1);
+});
+
+test.each(['speak', 'stop'])('%s ends the current recording', async method => {
+  const speech = createFakeSpeechSynthesizer();
+  const pronouncer = createPronouncer(speech, () => 'en-US');
+  pronouncer.playRecording('file:///harbor.mp3');
+
+  await pronouncer[method]('harbor');
+
+  expect(pronouncer.store.getState().recording).toBeNull();
+});

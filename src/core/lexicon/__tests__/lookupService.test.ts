@@ -90,6 +90,15 @@ it('takes the answer of the first provider that has one', async () => {
   expect(matches.map(({source}) => source)).toEqual(['imported', 'core']);
 });
 
+it('offers a built-in compound before its imported parts', async () => {
+  const {lookUpText} = createOfflineService(
+    createProvider(['well']),
+    createProvider(['well-known', 'known'], 'core'),
+  );
+  const result = await lookUpText({text: 'well-known'});
+  expect(listHeadwords(result)).toEqual(['well-known', 'well']);
+});
+
 it('needs a connection for a word that the phone lacks', async () => {
   expect(await createOfflineService().lookUpText({text: 'curricle'})).toEqual({
     status: 'needsConnection',

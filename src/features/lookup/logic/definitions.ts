@@ -4,9 +4,9 @@ import {
   type ExplanationLanguage,
 } from '@phrasetrail/corpus';
 
+import {selectDefinition} from '@core/corpus';
 import type {LookupSource} from '@core/lexicon';
 
-import {selectDefinition} from './explanations';
 import type {Entry} from './useEntry';
 
 export interface PlainDefinition {
