@@ -19,6 +19,8 @@ import type {ExportEntry} from './types';
 
 type Context = Omit<CardContext, 'sentenceIndex' | 'previousText' | 'nextText'>;
 
+const SEPARATORS = /[\s,;/，；、]/g;
+
 const SELECT_SOURCE_IDS = `SELECT id FROM sources
   WHERE is_deleted = 0 AND id = coalesce(?, id) AND folder_id IS coalesce(?, folder_id)`;
 
@@ -70,6 +72,11 @@ async function findFirstOccurrences(
   );
 }
 
+function isSameWording(meaning: string, definition: string): boolean {
+  const {glosses} = splitPartOfSpeech(definition);
+  return meaning.replace(SEPARATORS, '') === glosses.replace(SEPARATORS, '');
+}
+
 function createEntry(
   phrase: PhraseRecord,
   context: Context | undefined,
@@ -87,8 +94,7 @@ function createEntry(
     definition,
     sentence: sentence?.text ?? '',
     spans: sentence?.spans ?? [],
-    contextMeaning:
-      meaning === splitPartOfSpeech(definition).glosses ? '' : meaning,
+    contextMeaning: isSameWording(meaning, definition) ? '' : meaning,
     translation: context?.translation ?? '',
     sourceTitle: context?.sourceTitle ?? '',
   };

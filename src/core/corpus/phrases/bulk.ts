@@ -27,6 +27,9 @@ interface Operation {
   ): Promise<void>;
 }
 
+/** Saving one Phrase takes about fifteen statements. */
+const PHRASES_PER_TRANSACTION = 25;
+
 const OPERATIONS = {
   save: {
     isApplicable: ({state}) => state !== 'saved',
@@ -83,7 +86,7 @@ export async function changePhrases(
 ): Promise<string[]> {
   const {isApplicable, writeBatch}: Operation = OPERATIONS[action];
   const yieldIfDue = createTimeSlicer();
-  const batches = splitIntoBatches(phraseIds);
+  const batches = splitIntoBatches(phraseIds, PHRASES_PER_TRANSACTION);
   const changedIds: string[] = [];
   for (const [batchIndex, batch] of batches.entries()) {
     if (signal?.aborted) {

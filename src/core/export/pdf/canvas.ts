@@ -1,5 +1,6 @@
 import type {PdfColors} from '../types';
 import {formatShift, UNITS_PER_EM} from './embeddedFont';
+import {isChineseFont} from './fontSet';
 import {PAGE_HEIGHT} from './geometry';
 import {measureWidth} from './lineBreaking';
 import type {Box} from './shaping';
@@ -11,6 +12,8 @@ export type Canvas = ReturnType<typeof createCanvas>;
 /** The extent of a highlight, in em. */
 const HIGHLIGHT = {ascent: 0.88, height: 1.18, padding: 0.08};
 const STROKE_WIDTH = 0.5;
+/** In em. The Chinese font has one weight, so a stroke makes a heading bold. */
+const BOLD_STROKE_WIDTH = 0.035;
 
 function formatNumbers(...values: number[]): string {
   return values.map(value => Math.round(value * 100) / 100).join(' ');
@@ -93,8 +96,13 @@ export function createCanvas(colors: PdfColors) {
           );
         }
         const operands = group.map(formatBox).join('').replaceAll('><', '');
+        const color = formatColor(style.color);
+        const stroke =
+          style.typeface === 'display' && isChineseFont(cluster.font)
+            ? `${color} RG ${formatNumbers(BOLD_STROKE_WIDTH * size)} w 2 Tr`
+            : '0 Tr';
         operations.push(
-          `BT /${cluster.font.name} ${size} Tf ${formatColor(style.color)} rg`,
+          `BT /${cluster.font.name} ${size} Tf ${color} rg ${stroke}`,
           `${formatNumbers(x, PAGE_HEIGHT - baseline)} Td [${operands}] TJ ET`,
         );
         x += width;

@@ -48,10 +48,19 @@ export async function createEmbeddedFont(
 
   function createCluster(text: string): Cluster {
     const codes = embedder.encodeText(text).asString();
+    if (text.length === 1 && codes.length === GLYPH_CODE_LENGTH) {
+      const {advanceWidth} = face.glyphForCodePoint(text.charCodeAt(0));
+      return {
+        text,
+        font,
+        width: advanceWidth * embedder.scale,
+        operands: `<${codes}>`,
+      };
+    }
     const {glyphs, positions} = face.layout(text);
     let width = 0;
     let operands = '';
-    positions.forEach(({xAdvance, xOffset}, index) => {
+    positions?.forEach(({xAdvance, xOffset}, index) => {
       const start = index * GLYPH_CODE_LENGTH;
       const code = codes.slice(start, start + GLYPH_CODE_LENGTH);
       const excess = xOffset + (glyphs[index]?.advanceWidth ?? 0) - xAdvance;
@@ -64,7 +73,7 @@ export async function createEmbeddedFont(
   function measureKerning(pair: string): number {
     const {glyphs, positions} = face.layout(pair, {liga: false});
     const kerning =
-      (positions[0]?.xAdvance ?? 0) - (glyphs[0]?.advanceWidth ?? 0);
+      (positions?.[0]?.xAdvance ?? 0) - (glyphs[0]?.advanceWidth ?? 0);
     return kerning * embedder.scale;
   }
 

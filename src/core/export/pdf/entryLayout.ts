@@ -122,7 +122,8 @@ export function layOutEntry(
   );
   const sentence = layOutRuns(listSentenceRuns(entry), LINE_HEIGHTS.sentence);
   const notes = layOutRuns(listNoteRuns(entry, labels), LINE_HEIGHTS.sentence);
-  const source = layOutSource(fonts, entry);
+  const source =
+    entry.sourceTitle === labels.title ? [] : layOutSource(fonts, entry);
   return format === 'book'
     ? [joinParagraphs(headword, definition, [...sentence, ...notes, ...source])]
     : [

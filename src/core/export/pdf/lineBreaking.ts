@@ -4,7 +4,7 @@ import {type FontSet, isChineseFont} from './fontSet';
 import {type Box, shapeRuns, type TextRun} from './shaping';
 
 /** In em. With a wider gap between characters, PDF viewers copy a space. */
-const MAX_JUSTIFICATION = 0.08;
+const MAX_JUSTIFICATION = 0.098;
 
 /** The boxes between two line break opportunities. */
 interface Segment {

@@ -33,6 +33,11 @@ const WHITE_SPACE = /\p{White_Space}/u;
 const HAN_CHARACTER = /[\u3400-\u9fff]/;
 /** Chinese shares these code points with English, but sets them a full em wide. */
 const SHARED_PUNCTUATION = new Set('“”…—');
+/** The right half of each of these glyphs is blank. */
+const CLOSING_PUNCTUATION = new Set('，。、；：？！）》】”');
+const OPENING_PUNCTUATION = new Set('（《【“');
+/** Literata's own space is too narrow at small sizes. */
+const SPACE_WIDTH = 0.27 * UNITS_PER_EM;
 
 function getPrintedText(text: string): string {
   if (text.length === 1 && text >= ' ' && text <= '~') {
@@ -43,6 +48,18 @@ function getPrintedText(text: string): string {
   }
   const visibleText = text.replace(INVISIBLE_CHARACTERS, '');
   return visibleText.length > 1 ? visibleText.normalize('NFC') : visibleText;
+}
+
+/** Chinese has no kerning, but two adjacent punctuation marks share one and a half em. */
+function getKerning(left: Cluster, right: Cluster): number {
+  if (!isChineseFont(left.font)) {
+    return left.font.getKerning(left.text, right.text);
+  }
+  const isCompressed =
+    CLOSING_PUNCTUATION.has(left.text) &&
+    (CLOSING_PUNCTUATION.has(right.text) ||
+      OPENING_PUNCTUATION.has(right.text));
+  return isCompressed ? -left.width / 2 : 0;
 }
 
 export function shapeRuns(fonts: FontSet, runs: TextRun[]): Box[] {
@@ -63,12 +80,11 @@ export function shapeRuns(fonts: FontSet, runs: TextRun[]): Box[] {
         text,
         isChinese && SHARED_PUNCTUATION.has(text) ? 'chinese' : style.typeface,
       );
-      const {font} = cluster;
-      if (previousBox?.cluster.font === font && !isChineseFont(font)) {
-        previousBox.advance +=
-          font.getKerning(previousBox.cluster.text, cluster.text) * scale;
+      if (previousBox?.cluster.font === cluster.font) {
+        previousBox.advance += getKerning(previousBox.cluster, cluster) * scale;
       }
-      previousBox = {cluster, style, offset, advance: cluster.width * scale};
+      const width = text === ' ' ? SPACE_WIDTH : cluster.width;
+      previousBox = {cluster, style, offset, advance: width * scale};
       boxes.push(previousBox);
     }
   }
