@@ -21,9 +21,9 @@ export const HEADERLESS_LIST = {
   name: 'Selected notes from my sailing deck, second year.txt',
   content: [
     'starboard\t[ˈstɑːbəd]\tn. 右舷\tTurn to starboard.',
-    'weigh anchor\t[weɪ ˈæŋkə]\t起锚\tWe weigh anchor at dawn.',
-    'leeway\t[ˈliːweɪ]\tn. 风压差，指船被风吹离航线的角度；回旋的余地，可以自行支配的时间或空间\tAllow for leeway.',
     'quay\t[kiː]\t\tMeet me on the quay.',
+    'leeway\t[ˈliːweɪ]\tn. 风压差，指船被风吹离航线的角度；回旋的余地，可以自行支配的时间或空间\tAllow for leeway.',
+    'weigh anchor\t[weɪ ˈæŋkə]\t起锚\tWe weigh anchor at dawn.',
   ].join('\n'),
 };
 

@@ -6,7 +6,8 @@ const HTML =
   /<\/?(?:[abipu]|br|div|span|font|img|em|strong|[ou]l|li|h[1-6r]|su[bp]|mark|table|style|script)(?:\s[^<>]*)?\/?>|&#?\w+;/i;
 const LINE_BREAK_TAG = /^(?:br|div|p|li|tr|h[1-6r])$/;
 const HIDDEN_TAG = /^(?:style|script)$/;
-const ANKI_SOUND = /\[sound:[^[\]]*\]/g;
+/** Anki's sounds and Markdown's bold. */
+const MARKUP = /\[sound:[^[\]]*\]|\*\*/g;
 /** The apostrophe by which an export keeps a spreadsheet from running a cell. */
 const FORMULA_ESCAPE = /^'(?=[=+\-@])/;
 
@@ -30,7 +31,7 @@ function convertHtmlToText(html: string): string {
 /** Returns the visible text of `cell`, with its line breaks and without empty lines. */
 export function cleanCell(cell = ''): string {
   const text = (HTML.test(cell) ? convertHtmlToText(cell) : cell)
-    .replace(ANKI_SOUND, '')
+    .replace(MARKUP, '')
     .replace(FORMULA_ESCAPE, '');
   return text.split('\n').map(normalizeText).filter(Boolean).join('\n');
 }

@@ -5,6 +5,7 @@ import {isHeadword} from './entry';
 import {findHeaderIndex} from './header';
 
 const DELIMITERS = ['\t', ',', ';', '|', '@', '，'];
+const LETTER = /\p{L}/u;
 const SAMPLE_ROW_COUNT = 100;
 const SAMPLE_LENGTH = 100_000;
 const MIN_DELIMITED_RATIO = 0.6;
@@ -20,7 +21,9 @@ function parseCells(text: string, delimiter: string, maxRowCount = 0) {
 
 /** Returns the ratio of rows in which `delimiter` sets a headword apart, or 2 if it reveals a header. */
 function scoreDelimiter(sample: string, delimiter: string): number {
-  const rows = parseCells(sample, delimiter, SAMPLE_ROW_COUNT).data;
+  const rows = parseCells(sample, delimiter, SAMPLE_ROW_COUNT).data.filter(
+    cells => LETTER.test(cells.join()),
+  );
   if ((rows[findHeaderIndex(rows)]?.length ?? 0) > 1) {
     return 2;
   }

@@ -10,8 +10,8 @@ const HEADWORD_END = new RegExp(
   [
     `[(<…]?${CHINESE}`,
     `(?:^|[ (]|(?<=\\)))${LABEL}`,
-    // A phonetic transcription.
-    '\\[| /\\S',
+    // A phonetic transcription, whose first bracket can be missing.
+    '\\[| /\\S| (?:/ )?[^\\s[/]{0,20}[\\u0250-\\u02af\\u02d0]',
     // The number of a homograph.
     '\\(\\d\\)',
     '[\\t\\n:=|—]| {2}| [-–]+ ',
@@ -25,8 +25,19 @@ const LEADING_READINGS =
 const READING = /[[/]([^[\]/\u3400-\u9fff]+)[\]/]/;
 const LEADING_SEPARATORS = /^[\s,;:=|，、：；—–-]+/;
 const TRAILING_SEPARATORS = /[\s,;–-]{1,9}$/;
-/** "toward(s)", "adviser/advisor". A short alternative belongs to the word: "and/or". */
-const WORD_WITH_VARIANT = /^([a-z-]{2,})(?:\([a-z-]+\)|(?:\/[a-z-]{3,})+)$/i;
+/** One word, followed by what a dictionary prints beside its headword. */
+const WORD_WITH_VARIANTS = new RegExp(
+  `^(([A-Za-z])[a-z-]*)(?:${[
+    // "leeward(s)", "sink (sank, sunk)".
+    ' ?\\([a-z, -]+\\)',
+    // "harbor/harbour", but not "and/or".
+    '(?:/[a-z-]{3,})+',
+    // "harbour, harbor", but not "aye, aye".
+    ', ?(?!\\1$)\\2[a-z]+',
+    // The number of a homograph, but not "Unit 1".
+    '(?<=^[a-z]+) [1-5]',
+  ].join('|')})$`,
+);
 const HAN_CHARACTER = /[\u3400-\u9fff]/;
 const ENGLISH_TEXT =
   /^(?=.*[a-z])[ -.0-~/\u00a0-\u017f\u0370-\u03ff\u2010-\u217f]+$/i;
@@ -86,7 +97,7 @@ export function splitEntry(text: string): Entry {
       ? text
       : text.slice(0, endIndex).replace(TRAILING_SEPARATORS, '');
   // Lists that were typeset with phonetics can have a stress mark for the apostrophe.
-  const word = headword.replace(WORD_WITH_VARIANT, '$1').replace('ˈ', "'");
+  const word = headword.replace(WORD_WITH_VARIANTS, '$1').replace('ˈ', "'");
   return endIndex < 0
     ? {word, reading: '', definition: ''}
     : {word, ...splitDetails(text.slice(endIndex))};

@@ -10,7 +10,6 @@ const COLUMN_NAMES = {
   reading: 'phonetic pronunciation reading ipa 音标 音標 美音 英音 发音 读音',
   partOfSpeech: 'pos partofspeech 词性 詞性',
 };
-const UNAMBIGUOUS_WORD_NAME = /^(?:word|headword|[^a-z]+)$/;
 const SINGLE_WORD = /^[a-z][a-z-]*$/;
 
 /** The index of the column for each role, or null if there is none. */
@@ -50,9 +49,16 @@ function isHeader(cells: string[], previousRows: string[][]): boolean {
   ) {
     return false;
   }
-  return word === null
-    ? definition !== null && !(cells.some(hasChinese) && cells.some(isEnglish))
-    : UNAMBIGUOUS_WORD_NAME.test(normalizeName(cells[word] ?? ''));
+  const isBilingual = cells.some(hasChinese) && cells.some(isEnglish);
+  if (word === null) {
+    return definition !== null && !isBilingual;
+  }
+  const name = normalizeName(cells[word] ?? '');
+  const otherCells = cells.filter((_, index) => index !== word);
+  return hasChinese(name)
+    ? !isBilingual || name === '单词'
+    : name.endsWith('word') &&
+        !(isBilingual && findNamedColumns(otherCells).word !== null);
 }
 
 /** Returns the index of the header row, which titles may precede, or -1. */

@@ -8,10 +8,12 @@ import type {WordColumns} from './guessColumns';
 import type {WordTable} from './readWordTable';
 
 const SECTION_HEADING =
-  /^#|^(?:word ?list|list|unit|lesson|chapter|module|part|day|week|page) ?\d+$/i;
+  /^#|^```|^(?:word ?list|list|unit|lesson|chapter|module|part|day|week|page) ?\d+$/i;
 const SINGLE_LETTER = /^[a-z]$/i;
 const NON_WORD_LETTER = /^[b-hj-z]$/i;
 const TITLE = /\d|\b(?:words|list|vocabulary|glossary|exported)\b/i;
+const TITLE_SAMPLE_ROW_COUNT = 10;
+const MIN_DEFINED_ROW_COUNT = 7;
 const READING_LINE = /^\/[^/\n]+\/\n/;
 const BULLET = /^[*•★☆△▲]+\s*/;
 
@@ -57,6 +59,20 @@ export async function listWords(
     NON_WORD_LETTER.test(cells.join('').trim()),
   );
 
+  /** A title is capitalized and has no definition, unlike the entries below it. */
+  function isTitle(word: string): boolean {
+    if (!/^[A-Z]./.test(word)) {
+      return false;
+    }
+    const definedCount = rows
+      .slice(0, TITLE_SAMPLE_ROW_COUNT)
+      .filter(cells => readEntry(cells, columns).definition).length;
+    return (
+      definedCount >= MIN_DEFINED_ROW_COUNT ||
+      (word.includes(' ') && TITLE.test(word))
+    );
+  }
+
   function isHeading({word, definition}: Entry, cells: string[]): boolean {
     if (definition) {
       const isRepeatedHeader =
@@ -66,7 +82,7 @@ export async function listWords(
     return (
       SECTION_HEADING.test(word) ||
       (hasLetterHeadings && SINGLE_LETTER.test(word)) ||
-      (words.length === 0 && /^[A-Z].* /.test(word) && TITLE.test(word))
+      (header.length === 0 && words.length === 0 && isTitle(word))
     );
   }
 

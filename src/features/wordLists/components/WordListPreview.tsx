@@ -21,7 +21,7 @@ import type {WordColumns, WordListEntry, WordTable} from '@core/formats';
 import {useParsedWords} from '../logic/queries';
 import {ColumnChoice} from './ColumnChoice';
 
-const PREVIEW_ROW_COUNT = 4;
+const PREVIEW_ROW_COUNT = 3;
 
 function FirstWords({words}: {words: WordListEntry[]}) {
   const {tw} = useTheme();
@@ -36,16 +36,13 @@ function FirstWords({words}: {words: WordListEntry[]}) {
           key={index}
           accessible
           testID="preview-row"
-          style={tw`flex-row flex-wrap items-center justify-between gap-x-4 px-3.5 py-2`}
+          style={tw`px-3.5 py-2`}
         >
-          <Text variant="studyStrong" style={tw`shrink`}>
-            {word}
-          </Text>
+          <Text variant="studyStrong">{word}</Text>
           <Text
             variant="caption"
             color={definition ? 'text' : 'text-muted'}
             numberOfLines={2}
-            style={tw`shrink`}
           >
             {definition || t('fromLexicon')}
           </Text>

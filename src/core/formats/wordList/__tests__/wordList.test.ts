@@ -91,6 +91,10 @@ describe('a list without a word header', () => {
       'readings on the front of cards',
       'harbor<br>/ˈhɑːbə/\t港口\nset sail [set seɪl]\t启航',
     ],
+    [
+      'a Markdown table',
+      '```\n| **harbor** | 港口 |\n|---|---|\n| set sail | 启航 |',
+    ],
     ['numbered lines', '1. harbor 港口\n2、set sail启航'],
     ['dashes and colons', '- harbor - 港口\n* set sail：启航'],
     [
@@ -111,18 +115,27 @@ describe('a list without a word header', () => {
     expect(await readPairs(text)).toEqual(EXPECTED_PAIRS);
   });
 
+  test('skips an English title above entries with definitions', async () => {
+    const text = `Sailing,\n${'tide,潮汐\n'.repeat(9)}`;
+
+    expect(await readWords(text)).not.toContain('Sailing');
+  });
+
   test('reads the columns that the learner chooses', async () => {
     expect(
       await readPairs('port\tharbor\t港口', {word: 1, definition: null}),
     ).toEqual([['harbor', '']]);
   });
 
-  test.each(['front,前面', 'explain,解释', 'word,n. 词'])(
-    'keeps the first row "%s"',
-    async row => {
-      expect(await readWords(`${row}\nharbor,港口`)).toHaveLength(2);
-    },
-  );
+  test.each([
+    'front,前面',
+    'explain,解释',
+    'word,n. 词',
+    'word,单词',
+    'express,表达',
+  ])('keeps the first row "%s"', async row => {
+    expect(await readWords(`${row}\nharbor,港口`)).toHaveLength(2);
+  });
 
   test('keeps "a", "I" and "word" in a list of words', async () => {
     expect(await readWords('a\nI\nword\nzoo')).toEqual([
@@ -147,6 +160,11 @@ describe('a list without a word header', () => {
     ['look after sb. 照顾某人', 'look after sb.', '照顾某人'],
     ['leeward(s) adv.向下风', 'leeward', 'adv.向下风'],
     ['harbor/harbour n.港口', 'harbor', 'n.港口'],
+    ['sink (sank, sunk) v.下沉', 'sink', 'v.下沉'],
+    ['harbour, harbor n.港口', 'harbour', 'n.港口'],
+    ['aye, aye 遵命', 'aye, aye', '遵命'],
+    ['stern 2 / stɜːn / n.船尾', 'stern', 'n.船尾'],
+    ['quay kiː 码头', 'quay', 'kiː 码头'],
     ['and/or 和或', 'and/or', '和或'],
     ['bow (2) n.船头', 'bow', '(2) n.船头'],
     ['3D 三维', '3D', '三维'],
