@@ -1,3 +1,5 @@
+import {decodeRow} from '@phrasetrail/corpus';
+
 import {createActivityRecorder} from '@core/activity';
 import type {Database} from '@core/db';
 
@@ -5,6 +7,11 @@ import {parseLocalTime} from './corpus';
 import {createSimulatedPlayer} from './simulatedPlayer';
 
 const STEP_MS = 100;
+
+export async function listActivities(database: Database) {
+  const rows = await database.selectAll('SELECT * FROM activities ORDER BY id');
+  return rows.map(row => decodeRow('activity', row));
+}
 
 /** An ActivityRecorder on a manual clock, with a paused player of the Source `sourceId`. */
 export function createTestRecorder(

@@ -1,7 +1,13 @@
 import {splitIntoBatches} from '@phrasetrail/corpus';
 import {expect, type Request} from '@playwright/test';
 
-import {DAY_MS, getStudyDay, GRADES, MINUTE_MS} from '@core/scheduler';
+import {
+  computeSchedule,
+  DAY_MS,
+  getStudyDay,
+  GRADES,
+  MINUTE_MS,
+} from '@core/scheduler';
 import {
   buildActivity,
   buildCard,
@@ -11,7 +17,6 @@ import {
 
 const DAY_COUNT = 300;
 const STREAK_DAY_COUNT = 12;
-const REVIEW_DAY_OFFSETS = [0, 1, 4, 10, 26, 65, 163];
 
 /** Returns a repeatable whole number below `limit`. */
 function getNoise(seed: number, limit: number) {
@@ -36,23 +41,25 @@ function buildHistory(now: number) {
     const card = buildCard({phraseId: phrase.id, createdAt});
     records.phrase.push(phrase);
     records.card.push(card);
-    for (const offset of REVIEW_DAY_OFFSETS) {
-      const reviewAge = age - offset;
-      const isLeftForToday = reviewAge === 0 && offset > 4;
-      if (reviewAge >= 0 && !isRestDay(reviewAge) && !isLeftForToday) {
-        records.reviewLog.push(
+    const logs = [];
+    for (let reviewAge = age; reviewAge >= 0; reviewAge--) {
+      const studyDay = today - reviewAge;
+      const isDue = (computeSchedule(logs).dueDay ?? studyDay) <= studyDay;
+      const isLeftForToday = reviewAge === 0 && age % 2 === 1;
+      if (isDue && !isRestDay(reviewAge) && !isLeftForToday) {
+        const isForgotten =
+          getNoise(records.reviewLog.length + logs.length, 12) === 0;
+        logs.push(
           buildReviewLog({
             cardId: card.id,
-            grade:
-              getNoise(records.reviewLog.length, 9) === 0
-                ? GRADES.again
-                : GRADES.good,
-            reviewedAt: createdAt + offset * DAY_MS,
-            studyDay: today - reviewAge,
+            grade: isForgotten ? GRADES.again : GRADES.good,
+            reviewedAt: now - reviewAge * DAY_MS,
+            studyDay,
           }),
         );
       }
     }
+    records.reviewLog.push(...logs);
   }
 
   for (let age = 0; age < DAY_COUNT; age++) {

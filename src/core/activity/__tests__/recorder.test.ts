@@ -1,6 +1,6 @@
-import {decodeRow, MAX_SEEN_RANGE_COUNT} from '@phrasetrail/corpus';
+import {MAX_SEEN_RANGE_COUNT} from '@phrasetrail/corpus';
 
-import {createTestRecorder} from '@dev/testing/activity';
+import {createTestRecorder, listActivities} from '@dev/testing/activity';
 import {seedSource} from '@dev/testing/corpus';
 import {openTestDatabase} from '@dev/testing/database';
 
@@ -8,17 +8,13 @@ async function setUp({startTime, ...sourceFields} = {}) {
   const database = await openTestDatabase();
   const {source} = await seedSource(database, sourceFields);
   const context = createTestRecorder(database, source.id, startTime);
-  const listActivities = async () =>
-    (await database.selectAll('SELECT * FROM activities ORDER BY id')).map(
-      row => decodeRow('activity', row),
-    );
   // This read waits for the one with which the recorder opens the Source.
-  await listActivities();
+  await listActivities(database);
   return {
     ...context,
     database,
-    listActivities,
-    closeAndList: () => context.recorder.close().then(listActivities),
+    closeAndList: () =>
+      context.recorder.close().then(() => listActivities(database)),
   };
 }
 
@@ -126,10 +122,10 @@ describe('listening', () => {
   }
 
   test('is stored on a pause', async () => {
-    const {player, advanceClock, listActivities} = await setUpPlaying();
+    const {player, advanceClock, database} = await setUpPlaying();
     advanceClock(12_000);
     player.pause();
-    expect(await listActivities()).toMatchObject([
+    expect(await listActivities(database)).toMatchObject([
       {listeningMs: 12_000, seenRanges: [[0, 12_000]]},
     ]);
   });

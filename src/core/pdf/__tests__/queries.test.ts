@@ -1,7 +1,12 @@
 import {seedSource} from '@dev/testing/corpus';
 import {openTestDatabase} from '@dev/testing/database';
 
-import {findRefusedPdf, getFirstSentenceIndex, listSectionPages} from '..';
+import {
+  findRefusedPdf,
+  getFirstSentenceIndex,
+  getPageSentenceRange,
+  listSectionPages,
+} from '..';
 
 async function seedPdf(fields = {}) {
   const database = await openTestDatabase();
@@ -68,4 +73,12 @@ test('keeps a PDF that the learner is reading, whatever the server finds', async
     position,
   });
   expect(await findRefusedPdf(database)).toBeNull();
+});
+
+test.each([
+  ['a page with text', 2, [0, 2]],
+  ['a page without text', 3, [0, 0]],
+])('finds the Sentence range of %s', async (_name, page, expectedRange) => {
+  const {database, id} = await seedPdf();
+  expect(await getPageSentenceRange(database, id, page)).toEqual(expectedRange);
 });

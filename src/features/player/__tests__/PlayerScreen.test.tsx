@@ -10,6 +10,7 @@ import {AppState, StyleSheet} from 'react-native';
 import {showSnackbar} from '@ui/overlays';
 import * as themeProvider from '@ui/theme/ThemeProvider';
 import {attachSubtitles, savePhrase} from '@core/corpus';
+import {listActivities} from '@dev/testing/activity';
 import {buildContext} from '@dev/testing/corpus';
 import {
   createEpisodeApp,
@@ -264,4 +265,13 @@ describe('with a three-hour transcript, a progress event', () => {
       'TranscriptRow',
     ]);
   });
+});
+
+test('playback is recorded as listening', async () => {
+  const app = await createEpisodeApp();
+  (await renderPlayer(app)).playUntil(4500);
+  await pressButton('Pause');
+  expect(await act(() => listActivities(app.database))).toMatchObject([
+    {sourceId: app.source.id, listeningMs: 4500},
+  ]);
 });

@@ -3,6 +3,7 @@ import {useImperativeHandle} from 'react';
 import {Linking, View} from 'react-native';
 
 import {deletePhrase, deleteSource, getSource} from '@core/corpus';
+import {listActivities} from '@dev/testing/activity';
 import {seedSource} from '@dev/testing/corpus';
 import {createTestApp, renderApp} from '@dev/testing/renderApp';
 
@@ -230,4 +231,17 @@ test.each([
 ])('a %s import explains why there is no text', async (status, title) => {
   await openReader({status, sentenceCount: 0});
   expect(await screen.findByText(title)).toBeOnTheScreen();
+});
+
+test('the reading time is stored when the app leaves the foreground', async () => {
+  const {database, services} = await openReader();
+  await screen.findByTestId('web-view');
+  const clock = jest.spyOn(Date, 'now').mockReturnValue(1e12);
+  await postLocation({isMove: false});
+  clock.mockReturnValue(1e12 + 5000);
+  act(() => services.playback.setInBackground(true));
+  clock.mockRestore();
+  expect(await act(() => listActivities(database))).toMatchObject([
+    {readingMs: 5000},
+  ]);
 });

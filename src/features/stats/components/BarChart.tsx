@@ -9,6 +9,7 @@ import {PlotCard} from './PlotCard';
 
 const BAR_SHARE = 0.66;
 const MAX_BAR_WIDTH = 40;
+const MIN_BAR_HEIGHT = 3;
 const MAX_RADIUS = 8;
 
 /** Stacks the chart's series from the first one up. */
@@ -26,13 +27,13 @@ export function BarChart({chart}: {chart: Chart}) {
       chart.series
         .map(({color}, seriesIndex) => {
           const top = getY(sumValues(values.slice(0, seriesIndex + 1)));
-          const height = getY(0) - top;
+          const height = Math.max(getY(0) - top, MIN_BAR_HEIGHT);
           return (
             values[seriesIndex] !== 0 && (
               <Rect
                 key={`${label} ${color}`}
                 x={getX(pointIndex) - width / 2}
-                y={top}
+                y={getY(0) - height}
                 width={width}
                 height={height}
                 rx={Math.min(MAX_RADIUS, width / 3, height / 2)}

@@ -4,7 +4,7 @@ import {Circle, Polygon, Polyline} from 'react-native-svg';
 import {useTheme} from '@ui/theme';
 
 import type {Chart} from '../logic/chart';
-import type {Scale} from './Plot';
+import {hasValueLabels, type Scale} from './Plot';
 import {PlotCard} from './PlotCard';
 
 const AXIS_STEP = 20;
@@ -17,7 +17,10 @@ export function PercentChart({chart}: {chart: Chart}) {
   const percents = chart.points.flatMap(point => point.values);
   const stepBelowLowest =
     (Math.round(Math.min(...percents) / AXIS_STEP) - 1) * AXIS_STEP;
-  const minimum = Math.max(stepBelowLowest, 0);
+  // On a shortened axis, the line is steep enough to cross the labels.
+  const minimum = hasValueLabels(chart.points)
+    ? 0
+    : Math.max(stepBelowLowest, 0);
 
   function renderMarks({slotWidth, getX, getY}: Scale) {
     const dots = chart.points.flatMap(({values}, index) =>

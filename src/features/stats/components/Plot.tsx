@@ -34,7 +34,12 @@ interface Props extends PlotStyle {
   onSelect(pointIndex: number): void;
 }
 
-/** The axes and labels around a chart's marks. A week has a label on each value, and a longer range has grid lines. */
+/** A week has a label on each value, and a longer range has grid lines. */
+export function hasValueLabels(points: ChartPoint[]): boolean {
+  return points.length <= WEEK_LENGTH;
+}
+
+/** The axes and labels around a chart's marks. */
 export function Plot({
   points,
   width,
@@ -45,7 +50,7 @@ export function Plot({
   onSelect,
 }: Props) {
   const {tw, colors} = useTheme();
-  const hasGrid = points.length > WEEK_LENGTH;
+  const hasGrid = !hasValueLabels(points);
   const gridValues = hasGrid ? [minimum, (minimum + maximum) / 2, maximum] : [];
   const left = hasGrid
     ? formatValue(maximum).length * CHARACTER_WIDTH + LABEL_GAP + 2

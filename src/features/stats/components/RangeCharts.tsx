@@ -22,6 +22,7 @@ export function RangeCharts({stats, range}: {stats: Stats; range: StatsRange}) {
   const {t} = useTranslation('stats');
   const summary = summarizeRange(stats, range);
   const {totals} = summary;
+  const rangeName = t(`rangeName.${range}`);
   const tiles = [
     {
       name: 'streak',
@@ -47,14 +48,14 @@ export function RangeCharts({stats, range}: {stats: Stats; range: StatsRange}) {
           testID="listening-total"
           icon={Headphones}
           tone="coral"
-          label={t('time.listening')}
+          label={t('time.listeningTotal', {rangeName})}
           value={formatDuration(t, totals.listeningMs)}
         />
         <ListRow
           testID="reading-total"
           icon={BookOpen}
           tone="accent"
-          label={t('time.reading')}
+          label={t('time.readingTotal', {rangeName})}
           value={formatDuration(t, totals.readingMs)}
         />
       </ListGroup>

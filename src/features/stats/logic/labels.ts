@@ -12,7 +12,11 @@ export function formatDate(
   format: DateFormat,
   studyDay: number,
 ): string {
-  return t(`date.${format}`, {date: getDate(studyDay)});
+  // Without `formatParams`, i18next creates an Intl formatter for each date, which is slow on Hermes.
+  return t(`date.${format}`, {
+    date: getDate(studyDay),
+    formatParams: {date: {timeZone: 'UTC'}},
+  });
 }
 
 export function formatDuration(t: Translate, durationMs: number): string {

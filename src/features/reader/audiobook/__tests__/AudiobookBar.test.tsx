@@ -9,6 +9,7 @@ import {
 import {AppState} from 'react-native';
 
 import {getSource} from '@core/corpus';
+import {listActivities} from '@dev/testing/activity';
 import {seedSource} from '@dev/testing/corpus';
 import {createTestApp, renderApp} from '@dev/testing/renderApp';
 
@@ -110,4 +111,18 @@ test('audio that cannot be played is explained', async () => {
 
   expect(screen.getByText(/can’t be played/)).toBeOnTheScreen();
   expect(screen.getByRole('button', {name: 'Play'})).toBeEnabled();
+});
+
+test('the spoken sentence is recorded as heard', async () => {
+  const {database, Video} = await startListening();
+
+  act(() => {
+    Video.props.onLoad(40_000);
+    Video.props.onProgress(1900);
+    Video.props.onPausedChange(true);
+  });
+
+  expect(await act(() => listActivities(database))).toMatchObject([
+    {listeningMs: 400, seenRanges: [[0, 1]]},
+  ]);
 });
