@@ -37,3 +37,12 @@ test.each(FONT_FILE_NAMES)('Info.plist registers %s', fileName => {
     `<string>${fileName}</string>`,
   );
 });
+
+test.each(readdirSync(join(PROJECT_ROOT, 'generated/fonts')))(
+  'the Xcode project copies the generated %s',
+  fileName => {
+    expect(
+      readProjectFile('ios/Phrasetrail.xcodeproj/project.pbxproj'),
+    ).toContain(`${fileName} in Resources */,`);
+  },
+);
