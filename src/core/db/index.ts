@@ -5,6 +5,7 @@ export {
   type Queryable,
   type Transaction,
 } from './database';
+export {createIdSequence} from './idSequence';
 export {openDatabase} from './openDatabase';
 export * from './records';
 export {moveOccurrences, renameSyncedPhrase} from './renamePhrase';

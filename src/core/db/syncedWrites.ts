@@ -11,7 +11,11 @@ import {
 import {createTimeSlicer} from '@core/async';
 
 import {appendChange} from './changeLog';
-import type {Database, Transaction} from './database';
+import {
+  BULK_INSERT_ROW_COUNT,
+  type Database,
+  type Transaction,
+} from './database';
 import {deleteRecords, insertRecords, updateRecord} from './records';
 
 /** Each function writes a record and its change-log row in the same transaction. */
@@ -46,12 +50,15 @@ export async function insertSyncedRecords<Entity extends EntityName>(
   entity: Entity,
   records: RecordsByEntity[Entity][],
 ): Promise<void> {
+  // The search index writes a segment for each statement.
+  for (const batch of splitIntoBatches(records, BULK_INSERT_ROW_COUNT)) {
+    await insertRecords(transaction, entity, batch);
+  }
   for (const batch of splitIntoBatches(records)) {
     await logExtractedPhrases(
       transaction,
       batch.flatMap(record => ('phraseId' in record ? [record.phraseId] : [])),
     );
-    await insertRecords(transaction, entity, batch);
     await appendChange(transaction, {
       operation: 'insert',
       entity,

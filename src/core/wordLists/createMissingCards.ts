@@ -1,11 +1,12 @@
 import type {CardRecord} from '@phrasetrail/corpus';
 
-import {createId, insertSyncedRecords, type Transaction} from '@core/db';
+import {insertSyncedRecords, type Transaction} from '@core/db';
 
 /** Gives a Card to each saved Phrase of `items` that has none. The Cards enter review in this order. */
 export async function createMissingCards(
   transaction: Transaction,
   items: {lemma: string}[],
+  createId: () => string,
   now: number,
 ): Promise<void> {
   const rows = await transaction.selectAll<{phraseId: string}>(

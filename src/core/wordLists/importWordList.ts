@@ -1,7 +1,12 @@
 import {type ExplanationLanguage, splitIntoBatches} from '@phrasetrail/corpus';
 
 import {createTimeSlicer} from '@core/async';
-import {BULK_INSERT_ROW_COUNT, createId, type Database} from '@core/db';
+import {
+  BULK_INSERT_ROW_COUNT,
+  createId,
+  createIdSequence,
+  type Database,
+} from '@core/db';
 import {ImportError, type ParsedWordList} from '@core/formats';
 import type {DictionaryProvider} from '@core/lexicon';
 
@@ -48,6 +53,7 @@ export async function importWordList(
     left.lemma < right.lemma ? -1 : 1,
   );
   const cardEntries = state === 'saved' ? entries : [];
+  const createCardId = createIdSequence();
   const yieldIfDue = createTimeSlicer(request.signal);
   let storedCount = 0;
 
@@ -75,7 +81,7 @@ export async function importWordList(
     }
     for (const batch of splitIntoBatches(cardEntries, BULK_INSERT_ROW_COUNT)) {
       await database.write(transaction =>
-        createMissingCards(transaction, batch, now),
+        createMissingCards(transaction, batch, createCardId, now),
       );
       await finishBatch(batch.length);
     }

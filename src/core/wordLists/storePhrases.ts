@@ -1,7 +1,11 @@
 import {MAX_USEFULNESS, type PhraseRecord} from '@phrasetrail/corpus';
 
 import {commitPendingDeletions} from '@core/corpus';
-import {createId, insertSyncedRecords, type Transaction} from '@core/db';
+import {
+  createIdSequence,
+  insertSyncedRecords,
+  type Transaction,
+} from '@core/db';
 
 import type {PhraseContent} from './phraseContents';
 import {recordOutcome} from './result';
@@ -12,9 +16,13 @@ import {
 } from './storedPhrases';
 import type {MergedFields, PhraseSnapshot, UndoEntry, WordList} from './types';
 
-function createPhrase(content: PhraseContent, list: WordList): PhraseRecord {
+function createPhrase(
+  id: string,
+  content: PhraseContent,
+  list: WordList,
+): PhraseRecord {
   return {
-    id: createId(),
+    id,
     state: list.state,
     origin: 'imported',
     isFavorite: false,
@@ -82,6 +90,7 @@ export async function storePhrases(
     contents.some(content => content.lemma === lemma),
   );
   const storedPhrases = await findStoredPhrases(transaction, contents);
+  const createId = createIdSequence();
   const newPhrases: PhraseRecord[] = [];
   const entries: UndoEntry[] = [];
 
@@ -103,7 +112,7 @@ export async function storePhrases(
       const snapshot = createSnapshot(stored);
       entries.push({lemma, snapshot, updatedAt: fields.updatedAt});
     } else {
-      newPhrases.push(createPhrase(content, list));
+      newPhrases.push(createPhrase(createId(), content, list));
       entries.push({lemma, snapshot: null, updatedAt: list.createdAt});
     }
   }

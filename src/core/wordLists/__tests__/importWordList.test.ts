@@ -176,6 +176,17 @@ test.each(['mast', 'keel'])(
   },
 );
 
+test('the Cards of a long list have its order', async () => {
+  const words = Array.from({length: 900}, (_, index) => `tide${900 - index}`);
+
+  await importList(database, words.join('\n'));
+
+  const rows = await database.selectAll(
+    'SELECT lemma FROM cards JOIN phrases ON phrases.id = phrase_id ORDER BY cards.id',
+  );
+  expect(rows.map(row => row.lemma)).toEqual(words);
+});
+
 test('a list is not a Source', async () => {
   await importList(database, 'tide');
 

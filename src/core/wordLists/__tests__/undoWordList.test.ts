@@ -21,7 +21,7 @@ beforeEach(async () => {
 });
 
 test('removes every word that the list added', async () => {
-  const words = Array.from({length: 250}, (_, index) => `tide${index}`);
+  const words = Array.from({length: 900}, (_, index) => `tide${index}`);
   const listId = await importList(database, words.join('\n'));
 
   expect(await undoWordList(database, listId)).toBe(0);
