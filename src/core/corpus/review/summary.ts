@@ -1,8 +1,9 @@
-import type {SqlRow} from '@phrasetrail/corpus';
+import type {SqlValue} from '@phrasetrail/corpus';
 
 import type {Queryable} from '@core/db';
 import {getStudyDay, type LocalTime} from '@core/scheduler';
 
+import {selectCount} from '../selectCount';
 import {getNewCardAllowance} from './queue';
 import {createScopeCondition, type ReviewScope} from './scope';
 
@@ -18,39 +19,6 @@ export interface ReviewSummary {
   reviewedCount: number;
   /** 0 if a Card remains today, 1 for tomorrow, and null if there is no Card. */
   daysUntilNextCard: number | null;
-}
-
-type Category = 'unstarted' | 'new' | 'learning' | 'review' | 'graded';
-
-interface CategoryRow extends SqlRow {
-  category: Category;
-  row_count: number;
-}
-
-/** A prioritized Card counts under its state. Both parameters are the study day. */
-const SELECT_CATEGORIZED_CARDS = `
-  SELECT rowid, 'unstarted' AS category FROM cards WHERE queue = 'new'
-  UNION ALL SELECT rowid, state FROM cards WHERE queue IN ('prioritized', 'learning')
-  UNION ALL SELECT rowid, 'review' FROM cards WHERE queue = 'review' AND due_day <= ?
-  UNION ALL SELECT cards.rowid, 'graded' FROM review_logs JOIN cards ON cards.id = card_id WHERE study_day = ?`;
-
-/** Counts in one statement, so that SQLite collects the Cards of `scope` once. */
-async function countByCategory(
-  queryable: Queryable,
-  today: number,
-  scope?: ReviewScope,
-): Promise<Record<Category, number>> {
-  const {sql, parameters} = createScopeCondition(scope);
-  const rows = await queryable.selectAll<CategoryRow>(
-    `SELECT category, count(*) AS row_count FROM (${SELECT_CATEGORIZED_CARDS}) AS cards
-    WHERE ${sql} GROUP BY category`,
-    [today, today, ...parameters],
-  );
-  const counts = {unstarted: 0, new: 0, learning: 0, review: 0, graded: 0};
-  for (const row of rows) {
-    counts[row.category] = row.row_count;
-  }
-  return counts;
 }
 
 async function getDaysUntilNextDue(
@@ -73,27 +41,48 @@ export async function getReviewSummary(
   scope?: ReviewScope,
 ): Promise<ReviewSummary> {
   const today = getStudyDay(time);
+  const {sql, parameters} = createScopeCondition(scope);
+  const countInScope = (rowsSql: string, ...rowsParameters: SqlValue[]) =>
+    selectCount(queryable, `${rowsSql} AND ${sql}`, [
+      ...rowsParameters,
+      ...parameters,
+    ]);
+  const countPrioritized = (state: string) =>
+    countInScope("cards WHERE queue = 'prioritized' AND state = ?", state);
+
   const allowance = await getNewCardAllowance(queryable, today, dailyNewLimit);
-  const counts = await countByCategory(queryable, today, scope);
-  const newCount = Math.min(counts.unstarted, allowance) + counts.new;
-  const remainingCount = newCount + counts.learning + counts.review;
+  const unstartedCount = await countInScope("cards WHERE queue = 'new'");
+  const newCount =
+    Math.min(unstartedCount, allowance) + (await countPrioritized('new'));
+  const relearningCount =
+    (await countInScope("cards WHERE queue = 'learning'")) +
+    (await countPrioritized('learning'));
+  const dueCount =
+    (await countInScope(
+      "cards WHERE queue = 'review' AND due_day <= ?",
+      today,
+    )) + (await countPrioritized('review'));
+  const remainingCount = newCount + relearningCount + dueCount;
 
   async function getDaysUntilNextCard(): Promise<number | null> {
     if (remainingCount > 0) {
       return 0;
     }
-    return counts.unstarted > 0
+    return unstartedCount > 0
       ? 1
       : getDaysUntilNextDue(queryable, today, scope);
   }
 
   return {
     newCount,
-    relearningCount: counts.learning,
-    dueCount: counts.review,
+    relearningCount,
+    dueCount,
     remainingCount,
-    waitingNewCount: Math.max(counts.unstarted - allowance, 0),
-    reviewedCount: counts.graded,
+    waitingNewCount: Math.max(unstartedCount - allowance, 0),
+    reviewedCount: await countInScope(
+      'review_logs JOIN cards ON cards.id = card_id WHERE study_day = ?',
+      today,
+    ),
     daysUntilNextCard: await getDaysUntilNextCard(),
   };
 }

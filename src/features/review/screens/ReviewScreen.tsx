@@ -24,7 +24,12 @@ interface ContentProps {
 
 function ReviewContent({summary, suspendedCount}: ContentProps) {
   if (summary.daysUntilNextCard === null && suspendedCount === 0) {
-    return <NoCardsState />;
+    return (
+      <>
+        <NoCardsState />
+        <DailyTasks />
+      </>
+    );
   }
   return (
     <>

@@ -108,6 +108,13 @@ describe('with one Card in each of two Sources', () => {
     expect(await getNextLemma({kind: 'folder', id})).toBe('reef');
   });
 
+  test('a Folder loses the Cards of a Source that leaves it', async () => {
+    const id = await createFolder(database, 'Sea', 1);
+    const scope = await seedScope(['reef'], id);
+    await moveSource(database, scope.id, null);
+    expect(await getNextLemma({kind: 'folder', id})).toBeNull();
+  });
+
   test('a Card in two Sources of a Folder counts once', async () => {
     const id = await createFolder(database, 'Sea', 1);
     await seedScope(['reef'], id);
