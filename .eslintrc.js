@@ -110,6 +110,8 @@ module.exports = {
       files: ['server/**', 'e2e/**', 'bench/**', 'scripts/**', 'dev/**'],
       env: {node: true},
     },
+    // The binary format's decompression and decryption work on bits.
+    {files: ['server/src/dictionaries/mdict/**'], rules: {'no-bitwise': 'off'}},
     restrictImports(['dev/**'], ['server']),
     restrictImports(['src/native/**'], ['development', 'server', 'features']),
     restrictImports(['src/app/**'], APP_LAYER),
