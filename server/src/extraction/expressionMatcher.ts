@@ -35,6 +35,17 @@ function endsWithName(words: Word[], lastIndex: number): boolean {
   );
 }
 
+/** Returns the idiom that `key` spells with hyphens: "off-the-cuff", "jack-of-all-trades". */
+function findHyphenatedIdiom(lexicon: Lexicon, key: string): string | null {
+  const phrase = key.replaceAll('-', ' ');
+  return (
+    [phrase, `a ${phrase}`].find(lemma => {
+      const entry = lexicon.findEntry(lemma);
+      return entry?.kind === 'idiom' && entry.level !== null;
+    }) ?? null
+  );
+}
+
 /** The longer match wins, then the one from the better source, then the more compact one, then the one that lacks no object. */
 function removeOverlaps(matches: RankedMatch[]): WordMatch[] {
   const usedIndexes = new Set<number>();
@@ -58,6 +69,7 @@ function removeOverlaps(matches: RankedMatch[]): WordMatch[] {
 /** Returns a function that finds the expressions of a sentence. No two share a word. */
 export function createExpressionMatcher(lexicon: Lexicon) {
   const getLemmasByAnchor = memoize(word => groupLemmasByAnchor(lexicon, word));
+  const getHyphenatedIdiom = memoize(key => findHyphenatedIdiom(lexicon, key));
   const getRules = memoize(lemma =>
     listSenseRules(lexicon, lemma).filter(({pattern}) => !pattern.isFree),
   );
@@ -97,7 +109,17 @@ export function createExpressionMatcher(lexicon: Lexicon) {
 
   return function matchExpressions(words: Word[]): WordMatch[] {
     const matches: RankedMatch[] = [];
-    words.forEach(({forms}, startIndex) => {
+    words.forEach(({key, forms}, startIndex) => {
+      const idiom = key.includes('-') && getHyphenatedIdiom(key);
+      if (idiom) {
+        matches.push({
+          lemma: idiom,
+          wordIndexes: [startIndex],
+          priority: 0,
+          gapLength: 0,
+          lacksObject: false,
+        });
+      }
       for (const form of forms) {
         const lemmasByAnchor = getLemmasByAnchor(form);
         if (!lemmasByAnchor) {

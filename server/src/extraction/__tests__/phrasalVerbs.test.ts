@@ -21,6 +21,23 @@ it.each([
   ['after a chat pronoun', 'make sure u clean it out', 'clean out'],
   ['in the past of "lie"', 'She lay down on the sofa.', 'lie down'],
   ['in the present of "lay"', 'They lay down strict rules.', 'lay down'],
+  ['around digits', 'They laid 400 workers off.', 'lay off'],
+  ['before a counted object', 'She put on 10 pounds.', 'put on'],
+  ['before a date in digits', 'It will be shut down 6/1.', 'shut down'],
+  ['before "the other day"', 'I turned it on the other day.', 'turn on'],
+  ['before a vocative', 'come on man', 'come on'],
+  ['after "back"', 'Now turn it back on.', 'turn on'],
+  ['in a headline', 'Senate Leader Steps Down Amid Scandal', 'step down'],
+  [
+    'that is usually a noun',
+    'The author points out that it fell.',
+    'point out',
+  ],
+  ['as a gerund after "the"', 'They urged the setting up of a fund.', 'set up'],
+  ['as an attribute', 'It is a messed up situation.', 'mess up'],
+  ['with an inanimate subject', 'My insurance went up.', 'go up'],
+  ['with "it" as its subject', 'It came out in 2009.', 'come out'],
+  ['with a goal among its cues', 'We went out to dinner.', 'go out'],
 ])('finds a phrasal verb %s', (_, text, expected) => {
   expect(listLemmas(text)).toContain(expected);
 });
@@ -40,6 +57,25 @@ it.each([
   ['the origin of a motion', 'He passed out of the room.', 'pass out'],
   ['the goal of a motion', 'He passed out into the night.', 'pass out'],
   ['a preposition', 'The book goes on sale in May.', 'go on'],
+  ['a noun before another noun', 'Start up costs are high.', 'start up'],
+  ['a noun after "some"', 'We got some take out.', 'take out'],
+  ['a plural without a subject', 'He is 2 points up.', 'point up'],
+  ['the adverb "back"', 'The site is back up.', 'back up'],
+  ['a limit in words', 'It can take up to an hour.', 'take up'],
+  ['"out there"', 'There are better deals out there.', 'deal out'],
+  ['a journey', 'We drove up to Boston.', 'drive up'],
+  ['a delivery', 'I took him down to the vet.', 'take down'],
+  ['a gaze', 'He looked up at her.', 'look up'],
+  ['the motion of a person', 'The waiter came out.', 'come out'],
+  ['a stranded preposition', 'The last trip we went on was bad.', 'go on'],
+  ['a fixed phrase', 'I need a camera to take on vacation.', 'take on'],
+  [
+    'a preposition after a participle',
+    'No action taken on the plan.',
+    'take on',
+  ],
+  ['a preposition before a time noun', 'We are going on a day trip.', 'go on'],
+  ['"in" before a duration', 'I will call in a few days.', 'call in'],
 ])('does not take %s for a phrasal verb', (_, text, lemma) => {
   expect(listLemmas(text)).not.toContain(lemma);
 });

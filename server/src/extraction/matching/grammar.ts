@@ -1,15 +1,9 @@
+import {MAX_ADVERBIAL_LENGTH, startsAdverbial} from './adverbials';
 import type {Word} from './sentenceAnalyzer';
-import {
-  ADVERBIAL_NOUNS,
-  CALENDAR_NOUNS,
-  DAY_ADVERBS,
-  DETERMINERS,
-  OBJECT_PRONOUNS,
-  POSSESSIVES,
-  SUBJECT_PRONOUNS,
-} from './wordClasses';
+import {NOMINAL_TAGS, SUBJECT_PRONOUNS, TIME_NOUNS} from './wordClasses';
 
-const NOMINAL_TAGS = new Set(['DET', 'PRON', 'NOUN', 'PROPN', 'NUM']);
+const QUANTITY = /^[$£€]?\d+([.,]\d+)*%?$/;
+const DATE_OR_TIME = /^\d\d?[/:]\d/;
 
 /** Returns the word before `index`, unless punctuation separates the two. */
 export function getPreviousWord(words: Word[], index: number): Word | null {
@@ -22,21 +16,47 @@ export function getNextWord(words: Word[], index: number): Word | undefined {
   return words[index]?.separator === '' ? words[index + 1] : undefined;
 }
 
+/** Tells whether only a number in digits, which is no word, is between `word` and the next one. */
+export function precedesQuantity(word?: Word): boolean {
+  return QUANTITY.test(word?.separator ?? '');
+}
+
 /** Returns at most `count` words after `index`, up to the next punctuation. */
-function getNextWords(words: Word[], index: number, count: number): Word[] {
+export function getNextWords(
+  words: Word[],
+  index: number,
+  count: number,
+): Word[] {
   let lastIndex = index;
-  while (lastIndex < index + count && words[lastIndex]?.separator === '') {
+  while (
+    lastIndex < index + count &&
+    (words[lastIndex]?.separator === '' || precedesQuantity(words[lastIndex]))
+  ) {
     lastIndex++;
   }
   return words.slice(index + 1, lastIndex + 1);
 }
 
-function isSubjectPronoun({key}: Word): boolean {
+/** Returns the words between the previous punctuation and `index`, at most `count` and the nearest first. */
+export function getPreviousWords(
+  words: Word[],
+  index: number,
+  count: number,
+): Word[] {
+  let firstIndex = index;
+  while (firstIndex > index - count && getPreviousWord(words, firstIndex)) {
+    firstIndex--;
+  }
+  return words.slice(firstIndex, index).reverse();
+}
+
+export function isSubjectPronoun({key}: Word): boolean {
   return SUBJECT_PRONOUNS.has(key) || /'(m|re|ve|ll|d)$|^it's$/.test(key);
 }
 
-function isPossessive({key}: Word): boolean {
-  return POSSESSIVES.has(key) || key.endsWith("'s");
+/** Accepts a plural noun or a verb in the third person singular. */
+export function isSForm({key, baseForms}: Word): boolean {
+  return key.endsWith('s') && baseForms.some(form => form !== key);
 }
 
 export function isCapitalized({text}: Word): boolean {
@@ -72,20 +92,6 @@ export function isPassive(words: Word[], index: number): boolean {
   );
 }
 
-/** Accepts "today", "last Sunday", "a bit", "three weeks ago" and "one by one". */
-function startsAdverbial(first: Word, second?: Word, third?: Word): boolean {
-  const isDay = (word?: Word) => CALENDAR_NOUNS.has(word?.key ?? '');
-  return (
-    DAY_ADVERBS.has(first.key) ||
-    isDay(first) ||
-    (first.key === 'one' && second?.key === 'by') ||
-    [second?.key, third?.key].includes('times') ||
-    (first.key !== 'the' &&
-      !POSSESSIVES.has(first.key) &&
-      (ADVERBIAL_NOUNS.has(second?.lemma ?? '') || isDay(second)))
-  );
-}
-
 /** Finds the next clause in unpunctuated text: "took it off it was tight". */
 function startsClause(first: Word, second?: Word): boolean {
   return (
@@ -95,21 +101,32 @@ function startsClause(first: Word, second?: Word): boolean {
 }
 
 export function isFollowedByObject(words: Word[], index: number): boolean {
-  const [first, second, third] = getNextWords(words, index, 3);
+  const separator = words[index]?.separator ?? '';
+  const nextWords = getNextWords(words, index, MAX_ADVERBIAL_LENGTH);
+  const [first, second] = nextWords;
   if (!first) {
-    return /^[\d$£“‘]/.test(words[index]?.separator ?? '');
+    return /^[\d$£“‘]/.test(separator) && !DATE_OR_TIME.test(separator);
+  }
+  if (separator !== '') {
+    return !TIME_NOUNS.has(first.lemma);
   }
   const isGerund = first.key.endsWith('ing') && first.baseForms.length > 0;
-  if (
-    isGerund ||
-    startsAdverbial(first, second, third) ||
-    startsClause(first, second)
-  ) {
+  if (isGerund || startsAdverbial(nextWords) || startsClause(first, second)) {
     return false;
   }
   return first.tag === 'ADJ'
-    ? ['ADJ', 'NOUN', 'PROPN'].includes(second?.tag ?? '')
+    ? ['ADJ', 'NOUN', 'PROPN'].includes(second?.tag ?? '') &&
+        second?.key !== 'enough'
     : NOMINAL_TAGS.has(first.tag);
+}
+
+/** Tells whether words or digits separate a verb from its particle. */
+export function hasGap(
+  words: Word[],
+  verbIndex: number,
+  particleIndex: number,
+): boolean {
+  return particleIndex > verbIndex + 1 || precedesQuantity(words[verbIndex]);
 }
 
 /** Tells whether a verb has an object before its particle, after it, or as its passive subject. */
@@ -119,7 +136,7 @@ export function hasObject(
   particleIndex: number,
 ): boolean {
   return (
-    particleIndex > verbIndex + 1 ||
+    hasGap(words, verbIndex, particleIndex) ||
     isFollowedByObject(words, particleIndex) ||
     isPassive(words, verbIndex)
   );
@@ -135,52 +152,9 @@ export function isFollowedByNumber(words: Word[], index: number): boolean {
 /** Returns the index after the noun phrase that follows `index`, or null without one. */
 export function findObjectEnd(words: Word[], index: number): number | null {
   let lastIndex = index;
-  let next = getNextWord(words, lastIndex);
+  let [next] = getNextWords(words, index, 1);
   while (next && (NOMINAL_TAGS.has(next.tag) || next.tag === 'ADJ')) {
     next = getNextWord(words, ++lastIndex);
   }
   return isFollowedByObject(words, index) ? lastIndex + 1 : null;
-}
-
-function isSimpleNounPhrase(words: Word[]): boolean {
-  return words.every((word, index) => {
-    const previous = words[index - 1];
-    const isLast = index === words.length - 1;
-    if (isSubjectPronoun(word) || (isLast && DETERMINERS.has(word.key))) {
-      return false;
-    }
-    if (!previous || ['of', 'all', 'both'].includes(previous.key)) {
-      return NOMINAL_TAGS.has(word.tag) || (word.tag === 'ADJ' && !isLast);
-    }
-    if (OBJECT_PRONOUNS.has(previous.key)) {
-      return word.key === 'all' || word.key === 'both';
-    }
-    if (word.key === 'of') {
-      return !isLast;
-    }
-    return (
-      DETERMINERS.has(previous.key) ||
-      ['NOUN', 'PROPN', 'NUM'].includes(word.tag) ||
-      (word.tag === 'ADJ' && !isLast)
-    );
-  });
-}
-
-/** Accepts one noun phrase, or two joined by "and". */
-export function isNounPhrase(words: Word[]): boolean {
-  const andIndex = words.findIndex(({key}) => key === 'and');
-  return andIndex > 0 && andIndex < words.length - 1
-    ? isSimpleNounPhrase(words.slice(0, andIndex)) &&
-        isSimpleNounPhrase(words.slice(andIndex + 1))
-    : isSimpleNounPhrase(words);
-}
-
-/** Accepts "my", "Tom's" and "her old friend's". */
-export function isPossessorPhrase(words: Word[]): boolean {
-  const lastWord = words.at(-1);
-  return (
-    lastWord !== undefined &&
-    isPossessive(lastWord) &&
-    (words.length === 1 || isNounPhrase(words))
-  );
 }

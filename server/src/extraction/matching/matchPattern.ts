@@ -1,24 +1,13 @@
-import {
-  getPreviousWord,
-  isNounPhrase,
-  isPassive,
-  isPossessorPhrase,
-} from './grammar';
+import {getPreviousWord, precedesQuantity} from './grammar';
+import {canFillGap, canOmitGap, isModifier} from './insertions';
 import type {GapElement, Pattern, WordElement} from './pattern';
 import {type Attempt, canEndAt} from './patternEnd';
 import type {Word} from './sentenceAnalyzer';
 import {canBeVerb} from './verbContext';
-import {
-  DETERMINERS,
-  isContentWord,
-  isParticle,
-  PARTICLE_MODIFIERS,
-  PREPOSITIONS,
-} from './wordClasses';
+import {DETERMINERS} from './wordClasses';
 
 const MAX_GAP_LENGTH = 5;
-const MAX_MODIFIER_COUNT = 2;
-const MAX_AUXILIARY_COUNT = 4;
+const MAX_MODIFIER_COUNT = 3;
 const MIN_LENGTH_WITH_COMMA = 4;
 
 function matchesWord(
@@ -32,11 +21,20 @@ function matchesWord(
   );
 }
 
-/** A match ends at punctuation, except for a comma in a long fixed pattern ("so far, so good") and for scare quotes. */
+/**
+ * A match ends at a separator, except for a comma in a long fixed pattern ("so far,
+ * so good"), scare quotes, and a number in an object ("laid 400 workers off").
+ */
 function getWord({pattern, words, startIndex}: Attempt, index: number) {
   const separator = words[index - 1]?.separator ?? '';
   if (index === startIndex || separator === '') {
     return words[index];
+  }
+  if (precedesQuantity(words[index - 1])) {
+    const isInObject =
+      pattern.isSeparable ||
+      (pattern.startsWithVerb && DETERMINERS.has(words[index - 1]?.key ?? ''));
+    return isInObject ? words[index] : undefined;
   }
   const isJoined =
     separator === ','
@@ -45,41 +43,6 @@ function getWord({pattern, words, startIndex}: Attempt, index: number) {
         pattern.elements.length >= MIN_LENGTH_WITH_COMMA
       : pattern.contentWordCount > 1 && /^['"‘’“”]$/.test(separator);
   return isJoined ? words[index] : undefined;
-}
-
-/** Accepts "take good care of", "rely heavily on", "is not supposed to" and "pick it right up". */
-function isModifier(
-  attempt: Attempt,
-  {keys: [nextKey = '']}: WordElement,
-  index: number,
-): boolean {
-  const {pattern, words, startIndex} = attempt;
-  const previous = words[index - 1];
-  const word = getWord(attempt, index);
-  if (!word || !previous || index === startIndex || !pattern.allowsModifiers) {
-    return false;
-  }
-  if (isParticle(nextKey) || PREPOSITIONS.has(nextKey)) {
-    return (
-      (isParticle(nextKey) &&
-        PARTICLE_MODIFIERS.has(word.key) &&
-        (word.key !== 'back' || pattern.isSeparable)) ||
-      (!pattern.isSeparable && word.tag === 'ADV' && word.key.endsWith('ly'))
-    );
-  }
-  if (previous.forms.includes('be')) {
-    return word.tag === 'ADV';
-  }
-  const followsDeterminer =
-    DETERMINERS.has(previous.key) || previous.key === 'her';
-  return (
-    isContentWord(nextKey) &&
-    (word.tag === 'ADJ' ||
-      word.tag === 'ADV' ||
-      (followsDeterminer &&
-        isContentWord(word.key) &&
-        pattern.elements.length > 3))
-  );
 }
 
 function matchWord(
@@ -105,7 +68,9 @@ function matchModifiedWord(
   const maxEnd = index + MAX_MODIFIER_COUNT;
   for (
     let end = index + 1;
-    end <= maxEnd && isModifier(attempt, element, end - 1);
+    end <= maxEnd &&
+    getWord(attempt, end - 1) &&
+    isModifier(attempt, element, end - 1);
     end++
   ) {
     const indexes = matchWord(attempt, element, elementIndex, end);
@@ -114,28 +79,6 @@ function matchModifiedWord(
     }
   }
   return null;
-}
-
-function canFillGap(
-  {words}: Attempt,
-  {type}: GapElement,
-  start: number,
-  end: number,
-): boolean {
-  const gapWords = words.slice(start, end);
-  if (type === 'auxiliary') {
-    return (
-      gapWords.length <= MAX_AUXILIARY_COUNT &&
-      isPassive(words, end) &&
-      gapWords.every(
-        ({tag, lemma}) =>
-          ['AUX', 'ADV', 'PART'].includes(tag) || lemma === 'have',
-      )
-    );
-  }
-  return type === 'object'
-    ? isNounPhrase(gapWords)
-    : isPossessorPhrase(gapWords);
 }
 
 function matchGap(
@@ -147,7 +90,7 @@ function matchGap(
   const maxEnd = index + MAX_GAP_LENGTH;
   for (let end = index + 1; end <= maxEnd && getWord(attempt, end - 1); end++) {
     const indexes = matchElements(attempt, elementIndex + 1, end);
-    if (indexes && canFillGap(attempt, element, index, end)) {
+    if (indexes && canFillGap(element, attempt.words, index, end)) {
       return indexes;
     }
   }
@@ -163,12 +106,8 @@ function matchElements(
   if (!element) {
     return canEndAt(attempt, index - 1) ? [] : null;
   }
-  // The object of a passive verb is its subject: "I was talked into it".
   const isOptional =
-    element.isOptional ||
-    (element.type === 'object' &&
-      elementIndex === 1 &&
-      isPassive(attempt.words, attempt.startIndex));
+    element.isOptional || canOmitGap(attempt, elementIndex, index);
   const matchWithoutElement = isOptional
     ? matchElements(attempt, elementIndex + 1, index)
     : null;

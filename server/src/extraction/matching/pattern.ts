@@ -40,13 +40,15 @@ export interface Pattern {
   forbiddenNextWords: string[];
   /** Whether the words are usually literal, so that a match needs one of the sense's cues. */
   needsCue: boolean;
+  /** Whether a subject that is not a person counts as a cue: "the report came out". */
+  acceptsInanimateSubject: boolean;
   /** Whether the sense is a free combination, which is explained but not suggested. */
   isFree: boolean;
 }
 
 const ALTERNATIVES = "[A-Za-z][A-Za-z'-]*[~+]?(?:\\|[A-Za-z][A-Za-z'-]*[~+]?)*";
 const PART = new RegExp(
-  `^(?:!?${ALTERNATIVES}|\\(${ALTERNATIVES}\\)|\\*|<(?:intr|start|end|cue|free)>)$`,
+  `^(?:!?${ALTERNATIVES}|\\(${ALTERNATIVES}\\)|\\*|<(?:intr|start|end|cue|inanimate|free)>)$`,
 );
 
 export function isValidPattern(source: string): boolean {
@@ -133,7 +135,8 @@ export function parsePattern(source: string): Pattern {
     isPassive: parts.includes('<passive>'),
     allowsModifiers:
       startsWithVerb || (contentWordCount > 1 && elements.length > 2),
-    needsCue: parts.includes('<cue>'),
+    needsCue: parts.includes('<cue>') || parts.includes('<inanimate>'),
+    acceptsInanimateSubject: parts.includes('<inanimate>'),
     isFree: parts.includes('<free>'),
     isSeparable:
       elements.length === 3 &&

@@ -1,28 +1,18 @@
 import {FUNCTION_WORDS} from '../wordLists';
-import {
-  getNextWord,
-  isFollowedByNumber,
-  isFollowedByObject,
-  isPassive,
-} from './grammar';
+import {getNextWord, isFollowedByObject} from './grammar';
+import {isPreposition, startsFixedAdverb} from './particleContext';
 import type {Pattern} from './pattern';
 import type {Word} from './sentenceAnalyzer';
-import {
-  AMBIGUOUS_PARTICLES,
-  CALENDAR_NOUNS,
-  DIRECTION_WORDS,
-  isParticle,
-  OBJECT_PRONOUNS,
-} from './wordClasses';
+import {createWordSet, isParticle} from './wordClasses';
 
 /** A longer pattern is no chance combination, whatever follows it. */
 const MAX_AMBIGUOUS_LENGTH = 3;
 
-const OPPOSITE_PARTICLES = new Map([
-  ['up', 'down'],
-  ['in', 'out'],
-  ['back', 'forth'],
-]);
+const PHRASE_BOUNDARY_TAGS = createWordSet('ADP ADV CCONJ SCONJ');
+/** Informal text omits the comma before these: "come on man". */
+const VOCATIVES = createWordSet(
+  'man dude guys people folks buddy mate baby honey sir',
+);
 
 export interface Attempt {
   pattern: Pattern;
@@ -30,70 +20,36 @@ export interface Attempt {
   startIndex: number;
 }
 
-/** Accepts the particle of "up to ten", "up and down" and "down south". */
-function startsFixedAdverb(words: Word[], index: number): boolean {
-  const next = getNextWord(words, index);
-  const afterNext = getNextWord(words, index + 1);
-  switch (next?.key) {
-    case 'to':
-      return words[index]?.key === 'up' && isFollowedByNumber(words, index + 1);
-    case 'and':
-      return (
-        OPPOSITE_PARTICLES.get(words[index]?.key ?? '') ===
-        (afterNext?.key ?? '')
-      );
-    default:
-      return (
-        words[index]?.key !== 'off' &&
-        DIRECTION_WORDS.has(next?.key ?? '') &&
-        afterNext?.tag !== 'NOUN'
-      );
-  }
-}
-
-/** Tells whether the particle at `endIndex` belongs to the noun phrase after it instead. */
-function isPreposition(
-  {pattern, words, startIndex}: Attempt,
-  endIndex: number,
-): boolean {
-  const {key: particle = '', separator = ''} = words[endIndex] ?? {};
-  const {key: nextKey = '', tag: nextTag} = getNextWord(words, endIndex) ?? {};
-  const isAmbiguous = AMBIGUOUS_PARTICLES.has(particle);
-  const isEstimate =
-    pattern.isIntransitive &&
-    /^(about|around|over)$/.test(particle) &&
-    nextTag === 'NUM';
-  if (
-    isAmbiguous &&
-    (/^[\d$£]/.test(separator) || CALENDAR_NOUNS.has(nextKey) || isEstimate)
-  ) {
-    return true;
-  }
-  if (!pattern.isSeparable || !isFollowedByObject(words, endIndex)) {
-    return false;
-  }
-  // A verb has one object, and a pronoun object precedes the particle.
-  const hasGap = endIndex > startIndex + 1;
-  if (isAmbiguous || particle === 'off' || particle === 'down') {
-    return (
-      hasGap || isPassive(words, startIndex) || OBJECT_PRONOUNS.has(nextKey)
-    );
-  }
-  // The particle of "drives a pick up truck" is part of a compound.
-  return hasGap && nextTag === 'NOUN' && words[endIndex - 1]?.tag === 'NOUN';
+/** Accepts the last word of "in the red again" and "saw red and". A whole clause or a bare verb takes none. */
+function canFollowClause(pattern: Pattern, {key, tag}: Word): boolean {
+  const lastElement = pattern.elements.at(-1);
+  return (
+    !pattern.mustStartClause &&
+    lastElement?.type === 'word' &&
+    lastElement.isContentWord &&
+    PHRASE_BOUNDARY_TAGS.has(tag) &&
+    key !== 'of'
+  );
 }
 
 /** Checks what follows a match whose last word is at `endIndex`. */
-export function canEndAt(attempt: Attempt, endIndex: number): boolean {
-  const {pattern, words} = attempt;
+export function canEndAt(
+  {pattern, words, startIndex}: Attempt,
+  endIndex: number,
+): boolean {
   const next = getNextWord(words, endIndex);
   if (
     next &&
-    (pattern.mustEndClause || pattern.forbiddenNextWords.includes(next.key))
+    ((pattern.mustEndClause && !canFollowClause(pattern, next)) ||
+      pattern.forbiddenNextWords.includes(next.key))
   ) {
     return false;
   }
-  if (pattern.isIntransitive && isFollowedByObject(words, endIndex)) {
+  if (
+    pattern.isIntransitive &&
+    isFollowedByObject(words, endIndex) &&
+    !VOCATIVES.has(next?.key ?? '')
+  ) {
     return false;
   }
   const lastKey = words[endIndex]?.key ?? '';
@@ -108,7 +64,8 @@ export function canEndAt(attempt: Attempt, endIndex: number): boolean {
   }
   if (pattern.startsWithVerb && isParticle(lastKey)) {
     return (
-      !isPreposition(attempt, endIndex) && !startsFixedAdverb(words, endIndex)
+      !isPreposition(pattern, words, startIndex, endIndex) &&
+      !startsFixedAdverb(pattern, words, endIndex)
     );
   }
   if (

@@ -1,9 +1,11 @@
 import type {Lexicon, PatternRecord} from '../../lexicon/types';
 import {hasCue, isLiteralUse} from './cues';
-import {isDirectionalUse} from './direction';
+import {isDirectionalUse, precedesGoal} from './direction';
+import {getNextWord} from './grammar';
 import {matchPattern} from './matchPattern';
 import {parsePattern, type Pattern} from './pattern';
 import type {Word} from './sentenceAnalyzer';
+import {hasInanimateSubject} from './subject';
 
 /** One form of one sense of an expression. */
 export interface SenseRule {
@@ -17,6 +19,20 @@ export function listSenseRules(lexicon: Lexicon, lemma: string): SenseRule[] {
     .map(record => ({pattern: parsePattern(record.source), record}));
 }
 
+/** Tells whether the match is more likely literal, unless a cue supports it. */
+function isDoubtfulMatch(
+  pattern: Pattern,
+  words: Word[],
+  wordIndexes: number[],
+): boolean {
+  const endsClause = !getNextWord(words, wordIndexes.at(-1) ?? 0);
+  return (
+    pattern.needsCue ||
+    (pattern.mustEndClause && !endsClause) ||
+    (pattern.startsWithVerb && precedesGoal(words, wordIndexes))
+  );
+}
+
 /** Matches like `matchPattern`, but rejects the same words in a literal use. */
 export function matchSenseRule(
   {pattern, record}: SenseRule,
@@ -24,15 +40,18 @@ export function matchSenseRule(
   startIndex: number,
 ): number[] | null {
   const wordIndexes = matchPattern(pattern, words, startIndex);
+  if (!wordIndexes || isLiteralUse(record, words, wordIndexes)) {
+    return null;
+  }
   if (
-    !wordIndexes ||
-    isLiteralUse(record, words, wordIndexes) ||
-    (pattern.startsWithVerb &&
-      isDirectionalUse(record.cues, words, wordIndexes))
+    pattern.startsWithVerb &&
+    isDirectionalUse(record.cues, words, wordIndexes)
   ) {
     return null;
   }
-  return !pattern.needsCue || hasCue(record.cues, words, wordIndexes)
+  return !isDoubtfulMatch(pattern, words, wordIndexes) ||
+    hasCue(record.cues, words, wordIndexes) ||
+    (pattern.acceptsInanimateSubject && hasInanimateSubject(words, startIndex))
     ? wordIndexes
     : null;
 }

@@ -4,6 +4,10 @@ export function createWordSet(words: string): ReadonlySet<string> {
   return new Set(words.split(' '));
 }
 
+export const NOMINAL_TAGS = createWordSet('DET PRON NOUN PROPN NUM');
+/** The tags between a subject and its main verb: "has never had to". */
+export const VERB_GROUP_TAGS = createWordSet('AUX ADV PART');
+
 export const POSSESSIVES = createWordSet("my your his her its our their one's");
 export const REFLEXIVES = createWordSet(
   'myself yourself himself herself itself ourselves yourselves themselves oneself',
@@ -28,25 +32,9 @@ export const PREPOSITIONS = createWordSet(
   'at to for from of with without into onto upon against after under beyond within between',
 );
 
-/** Words that can come between a verb and its particle: "pick it right up". */
-export const PARTICLE_MODIFIERS = createWordSet('right straight back all way');
-
-export const DAY_ADVERBS = createWordSet('today tonight tomorrow yesterday');
-/** Nouns that end an adverbial, which is not an object: "last night", "a bit". */
-export const ADVERBIAL_NOUNS = createWordSet(
-  'morning afternoon evening night day week weekend month year time bit lot little while second minute moment',
+export const TIME_NOUNS = createWordSet(
+  'morning afternoon evening night day days week weekend month year years time times while sec second minute minutes hour hours moment summer winter',
 );
-/** Nouns after which a particle gives a direction: "look up the street". */
-export const PATH_NOUNS = createWordSet(
-  'street road lane path avenue stairs steps staircase ladder hill mountain slope river stream hall hallway corridor aisle chimney window door coast highway trail',
-);
-/** Verbs whose particle gives a direction if an object follows: "fell off his bike". */
-export const DIRECTED_MOTION_VERBS = createWordSet(
-  'bounce climb come crawl drift drip fall flow fly go hop hurry jump leap march race ride run rush sail slide stroll swim trickle tumble walk wander',
-);
-/** Words that form an adverb of place with a preceding particle: "down south". */
-export const DIRECTION_WORDS = createWordSet('north south east west front');
-
 export const PLACE_NOUNS = createWordSet(
   'room house home building kitchen bedroom bathroom hall office store shop library garden yard park field forest wood street road alley town village cave tunnel water sea river lake',
 );

@@ -49,6 +49,13 @@ function inflectPossessedNouns(parts: string[]): string[] {
   );
 }
 
+/** "fall~ on deaf ears" also matches "fell upon deaf ears". */
+function addUpon(parts: string[]): string[] {
+  return countContentWords(parts) < 2
+    ? parts
+    : parts.map(part => (part === 'on' ? 'on|upon' : part));
+}
+
 /** "bark~ up the wrong tree" also matches "barked up some wrong trees". */
 function relaxParts(parts: string[]): string[] {
   if (countContentWords(parts) < MIN_DISTINCTIVE_WORD_COUNT) {
@@ -78,6 +85,26 @@ function createOfPhraseVariant(parts: string[]) {
   return parts.at(-2) === "someone's" && countContentWords(parts) >= 2
     ? [...parts.with(-2, 'the'), 'of']
     : null;
+}
+
+/** "make~ someone's blood boil" occurs as "makes the blood boil". */
+function createImpersonalVariant(parts: string[]) {
+  const index = parts.indexOf("someone's");
+  return index > 0 && countContentWords(parts) >= MIN_DISTINCTIVE_WORD_COUNT
+    ? parts.with(index, 'the')
+    : null;
+}
+
+/** "low-hanging fruit" occurs as "low hanging fruit". Other alternatives of that word are dropped. */
+function createUnhyphenatedVariant(parts: string[]) {
+  const index = parts.findIndex(part => getFirstWord(part).includes('-'));
+  return index < 0 || parts[index]?.endsWith('~')
+    ? null
+    : parts.toSpliced(
+        index,
+        1,
+        ...getFirstWord(parts[index]).split('-').filter(Boolean),
+      );
 }
 
 /** "the coast is clear" occurs as "the coast's clear". */
@@ -136,9 +163,13 @@ function createHeadlessVariant([first = '', ...parts]: string[]) {
     countContentWords(remainder.filter(part => part !== 'like')) >= 2 &&
     remainder.filter(getFirstWord).length >= minLength &&
     !isAdposition(remainder.at(-1));
-  return (ARTICLE.test(first) || first.endsWith('~')) && isDistinctive
-    ? remainder
-    : null;
+  if (!isDistinctive || !(ARTICLE.test(first) || first.endsWith('~'))) {
+    return null;
+  }
+  // The noun after "a" can be plural: "slaps in the face".
+  return /^an?$/.test(first)
+    ? remainder.with(0, markInflection(remainder[0] ?? ''))
+    : remainder;
 }
 
 /** "turn~ a blind eye to" occurs without its object. */
@@ -157,7 +188,7 @@ export function listVariants(source: string): string[] {
   const strictParts = inflectPossessedNouns(
     markedParts.map(part => part.replace(VARIABLE_DETERMINER, '$1')),
   );
-  const parts = relaxParts(strictParts);
+  const parts = relaxParts(addUpon(strictParts));
   const shiftedParts = createShiftedVariant(parts);
   return [
     parts,
@@ -167,6 +198,8 @@ export function listVariants(source: string): string[] {
     createIntransitiveVariant(parts),
     createDeterminerVariant(markedParts),
     createOfPhraseVariant(parts),
+    createImpersonalVariant(parts),
+    createUnhyphenatedVariant(parts),
     createContractedVariant(parts),
   ].flatMap(variant => variant?.join(' ') ?? []);
 }

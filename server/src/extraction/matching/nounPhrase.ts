@@ -1,0 +1,61 @@
+import {isSubjectPronoun} from './grammar';
+import type {Word} from './sentenceAnalyzer';
+import {
+  DETERMINERS,
+  NOMINAL_TAGS,
+  OBJECT_PRONOUNS,
+  POSSESSIVES,
+} from './wordClasses';
+
+/** The apostrophe of "the players' nerves" is a separator. */
+function isPossessive({key, separator}: Word): boolean {
+  return (
+    POSSESSIVES.has(key) ||
+    key.endsWith("'s") ||
+    (key.endsWith('s') && /^['’]$/.test(separator))
+  );
+}
+
+function isSimpleNounPhrase(words: Word[]): boolean {
+  return words.every((word, index) => {
+    const previous = words[index - 1];
+    const isLast = index === words.length - 1;
+    if (isSubjectPronoun(word) || (isLast && DETERMINERS.has(word.key))) {
+      return false;
+    }
+    if (!previous || ['of', 'all', 'both'].includes(previous.key)) {
+      return NOMINAL_TAGS.has(word.tag) || (word.tag === 'ADJ' && !isLast);
+    }
+    if (OBJECT_PRONOUNS.has(previous.key)) {
+      return word.key === 'all' || word.key === 'both';
+    }
+    if (word.key === 'of') {
+      return !isLast;
+    }
+    return (
+      DETERMINERS.has(previous.key) ||
+      word.bareKey === 'else' ||
+      ['NOUN', 'PROPN', 'NUM'].includes(word.tag) ||
+      (word.tag === 'ADJ' && !isLast)
+    );
+  });
+}
+
+/** Accepts one noun phrase, or two joined by "and". */
+export function isNounPhrase(words: Word[]): boolean {
+  const andIndex = words.findIndex(({key}) => key === 'and');
+  return andIndex > 0 && andIndex < words.length - 1
+    ? isSimpleNounPhrase(words.slice(0, andIndex)) &&
+        isSimpleNounPhrase(words.slice(andIndex + 1))
+    : isSimpleNounPhrase(words);
+}
+
+/** Accepts "my", "Tom's" and "her old friend's". */
+export function isPossessorPhrase(words: Word[]): boolean {
+  const lastWord = words.at(-1);
+  return (
+    lastWord !== undefined &&
+    isPossessive(lastWord) &&
+    (words.length === 1 || isNounPhrase(words))
+  );
+}

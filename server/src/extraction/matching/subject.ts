@@ -1,0 +1,50 @@
+import {getPreviousWords, isSForm} from './grammar';
+import type {Word} from './sentenceAnalyzer';
+import {createWordSet, NOMINAL_TAGS, VERB_GROUP_TAGS} from './wordClasses';
+
+const MAX_SUBJECT_DISTANCE = 6;
+
+const INANIMATE_PRONOUNS = createWordSet(
+  "it it's it'll this that that's which everything nothing",
+);
+const ANIMATE_NOUNS = createWordSet(
+  'people person child kid baby boy girl guy lady friend family wife husband son mom mum dad parent aunt uncle cousin boss staff crew team police nurse chef cook maid servant guard guest student fellow crowd king queen captain cat dog bird animal',
+);
+/** The endings of most other words for people: "driver", "doctor", "dentist". */
+const AGENT_SUFFIX = /(er|or|man|ist|ian|ee|ress)$/;
+const PLURAL_NOUNS = createWordSet('people police children men women');
+/** Verbs that pass their subject to the next verb: "rents keep going up". */
+const RAISING_VERBS = createWordSet('keep start begin continue seem go expect');
+
+/** Tells whether the subject of the verb at `index` is clearly not a person or an animal. */
+export function hasInanimateSubject(words: Word[], index: number): boolean {
+  const subject = getPreviousWords(words, index, MAX_SUBJECT_DISTANCE).find(
+    ({tag, lemma}) => !VERB_GROUP_TAGS.has(tag) && !RAISING_VERBS.has(lemma),
+  );
+  if (!subject) {
+    return false;
+  }
+  // The tagger can take a plural for a name at the start of a sentence: "Rates went up".
+  const isNoun =
+    subject.tag === 'NOUN' || (subject === words[0] && isSForm(subject));
+  return isNoun
+    ? !subject.forms.some(
+        form => ANIMATE_NOUNS.has(form) || AGENT_SUFFIX.test(form),
+      )
+    : INANIMATE_PRONOUNS.has(subject.key);
+}
+
+/** Tells whether a clause starts with a noun phrase that agrees with the word at `index` as its verb. */
+export function followsAgreeingSubject(words: Word[], index: number): boolean {
+  const previousWords = getPreviousWords(words, index, MAX_SUBJECT_DISTANCE);
+  const [head] = previousWords;
+  const verb = words[index];
+  if (!verb || (head?.tag !== 'NOUN' && head?.tag !== 'PROPN')) {
+    return false;
+  }
+  const boundary = previousWords.find(
+    ({tag}) => !NOMINAL_TAGS.has(tag) && tag !== 'ADJ',
+  );
+  const isPlural = isSForm(head) || PLURAL_NOUNS.has(head.key);
+  return (!boundary || boundary.tag === 'SCONJ') && isPlural !== isSForm(verb);
+}
