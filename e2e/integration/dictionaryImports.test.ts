@@ -1,6 +1,8 @@
 import {readdirSync} from 'node:fs';
 import {join} from 'node:path';
 
+import {LARGE_FILE_BYTES} from '@core/sourceFiles';
+
 import {buildStarDict} from '../../server/dev/testing/buildStarDict';
 import {
   createMdxFile,
@@ -156,3 +158,27 @@ it('reports a full disk', async () => {
   await phone.importFiles(HARBOR);
   expect(phone.listTasks()).toMatchObject([{failure: {code: 'diskFull'}}]);
 });
+
+it.each([
+  ['on Wi-Fi', phone => phone.platform.connectivity.setMetered(false)],
+  [
+    'once allowed',
+    phone => phone.dictionaries.allowMobileData(phone.listTasks()[0].id),
+  ],
+])(
+  'holds a large import back on mobile data and continues %s',
+  async (_, resume) => {
+    const phone = await createPhone();
+    phone.platform.connectivity.setMetered(true);
+    await phone.importFiles(HARBOR, {
+      name: 'notes.bin',
+      content: Buffer.alloc(LARGE_FILE_BYTES),
+    });
+    expect(phone.listTasks()).toMatchObject([
+      {failure: {code: 'waitingForWifi'}},
+    ]);
+    resume(phone);
+    await phone.waitForTasks();
+    expect(await phone.listArticleTexts('harbor')).toEqual(['港口']);
+  },
+);

@@ -1,10 +1,11 @@
 import type {ApiClient} from '@core/api';
 import {createId} from '@core/db';
 import type {PickedFile, Platform} from '@core/platform';
-import {subscribeToReconnection} from '@core/sourceFiles';
+import type {Settings} from '@core/settings';
 import type {RequestQueue} from '@core/account';
 
 import {type Dictionary, loadCatalog} from './catalog';
+import {createConnectionWatcher} from './connectionWatcher';
 import {
   downloadConvertedFile,
   isConverted,
@@ -28,6 +29,7 @@ interface Dependencies {
   userId: string | null;
   api: ApiClient;
   requestQueue: RequestQueue<{deleteDictionary: {id: string}}>;
+  settings: Settings;
   lexicon: ImportedLexicon;
   onError(error: unknown): void;
 }
@@ -43,7 +45,7 @@ export async function handleDeleteDictionaryRequest(
 
 /** Opens an account's dictionaries, and resumes its interrupted imports. */
 export async function openDictionaries(dependencies: Dependencies) {
-  const {platform, userId, requestQueue, onError} = dependencies;
+  const {platform, userId, requestQueue, settings, onError} = dependencies;
   const {files} = platform;
   const api = userId ? dependencies.api.forUser(userId) : dependencies.api;
   const directory = getDictionaryDirectory(userId);
@@ -54,6 +56,11 @@ export async function openDictionaries(dependencies: Dependencies) {
     catalog,
   });
   const tasks = createTaskQueue(onError);
+  const connection = createConnectionWatcher(
+    platform.connectivity,
+    settings,
+    tasks,
+  );
   /** The server can still list these. */
   const deletedIds = new Set(
     requestQueue.listPending('deleteDictionary').map(({id}) => id),
@@ -61,6 +68,7 @@ export async function openDictionaries(dependencies: Dependencies) {
 
   async function installDictionary(id: string, controls: TaskControls) {
     const dictionary = await waitForConversion(api, id, controls);
+    connection.assertTransferAllowed(id, dictionary.file.size);
     await downloadConvertedFile({api, files}, dictionary, directory, controls);
     await storedFiles.openFile(dictionary);
     await catalog.addDownloaded(dictionary);
@@ -91,7 +99,8 @@ export async function openDictionaries(dependencies: Dependencies) {
       }
       assertCompleteGroup(group);
       await upload.stageFiles(controls);
-      // The server refuses a duplicate of a dictionary whose deletion is queued.
+      connection.assertTransferAllowed(id, upload.getRemainingBytes());
+      // Otherwise the server could answer with a dictionary whose deletion is queued.
       if (requestQueue.listPending('deleteDictionary').length > 0) {
         await requestQueue.flush();
       }
@@ -118,18 +127,12 @@ export async function openDictionaries(dependencies: Dependencies) {
       rollBack: () => deleteDictionary(id),
     });
   }
-  const unsubscribe = subscribeToReconnection(platform.connectivity, () => {
-    for (const {id, failure} of tasks.store.getState().tasks) {
-      if (failure?.code === 'network') {
-        tasks.retryTask(id);
-      }
-    }
-  });
 
   return {
     store: catalog.store,
     taskStore: tasks.store,
     retryTask: tasks.retryTask,
+    allowMobileData: connection.allowMobileData,
     cancelTask: tasks.cancelTask,
     moveDictionary: catalog.moveDictionary,
     /** Deletes it from the phone now, and from the account once there is a connection. */
@@ -153,7 +156,7 @@ export async function openDictionaries(dependencies: Dependencies) {
       );
     },
     async close(): Promise<void> {
-      unsubscribe();
+      connection.close();
       await tasks.close();
       await storedFiles.close();
     },

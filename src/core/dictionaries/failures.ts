@@ -14,6 +14,7 @@ export type FailureCode =
   | 'deleted'
   | 'needsSignIn'
   | 'network'
+  | 'waitingForWifi'
   | 'diskFull'
   | 'unexpected';
 
@@ -60,5 +61,5 @@ export function describeFailure(error: unknown): DictionaryFailure {
 }
 
 export function isRetryableFailure({code}: DictionaryFailure): boolean {
-  return ['network', 'diskFull', 'unexpected'].includes(code);
+  return ['network', 'waitingForWifi', 'diskFull', 'unexpected'].includes(code);
 }

@@ -6,6 +6,9 @@ import type {DictionaryProvider} from '@core/lexicon';
 
 import type {DictionaryFile, SenseRow} from './dictionaryFile';
 
+/** Keeps a card's definition short. */
+const MAX_SENSE_COUNT = 8;
+
 export interface ArticleSummary {
   dictionary: DictionaryFile;
   text: string;
@@ -22,11 +25,12 @@ export interface ImportedLexicon extends DictionaryProvider {
 /** Combines the homographs of `lemma`. */
 function createEntry(lemma: string, rows: SenseRow[]): DictionaryEntry {
   const lines = rows.flatMap(({sense}) => sense.split('\n')).filter(Boolean);
-  const senses = [...new Set(lines)].map(line => ({
-    partOfSpeech: null,
-    glosses: [line],
-  }));
-  const isChinese = lines.some(line => countHanCharacters(line) > 0);
+  // In a bilingual entry, the lines without Chinese are labels and cross-references.
+  const chineseLines = lines.filter(line => countHanCharacters(line) > 0);
+  const isChinese = chineseLines.length > 0;
+  const senses = [...new Set(isChinese ? chineseLines : lines)]
+    .slice(0, MAX_SENSE_COUNT)
+    .map(line => ({partOfSpeech: null, glosses: [line]}));
   return {
     lemma,
     headword: rows[0]?.headword ?? lemma,

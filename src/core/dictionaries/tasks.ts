@@ -40,6 +40,8 @@ interface Attempt {
   completion: Promise<void>;
 }
 
+export type TaskQueue = ReturnType<typeof createTaskQueue>;
+
 /** Runs tasks one at a time. A failed task stays until it is retried or cancelled. */
 export function createTaskQueue(onError: (error: unknown) => void) {
   const store = createStore(() => ({tasks: [] as DictionaryTask[]}));

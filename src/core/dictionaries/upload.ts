@@ -27,6 +27,7 @@ export function createUpload(
   const getPath = (index: number) => `${getUploadDirectory(id)}/${index}`;
 
   return {
+    getRemainingBytes: () => sumSizes(stagedFiles.slice(uploadedCount)),
     async stageFiles({signal, reportProgress}: TaskControls): Promise<void> {
       for (const file of pickedFiles.slice(stagedFiles.length)) {
         reportProgress('reading', stagedFiles.length / pickedFiles.length);

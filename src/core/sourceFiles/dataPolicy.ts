@@ -16,7 +16,7 @@ export interface DataPolicy {
 /** Applies to the transfers that start by themselves. */
 export function isWaitingForWifi(
   {isMetered, uploadsOnMobileData, allowedSourceIds}: DataPolicy,
-  {id, file}: SourceSummary,
+  {id, file}: {id: string; file: {size: number} | null},
 ): boolean {
   return (
     isMetered &&

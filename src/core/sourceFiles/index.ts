@@ -1,4 +1,8 @@
-export {isWaitingForWifi, LARGE_FILE_BYTES} from './dataPolicy';
+export {
+  createDataPolicy,
+  isWaitingForWifi,
+  LARGE_FILE_BYTES,
+} from './dataPolicy';
 export {type FileStatus, getFileStatus} from './fileStatus';
 export {
   getPlayableMedia,

@@ -14,11 +14,12 @@ import {DictionaryTabs} from './DictionaryTabs';
 interface Props {
   word: string;
   summaries: ArticleSummary[];
+  maxHeight: number;
   onOpen(target: ArticleTarget): void;
 }
 
 /** The beginning of one dictionary's article at a time, inside scrolling content. */
-export function ArticlePreview({word, summaries, onOpen}: Props) {
+export function ArticlePreview({word, summaries, maxHeight, onOpen}: Props) {
   const {tw} = useTheme();
   const {t} = useTranslation('dictionaries');
   const [selectedId, setSelectedId] = useState<string>();
@@ -48,7 +49,7 @@ export function ArticlePreview({word, summaries, onOpen}: Props) {
       <ArticleView
         summary={summary}
         word={word}
-        isScrollable={false}
+        maxHeight={maxHeight}
         onOpen={onOpen}
       />
     </View>

@@ -7,6 +7,9 @@ import {usePushScreen} from '@core/navigation';
 import {useArticles} from '../logic/articles';
 import {ArticlePreview} from './ArticlePreview';
 
+/** Keeps the content below the article within reach. */
+const MAX_ARTICLE_HEIGHT = 160;
+
 /** The imported dictionaries' articles on `word` as a group of a screen, if there are any. */
 export function ArticleSection({word}: {word: string}) {
   const {tw} = useTheme();
@@ -21,6 +24,7 @@ export function ArticleSection({word}: {word: string}) {
         <ArticlePreview
           word={word}
           summaries={summaries}
+          maxHeight={MAX_ARTICLE_HEIGHT}
           onOpen={target => pushScreen('DictionaryArticle', target)}
         />
       </View>

@@ -8,15 +8,19 @@ import {useServices} from '@core/services';
 
 import {type ArticlePageOptions, useArticlePage} from '../logic/useArticlePage';
 
-const MAX_PREVIEW_HEIGHT = 420;
+interface Props extends Omit<ArticlePageOptions, 'isScrollable'> {
+  /** Cuts the article off. Without it, the view fills its parent and scrolls. */
+  maxHeight?: number;
+}
 
 /** An article with its own styles. Its plain text shows until the page has drawn it. */
-export function ArticleView(props: ArticlePageOptions) {
+export function ArticleView({maxHeight = Infinity, ...props}: Props) {
   const {tw} = useTheme();
   const {t} = useTranslation(['dictionaries', 'common']);
   const {WebView} = useServices().platform;
-  const {height, pagePath, ...page} = useArticlePage(props);
-  const {summary, word, isScrollable, onOpen} = props;
+  const isScrollable = maxHeight === Infinity;
+  const {height, pagePath, ...page} = useArticlePage({...props, isScrollable});
+  const {summary, word, onOpen} = props;
   const {dictionary, text} = summary;
 
   if (page.isError) {
@@ -33,9 +37,7 @@ export function ArticleView(props: ArticlePageOptions) {
     );
   }
   const previewStyle =
-    height === null
-      ? tw`min-h-6`
-      : {height: Math.min(height, MAX_PREVIEW_HEIGHT)};
+    height === null ? tw`min-h-6` : {height: Math.min(height, maxHeight)};
   return (
     <>
       <View testID="article" style={isScrollable ? tw`flex-1` : previewStyle}>
@@ -55,11 +57,11 @@ export function ArticleView(props: ArticlePageOptions) {
           </View>
         )}
       </View>
-      {!isScrollable && (height ?? 0) > MAX_PREVIEW_HEIGHT && (
+      {(height ?? 0) > maxHeight && (
         <Button
-          variant="secondary"
+          variant="text"
           label={t('article.open')}
-          style={tw`mt-2`}
+          style={tw`-my-2`}
           onPress={() => onOpen({word, dictionaryId: dictionary.id})}
         />
       )}

@@ -61,6 +61,7 @@ function TaskFailure({
   const {tw} = useTheme();
   const {t} = useTranslation(['dictionaries', 'common']);
   const {dictionaries} = useAccount();
+  const isWaitingForWifi = failure.code === 'waitingForWifi';
   const message = t(`failure.${failure.code}`, {
     // Only the server sees the names inside a ZIP.
     context: failure.missingFiles.length === 0 ? 'archive' : undefined,
@@ -89,9 +90,13 @@ function TaskFailure({
         {isRetryableFailure(failure) && (
           <Button
             variant="secondary"
-            label={t('common:retry')}
-            style={tw`mt-2 self-start bg-surface`}
-            onPress={() => dictionaries.retryTask(id)}
+            label={t(isWaitingForWifi ? 'useMobileData' : 'common:retry')}
+            style={tw`mt-2 min-w-28 self-start bg-surface`}
+            onPress={() =>
+              isWaitingForWifi
+                ? dictionaries.allowMobileData(id)
+                : dictionaries.retryTask(id)
+            }
           />
         )}
       </View>

@@ -53,7 +53,10 @@ export function createColorRules(root: Element, surface: Color): string {
     }
     elementRules.set(element, rules);
     for (const child of element.children) {
-      readElement(child, background);
+      // A picture's colors cannot adapt, so it keeps the fill behind it.
+      if (!(child instanceof HTMLImageElement)) {
+        readElement(child, background);
+      }
     }
   }
 

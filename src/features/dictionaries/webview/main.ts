@@ -20,8 +20,9 @@ function postEvent(event: ArticleEvent): void {
   window.ReactNativeWebView.postMessage(JSON.stringify(event));
 }
 
-function postHeight(): void {
+function updateHeight(): void {
   const height = Math.ceil(content.getBoundingClientRect().height);
+  viewport.classList.toggle('article-cut', height > viewport.clientHeight + 1);
   if (content.hasChildNodes() && viewport.clientWidth > 0) {
     postEvent({type: 'resized', height});
   }
@@ -64,7 +65,7 @@ function showArticle(command: ShowArticleCommand): void {
   labelRecordings(command.recordingLabel);
   colorStyle.textContent = createColorRules(content, surface);
   scrollToAnchor(command.anchor);
-  postHeight();
+  updateHeight();
 }
 
 function decodeAnchor(fragment: string | undefined): string | undefined {
@@ -93,7 +94,8 @@ function followLink(href: string): void {
 document.head.append(dictionaryStyle, colorStyle);
 viewport.append(content);
 document.body.append(viewport);
-new ResizeObserver(postHeight).observe(content);
+new ResizeObserver(updateHeight).observe(content);
+window.addEventListener('resize', updateHeight);
 content.addEventListener('click', event => {
   const link = (event.target as Element).closest('a[href]');
   if (link) {

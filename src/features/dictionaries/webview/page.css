@@ -28,6 +28,10 @@ article-viewport {
   overflow-y: auto;
 }
 
+html:not(.article-scrollable) .article-cut {
+  mask-image: linear-gradient(to top, transparent, black 28px);
+}
+
 /* A transform also scales the sizes that a dictionary states in pixels. */
 article-content {
   display: flow-root;

@@ -12,6 +12,8 @@ import type {Entry} from '../logic/useEntry';
 import {Definition} from './Definition';
 import {MissingDefinition} from './MissingDefinition';
 
+const MAX_ARTICLE_HEIGHT = 600;
+
 interface Props {
   entry: Entry;
   articles: ArticleSummary[];
@@ -49,6 +51,7 @@ export function Definitions({entry, articles, language, ...foldProps}: Props) {
         <ArticlePreview
           word={entry.headword}
           summaries={articles}
+          maxHeight={MAX_ARTICLE_HEIGHT}
           onOpen={target =>
             closeSheet(() => pushScreen('DictionaryArticle', target))
           }
