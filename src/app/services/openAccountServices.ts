@@ -136,6 +136,7 @@ export async function openAccountServices(
     userId: user?.id ?? null,
     api,
     requestQueue: account.requestQueue,
+    settings,
     lexicon: importedLexicon,
     onError: logError,
   });
