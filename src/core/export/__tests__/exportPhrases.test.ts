@@ -7,6 +7,7 @@ import {
   savePhrase,
   saveSnippet,
 } from '@core/corpus';
+import {decodeText, listWords, readWordTable} from '@core/formats';
 import {buildContext, seedSource} from '@dev/testing/corpus';
 import {openTestDatabase} from '@dev/testing/database';
 import {buildExportRequest} from '@dev/testing/export';
@@ -145,6 +146,16 @@ describe('a spreadsheet', () => {
         translation: '她拒绝了。',
         source: 'The Offer',
       },
+    ]);
+  });
+
+  test('imports as a word list', async () => {
+    await seedOffer();
+
+    const table = readWordTable(decodeText((await exportFile()).bytes));
+
+    expect((await listWords(table, table.likelyColumns)).words).toMatchObject([
+      {word: 'turn down', definition: 'v. 拒绝\nv. 调低'},
     ]);
   });
 

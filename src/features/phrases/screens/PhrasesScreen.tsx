@@ -3,7 +3,7 @@ import ListChecks from 'lucide-react-native/icons/list-checks';
 import Share from 'lucide-react-native/icons/share';
 import {useLayoutEffect, useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {View} from 'react-native';
+import {useWindowDimensions, View} from 'react-native';
 
 import {LookupSheet} from '@features/lookup';
 import {
@@ -30,10 +30,14 @@ import {
 import {usePhraseCount} from '../logic/usePhraseList';
 import {useSelection} from '../logic/useSelection';
 
+/** In points at the default text size. A narrower header has no room for the count. */
+const MIN_COUNT_WINDOW_WIDTH = 300;
+
 export function PhrasesScreen(props: PhrasesScreenProps) {
   const {tw} = useTheme();
   const {t} = useTranslation(['phrases', 'export']);
   const navigation = useNavigation();
+  const {width, fontScale} = useWindowDimensions();
   const libraryQuery = useLibrary();
   const library = libraryQuery.data;
   const controls = usePhraseFilter(props, library);
@@ -70,16 +74,18 @@ export function PhrasesScreen(props: PhrasesScreenProps) {
         <TabHeader title={t('title')}>
           {totalCount > 0 && (
             <>
-              <Text
-                testID="phrase-total"
-                variant="caption"
-                color="text-muted"
-                style={tw`max-w-[28%] pr-1 text-right`}
-              >
-                {isFiltered
-                  ? t('matches', {matchCount, totalCount})
-                  : t('totalCaption', {totalCount})}
-              </Text>
+              {width / fontScale >= MIN_COUNT_WINDOW_WIDTH && (
+                <Text
+                  testID="phrase-total"
+                  variant="caption"
+                  color="text-muted"
+                  style={tw`max-w-[28%] pr-1 text-right`}
+                >
+                  {isFiltered
+                    ? t('matches', {matchCount, totalCount})
+                    : t('totalCaption', {totalCount})}
+                </Text>
+              )}
               <RoundButton
                 icon={Share}
                 tone="neutral"
