@@ -54,7 +54,7 @@ function buildMdict(
 ): Buffer {
   const unitSize = encoding === 'utf8' ? 1 : 2;
   const encodeKey = (key: string) => Buffer.from(`${key}\0`, encoding);
-  const encodeIndexKey = (key: string) => [
+  const encodeIndexKey = (key = '') => [
     encodeIntegers(2, encodeKey(key).length / unitSize - 1),
     encodeKey(key),
   ];
@@ -75,8 +75,8 @@ function buildMdict(
     const recordBlock = encodeBlock(contents, isCompressed);
     indexParts.push(
       encodeIntegers(8, batch.length),
-      ...encodeIndexKey(batch[0]![0]),
-      ...encodeIndexKey(batch[batch.length - 1]![0]),
+      ...encodeIndexKey(batch[0]?.[0]),
+      ...encodeIndexKey(batch.at(-1)?.[0]),
       keyBlock.sizes,
     );
     keyBlocks.push(keyBlock.bytes);

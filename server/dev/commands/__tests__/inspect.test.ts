@@ -4,6 +4,7 @@ import {tmpdir} from 'node:os';
 import {join} from 'node:path';
 
 import {SERVER_DIRECTORY} from '../../../src/paths';
+import {buildMdx} from '../../testing/buildMdict';
 import {buildPdf, layOutLines} from '../../testing/buildPdf';
 import {synthesizeSpeech} from '../../testing/speechFiles';
 
@@ -57,4 +58,9 @@ test('prints the timed sentences of an audio file', () => {
       },
     ],
   });
+});
+
+test('prints the name and entry count of a dictionary', () => {
+  const {output} = inspectFile('a.mdx', buildMdx([['tide', '潮']]));
+  expect(output).toEqual({name: 'Harbor Dictionary', entryCount: 1});
 });

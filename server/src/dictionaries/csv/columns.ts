@@ -13,6 +13,9 @@ const DEFINITION_HEADERS = [
 ];
 const EXAMPLE_HEADER =
   /^(examples?|sentences?|notes?|例句|[备備][注註]|[笔筆][记記])$/;
+const ANKI_METADATA_COLUMN = /^#(?:guid|notetype|deck|tags) column:(\d+)$/;
+/** Excludes the start of a line such as "box [bɒks] n. 盒子, 箱子", which has a comma but no columns. */
+const HEADWORD = /^[^[\u3400-\u9fff]+$/;
 const NUMBER_OR_DATE = /^[\d\s.,:/-]*$/;
 
 export interface Columns {
@@ -23,7 +26,6 @@ export interface Columns {
   readingIndex: number;
   definitionIndexes: number[];
   exampleIndexes: number[];
-  /** Cells from this index on belong to the last column, whose delimiters were not quoted. */
   columnCount: number;
 }
 
@@ -31,7 +33,7 @@ function findIndexes(names: string[], pattern: RegExp): number[] {
   return names.flatMap((name, index) => (pattern.test(name) ? [index] : []));
 }
 
-/** Lists the columns that hold more than row numbers, counts or dates. */
+/** Lists all columns except those that mostly hold row numbers, counts or dates. */
 function listTextIndexes(rows: string[][], columnCount: number): number[] {
   return Array.from({length: columnCount}, (_, index) => index).filter(
     index => {
@@ -39,7 +41,7 @@ function listTextIndexes(rows: string[][], columnCount: number): number[] {
       const numberCount = cells.filter(cell =>
         NUMBER_OR_DATE.test(cell),
       ).length;
-      return numberCount * 2 < cells.length;
+      return numberCount * 2 <= cells.length;
     },
   );
 }
@@ -75,7 +77,32 @@ function readHeader(rows: string[][], rowIndex: number): Columns | null {
   };
 }
 
-/** Without a header, the first column of text has the words, and the others define them. */
+/** The first column without Chinese has the words, and the others define them. */
+function inferColumns(rows: string[][]): Columns {
+  const dataRows = rows.filter(row => row.filter(Boolean).length > 1);
+  const cellCounts = dataRows.map(row => row.length);
+  const columnCount = cellCounts.length > 0 ? Math.min(...cellCounts) : 1;
+  const metadataIndexes = rows.map(
+    ([cell = '']) => Number(ANKI_METADATA_COLUMN.exec(cell)?.[1]) - 1,
+  );
+  const indexes = listTextIndexes(dataRows, columnCount).filter(
+    index => !metadataIndexes.includes(index),
+  );
+  const countHeadwords = (index: number) =>
+    dataRows.filter(row => HEADWORD.test(row[index] ?? '')).length;
+  const wordIndex =
+    indexes.find(index => countHeadwords(index) * 2 > dataRows.length) ?? -1;
+  return {
+    skippedRowCount: 0,
+    wordIndex,
+    readingIndex: -1,
+    definitionIndexes:
+      wordIndex < 0 ? [] : indexes.filter(index => index !== wordIndex),
+    exampleIndexes: [],
+    columnCount,
+  };
+}
+
 export function detectColumns(rows: string[][]): Columns {
   for (let rowIndex = 0; rowIndex <= MAX_HEADER_ROW_INDEX; rowIndex++) {
     const columns = readHeader(rows, rowIndex);
@@ -83,22 +110,5 @@ export function detectColumns(rows: string[][]): Columns {
       return columns;
     }
   }
-  const dataRows = rows.filter(row => row.filter(Boolean).length > 1);
-  const cellCounts = dataRows.map(row => row.length);
-  const columnCount = cellCounts.length > 0 ? Math.min(...cellCounts) : 1;
-  const [wordIndex = 0] = listTextIndexes(dataRows, columnCount);
-  const isNumberColumn = (index: number) =>
-    dataRows.some(row => row[index]) &&
-    dataRows.every(row => NUMBER_OR_DATE.test(row[index] ?? ''));
-  return {
-    skippedRowCount: 0,
-    wordIndex,
-    readingIndex: -1,
-    definitionIndexes: Array.from(
-      {length: columnCount},
-      (_, index) => index,
-    ).filter(index => index > wordIndex && !isNumberColumn(index)),
-    exampleIndexes: [],
-    columnCount,
-  };
+  return inferColumns(rows);
 }

@@ -22,35 +22,48 @@ function readSample(lines: Iterable<string>): string[] {
   return sample;
 }
 
-/** Returns null for a row without a word or a definition, such as a title. */
-function convertRow(
+/** Joins the cells from the last column on, whose delimiters were not quoted. */
+function joinSurplusCells(
   cells: string[],
-  columns: Columns,
+  columnCount: number,
   delimiter: string,
-): RawEntry | null {
-  const getCell = (index: number) =>
-    index === columns.columnCount - 1
-      ? cells
-          .slice(index)
-          .filter(Boolean)
-          .join(delimiter === '\t' ? '\n' : `${delimiter} `)
-      : (cells[index] ?? '');
-  // ECDICT and StarDict's tab files write a line break as a backslash and a letter.
-  const convertCells = (indexes: number[]) =>
-    indexes
-      .map(index =>
-        convertTextToHtml(getCell(index).replace(/(\\r)?\\n/g, '\n')),
-      )
-      .join('');
+): string[] {
+  if (cells.length <= columnCount) {
+    return cells;
+  }
+  const lastCells = cells.slice(columnCount - 1).filter(Boolean);
+  const separator = delimiter === '\t' ? '\n' : `${delimiter} `;
+  return [...cells.slice(0, columnCount - 1), lastCells.join(separator)];
+}
 
-  const headword = getCell(columns.wordIndex);
-  const definitions = convertCells(columns.definitionIndexes);
-  const examples = convertCells(columns.exampleIndexes);
+/** ECDICT and StarDict's tab files write a line break as a backslash and a letter. */
+function convertCells(cells: string[], indexes: number[]): string[] {
+  return indexes
+    .flatMap(index => cells[index] || [])
+    .map(cell => convertTextToHtml(cell.replace(/(\\r)?\\n/g, '\n')));
+}
+
+/** Returns null for a row without a word or a definition, such as a title. */
+function convertRow(cells: string[], columns: Columns): RawEntry | null {
+  const headword = cells[columns.wordIndex];
+  const [definition, ...others] = convertCells(
+    cells,
+    columns.definitionIndexes,
+  );
+  if (!headword || !definition) {
+    return null;
+  }
+  const examples = convertCells(cells, columns.exampleIndexes).join('');
+  // Only a header shows that the first column alone is a complete sense for a card.
+  const hasAlternatives = columns.skippedRowCount > 0 && others.length > 0;
   const html =
-    formatReading(getCell(columns.readingIndex)) +
-    definitions +
+    formatReading(cells[columns.readingIndex] ?? '') +
+    (hasAlternatives
+      ? `<div class="definition">${definition}</div>`
+      : definition) +
+    others.join('') +
     (examples && `<div class="example">${examples}</div>`);
-  return headword && definitions ? {headword, html} : null;
+  return {headword, html};
 }
 
 export function readCsv(
@@ -71,7 +84,10 @@ export function readCsv(
     }
     let rowCount = 0;
     for (const cells of parseRows(readLines(), delimiter)) {
-      const entry = convertRow(cells, columns, delimiter);
+      const entry = convertRow(
+        joinSurplusCells(cells, columns.columnCount, delimiter),
+        columns,
+      );
       if (++rowCount > columns.skippedRowCount && entry) {
         writer.addEntry(entry);
       }

@@ -14,7 +14,7 @@ const ADLER_MODULUS = 65521;
 function computeAdler32(bytes: Buffer): number {
   let [low, high] = [1, 0];
   for (let index = 0; index < bytes.length; index++) {
-    low = (low + bytes[index]!) % ADLER_MODULUS;
+    low = (low + (bytes[index] ?? 0)) % ADLER_MODULUS;
     high = (high + low) % ADLER_MODULUS;
   }
   return high * 0x10000 + low;
@@ -60,7 +60,8 @@ export function decryptKeyIndex(block: Buffer): void {
   let previousByte = 0x36;
   payload.forEach((byte, index) => {
     const swappedByte = (byte >> 4) | (byte << 4);
-    payload[index] = swappedByte ^ previousByte ^ index ^ key[index % 16]!;
+    payload[index] =
+      swappedByte ^ previousByte ^ index ^ key.readUInt8(index % 16);
     previousByte = byte;
   });
 }

@@ -47,7 +47,7 @@ export function decompressLzo(input: Buffer, size: number): Buffer {
       'LZO match is outside the output',
     );
     for (; outputOffset < end; outputOffset++) {
-      output[outputOffset] = output[outputOffset - distance]!;
+      output[outputOffset] = output[outputOffset - distance] ?? 0;
     }
   }
 

@@ -1,11 +1,12 @@
 import {withOpenFile} from '../input/binaryFile';
 import {assertWithinLimit, MAX_TEXT_LENGTH} from '../limits';
-import {convertTextToHtml} from '../output/html';
+import {convertLineBreaks, convertTextToHtml} from '../output/html';
 import type {DictionaryWriter} from '../output/writer';
 import type {ConversionContext, InputFile} from '../types';
 import {readHeader} from './header';
 import {readRecords} from './records';
 
+const MAX_KEYS_PER_RECORD = 1000;
 const LINK_RECORD = /^@@@LINK=(.*)/;
 const STYLE_MARKER = /`(\d+)`/g;
 
@@ -39,6 +40,14 @@ function createMarkerExpander(styleTable: string, context: ConversionContext) {
   };
 }
 
+function convertRecord(text: string, isPlainText: boolean): string {
+  if (isPlainText) {
+    return convertTextToHtml(text);
+  }
+  // Line breaks are the only layout of an entry without tags.
+  return text.includes('<') ? text : convertLineBreaks(text);
+}
+
 export function readMdx(
   file: InputFile,
   writer: DictionaryWriter,
@@ -48,14 +57,26 @@ export function readMdx(
     const header = readHeader(readRange);
     const expandMarkers = createMarkerExpander(header.styleTable, context);
     writer.setTitle(header.title);
+    const pendingKeys: string[] = [];
     return readRecords(readRange, header, context, (headword, content) => {
+      // A record ends with a NUL, so a key without bytes shares the record of the next key.
+      if (content.length === 0) {
+        pendingKeys.push(headword);
+        assertWithinLimit(
+          'Keys of a record',
+          pendingKeys.length,
+          MAX_KEYS_PER_RECORD,
+        );
+        return;
+      }
+      pendingKeys.splice(0).forEach(key => writer.addLink(key, headword));
       assertWithinLimit('Entry size', content.length, MAX_TEXT_LENGTH);
       const text = header.decodeText(content).replaceAll('\0', '').trim();
       const target = LINK_RECORD.exec(text)?.[1];
       if (target) {
         writer.addLink(headword, target);
       } else {
-        const html = header.isPlainText ? convertTextToHtml(text) : text;
+        const html = convertRecord(text, header.isPlainText);
         writer.addEntry({headword, html: expandMarkers(html)});
       }
     });

@@ -1,6 +1,6 @@
 import {assertIntact} from '../dictionaryError';
 import {createCursor, type ReadRange} from '../input/binaryFile';
-import {assertWithinLimit, MAX_BUFFER_BYTES, MAX_TEXT_LENGTH} from '../limits';
+import {assertWithinLimit, MAX_BUFFER_BYTES} from '../limits';
 import type {ConversionContext} from '../types';
 import {decompressBlock} from './blocks';
 import type {MdictHeader} from './header';
@@ -9,6 +9,8 @@ import {
   readKeySection,
   readRecordSection,
 } from './sections';
+
+const MAX_KEY_BYTES = 65_536;
 
 interface Key {
   text: string;
@@ -32,7 +34,7 @@ function* readKeys(blocks: Iterable<Buffer>, header: MdictHeader) {
     while (!cursor.isAtEnd()) {
       const offset = cursor.readInteger(header.integerSize);
       const bytes = cursor.readNullTerminated(header.codeUnitSize);
-      assertWithinLimit('Key size', bytes.length, MAX_TEXT_LENGTH);
+      assertWithinLimit('Key size', bytes.length, MAX_KEY_BYTES);
       yield {offset, text: header.decodeText(bytes)};
     }
   }

@@ -51,12 +51,11 @@ export function computeRipemd128(message: Buffer): Buffer {
   const left = runRounds(block, LEFT_ROUNDS);
   const right = runRounds(block, RIGHT_ROUNDS);
   const digest = Buffer.alloc(16);
-  for (let index = 0; index < 4; index++) {
-    const sum =
-      INITIAL_STATE[(index + 1) % 4]! +
-      left[(index + 2) % 4]! +
-      right[(index + 3) % 4]!;
-    digest.writeInt32LE(sum | 0, index * 4);
-  }
+  [
+    INITIAL_STATE[1] + left[2] + right[3],
+    INITIAL_STATE[2] + left[3] + right[0],
+    INITIAL_STATE[3] + left[0] + right[1],
+    INITIAL_STATE[0] + left[1] + right[2],
+  ].forEach((sum, index) => digest.writeInt32LE(sum | 0, index * 4));
   return digest;
 }

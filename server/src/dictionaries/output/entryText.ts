@@ -19,6 +19,10 @@ const ROLES_BY_MARKER = new Map(
     names.split(' ').map(name => [name, role] as const),
   ),
 );
+const MARKER_CLASS = new RegExp(
+  `(?:^| )(${[...ROLES_BY_MARKER.keys()].join('|')})(?: |$)`,
+  'i',
+);
 const HIDDEN_STYLE = /display\s*:\s*none/i;
 
 function findRole(name: string, attributes: Record<string, string>) {
@@ -26,16 +30,19 @@ function findRole(name: string, attributes: Record<string, string>) {
   if (hidden !== undefined || (style && HIDDEN_STYLE.test(style))) {
     return 'ignored';
   }
-  const className = classNames
-    ?.toLowerCase()
-    .split(' ')
-    .find(candidate => ROLES_BY_MARKER.has(candidate));
-  return ROLES_BY_MARKER.get(className ?? name);
+  const className = classNames && MARKER_CLASS.exec(classNames)?.[1];
+  return ROLES_BY_MARKER.get(className ? className.toLowerCase() : name);
 }
 
-/** Takes the events of an HTML parser, and fills `text`. */
+const createEmptyText = (): EntryText => ({
+  body: '',
+  definition: '',
+  reading: '',
+});
+
+/** Takes the events of an HTML parser. */
 export function createTextCollector() {
-  const text: EntryText = {body: '', definition: '', reading: ''};
+  let text = createEmptyText();
   const outerRoles: Role[] = [];
   let role: Role = 'body';
 
@@ -49,8 +56,13 @@ export function createTextCollector() {
   }
 
   return {
-    text,
     appendText,
+    /** Returns the text since the previous call. */
+    takeText(): EntryText {
+      const collectedText = text;
+      text = createEmptyText();
+      return collectedText;
+    },
     openElement(name: string, attributes: Record<string, string>): void {
       if (BLOCK_ELEMENTS.has(name)) {
         appendText('\n');

@@ -65,8 +65,11 @@ function formatStartTag(
     : `<${name}${keptAttributes}>`;
 }
 
-/** Returns a balanced fragment that runs no script and loads nothing remote, and its text. */
-export function sanitizeHtml(source: string, references: EntryReferences) {
+/**
+ * Returns a function that converts an entry to a balanced fragment, which runs
+ * no script and loads nothing remote, and also extracts the entry's text.
+ */
+export function createHtmlSanitizer(references: EntryReferences) {
   const collector = createTextCollector();
   const endTags: string[] = [];
   let html = '';
@@ -125,9 +128,14 @@ export function sanitizeHtml(source: string, references: EntryReferences) {
     }
   }
 
-  new Parser(
+  const parser = new Parser(
     {onopentag: openElement, onclosetag: closeElement, ontext: appendText},
     {recognizeSelfClosing: true},
-  ).end(source);
-  return {html, text: collector.text};
+  );
+  return (source: string) => {
+    html = '';
+    // The parser closes all open elements at the end, so no other state remains.
+    parser.parseComplete(source);
+    return {html, text: collector.takeText()};
+  };
 }

@@ -12,7 +12,7 @@ import {DictionaryError} from '../dictionaryError';
 import {assertWithinLimit, MAX_TEXT_LENGTH} from '../limits';
 import type {ConversionContext, RawEntry} from '../types';
 import {createResources} from './resources';
-import {sanitizeHtml} from './sanitizeHtml';
+import {createHtmlSanitizer} from './sanitizeHtml';
 import {createStylesheets} from './stylesheets';
 import {summarizeEntry} from './summarizeEntry';
 
@@ -46,7 +46,7 @@ export function openDictionaryWriter(
   const database = createDatabase(createOutputFile(path, maxBytes));
   const stylesheets = createStylesheets();
   const resources = createResources(database, stylesheets, context);
-  const references = {...stylesheets, ...resources};
+  const sanitizeHtml = createHtmlSanitizer({...stylesheets, ...resources});
   let title = '';
   /** Links and empty records count, as they do in the dictionary's own header. */
   let entryCount = 0;
@@ -59,7 +59,7 @@ export function openDictionaryWriter(
     countEntry();
     assertWithinLimit('Entry length', entry.html.length, MAX_TEXT_LENGTH);
     const key = createLemmaKey(entry.headword);
-    const {html, text} = sanitizeHtml(entry.html, references);
+    const {html, text} = sanitizeHtml(entry.html);
     if (key === '' || html === '') {
       return;
     }

@@ -37,6 +37,9 @@ export function isTextType(type: string): boolean {
 
 /** With a `typeSequence`, fields have no type, and the last one has no size or terminator. */
 export function splitFields(record: Buffer, typeSequence: string): Field[] {
+  if (typeSequence.length === 1) {
+    return [{type: typeSequence, content: record}];
+  }
   const cursor = createCursor(record);
   const readContent = (type: string) =>
     isTextType(type)
