@@ -1,7 +1,7 @@
 import Papa from 'papaparse';
 
 import {cleanCell} from './cleanCell';
-import {isHeadword} from './entry';
+import {isDetail, isHeadword} from './entry';
 import {findHeaderIndex} from './header';
 
 const DELIMITERS = ['\t', ',', ';', '|', '@', '，'];
@@ -19,6 +19,18 @@ function parseCells(text: string, delimiter: string, maxRowCount = 0) {
   });
 }
 
+/** False if the delimiter belongs to the entry: "tide n. ebb, flow", "sink (sank, sunk)". */
+function hasHeadwordCell(cells: string[]): boolean {
+  const text = cells
+    .map(cell => cleanCell(cell))
+    .find(cell => /^[^\u3400-\u9fff]*[a-z]/i.test(cell) && !isDetail(cell));
+  return (
+    text !== undefined &&
+    isHeadword(text) &&
+    text.includes('(') === text.includes(')')
+  );
+}
+
 /** Returns the ratio of rows in which `delimiter` sets a headword apart, or 2 if it reveals a header. */
 function scoreDelimiter(sample: string, delimiter: string): number {
   const rows = parseCells(sample, delimiter, SAMPLE_ROW_COUNT).data.filter(
@@ -28,9 +40,7 @@ function scoreDelimiter(sample: string, delimiter: string): number {
     return 2;
   }
   const delimitedRows = rows.filter(
-    cells =>
-      cells.length > 1 &&
-      (delimiter === '\t' || cells.some(cell => isHeadword(cleanCell(cell)))),
+    cells => cells.length > 1 && (delimiter === '\t' || hasHeadwordCell(cells)),
   );
   return delimitedRows.length / rows.length;
 }
