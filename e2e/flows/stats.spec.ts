@@ -9,7 +9,7 @@ test('reading and saving advance the daily tasks and Stats', async ({
   email,
   t,
 }) => {
-  const startTime = new Date().setUTCHours(4, 0);
+  const startTime = Date.parse('2026-03-10T12:00+08:00');
   await signIn(page, email);
   await importText(page, t, {text: 'The crew was meticulous.'});
   await page.clock.setFixedTime(startTime);

@@ -18,7 +18,7 @@ import {getAssumedRange, mergeRanges} from './seenRanges';
 /** The most study time that is lost if the system ends the app. */
 const MAX_UNSAVED_MS = 60_000;
 
-export interface ActivitySample {
+interface ActivitySample {
   sourceId: string;
   studyDay: number;
   field: 'readingMs' | 'listeningMs';

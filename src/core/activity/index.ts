@@ -10,7 +10,6 @@ export {
 export type {ForecastDay} from './forecast';
 export {
   getDate,
-  type Period,
   STATS_RANGES,
   type StatsRange,
   summarizeRange,

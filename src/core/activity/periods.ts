@@ -9,7 +9,7 @@ export type StatsRange = (typeof STATS_RANGES)[number];
 const PERIOD_COUNTS = {week: 7, month: 30, year: 12};
 
 /** A day, or a calendar month in the range `year`. */
-export interface Period extends Totals {
+interface Period extends Totals {
   firstDay: number;
 }
 
