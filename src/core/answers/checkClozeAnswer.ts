@@ -24,14 +24,6 @@ export interface ClozeResult {
 /** The share of both words' characters that can differ in a misspelling. */
 const MAX_MISSPELLED_FRACTION = 0.25;
 
-/** A split Phrase is accepted with or without the words in its gaps. */
-function listAcceptedAnswers({text, spans}: ClozeAnswer): [string, string] {
-  return [
-    spans.map(span => text.slice(...span)).join(' '),
-    text.slice(spans[0]?.[0], spans.at(-1)?.[1]),
-  ];
-}
-
 function diffCharacters(expectedText: string, typedText: string) {
   return diffTokens(listCharacters(expectedText), listCharacters(typedText));
 }
@@ -84,17 +76,35 @@ function isInflection(
   );
 }
 
-/** Marks letters in a near miss, and whole words in any other wrong answer. */
+/** A split Phrase is accepted with or without the words in its gaps. */
+function findClosestAnswer(
+  {text, spans}: ClozeAnswer,
+  typedText: string,
+  blanks: string[],
+): string {
+  const acceptedTexts = [
+    spans.map(span => text.slice(...span)).join(' '),
+    text.slice(spans[0]?.[0], spans.at(-1)?.[1]),
+    blanks.join(' '),
+  ];
+  return acceptedTexts.reduce((closest, candidate) =>
+    countDifferences(candidate, typedText) <
+    countDifferences(closest, typedText)
+      ? candidate
+      : closest,
+  );
+}
+
+/**
+ * Marks letters in a near miss, and whole words in any other wrong answer.
+ * `blanks` are the hidden texts, which include each repetition of the Phrase.
+ */
 export function checkClozeAnswer(
   answer: ClozeAnswer,
   typedText: string,
+  blanks: string[],
 ): ClozeResult {
-  const [shortText, longText] = listAcceptedAnswers(answer);
-  const expectedText =
-    countDifferences(longText, typedText) <
-    countDifferences(shortText, typedText)
-      ? longText
-      : shortText;
+  const expectedText = findClosestAnswer(answer, typedText, blanks);
   const comparison = compareAnswer(expectedText, typedText);
   if (comparison.isCorrect) {
     return {verdict: 'correct', expectedText, missedSpans: [], extraSpans: []};

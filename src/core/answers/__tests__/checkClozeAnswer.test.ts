@@ -13,8 +13,13 @@ const TURN_DOWN = buildAnswer(
 );
 const METICULOUS = buildAnswer('We were meticulous.', 'meticulous');
 
+function checkAnswer(answer, typedText) {
+  const blanks = answer.spans.map(span => answer.text.slice(...span));
+  return checkClozeAnswer(answer, typedText, blanks);
+}
+
 function getDifference(answer, typedText) {
-  const {expectedText, missedSpans, extraSpans} = checkClozeAnswer(
+  const {expectedText, missedSpans, extraSpans} = checkAnswer(
     answer,
     typedText,
   );
@@ -40,17 +45,17 @@ test.each([
   ['拒绝', 'incorrect'],
   ['?', 'incorrect'],
 ])('"%s" for a split Phrase has the verdict %s', (typedText, verdict) => {
-  expect(checkClozeAnswer(TURN_DOWN, typedText).verdict).toBe(verdict);
+  expect(checkAnswer(TURN_DOWN, typedText).verdict).toBe(verdict);
 });
 
 test('the lemma of an irregular form is an inflection', () => {
   const answer = buildAnswer('😀 Grant ran past.', 'ran', 'run');
-  expect(checkClozeAnswer(answer, 'run').verdict).toBe('inflection');
+  expect(checkAnswer(answer, 'run').verdict).toBe('inflection');
 });
 
 test('a typographic apostrophe equals a plain one', () => {
   const answer = buildAnswer("It was six o'clock.", "o'clock");
-  expect(checkClozeAnswer(answer, 'o’clock').verdict).toBe('correct');
+  expect(checkAnswer(answer, 'o’clock').verdict).toBe('correct');
 });
 
 test('a misspelling marks only its letters', () => {
@@ -80,3 +85,13 @@ test('typed words of the gap are not marked', () => {
     extra: ['up'],
   });
 });
+
+test.each(['run', 'run ran'])(
+  '"%s" is correct for a repeated word with two blanks',
+  typedText => {
+    const answer = buildAnswer('Told to run, we ran.', 'run');
+    expect(checkClozeAnswer(answer, typedText, ['run', 'ran']).verdict).toBe(
+      'correct',
+    );
+  },
+);

@@ -18,7 +18,8 @@ export const CREATE_SOURCE_CARDS = [
     PRIMARY KEY (source_id, card_rowid)
   ) WITHOUT ROWID`,
   INSERT_SOURCE_CARDS,
-  'CREATE INDEX source_cards_by_card ON source_cards (card_rowid, folder_id)',
+  'CREATE INDEX source_cards_by_card ON source_cards (card_rowid)',
+  'CREATE INDEX source_cards_by_folder ON source_cards (folder_id, card_rowid) WHERE folder_id IS NOT NULL',
   `CREATE TRIGGER index_inserted_card AFTER INSERT ON cards
   BEGIN ${INDEX_NEW_CARD} END`,
   `CREATE TRIGGER index_deleted_card AFTER DELETE ON cards

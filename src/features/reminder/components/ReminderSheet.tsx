@@ -122,11 +122,13 @@ export function ReminderSheet({
         />
       </ListGroup>
       {missingPermission && !permissionRequest.isPending ? (
-        <Notice
-          icon={BellOff}
-          message={t(`permission.${missingPermission}`)}
-          action={permissionActions[missingPermission]}
-        />
+        <>
+          <Notice
+            icon={BellOff}
+            message={t(`permission.${missingPermission}`)}
+          />
+          <Button {...permissionActions[missingPermission]} />
+        </>
       ) : (
         <Text variant="caption" color="text-muted" style={tw`px-1`}>
           {t('description')}

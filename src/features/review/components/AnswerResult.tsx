@@ -10,6 +10,8 @@ import {TONES, useTheme} from '@ui/theme';
 import {checkClozeAnswer, type ClozeAnswer} from '@core/answers';
 import {splitIntoSegments} from '@core/corpus';
 
+import {listBlanks} from '../logic/cloze';
+
 const VERDICTS = {
   correct: {icon: CircleCheck, tone: TONES.accent},
   inflection: {icon: CircleAlert, tone: TONES.neutral},
@@ -22,6 +24,8 @@ const MARKS = {
 } as const;
 /** At font scale 1. It aligns the two answers letter by letter. */
 const LABEL_WIDTH = 64;
+/** In a narrower window, at font scale 1, each label stands above its answer. */
+const MIN_WIDTH_FOR_INLINE_LABEL = 300;
 
 interface LineProps {
   kind: keyof typeof MARKS;
@@ -32,10 +36,16 @@ interface LineProps {
 function AnswerLine({kind, text, spans}: LineProps) {
   const {tw} = useTheme();
   const {t} = useTranslation('review');
-  const {fontScale} = useWindowDimensions();
+  const {width, fontScale} = useWindowDimensions();
   const {color, classes} = MARKS[kind];
   return (
-    <View accessible style={tw`flex-row flex-wrap items-baseline gap-x-2`}>
+    <View
+      accessible
+      style={
+        width / fontScale >= MIN_WIDTH_FOR_INLINE_LABEL &&
+        tw`flex-row items-baseline gap-x-2`
+      }
+    >
       <Text
         variant="caption"
         color="text-secondary"
@@ -73,7 +83,7 @@ export function AnswerResult({
 }) {
   const {tw} = useTheme();
   const {t} = useTranslation('review');
-  const result = checkClozeAnswer(answer, typedText);
+  const result = checkClozeAnswer(answer, typedText, listBlanks(answer));
   const {icon, tone} = VERDICTS[result.verdict];
   const title = t(`answer.${result.verdict}`);
   useAnnouncement(title);

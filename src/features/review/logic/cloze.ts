@@ -70,6 +70,12 @@ export function createCloze(answer: ClozeAnswer): TextSegment[] {
   return splitIntoSegments(answer.text, spans);
 }
 
+export function listBlanks(answer: ClozeAnswer): string[] {
+  return createCloze(answer)
+    .filter(({isMarked}) => isMarked)
+    .map(({text}) => text);
+}
+
 export function formatCloze(segments: TextSegment[], blank = BLANK): string {
   return segments.map(({text, isMarked}) => (isMarked ? blank : text)).join('');
 }
