@@ -5,3 +5,13 @@ export function isMember(
 ): boolean {
   return memberUntil !== null && now < memberUntil;
 }
+
+/** The auto-renewing subscriptions, with the same ids in both stores. */
+export const MEMBERSHIP_PRODUCT_IDS = [
+  'phrasetrail.membership.yearly',
+  'phrasetrail.membership.monthly',
+] as const;
+
+export function isMembershipProductId(productId: string): boolean {
+  return MEMBERSHIP_PRODUCT_IDS.some(id => id === productId);
+}
