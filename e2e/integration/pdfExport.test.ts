@@ -150,6 +150,14 @@ test('no line starts with closing punctuation or ends with opening punctuation',
   expect(text).not.toMatch(/^[，。）”]|[（“]$/m);
 });
 
+test('a pronunciation moves to the next line whole', async () => {
+  const reading = 'ˌɪntɚˌnæʃənələˈzeɪʃənz';
+
+  const {text} = await exportPdf([{lemma: 'internationalizations', reading}]);
+
+  expect(text).toContain(`\n/${reading}/`);
+});
+
 test('a word that is wider than a column is broken', async () => {
   const {runs} = await exportDefinition('w'.repeat(100));
 

@@ -49,7 +49,8 @@ export async function createEmbeddedFont(
   function createCluster(text: string): Cluster {
     const codes = embedder.encodeText(text).asString();
     if (text.length === 1 && codes.length === GLYPH_CODE_LENGTH) {
-      const {advanceWidth} = face.glyphForCodePoint(text.charCodeAt(0));
+      const advanceWidth =
+        face.glyphForCodePoint(text.charCodeAt(0))?.advanceWidth ?? 0;
       return {
         text,
         font,

@@ -5,6 +5,8 @@ import {type Box, shapeRuns, type TextRun} from './shaping';
 
 /** In em. With a wider gap between characters, PDF viewers copy a space. */
 const MAX_JUSTIFICATION = 0.098;
+/** An opening slash and the stress marks. They count as letters, so that no IPA word is split. */
+const IPA_SYMBOLS = /(?<=^|\s)\/(?=\S)|[ˈˌ]/g;
 
 /** The boxes between two line break opportunities. */
 interface Segment {
@@ -27,11 +29,10 @@ function trimEnd(boxes: Box[]): Box[] {
 /** Applies Unicode's line breaking algorithm, which has the rules for Chinese punctuation. */
 function splitAtBreaks(fonts: FontSet, runs: TextRun[]): Segment[] {
   const boxes = shapeRuns(fonts, runs);
-  // The algorithm allows a break after a slash, which would detach it from its IPA.
   const text = runs
     .map(run => run.text)
     .join('')
-    .replace(/(?<=^|\s)\/(?=\S)/g, 'a');
+    .replace(IPA_SYMBOLS, 'a');
   const breaker = new LineBreaker(text);
   const segments: Segment[] = [];
   let end = 0;
