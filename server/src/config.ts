@@ -2,6 +2,7 @@ import {join} from 'node:path';
 
 import {z} from 'zod';
 
+import {billingConfigSchema} from './billing/config';
 import {SERVER_DIRECTORY} from './paths';
 import {SECOND_MS} from './time';
 
@@ -59,7 +60,8 @@ const configSchema = z
         }
       : null,
     logLevel: variables.LOG_LEVEL,
-  }));
+  }))
+  .and(billingConfigSchema);
 
 export type Config = z.output<typeof configSchema>;
 

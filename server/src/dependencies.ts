@@ -3,6 +3,8 @@ import {join} from 'node:path';
 
 import {type Logger, pino} from 'pino';
 
+import {createStores} from './billing/createStores';
+import type {Stores} from './billing/types';
 import type {Config} from './config';
 import type {Database} from './database/database';
 import {openDatabase} from './database/openDatabase';
@@ -37,6 +39,7 @@ export interface Dependencies {
   database: Database;
   logger: Logger;
   mailer: Mailer;
+  stores: Stores;
   lexicon: Lexicon;
   embeddings: Embeddings;
   languageModel: LanguageModel;
@@ -67,6 +70,7 @@ export function createDependencies(
     logger = pino({level: config.logLevel}),
     database = openDatabase(join(config.dataDirectory, 'phrasetrail.sqlite')),
     mailer = createSmtpMailer(config),
+    stores = createStores({config, logger, getTime}),
     lexicon = openLexicon(LEXICON_DIRECTORY),
     embeddings = openEmbeddings(lexicon),
     languageModel = createLanguageModel(config.languageModel, database, logger),
@@ -95,6 +99,7 @@ export function createDependencies(
     database,
     logger,
     mailer,
+    stores,
     lexicon,
     embeddings,
     languageModel,

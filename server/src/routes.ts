@@ -1,4 +1,5 @@
 import {AUTH_ROUTES} from './auth/routes';
+import {BILLING_ROUTES} from './billing/routes';
 import {CONVERSION_ROUTES} from './conversion/routes';
 import {DICTIONARY_ROUTES} from './dictionaries/routes';
 import {DOCUMENT_ROUTES} from './documents/routes';
@@ -18,6 +19,7 @@ export const ROUTES: readonly Route[] = [
   ...HEALTH_ROUTES,
   ...AUTH_ROUTES,
   ...USER_ROUTES,
+  ...BILLING_ROUTES,
   ...SYNC_ROUTES,
   ...FILE_ROUTES,
   ...CONVERSION_ROUTES,

@@ -9,6 +9,7 @@ import type {credentialsSchema} from '../../src/auth/schemas';
 import {type Config, parseConfig} from '../../src/config';
 import type {Mail} from '../../src/mail/mailer';
 import {type ServerOptions, startServer} from '../../src/server';
+import {FAKE_STORES} from '../fakes/store';
 import {findCode} from '../findCode';
 
 // Shared by all servers of a test file, so that tokens stay valid across a restart.
@@ -38,7 +39,7 @@ export async function startTestServer({
   };
   const server = await startServer(
     {...TEST_CONFIG, dataDirectory, ...config},
-    {mailer, ...overrides},
+    {mailer, stores: FAKE_STORES, ...overrides},
   );
 
   async function postJson(path: string, body: object): Promise<unknown> {

@@ -2,6 +2,7 @@ import {z} from 'zod';
 
 import {defineRoute} from '../http/route';
 import {findOrCreateUser} from '../users/repository';
+import {getUser} from '../users/service';
 import {consumeCode, sendCode} from './codeService';
 import {
   codeReceiptSchema,
@@ -46,7 +47,8 @@ export const AUTH_ROUTES = [
     async handle({body}, dependencies) {
       const {database, getTime} = dependencies;
       consumeCode(dependencies, body.email, body.code);
-      const user = findOrCreateUser(database, body.email, getTime());
+      const {id} = findOrCreateUser(database, body.email, getTime());
+      const user = getUser({...dependencies, userId: id});
       return {...(await startSession(dependencies, user.id)), user};
     },
   }),

@@ -1,5 +1,5 @@
 import type {Dependencies} from '../dependencies';
-import {getUser} from '../users/repository';
+import {getUser} from '../users/service';
 import {decodeCursor, encodeCursor} from './cursor';
 import {beginRecovery, createInitialCursor, isCursorValid} from './epoch';
 import {type Page, pullPage} from './pull';
@@ -38,7 +38,7 @@ function createResponse(
     rejectedChangeIds: context.rejectedChangeIds,
     refusedSourceIds: context.refusedSourceIds,
     remainingSourceCount: getRemainingSourceCount(context),
-    user: getUser(context.database, context.userId),
+    user: getUser(context),
   };
 }
 

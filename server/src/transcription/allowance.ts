@@ -3,7 +3,7 @@ import {MINUTE_MS} from '../time';
 import {hasMembership, type MembershipScope} from '../users/membership';
 import {listTranscriptions, type Transcription} from './repository';
 
-const FREE_ALLOWANCE_MS = 30 * MINUTE_MS;
+export const FREE_ALLOWANCE_MS = 30 * MINUTE_MS;
 
 /** An unfinished job reserves its whole duration, so parallel jobs cannot exceed the allowance. */
 export function getChargedMs({

@@ -2,17 +2,15 @@ import {DEFAULT_DAILY_NEW_LIMIT} from '@phrasetrail/corpus';
 import {v7 as createUuid} from 'uuid';
 
 import type {Database} from '../database/database';
-import {getRemainingTranscriptionMs} from '../transcription/allowance';
 import type {StudySettings, User} from './schemas';
 
-type UserRow = Omit<User, 'autoPronounce' | 'remainingTranscriptionMs'> & {
-  autoPronounce: number;
-};
+type Account = Pick<User, 'id' | 'email'> & StudySettings;
+type AccountRow = Omit<Account, 'autoPronounce'> & {autoPronounce: number};
 
 /** Throws if there is no user with `userId`. */
-export function getUser(database: Database, userId: string): User {
-  const row = database.selectOne<UserRow>(
-    `SELECT id, email, explanation_lang AS explanationLang, member_until AS memberUntil,
+export function getAccount(database: Database, userId: string): Account {
+  const row = database.selectOne<AccountRow>(
+    `SELECT id, email, explanation_lang AS explanationLang,
        auto_pronounce AS autoPronounce, voice, daily_new_limit AS dailyNewLimit,
        transcription_model AS transcriptionModel, level, reminder_time AS reminderTime
      FROM users WHERE id = ?`,
@@ -21,24 +19,20 @@ export function getUser(database: Database, userId: string): User {
   if (!row) {
     throw new Error(`No user with id ${userId}`);
   }
-  return {
-    ...row,
-    autoPronounce: row.autoPronounce === 1,
-    remainingTranscriptionMs: getRemainingTranscriptionMs({database, userId}),
-  };
+  return {...row, autoPronounce: row.autoPronounce === 1};
 }
 
 export function findOrCreateUser(
   database: Database,
   email: string,
   now: number,
-): User {
+): Account {
   const existingUser = database.selectOne<{id: string}>(
     'SELECT id FROM users WHERE email = ?',
     [email],
   );
   if (existingUser) {
-    return getUser(database, existingUser.id);
+    return getAccount(database, existingUser.id);
   }
   const userId = createUuid();
   database.modify(
@@ -47,15 +41,15 @@ export function findOrCreateUser(
      VALUES (?, ?, 'zh', 0, 'en-US', ?, ?)`,
     [userId, email, DEFAULT_DAILY_NEW_LIMIT, now],
   );
-  return getUser(database, userId);
+  return getAccount(database, userId);
 }
 
 export function updateSettings(
   database: Database,
   userId: string,
   changes: Partial<StudySettings>,
-): User {
-  const user = {...getUser(database, userId), ...changes};
+): void {
+  const user = {...getAccount(database, userId), ...changes};
   database.modify(
     `UPDATE users
      SET explanation_lang = ?, auto_pronounce = ?, voice = ?, daily_new_limit = ?,
@@ -72,5 +66,4 @@ export function updateSettings(
       userId,
     ],
   );
-  return user;
 }

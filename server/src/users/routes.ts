@@ -1,7 +1,6 @@
 import {defineRoute} from '../http/route';
-import {getUser} from './repository';
 import {settingsUpdateSchema, userSchema} from './schemas';
-import {changeSettings} from './service';
+import {changeSettings, getUser} from './service';
 
 export const USER_ROUTES = [
   defineRoute({
@@ -12,7 +11,7 @@ export const USER_ROUTES = [
     access: 'user',
     maxRequestsPerMinute: 120,
     response: userSchema,
-    handle: ({userId}, {database}) => getUser(database, userId),
+    handle: ({userId}, dependencies) => getUser({...dependencies, userId}),
   }),
   defineRoute({
     operationId: 'updateSettings',
@@ -23,7 +22,10 @@ export const USER_ROUTES = [
     maxRequestsPerMinute: 120,
     body: settingsUpdateSchema,
     response: userSchema,
-    handle: ({userId, body}, {database, jobQueue}) =>
-      changeSettings({database, userId}, jobQueue, body),
+    handle({userId, body}, dependencies) {
+      const scope = {...dependencies, userId};
+      changeSettings(scope, dependencies.jobQueue, body);
+      return getUser(scope);
+    },
   }),
 ];

@@ -6,6 +6,8 @@ import {
 } from '@phrasetrail/corpus';
 import {z} from 'zod';
 
+import {subscriptionSchema} from '../billing/schemas';
+
 export const languageSchema = z.enum(['zh', 'en']);
 
 const studySettingsSchema = z.object({
@@ -32,6 +34,8 @@ export const userSchema = z
     id: z.string(),
     email: z.string(),
     memberUntil: z.int().nullable(),
+    subscription: z.union([subscriptionSchema, z.null()]),
+    freeLimits: z.object({sourceCount: z.int(), transcriptionMs: z.int()}),
     remainingTranscriptionMs: z.int(),
     ...studySettingsSchema.shape,
   })

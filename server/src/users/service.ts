@@ -1,21 +1,39 @@
 import {LEVELS} from '@phrasetrail/corpus';
 
+import type {Config} from '../config';
 import {getLevel, listSourceIds} from '../extraction/repository';
 import type {JobQueue} from '../jobs';
 import type {UserScope} from '../records/userScope';
-import {updateSettings} from './repository';
+import {
+  FREE_ALLOWANCE_MS,
+  getRemainingTranscriptionMs,
+} from '../transcription/allowance';
+import {getMembership, type MembershipScope} from './membership';
+import {getAccount, updateSettings} from './repository';
 import type {StudySettings, User} from './schemas';
+
+export function getUser(scope: MembershipScope & {config: Config}): User {
+  return {
+    ...getAccount(scope.database, scope.userId),
+    ...getMembership(scope),
+    freeLimits: {
+      sourceCount: scope.config.maxSourcesPerUser,
+      transcriptionMs: FREE_ALLOWANCE_MS,
+    },
+    remainingTranscriptionMs: getRemainingTranscriptionMs(scope),
+  };
+}
 
 /** Stores `changes`, with the jobs that adapt the suggestions to a new level. */
 export function changeSettings(
   scope: UserScope,
   jobQueue: JobQueue,
   changes: Partial<StudySettings>,
-): User {
+): void {
   const {database, userId} = scope;
-  return database.write(() => {
+  database.write(() => {
     const previousLevel = getLevel(scope);
-    const user = updateSettings(database, userId, changes);
+    updateSettings(database, userId, changes);
     const level = getLevel(scope);
     if (level !== previousLevel) {
       jobQueue.enqueue(userId, 'reranking', userId);
@@ -26,6 +44,5 @@ export function changeSettings(
         jobQueue.enqueue(userId, 'reextraction', sourceId);
       }
     }
-    return user;
   });
 }

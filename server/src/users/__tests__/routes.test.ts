@@ -27,6 +27,11 @@ test('a new user has the default settings', async () => {
     level: null,
     reminderTime: null,
     memberUntil: null,
+    subscription: null,
+    freeLimits: {
+      sourceCount: server.dependencies.config.maxSourcesPerUser,
+      transcriptionMs: 30 * 60_000,
+    },
     remainingTranscriptionMs: 30 * 60_000,
   });
 });
