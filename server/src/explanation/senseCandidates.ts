@@ -1,8 +1,4 @@
-import {
-  type ContextMeaning,
-  listEntryMeanings,
-  type PartOfSpeech,
-} from '@phrasetrail/corpus';
+import {type ContextMeaning, listEntryMeanings} from '@phrasetrail/corpus';
 
 import {
   listSenseRules,
@@ -15,9 +11,12 @@ export interface SenseCandidate {
   /** On the scale of the logarithm of the sense's frequency. */
   priorScore: number;
   isWordNetSense: boolean;
+  /** Whether it follows the senses of the data files whatever the context. */
+  isSuperseded: boolean;
   cues: string;
   keywords: string;
   relatedKeywords: string;
+  complements: string;
   /** The result of `embedSense`, once it is needed. */
   vector?: Float32Array;
   /** Empty unless this is a sense of an expression of the data files. */
@@ -31,8 +30,8 @@ const DATA_LEVEL_PENALTY = 0.3;
 const WORDNET_ORDER_PENALTY = 0.5;
 const MISSING_CHINESE_PENALTY = 3;
 const UNALIGNED_GLOSS_SCORE = -1.5;
-/** Puts a dictionary's senses behind those of the data files whatever the context. */
-const SUPERSEDED_PENALTY = 1000;
+/** The weight of a sense's estimated share against its share of WordNet's counts. */
+const ESTIMATED_SHARE_WEIGHT = 0.72;
 /** For a dictionary's sense with a part of speech that the data files omit. */
 const RARE_PART_OF_SPEECH_PENALTY = 4;
 
@@ -59,17 +58,44 @@ function getPriorScore(
   );
 }
 
-function getDictionaryPenalty(
+/** Returns the priors of `senses`, after mixing the estimated shares into those of each part of speech that has any. */
+function listPriorScores(senses: WordSense[]): number[] {
+  const weightedSenses = senses.map((sense, index) => ({
+    partOfSpeech: sense.synset.partOfSpeech,
+    share: sense.share ?? 0,
+    frequency: Math.exp(getPriorScore(sense, senses.slice(0, index))),
+  }));
+  return weightedSenses.map(({partOfSpeech, share, frequency}) => {
+    const group = weightedSenses.filter(
+      other => other.partOfSpeech === partOfSpeech,
+    );
+    const weight = group.some(other => other.share > 0)
+      ? ESTIMATED_SHARE_WEIGHT
+      : 0;
+    const totalFrequency = group.reduce(
+      (sum, other) => sum + other.frequency,
+      0,
+    );
+    return Math.log((1 - weight) * frequency + weight * share * totalFrequency);
+  });
+}
+
+/** Lowers a dictionary's `candidate` if the data files have senses of the same lemma. */
+function demoteCandidate(
+  candidate: SenseCandidate,
   dataSenses: WordSense[],
-  partOfSpeech: PartOfSpeech | null,
-): number {
-  const isSuperseded = dataSenses.some(
-    ({synset}) => !synset.partOfSpeech || synset.partOfSpeech === partOfSpeech,
-  );
-  if (isSuperseded) {
-    return SUPERSEDED_PENALTY;
-  }
-  return dataSenses.length > 0 ? RARE_PART_OF_SPEECH_PENALTY : 0;
+): SenseCandidate {
+  return {
+    ...candidate,
+    priorScore:
+      candidate.priorScore -
+      (dataSenses.length > 0 ? RARE_PART_OF_SPEECH_PENALTY : 0),
+    isSuperseded: dataSenses.some(
+      ({synset}) =>
+        !synset.partOfSpeech ||
+        synset.partOfSpeech === candidate.meaning.partOfSpeech,
+    ),
+  };
 }
 
 /** Lists the glosses of `lemma` that none of `candidates` has. */
@@ -98,38 +124,45 @@ export function listSenseCandidates(
   const senses = lexicon.findWordSenses(lemma);
   const dataSenses = senses.filter(({level}) => level !== null);
   const rules = lemma.includes(' ') ? listSenseRules(lexicon, lemma) : [];
+  const priorScores = [
+    ...listPriorScores(dataSenses),
+    ...listPriorScores(senses.slice(dataSenses.length)),
+  ];
   const aligned = senses.map((sense, index): SenseCandidate => {
-    const {partOfSpeech, definition, keywords, relatedKeywords} = sense.synset;
+    const {partOfSpeech, definition, keywords, relatedKeywords, complements} =
+      sense.synset;
     return {
       meaning: {
         partOfSpeech,
         meaningZh: sense.meaningZh,
         meaningEn: definition,
       },
-      priorScore:
-        index < dataSenses.length
-          ? getPriorScore(sense, senses.slice(0, index))
-          : getPriorScore(sense, senses.slice(dataSenses.length, index)) -
-            getDictionaryPenalty(dataSenses, partOfSpeech),
+      priorScore: priorScores[index] ?? 0,
       isWordNetSense: sense.level === null,
+      isSuperseded: false,
       cues: sense.cues,
       keywords,
       relatedKeywords,
+      complements,
       rules: rules.filter(({record}) => record.senseIndex === index),
     };
   });
   const unaligned = listUnalignedMeanings(lexicon, lemma, aligned).map(
     meaning => ({
       meaning,
-      priorScore:
-        UNALIGNED_GLOSS_SCORE -
-        getDictionaryPenalty(dataSenses, meaning.partOfSpeech),
+      priorScore: UNALIGNED_GLOSS_SCORE,
       isWordNetSense: false,
+      isSuperseded: false,
       cues: '',
       keywords: '',
       relatedKeywords: '',
+      complements: '',
       rules: [],
     }),
   );
-  return [...aligned, ...unaligned];
+  return [...aligned, ...unaligned].map((candidate, index) =>
+    index < dataSenses.length
+      ? candidate
+      : demoteCandidate(candidate, dataSenses),
+  );
 }

@@ -7,12 +7,15 @@ import {
 import type {Word} from '../extraction/matching/sentenceAnalyzer';
 import {memoize} from '../lexicon/memoize';
 import type {Lexicon} from '../lexicon/types';
-import {listSenseCandidates} from './senseCandidates';
+import {listSenseCandidates, type SenseCandidate} from './senseCandidates';
 import {createSenseScorer} from './senseScores';
-import {createWordEmbedder} from './senseVectors';
+import {createSimilarityScorer} from './senseSimilarity';
+import {createTopicEmbedder, createWordEmbedder} from './senseVectors';
 
 /** The ranking is unsure if a different meaning scores within this of the best. */
 const MIN_DECISIVE_MARGIN = 0.6;
+/** Word vectors seldom close a larger gap between two senses, and they are slow to load. */
+const MAX_SIMILARITY_GAIN = 4;
 
 export interface SenseQuery {
   lemma: string;
@@ -20,6 +23,8 @@ export interface SenseQuery {
   words: Word[];
   /** Where `lemma` occurs in the sentence. */
   spans: readonly Span[];
+  /** From `createTopicEmbedder`, if the surrounding sentences are known. */
+  topicVector?: Float32Array;
 }
 
 interface SenseRanker {
@@ -27,6 +32,7 @@ interface SenseRanker {
   rankSenses(query: SenseQuery): ContextMeaning[];
   /** Returns the best sense, joined with the next if the ranking is unsure. */
   selectMeaning(query: SenseQuery): ContextMeaning | undefined;
+  createTopicEmbedder(texts: string[]): (textIndex: number) => Float32Array;
 }
 
 /** WordNet's senses are finer than a learner needs, so glosses that share a character count as one. */
@@ -44,11 +50,20 @@ function hasDifferentGloss(
 }
 
 export function createSenseRanker(lexicon: Lexicon): SenseRanker {
-  const getCandidates = memoize(lemma => listSenseCandidates(lexicon, lemma));
+  const getCandidates = memoize(lemma => {
+    const candidates = listSenseCandidates(lexicon, lemma);
+    return {
+      preferred: candidates.filter(({isSuperseded}) => !isSuperseded),
+      superseded: candidates.filter(({isSuperseded}) => isSuperseded),
+    };
+  });
   const embedWords = createWordEmbedder(lexicon);
 
-  function scoreSenses({lemma, words, spans}: SenseQuery) {
-    const candidates = getCandidates(lemma);
+  function scoreSenses(
+    candidates: SenseCandidate[],
+    {lemma, words, spans, topicVector}: SenseQuery,
+    maxScoreGap = Infinity,
+  ) {
     if (candidates.length <= 1) {
       return candidates.map(({meaning}) => ({meaning, score: 0}));
     }
@@ -58,29 +73,63 @@ export function createSenseRanker(lexicon: Lexicon): SenseRanker {
         wordIndexes.push(index);
       }
     });
-    const scoreSense = createSenseScorer(lemma, words, wordIndexes, embedWords);
-    return candidates
-      .map(candidate => ({
+    const {contextWords, scoreSense} = createSenseScorer(
+      lemma,
+      words,
+      wordIndexes,
+    );
+    const scored = candidates.map(candidate => ({
+      candidate,
+      score: scoreSense(candidate),
+    }));
+    const minScore = Math.max(...scored.map(({score}) => score)) - maxScoreGap;
+    const remaining = scored.filter(({score}) => score >= minScore);
+    const scoreSimilarity =
+      remaining.length > 1
+        ? createSimilarityScorer(lemma, contextWords, embedWords, topicVector)
+        : () => 0;
+    return remaining
+      .map(({candidate, score}) => ({
         meaning: candidate.meaning,
-        score: scoreSense(candidate),
+        score: score + scoreSimilarity(candidate),
       }))
       .sort((left, right) => right.score - left.score);
   }
 
   return {
-    rankSenses: query => scoreSenses(query).map(({meaning}) => meaning),
+    createTopicEmbedder: texts => createTopicEmbedder(texts, embedWords),
+    rankSenses(query) {
+      const {preferred, superseded} = getCandidates(query.lemma);
+      return [preferred, superseded]
+        .flatMap(candidates => scoreSenses(candidates, query))
+        .map(({meaning}) => meaning);
+    },
     selectMeaning(query) {
-      const [best, ...others] = scoreSenses(query);
-      const alternative =
-        best &&
-        others.find(
-          ({meaning, score}) =>
-            best.score - score < MIN_DECISIVE_MARGIN &&
-            hasDifferentGloss(best.meaning, meaning),
+      const {preferred} = getCandidates(query.lemma);
+      const [best, ...others] = scoreSenses(
+        preferred,
+        query,
+        MAX_SIMILARITY_GAIN,
+      );
+      if (!best) {
+        return undefined;
+      }
+      if (best.meaning.meaningZh === null) {
+        const translated = [...others, ...preferred].find(
+          ({meaning}) => meaning.meaningZh,
         );
+        return translated
+          ? {...best.meaning, meaningZh: translated.meaning.meaningZh}
+          : best.meaning;
+      }
+      const alternative = others.find(
+        ({meaning, score}) =>
+          best.score - score < MIN_DECISIVE_MARGIN &&
+          hasDifferentGloss(best.meaning, meaning),
+      );
       return alternative
         ? joinLikelyMeanings(best.meaning, alternative.meaning)
-        : best?.meaning;
+        : best.meaning;
     },
   };
 }

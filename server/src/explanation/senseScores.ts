@@ -1,30 +1,25 @@
 import type {PartOfSpeech} from '@phrasetrail/corpus';
 
-import {computeDotProduct} from '../embeddings/vectors';
 import {isKeyword} from '../extraction/matching/cues';
-import {hasObject} from '../extraction/matching/grammar';
+import {getNextWord, hasObject} from '../extraction/matching/grammar';
 import {matchSenseRule} from '../extraction/matching/senseRules';
 import type {Word} from '../extraction/matching/sentenceAnalyzer';
 import type {UniversalTag} from '../extraction/tagging/tags';
-import {FUNCTION_WORDS} from '../extraction/wordLists';
 import {hasKeyword} from '../lexicon/keywordList';
+import {type Construction, parseConstruction} from './constructions';
 import type {SenseCandidate} from './senseCandidates';
-import {embedSense, type EmbedWords} from './senseVectors';
+import {type ContextWord, weighContext} from './senseContext';
 
 /** Scores are on the scale of the logarithm of a sense's frequency. */
 const PART_OF_SPEECH_SCORE = 5;
-const SIMILARITY_SCORE = 9;
-/** A word's own vector is closest to its commonest senses, which WordNet's small counts often miss. */
-const TYPICALITY_SCORE = 2.75;
 const CUE_SCORE = 4;
-const FUNCTION_WORD_CUE_SCORE = 2.5;
-const KEYWORD_SCORE = 1.5;
-const RELATED_KEYWORD_SCORE = 1;
+const FUNCTION_WORD_CUE_SCORE = 2;
+const GRAMMAR_CUE_SCORE = 2.4;
+const COMPLEMENT_SCORE = 1.1;
+const KEYWORD_SCORE = 1;
+const RELATED_KEYWORD_SCORE = 0.8;
 const MATCHED_PATTERN_SCORE = 20;
 const MISSING_OBJECT_PENALTY = 2;
-/** A word with this many content words between it and the target counts half as much as an adjacent one. */
-const HALF_WEIGHT_DISTANCE = 2;
-const MAX_CONTEXT_DISTANCE = 25;
 
 const PARTS_OF_SPEECH_BY_TAG: Partial<
   Record<UniversalTag, (PartOfSpeech | null)[]>
@@ -44,44 +39,18 @@ const PARTS_OF_SPEECH_BY_TAG: Partial<
   INTJ: ['interj'],
 };
 
-interface ContextWord {
-  word: Word;
-  weight: number;
-  isFunctionWord: boolean;
-}
-
-/** Weighs each other lemma by its distance from the target. A function word counts only beside it. */
-function weighContext(
+function listPartsOfSpeech(
   lemma: string,
-  words: Word[],
-  wordIndexes: number[],
-): ContextWord[] {
-  const firstIndex = Math.min(...wordIndexes);
-  const lastIndex = Math.max(...wordIndexes);
-  const context = new Map<string, ContextWord>();
-  words.forEach((word, index) => {
-    const distance = Math.max(firstIndex - index, index - lastIndex, 1) - 1;
-    const isFunctionWord = FUNCTION_WORDS.has(word.key);
-    if (
-      distance > (isFunctionWord ? 0 : MAX_CONTEXT_DISTANCE) ||
-      word.lemma === lemma ||
-      wordIndexes.includes(index)
-    ) {
-      return;
-    }
-    const gap =
-      index < firstIndex
-        ? words.slice(index + 1, firstIndex)
-        : words.slice(lastIndex + 1, index);
-    const contentWordCount = gap.filter(
-      ({key}) => !FUNCTION_WORDS.has(key),
-    ).length;
-    const weight = 1 / (1 + contentWordCount / HALF_WEIGHT_DISTANCE);
-    if (weight > (context.get(word.lemma)?.weight ?? 0)) {
-      context.set(word.lemma, {word, weight, isFunctionWord});
-    }
-  });
-  return [...context.values()];
+  {grammarCues}: Construction,
+  tag?: UniversalTag,
+): (PartOfSpeech | null)[] {
+  // The first word of a compound tells its part of speech only if it is a verb.
+  const isTagReliable = tag === 'VERB' || !/[ -]/.test(lemma);
+  const partsOfSpeech =
+    (tag && isTagReliable && PARTS_OF_SPEECH_BY_TAG[tag]) || [];
+  return grammarCues.includes('<alone>')
+    ? [...partsOfSpeech, 'interj']
+    : partsOfSpeech;
 }
 
 function scoreWord(
@@ -100,6 +69,20 @@ function scoreWord(
   return hasKeyword(candidate.relatedKeywords, word.lemma)
     ? RELATED_KEYWORD_SCORE
     : 0;
+}
+
+function scoreConstruction(
+  {cues, complements}: SenseCandidate,
+  {grammarCues}: Construction,
+  nextWord?: Word,
+): number {
+  let score =
+    nextWord && hasKeyword(complements, nextWord.key) ? COMPLEMENT_SCORE : 0;
+  for (const cue of grammarCues) {
+    score += hasKeyword(cues, cue) ? GRAMMAR_CUE_SCORE : 0;
+    score += hasKeyword(complements, cue) ? COMPLEMENT_SCORE : 0;
+  }
+  return score;
 }
 
 function scorePattern(
@@ -122,54 +105,40 @@ function scorePattern(
   return 0;
 }
 
-/** Returns a function that scores a sense of `lemma`, which is at `wordIndexes` in `words`. */
+/** Scores the senses of `lemma`, which is at `wordIndexes` in `words`, by all evidence but word vectors. */
 export function createSenseScorer(
   lemma: string,
   words: Word[],
   wordIndexes: number[],
-  embedWords: EmbedWords,
 ) {
   const [startIndex = -1] = wordIndexes;
-  const tag = words[startIndex]?.tag;
-  // The first word of a compound tells its part of speech only if it is a verb.
-  const isTagReliable = tag === 'VERB' || !/[ -]/.test(lemma);
-  const partsOfSpeech =
-    (tag && isTagReliable && PARTS_OF_SPEECH_BY_TAG[tag]) || [];
-  const context = weighContext(lemma, words, wordIndexes);
-  const contextVector = embedWords(
-    context
-      .filter(({isFunctionWord}) => !isFunctionWord)
-      .map(({word, weight}) => [word.lemma, weight]),
+  const construction = parseConstruction(words, wordIndexes);
+  const partsOfSpeech = listPartsOfSpeech(
+    lemma,
+    construction,
+    words[startIndex]?.tag,
   );
-  const lemmaVector = embedWords([[lemma, 1]]);
+  const nextWord = getNextWord(words, Math.max(...wordIndexes));
+  const contextWords = weighContext(
+    lemma,
+    words,
+    wordIndexes,
+    construction.linkedIndex,
+  );
 
-  function scoreSimilarity(candidate: SenseCandidate): number {
-    const vector = (candidate.vector ??= embedSense(
-      candidate,
-      lemma,
-      embedWords,
-    ));
-    // The order of the data files' senses is more reliable than their vectors.
-    const typicality = candidate.isWordNetSense
-      ? computeDotProduct(vector, lemmaVector)
-      : 0;
-    return (
-      SIMILARITY_SCORE * computeDotProduct(vector, contextVector) +
-      TYPICALITY_SCORE * typicality
-    );
-  }
-
-  return function scoreSense(candidate: SenseCandidate): number {
+  function scoreSense(candidate: SenseCandidate): number {
     let score =
       candidate.priorScore +
-      scoreSimilarity(candidate) +
+      scoreConstruction(candidate, construction, nextWord) +
       scorePattern(candidate, words, startIndex);
     if (partsOfSpeech.includes(candidate.meaning.partOfSpeech)) {
       score += PART_OF_SPEECH_SCORE;
     }
-    for (const contextWord of context) {
+    for (const contextWord of contextWords) {
       score += contextWord.weight * scoreWord(candidate, contextWord);
     }
     return score;
-  };
+  }
+
+  return {contextWords, scoreSense};
 }

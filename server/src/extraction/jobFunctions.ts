@@ -56,11 +56,17 @@ export function createExtractionFunctions(lexicon: Lexicon) {
   function findInText(
     text: string,
     matchWords: (words: Word[]) => WordMatch[],
+    topicVector?: Float32Array,
   ) {
     const words = extractor.analyzeSentence(text);
     return matchWords(words).map(({lemma, wordIndexes}) => {
       const spans = getSpans(words, wordIndexes);
-      const meaning = senseRanker.selectMeaning({lemma, words, spans});
+      const meaning = senseRanker.selectMeaning({
+        lemma,
+        words,
+        spans,
+        topicVector,
+      });
       const {meaningZh = null, meaningEn = null} = meaning ?? {};
       return {lemma, spans, meaningZh, meaningEn};
     });
@@ -69,7 +75,10 @@ export function createExtractionFunctions(lexicon: Lexicon) {
   async function findInTexts(
     texts: string[],
     {signal, reportProgress}: JobControls,
-    findOccurrences: (text: string) => Omit<FoundOccurrence, 'textIndex'>[],
+    findOccurrences: (
+      text: string,
+      textIndex: number,
+    ) => Omit<FoundOccurrence, 'textIndex'>[],
   ): Promise<FoundOccurrence[]> {
     const occurrences: FoundOccurrence[] = [];
     for (const [textIndex, text] of texts.entries()) {
@@ -78,7 +87,7 @@ export function createExtractionFunctions(lexicon: Lexicon) {
         await setImmediate();
         signal.throwIfAborted();
       }
-      for (const occurrence of findOccurrences(text)) {
+      for (const occurrence of findOccurrences(text, textIndex)) {
         occurrences.push({...occurrence, textIndex});
       }
     }
@@ -102,11 +111,19 @@ export function createExtractionFunctions(lexicon: Lexicon) {
       const {matchLemmas} = extractor.createLemmaMatcher(savedLemmas);
       const isSuggested = ({lemma}: {lemma: string}) =>
         getScore(lemma, level) > 0;
-      const occurrences = await findInTexts(texts, controls, text =>
-        findInText(text, words => [
-          ...extractor.matchPhrases(words).filter(isSuggested),
-          ...matchLemmas(words),
-        ]),
+      const embedTopic = senseRanker.createTopicEmbedder(texts);
+      const occurrences = await findInTexts(
+        texts,
+        controls,
+        (text, textIndex) =>
+          findInText(
+            text,
+            words => [
+              ...extractor.matchPhrases(words).filter(isSuggested),
+              ...matchLemmas(words),
+            ],
+            embedTopic(textIndex),
+          ),
       );
       const newLemmas = new Set(occurrences.map(({lemma}) => lemma));
       savedLemmas.forEach(({lemma}) => newLemmas.delete(lemma));

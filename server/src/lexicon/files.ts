@@ -7,9 +7,9 @@ import {SERVER_DIRECTORY} from '../paths';
 /** Raise it with each change to `buildBase`'s output or to a data package. */
 const BASE_VERSION = 1;
 /** Raise it with each change to `buildLexicon`'s output, and with `BASE_VERSION`. */
-const BUILD_VERSION = 5;
+const BUILD_VERSION = 6;
 
-const DATA_DIRECTORY = join(SERVER_DIRECTORY, 'data', 'lexicon');
+const DATA_DIRECTORY = join(SERVER_DIRECTORY, 'data');
 
 export const LEXICON_DIRECTORY = join(SERVER_DIRECTORY, '.data', 'lexicon');
 export const BASE_DIRECTORY_PREFIX = 'lexicon-base-';
@@ -23,7 +23,7 @@ const BUILD_NAME = new RegExp(
 );
 
 export function readGlossLines(): string[] {
-  return readFileSync(join(SERVER_DIRECTORY, 'data', 'glosses.tsv'), 'utf8')
+  return readFileSync(join(DATA_DIRECTORY, 'glosses.tsv'), 'utf8')
     .split(/\r?\n/)
     .filter(line => line !== '' && !line.startsWith('#'));
 }
@@ -33,14 +33,22 @@ export interface DataFile {
   text: string;
 }
 
-export function readDataFiles(): DataFile[] {
-  return readdirSync(DATA_DIRECTORY)
+function readTables(directory: string): DataFile[] {
+  return readdirSync(directory)
     .filter(name => name.endsWith('.tsv'))
     .sort()
     .map(name => ({
       name,
-      text: readFileSync(join(DATA_DIRECTORY, name), 'utf8'),
+      text: readFileSync(join(directory, name), 'utf8'),
     }));
+}
+
+export function readDataFiles(): DataFile[] {
+  return readTables(join(DATA_DIRECTORY, 'lexicon'));
+}
+
+export function readAnnotationFiles(): DataFile[] {
+  return readTables(join(DATA_DIRECTORY, 'wordNetSenses'));
 }
 
 function getLayerVersion(builderVersion: number, data: unknown): string {
@@ -59,6 +67,7 @@ export function getBuildDirectory(directory: string): string {
   const version = getLayerVersion(BUILD_VERSION, [
     readGlossLines(),
     readDataFiles(),
+    readAnnotationFiles(),
   ]);
   return resolve(directory, BUILD_DIRECTORY_PREFIX + version);
 }

@@ -41,6 +41,7 @@ export interface LexiconRow extends EntryRow {
 
 interface SenseRow {
   tag_count: number;
+  share: number | null;
   meaning_zh: string | null;
   level: number | null;
   cues: string;
@@ -49,6 +50,7 @@ interface SenseRow {
   definition: string;
   keywords: string;
   related_keywords: string;
+  complements: string;
 }
 
 function splitList(text: string): string[] {
@@ -73,6 +75,7 @@ function decodeLexiconRow(row: LexiconRow): LexiconEntry {
 function decodeSenseRow(row: SenseRow): WordSense {
   return {
     tagCount: row.tag_count,
+    share: row.share,
     meaningZh: row.meaning_zh,
     level: row.level,
     cues: row.cues,
@@ -82,6 +85,7 @@ function decodeSenseRow(row: SenseRow): WordSense {
       definition: row.definition,
       keywords: row.keywords,
       relatedKeywords: row.related_keywords,
+      complements: row.complements,
     },
   };
 }
@@ -113,8 +117,8 @@ export function createLexiconReader(database: Database): LexiconReader {
     findWordSenses: lemma =>
       database
         .selectAll<SenseRow>(
-          `SELECT tag_count, meaning_zh, level, cues, part_of_speech, lemmas,
-             definition, keywords, related_keywords
+          `SELECT tag_count, share, meaning_zh, level, cues, part_of_speech,
+             lemmas, definition, keywords, related_keywords, complements
            FROM senses JOIN synsets ON synsets.id = senses.synset_id
            WHERE lemma = ? ORDER BY position`,
           [lemma],

@@ -62,17 +62,21 @@ export interface Synset {
   keywords: string;
   /** The tab-separated content words of the synsets that this one links to. */
   relatedKeywords: string;
+  /** The tab-separated grammar cues and prepositions that WordNet shows after its words. */
+  complements: string;
 }
 
 export interface WordSense {
   synset: Synset;
   /** How often the lemma has this sense in WordNet's tagged corpus. */
   tagCount: number;
+  /** Its estimated fraction of today's uses with this part of speech, or null outside data/wordNetSenses. */
+  share: number | null;
   /** The one or two Chinese glosses that match the synset best. */
   meaningZh: string | null;
   /** Null for a sense of WordNet. */
   level: number | null;
-  /** The tab-separated words that occur near this sense and not near the others. */
+  /** The tab-separated words and grammar cues that occur near this sense and not near the others. */
   cues: string;
 }
 

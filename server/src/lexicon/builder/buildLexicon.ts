@@ -4,13 +4,15 @@ import {join} from 'node:path';
 import Sqlite from 'better-sqlite3';
 
 import {createDatabase} from '../../database/database';
-import {LEXICON_FILE_NAME, readDataFiles} from '../files';
+import {LEXICON_FILE_NAME, readAnnotationFiles, readDataFiles} from '../files';
 import type {BuildProgress} from './buildBase';
+import {insertComplements} from './complements';
 import {writeCoreLexicon} from './coreLexicon';
 import {parseDataEntries} from './dataEntries';
 import {insertDataEntries} from './insertDataEntries';
 import {BUILD_SCHEMA} from './lexiconTables';
 import {insertDictionaryPatterns} from './patternTables';
+import {annotateSenses} from './senseAnnotations';
 import {readWordNet} from './wordNet';
 
 const UPDATE_TAG_COUNTS = `
@@ -38,7 +40,10 @@ export function buildLexicon(
   try {
     database.write(() => {
       const entries = parseDataEntries(readDataFiles());
-      insertDataEntries(database, entries, readWordNet());
+      const wordNet = readWordNet();
+      insertComplements(database, wordNet);
+      annotateSenses(database, readAnnotationFiles(), wordNet);
+      insertDataEntries(database, entries, wordNet);
       database.modify(UPDATE_TAG_COUNTS);
       insertDictionaryPatterns(database);
     });

@@ -3,29 +3,22 @@ import {
   type PhraseKind,
   REGISTERS,
 } from '@phrasetrail/corpus';
-import Papa from 'papaparse';
 import {z} from 'zod';
 
 import {getHeadword, isValidPattern} from '../../extraction/matching/pattern';
 import type {DataFile} from '../files';
-
-const PARTS_OF_SPEECH = {
-  noun: 'n',
-  verb: 'v',
-  adjective: 'adj',
-  adverb: 'adv',
-  preposition: 'prep',
-} as const;
+import {
+  chineseGlossSchema,
+  cueListSchema,
+  parseRows,
+  partOfSpeechNameSchema,
+} from './dataRows';
 
 const kindSchema = z.enum(['phrasalVerb', 'idiom', 'expression', 'word']);
-const cueListSchema = z
-  .string()
-  .regex(/^[a-z' -]*$/)
-  .transform(text => text.split(' ').filter(Boolean));
 const senseSchema = z.strictObject({
   level: z.coerce.number().int().min(1).max(6),
   register: z.enum(REGISTERS),
-  zh: z.string().regex(/\p{Script=Han}/u),
+  zh: chineseGlossSchema,
   en: z.string().min(1),
   cues: cueListSchema,
 });
@@ -35,7 +28,7 @@ const expressionRowSchema = senseSchema.extend({
 });
 const wordRowSchema = senseSchema.extend({
   word: z.string().regex(/^[a-z-]+$/),
-  partOfSpeech: z.enum(['noun', 'verb', 'adjective', 'adverb', 'preposition']),
+  partOfSpeech: partOfSpeechNameSchema,
 });
 
 export interface DataSense extends z.infer<typeof senseSchema> {
@@ -53,30 +46,15 @@ export interface DataEntry {
   senses: DataSense[];
 }
 
-function parseRows<Row>({name, text}: DataFile, schema: z.ZodType<Row>): Row[] {
-  const {data} = Papa.parse(text, {
-    delimiter: '\t',
-    header: true,
-    skipEmptyLines: true,
-    // Quotation marks are ordinary characters.
-    fastMode: true,
-  });
-  const result = z.array(schema).safeParse(data);
-  if (!result.success) {
-    throw new Error(`${name}: ${z.prettifyError(result.error)}`);
-  }
-  return result.data;
-}
-
 function parseSenses(
   file: DataFile,
   kind: PhraseKind,
 ): [headword: string, sense: DataSense][] {
   if (kind === 'word') {
-    return parseRows(file, wordRowSchema).map(({word, ...row}) => {
-      const partOfSpeech = PARTS_OF_SPEECH[row.partOfSpeech];
-      return [word, {...row, partOfSpeech, pattern: null, literalCues: []}];
-    });
+    return parseRows(file, wordRowSchema).map(({word, ...row}) => [
+      word,
+      {...row, pattern: null, literalCues: []},
+    ]);
   }
   const partOfSpeech = kind === 'phrasalVerb' ? 'v' : null;
   return parseRows(file, expressionRowSchema).map(row => [

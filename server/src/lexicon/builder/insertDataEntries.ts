@@ -34,6 +34,7 @@ function insertSenses(
     .map((sense, position) => ({
       position,
       keywords: sense.synset.keywords.split('\t'),
+      cues: sense.cues.split('\t').filter(Boolean),
       dataSense: findEquivalentSense(sense, senses, extractKeywords),
     }));
   for (const [index, sense] of senses.entries()) {
@@ -60,12 +61,17 @@ function insertSenses(
       tagCount: 0,
       meaningZh: sense.zh,
     });
-    for (const row of [{position, level: sense.level}, ...equivalents]) {
+    const dataRow = {
+      position,
+      level: sense.level,
+      cues: equivalents.flatMap(({cues}) => cues),
+    };
+    for (const row of [dataRow, ...equivalents]) {
       database.modify(
         'UPDATE senses SET meaning_zh = ?, cues = ?, level = ? WHERE lemma = ? AND position = ?',
         [
           sense.zh,
-          joinWords(variants.listForms(sense.cues)),
+          joinWords(variants.listForms(sense.cues), row.cues),
           'level' in row ? row.level : null,
           lemma,
           row.position,

@@ -39,6 +39,8 @@ export const BUILD_SCHEMA = `
   ALTER TABLE entries ADD COLUMN tag_counts TEXT;
   ALTER TABLE senses ADD COLUMN level INTEGER;
   ALTER TABLE senses ADD COLUMN cues TEXT DEFAULT '';
+  ALTER TABLE senses ADD COLUMN share REAL;
+  ALTER TABLE synsets ADD COLUMN complements TEXT DEFAULT '';
   CREATE TABLE patterns (
     lemma TEXT, source TEXT, sense_index INTEGER, priority INTEGER, cues TEXT,
     literal_cues TEXT
@@ -88,16 +90,20 @@ export function insertEntry(
 export function insertSynset(
   database: Database,
   id: number,
-  synset: Synset,
+  synset: Omit<Synset, 'complements'>,
 ): void {
-  database.modify('INSERT INTO synsets VALUES (?, ?, ?, ?, ?, ?)', [
-    id,
-    synset.partOfSpeech,
-    synset.lemmas.join('\t'),
-    synset.definition,
-    synset.keywords,
-    synset.relatedKeywords,
-  ]);
+  database.modify(
+    `INSERT INTO synsets (id, part_of_speech, lemmas, definition, keywords, related_keywords)
+     VALUES (?, ?, ?, ?, ?, ?)`,
+    [
+      id,
+      synset.partOfSpeech,
+      synset.lemmas.join('\t'),
+      synset.definition,
+      synset.keywords,
+      synset.relatedKeywords,
+    ],
+  );
 }
 
 export function insertSense(database: Database, sense: SenseRecord): void {

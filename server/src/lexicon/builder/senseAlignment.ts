@@ -6,6 +6,7 @@ const DEFINITION_WORD_SCORE = 2;
 const CUE_SCORE = 1;
 const RELATED_WORD_SCORE = 0.5;
 const CHINESE_CHARACTER_SCORE = 1;
+const ANNOTATED_CHARACTER_SCORE = 2;
 const MIN_ALIGNMENT_SCORE = 2.5;
 
 function countSharedItems(left: string[], right: string[]): number {
@@ -18,14 +19,23 @@ function listChineseCharacters(gloss: string | null): string[] {
 
 /** Returns the one of `dataSenses` that means the same as WordNet's sense, if any does. */
 export function findEquivalentSense(
-  {synset, meaningZh}: WordSense,
+  {synset, meaningZh, share}: WordSense,
   dataSenses: DataSense[],
   extractKeywords: KeywordExtractor,
 ): DataSense | undefined {
   const keywords = synset.keywords.split('\t');
   const relatedKeywords = synset.relatedKeywords.split('\t');
   const scores = dataSenses.map(({partOfSpeech, zh, en, cues}) => {
-    if (partOfSpeech && partOfSpeech !== synset.partOfSpeech) {
+    const characterCount = countSharedItems(
+      listChineseCharacters(zh),
+      listChineseCharacters(meaningZh),
+    );
+    // The gloss of a sense with a share is written for it, and not aligned automatically.
+    const hasOtherGloss = share !== null && characterCount === 0;
+    if (
+      hasOtherGloss ||
+      (partOfSpeech && partOfSpeech !== synset.partOfSpeech)
+    ) {
       return 0;
     }
     const definitionWords = extractKeywords(en);
@@ -34,11 +44,8 @@ export function findEquivalentSense(
       CUE_SCORE * countSharedItems(cues, keywords) +
       RELATED_WORD_SCORE *
         countSharedItems([...definitionWords, ...cues], relatedKeywords) +
-      CHINESE_CHARACTER_SCORE *
-        countSharedItems(
-          listChineseCharacters(zh),
-          listChineseCharacters(meaningZh),
-        )
+      (share === null ? CHINESE_CHARACTER_SCORE : ANNOTATED_CHARACTER_SCORE) *
+        characterCount
     );
   });
   return dataSenses[scores.indexOf(Math.max(MIN_ALIGNMENT_SCORE, ...scores))];

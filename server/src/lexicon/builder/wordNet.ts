@@ -15,6 +15,8 @@ export interface SourceSynset {
   broaderIds: number[];
   /** Hyponyms, parts, wholes, derivations and topics. */
   relatedIds: number[];
+  /** The numbers of a verb's sentence frames. */
+  frames: number[];
 }
 
 export interface SourceSense {
@@ -42,6 +44,7 @@ const TYPE_LETTERS = 'nvara';
 const BROADER_POINTERS = new Set(['@', '@i', '&']);
 /** Antonyms, regions and usage labels say nothing about a sense's context. */
 const IGNORED_POINTERS = new Set(['!', ';r', '-r', ';u', '-u']);
+const VERB_FRAME = /\+ (\d\d) /g;
 
 function readLines(fileName: string): string[] {
   const filePath = createRequire(import.meta.url).resolve(
@@ -59,7 +62,7 @@ function createSynsetId(offset = '', typeLetter = ''): number {
   );
 }
 
-/** Parses "offset file type wordCount (word id)… pointerCount (symbol offset type words)… | gloss". */
+/** Parses "offset file type wordCount (word id)… pointerCount (symbol offset type words)… frames | gloss". */
 function parseSynset(line: string, partOfSpeech: PartOfSpeech): SourceSynset {
   const [head = '', gloss = ''] = line.split(' | ');
   const fields = head.split(' ');
@@ -88,6 +91,7 @@ function parseSynset(line: string, partOfSpeech: PartOfSpeech): SourceSynset {
     examples: examples.join(' '),
     broaderIds: [...broaderIds],
     relatedIds: [...relatedIds],
+    frames: [...head.matchAll(VERB_FRAME)].map(([, number]) => Number(number)),
   };
 }
 

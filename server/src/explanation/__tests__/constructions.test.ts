@@ -1,0 +1,47 @@
+import {createSentenceAnalyzer} from '../../extraction/matching/sentenceAnalyzer';
+import {LEXICON_DIRECTORY} from '../../lexicon/files';
+import {openLexicon} from '../../lexicon/openLexicon';
+import {parseConstruction} from '../constructions';
+
+const lexicon = openLexicon(LEXICON_DIRECTORY);
+const {analyzeSentence} = createSentenceAnalyzer(lexicon);
+afterAll(() => lexicon.close());
+
+function parseWord(word, sentence) {
+  const words = analyzeSentence(sentence);
+  const index = words.findIndex(({text}) => text === word);
+  const {grammarCues, linkedIndex} = parseConstruction(words, [index]);
+  return {grammarCues, linkedWord: words[linkedIndex]?.text};
+}
+
+it.each([
+  ['grew', 'The town grew quickly.', ['<intransitive>']],
+  ['grew', 'They grew some beans.', ['<object>']],
+  ['grew', 'She grew very tired.', ['<adjective>']],
+  ['know', 'We know him.', ['<object>', '<person>']],
+  ['know', 'We know that he left.', ['<clause>']],
+  ['know', 'We know the door is open.', ['<clause>']],
+  ['meant', 'I meant to call.', ['<infinitive>']],
+  ['kept', 'It kept raining.', ['<gerund>']],
+  ['made', 'They made the test easy.', ['<objectAdjective>']],
+  ['told', 'I told the boy to wait.', ['<objectInfinitive>']],
+  ['gave', 'I gave the dog a bone.', ['<twoObjects>']],
+  ['fired', 'He was fired.', ['<passive>']],
+  ['cried', '“Stop!” cried the guard.', ['<quotation>']],
+  ['feet', 'It is six feet.', ['<plural>', '<number>']],
+  ['room', 'There is room for two.', ['<noDeterminer>']],
+  ['chance', 'It was a chance to win.', ['<infinitive>']],
+  ['Well', 'Well, I agree.', ['<alone>']],
+])('reads "%s" in "%s" as %j', (word, sentence, expected) => {
+  expect(parseWord(word, sentence).grammarCues).toEqual(expected);
+});
+
+it('links a verb to the preposition after its object', () => {
+  expect(parseWord('saw', 'I saw the job as a gift.').linkedWord).toBe('as');
+});
+
+it('links a noun to the preposition before its determiner', () => {
+  expect(parseWord('fashion', 'He left in a strange fashion.').linkedWord).toBe(
+    'in',
+  );
+});
