@@ -1,8 +1,8 @@
+import type {RequestQueue} from '@core/account';
 import type {ApiClient} from '@core/api';
 import {createId} from '@core/db';
 import type {PickedFile, Platform} from '@core/platform';
 import type {Settings} from '@core/settings';
-import type {RequestQueue} from '@core/account';
 
 import {type Dictionary, loadCatalog} from './catalog';
 import {createConnectionWatcher} from './connectionWatcher';

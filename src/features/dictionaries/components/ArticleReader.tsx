@@ -55,7 +55,6 @@ export function ArticleReader({word, dictionaryId, anchor}: ArticleTarget) {
         summary={summary}
         word={word}
         anchor={anchor}
-        isScrollable
         onOpen={target => pushScreen('DictionaryArticle', target)}
       />
     </View>

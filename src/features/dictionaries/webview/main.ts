@@ -65,6 +65,12 @@ function showArticle(command: ShowArticleCommand): void {
   labelRecordings(command.recordingLabel);
   colorStyle.textContent = createColorRules(content, surface);
   scrollToAnchor(command.anchor);
+  if (command.anchor) {
+    // A picture that loads above the anchor moves it.
+    for (const image of content.querySelectorAll('img')) {
+      image.addEventListener('load', () => scrollToAnchor(command.anchor));
+    }
+  }
   updateHeight();
 }
 
