@@ -7,6 +7,7 @@ import {
 import type {NativeStackScreenProps} from '@react-navigation/native-stack';
 import {useCallback} from 'react';
 
+import type {PaywallReason} from '@core/billing';
 import {
   isMediaSource,
   type PhraseFilter,
@@ -80,8 +81,14 @@ export type StackRoutes = {
     title?: string;
     sortMode?: PhraseSortMode;
   };
+  Paywall: {reason: PaywallReason};
   Settings: undefined;
   Storage: undefined;
+  About: undefined;
+  Terms: undefined;
+  PrivacyPolicy: undefined;
+  Licenses: undefined;
+  License: {id: string};
   Dictionaries: undefined;
   /** `anchor` is the `id` of the element to scroll to. */
   DictionaryArticle: {word: string; dictionaryId: string; anchor?: string};
