@@ -10,6 +10,7 @@ import {createNodeFileStore} from '../node/fileStore';
 import {createNodePublicDownload} from '../node/publicDownload';
 import {readFont} from '../node/readFont';
 import {encodeGzipBody} from '../shared/encodeGzipBody';
+import {createFakeStoreClient} from '../shared/fakeStoreClient';
 import {createFakeReminders} from './fakeReminders';
 import {
   createFakeAudioDecoder,
@@ -78,6 +79,7 @@ export function createTestPlatform<Overrides extends Partial<Platform> = {}>(
     audioDecoder: createFakeAudioDecoder(files),
     loadInferenceEngine: async () => createFakeInferenceEngine([]),
     shareFile: async () => {},
+    storeClient: createFakeStoreClient(createMemoryKeyValueStore()),
     readFont,
     encodeGzipBody,
     getLanguageTags: () => ['en-US'],

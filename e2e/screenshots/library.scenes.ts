@@ -1,4 +1,5 @@
 import {expect, goOffline, pickFile, signIn, test} from '../support';
+import {closePaywall} from '../support/billing';
 import {importText, submitText} from '../support/import';
 import {openSource, turnPage} from '../support/reader';
 import {SAMPLE_TEXT, SAMPLE_TITLE} from '../support/sampleText';
@@ -139,6 +140,7 @@ test('source statuses', async ({page, email, t, captureScreenshot}) => {
   });
   await submitText(page, t, {title: SAMPLE_TITLE, text: SAMPLE_TEXT});
   await submitText(page, t, {text: 'Cover letter tips'});
+  await closePaywall(page, t);
   await expect(page.getByTestId('source-status-refused')).toBeVisible();
   await captureScreenshot('library-failed-and-refused');
   await page.unrouteAll({behavior: 'wait'});

@@ -44,7 +44,7 @@ test('media', async ({page, email, t, captureScreenshot}) => {
     expect(page.getByText(t(key)).last()).toBeVisible();
   const site = await startMediaSite();
 
-  await signIn(page, email);
+  await signIn(page, `member-${email}`);
   await page.getByTestId('settings-button').tap();
   await page.getByTestId('storage-row').tap();
   await expectText('settings:storage.emptyTitle');

@@ -1,5 +1,6 @@
 import {join} from 'node:path';
 
+import {DEFAULT_FREE_LIMITS} from '@phrasetrail/corpus';
 import {z} from 'zod';
 
 import {billingConfigSchema} from './billing/config';
@@ -22,7 +23,9 @@ const configSchema = z
     TRUSTED_PROXY_COUNT: integerSchema.default(0),
     RATE_LIMIT_MULTIPLIER: integerSchema.min(1).default(1),
     IP_RATE_LIMIT_MULTIPLIER: integerSchema.min(1).default(1),
-    MAX_SOURCES_PER_USER: integerSchema.min(1).default(5000),
+    MAX_SOURCES_PER_USER: integerSchema
+      .min(1)
+      .default(DEFAULT_FREE_LIMITS.sourceCount),
     MAX_STORAGE_BYTES_PER_USER: integerSchema.default(10 * 1024 ** 3),
     MIN_PDF_WORKER_COUNT: integerSchema.max(2).default(1),
     SPEECH_MODEL_DIRECTORY: z.string().optional(),

@@ -25,6 +25,7 @@ import {createReminders} from './reminders';
 import {secureStorage} from './secureStorage';
 import {shareFile} from './shareFile';
 import {createSpeechSynthesizer} from './speechSynthesizer';
+import {storeClient} from './storeClient';
 
 export function createNativePlatform(): Platform {
   return {
@@ -52,6 +53,7 @@ export function createNativePlatform(): Platform {
     downloadPublicUrl,
     audioDecoder,
     shareFile,
+    storeClient,
     readFont,
     loadInferenceEngine,
     getLanguageTags: () => getLocales().map(locale => locale.languageTag),

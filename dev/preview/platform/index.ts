@@ -2,6 +2,7 @@ import type {Platform} from '@core/platform';
 
 import {createArchiveReader} from '../../shared/archiveReader';
 import {encodeGzipBody} from '../../shared/encodeGzipBody';
+import {createFakeStoreClient} from '../../shared/fakeStoreClient';
 import {filePicker} from '../files/filePicker';
 import {fileStore} from '../files/fileStore';
 import {getFile, openWritableFile} from '../files/opfs';
@@ -48,6 +49,7 @@ export function createPreviewPlatform(): Platform {
     downloadPublicUrl,
     audioDecoder,
     shareFile,
+    storeClient: createFakeStoreClient(createLocalStorageStore('store')),
     readFont,
     loadInferenceEngine,
     encodeGzipBody,

@@ -6,6 +6,12 @@ export function isMember(
   return memberUntil !== null && now < memberUntil;
 }
 
+/** A server may set another `sourceCount`, and reports its limits with the user. */
+export const DEFAULT_FREE_LIMITS = {
+  sourceCount: 3,
+  transcriptionMs: 30 * 60_000,
+};
+
 /** The auto-renewing subscriptions, with the same ids in both stores. */
 export const MEMBERSHIP_PRODUCT_IDS = [
   'phrasetrail.membership.yearly',

@@ -19,6 +19,7 @@ const TEST_CONFIG = parseConfig({
   MAIL_FROM: 'sign-in@phrasetrail.test',
   PORT: '0',
   RATE_LIMIT_MULTIPLIER: '1000',
+  MAX_SOURCES_PER_USER: '5000',
   MIN_PDF_WORKER_COUNT: '0',
   LOG_LEVEL: 'error',
 });

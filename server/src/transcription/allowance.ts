@@ -1,9 +1,10 @@
+import {DEFAULT_FREE_LIMITS} from '@phrasetrail/corpus';
+
 import type {UserScope} from '../records/userScope';
-import {MINUTE_MS} from '../time';
 import {hasMembership, type MembershipScope} from '../users/membership';
 import {listTranscriptions, type Transcription} from './repository';
 
-export const FREE_ALLOWANCE_MS = 30 * MINUTE_MS;
+export const FREE_ALLOWANCE_MS = DEFAULT_FREE_LIMITS.transcriptionMs;
 
 /** An unfinished job reserves its whole duration, so parallel jobs cannot exceed the allowance. */
 export function getChargedMs({

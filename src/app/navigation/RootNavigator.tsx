@@ -1,6 +1,7 @@
 import {createNativeStackNavigator} from '@react-navigation/native-stack';
 
 import {SignInScreen, VerifyCodeScreen} from '@features/auth';
+import {PaywallHost, PaywallScreen} from '@features/billing';
 import {DictionariesScreen} from '@features/dictionaries';
 import {ExportScreen} from '@features/export';
 import {
@@ -95,6 +96,7 @@ export function RootNavigator({hasAccount}: {hasAccount: boolean}) {
               component={SuspendedCardsScreen}
             />
             <Stack.Screen name="Export" component={ExportScreen} />
+            <Stack.Screen name="Paywall" component={PaywallScreen} />
             <Stack.Screen name="Settings" component={SettingsScreen} />
             <Stack.Screen name="Storage" component={StorageScreen} />
             <Stack.Screen name="Dictionaries" component={DictionariesScreen} />
@@ -108,6 +110,7 @@ export function RootNavigator({hasAccount}: {hasAccount: boolean}) {
         <Stack.Screen name="VerifyCode" component={VerifyCodeScreen} />
       </Stack.Navigator>
       {hasAccount && <ModelPickerHost />}
+      {hasAccount && hasLevel && <PaywallHost />}
       <FileAccessHost />
       <ReminderScheduler hasAccount={hasAccount} />
     </>

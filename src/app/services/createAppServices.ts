@@ -1,4 +1,5 @@
 import {createPlayback, createPronouncer} from '@core/audio';
+import {createMembershipGate} from '@core/billing';
 import {createImportedLexicon} from '@core/dictionaries';
 import {createCoreLexicon, createLookupService} from '@core/lexicon';
 import type {Platform} from '@core/platform';
@@ -21,6 +22,7 @@ export function createAppServices(platform: Platform): AppServices {
     api,
     session,
     settings,
+    membershipGate: createMembershipGate(session, Date.now),
     coreLexicon,
     importedLexicon,
     lookupService: createLookupService({

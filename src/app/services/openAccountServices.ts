@@ -1,5 +1,6 @@
 import {type Account, openAccount} from '@core/account';
 import {createActivityRecorder} from '@core/activity';
+import {createBilling, getMaxSourceCount} from '@core/billing';
 import {createImporter, resumeInterruptedWork} from '@core/corpus';
 import {
   handleDeleteDictionaryRequest,
@@ -35,6 +36,7 @@ export async function openAccountServices(
     api,
     session,
     settings,
+    membershipGate,
     playback,
     importedLexicon,
     speechModel,
@@ -77,11 +79,25 @@ export async function openAccountServices(
   const {database} = account;
   const {files} = platform;
   const formats = createSourceFormats(platform);
+  const billing = createBilling({
+    platform,
+    userId: user?.id ?? null,
+    api,
+    session,
+    syncEngine: account.syncEngine,
+    getTime: Date.now,
+  });
+  const {requireMembership} = membershipGate;
   const importer = createImporter({
     database,
     files,
     formats,
     unplayableExtensions: platform.unplayableExtensions,
+    sourceLimit: {
+      getMaxCount: () =>
+        getMaxSourceCount(session.store.getState(), Date.now()),
+      requestUpgrade: title => requireMembership({kind: 'sourceLimit', title}),
+    },
     getTime: Date.now,
   });
   const sourceFiles = createSourceFiles({
@@ -123,6 +139,10 @@ export async function openAccountServices(
     database,
     syncEngine: account.syncEngine,
     sourceFiles,
+    // With a slow clock the phone sees a member whom the server would refuse again.
+    requestUpgrade: async title =>
+      !billing.getEntitlement().active &&
+      requireMembership({kind: 'cloudMinutes', title}),
     onError: logError,
   });
   const activityRecorder = createActivityRecorder({
@@ -147,6 +167,7 @@ export async function openAccountServices(
   return {
     ...account,
     activityRecorder,
+    billing,
     cloudTranscriber,
     dictionaries,
     importer,
@@ -158,6 +179,7 @@ export async function openAccountServices(
       // Stopping stores the position, so the database must still be open.
       playback.stop(playback.store.getState().session);
       await activityRecorder.close();
+      await billing.close();
       await resumedWork;
       await wordListCleanup;
       await dictionaries.close();

@@ -35,6 +35,8 @@ export type ImportErrorCode =
   | 'duplicate'
   /** The file is not the one that its Source was imported from. */
   | 'differentFile'
+  /** A free account has its maximum number of Sources. */
+  | 'sourceLimit'
   /** The phone has too little free space. */
   | 'diskFull'
   /** The input exceeds `MAX_SENTENCES_PER_SOURCE`. */
@@ -49,4 +51,8 @@ export class ImportError extends Error {
     this.name = 'ImportError';
     this.code = code;
   }
+}
+
+export function isSourceLimitError(error: unknown): boolean {
+  return error instanceof ImportError && error.code === 'sourceLimit';
 }

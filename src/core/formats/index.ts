@@ -6,7 +6,11 @@ export {assertFeedLimit, FEED_LIMITS} from './feed/limits';
 export {type Episode, type ParsedFeed, parseFeed} from './feed/parseFeed';
 export {readFileHeader} from './fileHeader';
 export {getExtension, removeExtension} from './fileName';
-export {ImportError, type ImportErrorCode} from './importError';
+export {
+  ImportError,
+  type ImportErrorCode,
+  isSourceLimitError,
+} from './importError';
 export {assertTextSize, MAX_TEXT_BYTES} from './limits';
 export {
   detectMediaExtension,

@@ -15,8 +15,9 @@ import type {InferenceEngine} from './inference';
 import type {OrientationLockProps} from './orientation';
 import type {PdfViewProps} from './pdfView';
 import type {DownloadPublicUrl} from './publicDownload';
-import type {ShareFile} from './sharing';
 import type {Reminders, TimePickerProps} from './reminders';
+import type {ShareFile} from './sharing';
+import type {StoreClient} from './storeClient';
 import type {VideoProps} from './video';
 import type {WebViewProps} from './webView';
 
@@ -31,6 +32,7 @@ export type * from './pdfView';
 export type * from './publicDownload';
 export type * from './reminders';
 export type * from './sharing';
+export type * from './storeClient';
 export type * from './video';
 export type * from './webView';
 
@@ -60,6 +62,7 @@ export interface Platform {
   downloadPublicUrl: DownloadPublicUrl;
   audioDecoder: AudioDecoder;
   shareFile: ShareFile;
+  storeClient: StoreClient;
   /** Reads a font that the app packages, from assets/fonts or generated/fonts. */
   readFont(fileName: string): Promise<Uint8Array>;
   loadInferenceEngine(): Promise<InferenceEngine>;

@@ -28,6 +28,10 @@ export function useSessionState() {
   return useStore(useServices().session.store);
 }
 
+export function useRequireMembership() {
+  return useServices().membershipGate.requireMembership;
+}
+
 export function useSetting<Name extends keyof SettingValues>(
   name: Name,
 ): SettingValues[Name] {

@@ -2,6 +2,7 @@ import type {Account} from '@core/account';
 import type {ActivityRecorder} from '@core/activity';
 import type {ApiClient} from '@core/api';
 import type {Playback, Pronouncer} from '@core/audio';
+import type {Billing, MembershipGate} from '@core/billing';
 import type {Importer} from '@core/corpus';
 import type {Dictionaries, ImportedLexicon} from '@core/dictionaries';
 import type {CoreLexicon, ExplainRequest, LookupService} from '@core/lexicon';
@@ -23,6 +24,7 @@ export interface AppServices {
   api: ApiClient;
   session: Session;
   settings: Settings;
+  membershipGate: MembershipGate;
   pronouncer: Pronouncer;
   playback: Playback;
   coreLexicon: CoreLexicon;
@@ -41,6 +43,7 @@ export interface QueuedRequests {
 /** The services of the signed-in user or of the guest. */
 export interface AccountServices extends Account<QueuedRequests> {
   activityRecorder: ActivityRecorder;
+  billing: Billing;
   cloudTranscriber: CloudTranscriber;
   dictionaries: Dictionaries;
   importer: Importer;

@@ -1,3 +1,5 @@
+import {DEFAULT_FREE_LIMITS} from '@phrasetrail/corpus';
+
 import type {TokenPair} from '@core/api';
 import type {KeyValueStore, Platform} from '@core/platform';
 
@@ -5,6 +7,9 @@ import type {RestoredState} from './types';
 
 const STATE_KEY = 'session.state';
 const TOKENS_KEY = 'session.tokens';
+
+/** The fields that a user stored by an earlier version lacks until the next sync. */
+const USER_DEFAULTS = {subscription: null, freeLimits: DEFAULT_FREE_LIMITS};
 
 type StoredTokens = {userId: string; tokens: TokenPair};
 
@@ -30,7 +35,12 @@ export function createSessionStorage({
   secureStorage,
 }: Pick<Platform, 'storage' | 'secureStorage'>) {
   return {
-    loadState: () => readJson<RestoredState>(storage, STATE_KEY),
+    async loadState(): Promise<RestoredState | null> {
+      const state = await readJson<RestoredState>(storage, STATE_KEY);
+      return state?.status === 'signedIn'
+        ? {...state, user: {...USER_DEFAULTS, ...state.user}}
+        : state;
+    },
     async loadTokens(userId: string): Promise<TokenPair | null> {
       const stored = await readJson<StoredTokens>(secureStorage, TOKENS_KEY);
       return stored?.userId === userId ? stored.tokens : null;

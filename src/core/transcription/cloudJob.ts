@@ -33,9 +33,11 @@ export async function requireSync({syncEngine}: CloudContext): Promise<void> {
 }
 
 export async function submitJob(
-  {api, database, syncEngine, signal}: CloudContext,
-  {id: sourceId}: SourceSummary,
+  {api, database, syncEngine, signal, onLimitReached}: CloudContext,
+  source: SourceSummary,
 ): Promise<void> {
+  const sourceId = source.id;
+  let errorCode: TranscriptionErrorCode | undefined;
   try {
     const {jobId} = await api.request('post', '/transcribe', {
       body: {sourceId, model: 'cloud'},
@@ -54,11 +56,14 @@ export async function submitJob(
     ) {
       throw error;
     }
-    const errorCode = ERROR_CODES[error.code] ?? 'transcriptionFailed';
+    errorCode = ERROR_CODES[error.code] ?? 'transcriptionFailed';
     await storeFailure(database, sourceId, errorCode);
   }
   // Brings the remaining allowance, and makes the engine poll for the result.
   await syncEngine.syncNow();
+  if (errorCode === 'transcriptionLimit' && !signal.aborted) {
+    onLimitReached(source);
+  }
 }
 
 /** Stores the job's progress. Its result arrives by sync. */

@@ -1,5 +1,5 @@
 import type {ApiClient} from '@core/api';
-import {getSource, isServedByLink} from '@core/corpus';
+import {getSource, isServedByLink, type SourceSummary} from '@core/corpus';
 import type {Connectivity} from '@core/platform';
 import {subscribeToReconnection} from '@core/sourceFiles';
 import {createTaskLoop} from '@core/sync';
@@ -24,10 +24,15 @@ export interface CloudTranscriber {
   close(): Promise<void>;
 }
 
-interface Options extends Omit<CloudContext, 'api' | 'signal'> {
+interface Options extends Omit<
+  CloudContext,
+  'api' | 'signal' | 'onLimitReached'
+> {
   /** Null for a guest, who has no cloud transcription. */
   api: ApiClient | null;
   connectivity: Connectivity;
+  /** Resolves with whether the limit was lifted for the Source named `title`. */
+  requestUpgrade(title: string): Promise<boolean>;
 }
 
 export function createCloudTranscriber(options: Options): CloudTranscriber {
@@ -38,7 +43,7 @@ export function createCloudTranscriber(options: Options): CloudTranscriber {
     }
     const requests = await settleRequests(database);
     for (const request of requests) {
-      await advanceRequest({...options, api, signal}, request);
+      await advanceRequest({...options, api, signal, onLimitReached}, request);
     }
     if (requests.length > 0) {
       loop.scheduleRun(POLL_INTERVAL_MS * requests.length);
@@ -55,15 +60,24 @@ export function createCloudTranscriber(options: Options): CloudTranscriber {
     }),
   ];
 
+  async function transcribe(sourceId: string): Promise<void> {
+    const source = await getSource(database, sourceId);
+    if (source) {
+      await resetFailedDownload(database, source);
+      await insertRequest(database, sourceId);
+      loop.resume();
+    }
+  }
+
+  function onLimitReached({id, title}: SourceSummary): void {
+    options
+      .requestUpgrade(title)
+      .then(isUpgraded => (isUpgraded ? transcribe(id) : undefined))
+      .catch(options.onError);
+  }
+
   return {
-    async transcribe(sourceId) {
-      const source = await getSource(database, sourceId);
-      if (source) {
-        await resetFailedDownload(database, source);
-        await insertRequest(database, sourceId);
-        loop.resume();
-      }
-    },
+    transcribe,
     async cancel(sourceId) {
       const isRequested = await hasRequest(database, sourceId);
       await withdrawRequest(database, sourceId);

@@ -1,4 +1,5 @@
 import type {ApiClient} from '@core/api';
+import type {SourceSummary} from '@core/corpus';
 import type {Database} from '@core/db';
 import type {SourceFiles} from '@core/sourceFiles';
 import type {SyncEngine} from '@core/sync';
@@ -9,5 +10,7 @@ export interface CloudContext {
   syncEngine: SyncEngine;
   sourceFiles: SourceFiles;
   signal: AbortSignal;
+  /** The server answered 402, and the failure is stored. */
+  onLimitReached(source: SourceSummary): void;
   onError(error: unknown): void;
 }

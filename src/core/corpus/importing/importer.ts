@@ -16,8 +16,9 @@ import {
   getStagedFilePath,
   restoreSourceFile,
 } from './restoreFile';
+import {createLimitGuard, type SourceLimit} from './sourceLimit';
 import {deleteAbandonedInputs, runStaging, stageInput} from './staging';
-import {insertSource, setSourceError} from './storeDocument';
+import {setSourceError} from './storeDocument';
 import type {ImportDependencies, ImportRequest, StagingContext} from './types';
 
 export interface Importer {
@@ -25,6 +26,7 @@ export interface Importer {
   /**
    * Resolves with the id of a `queued` Source, whose Sentences are then stored in
    * the background, or with the id of the Source whose missing file the input is.
+   * At the Source limit it waits for an upgrade.
    * Bad input rejects with an ImportError and leaves nothing behind.
    */
   importSource(request: ImportRequest): Promise<string>;
@@ -49,10 +51,15 @@ function isFileAbsent({file, cacheState}: Source): boolean {
 
 export function createImporter({
   getTime,
+  sourceLimit,
   ...dependencies
-}: ImportDependencies & {getTime(): number}): Importer {
+}: ImportDependencies & {
+  getTime(): number;
+  sourceLimit?: SourceLimit;
+}): Importer {
   const {database, files} = dependencies;
   const {startTask, ...taskControls} = createImportTasks(database, files);
+  const limitGuard = createLimitGuard(database, sourceLimit);
 
   async function createSource(
     context: StagingContext,
@@ -60,18 +67,24 @@ export function createImporter({
   ) {
     const {id, signal} = context;
     const chosenTitle = title?.trim() ? parseTitle(title) : null;
+    if (typeof input === 'object' && 'copyTo' in input) {
+      await limitGuard.requireCapacity(input, signal);
+    }
     const {fields, document} = await stageInput(context, input);
     throwIfAborted(signal);
     const hasText = document !== null || fields.type === 'pdf';
-    await insertSource(database, {
-      ...fields,
-      status: hasText ? 'queued' : 'ready',
-      id,
-      title: chosenTitle ?? fields.title,
-      uri: uri ?? null,
-      folderId,
-      createdAt: getTime(),
-    });
+    await limitGuard.insertWithinLimit(
+      {
+        ...fields,
+        status: hasText ? 'queued' : 'ready',
+        id,
+        title: chosenTitle ?? fields.title,
+        uri: uri ?? null,
+        folderId,
+        createdAt: getTime(),
+      },
+      signal,
+    );
     if (document) {
       startTask(id, async () => document);
     }

@@ -20,6 +20,9 @@ import type {
  */
 const MARKER_DIRECTORY = 'imports';
 
+/** An import can start while `deleteAbandonedInputs` runs. */
+const runningIds = new Set<string>();
+
 export async function stageInput(
   context: StagingContext,
   input: ImportRequest['input'],
@@ -60,12 +63,14 @@ export async function runStaging<Result>(
   work: () => Promise<Result>,
 ): Promise<Result> {
   const {files, id} = context;
+  runningIds.add(id);
   try {
     return await detectFullDisk(
       files,
       files.writeText(`${MARKER_DIRECTORY}/${id}`, '').then(work),
     );
   } finally {
+    runningIds.delete(id);
     await finishStaging(context, id);
   }
 }
@@ -74,6 +79,8 @@ export async function deleteAbandonedInputs(
   dependencies: FileDependencies,
 ): Promise<void> {
   for (const id of await dependencies.files.listDirectory(MARKER_DIRECTORY)) {
-    await finishStaging(dependencies, id);
+    if (!runningIds.has(id)) {
+      await finishStaging(dependencies, id);
+    }
   }
 }

@@ -23,7 +23,7 @@ import {setConversionRequester} from '../sources/media';
 import type {SourceErrorCode} from '../sources/queries';
 import type {StagedSource} from './types';
 
-type NewSource = StagedSource['fields'] &
+export type NewSource = StagedSource['fields'] &
   Pick<SourceRecord, 'id' | 'uri' | 'folderId' | 'createdAt' | 'status'>;
 
 /** Runs `work` and resolves with true, unless the Source is deleted. */

@@ -54,9 +54,10 @@ test('a PDF cannot be exported without a membership', async () => {
   await openExport();
 
   await pressText('Vocabulary book');
+  await pressText('Export 1 expression');
 
-  expect(screen.getByText(/PDF export is for members/)).toBeTruthy();
-  expect(screen.queryByTestId('export-button')).toBeNull();
+  expect(await screen.findByTestId('paywall-screen')).toBeTruthy();
+  expect(shareFile).not.toHaveBeenCalled();
 });
 
 test('a file can be shared again after sharing fails', async () => {

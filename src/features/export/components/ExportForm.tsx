@@ -2,6 +2,7 @@ import Lock from 'lucide-react-native/icons/lock';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 
+import {useResumeAfterSignIn} from '@features/billing';
 import {ScreenFooter, ScreenScrollView, Tag} from '@ui/components';
 import type {PhraseSortMode} from '@core/corpus';
 import {
@@ -10,7 +11,7 @@ import {
   isPdfFormat,
   PDF_FORMATS,
 } from '@core/export';
-import {useIsMember} from '@core/services';
+import {useIsMember, useRequireMembership} from '@core/services';
 
 import {useExport} from '../logic/useExport';
 import type {Scope} from '../logic/useScopes';
@@ -39,13 +40,30 @@ export function ExportForm({
 }: Props) {
   const {t} = useTranslation('export');
   const isMember = useIsMember();
+  const requireMembership = useRequireMembership();
+  const recordInput = useResumeAfterSignIn(startExport);
   const task = useExport();
   const [choices, setChoices] = useState<Choices>({
     format: isMember ? 'book' : 'anki',
     sortMode: initialSortMode,
   });
-  const {scopeName, format, sortMode} = choices;
-  const scope = scopes.find(({name}) => name === scopeName) ?? defaultScope;
+  const {format, sortMode} = choices;
+  const scope = getScope(choices);
+
+  function getScope({scopeName}: Choices): Scope {
+    return scopes.find(({name}) => name === scopeName) ?? defaultScope;
+  }
+
+  async function startExport(request: Choices): Promise<void> {
+    setChoices(request);
+    recordInput(request);
+    if (
+      !isPdfFormat(request.format) ||
+      (await requireMembership({kind: 'pdfExport'}))
+    ) {
+      task.mutate({...request, scope: getScope(request)});
+    }
+  }
 
   function updateChoices(changes: Partial<Choices>): void {
     task.cancel();
@@ -96,15 +114,12 @@ export function ExportForm({
         </FormatGroup>
       </ScreenScrollView>
       <ScreenFooter>
-        {isPdfFormat(format) && !isMember ? (
-          <MembersOnlyNotice />
-        ) : (
-          <ExportControls
-            task={task}
-            count={scope.count}
-            onStart={() => task.mutate({scope, format, sortMode})}
-          />
-        )}
+        {isPdfFormat(format) && !isMember && <MembersOnlyNotice />}
+        <ExportControls
+          task={task}
+          count={scope.count}
+          onStart={() => startExport(choices)}
+        />
       </ScreenFooter>
     </>
   );

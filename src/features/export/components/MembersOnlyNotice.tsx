@@ -1,4 +1,3 @@
-import {useNavigation} from '@react-navigation/native';
 import Lock from 'lucide-react-native/icons/lock';
 import {useTranslation} from 'react-i18next';
 
@@ -7,21 +6,10 @@ import {useSessionState} from '@core/services';
 
 export function MembersOnlyNotice() {
   const {t} = useTranslation('export');
-  const navigation = useNavigation();
   const session = useSessionState();
   const isExpired =
     session.status === 'signedIn' && Boolean(session.user.memberUntil);
   const message = t(isExpired ? 'locked.expired' : 'locked.message');
-  const signIn = {
-    label: t('locked.signIn'),
-    onPress: () => navigation.navigate('SignIn'),
-  };
   useAnnouncement(message);
-  return (
-    <Notice
-      icon={Lock}
-      message={message}
-      action={session.status === 'guest' ? signIn : undefined}
-    />
-  );
+  return <Notice icon={Lock} message={message} />;
 }

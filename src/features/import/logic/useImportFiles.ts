@@ -2,9 +2,10 @@ import {useMutation} from '@tanstack/react-query';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 
+import {useResumeAfterSignIn} from '@features/billing';
 import {getImportErrorMessage} from '@features/sourceFile';
 import {throwIfAborted} from '@core/async';
-import {ImportError} from '@core/formats';
+import {ImportError, isSourceLimitError} from '@core/formats';
 import {type FileRefusal, importFileGroup, pairFiles} from '@core/media';
 import type {FileKind, PickedFile} from '@core/platform';
 import {useAccount, useServices, useSessionState} from '@core/services';
@@ -36,6 +37,8 @@ export function useImportFiles(folderId: string | null) {
   const [currentFile, setCurrentFile] = useState<CurrentFile | null>(null);
   const [failures, setFailures] = useState<FileFailure[]>([]);
   const [importedCount, setImportedCount] = useState(0);
+  const [blockedFiles, setBlockedFiles] = useState<PickedFile[]>([]);
+  const recordInput = useResumeAfterSignIn(startImport);
   const picker = useMutation({
     mutationFn: (fileKind: FileKind) => filePicker.pickFiles(fileKind),
     meta: {isErrorHandled: true},
@@ -78,6 +81,10 @@ export function useImportFiles(folderId: string | null) {
         fileCount: groups.length,
         percent: null,
       });
+      const remainingFiles = groups
+        .slice(index)
+        .flatMap(({file, subtitles}) => [file, ...subtitles]);
+      recordInput(remainingFiles);
       let refusals: FileRefusal[];
       try {
         refusals = await importFileGroup({database, files, importer}, group, {
@@ -95,6 +102,10 @@ export function useImportFiles(folderId: string | null) {
         });
         setImportedCount(count => count + 1);
       } catch (error) {
+        if (isSourceLimitError(error)) {
+          setBlockedFiles(remainingFiles);
+          throw error;
+        }
         refusals = [{fileName, error}];
       }
       throwIfAborted(options.signal);
@@ -108,8 +119,14 @@ export function useImportFiles(folderId: string | null) {
     }
   }
 
+  function startImport(pickedFiles: PickedFile[]): void {
+    setBlockedFiles([]);
+    startTask(options => importFiles(pickedFiles, options));
+  }
+
   function resetFiles() {
     resetImport();
+    setBlockedFiles([]);
     setFailures([]);
     setImportedCount(0);
   }
@@ -118,7 +135,7 @@ export function useImportFiles(folderId: string | null) {
     picker.mutate(fileKind, {
       onSuccess(pickedFiles) {
         if (pickedFiles.length > 0) {
-          startTask(options => importFiles(pickedFiles, options));
+          startImport(pickedFiles);
         }
       },
       onError: () => setFailures([{message: t('errors.picker')}]),
@@ -133,5 +150,8 @@ export function useImportFiles(folderId: string | null) {
     conversionOffer: offer,
     failures,
     importedCount,
+    /** The files that the Source limit stopped. */
+    blockedCount: blockedFiles.length,
+    importBlockedFiles: () => startImport(blockedFiles),
   };
 }

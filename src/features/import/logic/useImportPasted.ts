@@ -5,17 +5,23 @@ import {useAccount, useServices} from '@core/services';
 
 import {useImportSource} from './useImportSource';
 
-/** Imports `text` itself, or what it links to if it is a link or share text. */
-export function useImportPasted(folderId: string | null, text: string) {
+export interface PastedInput {
+  title: string;
+  text: string;
+  /** The link to import in place of `text`. */
+  url: string | null;
+}
+
+/** Imports `pastedText` itself, or what it links to if it is a link or share text. */
+export function useImportPasted(folderId: string | null, pastedText: string) {
   const {platform, api} = useServices();
   const {importer} = useAccount();
   const {startTask, ...importState} = useImportSource(folderId);
   const [linkProgress, setLinkProgress] = useState<LinkProgress | null>(null);
   const [ignoredUrl, setIgnoredUrl] = useState<string | null>(null);
-  const foundUrl = extractLink(text);
-  const url = foundUrl === ignoredUrl ? null : foundUrl;
+  const foundUrl = extractLink(pastedText);
 
-  function startImport(title: string): void {
+  function startImport({title, text, url}: PastedInput): void {
     setLinkProgress(null);
     startTask(options =>
       url === null
@@ -29,9 +35,9 @@ export function useImportPasted(folderId: string | null, text: string) {
 
   return {
     ...importState,
-    url,
+    url: foundUrl === ignoredUrl ? null : foundUrl,
     linkProgress,
     startImport,
-    ignoreLink: () => setIgnoredUrl(url),
+    ignoreLink: () => setIgnoredUrl(foundUrl),
   };
 }

@@ -2,6 +2,7 @@ import BookA from 'lucide-react-native/icons/book-a';
 import Captions from 'lucide-react-native/icons/captions';
 import Check from 'lucide-react-native/icons/check';
 import ListChecks from 'lucide-react-native/icons/list-checks';
+import Lock from 'lucide-react-native/icons/lock';
 import TextAlignStart from 'lucide-react-native/icons/text-align-start';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
@@ -27,7 +28,7 @@ import {useImportFiles} from '../logic/useImportFiles';
 export function ImportScreen({navigation, route}: ScreenProps<'Import'>) {
   const {folderId} = route.params;
   const {tw} = useTheme();
-  const {t} = useTranslation('import');
+  const {t} = useTranslation(['import', 'billing']);
   const {
     pickFiles,
     resetFiles,
@@ -36,8 +37,11 @@ export function ImportScreen({navigation, route}: ScreenProps<'Import'>) {
     conversionOffer,
     failures,
     importedCount,
+    blockedCount,
+    importBlockedFiles,
   } = useImportFiles(folderId);
-  const hasStatus = currentFile !== null || failures.length > 0;
+  const isIncomplete = failures.length > 0 || blockedCount > 0;
+  const hasStatus = currentFile !== null || isIncomplete;
 
   function openTarget(target: ImportFormat['target']) {
     resetFiles();
@@ -57,7 +61,14 @@ export function ImportScreen({navigation, route}: ScreenProps<'Import'>) {
         {failures.map((failure, index) => (
           <FileError key={index} {...failure} />
         ))}
-        {failures.length > 0 && importedCount > 0 && (
+        {blockedCount > 0 && (
+          <Notice
+            icon={Lock}
+            message={t('blockedFiles', {count: blockedCount})}
+            action={{label: t('billing:upgrade'), onPress: importBlockedFiles}}
+          />
+        )}
+        {isIncomplete && importedCount > 0 && (
           <Notice
             icon={Check}
             tone="accent"

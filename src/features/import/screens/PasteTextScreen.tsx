@@ -4,6 +4,7 @@ import {useController, useForm} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {z} from 'zod';
 
+import {useResumeAfterSignIn} from '@features/billing';
 import {
   Button,
   FormInput,
@@ -18,7 +19,7 @@ import type {ScreenProps} from '@core/navigation';
 
 import {LinkCard} from '../components/LinkCard';
 import {PastedTextField} from '../components/PastedTextField';
-import {useImportPasted} from '../logic/useImportPasted';
+import {type PastedInput, useImportPasted} from '../logic/useImportPasted';
 
 function createFormSchema(longTitleMessage: string, blankTextMessage: string) {
   return z.object({
@@ -30,7 +31,7 @@ function createFormSchema(longTitleMessage: string, blankTextMessage: string) {
 export function PasteTextScreen({route}: ScreenProps<'PasteText'>) {
   const {tw} = useTheme();
   const {t} = useTranslation(['import', 'common']);
-  const {control, handleSubmit, formState} = useForm({
+  const {control, handleSubmit, formState, reset} = useForm({
     defaultValues: {title: '', text: ''},
     resolver: zodResolver(
       createFormSchema(
@@ -50,7 +51,15 @@ export function PasteTextScreen({route}: ScreenProps<'PasteText'>) {
     isImported,
     errorMessage,
   } = useImportPasted(route.params.folderId, field.value);
-  const submitText = handleSubmit(({title}) => startImport(title));
+  const recordInput = useResumeAfterSignIn<PastedInput>(input => {
+    reset({title: input.title, text: input.text}, {keepDefaultValues: true});
+    startImport(input);
+  });
+  const submitText = handleSubmit(values => {
+    const input = {...values, url};
+    recordInput(input);
+    startImport(input);
+  });
 
   return (
     <Screen testID="paste-text-screen">

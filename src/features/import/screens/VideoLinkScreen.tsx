@@ -6,6 +6,7 @@ import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {z} from 'zod';
 
+import {useResumeAfterSignIn} from '@features/billing';
 import {
   Button,
   Input,
@@ -25,6 +26,11 @@ import {PasteButton} from '../components/PasteButton';
 import {SupportedLinks} from '../components/SupportedLinks';
 import {useImportVideoLink} from '../logic/useImportVideoLink';
 
+interface LinkInput {
+  link: string;
+  shouldCache: boolean;
+}
+
 export function VideoLinkScreen({route}: ScreenProps<'VideoLink'>) {
   const {tw} = useTheme();
   const {t} = useTranslation(['import', 'common']);
@@ -43,7 +49,15 @@ export function VideoLinkScreen({route}: ScreenProps<'VideoLink'>) {
   const [shouldCache, setShouldCache] = useState(true);
   const {startImport, resetImport, isImporting, errorMessage} =
     useImportVideoLink(route.params.folderId);
-  const submitLink = handleSubmit(({link}) => startImport(link, {shouldCache}));
+  const recordInput = useResumeAfterSignIn<LinkInput>(input => {
+    field.onChange(input.link);
+    setShouldCache(input.shouldCache);
+    startImport(input.link, input);
+  });
+  const submitLink = handleSubmit(({link}) => {
+    recordInput({link, shouldCache});
+    startImport(link, {shouldCache});
+  });
   const url = findFirstLink(field.value);
 
   function changeText(text: string) {

@@ -7,10 +7,22 @@ import {useStore} from 'zustand';
 
 import {ConversionMark, FileMark} from '@features/sourceFile';
 import {TranscriptionMark} from '@features/transcription';
-import {Icon, ProgressBar, Tag, Text, Touchable} from '@ui/components';
+import {
+  ActionTag,
+  Icon,
+  ProgressBar,
+  Tag,
+  Text,
+  Touchable,
+} from '@ui/components';
 import {useTheme} from '@ui/theme';
 import {isMediaSource, type SourceSummary} from '@core/corpus';
-import {type ConnectionState, useAccount, useServices} from '@core/services';
+import {
+  type ConnectionState,
+  useAccount,
+  useRequireMembership,
+  useServices,
+} from '@core/services';
 import {getFileStatus, isUnplayable} from '@core/sourceFiles';
 
 import {getDisplayStatus} from '../logic/displayStatus';
@@ -41,6 +53,20 @@ function PhraseCount({source}: {source: SourceSummary}) {
       </Text>
       <Icon icon={ChevronRight} size={14} color="yellow-text" />
     </Touchable>
+  );
+}
+
+function RefusedMark({title}: {title: string}) {
+  const {t} = useTranslation(['library', 'billing']);
+  const requireMembership = useRequireMembership();
+  return (
+    <ActionTag
+      tone="coral"
+      icon={CloudOff}
+      label={t('status.refused')}
+      actionLabel={t('billing:upgrade')}
+      onPress={() => requireMembership({kind: 'refusedSource', title})}
+    />
   );
 }
 
@@ -79,7 +105,7 @@ export function SourceStatus({source, connection}: Props) {
       case 'failed':
         return <SourceFailure source={source} />;
       case 'refused':
-        return <Tag tone="coral" icon={CloudOff} label={t('status.refused')} />;
+        return <RefusedMark title={source.title} />;
       case 'storing':
         return (
           <>

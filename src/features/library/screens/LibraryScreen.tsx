@@ -9,12 +9,14 @@ import {QueryFallback, RoundButton, Screen, TabHeader} from '@ui/components';
 import {RefusedPdfDialog} from '../components/RefusedPdfDialog';
 import {SourceList} from '../components/SourceList';
 import {useLibrary} from '../logic/useLibrary';
+import {useRefusedSourcePaywall} from '../logic/useRefusedSourcePaywall';
 
 export function LibraryScreen() {
   const {t} = useTranslation(['library', 'common']);
   const navigation = useNavigation();
   const [folderId, setFolderId] = useState<string | null>(null);
   const library = useLibrary(folderId);
+  useRefusedSourcePaywall();
 
   return (
     <Screen testID="library-screen">

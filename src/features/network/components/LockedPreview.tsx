@@ -1,4 +1,3 @@
-import {useNavigation} from '@react-navigation/native';
 import Lock from 'lucide-react-native/icons/lock';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
@@ -6,7 +5,7 @@ import {View} from 'react-native';
 import {Button, Card, ScreenScrollView, Tag, Text} from '@ui/components';
 import {useTheme} from '@ui/theme';
 import type {LearningState, Neighbor} from '@core/network';
-import {useSessionState} from '@core/services';
+import {useRequireMembership, useSessionState} from '@core/services';
 
 import {Graph} from './Graph';
 
@@ -43,8 +42,8 @@ const EXAMPLE_GRAPH = {
 
 export function LockedPreview() {
   const {tw} = useTheme();
-  const {t} = useTranslation('network');
-  const navigation = useNavigation();
+  const {t} = useTranslation(['network', 'billing']);
+  const requireMembership = useRequireMembership();
   const session = useSessionState();
   const isExpired =
     session.status === 'signedIn' && Boolean(session.user.memberUntil);
@@ -62,13 +61,11 @@ export function LockedPreview() {
           {t('locked.title')}
         </Text>
         <Text color="text-secondary">{t('locked.message')}</Text>
-        {session.status === 'guest' && (
-          <Button
-            variant="secondary"
-            label={t('locked.signIn')}
-            onPress={() => navigation.navigate('SignIn')}
-          />
-        )}
+        <Button
+          testID="unlock-network-button"
+          label={t('billing:subscribe')}
+          onPress={() => requireMembership({kind: 'network'})}
+        />
       </Card>
       <View
         aria-hidden

@@ -6,7 +6,12 @@ import {ApiError, NetworkError} from '@core/api';
 import {listPhrases, QUERY_TABLES} from '@core/corpus';
 import {findInitialLemma, getNetwork, refreshLinks} from '@core/network';
 import {useDatabaseQuery} from '@core/query';
-import {useAccount, useConnectionState, useServices} from '@core/services';
+import {
+  useAccount,
+  useConnectionState,
+  useRequireMembership,
+  useServices,
+} from '@core/services';
 
 type LinkFailure = 'offline' | 'locked' | 'failed';
 
@@ -22,7 +27,8 @@ function getLinkFailure(error: Error): LinkFailure {
 /** Reads the stored Links of `lemma`, and refreshes them on focus and after a reconnection. */
 export function useNetwork(lemma: string) {
   const {api} = useServices();
-  const {database} = useAccount();
+  const {database, syncEngine} = useAccount();
+  const requireMembership = useRequireMembership();
   const enabled = useIsFocused();
   const isOffline = useConnectionState() === 'offline';
   const storedQuery = useDatabaseQuery({
@@ -32,12 +38,22 @@ export function useNetwork(lemma: string) {
     keepsPreviousData: true,
     read: () => getNetwork(database, lemma),
   });
+
+  async function handleError(error: Error): Promise<never> {
+    if (getLinkFailure(error) === 'locked') {
+      // The stored user is out of date, as after a refund.
+      await syncEngine.syncNow();
+      void requireMembership({kind: 'network'});
+    }
+    throw error;
+  }
+
   const refreshQuery = useQuery({
     queryKey: ['network', 'refresh', lemma, isOffline],
     enabled,
     staleTime: 0,
     async queryFn() {
-      await refreshLinks({api, database}, lemma, Date.now());
+      await refreshLinks({api, database}, lemma, Date.now()).catch(handleError);
       return null;
     },
   });

@@ -3,10 +3,11 @@ import {useMutation, useMutationState} from '@tanstack/react-query';
 import {useMemo} from 'react';
 import {useTranslation} from 'react-i18next';
 
+import {useResumeAfterSignIn} from '@features/billing';
 import {getImportErrorMessage} from '@features/sourceFile';
 import {offerTranscription} from '@features/transcription';
 import {showSnackbar} from '@ui/overlays';
-import type {Episode} from '@core/formats';
+import {type Episode, isSourceLimitError} from '@core/formats';
 import {getEpisodeKey, type Podcast} from '@core/podcasts';
 import {useAccount} from '@core/services';
 
@@ -47,7 +48,10 @@ export function useEpisodeActions(
     mutationFn: ({episode}: EpisodeImport) =>
       podcasts.importEpisode(podcast, episode, folderId),
     meta: {isErrorHandled: true},
-    onMutate: () => Date.now(),
+    onMutate(request: EpisodeImport): number {
+      recordInput(request);
+      return Date.now();
+    },
     async onSuccess(sourceId, {episode, shouldDownload}, startedAt) {
       if (shouldDownload && !episode.isHls) {
         downloadFile(sourceId);
@@ -56,8 +60,14 @@ export function useEpisodeActions(
         await offerTranscription(database, startedAt);
       }
     },
-    onError: error => showSnackbar({message: getImportErrorMessage(t, error)}),
+    onError(error) {
+      // The Paywall has explained the limit.
+      if (!isSourceLimitError(error)) {
+        showSnackbar({message: getImportErrorMessage(t, error)});
+      }
+    },
   });
+  const recordInput = useResumeAfterSignIn<EpisodeImport>(importEpisode);
 
   return useMemo(() => {
     function openSource(sourceId: string) {

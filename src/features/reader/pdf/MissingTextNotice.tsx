@@ -12,7 +12,11 @@ import {useTransferActions} from '@features/sourceFile';
 import {Notice} from '@ui/components';
 import {useTheme} from '@ui/theme';
 import type {Source} from '@core/corpus';
-import {useAccount, useConnectionState} from '@core/services';
+import {
+  useAccount,
+  useConnectionState,
+  useRequireMembership,
+} from '@core/services';
 
 import {getMissingTextReason} from './textStatus';
 
@@ -29,8 +33,9 @@ const APPEARANCES = {
 
 export function MissingTextNotice({source}: {source: Source}) {
   const {tw} = useTheme();
-  const {t} = useTranslation(['pdf', 'common']);
+  const {t} = useTranslation(['pdf', 'common', 'billing']);
   const navigation = useNavigation();
+  const requireMembership = useRequireMembership();
   const {importer} = useAccount();
   const {retryUpload} = useTransferActions(source.id);
   const reason = getMissingTextReason(source, useConnectionState());
@@ -44,6 +49,12 @@ export function MissingTextNotice({source}: {source: Source}) {
         return {label: t('common:retry'), onPress: () => retry.mutate()};
       case 'uploadStopped':
         return {label: t('common:retry'), onPress: retryUpload};
+      case 'sourceLimit':
+        return {
+          label: t('billing:upgrade'),
+          onPress: () =>
+            requireMembership({kind: 'refusedSource', title: source.title}),
+        };
       case 'guest':
         return {
           label: t('signIn'),

@@ -1,5 +1,6 @@
 import {useTranslation} from 'react-i18next';
 
+import {MembershipCard} from '@features/billing';
 import {DictionariesRow} from '@features/dictionaries';
 import {ExportRow} from '@features/export';
 import {ModelSettingRow} from '@features/transcription';
@@ -23,6 +24,7 @@ export function SettingsScreen() {
     <Screen testID="settings-screen">
       <StackHeader title={t('title')} />
       <ScreenScrollView>
+        <MembershipCard />
         <AccountCard email={isSignedIn ? session.user.email : null} />
         <StudySettingsGroup />
         <ListGroup>

@@ -12,7 +12,7 @@ import {useSetting} from '@core/services';
 
 import {closeModelPicker, modelPickerStore} from '../logic/modelPicker';
 import {useStartTranscription} from '../logic/mutations';
-import {useAllowance} from '../logic/useAllowance';
+import {sumDurationsMs, useAllowance} from '../logic/useAllowance';
 import {ModelOptions} from './ModelOptions';
 
 function ModelPicker({sources}: {sources: SourceSummary[]}) {
@@ -23,10 +23,7 @@ function ModelPicker({sources}: {sources: SourceSummary[]}) {
   const startTranscription = useStartTranscription();
   const defaultModel = useSetting('transcriptionModel');
   const allowance = useAllowance();
-  const durationMs = sources.reduce(
-    (sum, {durationSec}) => sum + (durationSec ?? 0) * 1000,
-    0,
-  );
+  const durationMs = sumDurationsMs(sources);
   const [model, setModel] = useState(
     durationMs < (allowance?.remainingMs ?? 0) ? defaultModel : 'local',
   );

@@ -1,17 +1,46 @@
 import type {TranscriptionModel} from '@phrasetrail/corpus';
 import {useMutation} from '@tanstack/react-query';
 
-import {useAccount} from '@core/services';
+import {getSource, type SourceSummary} from '@core/corpus';
+import {useAccount, useRequireMembership} from '@core/services';
+
+import {sumDurationsMs, useAllowance} from './useAllowance';
 
 interface TranscriptionRequest {
   sourceIds: string[];
   model: TranscriptionModel;
 }
 
+function exceedsAllowance(sources: SourceSummary[], remainingMs: number) {
+  return (
+    remainingMs === 0 ||
+    sumDurationsMs(sources) > remainingMs ||
+    sources.some(({errorCode}) => errorCode === 'transcriptionLimit')
+  );
+}
+
 export function useStartTranscription() {
-  const {localTranscriber, cloudTranscriber} = useAccount();
+  const {database, localTranscriber, cloudTranscriber} = useAccount();
+  const requireMembership = useRequireMembership();
+  const remainingMs = useAllowance()?.remainingMs ?? 0;
+
+  /** Opens the Paywall before an upload that would end in a 402. */
+  async function requireAllowance(sourceIds: string[]): Promise<boolean> {
+    const sources = (
+      await Promise.all(sourceIds.map(id => getSource(database, id)))
+    ).filter(source => source !== null);
+    const title = sources[0]?.title ?? '';
+    return (
+      !exceedsAllowance(sources, remainingMs) ||
+      requireMembership({kind: 'cloudMinutes', title})
+    );
+  }
+
   return useMutation({
     async mutationFn({sourceIds, model}: TranscriptionRequest) {
+      if (model === 'cloud' && !(await requireAllowance(sourceIds))) {
+        return;
+      }
       const [transcriber, otherTranscriber] =
         model === 'local'
           ? [localTranscriber, cloudTranscriber]

@@ -1,6 +1,15 @@
+import type {SourceSummary} from '@core/corpus';
 import {useIsMember, useSessionState} from '@core/services';
 
 export const MINUTE_MS = 60_000;
+
+/** An unknown duration counts as 0. */
+export function sumDurationsMs(sources: SourceSummary[]): number {
+  return sources.reduce(
+    (sum, {durationSec}) => sum + (durationSec ?? 0) * 1000,
+    0,
+  );
+}
 
 /** The cloud allowance as of the last sync, or null for a guest. A member's is infinite. */
 export function useAllowance() {

@@ -12,7 +12,7 @@ export function useFailure(
   sourceId: string,
   errorCode: TranscriptionErrorCode,
 ) {
-  const {t} = useTranslation(['transcription', 'common']);
+  const {t} = useTranslation(['transcription', 'common', 'billing']);
   const startTranscription = useStartTranscription();
   const allowance = useAllowance();
   const isCloudFailure = useCloudRequest(sourceId) !== undefined;
@@ -28,12 +28,14 @@ export function useFailure(
       : ['local', 'cloud'];
   }
 
+  const needsUpgrade = isOverLimit && allowance?.remainingMs !== Infinity;
+  const retryKey = needsUpgrade ? 'billing:subscribe' : 'common:retry';
   const minutes = allowance?.remainingMinutes ?? 0;
   return {
     title: t(`failure.${errorCode}.title`, {minutes}),
     message: t(`failure.${errorCode}.message`),
     actions: listModels().map(model => ({
-      label: t(model === failedModel ? 'common:retry' : `${model}.switch`),
+      label: t(model === failedModel ? retryKey : `${model}.switch`),
       onPress: () => startTranscription({sourceIds: [sourceId], model}),
     })),
   };

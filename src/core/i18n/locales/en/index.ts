@@ -1,4 +1,5 @@
 import auth from './auth.json';
+import billing from './billing.json';
 import common from './common.json';
 import dictionaries from './dictionaries.json';
 import exporting from './export.json';
@@ -25,6 +26,7 @@ import wordLists from './wordLists.json';
 
 export const en = {
   auth,
+  billing,
   common,
   dictionaries,
   export: exporting,
