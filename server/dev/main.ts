@@ -4,6 +4,7 @@ import {ensureLexiconBuilt} from '../src/lexicon/ensureLexiconBuilt';
 import {LEXICON_DIRECTORY} from '../src/lexicon/files';
 import {startServer} from '../src/server';
 import {waitForShutdownSignal} from '../src/shutdown';
+import {FAKE_IDENTITY_PROVIDERS} from './fakes/identityProviders';
 import {FAKE_STORES} from './fakes/store';
 import {startInbox} from './inbox/inbox';
 import {loadAuthSecret} from './loadAuthSecret';
@@ -33,7 +34,7 @@ const server = await startServer(
     SMTP_URL: inbox.smtpUrl,
     MAIL_FROM: 'Phrasetrail <sign-in@phrasetrail.test>',
   }),
-  {stores: FAKE_STORES},
+  {identityProviders: FAKE_IDENTITY_PROVIDERS, stores: FAKE_STORES},
 );
 enableTestMembers(server.dependencies.database);
 

@@ -3,6 +3,7 @@ import {join} from 'node:path';
 import {DEFAULT_FREE_LIMITS} from '@phrasetrail/corpus';
 import {z} from 'zod';
 
+import {providerConfigSchema} from './auth/providers/config';
 import {billingConfigSchema} from './billing/config';
 import {SERVER_DIRECTORY} from './paths';
 import {SECOND_MS} from './time';
@@ -64,7 +65,8 @@ const configSchema = z
       : null,
     logLevel: variables.LOG_LEVEL,
   }))
-  .and(billingConfigSchema);
+  .and(billingConfigSchema)
+  .and(providerConfigSchema);
 
 export type Config = z.output<typeof configSchema>;
 

@@ -3,6 +3,12 @@ import {join} from 'node:path';
 
 import {type Logger, pino} from 'pino';
 
+import {
+  type AccountCleaner,
+  createAccountCleaner,
+} from './accountDeletion/accountCleaner';
+import {createIdentityProviders} from './auth/providers/createProviders';
+import type {IdentityProviders} from './auth/providers/types';
 import {createStores} from './billing/createStores';
 import type {Stores} from './billing/types';
 import type {Config} from './config';
@@ -39,6 +45,7 @@ export interface Dependencies {
   database: Database;
   logger: Logger;
   mailer: Mailer;
+  identityProviders: IdentityProviders;
   stores: Stores;
   lexicon: Lexicon;
   embeddings: Embeddings;
@@ -49,13 +56,14 @@ export interface Dependencies {
   transcriber: Transcriber;
   jobQueue: JobQueue;
   activeUploads: ActiveUploads;
+  accountCleaner: AccountCleaner;
   getPhoneModel: GetPhoneModel;
   /** Returns the current time in Unix milliseconds. */
   getTime(): number;
 }
 
 export type DependencyOverrides = Partial<
-  Omit<Dependencies, 'config' | 'activeUploads'>
+  Omit<Dependencies, 'config' | 'activeUploads' | 'accountCleaner'>
 >;
 
 /** Creates the real implementation of each dependency that `overrides` lacks. */
@@ -70,6 +78,10 @@ export function createDependencies(
     logger = pino({level: config.logLevel}),
     database = openDatabase(join(config.dataDirectory, 'phrasetrail.sqlite')),
     mailer = createSmtpMailer(config),
+    identityProviders = createIdentityProviders(config, {
+      getTime,
+      fetchImplementation: fetch,
+    }),
     stores = createStores({config, logger, getTime}),
     lexicon = openLexicon(LEXICON_DIRECTORY),
     embeddings = openEmbeddings(lexicon),
@@ -94,11 +106,13 @@ export function createDependencies(
       minPdfWorkerCount: config.minPdfWorkerCount,
     }),
   } = overrides;
+  const activeUploads = createActiveUploads();
   return {
     config,
     database,
     logger,
     mailer,
+    identityProviders,
     stores,
     lexicon,
     embeddings,
@@ -108,7 +122,15 @@ export function createDependencies(
     cardTranslator,
     transcriber,
     jobQueue,
-    activeUploads: createActiveUploads(),
+    activeUploads,
+    accountCleaner: createAccountCleaner({
+      activeUploads,
+      config,
+      database,
+      identityProviders,
+      jobQueue,
+      logger,
+    }),
     getPhoneModel,
     getTime,
   };

@@ -1,3 +1,4 @@
+import {ACCOUNT_DELETION_ROUTES} from './accountDeletion/routes';
 import {AUTH_ROUTES} from './auth/routes';
 import {BILLING_ROUTES} from './billing/routes';
 import {CONVERSION_ROUTES} from './conversion/routes';
@@ -19,6 +20,7 @@ export const ROUTES: readonly Route[] = [
   ...HEALTH_ROUTES,
   ...AUTH_ROUTES,
   ...USER_ROUTES,
+  ...ACCOUNT_DELETION_ROUTES,
   ...BILLING_ROUTES,
   ...SYNC_ROUTES,
   ...FILE_ROUTES,

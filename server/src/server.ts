@@ -27,6 +27,7 @@ export async function startServer(
   await reconcileStorage(dependencies);
   await deleteAbandonedImports(dependencies);
   const httpServer = await startHttpServer(createApp(dependencies), config);
+  dependencies.accountCleaner.start();
   if (startJobs) {
     dependencies.jobQueue.start();
   }
@@ -37,6 +38,7 @@ export async function startServer(
       // First, so that requests that wait for the model end at once.
       dependencies.languageModel.close();
       await httpServer.close();
+      await dependencies.accountCleaner.close();
       await dependencies.jobQueue.close();
       dependencies.embeddings.close();
       dependencies.lexicon.close();

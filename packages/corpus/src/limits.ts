@@ -25,5 +25,6 @@ export const MIN_LINK_SCORE = 0.75;
 export const MAX_NEIGHBOR_COUNT = 12;
 
 export const SIGN_IN_CODE_LENGTH = 6;
+export const LONG_SIGN_IN_CODE_LENGTH = 12;
 
 export const MAX_CHANGES_PER_REQUEST = 500;

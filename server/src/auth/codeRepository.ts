@@ -3,6 +3,7 @@ import type {Database} from '../database/database';
 export interface StoredCode {
   id: number;
   codeHash: string;
+  isLong: 0 | 1;
   failedAttemptCount: number;
   createdAt: number;
 }
@@ -10,7 +11,7 @@ export interface StoredCode {
 /** Returns the codes of `email`, newest first. */
 export function listCodes(database: Database, email: string): StoredCode[] {
   return database.selectAll<StoredCode>(
-    `SELECT id, code_hash AS codeHash,
+    `SELECT id, code_hash AS codeHash, is_long AS isLong,
        failed_attempt_count AS failedAttemptCount, created_at AS createdAt
      FROM sign_in_codes WHERE email = ? ORDER BY id DESC`,
     [email],
@@ -20,12 +21,15 @@ export function listCodes(database: Database, email: string): StoredCode[] {
 export function insertCode(
   database: Database,
   email: string,
-  codeHash: string,
-  createdAt: number,
+  {
+    codeHash,
+    isLong,
+    createdAt,
+  }: Pick<StoredCode, 'codeHash' | 'isLong' | 'createdAt'>,
 ): void {
   database.modify(
-    'INSERT INTO sign_in_codes (email, code_hash, created_at) VALUES (?, ?, ?)',
-    [email, codeHash, createdAt],
+    'INSERT INTO sign_in_codes (email, code_hash, is_long, created_at) VALUES (?, ?, ?, ?)',
+    [email, codeHash, isLong, createdAt],
   );
 }
 

@@ -1,6 +1,9 @@
 import {createHmac, randomInt, timingSafeEqual} from 'node:crypto';
 
-import {SIGN_IN_CODE_LENGTH} from '@phrasetrail/corpus';
+import {
+  LONG_SIGN_IN_CODE_LENGTH,
+  SIGN_IN_CODE_LENGTH,
+} from '@phrasetrail/corpus';
 
 import type {Dependencies} from '../dependencies';
 import {ApiError, RateLimitError} from '../http/apiError';
@@ -17,10 +20,30 @@ import {
   type StoredCode,
 } from './codeRepository';
 
-const CODE_LIFETIME_MINUTES = 10;
-const RESEND_INTERVAL_MS = MINUTE_MS;
-const MAX_CODES_PER_DAY = 10;
-const MAX_ATTEMPTS_PER_CODE = 5;
+const MAX_SHORT_CODES_PER_DAY = 10;
+
+const SHORT_CODE_POLICY = {
+  codeLength: SIGN_IN_CODE_LENGTH,
+  lifetimeMinutes: 10,
+  resendIntervalMs: MINUTE_MS,
+  maxAttemptCount: 5,
+};
+
+/**
+ * Anyone can request codes and use up their attempts, so a refusal at the daily
+ * limit would lock the owner out. A long code needs no attempt limit and
+ * outlives its resend interval, so the owner always has or can get a valid one.
+ */
+const LONG_CODE_POLICY = {
+  codeLength: LONG_SIGN_IN_CODE_LENGTH,
+  lifetimeMinutes: 40,
+  resendIntervalMs: 30 * MINUTE_MS,
+  maxAttemptCount: Infinity,
+};
+
+function getPolicy({isLong}: Pick<StoredCode, 'isLong'>) {
+  return isLong ? LONG_CODE_POLICY : SHORT_CODE_POLICY;
+}
 
 /** The hash is keyed because all unkeyed hashes of six digits can be computed in a second. */
 function hashCode(authSecret: string, email: string, code: string): string {
@@ -29,23 +52,13 @@ function hashCode(authSecret: string, email: string, code: string): string {
     .digest('hex');
 }
 
-/** `codes` are those of one address from the last 24 hours, newest first. */
-function getResendWaitSeconds(codes: StoredCode[], now: number): number {
-  const [newestCode] = codes;
-  const codeAtDailyLimit = codes[MAX_CODES_PER_DAY - 1];
-  const allowedAt = Math.max(
-    now,
-    newestCode ? newestCode.createdAt + RESEND_INTERVAL_MS : 0,
-    codeAtDailyLimit ? codeAtDailyLimit.createdAt + DAY_MS : 0,
-  );
-  return Math.ceil((allowedAt - now) / SECOND_MS);
-}
-
-function checkRequestLimits(codes: StoredCode[], now: number): void {
-  const waitSeconds = getResendWaitSeconds(codes, now);
+function checkResendInterval(newestCode: StoredCode, now: number): void {
+  const allowedAt =
+    newestCode.createdAt + getPolicy(newestCode).resendIntervalMs;
+  const waitSeconds = Math.ceil((allowedAt - now) / SECOND_MS);
   if (waitSeconds > 0) {
     throw new RateLimitError(
-      codes.length < MAX_CODES_PER_DAY ? 'resend_too_soon' : 'too_many_codes',
+      newestCode.isLong ? 'too_many_codes' : 'resend_too_soon',
       `Next code for this email is allowed in ${waitSeconds} s`,
       waitSeconds,
     );
@@ -57,24 +70,25 @@ export async function sendCode(
   {config, database, logger, mailer, getTime}: Dependencies,
   email: string,
   language: Language,
-): Promise<{resendAfterSeconds: number}> {
+): Promise<{resendAfterSeconds: number; codeLength: number}> {
   const now = getTime();
-  const code = String(randomInt(10 ** SIGN_IN_CODE_LENGTH)).padStart(
-    SIGN_IN_CODE_LENGTH,
-    '0',
-  );
+  deleteCodesUpTo(database, now - DAY_MS);
+  const earlierCodes = listCodes(database, email);
+  if (earlierCodes[0]) {
+    checkResendInterval(earlierCodes[0], now);
+  }
+
+  const isLong = earlierCodes.length < MAX_SHORT_CODES_PER_DAY ? 0 : 1;
+  const {codeLength, lifetimeMinutes, resendIntervalMs} = getPolicy({isLong});
+  const code = String(randomInt(10 ** codeLength)).padStart(codeLength, '0');
   const codeHash = hashCode(config.authSecret, email, code);
   // The code is stored before it is sent, so that concurrent requests count it.
-  database.write(() => {
-    deleteCodesUpTo(database, now - DAY_MS);
-    checkRequestLimits(listCodes(database, email), now);
-    insertCode(database, email, codeHash, now);
-  });
+  insertCode(database, email, {codeHash, isLong, createdAt: now});
 
   try {
     await mailer.send({
       to: email,
-      ...createCodeMail(code, CODE_LIFETIME_MINUTES, language),
+      ...createCodeMail(code, lifetimeMinutes, language),
     });
   } catch (error) {
     deleteUnattemptedCode(database, email, codeHash);
@@ -84,9 +98,7 @@ export async function sendCode(
     );
     throw new ApiError(503, 'mail_not_sent', 'SMTP delivery failed');
   }
-  return {
-    resendAfterSeconds: getResendWaitSeconds(listCodes(database, email), now),
-  };
+  return {resendAfterSeconds: resendIntervalMs / SECOND_MS, codeLength};
 }
 
 /** Invalidates `code` if it is the current code of `email`, and throws otherwise. */
@@ -98,23 +110,25 @@ export function consumeCode(
   const [storedCode] = listCodes(database, email);
   if (
     !storedCode ||
-    getTime() >= storedCode.createdAt + CODE_LIFETIME_MINUTES * MINUTE_MS
+    getTime() >=
+      storedCode.createdAt + getPolicy(storedCode).lifetimeMinutes * MINUTE_MS
   ) {
     throw new ApiError(400, 'code_expired', 'Code is expired or already used');
   }
 
+  const {maxAttemptCount} = getPolicy(storedCode);
   const attemptNumber = storedCode.failedAttemptCount + 1;
   const isMatch = timingSafeEqual(
     Buffer.from(storedCode.codeHash),
     Buffer.from(hashCode(config.authSecret, email, code)),
   );
-  if (isMatch && attemptNumber <= MAX_ATTEMPTS_PER_CODE) {
+  if (isMatch && attemptNumber <= maxAttemptCount) {
     deleteCodesOfEmail(database, email);
     return;
   }
 
   recordFailedAttempt(database, storedCode.id);
-  throw attemptNumber < MAX_ATTEMPTS_PER_CODE
+  throw attemptNumber < maxAttemptCount
     ? new ApiError(400, 'code_incorrect', 'Code is incorrect')
     : new ApiError(400, 'too_many_attempts', 'Code has no attempts left');
 }

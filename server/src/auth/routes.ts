@@ -1,18 +1,34 @@
 import {z} from 'zod';
 
+import type {Dependencies} from '../dependencies';
 import {defineRoute} from '../http/route';
 import {findOrCreateUser} from '../users/repository';
 import {getUser} from '../users/service';
 import {consumeCode, sendCode} from './codeService';
+import {linkIdentity} from './identityService';
+import {requireProvider} from './providers/errors';
 import {
+  appleCredentialSchema,
   codeReceiptSchema,
   codeRequestSchema,
   codeVerificationSchema,
   credentialsSchema,
+  googleCredentialSchema,
   refreshTokenSchema,
   tokenPairSchema,
 } from './schemas';
 import {refreshSession, revokeSession, startSession} from './sessionService';
+
+const PROVIDER_ERRORS = {
+  400: '`invalid_identity_token` or `invalid_request`.',
+  403: '`email_not_verified` or `email_code_required`.',
+  503: '`provider_not_configured` or `provider_unavailable`.',
+};
+
+async function issueCredentials(dependencies: Dependencies, userId: string) {
+  const user = getUser({...dependencies, userId});
+  return {...(await startSession(dependencies, userId)), user};
+}
 
 export const AUTH_ROUTES = [
   defineRoute({
@@ -44,12 +60,51 @@ export const AUTH_ROUTES = [
     errors: {
       400: '`code_incorrect`, `code_expired`, `too_many_attempts` or `invalid_request`.',
     },
-    async handle({body}, dependencies) {
+    handle({body}, dependencies) {
       const {database, getTime} = dependencies;
       consumeCode(dependencies, body.email, body.code);
       const {id} = findOrCreateUser(database, body.email, getTime());
-      const user = getUser({...dependencies, userId: id});
-      return {...(await startSession(dependencies, user.id)), user};
+      return issueCredentials(dependencies, id);
+    },
+  }),
+  defineRoute({
+    operationId: 'signInWithApple',
+    method: 'post',
+    path: '/auth/apple',
+    summary:
+      'Sign in with Apple. The first sign-in links or creates the account.',
+    access: 'public',
+    maxRequestsPerMinute: 30,
+    body: appleCredentialSchema,
+    response: credentialsSchema,
+    errors: PROVIDER_ERRORS,
+    async handle({body}, dependencies) {
+      const provider = requireProvider(dependencies.identityProviders.apple);
+      const identity = await provider.verifyCredential(body);
+      return issueCredentials(
+        dependencies,
+        linkIdentity(dependencies, identity),
+      );
+    },
+  }),
+  defineRoute({
+    operationId: 'signInWithGoogle',
+    method: 'post',
+    path: '/auth/google',
+    summary:
+      'Sign in with Google. The first sign-in links or creates the account.',
+    access: 'public',
+    maxRequestsPerMinute: 30,
+    body: googleCredentialSchema,
+    response: credentialsSchema,
+    errors: PROVIDER_ERRORS,
+    async handle({body}, dependencies) {
+      const provider = requireProvider(dependencies.identityProviders.google);
+      const identity = await provider.verifyToken(body.identityToken);
+      return issueCredentials(
+        dependencies,
+        linkIdentity(dependencies, identity),
+      );
     },
   }),
   defineRoute({

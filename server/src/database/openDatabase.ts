@@ -37,6 +37,8 @@ export function openDatabase(filePath: string): Database {
   // FULL syncs the log on each commit, so an acknowledged change survives a power cut.
   connection.pragma('synchronous = FULL');
   connection.pragma('foreign_keys = ON');
+  // Otherwise the text of deleted rows stays readable in the file's free pages.
+  connection.pragma('secure_delete = ON');
   applyMigrations(connection);
   return createDatabase(connection);
 }

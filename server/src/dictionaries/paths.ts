@@ -1,4 +1,6 @@
-import {join, resolve} from 'node:path';
+import {join} from 'node:path';
+
+import {getUserDirectory} from '../files/paths';
 
 /** Both ids must be validated UUIDs. No part of a path comes from a file's name. */
 export function getDictionaryPaths(
@@ -6,7 +8,11 @@ export function getDictionaryPaths(
   userId: string,
   id: string,
 ) {
-  const directory = resolve(dataDirectory, 'files', userId, 'dictionaries', id);
+  const directory = join(
+    getUserDirectory(dataDirectory, userId),
+    'dictionaries',
+    id,
+  );
   const inputDirectory = join(directory, 'input');
   return {
     directory,

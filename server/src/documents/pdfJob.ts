@@ -3,7 +3,7 @@ import {setImmediate as yieldToEventLoop} from 'node:timers/promises';
 import {splitIntoBatches} from '@phrasetrail/corpus';
 import {v7 as createId} from 'uuid';
 
-import {getStoredFilePath} from '../files/paths';
+import {getStoredFilePath, getUserDirectory} from '../files/paths';
 import type {JobContext, JobHandler} from '../jobs/types';
 import type {PdfFunctions} from '../pdfWorker';
 import {
@@ -23,6 +23,7 @@ export interface PdfJobOptions {
 export interface PdfJobHandler extends JobHandler<PdfFunctions> {
   /** Holds `password` in memory until the Source's next job has ended. */
   setPassword(userId: string, sourceId: string, password: string): void;
+  deletePasswords(userId: string): void;
 }
 
 /** Skips the Sentences that an interrupted attempt has stored. */
@@ -100,6 +101,13 @@ export function createPdfJobHandler({
   return {
     kind: 'pdfParsing',
     maxBatchSize: 1,
+    deletePasswords(userId) {
+      for (const filePath of passwordsByFilePath.keys()) {
+        if (filePath.startsWith(getUserDirectory(dataDirectory, userId))) {
+          passwordsByFilePath.delete(filePath);
+        }
+      }
+    },
     setPassword(userId, sourceId, password) {
       passwordsByFilePath.set(getFilePath(userId, sourceId), password);
     },

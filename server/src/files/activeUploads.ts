@@ -32,10 +32,10 @@ export function createActiveUploads() {
         (sum, upload) => sum + upload.reservedBytes,
         0,
       ),
-    /** Without `role`, it aborts all of the subject's files. */
-    abortUploads(userId: string, subjectId: string, role?: string): void {
+    /** An omitted `subjectId` or `role` matches every upload. */
+    abortUploads(userId: string, subjectId?: string, role?: string): void {
       listUploads(userId)
-        .filter(upload => upload.subjectId === subjectId)
+        .filter(upload => !subjectId || upload.subjectId === subjectId)
         .filter(upload => !role || upload.role === role)
         .forEach(upload => controllers.get(upload)?.abort());
     },

@@ -8,13 +8,21 @@ export function getPartialDirectory(dataDirectory: string): string {
   return join(dataDirectory, 'uploads');
 }
 
+/** Holds every stored file of the user. */
+export function getUserDirectory(
+  dataDirectory: string,
+  userId: string,
+): string {
+  return resolve(dataDirectory, 'files', userId);
+}
+
 /** Both ids must be validated UUIDs. No part of a path comes from a file's name. */
 export function getSourceDirectory(
   dataDirectory: string,
   userId: string,
   sourceId: string,
 ): string {
-  return resolve(dataDirectory, 'files', userId, sourceId);
+  return join(getUserDirectory(dataDirectory, userId), sourceId);
 }
 
 export function getStoredFilePath(

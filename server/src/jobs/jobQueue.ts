@@ -22,7 +22,7 @@ import type {Transcriber} from '../transcription/transcriber';
 import {createTranscriptionJobHandler} from '../transcription/transcriptionJob';
 import {getEntryPointPath} from './entryPoints';
 import {createJobRunner} from './jobRunner';
-import {hasJobs, insertJob} from './repository';
+import {deleteJobsOfUser, hasJobs, insertJob} from './repository';
 import type {JobKind} from './types';
 import {createWorkerPool, type WorkerPool} from './workerPool';
 
@@ -58,6 +58,8 @@ export interface JobQueue {
   /** Runs at once, and is not stored as a job. */
   parseArticle: ArticleFunctions['parseArticle'];
   hasPendingJobs(userId: string): boolean;
+  /** Deletes the user's jobs, and resolves when the running ones have ended. */
+  cancelJobs(userId: string): Promise<void>;
   waitUntilIdle(): Promise<void>;
   /** Interrupts the running jobs, which start over after the next `start`. */
   close(): Promise<void>;
@@ -176,6 +178,11 @@ export function createJobQueue({
     setPdfPassword: pdfHandler.setPassword,
     parseArticle: input => articlePool.run('parseArticle', input),
     hasPendingJobs: userId => hasJobs(database, userId),
+    async cancelJobs(userId) {
+      deleteJobsOfUser(database, userId);
+      pdfHandler.deletePasswords(userId);
+      await Promise.all(runners.map(runner => runner.abortUser(userId)));
+    },
     async waitUntilIdle() {
       // In reverse, because other jobs end by enqueuing an extraction.
       for (const runner of runners.toReversed()) {

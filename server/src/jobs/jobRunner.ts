@@ -27,6 +27,8 @@ export interface JobRunner {
   start(): void;
   /** Looks for jobs of `userId` once the current transaction has ended. */
   scheduleUser(userId: string): void;
+  /** Aborts the running batch of `userId`, and resolves when it has ended. */
+  abortUser(userId: string): Promise<void>;
   waitUntilIdle(): Promise<void>;
   close(): Promise<void>;
 }
@@ -45,12 +47,17 @@ export function createJobRunner<Functions extends JobFunctions>({
 }: JobRunnerOptions<Functions>): JobRunner {
   const kinds = handlers.map(handler => handler.kind);
   const waitingUserIds = new Set<string>();
-  const runsByUserId = new Map<string, Promise<void>>();
-  const shutdown = new AbortController();
-  const {signal} = shutdown;
+  const runsByUserId = new Map<
+    string,
+    {controller: AbortController; completion: Promise<void>}
+  >();
   let isStarted = false;
 
-  async function runBatch(userId: string, handler: JobHandler<Functions>) {
+  async function runBatch(
+    userId: string,
+    handler: JobHandler<Functions>,
+    signal: AbortSignal,
+  ) {
     const {kind, maxBatchSize} = handler;
     const batch = listOldestJobs(database, userId, [kind], maxBatchSize);
     const exhaustedJobs = batch.filter(job => job.attemptCount >= MAX_ATTEMPTS);
@@ -78,12 +85,15 @@ export function createJobRunner<Functions extends JobFunctions>({
     }
   }
 
-  async function runNextBatch(userId: string): Promise<void> {
+  async function runNextBatch(
+    userId: string,
+    signal: AbortSignal,
+  ): Promise<void> {
     await setImmediate();
     const [oldestJob] = listOldestJobs(database, userId, kinds, 1);
     const handler = handlers.find(({kind}) => kind === oldestJob?.kind);
     if (handler && !signal.aborted) {
-      await runBatch(userId, handler);
+      await runBatch(userId, handler, signal);
       waitingUserIds.delete(userId);
       waitingUserIds.add(userId);
     }
@@ -96,13 +106,14 @@ export function createJobRunner<Functions extends JobFunctions>({
       }
       if (!runsByUserId.has(userId)) {
         waitingUserIds.delete(userId);
-        const run = runNextBatch(userId)
+        const controller = new AbortController();
+        const completion = runNextBatch(userId, controller.signal)
           .catch(error => logger.error({err: error}, 'Job queue failed'))
           .finally(() => {
             runsByUserId.delete(userId);
             dispatchUsers();
           });
-        runsByUserId.set(userId, run);
+        runsByUserId.set(userId, {controller, completion});
       }
     }
   }
@@ -114,13 +125,18 @@ export function createJobRunner<Functions extends JobFunctions>({
 
   async function waitUntilIdle(): Promise<void> {
     while (runsByUserId.size > 0) {
-      await Promise.all(runsByUserId.values());
+      await Promise.all([...runsByUserId.values()].map(run => run.completion));
     }
   }
 
   return {
     scheduleUser,
     waitUntilIdle,
+    async abortUser(userId) {
+      const run = runsByUserId.get(userId);
+      run?.controller.abort();
+      await run?.completion;
+    },
     start() {
       isStarted = true;
       pool.start();
@@ -128,7 +144,7 @@ export function createJobRunner<Functions extends JobFunctions>({
     },
     async close() {
       isStarted = false;
-      shutdown.abort();
+      runsByUserId.forEach(run => run.controller.abort());
       await waitUntilIdle();
       await pool.close();
     },

@@ -73,3 +73,7 @@ export function deleteJobs(database: Database, jobs: Job[]): void {
     [encodeIds(jobs)],
   );
 }
+
+export function deleteJobsOfUser(database: Database, userId: string): void {
+  database.modify('DELETE FROM jobs WHERE user_id = ?', [userId]);
+}

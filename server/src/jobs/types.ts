@@ -40,7 +40,7 @@ export interface JobContext {
   userId: string;
   /** The subjects of the jobs that run together, at most `maxBatchSize`. */
   subjectIds: string[];
-  /** Aborted when the server shuts down. */
+  /** Aborted when the server shuts down or the user is deleted. */
   signal: AbortSignal;
 }
 

@@ -1,10 +1,9 @@
 import {createRemoteJWKSet, customFetch, jwtVerify} from 'jose';
 import {z} from 'zod';
 
+import {GOOGLE_ISSUERS, GOOGLE_KEY_SET_URL} from '../../auth/providers/google';
 import {createInvalidNotificationError} from '../errors';
 
-const KEY_SET_URL = new URL('https://www.googleapis.com/oauth2/v3/certs');
-const ISSUERS = ['https://accounts.google.com', 'accounts.google.com'];
 const SUBSCRIPTION_PRODUCT_TYPE = 1;
 
 export interface PushConfig {
@@ -18,7 +17,7 @@ export function createPushAuthenticator(
   getTime: () => number,
   fetchImplementation: typeof fetch,
 ) {
-  const keySet = createRemoteJWKSet(KEY_SET_URL, {
+  const keySet = createRemoteJWKSet(new URL(GOOGLE_KEY_SET_URL), {
     [customFetch]: fetchImplementation,
   });
 
@@ -26,7 +25,7 @@ export function createPushAuthenticator(
     const token = authorization.replace(/^Bearer /i, '');
     const {payload} = await jwtVerify(token, keySet, {
       algorithms: ['RS256'],
-      issuer: ISSUERS,
+      issuer: GOOGLE_ISSUERS,
       audience: pushAudience,
       requiredClaims: ['exp'],
       currentDate: new Date(getTime()),
