@@ -44,6 +44,7 @@ export function ArticleView({maxHeight = Infinity, ...props}: Props) {
         {height === null && !isScrollable && <Text>{text}</Text>}
         {pagePath !== undefined && (
           <View
+            collapsable={false}
             style={tw.style('absolute inset-0', height === null && 'opacity-0')}
           >
             <WebView
