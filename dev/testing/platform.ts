@@ -2,7 +2,7 @@ import {mkdtempSync, rmSync} from 'node:fs';
 import {tmpdir} from 'node:os';
 import {join} from 'node:path';
 
-import type {Platform} from '@core/platform';
+import {createShareInbox, type Platform} from '@core/platform';
 
 import {createNodeArchiveReader} from '../node/archiveReader';
 import {createNodeDatabaseDriver} from '../node/databaseDriver';
@@ -79,6 +79,7 @@ export function createTestPlatform<Overrides extends Partial<Platform> = {}>(
     audioDecoder: createFakeAudioDecoder(files),
     loadInferenceEngine: async () => createFakeInferenceEngine([]),
     shareFile: async () => {},
+    shareInbox: createShareInbox(),
     storeClient: createFakeStoreClient(createMemoryKeyValueStore()),
     readFont,
     encodeGzipBody,

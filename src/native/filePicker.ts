@@ -1,9 +1,6 @@
-import {unlink} from '@dr.pogodin/react-native-fs';
 import {
-  type DocumentPickerResponse,
   errorCodes,
   isErrorWithCode,
-  keepLocalCopy,
   pick,
   types,
 } from '@react-native-documents/picker';
@@ -11,8 +8,7 @@ import {
 import {createLatchedEvent} from '@core/async';
 import type {FileKind, FilePicker, PickedFile} from '@core/platform';
 
-import {fileStore, moveIntoStore} from './fileStore';
-import {parseFileUrl, splitPath} from './paths';
+import {createReceivedFile} from './receivedFiles';
 
 /** `fallbackName` is for an Android provider that reports no name. */
 const FILE_KINDS: Record<FileKind, {type: string[]; fallbackName: string}> = {
@@ -31,7 +27,7 @@ const FILE_KINDS: Record<FileKind, {type: string[]; fallbackName: string}> = {
   wordList: {type: [types.allFiles], fallbackName: 'Words.csv'},
 };
 
-/** The library passes on only the system's message, which iOS writes in the app's language. */
+/** Only the system's message identifies a denial, and iOS writes it in the app's language. */
 const ACCESS_DENIED_MESSAGE =
   /permission|not permitted|has no access|EACCES|EPERM|权限/i;
 
@@ -43,32 +39,15 @@ function reportIfDenied(errorMessage: string): void {
   }
 }
 
-async function copyDocument(
-  document: DocumentPickerResponse,
-  path: string,
-): Promise<void> {
-  const [copy] = await keepLocalCopy({
-    files: [{uri: document.uri, fileName: 'document'}],
-    destination: 'cachesDirectory',
-  });
-  if (copy.status === 'error') {
-    // Android reports a copy of 0 bytes as an error.
-    if (document.size === 0) {
-      return fileStore.writeText(path, '');
-    }
-    reportIfDenied(copy.copyError);
-    throw new Error(
-      `Cannot copy the picked file to ${path}: ${copy.copyError}`,
-    );
-  }
-
-  const copyPath = parseFileUrl(copy.localUri);
-  try {
-    await moveIntoStore(copyPath, path);
-  } finally {
-    // keepLocalCopy creates a directory for each call.
-    await unlink(splitPath(copyPath).directory);
-  }
+function withDenialReport(file: PickedFile): PickedFile {
+  return {
+    ...file,
+    copyTo: path =>
+      file.copyTo(path).catch((error: Error) => {
+        reportIfDenied(error.message);
+        throw error;
+      }),
+  };
 }
 
 async function pickDocuments(
@@ -78,11 +57,15 @@ async function pickDocuments(
   const {type, fallbackName} = FILE_KINDS[kind];
   try {
     const documents = await pick({mode: 'import', type, ...options});
-    return documents.map(document => ({
-      name: document.name ?? fallbackName,
-      size: document.size ?? null,
-      copyTo: path => copyDocument(document, path),
-    }));
+    return documents
+      .map(({uri, name, size}) =>
+        createReceivedFile({
+          uri,
+          name: name ?? fallbackName,
+          size: size ?? null,
+        }),
+      )
+      .map(withDenialReport);
   } catch (error) {
     if (isErrorWithCode(error)) {
       if (error.code === errorCodes.OPERATION_CANCELED) {

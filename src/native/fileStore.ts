@@ -21,7 +21,7 @@ import {downloadToFile} from './download';
 import {getAbsolutePath, getFileUrl, splitPath} from './paths';
 import {uploadFromFile} from './upload';
 
-function createParentDirectory(path: string): Promise<void> {
+export function createParentDirectory(path: string): Promise<void> {
   return mkdir(getAbsolutePath(splitPath(path).directory));
 }
 

@@ -24,6 +24,7 @@ import {readFont} from './readFont';
 import {createReminders} from './reminders';
 import {secureStorage} from './secureStorage';
 import {shareFile} from './shareFile';
+import {createNativeShareInbox} from './shareInbox';
 import {createSpeechSynthesizer} from './speechSynthesizer';
 import {storeClient} from './storeClient';
 
@@ -53,6 +54,7 @@ export function createNativePlatform(): Platform {
     downloadPublicUrl,
     audioDecoder,
     shareFile,
+    shareInbox: createNativeShareInbox(),
     storeClient,
     readFont,
     loadInferenceEngine,

@@ -12,7 +12,7 @@ const ACCEPTED_TYPES: Record<FileKind, string> = {
   wordList: '.csv,.tsv,.txt,.xml',
 };
 
-function createPickedFile(file: File): PickedFile {
+export function createPickedFile(file: File): PickedFile {
   return {
     name: file.name,
     size: file.size,

@@ -8,6 +8,7 @@ import {fileStore} from '../files/fileStore';
 import {getFile, openWritableFile} from '../files/opfs';
 import {readFont} from '../files/readFont';
 import {shareFile} from '../files/shareFile';
+import {createDropInbox} from '../files/shareInbox';
 import {CanvasPdfView} from '../pdf/CanvasPdfView';
 import {downloadPublicUrl} from '../publicUrls/downloadPublicUrl';
 import {audioDecoder, loadInferenceEngine} from '../speech/workerClient';
@@ -49,6 +50,7 @@ export function createPreviewPlatform(): Platform {
     downloadPublicUrl,
     audioDecoder,
     shareFile,
+    shareInbox: createDropInbox(),
     storeClient: createFakeStoreClient(createLocalStorageStore('store')),
     readFont,
     loadInferenceEngine,

@@ -10,6 +10,7 @@ import {
   PasteTextScreen,
   VideoLinkScreen,
 } from '@features/import';
+import {IncomingShareHost} from '@features/incoming';
 import {DictionaryArticleScreen} from '@features/lookup';
 import {EditPhraseScreen, WordDetailScreen} from '@features/phrases';
 import {
@@ -112,6 +113,10 @@ export function RootNavigator({hasAccount}: {hasAccount: boolean}) {
       {hasAccount && <ModelPickerHost />}
       {hasAccount && hasLevel && <PaywallHost />}
       <FileAccessHost />
+      <IncomingShareHost
+        hasAccount={hasAccount}
+        canImport={hasAccount && hasLevel}
+      />
       <ReminderScheduler hasAccount={hasAccount} />
     </>
   );

@@ -31,10 +31,12 @@ export type StackRoutes = {
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;
   SignIn: undefined;
   VerifyCode: {email: string; resendAt: number};
-  Import: {folderId: string | null};
-  PasteText: {folderId: string | null};
-  VideoLink: {folderId: string | null};
-  ChooseMedia: undefined;
+  /** `files` are imported at once. */
+  Import: {folderId: string | null; files?: PickedFile[]};
+  PasteText: {folderId: string | null; text?: string; title?: string};
+  VideoLink: {folderId: string | null; text?: string};
+  /** `file` is the subtitle file to attach. */
+  ChooseMedia: {file: PickedFile} | undefined;
   Podcasts: {folderId: string | null};
   Podcast: {urlKey: string; folderId: string | null};
   /** `file` opens in the preview. */
@@ -65,7 +67,7 @@ export type StackRoutes = {
   };
   /** `sentenceId` starts at that Sentence and leaves the stored position alone. */
   Player: {sourceId: string; sentenceId?: string};
-  Subtitles: {sourceId: string};
+  Subtitles: {sourceId: string; file?: PickedFile};
   ReplaceWords: {sourceId: string};
   EditSentence: {sentenceId: string};
   WordDetail: {phraseId: string};

@@ -50,7 +50,7 @@ export interface PickedFile {
   name: string;
   /** In bytes, or null if the provider does not report it. */
   size: number | null;
-  /** Copies the file into the FileStore, because access to the original is temporary. */
+  /** Copies the file into the FileStore, because access to the original ends with the app. It can be called again. */
   copyTo(path: string): Promise<void>;
 }
 

@@ -16,6 +16,7 @@ import type {OrientationLockProps} from './orientation';
 import type {PdfViewProps} from './pdfView';
 import type {DownloadPublicUrl} from './publicDownload';
 import type {Reminders, TimePickerProps} from './reminders';
+import type {ShareInbox} from './shareInbox';
 import type {ShareFile} from './sharing';
 import type {StoreClient} from './storeClient';
 import type {VideoProps} from './video';
@@ -31,6 +32,7 @@ export type * from './orientation';
 export type * from './pdfView';
 export type * from './publicDownload';
 export type * from './reminders';
+export * from './shareInbox';
 export type * from './sharing';
 export type * from './storeClient';
 export type * from './video';
@@ -62,6 +64,7 @@ export interface Platform {
   downloadPublicUrl: DownloadPublicUrl;
   audioDecoder: AudioDecoder;
   shareFile: ShareFile;
+  shareInbox: ShareInbox;
   storeClient: StoreClient;
   /** Reads a font that the app packages, from assets/fonts or generated/fonts. */
   readFont(fileName: string): Promise<Uint8Array>;

@@ -1,3 +1,4 @@
+export {useMediaSources} from './logic/useMediaSources';
 export {ChooseMediaScreen} from './screens/ChooseMediaScreen';
 export {ImportScreen} from './screens/ImportScreen';
 export {PasteTextScreen} from './screens/PasteTextScreen';

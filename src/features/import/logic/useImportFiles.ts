@@ -144,6 +144,7 @@ export function useImportFiles(folderId: string | null) {
 
   return {
     pickFiles,
+    startImport,
     resetFiles,
     isBusy: picker.isPending || isImporting,
     currentFile: isImporting ? currentFile : null,

@@ -20,12 +20,24 @@ import type {ScreenProps} from '@core/navigation';
 import {useMediaSources} from '../logic/useMediaSources';
 
 /** Asks which video or podcast receives subtitles. */
-export function ChooseMediaScreen({navigation}: ScreenProps<'ChooseMedia'>) {
+export function ChooseMediaScreen({
+  navigation,
+  route,
+}: ScreenProps<'ChooseMedia'>) {
   const {tw} = useTheme();
   const {t} = useTranslation('import');
   const paddingBottom = useBottomPadding();
   const query = useMediaSources();
   const sources = query.data;
+
+  function openSubtitles(sourceId: string) {
+    if (route.params) {
+      navigation.replace('Subtitles', {sourceId, file: route.params.file});
+    } else {
+      navigation.navigate('Subtitles', {sourceId});
+    }
+  }
+
   return (
     <Screen testID="choose-media-screen">
       <StackHeader title={t('chooseMedia.title')} />
@@ -63,9 +75,7 @@ export function ChooseMediaScreen({navigation}: ScreenProps<'ChooseMedia'>) {
                     ? 'chooseMedia.hasSubtitles'
                     : 'chooseMedia.noSubtitles',
                 )}
-                onPress={() =>
-                  navigation.navigate('Subtitles', {sourceId: item.id})
-                }
+                onPress={() => openSubtitles(item.id)}
               />
             </ListGroupItem>
           )}

@@ -4,6 +4,7 @@ import Check from 'lucide-react-native/icons/check';
 import ListChecks from 'lucide-react-native/icons/list-checks';
 import Lock from 'lucide-react-native/icons/lock';
 import TextAlignStart from 'lucide-react-native/icons/text-align-start';
+import {useEffect, useEffectEvent} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 
@@ -26,11 +27,12 @@ import {IMPORT_FORMATS, type ImportFormat} from '../logic/importFormats';
 import {useImportFiles} from '../logic/useImportFiles';
 
 export function ImportScreen({navigation, route}: ScreenProps<'Import'>) {
-  const {folderId} = route.params;
+  const {folderId, files: incomingFiles} = route.params;
   const {tw} = useTheme();
   const {t} = useTranslation(['import', 'billing']);
   const {
     pickFiles,
+    startImport,
     resetFiles,
     isBusy,
     currentFile,
@@ -42,6 +44,15 @@ export function ImportScreen({navigation, route}: ScreenProps<'Import'>) {
   } = useImportFiles(folderId);
   const isIncomplete = failures.length > 0 || blockedCount > 0;
   const hasStatus = currentFile !== null || isIncomplete;
+
+  const importIncomingFiles = useEffectEvent(startImport);
+  useEffect(() => {
+    if (incomingFiles) {
+      importIncomingFiles(incomingFiles);
+      // A stack that is restored after sign-in must not import them again.
+      navigation.setParams({files: undefined});
+    }
+  }, [incomingFiles, navigation]);
 
   function openTarget(target: ImportFormat['target']) {
     resetFiles();

@@ -32,7 +32,10 @@ export function PasteTextScreen({route}: ScreenProps<'PasteText'>) {
   const {tw} = useTheme();
   const {t} = useTranslation(['import', 'common']);
   const {control, handleSubmit, formState, reset} = useForm({
-    defaultValues: {title: '', text: ''},
+    defaultValues: {
+      title: route.params.title ?? '',
+      text: route.params.text ?? '',
+    },
     resolver: zodResolver(
       createFormSchema(
         t('paste.titleTooLong', {maxLength: MAX_TITLE_LENGTH}),

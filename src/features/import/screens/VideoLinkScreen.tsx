@@ -35,7 +35,7 @@ export function VideoLinkScreen({route}: ScreenProps<'VideoLink'>) {
   const {tw} = useTheme();
   const {t} = useTranslation(['import', 'common']);
   const {control, handleSubmit} = useForm({
-    defaultValues: {link: ''},
+    defaultValues: {link: route.params.text ?? ''},
     resolver: zodResolver(
       z.object({
         link: z

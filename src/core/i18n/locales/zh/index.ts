@@ -4,6 +4,7 @@ import common from './common.json';
 import dictionaries from './dictionaries.json';
 import exporting from './export.json';
 import importing from './import.json';
+import incoming from './incoming.json';
 import library from './library.json';
 import lookup from './lookup.json';
 import network from './network.json';
@@ -31,6 +32,7 @@ export const zh = {
   dictionaries,
   export: exporting,
   import: importing,
+  incoming,
   library,
   lookup,
   network,

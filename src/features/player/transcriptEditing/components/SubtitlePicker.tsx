@@ -8,6 +8,7 @@ import {Button, Notice, ScreenFooter, ScreenScrollView} from '@ui/components';
 import {Dialog} from '@ui/overlays';
 import {useTheme} from '@ui/theme';
 import type {TranscriptSummary} from '@core/corpus';
+import type {PickedFile} from '@core/platform';
 
 import {useSubtitleFile} from '../logic/useSubtitles';
 import {StateMessage} from './StateMessage';
@@ -16,16 +17,17 @@ import {TranscriptOverview} from './TranscriptOverview';
 interface Props {
   sourceId: string;
   summary: TranscriptSummary;
+  incomingFile: PickedFile | undefined;
 }
 
-export function SubtitlePicker({sourceId, summary}: Props) {
+export function SubtitlePicker({sourceId, summary, incomingFile}: Props) {
   const {tw} = useTheme();
   const {t} = useTranslation('transcript', {keyPrefix: 'subtitles'});
   const {t: translateImport} = useTranslation('import');
   const navigation = useNavigation();
   const hasTranscript = summary.sentenceCount > 0;
   const {unconfirmedFile, attachedAs, error, isBusy, ...actions} =
-    useSubtitleFile(sourceId, hasTranscript);
+    useSubtitleFile(sourceId, hasTranscript, incomingFile);
   const role = unconfirmedFile?.sentenceCount ? 'transcript' : 'translation';
   return (
     <>

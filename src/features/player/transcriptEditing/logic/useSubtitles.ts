@@ -1,4 +1,5 @@
 import {useMutation} from '@tanstack/react-query';
+import {useEffect} from 'react';
 
 import {
   attachSubtitles,
@@ -7,6 +8,7 @@ import {
   readSubtitleFile,
   type Subtitles,
 } from '@core/corpus';
+import type {PickedFile} from '@core/platform';
 import {useDatabaseQuery} from '@core/query';
 import {useAccount, useServices} from '@core/services';
 
@@ -18,8 +20,12 @@ export function useTranscriptSummary(sourceId: string) {
   });
 }
 
-/** Picks and validates a file. It waits for `attachFile` if it would overwrite a transcript. */
-export function useSubtitleFile(sourceId: string, hasTranscript: boolean) {
+/** Validates a picked file or `incomingFile`. It waits for `attachFile` if it would overwrite a transcript. */
+export function useSubtitleFile(
+  sourceId: string,
+  hasTranscript: boolean,
+  incomingFile: PickedFile | undefined,
+) {
   const {database} = useAccount();
   const {filePicker, files} = useServices().platform;
   const attaching = useMutation({
@@ -28,9 +34,9 @@ export function useSubtitleFile(sourceId: string, hasTranscript: boolean) {
     meta: {isErrorHandled: true},
   });
   const picking = useMutation({
-    async mutationFn() {
+    async mutationFn(givenFile: PickedFile | null) {
       attaching.reset();
-      const file = await filePicker.pickFile('subtitles');
+      const file = givenFile ?? (await filePicker.pickFile('subtitles'));
       return file && readSubtitleFile(files, sourceId, file);
     },
     onSuccess(subtitles) {
@@ -40,8 +46,16 @@ export function useSubtitleFile(sourceId: string, hasTranscript: boolean) {
     },
     meta: {isErrorHandled: true},
   });
+
+  const {mutate: readFile} = picking;
+  useEffect(() => {
+    if (incomingFile) {
+      readFile(incomingFile);
+    }
+  }, [incomingFile, readFile]);
+
   return {
-    pickFile: () => picking.mutate(),
+    pickFile: () => readFile(null),
     discardFile: picking.reset,
     attachFile: attaching.mutate,
     unconfirmedFile: attaching.isIdle ? picking.data : null,

@@ -14,7 +14,7 @@ import {useTranscriptSummary} from '../logic/useSubtitles';
 
 export function SubtitlesScreen({route}: ScreenProps<'Subtitles'>) {
   const {t} = useTranslation('transcript');
-  const {sourceId} = route.params;
+  const {sourceId, file} = route.params;
   const query = useTranscriptSummary(sourceId);
   const summary = query.data;
   return (
@@ -26,7 +26,13 @@ export function SubtitlesScreen({route}: ScreenProps<'Subtitles'>) {
           <StateMessage state="missingSource" />
         </ScreenScrollView>
       )}
-      {summary && <SubtitlePicker sourceId={sourceId} summary={summary} />}
+      {summary && (
+        <SubtitlePicker
+          sourceId={sourceId}
+          summary={summary}
+          incomingFile={file}
+        />
+      )}
     </Screen>
   );
 }

@@ -1,0 +1,1 @@
+export {IncomingShareHost} from './components/IncomingShareHost';
