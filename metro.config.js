@@ -1,6 +1,7 @@
 const path = require('node:path');
 
 const {getDefaultConfig, mergeConfig} = require('@react-native/metro-config');
+const {withSentryConfig} = require('@sentry/react-native/metro');
 
 /** Metro neither watches these directories nor resolves modules in them. */
 const BLOCKED_DIRECTORIES = [
@@ -31,7 +32,7 @@ function resolveRequest(context, moduleName, platform) {
 
 const defaultConfig = getDefaultConfig(__dirname);
 
-module.exports = mergeConfig(defaultConfig, {
+const config = mergeConfig(defaultConfig, {
   resolver: {
     blockList: [
       defaultConfig.resolver.blockList,
@@ -39,4 +40,12 @@ module.exports = mergeConfig(defaultConfig, {
     ],
     resolveRequest,
   },
+});
+
+// Gives the bundle and its source map the same debug id.
+module.exports = withSentryConfig(config, {
+  includeWebReplay: false,
+  includeWebFeedback: false,
+  enableSourceContextInDevelopment: false,
+  optionsFile: false,
 });

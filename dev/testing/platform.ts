@@ -11,6 +11,7 @@ import {createNodePublicDownload} from '../node/publicDownload';
 import {readFont} from '../node/readFont';
 import {encodeGzipBody} from '../shared/encodeGzipBody';
 import {createFakeStoreClient} from '../shared/fakeStoreClient';
+import {createMemoryCrashReporter} from '../shared/memoryCrashReporter';
 import {createFakeReminders} from './fakeReminders';
 import {
   createFakeAudioDecoder,
@@ -58,6 +59,8 @@ export function createTestPlatform<Overrides extends Partial<Platform> = {}>(
   const defaults = {
     // No HTTP client supports this scheme, so a request fails without a socket.
     apiBaseUrl: 'unreachable://api',
+    operator: {name: 'Example Ltd', email: 'support@example.com'},
+    crashReporter: createMemoryCrashReporter(),
     databases: createNodeDatabaseDriver(documentDirectory),
     files,
     archives: createNodeArchiveReader(documentDirectory),

@@ -10,7 +10,11 @@ import {
   invalidateQueriesOnCommit,
   subscribeToUnhandledErrors,
 } from '@core/query';
-import {AccountContext, type AccountServices} from '@core/services';
+import {
+  AccountContext,
+  type AccountServices,
+  useServices,
+} from '@core/services';
 
 /** The state that must not outlive an account: cached queries, navigation and overlays. */
 export function AccountProviders({
@@ -19,7 +23,8 @@ export function AccountProviders({
 }: PropsWithChildren<{account: AccountServices | null}>) {
   const {colors, colorScheme} = useTheme();
   const {t} = useTranslation();
-  const [queryClient] = useState(createQueryClient);
+  const {crashReporter} = useServices().platform;
+  const [queryClient] = useState(() => createQueryClient(crashReporter));
   const navigationTheme = useMemo(
     () => ({
       ...DefaultTheme,

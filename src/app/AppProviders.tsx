@@ -12,6 +12,7 @@ import {ThemeProvider} from '@ui/theme';
 import {createI18n, resolveLanguage} from '@core/i18n';
 import {type AppServices, AppServicesContext} from '@core/services';
 
+import {CrashBoundary} from './CrashBoundary';
 import {PlaybackHost} from './PlaybackHost';
 
 export function AppProviders({
@@ -40,8 +41,10 @@ export function AppProviders({
           <I18nextProvider i18n={i18n}>
             <ThemeProvider colorScheme={isDark ? 'dark' : 'light'}>
               <StatusBar barStyle={isDark ? 'light-content' : 'dark-content'} />
-              <PlaybackHost />
-              {children}
+              <CrashBoundary>
+                <PlaybackHost />
+                {children}
+              </CrashBoundary>
             </ThemeProvider>
           </I18nextProvider>
         </AppServicesContext>

@@ -9,6 +9,7 @@ import {getApiBaseUrl} from './apiBaseUrl';
 import {archiveReader} from './archiveReader';
 import {audioDecoder} from './audioDecoder';
 import {createConnectivity} from './connectivity';
+import {startCrashReporter} from './crashReporter';
 import {databaseDriver} from './databaseDriver';
 import {filePicker} from './filePicker';
 import {fileStore} from './fileStore';
@@ -19,6 +20,7 @@ import {NativePdfView} from './NativePdfView';
 import {NativeTimePicker} from './NativeTimePicker';
 import {NativeVideo} from './NativeVideo';
 import {NativeWebView} from './NativeWebView';
+import {getOperator} from './operator';
 import {downloadPublicUrl} from './publicDownload';
 import {readFont} from './readFont';
 import {createReminders} from './reminders';
@@ -30,7 +32,10 @@ import {storeClient} from './storeClient';
 
 export function createNativePlatform(): Platform {
   return {
+    // It starts first, to report the errors of the others.
+    crashReporter: startCrashReporter(),
     apiBaseUrl: getApiBaseUrl(),
+    operator: getOperator(),
     databases: databaseDriver,
     files: fileStore,
     archives: archiveReader,

@@ -3,6 +3,7 @@ import type {Platform} from '@core/platform';
 import {createArchiveReader} from '../../shared/archiveReader';
 import {encodeGzipBody} from '../../shared/encodeGzipBody';
 import {createFakeStoreClient} from '../../shared/fakeStoreClient';
+import {createMemoryCrashReporter} from '../../shared/memoryCrashReporter';
 import {filePicker} from '../files/filePicker';
 import {fileStore} from '../files/fileStore';
 import {getFile, openWritableFile} from '../files/opfs';
@@ -29,6 +30,8 @@ import {createBrowserReminders} from './reminders';
 export function createPreviewPlatform(): Platform {
   return {
     apiBaseUrl: `${location.origin}/api`,
+    operator: {name: 'Example Ltd', email: 'support@example.com'},
+    crashReporter: createMemoryCrashReporter(),
     databases: createDatabaseDriver(),
     files: fileStore,
     archives: createArchiveReader({openBlob: getFile, openWritableFile}),

@@ -1,5 +1,11 @@
 import {createNativeStackNavigator} from '@react-navigation/native-stack';
 
+import {
+  AboutScreen,
+  LegalDocumentScreen,
+  LicenseScreen,
+  LicensesScreen,
+} from '@features/about';
 import {SignInScreen, VerifyCodeScreen} from '@features/auth';
 import {PaywallHost, PaywallScreen} from '@features/billing';
 import {DictionariesScreen} from '@features/dictionaries';
@@ -100,6 +106,9 @@ export function RootNavigator({hasAccount}: {hasAccount: boolean}) {
             <Stack.Screen name="Paywall" component={PaywallScreen} />
             <Stack.Screen name="Settings" component={SettingsScreen} />
             <Stack.Screen name="Storage" component={StorageScreen} />
+            <Stack.Screen name="About" component={AboutScreen} />
+            <Stack.Screen name="Licenses" component={LicensesScreen} />
+            <Stack.Screen name="License" component={LicenseScreen} />
             <Stack.Screen name="Dictionaries" component={DictionariesScreen} />
             <Stack.Screen
               name="DictionaryArticle"
@@ -109,6 +118,8 @@ export function RootNavigator({hasAccount}: {hasAccount: boolean}) {
         )}
         <Stack.Screen name="SignIn" component={SignInScreen} />
         <Stack.Screen name="VerifyCode" component={VerifyCodeScreen} />
+        <Stack.Screen name="Terms" component={LegalDocumentScreen} />
+        <Stack.Screen name="PrivacyPolicy" component={LegalDocumentScreen} />
       </Stack.Navigator>
       {hasAccount && <ModelPickerHost />}
       {hasAccount && hasLevel && <PaywallHost />}

@@ -1,6 +1,7 @@
 import {createStore} from 'zustand/vanilla';
 
 import {createSerialQueue} from '@core/async';
+import {createErrorLogger} from '@core/diagnostics';
 import type {AccountServices, AppServices} from '@core/services';
 import type {SessionState} from '@core/session';
 
@@ -20,11 +21,15 @@ export function createAccountManager(services: AppServices) {
   const {session, settings} = services;
   const store = createStore<AccountState>(() => ({status: 'loading'}));
   const enqueueTask = createSerialQueue();
+  const logError = createErrorLogger(
+    services.platform.crashReporter,
+    'accountOpening',
+  );
 
   /** Transitions run one at a time, because an account must close before the next opens. */
   function enqueueTransition(transition: () => Promise<void>): Promise<void> {
     return enqueueTask(transition).catch(error => {
-      console.error(error);
+      logError(error);
       store.setState({status: 'failed'}, true);
     });
   }

@@ -1,5 +1,6 @@
 import {createPlayback, createPronouncer} from '@core/audio';
 import {createMembershipGate} from '@core/billing';
+import {createErrorLogger} from '@core/diagnostics';
 import {createImportedLexicon} from '@core/dictionaries';
 import {createCoreLexicon, createLookupService} from '@core/lexicon';
 import type {Platform} from '@core/platform';
@@ -12,7 +13,9 @@ export function createAppServices(platform: Platform): AppServices {
   const {api, session} = createSession(platform);
   const settings = createSettings(platform.storage);
   const coreLexicon = createCoreLexicon(platform, api);
-  const importedLexicon = createImportedLexicon(console.error);
+  const importedLexicon = createImportedLexicon(
+    createErrorLogger(platform.crashReporter, 'dictionary'),
+  );
   const pronouncer = createPronouncer(
     platform.speech,
     () => settings.store.getState().voice,

@@ -2,6 +2,7 @@ import {type Account, openAccount} from '@core/account';
 import {createActivityRecorder} from '@core/activity';
 import {createBilling, getMaxSourceCount} from '@core/billing';
 import {createImporter, resumeInterruptedWork} from '@core/corpus';
+import {createErrorLogger} from '@core/diagnostics';
 import {
   handleDeleteDictionaryRequest,
   openDictionaries,
@@ -10,6 +11,7 @@ import {createSourceFormats} from '@core/formats';
 import {handleExplainRequest} from '@core/lexicon';
 import {deleteLinkDownloads} from '@core/links';
 import {createPdfPasswords} from '@core/pdf';
+import type {JobKind} from '@core/platform';
 import {createPodcasts} from '@core/podcasts';
 import {getLocalTime} from '@core/scheduler';
 import type {
@@ -25,9 +27,7 @@ import {
 } from '@core/transcription';
 import {undoUnfinishedWordLists} from '@core/wordLists';
 
-function logError(error: unknown): void {
-  console.error(error);
-}
+import {watchJobFailures} from './watchJobFailures';
 
 /** Opens the data of `user`, or of the guest if it is null, and resumes its background work. */
 export async function openAccountServices(
@@ -38,11 +38,15 @@ export async function openAccountServices(
     settings,
     membershipGate,
     playback,
+    coreLexicon,
     importedLexicon,
     speechModel,
   }: AppServices,
   user: User | null,
 ): Promise<AccountServices> {
+  const createLogger = (job: JobKind) =>
+    createErrorLogger(platform.crashReporter, job);
+
   function loadStudySettings(latestUser: User | null): void {
     settings.loadStudySettings(
       latestUser,
@@ -70,9 +74,9 @@ export async function openAccountServices(
     independentKinds: ['deleteDictionary', 'explain'],
     onUser(latestUser) {
       loadStudySettings(latestUser);
-      session.updateUser(latestUser).catch(logError);
+      session.updateUser(latestUser).catch(createLogger('sync'));
     },
-    onError: logError,
+    onError: createLogger('sync'),
   });
   loadStudySettings(user);
 
@@ -109,7 +113,7 @@ export async function openAccountServices(
     downloadPublicUrl: platform.downloadPublicUrl,
     settings,
     onUploaded: account.syncEngine.syncNow,
-    onError: logError,
+    onError: createLogger('transfer'),
   });
   const pdfPasswords = createPdfPasswords({
     platform,
@@ -118,20 +122,20 @@ export async function openAccountServices(
     database,
     syncEngine: account.syncEngine,
   });
-  await deleteLinkDownloads(files).catch(logError);
+  await deleteLinkDownloads(files).catch(createLogger('cleanup'));
   const podcasts = createPodcasts({
     platform,
     database,
     importer,
     getTime: Date.now,
-    onError: logError,
+    onError: createLogger('podcast'),
   });
   const localTranscriber = createLocalTranscriber({
     platform,
     database,
     speechModel,
     sourceFiles,
-    onError: logError,
+    onError: createLogger('localTranscription'),
   });
   const cloudTranscriber = createCloudTranscriber({
     api: user && api.forUser(user.id),
@@ -143,13 +147,13 @@ export async function openAccountServices(
     requestUpgrade: async title =>
       !billing.getEntitlement().active &&
       requireMembership({kind: 'cloudMinutes', title}),
-    onError: logError,
+    onError: createLogger('cloudTranscription'),
   });
   const activityRecorder = createActivityRecorder({
     database,
     playback,
     getTime: () => getLocalTime(Date.now()),
-    onError: logError,
+    onError: createLogger('activityRecording'),
   });
   const dictionaries = await openDictionaries({
     platform,
@@ -158,12 +162,18 @@ export async function openAccountServices(
     requestQueue: account.requestQueue,
     settings,
     lexicon: importedLexicon,
-    onError: logError,
+    onError: createLogger('dictionary'),
   });
-  const resumedWork = resumeInterruptedWork(database, files, importer).catch(
-    logError,
+  const failureWatcher = await watchJobFailures(
+    {...account, coreLexicon, dictionaries},
+    platform.crashReporter,
   );
-  const wordListCleanup = undoUnfinishedWordLists(database).catch(logError);
+  const resumedWork = resumeInterruptedWork(database, files, importer).catch(
+    createLogger('import'),
+  );
+  const wordListCleanup = undoUnfinishedWordLists(database).catch(
+    createLogger('wordList'),
+  );
   return {
     ...account,
     activityRecorder,
@@ -189,6 +199,7 @@ export async function openAccountServices(
       await importer.close();
       await sourceFiles.close();
       await pdfPasswords.close();
+      await failureWatcher.close();
       await account.close();
     },
   };

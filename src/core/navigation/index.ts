@@ -90,7 +90,7 @@ export type StackRoutes = {
   Terms: undefined;
   PrivacyPolicy: undefined;
   Licenses: undefined;
-  License: {id: string};
+  License: {index: number};
   Dictionaries: undefined;
   /** `anchor` is the `id` of the element to scroll to. */
   DictionaryArticle: {word: string; dictionaryId: string; anchor?: string};

@@ -2,6 +2,7 @@ import type {ComponentType} from 'react';
 
 import type {ArchiveReader} from './archives';
 import type {AudioDecoder} from './audioDecoder';
+import type {CrashReporter} from './crashReporter';
 import type {DatabaseDriver} from './database';
 import type {
   Clipboard,
@@ -24,6 +25,7 @@ import type {WebViewProps} from './webView';
 
 export * from './archives';
 export type * from './audioDecoder';
+export type * from './crashReporter';
 export type * from './database';
 export type * from './device';
 export type * from './files';
@@ -40,7 +42,10 @@ export type * from './webView';
 
 /** Every native capability that the app uses. The entry point passes one to `App`. */
 export interface Platform {
+  crashReporter: CrashReporter;
   apiBaseUrl: string;
+  /** Who runs the service, as the Terms and the privacy policy name them. */
+  operator: {name: string; email: string};
   databases: DatabaseDriver;
   files: FileStore;
   archives: ArchiveReader;

@@ -1,7 +1,8 @@
-import {QueryClient} from '@tanstack/react-query';
+import {MutationCache, QueryCache, QueryClient} from '@tanstack/react-query';
 
 import type {TableName} from '@core/db';
-import type {Unsubscribe} from '@core/platform';
+import {reportJobError} from '@core/diagnostics';
+import type {CrashReporter, JobKind, Unsubscribe} from '@core/platform';
 
 declare module '@tanstack/react-query' {
   interface Register {
@@ -12,12 +13,21 @@ declare module '@tanstack/react-query' {
     mutationMeta: {
       /** True if the screen shows the error itself. */
       isErrorHandled?: boolean;
+      /** Names the mutation in the breadcrumb of its failure. */
+      job?: JobKind;
     };
   }
 }
 
-export function createQueryClient(): QueryClient {
+export function createQueryClient(crashReporter: CrashReporter): QueryClient {
   return new QueryClient({
+    queryCache: new QueryCache({
+      onError: error => reportJobError(crashReporter, 'query', error),
+    }),
+    mutationCache: new MutationCache({
+      onError: (error, _variables, _result, {meta}) =>
+        reportJobError(crashReporter, meta?.job ?? 'action', error),
+    }),
     defaultOptions: {
       queries: {
         // Most queries read SQLite, and the others report a missing connection themselves.

@@ -30,7 +30,7 @@ export function usePlans() {
 /** Buys or restores. `status` is the outcome of the last attempt that gave no membership. */
 export function useCheckout() {
   const {billing} = useAccount();
-  const meta = {isErrorHandled: true};
+  const meta = {isErrorHandled: true, job: 'purchase'} as const;
   const purchase = useMutation({mutationFn: billing.purchase, meta});
   const restore = useMutation({mutationFn: billing.restore, meta});
 

@@ -61,12 +61,12 @@ export function useExport() {
 
   const {mutate: shareFile} = useMutation({
     mutationFn: (file: SharedFile) => platform.shareFile(file),
-    meta: {isErrorHandled: true},
+    meta: {isErrorHandled: true, job: 'export'},
     onError: () => showSnackbar({message: t('shareFailed')}),
   });
 
   const task = useCancellableMutation({
-    meta: {isErrorHandled: true},
+    meta: {isErrorHandled: true, job: 'export'},
     mutationFn: (choices: ExportChoices, options) =>
       exportPhrases(
         {database, readFont: platform.readFont},

@@ -21,7 +21,7 @@ export function useImportSource(folderId: string | null) {
   const {mutate, reset, error, isPending, isSuccess} = useMutation({
     mutationFn: ({task, signal}: {task: ImportTask; signal: AbortSignal}) =>
       task({folderId, signal}),
-    meta: {isErrorHandled: true},
+    meta: {isErrorHandled: true, job: 'import'},
     onMutate: () => Date.now(),
     async onSettled(_result, _error, {signal}, startedAt) {
       if (startedAt && !signal.aborted) {

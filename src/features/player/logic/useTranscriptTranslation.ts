@@ -28,7 +28,12 @@ export function useTranscriptTranslation(): TranscriptTranslationStatus {
       syncEngine,
       sourceId,
       getSentenceIndex: () => getSentenceIndex(),
-      onStatusChange: setStatus,
+      onStatusChange(newStatus) {
+        setStatus(newStatus);
+        if (newStatus === 'unavailable') {
+          platform.crashReporter.recordJobFailure('translation', newStatus);
+        }
+      },
     });
     translator.start();
     translator.resume();

@@ -21,7 +21,7 @@ export function useRefreshPodcast({url, refreshedAt}: Podcast) {
     'pull' | void
   >({
     mutationFn: () => podcasts.refreshPodcast({url}),
-    meta: {isErrorHandled: true},
+    meta: {isErrorHandled: true, job: 'podcast'},
   });
   const isStale = Date.now() - (refreshedAt ?? 0) > MAX_LIST_AGE_MS;
 

@@ -16,6 +16,6 @@ export function useAddPodcast() {
       controllerRef.current = new AbortController();
       return podcasts.addPodcast(input, controllerRef.current.signal);
     },
-    meta: {isErrorHandled: true},
+    meta: {isErrorHandled: true, job: 'podcast'},
   });
 }

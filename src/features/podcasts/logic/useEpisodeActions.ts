@@ -47,7 +47,7 @@ export function useEpisodeActions(
     mutationKey: MUTATION_KEY,
     mutationFn: ({episode}: EpisodeImport) =>
       podcasts.importEpisode(podcast, episode, folderId),
-    meta: {isErrorHandled: true},
+    meta: {isErrorHandled: true, job: 'podcast'},
     onMutate(request: EpisodeImport): number {
       recordInput(request);
       return Date.now();

@@ -1,5 +1,6 @@
 import {useTranslation} from 'react-i18next';
 
+import {AboutRow} from '@features/about';
 import {MembershipCard} from '@features/billing';
 import {DictionariesRow} from '@features/dictionaries';
 import {ExportRow} from '@features/export';
@@ -40,6 +41,7 @@ export function SettingsScreen() {
         <ListGroup>
           {isSignedIn && <SyncRow />}
           <StorageRow />
+          <AboutRow />
         </ListGroup>
         {isSignedIn && (
           <ListGroup>

@@ -41,7 +41,7 @@ export function useWordListImport(
       name: removeExtension(file.name),
       table: await readWordListFile(platform.files, file),
     }),
-    meta: {isErrorHandled: true},
+    meta: {isErrorHandled: true, job: 'wordList'},
   });
   const importing = useMutation({
     mutationFn: async ({name, table, columns, signal}: ImportInput) =>
@@ -61,7 +61,7 @@ export function useWordListImport(
     onSettled() {
       controllerRef.current = null;
     },
-    meta: {isErrorHandled: true},
+    meta: {isErrorHandled: true, job: 'wordList'},
   });
 
   function startImport(file: WordListFile, columns: WordColumns) {

@@ -1,3 +1,4 @@
+import about from './about.json';
 import auth from './auth.json';
 import billing from './billing.json';
 import common from './common.json';
@@ -5,6 +6,7 @@ import dictionaries from './dictionaries.json';
 import exporting from './export.json';
 import importing from './import.json';
 import incoming from './incoming.json';
+import legal from './legal.json';
 import library from './library.json';
 import lookup from './lookup.json';
 import network from './network.json';
@@ -26,6 +28,7 @@ import translation from './translation.json';
 import wordLists from './wordLists.json';
 
 export const zh = {
+  about,
   auth,
   billing,
   common,
@@ -33,6 +36,7 @@ export const zh = {
   export: exporting,
   import: importing,
   incoming,
+  legal,
   library,
   lookup,
   network,

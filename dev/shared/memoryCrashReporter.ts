@@ -1,0 +1,16 @@
+import type {JobKind} from '@core/platform';
+
+export function createMemoryCrashReporter() {
+  const errors: unknown[] = [];
+  const jobFailures: {job: JobKind; cause: string}[] = [];
+  return {
+    errors,
+    jobFailures,
+    captureError(error: unknown) {
+      errors.push(error);
+    },
+    recordJobFailure(job: JobKind, cause: string) {
+      jobFailures.push({job, cause});
+    },
+  };
+}

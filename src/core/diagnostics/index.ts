@@ -1,0 +1,3 @@
+export {describeError} from './describeError';
+export {createErrorLogger, reportJobError} from './reportJobError';
+export {watchSourceFailures} from './sourceFailures';
