@@ -20,7 +20,8 @@ export const subscriptionSchema = z
           'After a failed payment, gracePeriod keeps the membership and onHold does not.',
       }),
     expiresAt: z.int().meta({
-      description: 'The end of access, after a grace period or a refund.',
+      description:
+        'While active, the end of the paid period. Otherwise, the end of access.',
     }),
     willRenew: z.boolean(),
   })

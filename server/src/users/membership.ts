@@ -1,6 +1,6 @@
 import {isMember} from '@phrasetrail/corpus';
 
-import {findCurrentSubscription} from '../billing/currentSubscription';
+import {findEntitlement} from '../billing/entitlement';
 import type {UserScope} from '../records/userScope';
 import type {User} from './schemas';
 
@@ -17,12 +17,12 @@ export function getMembership(
     [scope.userId],
   );
   const grantedUntil = user?.grantedUntil ?? null;
-  const subscription = findCurrentSubscription(scope, scope.getTime());
+  const entitlement = findEntitlement(scope, scope.getTime());
   return {
-    memberUntil: subscription
-      ? Math.max(subscription.expiresAt, grantedUntil ?? 0)
+    memberUntil: entitlement
+      ? Math.max(entitlement.accessUntil, grantedUntil ?? 0)
       : grantedUntil,
-    subscription,
+    subscription: entitlement?.subscription ?? null,
   };
 }
 

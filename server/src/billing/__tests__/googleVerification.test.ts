@@ -27,7 +27,7 @@ const sendToken = token => account.sendReceipt('google', token);
 
 describe('a purchase token', () => {
   test('makes the buyer a member until it expires', async () => {
-    expect((await sendToken(addPurchase())).body.memberUntil).toBe(
+    expect((await sendToken(addPurchase())).body.subscription.expiresAt).toBe(
       getDayTime(20),
     );
   });
@@ -38,7 +38,7 @@ describe('a purchase token', () => {
       expiryTime: '2026-06-21T00:00:00.045123456Z',
     };
     const {body} = await sendToken(addPurchase({lineItems: [lineItem]}));
-    expect(body.memberUntil).toBe(getDayTime(20) + 45);
+    expect(body.subscription.expiresAt).toBe(getDayTime(20) + 45);
   });
 
   test('of another account is refused', async () => {
@@ -99,15 +99,18 @@ describe('a failure at Google', () => {
     expect([status, body.memberUntil]).toEqual([200, null]);
   });
 
-  test('does not prevent a later verification', async () => {
+  test('to respond gives 503, and a retry succeeds', async () => {
     const token = addPurchase();
+    // The first request also fetches the access token.
     await sendToken(addPurchase(PENDING));
     server.fetchSpy.mockRejectedValueOnce(new TypeError('fetch failed'));
     expect(getFailure(await sendToken(token))).toEqual([
       503,
       'store_unavailable',
     ]);
-    expect((await sendToken(token)).body.memberUntil).toBe(getDayTime(20));
+    expect((await sendToken(token)).body.subscription.expiresAt).toBe(
+      getDayTime(20),
+    );
   });
 
   test('to accept the service account is not blamed on the receipt', async () => {
@@ -137,7 +140,9 @@ describe('a push', () => {
 
   test('grants membership before the phone sends the token', async () => {
     await server.sendNotification(addPurchase());
-    expect((await account.getUser()).memberUntil).toBe(getDayTime(20));
+    expect((await account.getUser()).subscription.expiresAt).toBe(
+      getDayTime(20),
+    );
   });
 
   test('without a token is refused', async () => {

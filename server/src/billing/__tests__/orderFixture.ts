@@ -1,6 +1,6 @@
 import {openDatabase} from '../../database/openDatabase';
 import {findOrCreateUser} from '../../users/repository';
-import {findCurrentSubscription} from '../currentSubscription';
+import {findEntitlement} from '../entitlement';
 import {listPermutations} from './billingFixture';
 
 export const database = openDatabase(':memory:');
@@ -19,7 +19,7 @@ export async function listOutcomes(deliveries, now) {
       for (const deliver of batch) {
         await deliver();
       }
-      const outcome = findCurrentSubscription({database, userId}, now);
+      const outcome = findEntitlement({database, userId}, now)?.subscription;
       outcomes.set(JSON.stringify(outcome), outcome);
     }
   }

@@ -1,6 +1,10 @@
 import {z} from 'zod';
 
+import {DAY_MS} from '../../time';
 import type {RenewalState, StoreTransaction} from '../types';
+
+// Google retries a failed renewal this long before it sends any notification.
+const SILENT_GRACE_PERIOD_MS = DAY_MS;
 
 const timestampSchema = z.iso.datetime({offset: true}).transform(Date.parse);
 const accountSchema = z.object({
@@ -68,6 +72,11 @@ export function readTransaction(
     return null;
   }
   const {productId, expiryTime} = lineItem;
+  const willRenew = lineItems.some(
+    item => item.autoRenewingPlan?.autoRenewEnabled,
+  );
+  const hasSilentGrace =
+    willRenew && purchase.subscriptionState === 'SUBSCRIPTION_STATE_ACTIVE';
   const account =
     purchase.externalAccountIdentifiers ??
     resubscription?.expiredExternalAccountIdentifiers;
@@ -89,11 +98,9 @@ export function readTransaction(
     reportedAt,
     renewal: {
       state: state.renewal,
-      willRenew: lineItems.some(
-        item => item.autoRenewingPlan?.autoRenewEnabled,
-      ),
-      // expiryTime includes the grace period.
-      graceUntil: null,
+      willRenew,
+      // A reported grace period is part of expiryTime.
+      graceUntil: hasSilentGrace ? expiryTime + SILENT_GRACE_PERIOD_MS : null,
       reportedAt,
     },
   };

@@ -5,6 +5,11 @@ import {
   type TransactionRow,
 } from './transactionRepository';
 
+interface Entitlement {
+  accessUntil: number;
+  subscription: Subscription;
+}
+
 function getAccessEnd(row: TransactionRow): number {
   const periodEnd = Math.max(row.expiresAt, row.graceUntil ?? 0);
   return Math.min(periodEnd, row.refundedAt ?? Infinity);
@@ -32,18 +37,23 @@ function describeSubscription(row: TransactionRow, now: number): Subscription {
     store: row.store,
     productId: row.productId,
     status,
-    expiresAt: getAccessEnd(row),
+    expiresAt: status === 'active' ? row.expiresAt : getAccessEnd(row),
     willRenew: row.willRenew === 1 && !hasEnded,
   };
 }
 
-/** Returns the user's subscription whose access ends last. */
-export function findCurrentSubscription(
+/** Of the user's subscriptions, the one whose access ends last decides. */
+export function findEntitlement(
   scope: UserScope,
   now: number,
-): Subscription | null {
+): Entitlement | null {
   const [row] = listCurrentTransactions(scope).sort(
     (first, second) => getAccessEnd(second) - getAccessEnd(first),
   );
-  return row ? describeSubscription(row, now) : null;
+  return row
+    ? {
+        accessUntil: getAccessEnd(row),
+        subscription: describeSubscription(row, now),
+      }
+    : null;
 }
