@@ -16,6 +16,8 @@ const ANDROID_DENSITY_SCALES = {
   xxxhdpi: 4,
 };
 
+const ROUNDED_CSS = 'svg {border-radius: 22%}';
+
 // A launcher shows only the central 72 dp of an adaptive icon's 108 dp, and may mask that to a circle.
 const ADAPTIVE_CSS = 'svg {scale: 0.58} .background {display: none}';
 
@@ -25,18 +27,31 @@ const INK_ONLY_FILTER =
   '<svg style="position: absolute"><filter id="ink-only" color-interpolation-filters="sRGB"><feColorMatrix values="0 0 0 0 0  0 0 0 0 0  0 0 0 0 0  -1 0 0 1 0"/></filter></svg>';
 
 const ANDROID_LAYERS = [
-  {name: 'ic_launcher', sizeDp: 48, css: 'svg {border-radius: 22%}'},
+  {name: 'ic_launcher', sizeDp: 48, css: ROUNDED_CSS},
   {name: 'ic_launcher_foreground', sizeDp: 108, css: ADAPTIVE_CSS},
   {name: 'ic_launcher_monochrome', sizeDp: 108, css: MONOCHROME_CSS},
 ];
 
+const IOS_ASSETS = 'ios/Phrasetrail/Images.xcassets';
+const LAUNCH_LOGO_POINTS = 120;
+
 const IMAGES = [
   // Xcode derives the other iOS sizes.
   {
-    path: 'ios/Phrasetrail/Images.xcassets/AppIcon.appiconset/AppIcon.png',
+    path: `${IOS_ASSETS}/AppIcon.appiconset/AppIcon.png`,
     size: 1024,
     css: '',
   },
+  {
+    path: `${IOS_ASSETS}/AppIconDevelopment.appiconset/AppIcon.png`,
+    size: 1024,
+    css: '.background {fill: #ffe24c}',
+  },
+  ...[2, 3].map(scale => ({
+    path: `${IOS_ASSETS}/LaunchLogo.imageset/LaunchLogo@${scale}x.png`,
+    size: LAUNCH_LOGO_POINTS * scale,
+    css: ROUNDED_CSS,
+  })),
   ...Object.entries(ANDROID_DENSITY_SCALES).flatMap(([density, scale]) =>
     ANDROID_LAYERS.map(({name, sizeDp, css}) => ({
       path: `android/app/src/main/res/mipmap-${density}/${name}.png`,

@@ -3,6 +3,7 @@ import {createShareInbox, type ShareInbox} from '@core/platform';
 
 import {createReceivedFile, deleteStaleFiles} from './receivedFiles';
 import IncomingShares, {
+  type Share,
   type SharedDocument,
 } from './specs/NativeIncomingShares';
 
@@ -16,19 +17,26 @@ function getFileName({name, typeExtension}: SharedDocument): string {
     : name;
 }
 
+function addShare(inbox: ShareInbox, {documents, text, title}: Share): void {
+  // Text that accompanies a file is the sending app's caption.
+  if (documents.length > 0) {
+    inbox.addFiles(
+      documents.map(document =>
+        createReceivedFile({...document, name: getFileName(document)}),
+      ),
+    );
+  } else if (text.trim() !== '') {
+    inbox.addText({text, title});
+  }
+}
+
 async function receiveShares(inbox: ShareInbox): Promise<never> {
   for (;;) {
-    const {documents, text, title} = await IncomingShares.waitForShare();
-    // Text that accompanies a file is the sending app's caption.
-    if (documents.length > 0) {
-      inbox.addFiles(
-        documents.map(document =>
-          createReceivedFile({...document, name: getFileName(document)}),
-        ),
-      );
-    } else if (text.trim() !== '') {
-      inbox.addText({text, title});
-    }
+    // Android rejects for an intent whose extras it cannot read. Later shares still arrive.
+    await IncomingShares.waitForShare().then(
+      share => addShare(inbox, share),
+      console.error,
+    );
   }
 }
 

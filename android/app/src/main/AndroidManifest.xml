@@ -43,11 +43,35 @@
             android:name=".MainActivity"
             android:configChanges="keyboard|keyboardHidden|orientation|screenLayout|screenSize|smallestScreenSize|uiMode"
             android:launchMode="singleTask"
+            android:theme="@style/LaunchTheme"
             android:windowSoftInputMode="adjustResize"
             android:exported="true">
             <intent-filter>
                 <action android:name="android.intent.action.MAIN" />
                 <category android:name="android.intent.category.LAUNCHER" />
+            </intent-filter>
+            <!-- A filter with types and no scheme matches local content only, and never a web link. -->
+            <intent-filter tools:ignore="AppLinkUrlError">
+                <action android:name="android.intent.action.SEND" />
+                <action android:name="android.intent.action.SEND_MULTIPLE" />
+                <action android:name="android.intent.action.VIEW" />
+                <category android:name="android.intent.category.DEFAULT" />
+                <data android:mimeType="text/*" />
+                <data android:mimeType="audio/*" />
+                <data android:mimeType="video/*" />
+                <data android:mimeType="application/epub+zip" />
+                <data android:mimeType="application/gzip" />
+                <data android:mimeType="application/json" />
+                <data android:mimeType="application/lrc" />
+                <data android:mimeType="application/ogg" />
+                <data android:mimeType="application/pdf" />
+                <data android:mimeType="application/vnd.ms-excel" />
+                <data android:mimeType="application/x-subrip" />
+                <data android:mimeType="application/x-zip-compressed" />
+                <data android:mimeType="application/xml" />
+                <data android:mimeType="application/zip" />
+                <!-- Android has no type for MDX, StarDict or ASS. -->
+                <data android:mimeType="application/octet-stream" />
             </intent-filter>
         </activity>
         <service

@@ -1,6 +1,5 @@
 <resources xmlns:tools="http://schemas.android.com/tools">
     <style name="AppTheme" parent="Theme.AppCompat.DayNight.NoActionBar">
-        <!-- Also the color of the launch screen. -->
         <item name="android:windowBackground">@color/app_background</item>
         <item name="android:statusBarColor">@color/app_background</item>
         <item name="android:windowLightStatusBar">@bool/is_light_theme</item>
@@ -9,5 +8,9 @@
         <item name="android:forceDarkAllowed" tools:targetApi="29">false</item>
         <!-- Text cursors, selection handles and dialog buttons. -->
         <item name="colorAccent">@color/app_primary</item>
+    </style>
+
+    <style name="LaunchTheme" parent="AppTheme">
+        <item name="android:windowBackground">@drawable/launch_screen</item>
     </style>
 </resources>

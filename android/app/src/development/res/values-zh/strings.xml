@@ -1,0 +1,3 @@
+<resources>
+    <string name="app_name">语迹 Dev</string>
+</resources>

@@ -1,0 +1,3 @@
+<resources>
+    <color name="ic_launcher_background">#ffe24c</color>
+</resources>
