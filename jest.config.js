@@ -4,6 +4,7 @@ const ES_MODULE_PACKAGES = [
   '@react-navigation',
   '@exodus/bytes',
   '@gorhom',
+  '@iconify-icons',
   '@shopify/flash-list',
   'dom(-serializer|elementtype|handler|utils)',
   'entities',

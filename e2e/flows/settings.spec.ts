@@ -39,7 +39,7 @@ test('a guest signs in from Settings and keeps a changed setting', async ({
   await openSettings(page);
   await submitDailyLimit(page, t, '35');
   await goOnline(page);
-  await tapButton(page, t('settings:account.signIn'));
+  await page.getByTestId('sign-in-row').tap();
   await signIn(page, email);
   await openSettings(page);
   await runSync(page, t);
@@ -134,6 +134,7 @@ test.describe('when signed in', () => {
   });
 
   test('signing out needs a confirmation', async ({page, t}) => {
+    await page.getByTestId('account-row').tap();
     await getSettingRow(page, t, 'signOut').tap();
     await tapButton(page, t('cancel'));
     await getSettingRow(page, t, 'signOut').tap();

@@ -6,6 +6,7 @@ import {getLocales} from 'react-native-localize';
 import type {Platform} from '@core/platform';
 
 import {getApiBaseUrl} from './apiBaseUrl';
+import {createAppleSignIn} from './appleSignIn';
 import {archiveReader} from './archiveReader';
 import {audioDecoder} from './audioDecoder';
 import {createConnectivity} from './connectivity';
@@ -13,6 +14,7 @@ import {startCrashReporter} from './crashReporter';
 import {databaseDriver} from './databaseDriver';
 import {filePicker} from './filePicker';
 import {fileStore} from './fileStore';
+import {createGoogleSignIn} from './googleSignIn';
 import {haptics} from './haptics';
 import {loadInferenceEngine} from './inferenceEngine';
 import {NativeOrientationLock} from './NativeOrientationLock';
@@ -25,7 +27,7 @@ import {downloadPublicUrl} from './publicDownload';
 import {readFont} from './readFont';
 import {createReminders} from './reminders';
 import {secureStorage} from './secureStorage';
-import {shareFile} from './shareFile';
+import {deleteSharedFiles, shareFile} from './shareFile';
 import {createNativeShareInbox} from './shareInbox';
 import {createSpeechSynthesizer} from './speechSynthesizer';
 import {storeClient} from './storeClient';
@@ -59,6 +61,9 @@ export function createNativePlatform(): Platform {
     downloadPublicUrl,
     audioDecoder,
     shareFile,
+    deleteSharedFiles,
+    appleSignIn: createAppleSignIn(),
+    googleSignIn: createGoogleSignIn(),
     shareInbox: createNativeShareInbox(),
     storeClient,
     readFont,

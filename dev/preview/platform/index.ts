@@ -26,6 +26,7 @@ import {HtmlTimePicker} from './HtmlTimePicker';
 import {HtmlVideo} from './HtmlVideo';
 import {IframeWebView} from './IframeWebView';
 import {createBrowserReminders} from './reminders';
+import {appleSignIn, googleSignIn} from './signIn';
 
 export function createPreviewPlatform(): Platform {
   return {
@@ -53,6 +54,10 @@ export function createPreviewPlatform(): Platform {
     downloadPublicUrl,
     audioDecoder,
     shareFile,
+    // A browser download leaves no copy in the app.
+    deleteSharedFiles: async () => undefined,
+    appleSignIn,
+    googleSignIn,
     shareInbox: createDropInbox(),
     storeClient: createFakeStoreClient(createLocalStorageStore('store')),
     readFont,

@@ -39,6 +39,8 @@ import {
   SuspendedCardsScreen,
 } from '@features/review';
 import {
+  AccountScreen,
+  DeleteAccountScreen,
   LevelQuestionScreen,
   SettingsScreen,
   StorageScreen,
@@ -105,6 +107,11 @@ export function RootNavigator({hasAccount}: {hasAccount: boolean}) {
             <Stack.Screen name="Export" component={ExportScreen} />
             <Stack.Screen name="Paywall" component={PaywallScreen} />
             <Stack.Screen name="Settings" component={SettingsScreen} />
+            <Stack.Screen name="Account" component={AccountScreen} />
+            <Stack.Screen
+              name="DeleteAccount"
+              component={DeleteAccountScreen}
+            />
             <Stack.Screen name="Storage" component={StorageScreen} />
             <Stack.Screen name="About" component={AboutScreen} />
             <Stack.Screen name="Licenses" component={LicensesScreen} />

@@ -18,9 +18,10 @@ function getSessionKey(session: SessionState): string {
 
 /** Keeps exactly the session's account open. */
 export function createAccountManager(services: AppServices) {
-  const {session, settings} = services;
+  const {session, settings, accountDeletion} = services;
   const store = createStore<AccountState>(() => ({status: 'loading'}));
   const enqueueTask = createSerialQueue();
+  let stopWatchingDeletions: (() => Promise<void>) | undefined;
   const logError = createErrorLogger(
     services.platform.crashReporter,
     'accountOpening',
@@ -37,6 +38,7 @@ export function createAccountManager(services: AppServices) {
   async function closeAccount(): Promise<void> {
     const state = store.getState();
     store.setState({status: 'loading'}, true);
+    await stopWatchingDeletions?.();
     if (state.status === 'ready') {
       await state.account?.close();
     }
@@ -51,6 +53,7 @@ export function createAccountManager(services: AppServices) {
     }
     await closeAccount();
     const user = sessionState.status === 'signedIn' ? sessionState.user : null;
+    stopWatchingDeletions = accountDeletion.watchDeletions(user);
     const account =
       sessionState.status === 'signedOut'
         ? null

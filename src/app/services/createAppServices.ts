@@ -1,3 +1,4 @@
+import {createAccountDeletion} from '@core/accountDeletion';
 import {createPlayback, createPronouncer} from '@core/audio';
 import {createMembershipGate} from '@core/billing';
 import {createErrorLogger} from '@core/diagnostics';
@@ -24,6 +25,12 @@ export function createAppServices(platform: Platform): AppServices {
     platform,
     api,
     session,
+    accountDeletion: createAccountDeletion({
+      platform,
+      api,
+      session,
+      onError: createErrorLogger(platform.crashReporter, 'account'),
+    }),
     settings,
     membershipGate: createMembershipGate(session, Date.now),
     coreLexicon,

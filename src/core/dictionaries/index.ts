@@ -11,5 +11,5 @@ export {
   createImportedLexicon,
   type ImportedLexicon,
 } from './importedLexicon';
-export {getArticlePagePath} from './paths';
+export {getArticlePagePath, getDictionaryDirectory} from './paths';
 export type {DictionaryTask} from './tasks';

@@ -30,7 +30,7 @@ export type TabRoutes = {
 export type StackRoutes = {
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;
   SignIn: undefined;
-  VerifyCode: {email: string; resendAt: number};
+  VerifyCode: {email: string; resendAt: number; codeLength: number};
   /** `files` are imported at once. */
   Import: {folderId: string | null; files?: PickedFile[]};
   PasteText: {folderId: string | null; text?: string; title?: string};
@@ -85,6 +85,8 @@ export type StackRoutes = {
   };
   Paywall: {reason: PaywallReason};
   Settings: undefined;
+  Account: undefined;
+  DeleteAccount: undefined;
   Storage: undefined;
   About: undefined;
   Terms: undefined;

@@ -3,7 +3,7 @@ import type {KeyValueStore} from '@core/platform';
 
 type PasswordsBySourceId = Record<string, string>;
 
-function getStorageKey(userId: string | null): string {
+export function getPasswordsKey(userId: string | null): string {
   return `pdfPasswords.${userId ?? 'guest'}`;
 }
 
@@ -13,7 +13,7 @@ export function createPasswordStorage(
   userId: string | null,
 ) {
   const enqueueTask = createSerialQueue();
-  const key = getStorageKey(userId);
+  const key = getPasswordsKey(userId);
   let cache: PasswordsBySourceId | null = null;
 
   async function writePasswords(passwords: PasswordsBySourceId) {
@@ -24,7 +24,7 @@ export function createPasswordStorage(
   }
 
   async function loadPasswords(): Promise<PasswordsBySourceId> {
-    const guestKey = getStorageKey(null);
+    const guestKey = getPasswordsKey(null);
     const passwords = JSON.parse((await storage.getItem(key)) ?? '{}');
     const guestJson = key === guestKey ? null : await storage.getItem(guestKey);
     if (guestJson) {

@@ -19,6 +19,7 @@ import type {DownloadPublicUrl} from './publicDownload';
 import type {Reminders, TimePickerProps} from './reminders';
 import type {ShareInbox} from './shareInbox';
 import type {ShareFile} from './sharing';
+import type {AppleSignIn, GoogleSignIn} from './signIn';
 import type {StoreClient} from './storeClient';
 import type {VideoProps} from './video';
 import type {WebViewProps} from './webView';
@@ -36,6 +37,7 @@ export type * from './publicDownload';
 export type * from './reminders';
 export * from './shareInbox';
 export type * from './sharing';
+export type * from './signIn';
 export type * from './storeClient';
 export type * from './video';
 export type * from './webView';
@@ -69,6 +71,12 @@ export interface Platform {
   downloadPublicUrl: DownloadPublicUrl;
   audioDecoder: AudioDecoder;
   shareFile: ShareFile;
+  /** Deletes the copies that `shareFile` keeps for their receivers. */
+  deleteSharedFiles(): Promise<void>;
+  /** Null on Android. */
+  appleSignIn: AppleSignIn | null;
+  /** Null in a build without Google's client ids. */
+  googleSignIn: GoogleSignIn | null;
   shareInbox: ShareInbox;
   storeClient: StoreClient;
   /** Reads a font that the app packages, from assets/fonts or generated/fonts. */

@@ -1,4 +1,5 @@
 import type {Account} from '@core/account';
+import type {AccountDeletion} from '@core/accountDeletion';
 import type {ActivityRecorder} from '@core/activity';
 import type {ApiClient} from '@core/api';
 import type {Playback, Pronouncer} from '@core/audio';
@@ -23,6 +24,7 @@ export interface AppServices {
   platform: Platform;
   api: ApiClient;
   session: Session;
+  accountDeletion: AccountDeletion;
   settings: Settings;
   membershipGate: MembershipGate;
   pronouncer: Pronouncer;

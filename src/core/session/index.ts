@@ -1,2 +1,2 @@
 export {createSession} from './session';
-export type {Session, SessionState, User} from './types';
+export type {Session, SessionState, User, UserReference} from './types';

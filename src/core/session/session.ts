@@ -1,4 +1,4 @@
-import {type ApiClient, createApiClient} from '@core/api';
+import {type ApiClient, type ApiSchemas, createApiClient} from '@core/api';
 import type {Platform} from '@core/platform';
 
 import {createSessionStore} from './sessionStore';
@@ -10,13 +10,25 @@ export function createSession(platform: Platform): {
 } {
   const sessionStore = createSessionStore(platform);
   const api = createApiClient(platform, sessionStore);
-  const {store, restore, continueAsGuest, updateUser} = sessionStore;
+  const {store, restore, continueAsGuest, updateUser, forgetUser} =
+    sessionStore;
+
+  async function completeProviderSignIn({
+    user,
+    ...tokens
+  }: ApiSchemas['Credentials']): Promise<void> {
+    // A provider can answer long after the learner has signed in another way.
+    if (sessionStore.getUserId() === null) {
+      await sessionStore.signIn(user, tokens);
+    }
+  }
 
   const session: Session = {
     store,
     restore,
     continueAsGuest,
     updateUser,
+    forgetUser,
 
     requestCode: (email, lang) =>
       api.requestPublic('post', '/auth/code/request', {body: {email, lang}}),
@@ -29,6 +41,16 @@ export function createSession(platform: Platform): {
       );
       await sessionStore.signIn(user, tokens);
     },
+
+    signInWithApple: body =>
+      api
+        .requestPublic('post', '/auth/apple', {body})
+        .then(completeProviderSignIn),
+
+    signInWithGoogle: body =>
+      api
+        .requestPublic('post', '/auth/google', {body})
+        .then(completeProviderSignIn),
 
     async signOut() {
       const refreshToken = sessionStore.getTokens()?.refreshToken;

@@ -5,13 +5,13 @@ import {createSerialQueue} from '@core/async';
 import type {Platform} from '@core/platform';
 
 import {createSessionStorage} from './sessionStorage';
-import type {RestoredState, SessionState, User} from './types';
+import type {RestoredState, SessionState, User, UserReference} from './types';
 
-const FIRST_START_STATE: RestoredState = {
+const FIRST_START_STATE = {
   status: 'signedOut',
   isForced: false,
   lastEmail: null,
-};
+} satisfies RestoredState;
 
 /** The session's state and its persisted transitions, which run one at a time. */
 export function createSessionStore(
@@ -41,19 +41,16 @@ export function createSessionStore(
     setSession(state, newTokens);
   }
 
-  async function endSession(
-    isForced: boolean,
-    user = getUser(),
-  ): Promise<void> {
-    const state: RestoredState = {
-      status: 'signedOut',
-      isForced,
-      lastEmail: user?.email ?? null,
-    };
+  async function clearSession(state: RestoredState): Promise<void> {
     // Set before it is saved, so that a full disk cannot keep the learner signed in.
     setSession(state, null);
     await storage.deleteTokens();
     await storage.saveState(state);
+  }
+
+  function endSession(isForced: boolean, user = getUser()): Promise<void> {
+    const lastEmail = user?.email ?? null;
+    return clearSession({status: 'signedOut', isForced, lastEmail});
   }
 
   async function resumeSession(user: User): Promise<void> {
@@ -148,5 +145,15 @@ export function createSessionStore(
       }),
 
     signOut: () => runTransition(() => endSession(false)),
+
+    forgetUser: ({id, email}: UserReference) =>
+      runTransition(async () => {
+        const state = store.getState();
+        const isLastUser =
+          state.status === 'signedOut' && state.lastEmail === email;
+        if (isLastUser || getUser()?.id === id) {
+          await clearSession({...FIRST_START_STATE, isAccountDeleted: true});
+        }
+      }),
   };
 }

@@ -11,4 +11,8 @@ export {
 } from './playableMedia';
 export {subscribeToReconnection} from './reconnection';
 export {createSourceFiles, type SourceFiles} from './sourceFiles';
-export {type CachedSource, measureStorage} from './storageUsage';
+export {
+  type CachedSource,
+  countUnsentFiles,
+  measureStorage,
+} from './storageUsage';

@@ -48,3 +48,12 @@ export async function measureStorage(
     freeBytes: await files.getFreeBytes(),
   };
 }
+
+/** Counts the imported files that only this phone has. */
+export async function countUnsentFiles(queryable: Queryable): Promise<number> {
+  const sources = await listSourcesWhere(
+    queryable,
+    "cache_state = 'cached' AND file IS NOT NULL AND media_link IS NULL AND NOT is_file_uploaded",
+  );
+  return sources.length;
+}

@@ -37,3 +37,4 @@ export {Text, type TextVariant} from './Text';
 export {Touchable} from './Touchable';
 export {TrailIllustration} from './TrailIllustration';
 export {useAnnouncement} from './useAnnouncement';
+export {useIsKeyboardOpen} from './useIsKeyboardOpen';

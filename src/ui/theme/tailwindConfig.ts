@@ -40,6 +40,9 @@ const LIGHT_COLORS = {
   'chart-main': '#006b5f',
   'chart-new': '#2dd4bf',
   'chart-saved': '#f2c418',
+  google: '#ffffff',
+  'google-outline': '#747775',
+  'on-google': '#1f1f1f',
 };
 
 export type Colors = typeof LIGHT_COLORS;
@@ -66,6 +69,9 @@ const DARK_COLORS: Colors = {
   'chart-main': '#14a394',
   'chart-new': '#99f6e4',
   'chart-saved': '#fde68a',
+  google: '#131314',
+  'google-outline': '#8e918f',
+  'on-google': '#e3e3e3',
 };
 
 const COLORS = {light: LIGHT_COLORS, dark: DARK_COLORS};

@@ -1,4 +1,3 @@
-import {SIGN_IN_CODE_LENGTH} from '@phrasetrail/corpus';
 import {useTranslation} from 'react-i18next';
 import {TextInput, View} from 'react-native';
 
@@ -7,29 +6,27 @@ import {useTheme} from '@ui/theme';
 
 interface Props {
   code: string;
+  codeLength: number;
   hasError: boolean;
   onChange(code: string): void;
 }
 
-function extractCode(text: string): string {
-  return text
-    .normalize('NFKC')
-    .replace(/\D/g, '')
-    .slice(0, SIGN_IN_CODE_LENGTH);
+function extractCode(text: string, codeLength: number): string {
+  return text.normalize('NFKC').replace(/\D/g, '').slice(0, codeLength);
 }
 
-/** One cell per digit, under a single text field so that autofill and paste work. */
-export function CodeInput({code, hasError, onChange}: Props) {
+/** One cell per digit, six to a row, under a single text field so that autofill and paste work. */
+export function CodeInput({code, codeLength, hasError, onChange}: Props) {
   const {tw, colors} = useTheme();
   const {t} = useTranslation('auth');
   return (
     <View>
-      <View aria-hidden style={tw`flex-row gap-2`}>
-        {Array.from({length: SIGN_IN_CODE_LENGTH}, (_, index) => (
+      <View aria-hidden style={tw`flex-row flex-wrap justify-between gap-y-2`}>
+        {Array.from({length: codeLength}, (_, index) => (
           <View
             key={index}
             style={tw.style(
-              'min-h-15 flex-1 items-center justify-center rounded-md border-2 bg-surface',
+              'min-h-15 w-[15%] items-center justify-center rounded-md border-2 bg-surface',
               index < code.length ? 'border-outline' : 'border-divider',
               index === code.length && 'border-primary',
               hasError && 'border-coral',
@@ -51,7 +48,7 @@ export function CodeInput({code, hasError, onChange}: Props) {
         value={code}
         // iOS delivers no touches to a view whose opacity is 0.01 or less.
         style={tw`absolute inset-0 text-transparent opacity-2`}
-        onChangeText={text => onChange(extractCode(text))}
+        onChangeText={text => onChange(extractCode(text, codeLength))}
       />
     </View>
   );

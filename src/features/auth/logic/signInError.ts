@@ -8,6 +8,9 @@ const ERRORS_BY_API_CODE = {
   code_incorrect: 'codeIncorrect',
   code_expired: 'codeExpired',
   too_many_attempts: 'tooManyAttempts',
+  email_not_verified: 'emailNotVerified',
+  email_code_required: 'emailCodeRequired',
+  provider_not_configured: 'providerNotConfigured',
 } as const;
 
 type KnownApiCode = keyof typeof ERRORS_BY_API_CODE;
@@ -24,6 +27,11 @@ export function getSignInErrorKey(error: unknown) {
   return error instanceof ApiError && isKnownApiCode(error.code)
     ? ERRORS_BY_API_CODE[error.code]
     : 'unknown';
+}
+
+export function getProviderErrorKey(error: unknown) {
+  const key = getSignInErrorKey(error);
+  return key === 'unknown' ? 'providerFailed' : key;
 }
 
 export function isServerUnavailable(error: unknown): boolean {

@@ -1,11 +1,12 @@
 import {zodResolver} from '@hookform/resolvers/zod';
 import {useMutation} from '@tanstack/react-query';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import LogIn from 'lucide-react-native/icons/log-in';
 import Mail from 'lucide-react-native/icons/mail';
 import {useForm} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
-import {View} from 'react-native';
+import {useWindowDimensions, View} from 'react-native';
 import {z} from 'zod';
 
 import {
@@ -14,18 +15,23 @@ import {
   FormInput,
   Notice,
   Screen,
-  ScreenFooter,
   ScreenScrollView,
   StackHeader,
   Text,
   TrailIllustration,
+  useIsKeyboardOpen,
 } from '@ui/components';
 import {useTheme} from '@ui/theme';
 import type {ScreenProps} from '@core/navigation';
 import {useServices, useSessionState} from '@core/services';
 
+import {LegalLinks} from '../components/LegalLinks';
+import {ProviderButtons} from '../components/ProviderButtons';
 import {getSignInErrorKey, isServerUnavailable} from '../logic/signInError';
 import {useRequestCode} from '../logic/useRequestCode';
+
+/** In a lower window, the illustration would push buttons out of view. */
+const MIN_ILLUSTRATED_HEIGHT = 760;
 
 function createFormSchema(invalidEmailMessage: string) {
   // NFKC converts the full-width characters that Chinese keyboards type.
@@ -39,6 +45,10 @@ export function SignInScreen({navigation}: ScreenProps<'SignIn'>) {
   const {session} = useServices();
   const sessionState = useSessionState();
   const lastSession = sessionState.status === 'signedOut' ? sessionState : null;
+  const isKeyboardOpen = useIsKeyboardOpen();
+  const {height, fontScale} = useWindowDimensions();
+  const showsIllustration =
+    !isKeyboardOpen && height / fontScale >= MIN_ILLUSTRATED_HEIGHT;
   const requestCode = useRequestCode();
   const continueAsGuest = useMutation({
     mutationFn: () => session.continueAsGuest(),
@@ -58,10 +68,8 @@ export function SignInScreen({navigation}: ScreenProps<'SignIn'>) {
   return (
     <Screen testID="sign-in-screen">
       {!lastSession && <StackHeader />}
-      <ScreenScrollView
-        contentContainerStyle={tw`items-center justify-center pb-2`}
-      >
-        <TrailIllustration />
+      <ScreenScrollView contentContainerStyle={tw`items-center justify-center`}>
+        {showsIllustration && <TrailIllustration />}
         <View style={tw`gap-2`}>
           <Text role="heading" variant="title" style={tw`text-center`}>
             {t('title')}
@@ -70,11 +78,16 @@ export function SignInScreen({navigation}: ScreenProps<'SignIn'>) {
             {t('tagline')}
           </Text>
         </View>
-      </ScreenScrollView>
-      <ScreenFooter>
-        <View style={tw`w-full max-w-110 gap-3 self-center`}>
+        <View style={tw`mt-2 w-full max-w-110 gap-3`}>
           {lastSession?.isForced && (
             <Notice icon={LogIn} message={t('sessionEnded')} />
+          )}
+          {lastSession?.isAccountDeleted && (
+            <Notice
+              icon={CircleCheck}
+              tone="accent"
+              message={t('accountDeleted')}
+            />
           )}
           <FormInput
             testID="email-input"
@@ -101,20 +114,18 @@ export function SignInScreen({navigation}: ScreenProps<'SignIn'>) {
             isLoading={requestCode.isPending}
             onPress={() => submitEmail()}
           />
-          {lastSession && isServerUnavailable(requestCode.error) ? (
+          {lastSession && isServerUnavailable(requestCode.error) && (
             <Button
               variant="secondary"
               icon={CloudOff}
               label={t('continueOffline')}
               onPress={() => continueAsGuest.mutate()}
             />
-          ) : (
-            <Text variant="caption" color="text-muted" style={tw`text-center`}>
-              {t('accountHint')}
-            </Text>
           )}
+          <ProviderButtons />
+          <LegalLinks />
         </View>
-      </ScreenFooter>
+      </ScreenScrollView>
     </Screen>
   );
 }

@@ -23,20 +23,17 @@ import {getSignInErrorKey} from '../logic/signInError';
 import {useRequestCode} from '../logic/useRequestCode';
 import {useSecondsUntil} from '../logic/useSecondsUntil';
 
-/** A longer wait is the daily limit, which the next request's error explains. */
-const MAX_COUNTDOWN_SECONDS = 60;
-
 export function VerifyCodeScreen({
   navigation,
   route,
 }: ScreenProps<'VerifyCode'>) {
-  const {email, resendAt} = route.params;
+  const {email, resendAt, codeLength} = route.params;
   const {tw} = useTheme();
   const {t} = useTranslation('auth');
   const {session} = useServices();
   const [code, setCode] = useState('');
   const seconds = useSecondsUntil(resendAt);
-  const isCountingDown = seconds > 0 && seconds <= MAX_COUNTDOWN_SECONDS;
+  const isLongCode = codeLength > SIGN_IN_CODE_LENGTH;
   const requestCode = useRequestCode();
   const verifyCode = useMutation({
     meta: {isErrorHandled: true},
@@ -52,7 +49,7 @@ export function VerifyCodeScreen({
     setCode(newCode);
     requestCode.reset();
     verifyCode.reset();
-    if (newCode.length === SIGN_IN_CODE_LENGTH) {
+    if (newCode.length === codeLength) {
       verifyCode.mutate(newCode);
     }
   }
@@ -60,7 +57,7 @@ export function VerifyCodeScreen({
   function resendCode() {
     handleCodeChange('');
     requestCode.mutate(email, {
-      onSuccess: nextResendAt => navigation.setParams({resendAt: nextResendAt}),
+      onSuccess: newParams => navigation.setParams(newParams),
     });
   }
 
@@ -77,11 +74,12 @@ export function VerifyCodeScreen({
           </Text>
         </View>
         <View style={tw`mb-2`}>
-          <Text color="text-secondary">{t('codeSentTo')}</Text>
+          <Text color="text-secondary">{t('codeSentTo', {codeLength})}</Text>
           <Text variant="label">{email}</Text>
         </View>
         <CodeInput
           code={code}
+          codeLength={codeLength}
           hasError={verifyCode.isError}
           onChange={handleCodeChange}
         />
@@ -89,13 +87,15 @@ export function VerifyCodeScreen({
           <ErrorText message={t(`errors.${getSignInErrorKey(error)}`)} />
         )}
         {verifyCode.isPending && <Button isLoading label={t('signingIn')} />}
-        {isCountingDown ? (
+        {seconds > 0 ? (
           <Text
             variant="label"
             color="text-secondary"
             style={tw`py-4 text-center`}
           >
-            {t('resendCountdown', {seconds})}
+            {seconds > 60
+              ? t('resendCountdownMinutes', {minutes: Math.ceil(seconds / 60)})
+              : t('resendCountdown', {seconds})}
           </Text>
         ) : (
           <Button
@@ -106,7 +106,7 @@ export function VerifyCodeScreen({
           />
         )}
         <Text variant="caption" color="text-muted" style={tw`text-center`}>
-          {t('codeHint')}
+          {t(isLongCode ? 'longCodeHint' : 'codeHint')}
         </Text>
       </ScreenScrollView>
     </Screen>

@@ -6,12 +6,11 @@ import {useTranslation} from 'react-i18next';
 import {Keyboard} from 'react-native';
 
 import {useStopPronunciationOnBlur} from '@features/lookup';
-import {Button, Card, ScreenFooter} from '@ui/components';
+import {Button, Card, ScreenFooter, useIsKeyboardOpen} from '@ui/components';
 import {useTheme} from '@ui/theme';
 import type {ReviewCard} from '@core/corpus';
 import type {LocalTime} from '@core/scheduler';
 
-import {useIsKeyboardOpen} from '../logic/useIsKeyboardOpen';
 import {CardBack} from './CardBack';
 import {CardFront} from './CardFront';
 import {DoubleTapGuard} from './DoubleTapGuard';

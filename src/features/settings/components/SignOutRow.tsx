@@ -1,46 +1,67 @@
 import {useMutation} from '@tanstack/react-query';
+import CloudAlert from 'lucide-react-native/icons/cloud-alert';
 import LogOut from 'lucide-react-native/icons/log-out';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useStore} from 'zustand';
 
-import {ListRow} from '@ui/components';
+import {ListRow, Notice} from '@ui/components';
 import {Dialog} from '@ui/overlays';
 import {useAccount, useServices} from '@core/services';
 
-export function SignOutRow() {
+import {useUnsentFileCount} from '../logic/accountQueries';
+
+function SignOutDialog({onCancel}: {onCancel(): void}) {
   const {t} = useTranslation('settings');
   const {session} = useServices();
-  const unsentCount = useStore(
-    useAccount().syncEngine.store,
-    status => status.pendingChangeCount,
-  );
+  const {syncEngine, requestQueue} = useAccount();
+  const changeCount =
+    useStore(syncEngine.store, status => status.pendingChangeCount) +
+    requestQueue.listPending('updateUser').length;
+  const {data: fileCount = 0} = useUnsentFileCount();
   const signOut = useMutation({mutationFn: () => session.signOut()});
+  return (
+    <Dialog
+      isDestructive={changeCount + fileCount > 0}
+      title={t('signOut.title')}
+      message={t(
+        changeCount + fileCount > 0
+          ? 'signOut.unsentMessage'
+          : 'signOut.message',
+      )}
+      confirmLabel={t('signOut.label')}
+      isConfirming={signOut.isPending}
+      onConfirm={() => signOut.mutate()}
+      onCancel={onCancel}
+    >
+      {changeCount > 0 && (
+        <Notice
+          icon={CloudAlert}
+          message={t('signOut.unsentChanges', {count: changeCount})}
+        />
+      )}
+      {fileCount > 0 && (
+        <Notice
+          icon={CloudAlert}
+          message={t('signOut.unsentFiles', {count: fileCount})}
+        />
+      )}
+    </Dialog>
+  );
+}
+
+export function SignOutRow() {
+  const {t} = useTranslation('settings');
   const [isOpen, setIsOpen] = useState(false);
   return (
     <>
       <ListRow
-        isDestructive
         label={t('signOut.label')}
         icon={LogOut}
         accessory={null}
         onPress={() => setIsOpen(true)}
       />
-      {isOpen && (
-        <Dialog
-          isDestructive
-          title={t('signOut.title')}
-          message={
-            unsentCount > 0
-              ? t('signOut.unsentMessage', {count: unsentCount})
-              : t('signOut.message')
-          }
-          confirmLabel={t('signOut.label')}
-          isConfirming={signOut.isPending}
-          onConfirm={() => signOut.mutate()}
-          onCancel={() => setIsOpen(false)}
-        />
-      )}
+      {isOpen && <SignOutDialog onCancel={() => setIsOpen(false)} />}
     </>
   );
 }

@@ -8,9 +8,8 @@ import {ModelSettingRow} from '@features/transcription';
 import {ListGroup, Screen, ScreenScrollView, StackHeader} from '@ui/components';
 import {useSessionState} from '@core/services';
 
-import {AccountCard} from '../components/AccountCard';
+import {AccountRow} from '../components/AccountRow';
 import {AppearanceGroup} from '../components/AppearanceGroup';
-import {SignOutRow} from '../components/SignOutRow';
 import {StorageRow} from '../components/StorageRow';
 import {StudySettingsGroup} from '../components/StudySettingsGroup';
 import {SyncRow} from '../components/SyncRow';
@@ -26,7 +25,11 @@ export function SettingsScreen() {
       <StackHeader title={t('title')} />
       <ScreenScrollView>
         <MembershipCard />
-        <AccountCard email={isSignedIn ? session.user.email : null} />
+        {!isSignedIn && (
+          <ListGroup>
+            <AccountRow />
+          </ListGroup>
+        )}
         <StudySettingsGroup />
         <ListGroup>
           <ModelSettingRow
@@ -41,13 +44,9 @@ export function SettingsScreen() {
         <ListGroup>
           {isSignedIn && <SyncRow />}
           <StorageRow />
+          {isSignedIn && <AccountRow />}
           <AboutRow />
         </ListGroup>
-        {isSignedIn && (
-          <ListGroup>
-            <SignOutRow />
-          </ListGroup>
-        )}
       </ScreenScrollView>
     </Screen>
   );
