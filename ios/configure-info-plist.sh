@@ -19,9 +19,16 @@ if [ -n "$google_client" ]; then
     -json "[{\"CFBundleURLSchemes\": [\"com.googleusercontent.apps.$google_client\"]}]" "$info_plist_path"
 fi
 
-# Info.plist allows plain HTTP, because a learner's link can name any host.
-# A release build keeps App Transport Security for the API's host.
 if [ "$CONFIGURATION" = Release ]; then
+  for name in OPERATOR_NAME OPERATOR_EMAIL; do
+    if [ -z "$(match_setting "$name" "([^\"' ])")" ]; then
+      echo "error: $name in $ENVFILE must not be empty" >&2
+      exit 1
+    fi
+  done
+
+  # Info.plist allows plain HTTP, because a learner's link can name any host.
+  # The API's host keeps App Transport Security.
   api_host=$(match_setting API_BASE_URL 'https://([A-Za-z0-9.-]+)')
   if [ -z "$api_host" ]; then
     echo "error: API_BASE_URL in $ENVFILE must be an https:// URL" >&2

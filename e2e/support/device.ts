@@ -31,6 +31,34 @@ export async function pickFile(
   );
 }
 
+/** Sends `files` to the app, as another app would. */
+export function shareFiles(
+  page: Page,
+  ...files: Parameters<typeof pickFile>[1][]
+) {
+  return page.evaluate(
+    entries => {
+      const dataTransfer = new DataTransfer();
+      for (const {name, bytes} of entries) {
+        dataTransfer.items.add(new File([bytes], name));
+      }
+      window.dispatchEvent(new DragEvent('drop', {dataTransfer}));
+    },
+    files.map(({name, content}) => ({
+      name,
+      bytes: new Uint8Array(Buffer.from(content)),
+    })),
+  );
+}
+
+export function shareText(page: Page, text: string) {
+  return page.evaluate(data => {
+    const dataTransfer = new DataTransfer();
+    dataTransfer.setData('text/plain', data);
+    window.dispatchEvent(new DragEvent('drop', {dataTransfer}));
+  }, text);
+}
+
 /** Returns the content of the WebView on the visible screen. */
 export function getWebView(page: Page) {
   return page.locator('iframe:visible').contentFrame();

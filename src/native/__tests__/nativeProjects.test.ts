@@ -1,6 +1,8 @@
 import {readdirSync, readFileSync} from 'node:fs';
 import {join} from 'node:path';
 
+import packageJson from '../../../package.json';
+
 const PROJECT_ROOT = join(__dirname, '../../..');
 const FONT_FILE_NAMES = readdirSync(join(PROJECT_ROOT, 'assets/fonts')).filter(
   name => name.endsWith('.ttf'),
@@ -44,5 +46,45 @@ test.each(readdirSync(join(PROJECT_ROOT, 'generated/fonts')))(
     expect(
       readProjectFile('ios/Phrasetrail.xcodeproj/project.pbxproj'),
     ).toContain(`${fileName} in Resources */,`);
+  },
+);
+
+test.each(
+  readdirSync(join(PROJECT_ROOT, 'ios/Phrasetrail')).filter(name =>
+    /\.(mm|swift)$/.test(name),
+  ),
+)('the Xcode project compiles %s', fileName => {
+  expect(
+    readProjectFile('ios/Phrasetrail.xcodeproj/project.pbxproj'),
+  ).toContain(`${fileName} in Sources */,`);
+});
+
+test.each(readdirSync(join(__dirname, '../specs')))(
+  'iOS has a provider for %s',
+  fileName => {
+    const moduleName = fileName.replace(/^Native|\.ts$/g, '');
+    expect(packageJson.codegenConfig.ios.modulesProvider).toHaveProperty(
+      moduleName,
+      `PT${moduleName}`,
+    );
+  },
+);
+
+test('iOS has the version of package.json', () => {
+  expect(readProjectFile('ios/Config/Shared.xcconfig')).toContain(
+    `MARKETING_VERSION = ${packageJson.version}\n`,
+  );
+});
+
+test.each(['en', 'zh-Hans'])(
+  'the name and every permission explanation are in %s',
+  language => {
+    const listKeys = path =>
+      readProjectFile(`ios/Phrasetrail/${path}`)
+        .match(/CFBundleDisplayName|NS\w+UsageDescription/g)
+        .sort();
+    expect(listKeys(`${language}.lproj/InfoPlist.strings`)).toEqual(
+      listKeys('Info.plist'),
+    );
   },
 );
