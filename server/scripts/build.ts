@@ -1,15 +1,15 @@
-import {rmSync} from 'node:fs';
+import {mkdirSync, rmSync, writeFileSync} from 'node:fs';
 import {join} from 'node:path';
 
 import {build} from 'esbuild';
 
 import packageJson from '../package.json';
 import {SERVER_DIRECTORY} from '../src/paths';
+import {assertProductionInputs} from './productionInputs';
 
 const outputDirectory = join(SERVER_DIRECTORY, 'dist');
 
-rmSync(outputDirectory, {recursive: true, force: true});
-await build({
+const {metafile, outputFiles} = await build({
   absWorkingDir: SERVER_DIRECTORY,
   // The output must be flat, because src/paths.ts resolves paths from its own location.
   entryPoints: {
@@ -19,6 +19,8 @@ await build({
     articleWorker: 'src/articleWorker.ts',
     dictionaryWorker: 'src/dictionaryWorker.ts',
     speechProcess: 'src/speechProcess.ts',
+    backup: 'src/backup.ts',
+    restore: 'src/restore.ts',
     rotateEpoch: 'src/rotateEpoch.ts',
   },
   outdir: outputDirectory,
@@ -31,5 +33,14 @@ await build({
   format: 'esm',
   target: 'node20',
   sourcemap: true,
-  logLevel: 'info',
+  metafile: true,
+  write: false,
 });
+assertProductionInputs(Object.keys(metafile.inputs));
+
+rmSync(outputDirectory, {recursive: true, force: true});
+mkdirSync(outputDirectory);
+for (const {path, contents} of outputFiles) {
+  writeFileSync(path, contents);
+}
+console.log(`Wrote ${outputFiles.length} files to ${outputDirectory}`);

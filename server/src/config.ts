@@ -28,6 +28,7 @@ const configSchema = z
       .min(1)
       .default(DEFAULT_FREE_LIMITS.sourceCount),
     MAX_STORAGE_BYTES_PER_USER: integerSchema.default(10 * 1024 ** 3),
+    MAX_ROW_BYTES_PER_USER: integerSchema.min(1).default(1024 ** 3),
     MIN_PDF_WORKER_COUNT: integerSchema.max(2).default(1),
     SPEECH_MODEL_DIRECTORY: z.string().optional(),
     LANGUAGE_MODEL_URL: z.url({protocol: /^https?$/}).optional(),
@@ -53,6 +54,7 @@ const configSchema = z
     ipRateLimitMultiplier: variables.IP_RATE_LIMIT_MULTIPLIER,
     maxSourcesPerUser: variables.MAX_SOURCES_PER_USER,
     maxStorageBytesPerUser: variables.MAX_STORAGE_BYTES_PER_USER,
+    maxRowBytesPerUser: variables.MAX_ROW_BYTES_PER_USER,
     minPdfWorkerCount: variables.MIN_PDF_WORKER_COUNT,
     speechModelDirectory: variables.SPEECH_MODEL_DIRECTORY,
     languageModel: variables.LANGUAGE_MODEL_URL

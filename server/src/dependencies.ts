@@ -1,7 +1,7 @@
 import {mkdirSync} from 'node:fs';
 import {join} from 'node:path';
 
-import {type Logger, pino} from 'pino';
+import type {Logger} from 'pino';
 
 import {
   type AccountCleaner,
@@ -14,6 +14,7 @@ import type {Stores} from './billing/types';
 import type {Config} from './config';
 import type {Database} from './database/database';
 import {openDatabase} from './database/openDatabase';
+import {DATABASE_FILE_NAME} from './dataDirectory';
 import {openEmbeddings} from './embeddings/openEmbeddings';
 import type {Embeddings} from './embeddings/types';
 import {createExplainer, type Explainer} from './explanation/explainer';
@@ -27,6 +28,7 @@ import {
 import {LEXICON_DIRECTORY} from './lexicon/files';
 import {openLexicon} from './lexicon/openLexicon';
 import type {Lexicon} from './lexicon/types';
+import {createLogger} from './logger';
 import {createSmtpMailer, type Mailer} from './mail/mailer';
 import {
   createPhoneModelGetter,
@@ -75,8 +77,8 @@ export function createDependencies(
   const {
     getTime = Date.now,
     getPhoneModel = createPhoneModelGetter(),
-    logger = pino({level: config.logLevel}),
-    database = openDatabase(join(config.dataDirectory, 'phrasetrail.sqlite')),
+    logger = createLogger(config.logLevel),
+    database = openDatabase(join(config.dataDirectory, DATABASE_FILE_NAME)),
     mailer = createSmtpMailer(config),
     identityProviders = createIdentityProviders(config, {
       getTime,

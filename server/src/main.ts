@@ -1,11 +1,22 @@
+import {assertRestoreComplete} from './backups/restoreBackup';
 import {parseProductionConfig} from './config';
+import {lockDataDirectory} from './dataDirectory';
+import {exitOnUncaughtError} from './logger';
+import {runCommand} from './runCommand';
 import {startServer} from './server';
 import {waitForShutdownSignal} from './shutdown';
 
-const server = await startServer(parseProductionConfig(process.env));
+const shutdownSignal = waitForShutdownSignal();
+const {server, releaseLock} = await runCommand(async () => {
+  const config = parseProductionConfig(process.env);
+  const release = lockDataDirectory(config.dataDirectory);
+  assertRestoreComplete(config.dataDirectory);
+  return {server: await startServer(config), releaseLock: release};
+});
 const {logger} = server.dependencies;
+exitOnUncaughtError(logger);
 logger.info({url: server.url}, 'Server ready');
 
-const signal = await waitForShutdownSignal();
-logger.info({signal}, 'Shutting down');
+logger.info({signal: await shutdownSignal}, 'Shutting down');
 await server.close();
+releaseLock();

@@ -6,6 +6,7 @@ import {
   type DependencyOverrides,
 } from './dependencies';
 import {deleteAbandonedImports} from './dictionaries/service';
+import {startExpiry} from './expiry';
 import {reconcileStorage} from './files/storage';
 import {type HttpServer, startHttpServer} from './http/httpServer';
 
@@ -28,6 +29,7 @@ export async function startServer(
   await deleteAbandonedImports(dependencies);
   const httpServer = await startHttpServer(createApp(dependencies), config);
   dependencies.accountCleaner.start();
+  const stopExpiry = startExpiry(dependencies);
   if (startJobs) {
     dependencies.jobQueue.start();
   }
@@ -37,6 +39,7 @@ export async function startServer(
     async close() {
       // First, so that requests that wait for the model end at once.
       dependencies.languageModel.close();
+      stopExpiry();
       await httpServer.close();
       await dependencies.accountCleaner.close();
       await dependencies.jobQueue.close();

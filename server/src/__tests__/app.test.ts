@@ -129,12 +129,13 @@ describe('responses', () => {
     });
   });
 
-  test('the cause of an unexpected error is logged and not sent', async () => {
-    const handle = () => Promise.reject(new Error('disk failure'));
+  test('an unexpected error is logged without its message', async () => {
+    const handle = () => Promise.reject(new RangeError('confidential'));
     const response = await createClient({handle}).post('/echo');
     expect(response.status).toBe(500);
-    expect(response.text).not.toContain('disk failure');
-    expect(logLines.join()).toContain('disk failure');
+    expect(response.text).not.toContain('confidential');
+    expect(logLines.join()).toMatch(/RangeError.+app\.test\.ts/);
+    expect(logLines.join()).not.toContain('confidential');
   });
 });
 

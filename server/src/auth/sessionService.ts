@@ -19,7 +19,7 @@ import {
   recordTokenUse,
 } from './sessionRepository';
 
-const SESSION_IDLE_TIMEOUT_MS = 180 * DAY_MS;
+export const SESSION_IDLE_TIMEOUT_MS = 180 * DAY_MS;
 const REFRESH_TOKEN_BYTES = 32;
 
 function hashToken(refreshToken: string): string {

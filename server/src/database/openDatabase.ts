@@ -5,6 +5,7 @@ import Sqlite from 'better-sqlite3';
 
 import {SERVER_DIRECTORY} from '../paths';
 import {createDatabase, type Database} from './database';
+import {recountRowBytes, trackRowBytes} from './rowBytes';
 
 const MIGRATIONS_DIRECTORY = join(SERVER_DIRECTORY, 'migrations');
 
@@ -26,6 +27,9 @@ function applyMigrations(connection: Sqlite.Database): void {
         readFileSync(join(MIGRATIONS_DIRECTORY, fileName), 'utf8'),
       );
       connection.pragma(`user_version = ${storedVersion + offset + 1}`);
+      if (fileName === fileNames.at(-1)) {
+        recountRowBytes(createDatabase(connection));
+      }
     })();
   }
 }
@@ -40,5 +44,7 @@ export function openDatabase(filePath: string): Database {
   // Otherwise the text of deleted rows stays readable in the file's free pages.
   connection.pragma('secure_delete = ON');
   applyMigrations(connection);
-  return createDatabase(connection);
+  const database = createDatabase(connection);
+  trackRowBytes(database);
+  return database;
 }

@@ -2,6 +2,7 @@ import type {Request, RequestHandler} from 'express';
 import type {Logger} from 'pino';
 import {pinoHttp} from 'pino-http';
 
+import {serializeError} from '../logger';
 import type {RouteResponse} from './locals';
 
 /**
@@ -21,7 +22,7 @@ export function createRequestLogger(logger: Logger): RequestHandler {
     serializers: {
       req: ({method}: Request) => ({method}),
       res: ({statusCode}: RouteResponse) => ({statusCode}),
-      err: ({name, stack}: Error) => ({name, stack}),
+      err: serializeError,
     },
     customLogLevel: (_request, {statusCode}) =>
       statusCode >= 500 ? 'error' : 'info',

@@ -21,15 +21,18 @@ function findApiError(error: Error): ApiError | undefined {
   );
 }
 
-/** Answers with `{code, message}`. The details of an unexpected error go to the log only. */
+/** Answers with `{code, message}`. An unexpected error goes to the log only. */
 export function sendError(
   error: Error,
-  _request: Request,
+  request: Request,
   response: RouteResponse,
-  next: NextFunction,
+  // Express recognizes an error handler by its four parameters.
+  _next: NextFunction,
 ): void {
   if (response.headersSent) {
-    next(error);
+    // Express's own handler would print the error's message.
+    request.log.error({err: error}, 'Response failed after its headers');
+    response.destroy();
     return;
   }
   let apiError = findApiError(error);

@@ -1,4 +1,6 @@
-import type {MessagePort} from 'node:worker_threads';
+import {Console} from 'node:console';
+import {Writable} from 'node:stream';
+import {isMainThread, type MessagePort} from 'node:worker_threads';
 
 import type {JobFunctions} from './types';
 
@@ -9,8 +11,18 @@ export interface WorkerTask {
   port: MessagePort;
 }
 
+/** A worker shares the server's output, and parsers quote their input in warnings. */
+function discardConsoleOutput(): void {
+  globalThis.console = new Console(
+    new Writable({write: (_chunk, _encoding, callback) => callback()}),
+  );
+}
+
 /** Returns the function that a worker's entry point exports by default. */
 export function createTaskHandler(functions: JobFunctions) {
+  if (!isMainThread) {
+    discardConsoleOutput();
+  }
   return ({functionName, input, port}: WorkerTask): Promise<unknown> => {
     const jobFunction = functions[functionName];
     if (!jobFunction) {

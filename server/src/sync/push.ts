@@ -45,12 +45,12 @@ function parseChanges(
 
 /** Records `changeId` as applied. Returns false if it already was. */
 function markApplied(
-  {database, userId}: SyncContext,
+  {database, userId, getTime}: SyncContext,
   changeId: string,
 ): boolean {
   const insertedRowCount = database.modify(
-    'INSERT OR IGNORE INTO applied_changes (user_id, change_id) VALUES (?, ?)',
-    [userId, changeId],
+    'INSERT OR IGNORE INTO applied_changes (user_id, change_id, applied_at) VALUES (?, ?, ?)',
+    [userId, changeId, getTime()],
   );
   return insertedRowCount === 1;
 }

@@ -14,6 +14,9 @@ export const SYNC_ROUTES = [
     // One batch of the longest records fits.
     maxBodyBytes: 8 * 1024 * 1024,
     response: syncResponseSchema,
+    errors: {
+      403: "The user's rows fill the storage limit. No change was applied.",
+    },
     handle: ({userId, body}, dependencies) =>
       exchangeChanges(dependencies, userId, body),
   }),

@@ -1,4 +1,6 @@
 import type {Dependencies} from '../dependencies';
+import {ApiError} from '../http/apiError';
+import {isAtRowLimit} from '../records/rowLimit';
 import {getUser} from '../users/service';
 import {decodeCursor, encodeCursor} from './cursor';
 import {beginRecovery, createInitialCursor, isCursorValid} from './epoch';
@@ -58,6 +60,14 @@ export async function exchangeChanges(
       sentCursor
         ? beginRecovery(context, sentCursor.revisions.phrase ?? 0)
         : 'insert',
+    );
+  }
+
+  if (request.changes.length > 0 && isAtRowLimit(context)) {
+    throw new ApiError(
+      403,
+      'storage_limit',
+      `User's rows reach the limit of ${context.config.maxRowBytesPerUser} bytes`,
     );
   }
 

@@ -45,6 +45,8 @@ export function createTranscriber(speechModelDirectory?: string): Transcriber {
       const child = fork(path, {
         execArgv: getExecArgv(path),
         env: {PATH: process.env.PATH},
+        // The process logs its own failure to stdout. Its libraries write to stderr.
+        stdio: ['ignore', 'inherit', 'ignore', 'ipc'],
         signal: AbortSignal.any([signal, watchdog.signal]),
         killSignal: 'SIGKILL',
       });

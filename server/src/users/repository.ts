@@ -1,8 +1,8 @@
 import {DEFAULT_DAILY_NEW_LIMIT} from '@phrasetrail/corpus';
-import {v7 as createUuid} from 'uuid';
 
 import type {Database} from '../database/database';
 import type {StudySettings, User} from './schemas';
+import {deriveUserId} from './userId';
 
 type Account = Pick<User, 'id' | 'email'> & StudySettings;
 type AccountRow = Omit<Account, 'autoPronounce'> & {autoPronounce: number};
@@ -34,7 +34,7 @@ export function findOrCreateUser(
   if (existingUser) {
     return getAccount(database, existingUser.id);
   }
-  const userId = createUuid();
+  const userId = deriveUserId(database, email);
   database.modify(
     `INSERT INTO users
        (id, email, explanation_lang, auto_pronounce, voice, daily_new_limit, created_at)

@@ -8,6 +8,7 @@ import {
 } from '@core/api';
 import type {Connectivity} from '@core/platform';
 
+import {isStorageLimitError} from './storageLimit';
 import {type SyncDependencies, synchronize} from './synchronize';
 import {readStoredStatus, type SyncStatus} from './syncStatus';
 import {createTaskLoop} from './taskLoop';
@@ -84,6 +85,10 @@ export async function createSyncEngine(
   }
 
   function reportFailure(error: unknown): void {
+    if (isStorageLimitError(error)) {
+      store.setState({phase: 'storageFull'});
+      return;
+    }
     const isOffline = error instanceof NetworkError;
     store.setState({phase: isOffline ? 'offline' : 'failed'});
     if (!(

@@ -1,8 +1,8 @@
 import type {Queryable} from '@core/db';
 
 export interface SyncStatus {
-  /** `offline` means that the server could not be reached. Both it and `failed` are retried. */
-  phase: 'idle' | 'syncing' | 'offline' | 'failed';
+  /** `offline` means that the server could not be reached. It, `storageFull` and `failed` are retried. */
+  phase: 'idle' | 'syncing' | 'offline' | 'storageFull' | 'failed';
   /** The entries of the change log. One entry is one edit or one batch of rows. */
   pendingChangeCount: number;
   /** The changes that the server found invalid, which exist only on this device. */

@@ -8,6 +8,7 @@ import type {FileStore} from '@core/platform';
 import {applyPage} from './applyPage';
 import {acknowledgePage, readOutboxPage} from './outbox';
 import {logRefusedSource, logSnapshot} from './snapshot';
+import {isStorageLimitError, sendSourceDeletes} from './storageLimit';
 
 const REQUEST_TIMEOUT_MS = 60_000;
 const PAYLOAD_TOO_LARGE = 413;
@@ -103,8 +104,7 @@ async function applyResponse(
   return !response.hasMore;
 }
 
-/** Pushes and pulls until the device is up to date. It can be interrupted at any point. */
-export async function synchronize(
+async function exchangeAllChanges(
   dependencies: SyncDependencies,
   signal: AbortSignal,
 ): Promise<{hasPendingJobs: boolean}> {
@@ -123,5 +123,23 @@ export async function synchronize(
     onUser(response.user);
     await purgeDeletedSources(database, files);
     return response;
+  }
+}
+
+/** Pushes and pulls until the device is up to date. It can be interrupted at any point. */
+export async function synchronize(
+  dependencies: SyncDependencies,
+  signal: AbortSignal,
+): Promise<{hasPendingJobs: boolean}> {
+  try {
+    return await exchangeAllChanges(dependencies, signal);
+  } catch (error) {
+    if (
+      isStorageLimitError(error) &&
+      (await sendSourceDeletes(dependencies, signal))
+    ) {
+      return exchangeAllChanges(dependencies, signal);
+    }
+    throw error;
   }
 }

@@ -28,6 +28,7 @@ const BADGES: Record<SyncState, {icon: IconComponent; tone: Tone}> = {
   pending: {icon: CloudUpload, tone: 'neutral'},
   offline: {icon: CloudOff, tone: 'yellow'},
   incomplete: {icon: CloudAlert, tone: 'coral'},
+  storageFull: {icon: CloudAlert, tone: 'coral'},
   failed: {icon: CloudAlert, tone: 'coral'},
 };
 
