@@ -1,7 +1,7 @@
 import type {PhraseKind} from '@phrasetrail/corpus';
 import type {PropsWithChildren} from 'react';
 import {useTranslation} from 'react-i18next';
-import {View} from 'react-native';
+import {useWindowDimensions, View} from 'react-native';
 
 import {Text} from '@ui/components';
 import {useTheme} from '@ui/theme';
@@ -10,6 +10,20 @@ import {PronounceButton} from './PronounceButton';
 
 /** A longer headword takes the smaller type size. */
 const MAX_TITLE_LENGTH = 16;
+const TITLE_LETTER_WIDTH = 16;
+/** The margins of a card, and the pronounce button. */
+const RESERVED_WIDTH = 130;
+
+/** A word that is wider than its line would break in the middle. */
+function useFitsAsTitle(headword: string): boolean {
+  const {width, fontScale} = useWindowDimensions();
+  const maxWordLength =
+    (width - RESERVED_WIDTH) / (TITLE_LETTER_WIDTH * fontScale);
+  return (
+    headword.length <= MAX_TITLE_LENGTH &&
+    headword.split(' ').every(word => word.length <= maxWordLength)
+  );
+}
 
 interface Props {
   headword: string;
@@ -27,6 +41,7 @@ export function Headword({
 }: PropsWithChildren<Props>) {
   const {tw} = useTheme();
   const {t} = useTranslation();
+  const fitsAsTitle = useFitsAsTitle(headword);
   const details = [reading && `/${reading}/`, kind && t(`phraseKind.${kind}`)];
   return (
     <View style={tw`flex-row items-center gap-2`}>
@@ -37,7 +52,7 @@ export function Headword({
           <Text
             testID="headword"
             role="heading"
-            variant={headword.length > MAX_TITLE_LENGTH ? 'heading' : 'title'}
+            variant={fitsAsTitle ? 'title' : 'heading'}
           >
             {headword}
           </Text>
