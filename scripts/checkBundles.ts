@@ -4,7 +4,10 @@ import {mkdtempSync, readFileSync, rmSync, statSync} from 'node:fs';
 import {tmpdir} from 'node:os';
 import {join, resolve} from 'node:path';
 
+import {LICENSES} from '../src/features/about/licenses.generated';
 import {findForbiddenSources} from './bundleSources';
+import {listPackageDirectories} from './licenses/bundledPackages';
+import {readPackageComponent} from './licenses/notices';
 
 const PLATFORMS = ['ios', 'android'] as const;
 type PlatformName = (typeof PLATFORMS)[number];
@@ -68,6 +71,19 @@ function checkCodegen(outputDirectory: string): void {
   console.log('codegen: passed');
 }
 
+function checkLicenses(sources: string[]): void {
+  const missingNames = listPackageDirectories(sources)
+    .map(
+      directory => readPackageComponent(resolve(PROJECT_ROOT, directory)).name,
+    )
+    .filter(name => !LICENSES.some(license => license.name === name));
+  if (missingNames.length > 0) {
+    throw new Error(
+      `The Licenses screen lacks ${missingNames.join(', ')}. Run build:licenses, or extend APP_ENTRY_POINTS in scripts/licenses.`,
+    );
+  }
+}
+
 function checkBundle(platform: PlatformName, outputDirectory: string): void {
   const bundlePath = join(outputDirectory, `${platform}.js`);
   const sourceMapPath = `${bundlePath}.map`;
@@ -95,6 +111,7 @@ function checkBundle(platform: PlatformName, outputDirectory: string): void {
       `The ${platform} bundle contains development or server modules:\n${forbiddenSources.join('\n')}`,
     );
   }
+  checkLicenses(sources);
 
   runCommand(HERMESC, [
     '-emit-binary',

@@ -40,6 +40,9 @@
         android:usesCleartextTraffic="true">
         <!-- blob-util declares this provider of all files, and the app shares none through it. -->
         <provider android:name="com.ReactNativeBlobUtil.Utils.FileProvider" tools:node="remove" />
+        <!-- Sentry has no JavaScript option for ANR events, which would bypass the scrubber. -->
+        <meta-data android:name="io.sentry.anr.enable" android:value="false" />
+
         <activity
             android:name=".MainActivity"
             android:configChanges="keyboard|keyboardHidden|orientation|screenLayout|screenSize|smallestScreenSize|uiMode"
