@@ -1,18 +1,19 @@
 import {expect, signIn, test} from '../support';
-import {shareFiles} from '../support/device';
+import {shareFiles, shareText} from '../support/device';
 import {HARBOR_FILES} from '../support/dictionaries';
 import {SAMPLE_TEXT} from '../support/sampleText';
+import {submitSignInCode} from '../support/signIn';
 
-test('a file that is shared before sign-in is imported after it', async ({
+test('text that is shared before sign-in is imported after it', async ({
   page,
   email,
-  t,
 }) => {
   await page.getByTestId('sign-in-screen').waitFor();
-  await shareFiles(page, {name: 'Bakery.txt', content: SAMPLE_TEXT});
-  await signIn(page, email);
+  await shareText(page, SAMPLE_TEXT);
+  await submitSignInCode(page, email);
+  await page.getByTestId('skip-level-button').tap();
 
-  await page.getByText(t('incoming:destinations.source.title')).tap();
+  await page.getByTestId('submit-text-button').tap();
 
   await expect(page.getByTestId('source-status-ready')).toBeVisible();
 });

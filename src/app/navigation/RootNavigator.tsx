@@ -131,10 +131,7 @@ export function RootNavigator({hasAccount}: {hasAccount: boolean}) {
       {hasAccount && <ModelPickerHost />}
       {hasAccount && hasLevel && <PaywallHost />}
       <FileAccessHost />
-      <IncomingShareHost
-        hasAccount={hasAccount}
-        canImport={hasAccount && hasLevel}
-      />
+      {hasAccount && hasLevel && <IncomingShareHost />}
       <ReminderScheduler hasAccount={hasAccount} />
     </>
   );

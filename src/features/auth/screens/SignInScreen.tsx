@@ -26,6 +26,7 @@ import type {ScreenProps} from '@core/navigation';
 import {useServices, useSessionState} from '@core/services';
 
 import {LegalLinks} from '../components/LegalLinks';
+import {PendingShareNotice} from '../components/PendingShareNotice';
 import {ProviderButtons} from '../components/ProviderButtons';
 import {getSignInErrorKey, isServerUnavailable} from '../logic/signInError';
 import {useRequestCode} from '../logic/useRequestCode';
@@ -89,6 +90,7 @@ export function SignInScreen({navigation}: ScreenProps<'SignIn'>) {
               message={t('accountDeleted')}
             />
           )}
+          <PendingShareNotice />
           <FormInput
             testID="email-input"
             control={control}
