@@ -29,7 +29,7 @@ export function createAppServices(platform: Platform): AppServices {
       platform,
       api,
       session,
-      onError: createErrorLogger(platform.crashReporter, 'account'),
+      onError: createErrorLogger(platform.crashReporter, 'cleanup'),
     }),
     settings,
     membershipGate: createMembershipGate(session, Date.now),

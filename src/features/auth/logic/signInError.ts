@@ -3,7 +3,6 @@ import {ApiError, NetworkError} from '@core/api';
 const ERRORS_BY_API_CODE = {
   invalid_request: 'invalidEmail',
   mail_not_sent: 'mailNotSent',
-  too_many_codes: 'tooManyCodes',
   rate_limited: 'rateLimited',
   code_incorrect: 'codeIncorrect',
   code_expired: 'codeExpired',

@@ -61,8 +61,8 @@ export function SignInScreen({navigation}: ScreenProps<'SignIn'>) {
 
   const submitEmail = handleSubmit(({email}) =>
     requestCode.mutate(email, {
-      onSuccess: resendAt =>
-        navigation.navigate('VerifyCode', {email, resendAt}),
+      onSuccess: sentCode =>
+        navigation.navigate('VerifyCode', {email, ...sentCode}),
     }),
   );
 
