@@ -4,6 +4,10 @@ import {createTaskHandler} from '../../src/jobs/workerTask';
 
 export default createTaskHandler({
   returnInput: async input => input,
+  async printInput(input) {
+    console.warn(input);
+    return 'printed';
+  },
   exitThread: async () => process.exit(1),
   async blockThread() {
     Atomics.wait(new Int32Array(new SharedArrayBuffer(4)), 0, 0);
