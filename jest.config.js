@@ -5,7 +5,7 @@ const ES_MODULE_PACKAGES = [
   '@exodus/bytes',
   '@gorhom',
   '@iconify-icons',
-  '@sentry/react-native',
+  '@sentry',
   '@shopify/flash-list',
   'dom(-serializer|elementtype|handler|utils)',
   'entities',
