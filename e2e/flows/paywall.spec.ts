@@ -2,6 +2,12 @@ import {expect, goOffline, goOnline, signIn, test} from '../support';
 import {closePaywall, pickTexts, setStoreBehavior} from '../support/billing';
 import {getSourceRow} from '../support/import';
 import {tapButton} from '../support/phrases';
+import {
+  openPodcastList,
+  startPodcastHost,
+  submitFeedLink,
+  tapEpisodeButton,
+} from '../support/podcasts';
 import {submitSignInCode} from '../support/signIn';
 
 const FREE_TITLES = ['Tides', 'Ferries', 'Harbors'];
@@ -87,4 +93,28 @@ test('a guest signs in from the Paywall, and the typed text is imported', async 
     getSourceRow(page, 'Logbook').getByTestId('source-status-ready'),
   ).toBeVisible();
   await expect(page.getByTestId('source-row')).toHaveCount(4);
+});
+
+test('an episode over the limit plays after the purchase', async ({
+  page,
+  t,
+  email,
+}) => {
+  const host = await startPodcastHost();
+  try {
+    await signIn(page, email);
+    await pickTexts(page, t, FREE_TITLES);
+    await openPodcastList(page, t);
+    await page.getByTestId('add-podcast-button').tap();
+    await submitFeedLink(page, t, `${host.url}/show`);
+    await tapEpisodeButton(page, 'Ferry', t('podcasts:episode.play'));
+
+    await page.getByTestId('purchase-button').tap();
+
+    await expect(page.getByTestId('player-screen')).toContainText(
+      'The ferry waits for the tide.',
+    );
+  } finally {
+    await host.close();
+  }
 });

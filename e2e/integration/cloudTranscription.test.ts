@@ -155,6 +155,27 @@ test('a 402 fails the Source as transcriptionLimit', async () => {
   await fixture.waitForSource({errorCode: 'transcriptionLimit'}, phone, id);
 });
 
+test('a 402 opens the Paywall, and a purchase starts the job', async () => {
+  const {phone, ...fixture} = await startWithEpisode({startJobs: false});
+  const {membershipGate} = phone.services;
+  const {billing, database} = phone.account;
+  const id = await phone.importFile({
+    name: 'Long.flac',
+    content: encodeSilence(1801),
+  });
+  await fixture.requestTranscription(phone, id);
+  await poll(() => membershipGate.store.getState().requests).toMatchObject([
+    {reason: {kind: 'cloudMinutes', title: 'Long'}},
+  ]);
+
+  await billing.purchase('phrasetrail.membership.yearly');
+  membershipGate.settleRequests();
+
+  await poll(() => listCloudRequests(database)).toMatchObject([
+    {jobId: expect.any(String)},
+  ]);
+});
+
 test('a 5xx fails the Source, and Retry transcribes it', async () => {
   const {server, ...fixture} = await startWithEpisode({
     config: {logLevel: 'silent'},

@@ -1,5 +1,6 @@
 import {encodeSilence} from '../../server/dev/testing/mediaFiles';
 import {expect, goOffline, signIn, test} from '../support';
+import {closePaywall} from '../support/billing';
 import {getSourceRow} from '../support/import';
 import {
   createAudioFile,
@@ -30,9 +31,22 @@ test('transcription', async ({page, context, email, t, captureScreenshot}) => {
   });
   await captureScreenshot('transcription-picker-limit');
   await chooseModel(page, 'cloud');
-  await expect(page.getByTestId('transcription-failure')).toBeVisible({
-    timeout: 60_000,
-  });
+  await closePaywall(page, t);
+  await getSourceRow(page, 'Tea').getByLabel(t('library:source.menu')).tap();
+  await tapButton(page, t('delete'));
+  await expect(page.getByText(t('library:source.deleteMessage'))).toBeVisible();
+  await tapButton(page, t('delete'));
+
+  await context.route('**/transcribe', route =>
+    route.fulfill({
+      status: 402,
+      json: {code: 'transcription_limit', message: 'Over the limit'},
+    }),
+  );
+  await importAudio(createAudioFile('A Short History of Tea.mp3', 30));
+  await chooseModel(page, 'cloud');
+  await closePaywall(page, t);
+  await expect(page.getByTestId('transcription-failure')).toBeVisible();
   await capturePlayer('Tea', 'transcription-player-limit');
 
   // Holds each job at 58%.

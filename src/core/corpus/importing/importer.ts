@@ -60,6 +60,15 @@ export function createImporter({
   const {database, files} = dependencies;
   const {startTask, ...taskControls} = createImportTasks(database, files);
   const limitGuard = createLimitGuard(database, sourceLimit);
+  // An import can start before `resumeImports` has deleted the abandoned ones.
+  const runningIds = new Set<string>();
+
+  const runTrackedStaging: typeof runStaging = (context, work) => {
+    runningIds.add(context.id);
+    return runStaging(context, work).finally(() =>
+      runningIds.delete(context.id),
+    );
+  };
 
   async function createSource(
     context: StagingContext,
@@ -100,7 +109,7 @@ export function createImporter({
       confirmConversion,
       onReadProgress,
     };
-    return runStaging(context, async () => {
+    return runTrackedStaging(context, async () => {
       try {
         return await createSource(context, request);
       } catch (error) {
@@ -126,7 +135,7 @@ export function createImporter({
   ) {
     const source = requireFound(await getSource(database, sourceId), sourceId);
     const context = {...dependencies, id: createId()};
-    await runStaging(context, async () => {
+    await runTrackedStaging(context, async () => {
       const path = getStagedFilePath(context.id);
       await copyPickedFile(files, file, path);
       await restoreSourceFile(dependencies, source, path, signal);
@@ -163,7 +172,7 @@ export function createImporter({
   }
 
   async function resumeImports() {
-    await deleteAbandonedInputs(dependencies);
+    await deleteAbandonedInputs(dependencies, runningIds);
     const sources = await database.selectAll<{id: string}>(
       'SELECT id FROM sources WHERE sentence_count = 0 AND is_deleted = 0',
     );

@@ -35,7 +35,7 @@ export function createLimitGuard(database: Database, limit?: SourceLimit) {
   }
 
   return {
-    /** Runs before the copy, which can take minutes and which iOS allows only once. */
+    /** Runs before the copy, which can take minutes. */
     async requireCapacity({name, size}: PickedFile, signal?: AbortSignal) {
       if (!(await isAtLimit())) {
         return;

@@ -20,9 +20,6 @@ import type {
  */
 const MARKER_DIRECTORY = 'imports';
 
-/** An import can start while `deleteAbandonedInputs` runs. */
-const runningIds = new Set<string>();
-
 export async function stageInput(
   context: StagingContext,
   input: ImportRequest['input'],
@@ -63,20 +60,19 @@ export async function runStaging<Result>(
   work: () => Promise<Result>,
 ): Promise<Result> {
   const {files, id} = context;
-  runningIds.add(id);
   try {
     return await detectFullDisk(
       files,
       files.writeText(`${MARKER_DIRECTORY}/${id}`, '').then(work),
     );
   } finally {
-    runningIds.delete(id);
     await finishStaging(context, id);
   }
 }
 
 export async function deleteAbandonedInputs(
   dependencies: FileDependencies,
+  runningIds: ReadonlySet<string>,
 ): Promise<void> {
   for (const id of await dependencies.files.listDirectory(MARKER_DIRECTORY)) {
     if (!runningIds.has(id)) {

@@ -12,23 +12,30 @@ export function LegalLinks() {
   const {t} = useTranslation('billing');
   const navigation = useNavigation();
   return (
-    <View style={tw`-my-2 flex-row justify-center gap-6`}>
-      {ROUTE_NAMES.map(name => (
-        <Touchable
-          key={name}
-          role="link"
-          style={tw`min-h-12 shrink justify-center`}
-          onPress={() => navigation.navigate(name)}
-        >
-          <Text
-            variant="caption"
-            color="text-muted"
-            style={tw`text-center underline`}
+    <View
+      style={tw`-mb-2 flex-row flex-wrap items-start justify-center gap-x-3`}
+    >
+      <Text variant="caption" color="text-muted" style={tw`pt-1`}>
+        {t('renewal')}
+      </Text>
+      <View style={tw`flex-row gap-3`}>
+        {ROUTE_NAMES.map(name => (
+          <Touchable
+            key={name}
+            accessibilityRole="link"
+            style={tw`-mt-2 min-h-12 min-w-12 pt-3`}
+            onPress={() => navigation.navigate(name)}
           >
-            {t(`links.${name}`)}
-          </Text>
-        </Touchable>
-      ))}
+            <Text
+              variant="caption"
+              color="text-muted"
+              style={tw`text-center underline`}
+            >
+              {t(`links.${name}`)}
+            </Text>
+          </Touchable>
+        ))}
+      </View>
     </View>
   );
 }

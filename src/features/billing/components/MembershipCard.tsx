@@ -30,6 +30,7 @@ export function MembershipCard() {
       </View>
       {onPress && (
         <Touchable
+          accessibilityRole="button"
           testID="membership-button"
           style={tw`min-h-12 justify-center rounded-full bg-brand px-4`}
           onPress={onPress}

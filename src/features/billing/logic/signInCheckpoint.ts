@@ -1,11 +1,11 @@
 import {
-  CommonActions,
+  NavigationContainerRefContext,
   type NavigationState,
   useFocusEffect,
   useNavigation,
   useRoute,
 } from '@react-navigation/native';
-import {useEffect, useEffectEvent} from 'react';
+import {use, useEffect, useEffectEvent} from 'react';
 
 import type {PaywallReason} from '@core/billing';
 import {useRequireMembership} from '@core/services';
@@ -43,22 +43,29 @@ export function useSignInFromPaywall(reason: PaywallReason): () => void {
 
 /** Reopens the screens of a guest who has signed in from the Paywall. */
 export function useRestoreCheckpoint(): void {
-  const navigation = useNavigation();
+  const container = use(NavigationContainerRefContext);
   const requireMembership = useRequireMembership();
   useEffect(() => {
-    if (!checkpoint) {
-      return;
-    }
-    const {routes, reason, input} = checkpoint;
-    navigation.dispatch(state =>
-      CommonActions.reset({...state, routes, index: routes.length - 1}),
-    );
-    // With an input, the screen repeats its action, which opens the Paywall.
-    if (input === undefined) {
-      clearCheckpoint();
-      void requireMembership(reason);
-    }
-  }, [navigation, requireMembership]);
+    const unsubscribe = container?.addListener('state', () => {
+      const state = container.getRootState();
+      // A new account has these routes only after the level question.
+      if (!state?.routeNames.includes('Paywall')) {
+        return;
+      }
+      unsubscribe?.();
+      if (!checkpoint) {
+        return;
+      }
+      const {routes, reason, input} = checkpoint;
+      container.reset({...state, routes, index: routes.length - 1});
+      // With an input, the screen repeats its action, which opens the Paywall.
+      if (input === undefined) {
+        clearCheckpoint();
+        void requireMembership(reason);
+      }
+    });
+    return unsubscribe;
+  }, [container, requireMembership]);
 }
 
 /**

@@ -44,7 +44,11 @@ export function useMembershipSummary() {
       sourceCount,
       maxSourceCount: limits.sourceCount,
       minutes: Math.floor(remainingMs / MINUTE_MS),
-      date: user?.memberUntil,
+      // `memberUntil` also covers the time in which the store retries a payment.
+      date:
+        status === 'renewing'
+          ? user?.subscription?.expiresAt
+          : user?.memberUntil,
     }),
     onPress: getAction(),
   };

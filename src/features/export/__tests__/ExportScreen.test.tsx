@@ -19,7 +19,9 @@ async function openExport(params = {}) {
   await renderApp(app).navigate('Export', params);
 }
 
-const pressText = async text => fireEvent.press(await screen.findByText(text));
+async function pressText(text) {
+  fireEvent.press(await screen.findByText(text));
+}
 
 async function readSharedWords() {
   await waitFor(() => expect(shareFile).toHaveBeenCalled());

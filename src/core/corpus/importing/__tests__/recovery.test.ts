@@ -106,7 +106,10 @@ test('the next start deletes an input that never became a Source', async () => {
 
 test('the next start deletes the input of an import that stopped before its insert', async () => {
   await new Promise(resolve => {
-    const stalledDatabase = {write: () => new Promise(() => resolve())};
+    const stalledDatabase = {
+      ...database,
+      write: () => new Promise(() => resolve()),
+    };
     const stalledImporter = createImporter({
       database: stalledDatabase,
       files,
