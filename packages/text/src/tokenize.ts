@@ -19,15 +19,20 @@ const WORD_FROM_FIRST_LETTER = new RegExp(
   'g',
 );
 const LETTER = new RegExp(`[${LATIN_LETTERS}]`);
+const MAX_DIGIT_CODE = '9'.charCodeAt(0);
 
 /** Returns the words in Latin script. "3rd" and "MP3" are words; "1999" is not. */
 export function tokenize(text: string): Token[] {
   const tokens: Token[] = [];
-  for (let match = WORD.exec(text); match; match = WORD.exec(text)) {
-    if (LETTER.test(match[0])) {
-      tokens.push({text: match[0], start: match.index, end: WORD.lastIndex});
+  let end = 0;
+  // Unlike `exec`, `match` allocates no result object for each word.
+  text.match(WORD)?.forEach(word => {
+    const start = text.indexOf(word, end);
+    end = start + word.length;
+    if (word.charCodeAt(0) > MAX_DIGIT_CODE || LETTER.test(word)) {
+      tokens.push({text: word, start, end});
     }
-  }
+  });
   return tokens;
 }
 

@@ -5,7 +5,15 @@ import {loadLexicon} from '../loadLexicon';
 
 const {extractPhrases} = createExtractor(await loadLexicon());
 
-const lines = createInterface({input: process.stdin, crlfDelay: Infinity});
-for await (const line of lines) {
-  console.log(JSON.stringify({phrases: extractPhrases(line)}));
-}
+const pendingLines: string[] = [];
+
+// One write for each chunk of input is faster than one for each line.
+createInterface({input: process.stdin, crlfDelay: Infinity}).on(
+  'line',
+  line => {
+    if (pendingLines.length === 0) {
+      queueMicrotask(() => console.log(pendingLines.splice(0).join('\n')));
+    }
+    pendingLines.push(JSON.stringify({phrases: extractPhrases(line)}));
+  },
+);

@@ -34,8 +34,17 @@ export function createFakeLexicon(fakeEntries: FakeEntry[] = []): Lexicon {
     findBaseForms: () => [],
     listInflections: () => [],
     findWordSenses: () => [],
-    findExpressionCandidates: () => [],
+    findFormRecord: () => null,
+    readExpressionIndex: () => ({
+      words: [],
+      firstWordIds: [],
+      anchorIds: [],
+      maxDistances: [],
+      secondAnchorIds: [],
+      patternIds: [],
+    }),
     findPatterns: () => [],
+    findPatternById: () => null,
     coreFile: {
       filePath: devNull,
       manifest: {

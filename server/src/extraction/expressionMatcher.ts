@@ -1,11 +1,11 @@
-import {createStringMap, memoize} from '../lexicon/memoize';
+import {memoize} from '../lexicon/memoize';
 import type {Lexicon} from '../lexicon/types';
+import {createCandidateFinder} from './matching/candidates';
 import {hasObject, isName} from './matching/grammar';
-import {listSenseRules, matchSenseRule} from './matching/senseRules';
+import {parsePattern} from './matching/pattern';
+import {matchSenseRule, type SenseRule} from './matching/senseRules';
 import type {Word} from './matching/sentenceAnalyzer';
 import {FUNCTION_WORDS} from './wordLists';
-
-const MAX_ANCHOR_DISTANCE = 10;
 
 export interface WordMatch {
   lemma: string;
@@ -20,19 +20,34 @@ interface RankedMatch extends WordMatch {
   lacksObject: boolean;
 }
 
-function groupLemmasByAnchor(lexicon: Lexicon, firstWord: string) {
-  const candidates = lexicon.findExpressionCandidates(firstWord);
-  const lemmasByAnchor = createStringMap<string[]>();
-  for (const {anchor, lemma} of candidates) {
-    (lemmasByAnchor[anchor] ??= []).push(lemma);
-  }
-  return candidates.length > 0 ? lemmasByAnchor : null;
-}
-
 function endsWithName(words: Word[], lastIndex: number): boolean {
   return (
     !FUNCTION_WORDS.has(words[lastIndex]?.key ?? '') && isName(words, lastIndex)
   );
+}
+
+function matchRule(
+  rule: SenseRule,
+  words: Word[],
+  startIndex: number,
+): RankedMatch | null {
+  const wordIndexes = matchSenseRule(rule, words, startIndex);
+  if (!wordIndexes) {
+    return null;
+  }
+  const lastIndex = wordIndexes.at(-1) ?? startIndex;
+  const {lemma, priority, senseIndex} = rule.record;
+  if (senseIndex === null && endsWithName(words, lastIndex)) {
+    return null;
+  }
+  return {
+    lemma,
+    wordIndexes,
+    priority,
+    gapLength: lastIndex + 1 - startIndex - wordIndexes.length,
+    lacksObject:
+      rule.pattern.isSeparable && !hasObject(words, startIndex, lastIndex),
+  };
 }
 
 /** Returns the idiom that `key` spells with hyphens: "off-the-cuff", "jack-of-all-trades". */
@@ -47,94 +62,58 @@ function findHyphenatedIdiom(lexicon: Lexicon, key: string): string | null {
 }
 
 /** The longer match wins, then the one from the better source, then the more compact one, then the one that lacks no object. */
-function removeOverlaps(matches: RankedMatch[]): WordMatch[] {
-  const usedIndexes = new Set<number>();
-  return matches
-    .sort(
-      (left, right) =>
-        right.wordIndexes.length - left.wordIndexes.length ||
-        right.priority - left.priority ||
-        left.gapLength - right.gapLength ||
-        Number(left.lacksObject) - Number(right.lacksObject),
-    )
-    .filter(({wordIndexes}) => {
-      if (wordIndexes.some(index => usedIndexes.has(index))) {
-        return false;
-      }
-      wordIndexes.forEach(index => usedIndexes.add(index));
-      return true;
-    });
-}
-
-/** Returns a function that finds the expressions of a sentence. No two share a word. */
-export function createExpressionMatcher(lexicon: Lexicon) {
-  const getLemmasByAnchor = memoize(word => groupLemmasByAnchor(lexicon, word));
-  const getHyphenatedIdiom = memoize(key => findHyphenatedIdiom(lexicon, key));
-  const getRules = memoize(lemma =>
-    listSenseRules(lexicon, lemma).filter(({pattern}) => !pattern.isFree),
+function removeOverlaps(matches: RankedMatch[]): Map<number, WordMatch> {
+  const matchesByWordIndex = new Map<number, WordMatch>();
+  matches.sort(
+    (left, right) =>
+      right.wordIndexes.length - left.wordIndexes.length ||
+      right.priority - left.priority ||
+      left.gapLength - right.gapLength ||
+      Number(left.lacksObject) - Number(right.lacksObject),
   );
-
-  function collectMatches(
-    lemmas: string[] | undefined,
-    words: Word[],
-    startIndex: number,
-    matches: RankedMatch[],
-  ) {
-    if (!lemmas) {
-      return;
-    }
-    for (const lemma of lemmas) {
-      for (const rule of getRules(lemma)) {
-        const wordIndexes = matchSenseRule(rule, words, startIndex);
-        const lastIndex = wordIndexes?.at(-1) ?? startIndex;
-        const {priority, senseIndex} = rule.record;
-        if (
-          wordIndexes &&
-          (senseIndex !== null || !endsWithName(words, lastIndex))
-        ) {
-          const gapLength = lastIndex + 1 - startIndex - wordIndexes.length;
-          matches.push({
-            lemma,
-            wordIndexes,
-            priority,
-            gapLength,
-            lacksObject:
-              rule.pattern.isSeparable &&
-              !hasObject(words, startIndex, lastIndex),
-          });
-        }
-      }
+  for (const match of matches) {
+    if (!match.wordIndexes.some(index => matchesByWordIndex.has(index))) {
+      match.wordIndexes.forEach(index => matchesByWordIndex.set(index, match));
     }
   }
+  return matchesByWordIndex;
+}
 
-  return function matchExpressions(words: Word[]): WordMatch[] {
+/** Returns a function that maps the index of each word in an expression to that expression. */
+export function createExpressionMatcher(lexicon: Lexicon) {
+  const getHyphenatedIdiom = memoize(key => findHyphenatedIdiom(lexicon, key));
+  const findCandidates = createCandidateFinder(lexicon.readExpressionIndex());
+  const rulesByPatternId = new Map<number, SenseRule>();
+
+  function loadRule(patternId: number): SenseRule {
+    const record = lexicon.findPatternById(patternId);
+    if (!record) {
+      throw new Error(`The lexicon has no pattern with patternId ${patternId}`);
+    }
+    const rule = {pattern: parsePattern(record.source), record};
+    rulesByPatternId.set(patternId, rule);
+    return rule;
+  }
+
+  return function matchExpressions(words: Word[]): Map<number, WordMatch> {
     const matches: RankedMatch[] = [];
-    words.forEach(({key, forms}, startIndex) => {
+    words.forEach(({key}, index) => {
       const idiom = key.includes('-') && getHyphenatedIdiom(key);
       if (idiom) {
         matches.push({
           lemma: idiom,
-          wordIndexes: [startIndex],
+          wordIndexes: [index],
           priority: 0,
           gapLength: 0,
           lacksObject: false,
         });
       }
-      for (const form of forms) {
-        const lemmasByAnchor = getLemmasByAnchor(form);
-        if (!lemmasByAnchor) {
-          continue;
-        }
-        const maxIndex = startIndex + MAX_ANCHOR_DISTANCE;
-        for (
-          let index = startIndex + 1;
-          index <= maxIndex && index < words.length;
-          index++
-        ) {
-          for (const anchor of words[index]?.forms ?? []) {
-            collectMatches(lemmasByAnchor[anchor], words, startIndex, matches);
-          }
-        }
+    });
+    findCandidates(words).forEach(({patternId, startIndex}) => {
+      const rule = rulesByPatternId.get(patternId) ?? loadRule(patternId);
+      const match = matchRule(rule, words, startIndex);
+      if (match) {
+        matches.push(match);
       }
     });
     return removeOverlaps(matches);

@@ -95,11 +95,8 @@ export function createExtractionFunctions(lexicon: Lexicon) {
   }
 
   // Compiles the hot code and caches common words before the first job.
-  for (const {lemma} of lexicon.findExpressionCandidates('go')) {
-    const [definition] = lexicon.findEntry(lemma)?.sensesEn[0]?.glosses ?? [];
-    if (definition) {
-      findInText(`“${lemma}”: ${definition}.`, extractor.matchPhrases);
-    }
+  for (const {synset} of ['go', 'take'].flatMap(lexicon.findWordSenses)) {
+    findInText(`“To ${synset.definition}.”`, extractor.matchPhrases);
   }
 
   return {

@@ -18,7 +18,6 @@ import {
 import {memoize} from './memoize';
 import {openReadOnlyDatabase} from './openReadOnlyDatabase';
 import type {
-  ExpressionCandidate,
   Lexicon,
   LexiconEntry,
   LexiconReader,
@@ -52,6 +51,10 @@ interface SenseRow {
   related_keywords: string;
   complements: string;
 }
+
+const PATTERN_COLUMNS = `lemma, source, sense_index AS senseIndex, priority,
+  cues, literal_cues AS literalCues`;
+const SELECT_PATTERN_BY_ID = `SELECT ${PATTERN_COLUMNS} FROM patterns WHERE rowid = ?`;
 
 function splitList(text: string): string[] {
   return text === '' ? [] : text.split('\t');
@@ -91,6 +94,11 @@ function decodeSenseRow(row: SenseRow): WordSense {
 }
 
 export function createLexiconReader(database: Database): LexiconReader {
+  function selectJson(sql: string, parameters?: string[]) {
+    const row = database.selectOne<{json: string}>(sql, parameters);
+    return row && JSON.parse(row.json);
+  }
+
   return {
     findEntry: memoize(lemma => {
       const row = database.selectOne<LexiconRow>(
@@ -124,18 +132,15 @@ export function createLexiconReader(database: Database): LexiconReader {
           [lemma],
         )
         .map(decodeSenseRow),
-    findExpressionCandidates: firstWord =>
-      database.selectAll<ExpressionCandidate>(
-        'SELECT lemma, anchor FROM expression_index WHERE first_word = ?',
-        [firstWord],
-      ),
+    findFormRecord: form =>
+      selectJson('SELECT json FROM form_records WHERE form = ?', [form]),
+    readExpressionIndex: () => selectJson('SELECT json FROM expression_index'),
     findPatterns: lemma =>
       database.selectAll<PatternRecord>(
-        `SELECT source, sense_index AS senseIndex, priority, cues,
-           literal_cues AS literalCues
-         FROM patterns WHERE lemma = ? ORDER BY rowid`,
+        `SELECT ${PATTERN_COLUMNS} FROM patterns WHERE lemma = ? ORDER BY rowid`,
         [lemma],
       ),
+    findPatternById: id => database.selectOne(SELECT_PATTERN_BY_ID, [id]),
   };
 }
 

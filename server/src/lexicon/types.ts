@@ -4,6 +4,8 @@ import type {
   Register,
 } from '@phrasetrail/corpus';
 
+import type {Analysis} from '../extraction/tagging/tags';
+
 export interface EntryAttributes {
   /** The rank in COCA, or else in the BNC. 1 is the most frequent word. */
   frequencyRank: number | null;
@@ -33,14 +35,42 @@ export interface LexiconEntry extends BaseEntry {
   tagCounts: Partial<Record<PartOfSpeech, number>>;
 }
 
-/** An expression that can start with a given word. */
-export interface ExpressionCandidate {
-  lemma: string;
+/** What the entries say about a word in any letter case. */
+export interface FormRecord {
+  /** The word's key without a possessive ending. */
+  bareKey: string;
+  /** Every lemma that `bareKey` can be an inflection of. */
+  baseForms: string[];
+  /** The key, `bareKey` and `baseForms`, without repeats. */
+  forms: string[];
+  /** The likeliest lemma without context. */
+  defaultLemma: string;
+  /** Its lemmas that can become Phrases, unless a word list excludes them. */
+  contentLemmas: string[];
+  analyses: Analysis[];
+  /** Whether none of its entries is an ordinary word. */
+  isProperName: boolean;
+}
+
+/**
+ * Necessary conditions of the patterns, with one array for each column. Rows
+ * are sorted by first word, anchor and lemma.
+ */
+export interface ExpressionIndex {
+  /** A word's ID is its index here. */
+  words: string[];
+  firstWordIds: number[];
   /** A later word that every match has. */
-  anchor: string;
+  anchorIds: number[];
+  /** In words, from the first word to the anchor. */
+  maxDistances: number[];
+  /** A third word that every match has, or else the anchor again. */
+  secondAnchorIds: number[];
+  patternIds: number[];
 }
 
 export interface PatternRecord {
+  lemma: string;
   source: string;
   /** The index in `findWordSenses`, or null for a pattern derived from a dictionary. */
   senseIndex: number | null;
@@ -101,9 +131,14 @@ export interface Lexicon {
   listInflections(lemmas: string[]): string[];
   /** Returns the senses of data/lexicon and then WordNet's, each with the most frequent first. */
   findWordSenses(lemma: string): WordSense[];
-  findExpressionCandidates(firstWord: string): ExpressionCandidate[];
+  /** Returns the stored result of `createFormRecord`, or null for a rare word. */
+  findFormRecord(form: string): FormRecord | null;
+  /** Each call parses the whole index. */
+  readExpressionIndex(): ExpressionIndex;
   /** Returns nothing for a word, and for an entry that is a free combination. */
   findPatterns(lemma: string): PatternRecord[];
+  /** `id` is one of the index's `patternIds`. */
+  findPatternById(id: number): PatternRecord | null;
   /** The subset that phones download. */
   coreFile: {filePath: string; manifest: CoreManifest};
   close(): void;

@@ -28,6 +28,12 @@ describe('tokenize', () => {
   test('counts offsets in UTF-16 code units', () => {
     expect(tokenize('😀 ran')).toEqual([{text: 'ran', start: 3, end: 6}]);
   });
+
+  test('locates a word that an earlier word contains', () => {
+    expect(tokenize('13rd 3 3rd, 3rd').map(token => token.start)).toEqual([
+      0, 7, 12,
+    ]);
+  });
 });
 
 test('countWords equals the number of tokens', () => {

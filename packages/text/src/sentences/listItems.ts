@@ -20,7 +20,10 @@ function getNextLabel(label: string): string {
 export function findListItemStarts(paragraph: string): number[] {
   const [, firstLabel, delimiter] = FIRST_MARKER.exec(paragraph) ?? [];
   if (firstLabel === undefined) {
-    return Array.from(paragraph.matchAll(BULLET), match => match.index);
+    // `matchAll` copies its pattern, and few paragraphs have a bullet.
+    return paragraph.search(BULLET) < 0
+      ? []
+      : Array.from(paragraph.matchAll(BULLET), match => match.index);
   }
 
   const starts: number[] = [];

@@ -58,15 +58,16 @@ function findSentenceStarts(text: string): number[] {
 export function splitSentences(paragraph: string): TextRange[] {
   const text = paragraph.replace(OTHER_WHITESPACE, ' ');
   const itemStarts = [0, ...findListItemStarts(text)];
-  const starts = itemStarts.flatMap((itemStart, index) =>
-    findSentenceStarts(text.slice(itemStart, itemStarts[index + 1])).map(
-      start => itemStart + start,
-    ),
-  );
-  return starts
-    .map((start, index) => ({
-      start,
-      end: start + text.slice(start, starts[index + 1]).trimEnd().length,
-    }))
-    .filter(({start, end}) => start < end);
+  const ranges: TextRange[] = [];
+  itemStarts.forEach((itemStart, itemIndex) => {
+    const item = text.slice(itemStart, itemStarts[itemIndex + 1]);
+    findSentenceStarts(item).forEach((offset, index, offsets) => {
+      const {length} = item.slice(offset, offsets[index + 1]).trimEnd();
+      if (length > 0) {
+        const start = itemStart + offset;
+        ranges.push({start, end: start + length});
+      }
+    });
+  });
+  return ranges;
 }

@@ -59,8 +59,8 @@ export function isSForm({key, baseForms}: Word): boolean {
   return key.endsWith('s') && baseForms.some(form => form !== key);
 }
 
-export function isCapitalized({text}: Word): boolean {
-  return /^\p{Lu}/u.test(text) && !/^I(['’]|$)/.test(text);
+export function isCapitalized({text, startsUppercase}: Word): boolean {
+  return startsUppercase && !/^I(['’]|$)/.test(text);
 }
 
 export function isName(words: Word[], index: number): boolean {

@@ -6,8 +6,8 @@ import type {Word} from './sentenceAnalyzer';
 import {canBeVerb} from './verbContext';
 import {DETERMINERS} from './wordClasses';
 
-const MAX_GAP_LENGTH = 5;
-const MAX_MODIFIER_COUNT = 3;
+export const MAX_GAP_LENGTH = 5;
+export const MAX_MODIFIER_COUNT = 3;
 const MIN_LENGTH_WITH_COMMA = 4;
 
 function matchesWord(

@@ -34,10 +34,12 @@ function createWord(token: Token, form: WordForm, separator: string): Word {
     start: token.start,
     end: token.end,
     key: form.key,
+    startsUppercase: form.startsUppercase,
     bareKey: form.bareKey,
     baseForms: form.baseForms,
     forms: form.forms,
     defaultLemma: form.defaultLemma,
+    contentLemmas: form.contentLemmas,
     analyses: form.analyses,
     tag: 'NOUN',
     lemma: form.defaultLemma,
@@ -53,11 +55,11 @@ export function createSentenceAnalyzer(lexicon: Lexicon): SentenceAnalyzer {
     const tokens = tokenize(text);
     // Not `map`: once optimized it returns another kind of array, which makes V8 recompile every reader of `words`.
     const words: Word[] = [];
-    for (const token of tokens) {
-      const nextStart = tokens.at(words.length + 1)?.start;
+    tokens.forEach((token, index) => {
+      const nextStart = tokens.at(index + 1)?.start;
       const separator = text.slice(token.end, nextStart).trim();
       words.push(createWord(token, getWordForm(token.text), separator));
-    }
+    });
     tagWords(words);
     return words;
   }

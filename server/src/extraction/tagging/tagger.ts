@@ -8,6 +8,7 @@ const TRANSITION_SCORES = Float64Array.from(
     .flatMap(row => row.slice(1).map(Number)),
 );
 
+const TAG_COUNT = TAGS.length;
 const SENTENCE_START = createAnalysis('BOUNDARY', '', 1);
 const SEPARATOR_ANALYSES = {
   BOUNDARY: [SENTENCE_START],
@@ -27,50 +28,49 @@ interface Path {
   analysis: Analysis;
   score: number;
   previous: Path | null;
+  /** The path to the word's preceding analysis. A linked list saves an array for each word. */
+  sibling: Path | null;
 }
 
 function extendPaths(
-  paths: Path[],
+  paths: Path | null,
   word: TaggedWord | null,
   analyses: Analysis[],
-): Path[] {
-  const extendedPaths: Path[] = [];
-  for (const analysis of analyses) {
+): Path | null {
+  return analyses.reduce<Path | null>((sibling, analysis) => {
     let previous = null;
     let bestScore = -Infinity;
-    for (const path of paths) {
-      const cellIndex =
-        path.analysis.tagIndex * TAGS.length + analysis.tagIndex;
+    for (let path = paths; path; path = path.sibling) {
+      const cellIndex = path.analysis.tagIndex * TAG_COUNT + analysis.tagIndex;
       const score = path.score + (TRANSITION_SCORES[cellIndex] ?? 0);
-      if (score > bestScore) {
+      if (score >= bestScore) {
         bestScore = score;
         previous = path;
       }
     }
-    extendedPaths.push({
-      word,
-      analysis,
-      score: bestScore + analysis.score,
-      previous,
-    });
-  }
-  return extendedPaths;
+    const score = bestScore + analysis.score;
+    return {word, analysis, score, previous, sibling};
+  }, null);
 }
 
 /** Sets each word's `tag` and `lemma` to its likeliest analysis: the Viterbi path of a bigram model. */
 export function tagWords(words: TaggedWord[]): void {
-  let paths: Path[] = [
-    {word: null, analysis: SENTENCE_START, score: 0, previous: null},
-  ];
-  for (const word of words) {
+  let paths: Path | null = {
+    word: null,
+    analysis: SENTENCE_START,
+    score: 0,
+    previous: null,
+    sibling: null,
+  };
+  words.forEach(word => {
     paths = extendPaths(paths, word, word.analyses);
     if (word.separator !== '') {
       const analyses = SEPARATOR_ANALYSES[getSeparatorTag(word.separator)];
       paths = extendPaths(paths, null, analyses);
     }
-  }
-  let [path = null] = extendPaths(paths, null, SEPARATOR_ANALYSES.BOUNDARY);
-  for (; path; path = path.previous) {
+  });
+  const bestPath = extendPaths(paths, null, SEPARATOR_ANALYSES.BOUNDARY);
+  for (let path = bestPath; path; path = path.previous) {
     if (path.word) {
       path.word.tag = path.analysis.tag;
       path.word.lemma = path.analysis.lemma;

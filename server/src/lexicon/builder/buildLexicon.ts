@@ -9,6 +9,8 @@ import type {BuildProgress} from './buildBase';
 import {insertComplements} from './complements';
 import {writeCoreLexicon} from './coreLexicon';
 import {parseDataEntries} from './dataEntries';
+import {insertExpressionIndex} from './expressionIndex';
+import {insertFormRecords} from './formRecords';
 import {insertDataEntries} from './insertDataEntries';
 import {BUILD_SCHEMA} from './lexiconTables';
 import {insertDictionaryPatterns} from './patternTables';
@@ -46,6 +48,8 @@ export function buildLexicon(
       insertDataEntries(database, entries, wordNet);
       database.modify(UPDATE_TAG_COUNTS);
       insertDictionaryPatterns(database);
+      insertExpressionIndex(database);
+      insertFormRecords(database);
     });
     onProgress({step: 'Writing the core lexicon', fraction: 0.95});
     writeCoreLexicon(outputDirectory, database);

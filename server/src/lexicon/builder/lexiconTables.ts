@@ -46,10 +46,8 @@ export const BUILD_SCHEMA = `
     literal_cues TEXT
   );
   CREATE INDEX patterns_by_lemma ON patterns (lemma);
-  CREATE TABLE expression_index (
-    first_word TEXT, anchor TEXT, lemma TEXT,
-    PRIMARY KEY (first_word, anchor, lemma)
-  ) WITHOUT ROWID;`;
+  CREATE TABLE expression_index (json TEXT);
+  CREATE TABLE form_records (form TEXT PRIMARY KEY, json TEXT);`;
 
 const MAX_RELATED_KEYWORDS = 60;
 

@@ -1,9 +1,4 @@
 import type {Database} from '../../database/database';
-import {
-  getRequiredElements,
-  parsePattern,
-  selectAnchors,
-} from '../../extraction/matching/pattern';
 import {createLexiconReader} from '../openLexicon';
 import type {LexiconEntry, LexiconReader, PatternRecord} from '../types';
 import {
@@ -17,24 +12,11 @@ import {listVariants} from './patternVariants';
 export const PRIORITIES = {dataFile: 4, wordNet: 2, ecdict: 0};
 const VARIANT_PRIORITY_PENALTY = 1;
 
-function insertIndexRows(database: Database, lemma: string, source: string) {
-  const [first, ...others] = getRequiredElements(parsePattern(source));
-  for (const firstWord of first?.keys ?? []) {
-    for (const anchor of selectAnchors(others)) {
-      database.modify('REPLACE INTO expression_index VALUES (?, ?, ?)', [
-        firstWord,
-        anchor,
-        lemma,
-      ]);
-    }
-  }
-}
-
 /** Inserts `record` and its variants. */
 export function insertPattern(
   database: Database,
   lemma: string,
-  record: PatternRecord,
+  record: Omit<PatternRecord, 'lemma'>,
 ): void {
   for (const [index, source] of listVariants(record.source).entries()) {
     database.modify('INSERT INTO patterns VALUES (?, ?, ?, ?, ?, ?)', [
@@ -45,7 +27,6 @@ export function insertPattern(
       record.cues,
       record.literalCues,
     ]);
-    insertIndexRows(database, lemma, source);
   }
 }
 

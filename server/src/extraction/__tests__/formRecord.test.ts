@@ -1,0 +1,31 @@
+import {LEXICON_DIRECTORY} from '../../lexicon/files';
+import {openLexicon} from '../../lexicon/openLexicon';
+import {createExtractor} from '../extractor';
+import {createFormRecord} from '../tagging/formRecord';
+
+const lexicon = openLexicon(LEXICON_DIRECTORY);
+afterAll(() => lexicon.close());
+
+// A failure means that the tagger changed without a new `BUILD_VERSION`.
+it.each([
+  'saw',
+  'leaves',
+  'running',
+  'engaged',
+  'put',
+  'better',
+  'mice',
+  'london',
+  'twenty',
+])('stores the record that the tagger computes for "%s"', form => {
+  expect(lexicon.findFormRecord(form)).toEqual(createFormRecord(lexicon, form));
+});
+
+it('extracts a form that has no stored record', () => {
+  const {extractPhrases} = createExtractor(lexicon);
+
+  expect(lexicon.findFormRecord("walrus's")).toBeNull();
+  expect(extractPhrases("The walrus's")).toEqual([
+    {lemma: 'walrus', spans: [[4, 12]]},
+  ]);
+});

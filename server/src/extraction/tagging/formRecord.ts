@@ -1,0 +1,76 @@
+import {listLemmaCandidates} from '@phrasetrail/corpus';
+
+import type {
+  FormRecord,
+  LexiconEntry,
+  LexiconReader,
+} from '../../lexicon/types';
+import {guessAnalyses, listEntryAnalyses} from './morphology';
+import {type Analysis, createAnalysis} from './tags';
+
+const CONTRACTED_BE =
+  /'(re|m)$|^(he|she|it|that|there|who|what)'s$|^(is|are|was|were)n't$/;
+
+/** A number, an ordinal, a fraction or a compound with one: "eighty-seven", "two-thirds", "five-year". */
+const NUMERAL = new RegExp(
+  '^(?:(?:twen|thir|for|fif|six|seven|eigh|nine)t(?:y|ie(?:th|s))|(?:thir|four|fif|six|seven|eigh|nine)teen(?:th)?|eleven(?:th)?|twel(?:ve|fth))(?:-|$)' +
+    '|^(?:one|two|three|four|five|six|seven|eight|nine|ten)-(?:half|third|quarter|\\w+th|year|month|week|day|hour|minute|hundred|thousand)',
+);
+
+/** ECDICT also lists misspellings, abbreviations and foreign words, without a rank or tag. */
+function isContentEntry(entry: LexiconEntry): boolean {
+  return (
+    /^\p{L}[\p{L}-]{2,}$/u.test(entry.lemma) &&
+    !NUMERAL.test(entry.lemma) &&
+    !entry.isProperName &&
+    (entry.isInWordNet || entry.examTags.length > 0 || entry.collinsStars > 0)
+  );
+}
+
+function listPossessiveAnalyses(lemma: string): Analysis[] {
+  return [
+    createAnalysis('PRP$', lemma, 1),
+    createAnalysis('JJ', lemma, 0.3),
+    createAnalysis('PRP_BE', lemma, 0.1),
+  ];
+}
+
+function listOpenClassAnalyses(
+  key: string,
+  defaultLemma: string,
+  entries: LexiconEntry[],
+): Analysis[] {
+  const analyses = entries.flatMap(entry => listEntryAnalyses(key, entry));
+  return analyses.length > 0 ? analyses : guessAnalyses(key, defaultLemma);
+}
+
+/** The lexicon stores the results for common words, so a change to them needs a new `BUILD_VERSION`. */
+export function createFormRecord(
+  lexicon: LexiconReader,
+  key: string,
+): FormRecord {
+  const bareKey = key.replace(/'s$/, '');
+  const listedForms = CONTRACTED_BE.test(key)
+    ? ['be']
+    : lexicon.findBaseForms(bareKey);
+  const listedLemma = lexicon.findEntry(bareKey) ? bareKey : listedForms[0];
+  const baseForms = listedLemma
+    ? listedForms
+    : listLemmaCandidates(bareKey).guessed;
+  const defaultLemma = listedLemma ?? bareKey;
+  const entries = [bareKey, ...baseForms].flatMap(
+    lemma => (!lemma.includes(' ') && lexicon.findEntry(lemma)) || [],
+  );
+  return {
+    bareKey,
+    baseForms,
+    forms: [...new Set([key, bareKey, ...baseForms])],
+    defaultLemma,
+    contentLemmas: entries.filter(isContentEntry).map(entry => entry.lemma),
+    analyses:
+      key === bareKey
+        ? listOpenClassAnalyses(key, defaultLemma, entries)
+        : listPossessiveAnalyses(defaultLemma),
+    isProperName: entries.every(entry => entry.isProperName),
+  };
+}
