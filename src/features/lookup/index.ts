@@ -6,7 +6,6 @@ export {MarksSwitchRow} from './components/MarksSwitchRow';
 export {PronounceButton} from './components/PronounceButton';
 export {TappableSentence} from './components/TappableSentence';
 export type {LookupTarget} from './logic/candidates';
-export {selectDefinition, selectMeaning} from './logic/explanations';
 export {getLookupText} from './logic/lookupText';
 export {usePronounce} from './logic/pronunciation';
 export {useLookupSheetHeight} from './logic/sheetHeight';

@@ -11,8 +11,8 @@ import {View} from 'react-native';
 
 import {Icon, LoadingState, Text, Touchable} from '@ui/components';
 import {useTheme} from '@ui/theme';
+import {selectMeaning} from '@core/corpus';
 
-import {selectMeaning} from '../logic/explanations';
 import type {Meanings} from '../logic/useMeanings';
 import {ContextMeaning} from './ContextMeaning';
 import {PartOfSpeechLabel} from './PartOfSpeechLabel';

@@ -3,7 +3,7 @@ import Waypoints from 'lucide-react-native/icons/waypoints';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 
-import {getLookupText, selectDefinition} from '@features/lookup';
+import {getLookupText} from '@features/lookup';
 import {
   ErrorState,
   ListGroup,
@@ -15,6 +15,7 @@ import {
   Touchable,
 } from '@ui/components';
 import {useTheme} from '@ui/theme';
+import {selectDefinition} from '@core/corpus';
 import {useSetting} from '@core/services';
 
 import {useSearchResults} from '../logic/queries';

@@ -1,7 +1,7 @@
 import {useTranslation} from 'react-i18next';
 
-import {selectDefinition} from '@features/lookup';
 import type {ColorName, Tone} from '@ui/theme';
+import {selectDefinition} from '@core/corpus';
 import type {LearningState, NetworkNode} from '@core/network';
 import {useSetting} from '@core/services';
 

@@ -1,9 +1,10 @@
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 
-import {selectMeaning, TappableSentence} from '@features/lookup';
+import {TappableSentence} from '@features/lookup';
 import {Text} from '@ui/components';
 import {useTheme} from '@ui/theme';
+import {selectMeaning} from '@core/corpus';
 import {useSetting} from '@core/services';
 
 import {createExcerpt} from '../logic/excerpt';

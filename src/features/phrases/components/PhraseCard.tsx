@@ -7,13 +7,12 @@ import {
   Headword,
   KnownToggle,
   PronounceButton,
-  selectDefinition,
   TappableSentence,
   useStopPronunciationOnBlur,
 } from '@features/lookup';
 import {Button, Card, Tag, Text, Touchable} from '@ui/components';
 import {useTheme} from '@ui/theme';
-import type {PhraseDetail} from '@core/corpus';
+import {type PhraseDetail, selectDefinition} from '@core/corpus';
 import {useSetting} from '@core/services';
 
 import {truncateEnd} from '../logic/excerpt';

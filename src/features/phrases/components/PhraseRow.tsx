@@ -2,10 +2,13 @@ import Bookmark from 'lucide-react-native/icons/bookmark';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 
-import {selectDefinition} from '@features/lookup';
 import {Icon, SelectionMark, Tag, Text, Touchable} from '@ui/components';
 import {useTheme} from '@ui/theme';
-import {getDisplayText, type PhraseListItem} from '@core/corpus';
+import {
+  getDisplayText,
+  type PhraseListItem,
+  selectDefinition,
+} from '@core/corpus';
 import {useSetting} from '@core/services';
 
 import {FavoriteButton} from './FavoriteButton';

@@ -2,16 +2,15 @@ import {useRef} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ScrollView, useWindowDimensions, View} from 'react-native';
 
-import {
-  ContextMeaning,
-  Headword,
-  PronounceButton,
-  selectDefinition,
-  selectMeaning,
-} from '@features/lookup';
+import {ContextMeaning, Headword, PronounceButton} from '@features/lookup';
 import {Text} from '@ui/components';
 import {useTheme} from '@ui/theme';
-import type {Phrase, ReviewCard} from '@core/corpus';
+import {
+  type Phrase,
+  type ReviewCard,
+  selectDefinition,
+  selectMeaning,
+} from '@core/corpus';
 import {useServices, useSetting} from '@core/services';
 
 import {getSentenceLocation} from '../logic/queries';

@@ -4,10 +4,9 @@ import {useMemo, useRef} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ScrollView, View} from 'react-native';
 
-import {selectDefinition, selectMeaning} from '@features/lookup';
 import {Text} from '@ui/components';
 import {useTheme} from '@ui/theme';
-import type {Phrase} from '@core/corpus';
+import {type Phrase, selectDefinition, selectMeaning} from '@core/corpus';
 import {useSetting} from '@core/services';
 
 import {maskAnswer} from '../logic/cloze';

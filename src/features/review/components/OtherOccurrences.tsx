@@ -6,10 +6,10 @@ import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 
-import {selectMeaning, TappableSentence} from '@features/lookup';
+import {TappableSentence} from '@features/lookup';
 import {Icon, SOURCE_TYPE_ICONS, Text, Touchable} from '@ui/components';
 import {useTheme} from '@ui/theme';
-import type {PhraseOccurrence} from '@core/corpus';
+import {type PhraseOccurrence, selectMeaning} from '@core/corpus';
 import {useOpenSource} from '@core/navigation';
 import {useSetting} from '@core/services';
 

@@ -3,10 +3,9 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type {PropsWithChildren} from 'react';
 import {View} from 'react-native';
 
-import {selectDefinition} from '@features/lookup';
 import {Icon, Text, Touchable} from '@ui/components';
 import {useTheme} from '@ui/theme';
-import {getDisplayText, type Phrase} from '@core/corpus';
+import {getDisplayText, type Phrase, selectDefinition} from '@core/corpus';
 import {useSetting} from '@core/services';
 
 /** A row that opens Word detail. `children` are an action in place of the chevron. */

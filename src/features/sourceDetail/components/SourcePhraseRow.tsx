@@ -4,10 +4,9 @@ import Plus from 'lucide-react-native/icons/plus';
 import {useTranslation} from 'react-i18next';
 import {useWindowDimensions, View} from 'react-native';
 
-import {selectDefinition, selectMeaning} from '@features/lookup';
 import {Icon, RoundButton, Tag, Text, Touchable} from '@ui/components';
 import {useTheme} from '@ui/theme';
-import type {SourcePhrase} from '@core/corpus';
+import {selectDefinition, selectMeaning, type SourcePhrase} from '@core/corpus';
 import {usePushScreen} from '@core/navigation';
 import {useSetting} from '@core/services';
 

@@ -1,1 +1,0 @@
-export {selectDefinition, selectMeaning} from '@core/corpus';
