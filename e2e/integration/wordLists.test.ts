@@ -1,4 +1,4 @@
-import {addToReviewNow} from '@core/corpus';
+import {addToReviewNow, editPhrase, markKnown} from '@core/corpus';
 import {updateSyncedRecord} from '@core/db';
 import {listWordLists, undoWordList} from '@core/wordLists';
 import {importList} from '@dev/testing/wordLists';
@@ -10,6 +10,7 @@ import {
   importText,
   saveLemma,
 } from './support/actions';
+import {createBackup} from './support/backup';
 import {startSyncFixture} from './support/syncFixture';
 
 async function startFixtureWithJobs() {
@@ -20,6 +21,16 @@ async function startFixtureWithJobs() {
     return fixture.expectConvergence();
   }
   return {...fixture, runJobs};
+}
+
+/** Both devices get a list whose only word was a suggestion before. */
+async function importOverSuggestion() {
+  const fixture = await startFixtureWithJobs();
+  await importText(fixture.phone, 'She was meticulous about the lamp.');
+  await fixture.runJobs();
+  const listId = await importList(fixture.phone.database, 'meticulous,仔细');
+  await fixture.runJobs();
+  return {...fixture, listId};
 }
 
 test('the server fills a missing definition and keeps a given one', async () => {
@@ -73,6 +84,106 @@ test('an undo keeps a word that another device has reviewed', async () => {
   const records = await expectConvergence();
   expect(getLemmas(records)).toEqual(['tide']);
   expect(records.reviewLog).toHaveLength(1);
+});
+
+test('an undo restores a suggestion on every device', async () => {
+  const {phone, listId, runJobs} = await importOverSuggestion();
+
+  await undoWordList(phone.database, listId);
+
+  expect(await runJobs()).toMatchObject({
+    phrase: [{state: 'suggested', origin: 'auto'}],
+    card: [],
+  });
+});
+
+test('an undo keeps a merged word that another device has reviewed', async () => {
+  const {phone, tablet, listId, runJobs} = await importOverSuggestion();
+  await gradeLemma(tablet, 'meticulous');
+  await tablet.sync();
+
+  await undoWordList(phone.database, listId);
+
+  expect(await runJobs()).toMatchObject({
+    phrase: [{state: 'saved', definitionZh: '仔细'}],
+    reviewLog: [{}],
+  });
+});
+
+test('an undo keeps a merged word that another device has edited', async () => {
+  const {phone, tablet, listId, runJobs} = await importOverSuggestion();
+  const {id} = await findPhrase(tablet, 'meticulous');
+  await editPhrase(tablet.database, id, {definitionZh: '严谨'}, Date.now());
+  await tablet.sync();
+
+  await undoWordList(phone.database, listId);
+
+  expect(await runJobs()).toMatchObject({
+    phrase: [{state: 'saved', definitionZh: '严谨'}],
+    card: [{}],
+  });
+});
+
+test('an undo keeps a word that another device has marked known', async () => {
+  const {phone, tablet, expectConvergence} = await startSyncFixture();
+  const listId = await importList(phone.database, 'tide\nquay');
+  await expectConvergence();
+  await markKnown(tablet.database, {lemma: 'tide'}, Date.now());
+  await tablet.sync();
+
+  await undoWordList(phone.database, listId);
+
+  expect(getLemmas(await expectConvergence())).toEqual(['tide']);
+});
+
+test('undoing both lists of a word deletes it on every device', async () => {
+  const {phone, expectConvergence} = await startSyncFixture();
+  const listIds = [
+    await importList(phone.database, 'tide'),
+    await importList(phone.database, 'tide', {state: 'known', now: 6000}),
+  ];
+  await expectConvergence();
+
+  for (const listId of listIds) {
+    await undoWordList(phone.database, listId);
+  }
+
+  expect(getLemmas(await expectConvergence())).toEqual([]);
+});
+
+test('after a restore, a word of an undone list can still be suggested', async () => {
+  const {phone, server, runJobs} = await startFixtureWithJobs();
+  const listId = await importList(phone.database, 'meticulous');
+  await runJobs();
+  const restoreBackup = createBackup(server.dependencies.database);
+  await undoWordList(phone.database, listId);
+  await runJobs();
+
+  restoreBackup();
+  await runJobs();
+  await importText(phone, 'She was meticulous about the lamp.');
+
+  expect((await runJobs()).phrase).toMatchObject([
+    {lemma: 'meticulous', state: 'suggested'},
+  ]);
+});
+
+test('a restore does not delete a word that an undo has kept', async () => {
+  const {phone, tablet, server, expectConvergence} = await startSyncFixture();
+  const listId = await importList(phone.database, 'tide\nquay');
+  await expectConvergence();
+  const restoreBackup = createBackup(server.dependencies.database);
+  await gradeLemma(tablet, 'tide');
+  await tablet.sync();
+  await undoWordList(phone.database, listId);
+  await expectConvergence();
+
+  restoreBackup();
+
+  expect(await expectConvergence()).toMatchObject({
+    phrase: [{lemma: 'tide'}],
+    reviewLog: [{}],
+  });
 });
 
 test('undoing the list of a guest after sign-in keeps the words of the account', async () => {

@@ -52,4 +52,7 @@ test('word lists', async ({page, email, t, captureScreenshot}) => {
 
   await pickWordList(page, LONG_LIST);
   await captureWithKey('progress', 'progress.message');
+  await page.getByTestId('undo-word-list-row').tap({timeout: 0});
+  await tapButton(page, t('wordLists:undo.confirm'));
+  await captureWithKey('undo-progress', 'undo.runningMessage');
 });

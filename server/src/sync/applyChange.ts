@@ -14,8 +14,8 @@ import {
 } from '../records/tombstones';
 import {getEditedFields, markFieldsEdited} from './editedFields';
 import {ENTITY_RULES} from './rules';
-import {undoImportedPhrases} from './rules/phrases';
 import type {SyncContext} from './rules/types';
+import {undoImport} from './rules/undoImport';
 
 function getParents(entity: EntityName): [field: string, parent: EntityName][] {
   return Object.entries(ENTITY_RULES[entity].parents ?? {});
@@ -143,8 +143,8 @@ export function applyChange(context: SyncContext, change: Change): void {
       applyUpdate(context, entity, change.id, change.fields);
       break;
     case 'delete':
-      if (entity === 'phrase' && change.isUndo) {
-        undoImportedPhrases(context, change.ids);
+      if (change.isUndo) {
+        undoImport(context, change);
       } else {
         change.ids.forEach(id => applyDelete(context, entity, id));
       }

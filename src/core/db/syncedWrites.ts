@@ -11,11 +11,7 @@ import {
 import {createTimeSlicer} from '@core/async';
 
 import {appendChange} from './changeLog';
-import {
-  BULK_INSERT_ROW_COUNT,
-  type Database,
-  type Transaction,
-} from './database';
+import type {Database, Transaction} from './database';
 import {deleteRecords, insertRecords, updateRecord} from './records';
 
 /** Each function writes a record and its change-log row in the same transaction. */
@@ -50,10 +46,11 @@ export async function insertSyncedRecords<Entity extends EntityName>(
   entity: Entity,
   records: RecordsByEntity[Entity][],
 ): Promise<void> {
-  // The search index writes a segment for each statement.
-  for (const batch of splitIntoBatches(records, BULK_INSERT_ROW_COUNT)) {
-    await insertRecords(transaction, entity, batch);
+  if (records.length === 0) {
+    return;
   }
+  // One statement, because the search index writes a segment for each.
+  await insertRecords(transaction, entity, records);
   for (const batch of splitIntoBatches(records)) {
     await logExtractedPhrases(
       transaction,
@@ -79,45 +76,31 @@ export async function updateSyncedRecord<Entity extends EntityName>(
   await appendChange(transaction, {operation: 'update', entity, id, fields});
 }
 
-async function deleteSyncedBatch(
+export async function deleteSyncedRecords(
   transaction: Transaction,
   entity: EntityName,
   ids: string[],
   options?: Pick<DeleteChange, 'isUndo'>,
 ): Promise<void> {
-  await logExtractedPhrases(transaction, entity === 'phrase' ? ids : []);
-  await deleteRecords(transaction, entity, ids);
+  if (ids.length === 0) {
+    return;
+  }
+  for (const batch of splitIntoBatches(ids)) {
+    await logExtractedPhrases(transaction, entity === 'phrase' ? batch : []);
+    await appendChange(transaction, {
+      operation: 'delete',
+      entity,
+      ids: batch,
+      ...options,
+    });
+  }
   await transaction.modify(
     'deletions',
-    'INSERT OR IGNORE INTO deletions (entity, id) SELECT ?, value FROM json_each(?)',
-    [entity, JSON.stringify(ids)],
+    'INSERT OR REPLACE INTO deletions (entity, is_undo, id) SELECT ?, ?, value FROM json_each(?)',
+    [entity, options?.isUndo ? 1 : 0, JSON.stringify(ids)],
   );
-  await appendChange(transaction, {
-    operation: 'delete',
-    entity,
-    ids,
-    ...options,
-  });
-}
-
-export async function deleteSyncedRecords(
-  transaction: Transaction,
-  entity: EntityName,
-  ids: string[],
-): Promise<void> {
-  for (const batch of splitIntoBatches(ids)) {
-    await deleteSyncedBatch(transaction, entity, batch);
-  }
-}
-
-/** Unlike other deletes of Phrases, this one lets the server suggest their lemmas again. */
-export async function deleteImportedPhrases(
-  transaction: Transaction,
-  ids: string[],
-): Promise<void> {
-  for (const batch of splitIntoBatches(ids)) {
-    await deleteSyncedBatch(transaction, 'phrase', batch, {isUndo: true});
-  }
+  // One statement, because the search index merges its segments after each.
+  await deleteRecords(transaction, entity, ids);
 }
 
 /** For a Source this sets `is_deleted`, and `purgeDeletedSources` removes the rows. */
@@ -126,7 +109,7 @@ export function deleteSyncedRecord(
   entity: EntityName,
   id: string,
 ): Promise<void> {
-  return deleteSyncedBatch(transaction, entity, [id]);
+  return deleteSyncedRecords(transaction, entity, [id]);
 }
 
 /** Deletes the Sentences of `sourceId` with their Occurrences, one batch per transaction. */
@@ -142,13 +125,11 @@ export async function deleteSyncedSentences(
         'SELECT id FROM sentences WHERE source_id = ? ORDER BY sentence_index DESC LIMIT ?',
         [sourceId, BATCH_SIZE],
       );
-      if (rows.length > 0) {
-        await deleteSyncedBatch(
-          transaction,
-          'sentence',
-          rows.map(row => row.id),
-        );
-      }
+      await deleteSyncedRecords(
+        transaction,
+        'sentence',
+        rows.map(row => row.id),
+      );
       return rows.length;
     });
     await yieldIfDue();

@@ -90,22 +90,40 @@ export async function logRefusedSource(database: Database): Promise<boolean> {
   return sourceId !== undefined;
 }
 
+async function logDeletions(
+  database: Database,
+  entity: EntityName,
+): Promise<void> {
+  const deletedIds = await selectIds(
+    database,
+    'SELECT id FROM deletions WHERE entity = ? AND NOT is_undo',
+    [entity],
+  );
+  // An undone record exists again if the server kept it for another device's work.
+  const undoneIds = await selectIds(
+    database,
+    `SELECT id FROM deletions WHERE entity = ? AND is_undo
+       AND id NOT IN (SELECT id FROM ${TABLES[entity].name})`,
+    [entity],
+  );
+  const batches = [
+    ...splitIntoBatches(deletedIds).map(ids => ({ids})),
+    ...splitIntoBatches(undoneIds).map(ids => ({ids, isUndo: true})),
+  ];
+  for (const batch of batches) {
+    await database.write(transaction =>
+      appendChange(transaction, {operation: 'delete', entity, ...batch}),
+    );
+  }
+}
+
 /** Queues this device's deletes and all of its rows, for a server that has lost some. */
 export async function logSnapshot(
   database: Database,
   operation: Operation,
 ): Promise<void> {
   for (const entity of ENTITY_NAMES) {
-    const deletedIds = await selectIds(
-      database,
-      'SELECT id FROM deletions WHERE entity = ?',
-      [entity],
-    );
-    for (const ids of splitIntoBatches(deletedIds)) {
-      await database.write(transaction =>
-        appendChange(transaction, {operation: 'delete', entity, ids}),
-      );
-    }
+    await logDeletions(database, entity);
   }
   for (const entity of ENTITY_NAMES.filter(
     name => !SOURCE_ID_QUERIES.has(name),

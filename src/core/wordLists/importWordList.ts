@@ -1,18 +1,17 @@
 import {type ExplanationLanguage, splitIntoBatches} from '@phrasetrail/corpus';
 
 import {createTimeSlicer} from '@core/async';
-import {
-  BULK_INSERT_ROW_COUNT,
-  createId,
-  createIdSequence,
-  type Database,
-} from '@core/db';
+import {createId, createIdSequence, type Database} from '@core/db';
 import {ImportError, type ParsedWordList} from '@core/formats';
 import type {DictionaryProvider} from '@core/lexicon';
 
 import {createMissingCards} from './createMissingCards';
 import {createPhraseContents, mergeRepeatedEntries} from './phraseContents';
-import {insertWordList, setWordListResult} from './repository';
+import {
+  insertWordList,
+  setWordListResult,
+  WORDS_PER_TRANSACTION,
+} from './repository';
 import {recordOutcome} from './result';
 import {storePhrases} from './storePhrases';
 import type {WordList, WordListState} from './types';
@@ -67,7 +66,7 @@ export async function importWordList(
   try {
     for (const batch of splitIntoBatches(
       sortedEntries,
-      BULK_INSERT_ROW_COUNT,
+      WORDS_PER_TRANSACTION,
     )) {
       const contents = await createPhraseContents(
         batch,
@@ -79,7 +78,7 @@ export async function importWordList(
       );
       await finishBatch(batch.length);
     }
-    for (const batch of splitIntoBatches(cardEntries, BULK_INSERT_ROW_COUNT)) {
+    for (const batch of splitIntoBatches(cardEntries, WORDS_PER_TRANSACTION)) {
       await database.write(transaction =>
         createMissingCards(transaction, batch, createCardId, now),
       );

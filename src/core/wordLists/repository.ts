@@ -2,6 +2,9 @@ import type {Database, Queryable} from '@core/db';
 
 import type {WordList, WordListResult} from './types';
 
+/** Each commit rewrites pages of about ten indexes, so smaller transactions make a list much slower. */
+export const WORDS_PER_TRANSACTION = 1000;
+
 export async function insertWordList(
   database: Database,
   {id, name, state, createdAt}: WordList,
@@ -39,4 +42,15 @@ export async function listWordLists(queryable: Queryable): Promise<WordList[]> {
      WHERE result IS NOT NULL ORDER BY id DESC`,
   );
   return rows.map(row => ({...row, result: JSON.parse(row.result)}));
+}
+
+export async function countWordListEntries(
+  queryable: Queryable,
+  listId: string,
+): Promise<number> {
+  const row = await queryable.selectOne<{entryCount: number}>(
+    'SELECT count(*) AS entryCount FROM word_list_entries WHERE list_id = ?',
+    [listId],
+  );
+  return row?.entryCount ?? 0;
 }

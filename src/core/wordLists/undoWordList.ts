@@ -1,13 +1,16 @@
 import {createTimeSlicer} from '@core/async';
 import {
-  BULK_INSERT_ROW_COUNT,
   type Database,
-  deleteImportedPhrases,
   deleteSyncedRecords,
   type Transaction,
+  updateSyncedRecord,
 } from '@core/db';
 
-import {setWordListResult} from './repository';
+import {
+  countWordListEntries,
+  setWordListResult,
+  WORDS_PER_TRANSACTION,
+} from './repository';
 import {
   findStoredPhrases,
   type StoredPhrase,
@@ -34,7 +37,7 @@ async function removeNextEntries(
          AND later.lemma = entry.lemma AND later.snapshot ->> 'updatedAt' = entry.updated_at
      ) AS nextListId
      FROM word_list_entries AS entry WHERE list_id = ? LIMIT ?`,
-    [listId, BULK_INSERT_ROW_COUNT],
+    [listId, WORDS_PER_TRANSACTION],
   );
   await transaction.modify(
     'word_list_entries',
@@ -59,6 +62,19 @@ function hasOtherWork(
     (lastReviewedAt !== null &&
       (!snapshot?.hasCard || lastReviewedAt >= importedAt))
   );
+}
+
+/** Reverts the `updatedAt` that a later list set, which the server would take for another device's edit. */
+async function resetUpdatedAt(
+  transaction: Transaction,
+  {phrase}: StoredPhrase,
+  importedAt: number,
+): Promise<void> {
+  if (phrase.updatedAt > importedAt) {
+    await updateSyncedRecord(transaction, 'phrase', phrase.id, {
+      updatedAt: importedAt,
+    });
+  }
 }
 
 /** Resolves with the number of Phrases that stay as they are. */
@@ -86,15 +102,19 @@ async function undoEntries(
     } else if (hasOtherWork(stored, entry)) {
       keptCount++;
     } else if (snapshot) {
+      await resetUpdatedAt(transaction, stored, importedAt);
       // The Card goes first, because the server keeps a Phrase with a Card saved.
       const cardIds = stored.cardId && !snapshot.hasCard ? [stored.cardId] : [];
-      await deleteSyncedRecords(transaction, 'card', cardIds);
+      await deleteSyncedRecords(transaction, 'card', cardIds, {isUndo: true});
       await updateMergedFields(transaction, stored.phrase, snapshot);
     } else {
+      await resetUpdatedAt(transaction, stored, importedAt);
       createdPhraseIds.push(stored.phrase.id);
     }
   }
-  await deleteImportedPhrases(transaction, createdPhraseIds);
+  await deleteSyncedRecords(transaction, 'phrase', createdPhraseIds, {
+    isUndo: true,
+  });
   return keptCount;
 }
 
@@ -105,19 +125,21 @@ async function undoEntries(
 export async function undoWordList(
   database: Database,
   listId: string,
+  onProgress?: (fraction: number) => void,
 ): Promise<number> {
   await setWordListResult(database, listId, null);
+  const entryCount = await countWordListEntries(database, listId);
+  const batchCount = Math.ceil(entryCount / WORDS_PER_TRANSACTION);
   const yieldIfDue = createTimeSlicer();
   let keptCount = 0;
-  let entryCount;
-  do {
-    entryCount = await database.write(async transaction => {
+  for (let index = 0; index < batchCount; index++) {
+    await database.write(async transaction => {
       const entries = await removeNextEntries(transaction, listId);
       keptCount += await undoEntries(transaction, entries);
-      return entries.length;
     });
+    onProgress?.((index + 1) / batchCount);
     await yieldIfDue();
-  } while (entryCount === BULK_INSERT_ROW_COUNT);
+  }
   await database.write(transaction =>
     transaction.modify('word_lists', 'DELETE FROM word_lists WHERE id = ?', [
       listId,

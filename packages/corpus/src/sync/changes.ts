@@ -21,7 +21,7 @@ export interface DeleteChange {
   operation: 'delete';
   entity: EntityName;
   ids: string[];
-  /** Undoes the import of these Phrases, whose lemmas can then still be suggested. */
+  /** Undoes a word list's Phrases or Cards. The server keeps those that another device has used. */
   isUndo?: boolean;
 }
 

@@ -5,11 +5,9 @@ import {
   type RecordFields,
 } from '@phrasetrail/corpus';
 
-import {listSourceIds} from '../../extraction/repository';
 import {enqueueLemmaSearch} from '../../jobs';
 import {findPhraseByLemma, redirectLemmas} from '../../records/lemmas';
 import {
-  findRecord,
   findRecords,
   insertRecords,
   touchRecord,
@@ -43,7 +41,7 @@ function findDescendants(
   ];
 }
 
-function touchWithDescendants(scope: UserScope, phraseId: string): void {
+export function touchWithDescendants(scope: UserScope, phraseId: string): void {
   touchRecord(scope, 'phrase', phraseId);
   for (const {entity, id} of findDescendants(scope, phraseId)) {
     touchRecord(scope, entity, id);
@@ -88,11 +86,25 @@ function prepareRename(
   return duplicate ? mergePhraseFields(phrase, duplicate) : {};
 }
 
+function hasCard(scope: UserScope, {id}: PhraseRecord): boolean {
+  return findRecords(scope, 'card', {phraseId: id}).length > 0;
+}
+
 function updatePhrase(
   context: SyncContext,
   phrase: PhraseRecord,
   fields: RecordFields<'phrase'>,
 ): void {
+  // The undo of a word list restores a suggestion, but `undoImport` has kept its Card.
+  if (
+    fields.state === 'suggested' &&
+    fields.origin === 'auto' &&
+    phrase.origin !== 'auto' &&
+    hasCard(context, phrase)
+  ) {
+    touchRecord(context, 'phrase', phrase.id);
+    return;
+  }
   const {lemma = phrase.lemma} = fields;
   const isRenamed = lemma !== phrase.lemma;
   const newFields = {
@@ -100,10 +112,7 @@ function updatePhrase(
     ...fields,
   };
   // A device can undo "known" before it has pulled the Card that another device saved.
-  if (
-    newFields.state === 'suggested' &&
-    findRecords(context, 'card', {phraseId: phrase.id}).length > 0
-  ) {
+  if (newFields.state === 'suggested' && hasCard(context, phrase)) {
     newFields.state = 'saved';
   }
   updateRecord(context, 'phrase', phrase.id, newFields);
@@ -120,33 +129,9 @@ function updatePhrase(
   }
 }
 
-function deleteDescendants(scope: UserScope, phraseId: string): void {
+export function deleteDescendants(scope: UserScope, phraseId: string): void {
   for (const {entity, id} of findDescendants(scope, phraseId)) {
     replaceWithTombstone(scope, entity, id, {cause: 'deleted'});
-  }
-}
-
-/**
- * Deletes the Phrases of an undone word list, and leaves their lemmas free to be
- * suggested. One that another device has saved or reviewed is sent back instead.
- */
-export function undoImportedPhrases(context: SyncContext, ids: string[]): void {
-  for (const {id, origin} of ids.flatMap(
-    phraseId => findRecord(context, 'phrase', phraseId) ?? [],
-  )) {
-    const isReviewed = findDescendants(context, id).some(
-      ({entity}) => entity === 'reviewLog',
-    );
-    if (origin === 'manual' || isReviewed) {
-      touchWithDescendants(context, id);
-    } else {
-      deleteDescendants(context, id);
-      replaceWithTombstone(context, 'phrase', id, {cause: 'deleted'});
-    }
-  }
-  // Extraction attached these lemmas to the list's Phrases instead of suggesting them.
-  for (const sourceId of listSourceIds(context)) {
-    context.jobQueue.enqueue(context.userId, 'reextraction', sourceId);
   }
 }
 

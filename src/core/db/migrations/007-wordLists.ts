@@ -1,6 +1,8 @@
 export const CREATE_WORD_LISTS = [
   'ALTER TABLE cards ADD COLUMN is_imported INTEGER NOT NULL DEFAULT 0',
   "CREATE INDEX new_cards_in_order ON cards (queue, is_imported, created_at, id) WHERE queue = 'new'",
+  // 1 if the delete undid a word list.
+  'ALTER TABLE deletions ADD COLUMN is_undo INTEGER NOT NULL DEFAULT 0',
   `CREATE TABLE word_lists (
     id TEXT PRIMARY KEY,
     name TEXT NOT NULL,

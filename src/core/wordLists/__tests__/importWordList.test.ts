@@ -15,6 +15,7 @@ import {createFakeDictionary} from '@dev/testing/lookup';
 import {importList} from '@dev/testing/wordLists';
 
 import {listWordLists} from '..';
+import {WORDS_PER_TRANSACTION} from '../repository';
 
 const TIME = parseLocalTime('2026-03-02T10:00+08:00');
 
@@ -177,7 +178,10 @@ test.each(['mast', 'keel'])(
 );
 
 test('the Cards of a long list have its order', async () => {
-  const words = Array.from({length: 900}, (_, index) => `tide${900 - index}`);
+  const words = Array.from(
+    {length: WORDS_PER_TRANSACTION + 1},
+    (_, index) => `tide${index}`,
+  ).reverse();
 
   await importList(database, words.join('\n'));
 

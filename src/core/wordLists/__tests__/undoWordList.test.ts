@@ -11,7 +11,7 @@ import {openTestDatabase} from '@dev/testing/database';
 import {importList} from '@dev/testing/wordLists';
 
 import {listWordLists, undoUnfinishedWordLists, undoWordList} from '..';
-import {setWordListResult} from '../repository';
+import {setWordListResult, WORDS_PER_TRANSACTION} from '../repository';
 
 let database;
 const findPhrase = (lemma: string) => findPhraseByLemma(database, lemma);
@@ -21,13 +21,29 @@ beforeEach(async () => {
 });
 
 test('removes every word that the list added', async () => {
-  const words = Array.from({length: 900}, (_, index) => `tide${index}`);
+  const words = Array.from(
+    {length: WORDS_PER_TRANSACTION + 1},
+    (_, index) => `tide${index}`,
+  );
   const listId = await importList(database, words.join('\n'));
 
   expect(await undoWordList(database, listId)).toBe(0);
 
   expect(await countRows(database, 'phrases')).toBe(0);
   expect(await listWordLists(database)).toEqual([]);
+});
+
+test('reports progress after each transaction', async () => {
+  const words = Array.from(
+    {length: WORDS_PER_TRANSACTION + 1},
+    (_, index) => `tide${index}`,
+  );
+  const listId = await importList(database, words.join('\n'));
+  const onProgress = jest.fn();
+
+  await undoWordList(database, listId, onProgress);
+
+  expect(onProgress.mock.calls).toEqual([[0.5], [1]]);
 });
 
 test.each(['saved', 'known'])(

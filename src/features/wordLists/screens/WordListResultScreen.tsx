@@ -19,6 +19,7 @@ import {useAccount} from '@core/services';
 import {undoWordList} from '@core/wordLists';
 
 import {ResultCard, ResultReasons} from '../components/ResultDetails';
+import {UndoProgress} from '../components/UndoProgress';
 import {useWordLists} from '../logic/queries';
 
 const NEXT_TABS = {saved: 'Review', known: 'Library'} as const;
@@ -31,10 +32,11 @@ export function WordListResultScreen({
   const {t} = useTranslation('wordLists');
   const {database} = useAccount();
   const [isDialogOpen, setIsDialogOpen] = useState(false);
+  const [undoProgress, setUndoProgress] = useState(0);
   const query = useWordLists();
   const list = query.data?.find(({id}) => id === listId);
   const undoing = useMutation({
-    mutationFn: () => undoWordList(database, listId),
+    mutationFn: () => undoWordList(database, listId, setUndoProgress),
     onSuccess: count =>
       showSnackbar({
         message: count > 0 ? t('undo.kept', {count}) : t('undo.done'),
@@ -46,11 +48,17 @@ export function WordListResultScreen({
     undoing.mutate(undefined, {onSettled: () => navigation.goBack()});
   }
 
+  if (!undoing.isIdle) {
+    return (
+      <Screen testID="word-list-result-screen">
+        <StackHeader title={t('result.title')} />
+        <UndoProgress progress={undoProgress} />
+      </Screen>
+    );
+  }
   return (
     <Screen testID="word-list-result-screen">
-      <StackHeader
-        title={t(undoing.isIdle ? 'result.title' : 'undo.running')}
-      />
+      <StackHeader title={t('result.title')} />
       {list ? (
         <>
           <ScreenScrollView>
