@@ -194,6 +194,16 @@ test('PDF syntax in a definition stays text', async () => {
   expect((await exportDefinition(definition)).text).toContain(definition);
 });
 
+test('a definition with more characters than one font subset extracts exactly', async () => {
+  const definition = String.fromCodePoint(
+    ...Array.from({length: 700}, (_, index) => 0x4e00 + index),
+  );
+
+  const {text} = await exportDefinition(definition);
+
+  expect(text.replace(/[^\u4e00-\u50bb]/g, '')).toContain(definition);
+});
+
 test('common characters do not load the font of rare ones', async () => {
   const {readFontSpy} = await exportDefinition('n. 节奏；“韵律”……');
 

@@ -48,6 +48,20 @@ function formatBox({cluster, style, advance}: Box): string {
   );
 }
 
+/** Returns the operators that draw `boxes`, which can be in different subsets of their font. */
+function formatGlyphs(boxes: Box[], size: number): string {
+  let operators = '';
+  let resourceName = '';
+  for (const box of boxes) {
+    if (box.cluster.resourceName !== resourceName) {
+      resourceName = box.cluster.resourceName;
+      operators += `${operators && '] TJ '}/${resourceName} ${size} Tf [`;
+    }
+    operators += formatBox(box);
+  }
+  return `${operators.replaceAll('><', '')}] TJ`;
+}
+
 /** Collects the content stream of one page. Coordinates are points from its top left corner. */
 export function createCanvas(colors: PdfColors) {
   const operations: string[] = [];
@@ -95,15 +109,14 @@ export function createCanvas(colors: PdfColors) {
             'yellow-soft',
           );
         }
-        const operands = group.map(formatBox).join('').replaceAll('><', '');
         const color = formatColor(style.color);
         const stroke =
           style.typeface === 'display' && isChineseFont(cluster.font)
             ? `${color} RG ${formatNumbers(BOLD_STROKE_WIDTH * size)} w 2 Tr`
             : '0 Tr';
         operations.push(
-          `BT /${cluster.font.name} ${size} Tf ${color} rg ${stroke}`,
-          `${formatNumbers(x, PAGE_HEIGHT - baseline)} Td [${operands}] TJ ET`,
+          `BT ${color} rg ${stroke}`,
+          `${formatNumbers(x, PAGE_HEIGHT - baseline)} Td ${formatGlyphs(group, size)} ET`,
         );
         x += width;
       }

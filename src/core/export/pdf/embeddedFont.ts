@@ -1,20 +1,17 @@
 import * as fontkit from '@cantoo/fontkit';
-import {
-  CustomFontSubsetEmbedder,
-  type PDFContext,
-  type PDFRef,
-} from '@cantoo/pdf-lib';
+
+import {createFontSubsets, type FontSubset} from './fontSubsets';
 
 /** PDF measures glyphs in thousandths of the font size. */
 export const UNITS_PER_EM = 1000;
 const GLYPH_CODE_LENGTH = 4;
-/** PDF marks a subset by six capital letters before the font's name. */
-const SUBSET_TAG = 'PHRASE+';
 
 /** A character with its combining marks, shaped in one font. */
 export interface Cluster {
   text: string;
   font: EmbeddedFont;
+  /** Of the subset that has its glyphs. */
+  resourceName: string;
   /** In `UNITS_PER_EM`. */
   width: number;
   /** The elements of a `TJ` array that draw it. */
@@ -24,12 +21,11 @@ export interface Cluster {
 export interface EmbeddedFont {
   name: string;
   hasGlyphs(text: string): boolean;
-  /** Adds the glyphs of `text` to the subset. Returns null if the font lacks one. */
+  /** Adds the glyphs of `text` to a subset. Returns null if the font lacks one. */
   shapeCluster(text: string): Cluster | null;
   /** Returns the change to the advance of `left`, in `UNITS_PER_EM`. */
   getKerning(left: string, right: string): number;
-  /** Writes the subset. Resolves with null if no glyph was used. */
-  embedSubset(context: PDFContext): Promise<PDFRef | null>;
+  listUsedSubsets(): FontSubset[];
 }
 
 /** Shaping is slow without a JIT, so each cluster and each kerning pair is shaped once. */
@@ -38,15 +34,17 @@ export async function createEmbeddedFont(
   bytes: Uint8Array,
 ): Promise<EmbeddedFont> {
   const face = fontkit.create(bytes) as fontkit.Font;
-  const embedder = await CustomFontSubsetEmbedder.for(
-    {create: () => face},
+  const {assignSubset, listUsedSubsets} = await createFontSubsets(
+    name,
+    face,
     bytes,
-    SUBSET_TAG + name,
   );
+  const scale = UNITS_PER_EM / face.unitsPerEm;
   const clusters = new Map<string, Cluster | null>();
   const kerningByPair = new Map<string, number>();
 
   function createCluster(text: string): Cluster {
+    const {embedder, resourceName} = assignSubset();
     const codes = embedder.encodeText(text).asString();
     if (text.length === 1 && codes.length === GLYPH_CODE_LENGTH) {
       const advanceWidth =
@@ -54,7 +52,8 @@ export async function createEmbeddedFont(
       return {
         text,
         font,
-        width: advanceWidth * embedder.scale,
+        resourceName,
+        width: advanceWidth * scale,
         operands: `<${codes}>`,
       };
     }
@@ -65,17 +64,17 @@ export async function createEmbeddedFont(
       const start = index * GLYPH_CODE_LENGTH;
       const code = codes.slice(start, start + GLYPH_CODE_LENGTH);
       const excess = xOffset + (glyphs[index]?.advanceWidth ?? 0) - xAdvance;
-      operands += `${formatShift(xOffset * embedder.scale)}<${code}>${formatShift(-excess * embedder.scale)}`;
-      width += xAdvance * embedder.scale;
+      operands += `${formatShift(xOffset * scale)}<${code}>${formatShift(-excess * scale)}`;
+      width += xAdvance * scale;
     });
-    return {text, font, width, operands};
+    return {text, font, resourceName, width, operands};
   }
 
   function measureKerning(pair: string): number {
     const {glyphs, positions} = face.layout(pair, {liga: false});
     const kerning =
       (positions?.[0]?.xAdvance ?? 0) - (glyphs[0]?.advanceWidth ?? 0);
-    return kerning * embedder.scale;
+    return kerning * scale;
   }
 
   const font: EmbeddedFont = {
@@ -101,10 +100,7 @@ export async function createEmbeddedFont(
       }
       return kerning;
     },
-    embedSubset: async context =>
-      [...clusters.values()].some(Boolean)
-        ? embedder.embedIntoContext(context)
-        : null,
+    listUsedSubsets,
   };
   return font;
 }

@@ -86,15 +86,15 @@ export async function loadFontSet(readFont: Platform['readFont']) {
       return replacement;
     },
     listMissingCharacters: () => [...missingCharacters],
-    /** Resolves with the fonts that were used, by name. */
+    /** Resolves with the subsets that were used, by resource name. */
     async embedSubsets(context: PDFContext): Promise<Record<string, PDFRef>> {
       const references: Record<string, PDFRef> = {};
-      for (const font of fonts.values()) {
+      const subsets = [...fonts.values()].flatMap(font =>
+        font.listUsedSubsets(),
+      );
+      for (const {resourceName, embedder} of subsets) {
         await yieldIfDue();
-        const reference = await font.embedSubset(context);
-        if (reference) {
-          references[font.name] = reference;
-        }
+        references[resourceName] = await embedder.embedIntoContext(context);
       }
       return references;
     },
