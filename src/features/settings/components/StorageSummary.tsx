@@ -9,6 +9,7 @@ import {useSetting} from '@core/services';
 import {LARGE_FILE_BYTES} from '@core/sourceFiles';
 
 import {useUpdateDeviceSettings} from '../logic/mutations';
+import {DictionaryStorageRow} from './DictionaryStorageRow';
 import {SpeechModelRow} from './SpeechModelRow';
 
 interface Props {
@@ -57,6 +58,7 @@ export function StorageSummary({usedBytes, freeBytes}: Props) {
           }
         />
       </ListGroup>
+      <DictionaryStorageRow />
       <SpeechModelRow />
     </View>
   );

@@ -1,5 +1,7 @@
+import {useStore} from 'zustand';
+
 import {useDatabaseQuery} from '@core/query';
-import {useServices} from '@core/services';
+import {useAccount, useServices} from '@core/services';
 import {measureStorage} from '@core/sourceFiles';
 
 export function useStorageUsage() {
@@ -9,4 +11,14 @@ export function useStorageUsage() {
     tables: ['sources'],
     read: database => measureStorage(database, platform),
   });
+}
+
+/** The imported dictionaries on this phone, disabled ones included. */
+export function useDictionaryUsage() {
+  const {dictionaries} = useStore(useAccount().dictionaries.store);
+  const storedDictionaries = dictionaries.filter(({isOnPhone}) => isOnPhone);
+  return {
+    dictionaryCount: storedDictionaries.length,
+    dictionaryBytes: storedDictionaries.reduce((sum, {size}) => sum + size, 0),
+  };
 }

@@ -23,7 +23,7 @@ import type {SourceSummary} from '@core/corpus';
 import {type CachedSource, getFileStatus} from '@core/sourceFiles';
 
 import {StorageSummary} from '../components/StorageSummary';
-import {useStorageUsage} from '../logic/useStorageUsage';
+import {useDictionaryUsage, useStorageUsage} from '../logic/useStorageUsage';
 
 function CachedSourceRow({
   source,
@@ -59,6 +59,7 @@ export function StorageScreen() {
   const paddingBottom = useBottomPadding();
   const query = useStorageUsage();
   const usage = query.data;
+  const {dictionaryBytes} = useDictionaryUsage();
   const [selectedSource, setSelectedSource] = useState<SourceSummary | null>(
     null,
   );
@@ -72,7 +73,7 @@ export function StorageScreen() {
           contentContainerStyle={tw.style('px-4 pt-2', {paddingBottom})}
           ListHeaderComponent={
             <StorageSummary
-              usedBytes={usage.usedBytes}
+              usedBytes={usage.usedBytes + dictionaryBytes}
               freeBytes={usage.freeBytes}
             />
           }
