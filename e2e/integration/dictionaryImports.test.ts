@@ -75,6 +75,15 @@ it('names the stylesheet that an MDX came without', async () => {
   expect(phone.listDictionaries()[0].missingFileNames).toEqual(['look.css']);
 });
 
+it('reports the rows of a table that it skipped', async () => {
+  const phone = await createPhone();
+  await phone.importFiles({
+    name: 'terms.csv',
+    content: 'word,definition\nharbor,港湾\nquay,\n',
+  });
+  expect(phone.listDictionaries()[0].skippedRowCount).toBe(1);
+});
+
 it('keeps nothing of a damaged file', async () => {
   const phone = await createPhone();
   await phone.importFiles({...HARBOR, content: HARBOR.content.subarray(0, -9)});

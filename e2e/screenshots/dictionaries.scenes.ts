@@ -12,7 +12,8 @@ import {tapWord} from '../support/reader';
 
 const GLOSSARY = {
   name: '航海词汇.csv',
-  content: 'word,definition\nanchor,n. 锚\nkeel,n. 龙骨\n',
+  content:
+    'word,definition,词根\nanchor,n. 锚,ank 弯钩\nkeel,n. 龙骨,\nquay,,\n',
 };
 const LONG_TITLE =
   'The Lighthouse Dictionary of Contemporary Usage, 6th Edition';
@@ -33,6 +34,12 @@ test('dictionaries', async ({page, t, email, captureScreenshot}) => {
 
   await pickDictionaryFiles(page, [...HARBOR_FILES, UNSTYLED, GLOSSARY]);
   await expect(page.getByTestId('stored-dictionary')).toHaveCount(3);
+  await captureScreenshot('dictionaries-notices');
+  await tapButton(page, t('back'));
+  await page.getByTestId('storage-row').tap();
+  await expect(page.getByTestId('dictionary-storage-row')).toBeVisible();
+  await captureScreenshot('dictionaries-storage');
+  await page.getByTestId('dictionary-storage-row').tap();
   await openMenu('航海词汇');
   await captureScreenshot('dictionaries-menu');
   await page.getByText(t('dictionaries:menu.removeDownload')).tap();

@@ -6,6 +6,7 @@ CREATE TABLE dictionaries (
   error_code TEXT,
   name TEXT NOT NULL,
   entry_count INTEGER NOT NULL,
+  skipped_row_count INTEGER NOT NULL DEFAULT 0,
   -- These three columns hold JSON.
   missing_file_names TEXT NOT NULL,
   file TEXT NOT NULL,

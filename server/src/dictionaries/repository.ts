@@ -16,7 +16,8 @@ type DictionaryRow = Omit<StoredDictionary, JsonField> &
 
 const SELECT_DICTIONARIES = `
   SELECT id, state, progress, error_code AS errorCode, name,
-    entry_count AS entryCount, missing_file_names AS missingFileNames, file,
+    entry_count AS entryCount, skipped_row_count AS skippedRowCount,
+    missing_file_names AS missingFileNames, file,
     input_files AS inputFiles, fingerprint, created_at AS createdAt
   FROM dictionaries WHERE user_id = ?`;
 
@@ -63,9 +64,9 @@ export function saveDictionary(
 ): void {
   database.modify(
     `INSERT OR REPLACE INTO dictionaries (user_id, id, state, progress, error_code,
-       name, entry_count, missing_file_names, file, input_files, fingerprint,
-       stored_bytes, created_at)
-     VALUES (?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?)`,
+       name, entry_count, skipped_row_count, missing_file_names, file, input_files,
+       fingerprint, stored_bytes, created_at)
+     VALUES (?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?)`,
     [
       userId,
       dictionary.id,
@@ -74,6 +75,7 @@ export function saveDictionary(
       dictionary.errorCode,
       dictionary.name,
       dictionary.entryCount,
+      dictionary.skippedRowCount,
       JSON.stringify(dictionary.missingFileNames),
       JSON.stringify(dictionary.file),
       JSON.stringify(dictionary.inputFiles),

@@ -22,6 +22,9 @@ export const dictionarySchema = z
     errorCode: z.enum(DICTIONARY_ERROR_CODES).nullable(),
     name: z.string(),
     entryCount: z.int(),
+    skippedRowCount: z.int().meta({
+      description: 'The rows of a table that lack a word or a definition.',
+    }),
     missingFileNames: z.array(z.string()).meta({
       description:
         'The .css and .mdd files that entries need and the upload lacks.',

@@ -113,6 +113,7 @@ function buildDictionary(
     errorCode,
     name: inputFiles[0]?.name ?? '',
     entryCount: 0,
+    skippedRowCount: 0,
     missingFileNames: [],
     file: null,
     inputFiles,

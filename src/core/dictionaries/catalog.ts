@@ -13,6 +13,8 @@ export interface Dictionary {
   size: number;
   /** The `.css` and `.mdd` files that its entries need and that were not imported. */
   missingFileNames: string[];
+  /** The rows of a table that lack a word or a definition. */
+  skippedRowCount: number;
   isEnabled: boolean;
   isOnPhone: boolean;
   isInAccount: boolean;
@@ -36,6 +38,7 @@ function createDictionary(remote: ConvertedDictionary): Dictionary {
     entryCount: remote.entryCount,
     size: remote.file.size,
     missingFileNames: remote.missingFileNames,
+    skippedRowCount: remote.skippedRowCount,
     isEnabled: true,
     isOnPhone: false,
     isInAccount: true,

@@ -143,8 +143,8 @@ export async function openDictionaries(dependencies: Dependencies) {
     downloadDictionary,
     setEnabled: (id: string, isEnabled: boolean) =>
       catalog.updateDictionary(id, {isEnabled}),
-    ignoreMissingFiles: (id: string) =>
-      catalog.updateDictionary(id, {missingFileNames: []}),
+    dismissImportNotice: (id: string) =>
+      catalog.updateDictionary(id, {missingFileNames: [], skippedRowCount: 0}),
     async removeDownload(id: string): Promise<void> {
       await catalog.updateDictionary(id, {isOnPhone: false});
       await storedFiles.deleteFile(id);

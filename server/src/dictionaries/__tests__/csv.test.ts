@@ -69,6 +69,32 @@ test('the translation of an ECDICT row is its sense', async () => {
   ]);
 });
 
+test('a column with an unknown name is in the article but not in the sense', async () => {
+  const {findEntries} = await convertFiles({
+    'a.csv': '#,word,definition,词根,bnc\n1,tide,潮,tid <time>,0',
+  });
+  expect(findEntries('tide')).toMatchObject([
+    {
+      sense: '潮',
+      html: '<div>潮</div><div class="extra-columns"><div>词根: tid &lt;time&gt;</div></div>',
+    },
+  ]);
+});
+
+test('rows without a word or a definition count as skipped', async () => {
+  expect(await convertFiles({'a.csv': `${CSV}quay,\n,码头\n`})).toMatchObject({
+    entryCount: 2,
+    skippedRowCount: 2,
+  });
+});
+
+test("blank rows and Anki's settings do not count as skipped", async () => {
+  const {skippedRowCount} = await convertFiles({
+    'a.csv': '#html:true\nebb,退潮\n\n,\ntide,潮\n',
+  });
+  expect(skippedRowCount).toBe(0);
+});
+
 test('rows and characters survive chunk boundaries', async () => {
   const entries = Array.from({length: 3000}, (_, index) => [
     `w${index}`,

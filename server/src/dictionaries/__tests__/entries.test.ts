@@ -85,6 +85,12 @@ test.each([
     'taɪd',
     '潮\n趋势',
   ],
+  [
+    '<i class="ei-g">/taɪd; <i class="z_phon-us">NAmE</i>taɪd/</i>noun<i class="infl">tides</i><i class="def-g"><i class="d">潮</i></i>',
+    'taɪd; taɪd',
+    '潮',
+  ],
+  ['+ adv./prep. to carry sb/sth', null, '+ adv./prep. to carry sb/sth'],
 ])('summarizes %s', (html, reading, sense) => {
   expect(summarizeEntry('tide', sanitizeHtml(html).text)).toEqual({
     reading,

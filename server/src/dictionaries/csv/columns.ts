@@ -13,6 +13,7 @@ const DEFINITION_HEADERS = [
 ];
 const EXAMPLE_HEADER =
   /^(examples?|sentences?|notes?|例句|[备備][注註]|[笔筆][记記])$/;
+const ROW_NUMBER_HEADER = /^(#|id|no\.?|index|序[号號]|[编編][号號])$/;
 const ANKI_METADATA_COLUMN = /^#(?:guid|notetype|deck|tags) column:(\d+)$/;
 /** Excludes the start of a line such as "box [bɒks] n. 盒子, 箱子", which has a comma but no columns. */
 const HEADWORD = /^[^[\u3400-\u9fff]+$/;
@@ -20,12 +21,14 @@ const NUMBER_OR_DATE = /^[\d\s.,:/-]*$/;
 
 export interface Columns {
   /** The number of rows up to and including the header. */
-  skippedRowCount: number;
+  headerRowCount: number;
   wordIndex: number;
   /** -1 if there is no such column. */
   readingIndex: number;
   definitionIndexes: number[];
   exampleIndexes: number[];
+  /** The columns without a role, which an entry shows last, each with its name. */
+  extraColumns: {index: number; name: string}[];
   columnCount: number;
 }
 
@@ -47,7 +50,8 @@ function listTextIndexes(rows: string[][], columnCount: number): number[] {
 }
 
 function readHeader(rows: string[][], rowIndex: number): Columns | null {
-  const names = (rows[rowIndex] ?? []).map(createLemmaKey);
+  const header = rows[rowIndex] ?? [];
+  const names = header.map(createLemmaKey);
   const [wordIndex] = findIndexes(names, WORD_HEADER);
   const [readingIndex = -1] = findIndexes(names, READING_HEADER);
   const namedIndexes = DEFINITION_HEADERS.flatMap(pattern =>
@@ -67,12 +71,24 @@ function readHeader(rows: string[][], rowIndex: number): Columns | null {
   ).filter(
     index => ![wordIndex, readingIndex, ...exampleIndexes].includes(index),
   );
-  return {
-    skippedRowCount: rowIndex + 1,
+  const definitionIndexes =
+    namedIndexes.length > 0 ? namedIndexes : otherIndexes;
+  const usedIndexes = [
     wordIndex,
     readingIndex,
-    definitionIndexes: namedIndexes.length > 0 ? namedIndexes : otherIndexes,
+    ...definitionIndexes,
+    ...exampleIndexes,
+    ...findIndexes(names, ROW_NUMBER_HEADER),
+  ];
+  return {
+    headerRowCount: rowIndex + 1,
+    wordIndex,
+    readingIndex,
+    definitionIndexes,
     exampleIndexes,
+    extraColumns: header
+      .map((name, index) => ({index, name}))
+      .filter(({index}) => !usedIndexes.includes(index)),
     columnCount: names.length,
   };
 }
@@ -93,12 +109,13 @@ function inferColumns(rows: string[][]): Columns {
   const wordIndex =
     indexes.find(index => countHeadwords(index) * 2 > dataRows.length) ?? -1;
   return {
-    skippedRowCount: 0,
+    headerRowCount: 0,
     wordIndex,
     readingIndex: -1,
     definitionIndexes:
       wordIndex < 0 ? [] : indexes.filter(index => index !== wordIndex),
     exampleIndexes: [],
+    extraColumns: [],
     columnCount,
   };
 }

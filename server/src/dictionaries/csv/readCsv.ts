@@ -8,6 +8,8 @@ import {createLineReader} from './lines';
 import {detectDelimiter, parseRows} from './rows';
 
 const SAMPLE_LENGTH = 50_000;
+/** Anki's and Excel's settings, which precede the rows. */
+const DIRECTIVE = /^(#|sep=)/;
 
 function readSample(lines: Iterable<string>): string[] {
   const sample: string[] = [];
@@ -43,6 +45,15 @@ function convertCells(cells: string[], indexes: number[]): string[] {
     .map(cell => convertTextToHtml(cell.replace(/(\\r)?\\n/g, '\n')));
 }
 
+/** ECDICT writes 0 for a rank that it does not know. */
+function formatExtraColumns(cells: string[], {extraColumns}: Columns): string {
+  const text = extraColumns
+    .filter(({index}) => cells[index] && cells[index] !== '0')
+    .map(({index, name}) => (name ? `${name}: ${cells[index]}` : cells[index]))
+    .join('\n');
+  return text && `<div class="extra-columns">${convertTextToHtml(text)}</div>`;
+}
+
 /** Returns null for a row without a word or a definition, such as a title. */
 function convertRow(cells: string[], columns: Columns): RawEntry | null {
   const headword = cells[columns.wordIndex];
@@ -55,14 +66,15 @@ function convertRow(cells: string[], columns: Columns): RawEntry | null {
   }
   const examples = convertCells(cells, columns.exampleIndexes).join('');
   // Only a header shows that the first column alone is a complete sense for a card.
-  const hasAlternatives = columns.skippedRowCount > 0 && others.length > 0;
+  const hasAlternatives = columns.headerRowCount > 0 && others.length > 0;
   const html =
     formatReading(cells[columns.readingIndex] ?? '') +
     (hasAlternatives
       ? `<div class="definition">${definition}</div>`
       : definition) +
     others.join('') +
-    (examples && `<div class="example">${examples}</div>`);
+    (examples && `<div class="example">${examples}</div>`) +
+    formatExtraColumns(cells, columns);
   return {headword, html};
 }
 
@@ -82,14 +94,23 @@ export function readCsv(
         `${file.name} has no column of definitions`,
       );
     }
-    let rowCount = 0;
-    for (const cells of parseRows(readLines(), delimiter)) {
+
+    function addRow(cells: string[]): void {
       const entry = convertRow(
         joinSurplusCells(cells, columns.columnCount, delimiter),
         columns,
       );
-      if (++rowCount > columns.skippedRowCount && entry) {
+      if (entry) {
         writer.addEntry(entry);
+      } else if (cells.some(Boolean) && !DIRECTIVE.test(cells[0] ?? '')) {
+        writer.countSkippedRow();
+      }
+    }
+
+    let rowCount = 0;
+    for (const cells of parseRows(readLines(), delimiter)) {
+      if (++rowCount > columns.headerRowCount) {
+        addRow(cells);
       }
       await context.reportProgress(getProgress());
     }

@@ -66,7 +66,9 @@ export function* parseRows(lines: Iterator<string, void>, delimiter: string) {
   }
 
   for (let line = peekLine(0); line !== undefined; line = peekLine(0)) {
-    const quotedRow = line.includes('"') ? parseQuotedRow() : null;
+    const hasQuotedCell =
+      line.startsWith('"') || line.includes(`${delimiter}"`);
+    const quotedRow = hasQuotedCell ? parseQuotedRow() : null;
     lookahead.splice(0, quotedRow?.lineCount ?? 1);
     yield (quotedRow?.cells ?? line.split(delimiter)).map(cell => cell.trim());
   }

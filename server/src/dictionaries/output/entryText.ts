@@ -1,4 +1,5 @@
-import {BLOCK_ELEMENTS} from './elements';
+import type {ElementRules} from './elements';
+import {memoize} from './memoize';
 
 /** An entry's text by role, with a line break between blocks. `body` includes the definitions. */
 export type EntryText = Record<'body' | 'definition' | 'reading', string>;
@@ -7,12 +8,15 @@ type Role = keyof EntryText | 'ignored';
 
 /** The tag and class names by which dictionaries commonly mark each role. */
 const MARKERS: [Role, string][] = [
-  ['reading', 'phon phonetic pron ipa transcription'],
+  ['reading', 'ei-g phon phon-gb phon-us phonetic pron ipa transcription'],
   [
     'definition',
-    'def deft def_cn dcn definition meaning tran trans translation',
+    'd ud def def-g deft def_cn dcn definition meaning tran trans translation',
   ],
-  ['ignored', 'x x-g ex eg exa examp example examples hw hwd headword'],
+  [
+    'ignored',
+    'x x-g ex eg exa examp example examples hw hwd headword infl z_phon-us extra-columns',
+  ],
 ];
 const ROLES_BY_MARKER = new Map(
   MARKERS.flatMap(([role, names]) =>
@@ -25,13 +29,18 @@ const MARKER_CLASS = new RegExp(
 );
 const HIDDEN_STYLE = /display\s*:\s*none/i;
 
+const findClassRole = memoize(classNames => {
+  const className = MARKER_CLASS.exec(classNames)?.[1] ?? '';
+  return ROLES_BY_MARKER.get(className.toLowerCase()) ?? null;
+});
+
 function findRole(name: string, attributes: Record<string, string>) {
   const {class: classNames, style, hidden} = attributes;
   if (hidden !== undefined || (style && HIDDEN_STYLE.test(style))) {
     return 'ignored';
   }
-  const className = classNames && MARKER_CLASS.exec(classNames)?.[1];
-  return ROLES_BY_MARKER.get(className ? className.toLowerCase() : name);
+  const classRole = classNames ? findClassRole(classNames) : null;
+  return classRole ?? ROLES_BY_MARKER.get(name);
 }
 
 const createEmptyText = (): EntryText => ({
@@ -63,8 +72,11 @@ export function createTextCollector() {
       text = createEmptyText();
       return collectedText;
     },
-    openElement(name: string, attributes: Record<string, string>): void {
-      if (BLOCK_ELEMENTS.has(name)) {
+    openElement(
+      {name, isBlock}: ElementRules,
+      attributes: Record<string, string>,
+    ): void {
+      if (isBlock) {
         appendText('\n');
       }
       outerRoles.push(role);
@@ -72,9 +84,9 @@ export function createTextCollector() {
         role = findRole(name, attributes) ?? role;
       }
     },
-    closeElement(name: string): void {
+    closeElement({isBlock}: ElementRules): void {
       const outerRole = outerRoles.pop() ?? 'body';
-      if (role !== outerRole || BLOCK_ELEMENTS.has(name)) {
+      if (role !== outerRole || isBlock) {
         appendText('\n');
       }
       role = outerRole;

@@ -1,12 +1,7 @@
 import {Parser} from 'htmlparser2';
 
 import {assertWithinLimit, MAX_ELEMENT_DEPTH} from '../limits';
-import {
-  DROPPED_ELEMENTS,
-  KEPT_ATTRIBUTES,
-  UNWRAPPED_ELEMENTS,
-  VOID_ELEMENTS,
-} from './elements';
+import {type ElementRules, getElementRules, KEPT_ATTRIBUTES} from './elements';
 import {createTextCollector} from './entryText';
 import {escapeHtml} from './html';
 import {sanitizeCss} from './sanitizeCss';
@@ -17,7 +12,6 @@ import {
   rewriteSoundUrl,
 } from './urls';
 
-const ELEMENT_NAME = /^[a-z][\w:-]*$/;
 const DATA_ATTRIBUTE = /^data-[\w-]+$/;
 
 type Attributes = Record<string, string>;
@@ -45,11 +39,11 @@ function formatAttributes(attributes: Attributes): string {
 
 /** Returns an empty string if the element is replaced by its content. */
 function formatStartTag(
-  name: string,
+  {name, isUnwrapped}: ElementRules,
   attributes: Attributes,
   {findResource, findRecording}: EntryReferences,
 ): string {
-  if (UNWRAPPED_ELEMENTS.has(name) || !ELEMENT_NAME.test(name)) {
+  if (isUnwrapped) {
     return '';
   }
   const keptAttributes = formatAttributes(attributes);
@@ -71,7 +65,7 @@ function formatStartTag(
  */
 export function createHtmlSanitizer(references: EntryReferences) {
   const collector = createTextCollector();
-  const endTags: string[] = [];
+  const openElements: ElementRules[] = [];
   let html = '';
   /** The number of open elements from the outermost dropped one inward. */
   let droppedDepth = 0;
@@ -88,10 +82,12 @@ export function createHtmlSanitizer(references: EntryReferences) {
     }
   }
 
-  function openElement(name: string, attributes: Attributes): void {
-    const depth = endTags.length + droppedDepth + 1;
+  function openElement(tagName: string, attributes: Attributes): void {
+    const element = getElementRules(tagName);
+    const {name} = element;
+    const depth = openElements.length + droppedDepth + 1;
     assertWithinLimit('Element depth', depth, MAX_ELEMENT_DEPTH);
-    if (droppedDepth > 0 || DROPPED_ELEMENTS.has(name)) {
+    if (droppedDepth > 0 || element.isDropped) {
       droppedDepth++;
       droppedText = '';
       return;
@@ -101,16 +97,18 @@ export function createHtmlSanitizer(references: EntryReferences) {
     } else if (name === 'audio' || name === 'source' || name === 'object') {
       appendAudioLink(name, attributes);
     }
-    const startTag = formatStartTag(name, attributes, references);
-    html += startTag;
-    endTags.push(startTag && !VOID_ELEMENTS.has(name) ? `</${name}>` : '');
-    collector.openElement(name, attributes);
+    html += formatStartTag(element, attributes, references);
+    openElements.push(element);
+    collector.openElement(element, attributes);
   }
 
   function closeElement(name: string): void {
     if (droppedDepth === 0) {
-      html += endTags.pop() ?? '';
-      collector.closeElement(name);
+      const element = openElements.pop();
+      if (element) {
+        html += element.endTag;
+        collector.closeElement(element);
+      }
       return;
     }
     droppedDepth--;

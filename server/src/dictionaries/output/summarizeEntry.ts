@@ -5,6 +5,8 @@ import type {EntryText} from './entryText';
 const MAX_SENSE_LENGTH = 300;
 const MAX_READING_LENGTH = 80;
 const MAX_SCANNED_LENGTH = 3000;
+/** The syllable dots, stress marks, stars and spaces that a heading adds to its headword. */
+const MAX_HEADING_MARK_COUNT = 40;
 /** A transcription further down belongs to a derived word. */
 const READING_LINE_COUNT = 3;
 
@@ -12,7 +14,7 @@ const IPA_SYMBOL = 'æðŋθ\\u0250-\\u02ff\\u04d9';
 const IPA_TEXT = `[a-z${IPA_SYMBOL}\\u0300-\\u036f'.:,;() -]{0,60}`;
 const ACCENT_LABEL = '(?<!\\S)([英美]|UK|US|BrE|N?AmE)[:：]? ?';
 const TRANSCRIPTION_FORMS = [
-  `(?<![\\w/])/(?![ /])${IPA_TEXT}/(?![a-z]{5})`,
+  `(?<![\\w/])/(?![ /])${IPA_TEXT}/(?![a-z]{5}|s(?:b|th)\\b)`,
   // Brackets also hold labels such as [countable], so they need a phonetic symbol or mark.
   `\\[(?! )${IPA_TEXT}[${IPA_SYMBOL}]${IPA_TEXT}\\]`,
   "\\[[a-z]{0,30}[':][a-z:]{0,30}\\]",
@@ -53,13 +55,19 @@ function extractLetters(text: string): string {
   return text.replace(/[\P{L}ˈˌ]/gu, '').toLowerCase();
 }
 
+function isHeading(text: string, headword: string): boolean {
+  return (
+    text.length <= headword.length + MAX_HEADING_MARK_COUNT &&
+    extractLetters(text) === extractLetters(headword)
+  );
+}
+
 function removeTranscriptions(line: string, headword: string): string {
   const index = line.search(TRANSCRIPTION);
   if (index < 0) {
     return line;
   }
-  const hasHeading =
-    extractLetters(line.slice(0, index)) === extractLetters(headword);
+  const hasHeading = isHeading(line.slice(0, index), headword);
   const sense = line.slice(hasHeading ? index : 0).replace(TRANSCRIPTION, ' ');
   return LETTER_OR_DIGIT.test(sense) ? sense.trim() : '';
 }
@@ -75,8 +83,9 @@ function listSenseLines(headword: string, text: EntryText): string[] {
     )
     .filter(line => line !== '');
   const [firstLine = '', ...otherLines] = lines;
-  const isHeading = extractLetters(firstLine) === extractLetters(headword);
-  return isHeading && otherLines.length > 0 ? otherLines : lines;
+  return otherLines.length > 0 && isHeading(firstLine, headword)
+    ? otherLines
+    : lines;
 }
 
 /** Returns the plain-text reading and sense that cards and exports show. */

@@ -50,6 +50,7 @@ export function openDictionaryWriter(
   let title = '';
   /** Links and empty records count, as they do in the dictionary's own header. */
   let entryCount = 0;
+  let skippedRowCount = 0;
 
   function countEntry(): void {
     assertWithinLimit('Entry count', ++entryCount, MAX_DICTIONARY_ENTRIES);
@@ -92,6 +93,9 @@ export function openDictionaryWriter(
     stylesheets,
     addEntry,
     close: database.close,
+    countSkippedRow(): void {
+      skippedRowCount++;
+    },
     setTitle(markup = ''): void {
       title = markup.replace(/(<[^<>]*>|\s)+/g, ' ').trim();
     },
@@ -122,7 +126,7 @@ export function openDictionaryWriter(
         [name, entryCount, stylesheets.buildStylesheet(resources.findResource)],
       );
       database.modify('COMMIT');
-      return {name, entryCount};
+      return {name, entryCount, skippedRowCount};
     },
   };
 }

@@ -4,18 +4,18 @@ import ArrowUpToLine from 'lucide-react-native/icons/arrow-up-to-line';
 import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical';
 import HardDrive from 'lucide-react-native/icons/hard-drive';
 import Trash from 'lucide-react-native/icons/trash';
-import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 
-import {Notice, RoundButton, SwitchRow} from '@ui/components';
+import {RoundButton, SwitchRow} from '@ui/components';
 import {type MenuItem, MenuSheet} from '@ui/overlays';
 import {useTheme} from '@ui/theme';
 import type {Dictionary} from '@core/dictionaries';
 import {useAccount} from '@core/services';
 
 import {useApplyChange, useDictionaryDetails} from '../logic/useDictionaries';
+import {ImportNotice} from './ImportNotice';
 
 interface Props {
   dictionary: Dictionary;
@@ -68,7 +68,7 @@ function useMenuItems({dictionary, orderedIds, onDelete}: Props): MenuItem[] {
 /** A dictionary on the phone, with its switch and its menu. */
 export function StoredRow(props: Props) {
   const {dictionary} = props;
-  const {id, name, isEnabled, missingFileNames} = dictionary;
+  const {id, name, isEnabled} = dictionary;
   const {tw} = useTheme();
   const {t} = useTranslation('dictionaries');
   const {dictionaries} = useAccount();
@@ -96,21 +96,7 @@ export function StoredRow(props: Props) {
           onPress={() => setIsMenuOpen(true)}
         />
       </View>
-      {missingFileNames.length > 0 && (
-        <View style={tw`px-3 pb-3`}>
-          <Notice
-            icon={TriangleAlert}
-            message={t('stored.missingFiles', {
-              files: missingFileNames.join(t('listSeparator')),
-            })}
-            action={{
-              label: t('stored.ignore'),
-              onPress: () =>
-                applyChange(() => dictionaries.ignoreMissingFiles(id)),
-            }}
-          />
-        </View>
-      )}
+      <ImportNotice dictionary={dictionary} />
       {isMenuOpen && (
         <MenuSheet
           title={name}

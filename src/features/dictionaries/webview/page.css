@@ -92,6 +92,12 @@ hr {
   opacity: 0.3;
 }
 
+/* The columns of a CSV dictionary that are neither a definition nor an example. */
+.extra-columns {
+  margin-top: 0.5em;
+  font-size: 0.85em;
+}
+
 img {
   object-fit: contain;
 }
