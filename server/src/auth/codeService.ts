@@ -93,7 +93,11 @@ export async function sendCode(
   } catch (error) {
     deleteUnattemptedCode(database, email, codeHash);
     logger.error(
-      {reason: String(error).replaceAll(email, '[email]')},
+      {
+        reason: String(error)
+          .replaceAll(email, '[email]')
+          .replaceAll(code, '[code]'),
+      },
       'Sending a sign-in code failed',
     );
     throw new ApiError(503, 'mail_not_sent', 'SMTP delivery failed');
