@@ -3,10 +3,10 @@ import {closePaywall, pickTexts, setStoreBehavior} from '../support/billing';
 import {getSourceRow} from '../support/import';
 import {tapButton} from '../support/phrases';
 import {
+  getEpisodeRow,
   openPodcastList,
   startPodcastHost,
   submitFeedLink,
-  tapEpisodeButton,
 } from '../support/podcasts';
 import {submitSignInCode} from '../support/signIn';
 
@@ -107,7 +107,11 @@ test('an episode over the limit plays after the purchase', async ({
     await openPodcastList(page, t);
     await page.getByTestId('add-podcast-button').tap();
     await submitFeedLink(page, t, `${host.url}/show`);
-    await tapEpisodeButton(page, 'Ferry', t('podcasts:episode.play'));
+    await getEpisodeRow(page, 'Ferry').tap();
+    await page
+      .getByTestId('episode-sheet')
+      .getByRole('button', {name: t('podcasts:episode.play')})
+      .tap();
 
     await page.getByTestId('purchase-button').tap();
 

@@ -37,6 +37,8 @@ export function useStartTranscription() {
   }
 
   return useMutation({
+    // It outlives the picker while the Paywall is open. With 0, react-query would poll it without pause.
+    gcTime: 500,
     async mutationFn({sourceIds, model}: TranscriptionRequest) {
       if (model === 'cloud' && !(await requireAllowance(sourceIds))) {
         return;
