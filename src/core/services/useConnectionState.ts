@@ -5,7 +5,8 @@ import type {SyncStatus} from '@core/sync';
 import {useAccount, useSessionState} from './hooks';
 
 /** The outcome of the last sync, or `guest` if there is no account to sync with. */
-export type ConnectionState = 'online' | 'offline' | 'failed' | 'guest';
+export type ConnectionState =
+  'online' | 'offline' | 'storageFull' | 'failed' | 'guest';
 
 export function useConnectionState(): ConnectionState {
   const {store} = useAccount().syncEngine;

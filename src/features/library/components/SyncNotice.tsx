@@ -28,12 +28,12 @@ export function SyncNotice({connection, hasUnsentChanges}: SyncSummary) {
       />
     );
   }
-  if (connection === 'failed') {
+  if (connection === 'failed' || connection === 'storageFull') {
     return (
       <Notice
         tone="coral"
         icon={CloudAlert}
-        message={t('sync.failed')}
+        message={t(`sync.${connection}`)}
         action={{
           label: t(refreshing ? 'sync.retrying' : 'common:retry'),
           onPress: onRefresh,

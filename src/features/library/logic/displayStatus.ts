@@ -3,6 +3,7 @@ import type {ConnectionState} from '@core/services';
 
 const WAITING_STATUSES = {
   offline: 'waitingForConnection',
+  storageFull: 'waitingForSync',
   failed: 'waitingForSync',
   guest: 'waitingForSignIn',
 } as const;

@@ -60,7 +60,7 @@ export function UnavailableSource({sourceId, source}: Props) {
     if (importProgress !== undefined) {
       return 'storing';
     }
-    if (syncPhase === 'offline' || syncPhase === 'failed') {
+    if (syncPhase !== 'idle' && syncPhase !== 'syncing') {
       return 'offline';
     }
     return source.isDownloading ? 'downloading' : 'storing';
