@@ -108,6 +108,7 @@ export function buildCard(
     context: null,
     isSuspended: false,
     isImported: false,
+    savedDay: null,
     prioritizedAt: null,
     createdAt: 0,
     ...fields,

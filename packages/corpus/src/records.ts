@@ -235,6 +235,8 @@ export interface CardRecord {
   isSuspended: boolean;
   /** True for a Card from a word list, until the learner saves its Phrase elsewhere. */
   isImported: boolean;
+  /** The study day on which the learner saved the Phrase. Null for an imported Card, or if it was not recorded. */
+  savedDay: number | null;
   /** The time of "Add to review now". A later ReviewLog ends its effect. */
   prioritizedAt: number | null;
   createdAt: number;
@@ -284,6 +286,8 @@ export interface RecordsByEntity {
   phrase: PhraseRecord;
   card: CardRecord;
   reviewLog: ReviewLogRecord;
+  /** The copy, under the same id, of a ReviewLog whose Card is deleted. It keeps the grade in Stats. */
+  archivedReviewLog: ReviewLogRecord;
   activity: ActivityRecord;
   sentence: SentenceRecord;
   occurrence: OccurrenceRecord;

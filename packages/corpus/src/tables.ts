@@ -33,6 +33,15 @@ function defineTable<Name extends string>(
   return {name, columns};
 }
 
+const REVIEW_LOG_FIELDS = {
+  id: 'scalar',
+  cardId: 'scalar',
+  grade: 'scalar',
+  reviewedAt: 'scalar',
+  studyDay: 'scalar',
+  durationMs: 'scalar',
+} satisfies FieldEncodings<'reviewLog'>;
+
 /** The SQLite table and columns of each entity, the same on both sides. Parents come first. */
 export const TABLES = {
   folder: defineTable('folders', {
@@ -99,17 +108,12 @@ export const TABLES = {
     context: 'json',
     isSuspended: 'boolean',
     isImported: 'boolean',
+    savedDay: 'scalar',
     prioritizedAt: 'scalar',
     createdAt: 'scalar',
   } satisfies FieldEncodings<'card'>),
-  reviewLog: defineTable('review_logs', {
-    id: 'scalar',
-    cardId: 'scalar',
-    grade: 'scalar',
-    reviewedAt: 'scalar',
-    studyDay: 'scalar',
-    durationMs: 'scalar',
-  } satisfies FieldEncodings<'reviewLog'>),
+  reviewLog: defineTable('review_logs', REVIEW_LOG_FIELDS),
+  archivedReviewLog: defineTable('archived_review_logs', REVIEW_LOG_FIELDS),
   activity: defineTable('activities', {
     id: 'scalar',
     sourceId: 'scalar',

@@ -91,6 +91,7 @@ export function buildRecords(privateText, fileContent) {
       },
       isSuspended: false,
       isImported: false,
+      savedDay: null,
       prioritizedAt: null,
       createdAt: 0,
     },
@@ -104,6 +105,14 @@ export function buildRecords(privateText, fileContent) {
       ...meanings,
     },
     reviewLog: {
+      id: randomUUID(),
+      cardId,
+      grade: 3,
+      reviewedAt: 0,
+      studyDay: 0,
+      durationMs: 1,
+    },
+    archivedReviewLog: {
       id: randomUUID(),
       cardId,
       grade: 3,

@@ -70,13 +70,14 @@ function applyInsert<Entity extends EntityName>(
     return;
   }
 
-  const {insert} = ENTITY_RULES[entity];
+  const {insert, dropInsert} = ENTITY_RULES[entity];
   const record = resolveParents(context, entity, sentRecord);
   if (record && insert) {
     insert(context, record);
   } else if (record) {
     insertRecords(context, entity, [record]);
   } else if (hasDeletedParent(context, entity, sentRecord)) {
+    dropInsert?.(context, sentRecord);
     replaceWithTombstone(context, entity, id, {cause: 'deleted'});
   }
 }

@@ -77,6 +77,7 @@ const STREAMS: Record<EntityName | 'tombstone' | 'suggestion', Stream> = {
   phrase: defineStream('phrase', `NOT (${IS_SUGGESTION})`),
   card: defineStream('card'),
   reviewLog: defineStream('reviewLog'),
+  archivedReviewLog: defineStream('archivedReviewLog'),
   activity: defineStream('activity'),
   suggestion: defineStream('phrase', IS_SUGGESTION),
   sentence: defineStream('sentence'),

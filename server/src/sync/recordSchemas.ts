@@ -206,6 +206,7 @@ const cardSchema = z.object({
   context: cardContextSchema.nullable(),
   isSuspended: z.boolean(),
   isImported: z.boolean().default(false),
+  savedDay: z.int().nullable().default(null),
   prioritizedAt: timeSchema.nullable(),
   createdAt: timeSchema,
 });
@@ -235,6 +236,7 @@ export const RECORD_SCHEMAS = {
   phrase: phraseSchema.meta({id: 'Phrase'}),
   card: cardSchema.meta({id: 'Card'}),
   reviewLog: reviewLogSchema.meta({id: 'ReviewLog'}),
+  archivedReviewLog: reviewLogSchema.meta({id: 'ArchivedReviewLog'}),
   activity: activitySchema.meta({id: 'Activity'}),
   sentence: sentenceSchema.meta({id: 'Sentence'}),
   occurrence: occurrenceSchema.meta({id: 'Occurrence'}),

@@ -13,7 +13,9 @@ import {idSchema, RECORD_SCHEMAS} from './recordSchemas';
 
 const MAX_CURSOR_LENGTH = 2000;
 const MAX_ENTITY_COUNT = 100;
-const DEFAULT_ENTITY_NAMES = ENTITY_NAMES.filter(name => name !== 'activity');
+const DEFAULT_ENTITY_NAMES = ENTITY_NAMES.filter(
+  name => name !== 'activity' && name !== 'archivedReviewLog',
+);
 
 function createEntityUnion(createShape: (entity: EntityName) => z.ZodRawShape) {
   const options = ENTITY_NAMES.map(entity =>

@@ -2,7 +2,7 @@ import {getReviewSummary} from '@core/corpus';
 import type {Queryable} from '@core/db';
 import {getStudyDay, type LocalTime} from '@core/scheduler';
 
-import {getStudyMinutes, listRecordedDays} from './dayTotals';
+import {EMPTY_TOTALS, getStudyMinutes, listRecordedDays} from './dayTotals';
 import {listSavedCounts} from './savedCounts';
 
 const TARGET_STUDY_MINUTES = 15;
@@ -22,12 +22,13 @@ export async function getDailyTasks(
   dailyNewLimit: number,
 ): Promise<DailyTask[]> {
   const today = getStudyDay(time);
-  const {reviewedCount, remainingCount} = await getReviewSummary(
+  const {remainingCount} = await getReviewSummary(
     queryable,
     time,
     dailyNewLimit,
   );
   const [day] = await listRecordedDays(queryable, today, today);
+  const totals = day?.studyDay === today ? day : EMPTY_TOTALS;
   const [savedCount = 0] = await listSavedCounts(
     queryable,
     [today],
@@ -36,12 +37,12 @@ export async function getDailyTasks(
   return [
     {
       name: 'review',
-      doneCount: reviewedCount,
-      targetCount: reviewedCount + remainingCount,
+      doneCount: totals.reviewCount,
+      targetCount: totals.reviewCount + remainingCount,
     },
     {
       name: 'study',
-      doneCount: day?.studyDay === today ? getStudyMinutes(day) : 0,
+      doneCount: getStudyMinutes(totals),
       targetCount: TARGET_STUDY_MINUTES,
     },
     {name: 'save', doneCount: savedCount, targetCount: TARGET_SAVED_COUNT},

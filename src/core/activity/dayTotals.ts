@@ -5,6 +5,7 @@ import {MAX_STUDY_DAY_SHIFT, MINUTE_MS} from '@core/scheduler';
 export const ACTIVITY_TABLES: readonly TableName[] = [
   'activities',
   'review_logs',
+  'archived_review_logs',
   'cards',
   'phrases',
   'occurrences',
@@ -30,7 +31,7 @@ export interface DayTotals extends Totals {
   studyDay: number;
 }
 
-/** The totals that are stored with their study day, and so stay on it in any time zone. */
+/** A day's grades and study time. */
 export type RecordedDay = Omit<DayTotals, 'savedCount'>;
 
 export const EMPTY_TOTALS: Totals = {

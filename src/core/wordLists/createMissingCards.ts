@@ -22,6 +22,7 @@ export async function createMissingCards(
     context: null,
     isSuspended: false,
     isImported: true,
+    savedDay: null,
     prioritizedAt: null,
     createdAt: now,
   }));

@@ -19,6 +19,7 @@ export function mergeCardFields(
     mode,
     isSuspended: target.isSuspended && duplicate.isSuspended,
     isImported: target.isImported && duplicate.isImported,
+    savedDay: older.isImported ? newer.savedDay : older.savedDay,
     prioritizedAt: priorityTimes.length > 0 ? Math.max(...priorityTimes) : null,
     createdAt: older.createdAt,
   };

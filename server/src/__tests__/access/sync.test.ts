@@ -28,6 +28,7 @@ const REFERENCES = {
     'context.sentenceId': 'kept',
   },
   reviewLog: {cardId: 'dropped'},
+  archivedReviewLog: {cardId: 'kept'},
   activity: {sourceId: 'kept'},
   sentence: {sourceId: 'dropped'},
   occurrence: {phraseId: 'dropped', sentenceId: 'dropped', sourceId: 'dropped'},

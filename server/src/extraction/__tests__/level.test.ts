@@ -98,6 +98,7 @@ test('a level change keeps the score of a saved Phrase that is marked known', as
       context: null,
       isSuspended: false,
       isImported: false,
+      savedDay: null,
       prioritizedAt: null,
       createdAt: 0,
     },

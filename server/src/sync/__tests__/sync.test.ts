@@ -66,6 +66,7 @@ function buildCard(phraseId) {
     context: null,
     isSuspended: false,
     isImported: false,
+    savedDay: null,
     prioritizedAt: null,
     createdAt: 0,
   };

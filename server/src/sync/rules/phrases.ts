@@ -3,6 +3,7 @@ import {
   mergePhraseFields,
   type PhraseRecord,
   type RecordFields,
+  type ReviewLogRecord,
 } from '@phrasetrail/corpus';
 
 import {enqueueLemmaSearch} from '../../jobs';
@@ -19,7 +20,14 @@ import {markFieldsEdited} from '../editedFields';
 import {mergeIntoExistingCard} from './cards';
 import {completeImportedPhrase} from './importedPhrases';
 import {mergeIntoExistingOccurrence} from './occurrences';
+import {archiveReviewLog} from './reviewLogs';
 import type {EntityRules, SyncContext} from './types';
+
+function findReviewLogs(scope: UserScope, phraseId: string): ReviewLogRecord[] {
+  return findRecords(scope, 'card', {phraseId}).flatMap(card =>
+    findRecords(scope, 'reviewLog', {cardId: card.id}),
+  );
+}
 
 /**
  * An offline device may have merged a Phrase into another, which moves these
@@ -30,9 +38,7 @@ function findDescendants(
   phraseId: string,
 ): {entity: EntityName; id: string}[] {
   const cards = findRecords(scope, 'card', {phraseId});
-  const logs = cards.flatMap(card =>
-    findRecords(scope, 'reviewLog', {cardId: card.id}),
-  );
+  const logs = findReviewLogs(scope, phraseId);
   const occurrences = findRecords(scope, 'occurrence', {phraseId});
   return [
     ...logs.map(({id}) => ({entity: 'reviewLog' as const, id})),
@@ -163,6 +169,9 @@ export const PHRASE_RULES: EntityRules<'phrase'> = {
   },
   prepareDelete(context, phrase) {
     redirectLemmas(context, phrase, null);
+    for (const log of findReviewLogs(context, phrase.id)) {
+      archiveReviewLog(context, log);
+    }
     deleteDescendants(context, phrase.id);
   },
 };

@@ -21,6 +21,8 @@ export interface EntityRules<Entity extends EntityName> {
   parents?: {[Field in keyof RecordsByEntity[Entity]]?: EntityName};
   /** Stores a record whose id is new and whose parents exist. */
   insert?(context: SyncContext, record: RecordsByEntity[Entity]): void;
+  /** Runs in place of `insert` if a parent is deleted. */
+  dropInsert?(context: SyncContext, record: RecordsByEntity[Entity]): void;
   update?(
     context: SyncContext,
     stored: RecordsByEntity[Entity],

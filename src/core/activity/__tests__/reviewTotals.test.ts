@@ -1,3 +1,4 @@
+import {changePhrases} from '@core/corpus';
 import {
   deleteRecords,
   insertRecords,
@@ -46,7 +47,9 @@ function buildLogs(cardId) {
 /** `id` is also the id and the lemma of the Phrase. */
 function insertCard(database, id, logs) {
   return database.write(async transaction => {
-    await insertRecords(transaction, 'phrase', [buildPhrase({id, lemma: id})]);
+    await insertRecords(transaction, 'phrase', [
+      buildPhrase({id, lemma: id, state: 'saved'}),
+    ]);
     await transaction.modify(
       'cards',
       "INSERT INTO cards (id, phrase_id, mode, is_suspended, created_at) VALUES (?, ?, 'recall', 0, 0)",
@@ -90,13 +93,11 @@ test('merged Cards count as one history', async () => {
   expect(await listRecordedDays(database, 20)).toMatchObject(EXPECTED_DAYS);
 });
 
-test('deleting a Phrase subtracts exactly its grades', async () => {
+test('a deleted Phrase keeps its grades and their kinds', async () => {
   const database = await openTestDatabase();
   await insertCard(database, 'fog', buildLogs('fog'));
-  await insertCard(database, 'tide', buildLogs('tide'));
-  await database.write(transaction =>
-    deleteRecords(transaction, 'phrase', ['tide']),
-  );
+  const change = {action: 'delete', phraseIds: ['fog']};
+  expect(await changePhrases(database, change, 1)).toHaveLength(1);
   expect(await listRecordedDays(database, 20)).toMatchObject(EXPECTED_DAYS);
 });
 

@@ -1,13 +1,9 @@
 import {splitIntoBatches} from '@phrasetrail/corpus';
 
 import {createTimeSlicer} from '@core/async';
-import {
-  type Database,
-  deleteSyncedRecords,
-  type Transaction,
-  updateSyncedRecord,
-} from '@core/db';
+import {type Database, type Transaction, updateSyncedRecord} from '@core/db';
 
+import {deleteSyncedPhrases} from './deletion';
 import {listPhrasesById, type Phrase} from './details';
 import {restoreKnownPhrase} from './known';
 import {storePhrase} from './storePhrase';
@@ -61,9 +57,8 @@ const OPERATIONS = {
   delete: {
     isApplicable: () => true,
     writeBatch: (transaction, phrases) =>
-      deleteSyncedRecords(
+      deleteSyncedPhrases(
         transaction,
-        'phrase',
         phrases.map(({id}) => id),
       ),
   },

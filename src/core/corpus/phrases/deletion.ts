@@ -1,4 +1,31 @@
-import {type Database, deleteSyncedRecord, type Transaction} from '@core/db';
+import {decodeRow} from '@phrasetrail/corpus';
+
+import {
+  type Database,
+  deleteSyncedRecords,
+  insertSyncedRecords,
+  type Transaction,
+} from '@core/db';
+
+/** Deletes Phrases here and on the server, and archives their ReviewLogs for Stats. */
+export async function deleteSyncedPhrases(
+  transaction: Transaction,
+  phraseIds: string[],
+): Promise<void> {
+  const rows = await transaction.selectAll(
+    `SELECT review_logs.* FROM cards JOIN review_logs ON card_id = cards.id
+    WHERE phrase_id IN (SELECT value FROM json_each(?))
+      AND review_logs.id NOT IN (SELECT id FROM archived_review_logs)`,
+    [JSON.stringify(phraseIds)],
+  );
+  // The delete goes first, because the server drops the copy of a ReviewLog that still exists.
+  await deleteSyncedRecords(transaction, 'phrase', phraseIds);
+  await insertSyncedRecords(
+    transaction,
+    'archivedReviewLog',
+    rows.map(row => decodeRow('reviewLog', row)),
+  );
+}
 
 export async function setPendingDeletion(
   transaction: Transaction,
@@ -21,7 +48,7 @@ export async function commitPendingDeletions(
     'SELECT id, lemma FROM phrases WHERE is_pending_deletion = 1',
   );
   for (const {id} of phrases.filter(predicate)) {
-    await deleteSyncedRecord(transaction, 'phrase', id);
+    await deleteSyncedPhrases(transaction, [id]);
   }
 }
 

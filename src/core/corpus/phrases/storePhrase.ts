@@ -13,6 +13,7 @@ import {
   type Transaction,
   updateSyncedRecord,
 } from '@core/db';
+import {getLocalTime, getStudyDay} from '@core/scheduler';
 
 import {findCardOfPhrase} from '../review/cards';
 import {resolveContext, type ResolvedContext} from './context';
@@ -151,6 +152,7 @@ async function upsertCard(
   const context =
     savedContext ?? (await copyFirstOccurrence(transaction, phrase.id));
   const mode = context && phrase.kind !== 'snippet' ? 'cloze' : 'recall';
+  const savedDay = getStudyDay(getLocalTime(now));
   if (!card) {
     await insertSyncedRecords(transaction, 'card', [
       {
@@ -160,6 +162,7 @@ async function upsertCard(
         context,
         isSuspended: false,
         isImported: false,
+        savedDay,
         prioritizedAt: null,
         createdAt: now,
       },
@@ -168,7 +171,7 @@ async function upsertCard(
     await updateSyncedRecord(transaction, 'card', card.id, {
       mode,
       context,
-      isImported: false,
+      ...(card.isImported && {isImported: false, savedDay}),
     });
   }
 }

@@ -65,6 +65,7 @@ describe('mergeCardFields', () => {
     context: null,
     isSuspended: false,
     isImported: false,
+    savedDay: null,
     prioritizedAt: null,
     createdAt: 1,
   };
@@ -90,6 +91,18 @@ describe('mergeCardFields', () => {
       mode: 'cloze',
       context: clozeCard.context,
     });
+  });
+
+  test.each([
+    ['a saved', {savedDay: 7}, 7],
+    ['an imported', {isImported: true}, 9],
+  ])('%s Card gets the day of the first save', (_, fields, expectedDay) => {
+    const merged = mergeCardFields(
+      {...card, ...fields},
+      {...clozeCard, savedDay: 9},
+    );
+
+    expect(merged.savedDay).toBe(expectedDay);
   });
 
   test('a prioritization of either Card is kept', () => {

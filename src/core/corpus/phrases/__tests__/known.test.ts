@@ -74,6 +74,7 @@ test('a Card that arrives for a known Phrase stays out of the queue', async () =
     context: null,
     isSuspended: false,
     isImported: false,
+    savedDay: null,
     prioritizedAt: null,
     createdAt: 0,
   };
