@@ -1,4 +1,5 @@
 import {expect, goOffline, readSignInCode, test} from '../support';
+import {signInWithProvider} from '../support/account';
 
 test('sign-in', async ({page, email, captureScreenshot}) => {
   await expect(page.getByTestId('sign-in-screen')).toBeVisible();
@@ -23,4 +24,38 @@ test('sign-in while offline', async ({page, email, t, captureScreenshot}) => {
   await page.getByTestId('request-code-button').tap();
   await expect(page.getByText(t('auth:continueOffline'))).toBeVisible();
   await captureScreenshot('auth-offline');
+});
+
+test('sign-in without Google services', async ({
+  page,
+  email,
+  t,
+  captureScreenshot,
+}) => {
+  await page.evaluate(() =>
+    history.replaceState(null, '', '?googleServices=missing'),
+  );
+  await page.getByTestId('google-button').tap();
+  await expect(page.getByText(t('auth:noGoogleServices'))).toBeVisible();
+  await captureScreenshot('auth-no-google');
+
+  await signInWithProvider(page, 'apple', 'unverified');
+  await expect(
+    page.getByText(t('auth:errors.emailNotVerified', {provider: 'Apple'})),
+  ).toBeVisible();
+  await captureScreenshot('auth-provider-refused');
+
+  await page
+    .context()
+    .route('**/auth/code/request', route =>
+      route.fulfill({
+        status: 429,
+        headers: {'Retry-After': '1500'},
+        json: {code: 'too_many_codes'},
+      }),
+    );
+  await page.getByTestId('email-input').fill(email);
+  await page.getByTestId('request-code-button').tap();
+  await page.getByTestId('code-input').fill('20481937');
+  await captureScreenshot('auth-long-code');
 });

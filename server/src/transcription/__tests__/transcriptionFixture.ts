@@ -66,6 +66,7 @@ export async function startTranscriptionFixture(serverOptions = {}) {
       return getJob(jobId);
     },
     cancelJob: jobId => createClient().delete(`/jobs/${jobId}`).expect(200),
+    deleteAccount: () => createClient().delete('/me').expect(200),
     updateSource: (id, fields) =>
       account.syncChanges({operation: 'update', entity: 'source', id, fields}),
     getChargedMs: async () =>

@@ -37,9 +37,8 @@ export function CodeInput({code, codeLength, hasError, onChange}: Props) {
         ))}
       </View>
       <TextInput
-        accessibilityLabel="Text input field"
         testID="code-input"
-        aria-label={t('codeLabel')}
+        accessibilityLabel={t('codeLabel')}
         autoFocus
         caretHidden
         autoComplete="one-time-code"

@@ -1,4 +1,3 @@
-import {useMutation} from '@tanstack/react-query';
 import Info from 'lucide-react-native/icons/info';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
@@ -13,6 +12,7 @@ import {
   GoogleServicesError,
 } from '../logic/googleServices';
 import {getProviderErrorKey} from '../logic/signInError';
+import {useProviderSignIn} from '../logic/useProviderSignIn';
 import {GoogleButton} from './GoogleButton';
 
 const BUTTON_HEIGHT = 52;
@@ -36,15 +36,10 @@ function AppleOption({apple}: {apple: AppleSignIn}) {
   const {colorScheme} = useTheme();
   const {t} = useTranslation('auth');
   const {session} = useServices();
-  const signIn = useMutation({
-    meta: {isErrorHandled: true},
-    async mutationFn() {
-      const credential = await apple.requestCredential();
-      if (credential) {
-        await session.signInWithApple(credential);
-      }
-    },
-  });
+  const signIn = useProviderSignIn(
+    apple.requestCredential,
+    session.signInWithApple,
+  );
   if (signIn.isPending) {
     return <Button isLoading variant="secondary" label={t('signingIn')} />;
   }
@@ -63,16 +58,10 @@ function AppleOption({apple}: {apple: AppleSignIn}) {
 function GoogleOption({google}: {google: GoogleSignIn}) {
   const {t} = useTranslation('auth');
   const {session} = useServices();
-  const signIn = useMutation({
-    meta: {isErrorHandled: true},
-    async mutationFn() {
-      await assertGoogleServices(google);
-      const credential = await google.requestCredential();
-      if (credential) {
-        await session.signInWithGoogle(credential);
-      }
-    },
-  });
+  const signIn = useProviderSignIn(
+    () => assertGoogleServices(google).then(google.requestCredential),
+    session.signInWithGoogle,
+  );
   if (signIn.isPending) {
     return <Button isLoading variant="secondary" label={t('signingIn')} />;
   }
