@@ -8,6 +8,7 @@ import {
 import {createLatchedEvent} from '@core/async';
 import type {FileKind, FilePicker, PickedFile} from '@core/platform';
 
+import {isAccessDenied} from './isAccessDenied';
 import {createReceivedFile} from './receivedFiles';
 
 /** `fallbackName` is for an Android provider that reports no name. */
@@ -27,14 +28,10 @@ const FILE_KINDS: Record<FileKind, {type: string[]; fallbackName: string}> = {
   wordList: {type: [types.allFiles], fallbackName: 'Words.csv'},
 };
 
-/** Only the system's message identifies a denial, and iOS writes it in the app's language. */
-const ACCESS_DENIED_MESSAGE =
-  /permission|not permitted|has no access|EACCES|EPERM|权限/i;
-
 const denialEvent = createLatchedEvent();
 
-function reportIfDenied(errorMessage: string): void {
-  if (ACCESS_DENIED_MESSAGE.test(errorMessage)) {
+function reportIfDenied(error: Error): void {
+  if (isAccessDenied(error)) {
     denialEvent.emit();
   }
 }
@@ -44,7 +41,7 @@ function withDenialReport(file: PickedFile): PickedFile {
     ...file,
     copyTo: path =>
       file.copyTo(path).catch((error: Error) => {
-        reportIfDenied(error.message);
+        reportIfDenied(error);
         throw error;
       }),
   };
@@ -71,7 +68,7 @@ async function pickDocuments(
       if (error.code === errorCodes.OPERATION_CANCELED) {
         return [];
       }
-      reportIfDenied(error.message);
+      reportIfDenied(error);
     }
     throw error;
   }

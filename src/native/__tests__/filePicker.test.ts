@@ -65,12 +65,21 @@ test('copies the picked document into the FileStore', async () => {
 });
 
 test.each([
-  ['Permission Denial: opening provider', 1],
-  ['open failed: EACCES', 1],
-  ['未能打开文件，因为你没有查看它的权限。', 1],
-  ['No space left on device', 0],
-])('the copy error "%s" reports %i denials', async (copyError, callCount) => {
-  IncomingShares.copyDocument.mockRejectedValueOnce(new Error(copyError));
+  [{name: 'java.lang.SecurityException'}, 1],
+  [{message: 'open failed: EACCES (Permission denied)'}, 1],
+  [{code: 'NSCocoaErrorDomain:257'}, 1],
+  [
+    {userInfo: {NSUnderlyingError: {domain: 'NSPOSIXErrorDomain', code: '13'}}},
+    1,
+  ],
+  [
+    {userInfo: {NSUnderlyingError: {domain: 'NSPOSIXErrorDomain', code: '28'}}},
+    0,
+  ],
+  [{message: 'Permission to Feel.epub: open failed: ENOENT (No such file)'}, 0],
+])('the copy error %j reports %i denials', async (properties, callCount) => {
+  const copyError = Object.assign(new Error('Copy failed'), properties);
+  IncomingShares.copyDocument.mockRejectedValueOnce(copyError);
   const listener = jest.fn();
   filePicker.subscribeToDenials(listener);
   // A denial of an earlier test is delivered on subscription.
