@@ -113,7 +113,13 @@ export {
 export type {WordReplacement} from './transcripts/wordReplacement';
 
 // Phrases
-export {type BulkChange, type BulkOptions, changePhrases} from './phrases/bulk';
+export {
+  type BulkChange,
+  type BulkOptions,
+  type BulkResult,
+  changePhrases,
+  undoBulkSave,
+} from './phrases/bulk';
 export type {PhraseFilter} from './phrases/conditions';
 export type {ContextMeaning, PhraseContext} from './phrases/context';
 export {

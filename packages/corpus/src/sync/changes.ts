@@ -21,7 +21,7 @@ export interface DeleteChange {
   operation: 'delete';
   entity: EntityName;
   ids: string[];
-  /** Undoes a word list's Phrases or Cards. The server keeps those that another device has used. */
+  /** Undoes the Phrases or Cards of a word list or a bulk save. The server keeps those that another device has used. */
   isUndo?: boolean;
 }
 

@@ -101,7 +101,7 @@ function updatePhrase(
   phrase: PhraseRecord,
   fields: RecordFields<'phrase'>,
 ): void {
-  // The undo of a word list restores a suggestion, but `undoImport` has kept its Card.
+  // The undo of a word list or of a save restores a suggestion, but `undoImport` has kept its Card.
   if (
     fields.state === 'suggested' &&
     fields.origin === 'auto' &&

@@ -42,8 +42,8 @@ function undoCard(scope: UserScope, id: string): void {
 }
 
 /**
- * Deletes the Phrases or Cards of an undone word list. A word that another
- * device has saved, edited, reviewed or marked known is sent back instead.
+ * Deletes the Phrases or Cards of an undone word list or bulk save. A word that
+ * another device has saved, edited, reviewed or marked known is sent back instead.
  */
 export function undoImport(
   context: SyncContext,

@@ -7,6 +7,7 @@ import {deleteSyncedPhrases} from './deletion';
 import {listPhrasesById, type Phrase} from './details';
 import {restoreKnownPhrase} from './known';
 import {storePhrase} from './storePhrase';
+import {type PreviousPhrase, undoSave} from './undoSave';
 
 export interface BulkOptions {
   signal?: AbortSignal;
@@ -69,33 +70,64 @@ export interface BulkChange {
   phraseIds: readonly string[];
 }
 
-/**
- * Applies `action` in one transaction per batch, and resolves with the ids of the
- * Phrases that it changed. An abort keeps the committed batches and skips the rest.
- */
-export async function changePhrases(
+export interface BulkResult {
+  /** The Phrases that changed, as they were before. */
+  previousPhrases: PreviousPhrase[];
+  changedAt: number;
+}
+
+/** Runs one transaction per batch. An abort keeps the committed batches and skips the rest. */
+async function writeInBatches<Item>(
   database: Database,
-  {action, phraseIds}: BulkChange,
-  now: number,
+  items: readonly Item[],
+  writeBatch: (transaction: Transaction, batch: Item[]) => Promise<void>,
   {signal, onProgress}: BulkOptions = {},
-): Promise<string[]> {
-  const {isApplicable, writeBatch}: Operation = OPERATIONS[action];
+): Promise<void> {
   const yieldIfDue = createTimeSlicer();
-  const batches = splitIntoBatches(phraseIds, PHRASES_PER_TRANSACTION);
-  const changedIds: string[] = [];
+  const batches = splitIntoBatches(items, PHRASES_PER_TRANSACTION);
   for (const [batchIndex, batch] of batches.entries()) {
     if (signal?.aborted) {
       break;
     }
-    await database.write(async transaction => {
-      const phrases = (await listPhrasesById(transaction, batch)).filter(
-        isApplicable,
-      );
-      await writeBatch(transaction, phrases, now);
-      changedIds.push(...phrases.map(({id}) => id));
-    });
+    await database.write(transaction => writeBatch(transaction, batch));
     onProgress?.((batchIndex + 1) / batches.length);
     await yieldIfDue();
   }
-  return changedIds;
+}
+
+export async function changePhrases(
+  database: Database,
+  {action, phraseIds}: BulkChange,
+  now: number,
+  options?: BulkOptions,
+): Promise<BulkResult> {
+  const {isApplicable, writeBatch}: Operation = OPERATIONS[action];
+  const previousPhrases: PreviousPhrase[] = [];
+  async function changeBatch(transaction: Transaction, ids: string[]) {
+    const phrases = (await listPhrasesById(transaction, ids)).filter(
+      isApplicable,
+    );
+    await writeBatch(transaction, phrases, now);
+    for (const {id, state, origin, updatedAt} of phrases) {
+      previousPhrases.push({id, state, origin, updatedAt});
+    }
+  }
+  await writeInBatches(database, phraseIds, changeBatch, options);
+  return {previousPhrases, changedAt: now};
+}
+
+/** Unlike a delete, this leaves the Phrases suggested or known, as they were. */
+export function undoBulkSave(
+  database: Database,
+  {previousPhrases, changedAt}: BulkResult,
+): Promise<void> {
+  return writeInBatches(
+    database,
+    previousPhrases,
+    async (transaction, batch) => {
+      for (const previousPhrase of batch) {
+        await undoSave(transaction, previousPhrase, changedAt);
+      }
+    },
+  );
 }

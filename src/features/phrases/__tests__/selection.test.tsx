@@ -50,13 +50,13 @@ test('"Select all" adds the matches of a search to the selection', async () => {
   expect(await screen.findByText('2 selected')).toBeTruthy();
 });
 
-test('marking the selection as known can be undone', async () => {
-  pressAction('Known');
+test.each(['Save', 'Known'])('"%s" can be undone', async label => {
+  pressAction(label);
 
   await pressText('Undo');
 
   await waitFor(async () =>
-    expect(await countPhrases(database, {state: 'known'})).toBe(0),
+    expect(await countPhrases(database, {state: 'suggested'})).toBe(3),
   );
 });
 

@@ -2,7 +2,12 @@ import {useMutation} from '@tanstack/react-query';
 import {useTranslation} from 'react-i18next';
 
 import {showSnackbar} from '@ui/overlays';
-import {type BulkChange, changePhrases} from '@core/corpus';
+import {
+  type BulkChange,
+  type BulkResult,
+  changePhrases,
+  undoBulkSave,
+} from '@core/corpus';
 import {useCancellableMutation} from '@core/query';
 import {useAccount, useServices} from '@core/services';
 
@@ -18,28 +23,35 @@ export function useBulkChange(
   const {haptics} = useServices().platform;
 
   const {mutate: unmarkKnown} = useMutation({
-    mutationFn: (knownIds: string[]) =>
+    mutationFn: ({previousPhrases}: BulkResult) =>
       changePhrases(
         database,
-        {action: 'unmarkKnown', phraseIds: knownIds},
+        {action: 'unmarkKnown', phraseIds: previousPhrases.map(({id}) => id)},
         Date.now(),
       ),
   });
+  const {mutate: undoSave} = useMutation({
+    mutationFn: (result: BulkResult) => undoBulkSave(database, result),
+  });
 
-  function showResult(changedIds: string[], action: SelectionAction): void {
-    const count = changedIds.length;
+  function showResult(result: BulkResult, action: SelectionAction): void {
+    const count = result.previousPhrases.length;
     if (count === 0) {
       showSnackbar({message: t(`selection.${action}.unchanged`)});
       return;
     }
-    const undo = {
-      label: t('common:undo'),
-      onPress: () => unmarkKnown(changedIds),
-    };
+    const undoChange = {
+      save: undoSave,
+      markKnown: unmarkKnown,
+      delete: undefined,
+    }[action];
     haptics.trigger('success');
     showSnackbar({
       message: t(`selection.${action}.done`, {count}),
-      action: action === 'markKnown' ? undo : undefined,
+      action: undoChange && {
+        label: t('common:undo'),
+        onPress: () => undoChange(result),
+      },
     });
   }
 
@@ -51,8 +63,8 @@ export function useBulkChange(
         Date.now(),
         options,
       ),
-    onSuccess(changedIds, action) {
-      showResult(changedIds, action);
+    onSuccess(result, action) {
+      showResult(result, action);
       onFinish();
     },
   });

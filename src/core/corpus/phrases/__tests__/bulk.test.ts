@@ -4,10 +4,13 @@ import {openTestDatabase} from '@dev/testing/database';
 import {
   changePhrases,
   countPhrases,
+  editPhrase,
   getPhrase,
+  gradeCard,
   listPhraseIds,
   listPhrases,
   PHRASE_SORT_MODES,
+  undoBulkSave,
 } from '../..';
 
 const LEMMAS = Array.from({length: 60}, (_, index) => `word${index}`);
@@ -26,8 +29,11 @@ beforeEach(async () => {
   phraseIds = seed.phrases.map(phrase => phrase.id);
 });
 
-const applyAction = (action, ids = phraseIds, options?) =>
-  changePhrases(database, {action, phraseIds: ids}, 1, options);
+async function applyAction(action, ids = phraseIds, options?) {
+  const change = {action, phraseIds: ids};
+  const {previousPhrases} = await changePhrases(database, change, 1, options);
+  return previousPhrases.map(({id}) => id);
+}
 
 test('saving gives each Phrase a Card with its sentence', async () => {
   await applyAction('save');
@@ -55,6 +61,51 @@ test('unmarking restores saved and suggested Phrases', async () => {
 
   expect(await countPhrases(database, {state: 'saved'})).toBe(2);
   expect(await countPhrases(database, {state: 'suggested'})).toBe(58);
+});
+
+describe('the undo of a save', () => {
+  const saveAll = () => changePhrases(database, {action: 'save', phraseIds}, 2);
+  const getFirstPhrase = () => getPhrase(database, phraseIds[0]);
+
+  test.each([
+    ['a suggestion', []],
+    ['a known Phrase', ['markKnown']],
+    ['a known Phrase with a Card', ['save', 'markKnown']],
+    ['a Phrase that was already saved', ['save']],
+  ])('leaves %s as it was', async (_, earlierActions) => {
+    for (const action of earlierActions) {
+      await applyAction(action, [phraseIds[0]]);
+    }
+    const expectedPhrase = await getFirstPhrase();
+
+    await undoBulkSave(database, await saveAll());
+
+    expect(await getFirstPhrase()).toEqual(expectedPhrase);
+  });
+
+  test('keeps only the Phrase that was graded since', async () => {
+    const result = await saveAll();
+    const {card} = await getFirstPhrase();
+    await gradeCard(
+      database,
+      {card, grade: 3, durationMs: 1},
+      {now: 3, utcOffsetMinutes: 0},
+    );
+
+    await undoBulkSave(database, result);
+
+    expect(await countPhrases(database, {state: 'saved'})).toBe(1);
+    expect(await countRows(database, 'review_logs')).toBe(1);
+  });
+
+  test('keeps a Phrase that was edited since', async () => {
+    const result = await saveAll();
+    await editPhrase(database, phraseIds[0], {definitionZh: '词'}, 3);
+
+    await undoBulkSave(database, result);
+
+    expect((await getFirstPhrase()).state).toBe('saved');
+  });
 });
 
 test('deleting removes the Cards and Occurrences too', async () => {
