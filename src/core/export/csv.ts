@@ -2,6 +2,7 @@ import {utf8fromStringLoose} from '@exodus/bytes/utf8.js';
 
 import {splitIntoSegments} from '@core/corpus';
 
+import {repeatsDefinition} from './repeatsDefinition';
 import type {CsvFormat, EntryWriter, ExportEntry, ExportLabels} from './types';
 
 type CsvLabels = Pick<ExportLabels, 'contextMeaning'>;
@@ -50,7 +51,10 @@ function formatRow(
 }
 
 function formatAnkiBack(entry: ExportEntry, labels: CsvLabels): string {
-  const {contextMeaning, sourceTitle} = entry;
+  const {contextMeaning, definition, sourceTitle} = entry;
+  const meaning = repeatsDefinition(contextMeaning, definition)
+    ? ''
+    : contextMeaning;
   const sentence = splitIntoSegments(entry.sentence, entry.spans)
     .map(({text, isMarked}) =>
       isMarked ? `<b>${escapeHtml(text)}</b>` : escapeHtml(text),
@@ -61,7 +65,7 @@ function formatAnkiBack(entry: ExportEntry, labels: CsvLabels): string {
     [
       sentence,
       escapeHtml(entry.translation),
-      contextMeaning && escapeHtml(labels.contextMeaning + contextMeaning),
+      meaning && escapeHtml(labels.contextMeaning + meaning),
       sourceTitle && `<small>— ${escapeHtml(sourceTitle)}</small>`,
     ],
   ];

@@ -14,12 +14,9 @@ import {
 } from '@core/corpus';
 import type {Queryable} from '@core/db';
 
-import {splitPartOfSpeech} from './partOfSpeech';
 import type {ExportEntry} from './types';
 
 type Context = Omit<CardContext, 'sentenceIndex' | 'previousText' | 'nextText'>;
-
-const SEPARATORS = /[\s,;/，；、]/g;
 
 const SELECT_SOURCE_IDS = `SELECT id FROM sources
   WHERE is_deleted = 0 AND id = coalesce(?, id) AND folder_id IS coalesce(?, folder_id)`;
@@ -72,11 +69,6 @@ async function findFirstOccurrences(
   );
 }
 
-function isSameWording(meaning: string, definition: string): boolean {
-  const {glosses} = splitPartOfSpeech(definition);
-  return meaning.replace(SEPARATORS, '') === glosses.replace(SEPARATORS, '');
-}
-
 function createEntry(
   phrase: PhraseRecord,
   context: Context | undefined,
@@ -94,7 +86,7 @@ function createEntry(
     definition,
     sentence: sentence?.text ?? '',
     spans: sentence?.spans ?? [],
-    contextMeaning: isSameWording(meaning, definition) ? '' : meaning,
+    contextMeaning: meaning,
     translation: context?.translation ?? '',
     sourceTitle: context?.sourceTitle ?? '',
   };

@@ -1,6 +1,7 @@
 import {splitIntoSegments} from '@core/corpus';
 
 import {splitPartOfSpeech} from '../partOfSpeech';
+import {repeatsDefinition} from '../repeatsDefinition';
 import type {ExportEntry, ExportLabels, PdfFormat} from '../types';
 import type {FontSet} from './fontSet';
 import {CHECKBOX, TEXT_WIDTH} from './geometry';
@@ -72,13 +73,16 @@ function listSentenceRuns({sentence, spans}: ExportEntry): TextRun[] {
 }
 
 function listNoteRuns(
-  {translation, contextMeaning}: ExportEntry,
+  {translation, contextMeaning, definition}: ExportEntry,
   labels: ExportLabels,
 ): TextRun[] {
+  const meaning = repeatsDefinition(contextMeaning, definition)
+    ? ''
+    : contextMeaning;
   return [
     {text: `${translation}\n`, style: STYLES.note},
-    {text: contextMeaning && labels.contextMeaning, style: STYLES.noteLabel},
-    {text: contextMeaning, style: STYLES.note},
+    {text: meaning && labels.contextMeaning, style: STYLES.noteLabel},
+    {text: meaning, style: STYLES.note},
   ];
 }
 
