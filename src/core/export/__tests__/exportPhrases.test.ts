@@ -3,10 +3,10 @@ import Papa from 'papaparse';
 import {
   createFolder,
   deletePhrase,
-  deleteSource,
   savePhrase,
   saveSnippet,
 } from '@core/corpus';
+import {deleteSyncedRecord} from '@core/db';
 import {decodeText, listWords, readWordTable} from '@core/formats';
 import {buildContext, seedSource} from '@dev/testing/corpus';
 import {openTestDatabase} from '@dev/testing/database';
@@ -93,7 +93,10 @@ describe('the sentence of an entry', () => {
 
   test("is the Card's, even after its Source is deleted", async () => {
     await seedOffer();
-    await deleteSource(database, (await saveFromSecondSource()).id);
+    const {id} = await saveFromSecondSource();
+    await database.write(transaction =>
+      deleteSyncedRecord(transaction, 'source', id),
+    );
 
     expect(await exportTable()).toMatchObject([
       {sentence: 'He turned it down.'},
