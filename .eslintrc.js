@@ -112,6 +112,8 @@ module.exports = {
     },
     // The binary format's decompression and decryption work on bits.
     {files: ['server/src/dictionaries/mdict/**'], rules: {'no-bitwise': 'off'}},
+    // A browser prompt stands in for each provider's sheet.
+    {files: ['dev/preview/platform/signIn.tsx'], rules: {'no-alert': 'off'}},
     restrictImports(['dev/**'], ['server']),
     restrictImports(['src/native/**'], ['development', 'server', 'features']),
     restrictImports(['src/app/**'], APP_LAYER),
