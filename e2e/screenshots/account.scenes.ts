@@ -18,6 +18,9 @@ test('the account and its deletion', async ({
   await page.getByTestId('membership-button').tap();
   await page.getByTestId('purchase-button').tap();
   await expect(page.getByTestId('paywall-screen')).toBeHidden();
+  // Clears the purchase's snackbar.
+  await page.reload();
+  await openSettings(page);
   await goOffline(page);
   await submitDailyLimit(page, t, '35');
   await page.getByTestId('account-row').scrollIntoViewIfNeeded();

@@ -18,7 +18,6 @@ import type {ScreenProps} from '@core/navigation';
 import {useSessionState} from '@core/services';
 
 import {SignOutRow} from '../components/SignOutRow';
-import {SyncRow} from '../components/SyncRow';
 
 export function AccountScreen({navigation}: ScreenProps<'Account'>) {
   const {tw} = useTheme();
@@ -47,7 +46,6 @@ export function AccountScreen({navigation}: ScreenProps<'Account'>) {
           </View>
         </Card>
         <ListGroup>
-          <SyncRow />
           <SignOutRow />
         </ListGroup>
         <ListGroup>
