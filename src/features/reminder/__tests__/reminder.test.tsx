@@ -4,7 +4,7 @@ import {AppState, Linking} from 'react-native';
 
 import {createTestApp, renderApp} from '@dev/testing/renderApp';
 
-import {ReminderScheduler} from '..';
+import {ReminderRow, ReminderScheduler} from '..';
 
 let app;
 let reminders;
@@ -30,11 +30,19 @@ function expectScheduledTime(expectedTime) {
 }
 
 async function pressControl(role, name) {
-  fireEvent.press(await screen.findByRole(role, {name}));
+  const control = await screen.findByRole(role, {name});
+  await act(async () => fireEvent.press(control));
 }
 
 async function openSheet() {
-  await renderApp(app).navigate('Settings');
+  const {settings} = app.services;
+  renderApp(
+    app,
+    <>
+      <ReminderRow onChange={reminderTime => settings.update({reminderTime})} />
+      <ReminderScheduler hasAccount />
+    </>,
+  );
   fireEvent.press(await screen.findByTestId('reminder-row'));
 }
 
@@ -43,6 +51,13 @@ const toggleReminder = () => pressControl('switch', 'Remind me every day');
 test('no permission is requested before the reminder is turned on', async () => {
   await openSheet();
   expect(reminders.permission).toBe('undetermined');
+});
+
+test('Settings turns the reminder on', async () => {
+  await renderApp(app).navigate('Settings');
+  fireEvent.press(await screen.findByTestId('reminder-row'));
+  await toggleReminder();
+  await expectScheduledTime('21:00');
 });
 
 describe('a reminder that is turned on', () => {

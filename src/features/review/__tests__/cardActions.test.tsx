@@ -1,6 +1,8 @@
+import {createNativeStackNavigator} from '@react-navigation/native-stack';
 import {act, fireEvent, screen, waitFor} from '@testing-library/react-native';
 import {DeviceEventEmitter} from 'react-native';
 
+import {EditPhraseScreen, WordDetailScreen} from '@features/phrases';
 import {findPhraseByLemma, savePhrase, setCardSuspended} from '@core/corpus';
 import {countRows, seedSource} from '@dev/testing/corpus';
 import {createTestApp, renderApp} from '@dev/testing/renderApp';
@@ -9,6 +11,20 @@ import {
   saveFromSentence,
   seedReviewCards,
 } from '@dev/testing/review';
+
+import {ReviewSessionScreen} from '..';
+
+// The guard delays each press by 350 ms. ReviewSessionScreen.test.tsx covers it.
+jest.mock('../components/DoubleTapGuard', () => {
+  const {View} = require('react-native');
+  return {
+    DoubleTapGuard: props => (
+      <View testID="double-tap-guard" pointerEvents="auto" {...props} />
+    ),
+  };
+});
+
+const Stack = createNativeStackNavigator();
 
 const TURN_DOWN = {
   text: 'She turned the offer down.',
@@ -26,12 +42,20 @@ beforeEach(async () => {
 });
 
 async function openSession() {
-  await renderApp(app).navigate('ReviewSession');
+  renderApp(
+    app,
+    <Stack.Navigator screenOptions={{headerShown: false}}>
+      <Stack.Screen name="ReviewSession" component={ReviewSessionScreen} />
+      <Stack.Screen name="WordDetail" component={WordDetailScreen} />
+      <Stack.Screen name="EditPhrase" component={EditPhraseScreen} />
+    </Stack.Navigator>,
+  );
   await screen.findByTestId('card-front');
 }
 
 async function pressButton(name) {
-  fireEvent.press(await screen.findByRole('button', {name, disabled: false}));
+  const button = await screen.findByRole('button', {name, disabled: false});
+  await act(async () => fireEvent.press(button));
 }
 
 async function selectMenuItem(name) {
