@@ -11,7 +11,7 @@ import {listUserTables, markUserDeleted, PURGE_BATCH_SIZE} from '../repository';
 
 const EMAIL = 'mei@example.com';
 const POLL_OPTIONS = {timeout: 10_000};
-/** These outlive an account, and then say nothing about its learner. */
+/** These outlive an account, and then hold neither its id nor its email. */
 const RETAINED_TABLES = [
   'apple_revocations',
   'deleted_users',
