@@ -19,6 +19,7 @@ const {metafile, outputFiles} = await build({
     articleWorker: 'src/articleWorker.ts',
     dictionaryWorker: 'src/dictionaryWorker.ts',
     speechProcess: 'src/speechProcess.ts',
+    transcriptionWorker: 'src/transcriptionWorker.ts',
     backup: 'src/backup.ts',
     restore: 'src/restore.ts',
     rotateEpoch: 'src/rotateEpoch.ts',

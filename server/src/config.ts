@@ -10,8 +10,12 @@ import {SECOND_MS} from './time';
 
 export const DEFAULT_DATA_DIRECTORY = join(SERVER_DIRECTORY, '.data');
 
-const integerSchema = z.coerce.number().int().nonnegative();
+export const integerSchema = z.coerce.number().int().nonnegative();
 export const portSchema = integerSchema.max(65_535);
+export const redisUrlSchema = z.url({protocol: /^rediss?$/});
+export const logLevelSchema = z
+  .enum(['info', 'warn', 'error', 'silent'])
+  .default('info');
 
 const configSchema = z
   .object({
@@ -31,12 +35,13 @@ const configSchema = z
     MAX_ROW_BYTES_PER_USER: integerSchema.min(1).default(1024 ** 3),
     MIN_PDF_WORKER_COUNT: integerSchema.max(2).default(1),
     SPEECH_MODEL_DIRECTORY: z.string().optional(),
+    REDIS_URL: redisUrlSchema.optional(),
     LANGUAGE_MODEL_URL: z.url({protocol: /^https?$/}).optional(),
     LANGUAGE_MODEL_NAME: z.string().default(''),
     LANGUAGE_MODEL_CONCURRENCY: integerSchema.min(1).default(2),
     // The app waits 100 s for a translation.
     LANGUAGE_MODEL_TIMEOUT_SECONDS: integerSchema.min(1).max(90).default(55),
-    LOG_LEVEL: z.enum(['info', 'warn', 'error', 'silent']).default('info'),
+    LOG_LEVEL: logLevelSchema,
   })
   .refine(
     variables => !variables.LANGUAGE_MODEL_URL || variables.LANGUAGE_MODEL_NAME,
@@ -57,6 +62,7 @@ const configSchema = z
     maxRowBytesPerUser: variables.MAX_ROW_BYTES_PER_USER,
     minPdfWorkerCount: variables.MIN_PDF_WORKER_COUNT,
     speechModelDirectory: variables.SPEECH_MODEL_DIRECTORY,
+    redisUrl: variables.REDIS_URL,
     languageModel: variables.LANGUAGE_MODEL_URL
       ? {
           url: variables.LANGUAGE_MODEL_URL,
@@ -73,8 +79,11 @@ const configSchema = z
 export type Config = z.output<typeof configSchema>;
 
 /** Throws an error that names each invalid variable. An empty variable counts as unset. */
-export function parseConfig(environment: NodeJS.ProcessEnv): Config {
-  const result = configSchema.safeParse(
+export function parseVariables<Schema extends z.ZodType>(
+  schema: Schema,
+  environment: NodeJS.ProcessEnv,
+): z.output<Schema> {
+  const result = schema.safeParse(
     Object.fromEntries(
       Object.entries(environment).filter(([, value]) => value !== ''),
     ),
@@ -85,6 +94,10 @@ export function parseConfig(environment: NodeJS.ProcessEnv): Config {
     );
   }
   return result.data;
+}
+
+export function parseConfig(environment: NodeJS.ProcessEnv): Config {
+  return parseVariables(configSchema, environment);
 }
 
 /** Also requires the language model, which development and tests may omit. */

@@ -34,6 +34,11 @@ import {
   createPhoneModelGetter,
   type GetPhoneModel,
 } from './speechModel/phoneModel';
+import {createQueueTranscriber} from './transcription/remote/queueTranscriber';
+import {
+  createRemoteTasks,
+  type RemoteTasks,
+} from './transcription/remote/remoteTasks';
 import {createTranscriber, type Transcriber} from './transcription/transcriber';
 import {
   type CardTranslator,
@@ -55,6 +60,7 @@ export interface Dependencies {
   explainer: Explainer;
   translator: Translator;
   cardTranslator: CardTranslator;
+  remoteTasks: RemoteTasks;
   transcriber: Transcriber;
   jobQueue: JobQueue;
   activeUploads: ActiveUploads;
@@ -96,7 +102,10 @@ export function createDependencies(
       logger,
       getTime,
     }),
-    transcriber = createTranscriber(config.speechModelDirectory),
+    remoteTasks = createRemoteTasks(config.authSecret, getTime),
+    transcriber = config.redisUrl
+      ? createQueueTranscriber(config.redisUrl, remoteTasks, logger)
+      : createTranscriber(config.speechModelDirectory),
     jobQueue = createJobQueue({
       database,
       logger,
@@ -122,6 +131,7 @@ export function createDependencies(
     explainer,
     translator,
     cardTranslator,
+    remoteTasks,
     transcriber,
     jobQueue,
     activeUploads,

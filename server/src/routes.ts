@@ -12,6 +12,7 @@ import {LEXICON_ROUTES} from './lexicon/routes';
 import {LINK_ROUTES} from './links/routes';
 import {SPEECH_MODEL_ROUTES} from './speechModel/routes';
 import {SYNC_ROUTES} from './sync/routes';
+import {WORKER_ROUTES} from './transcription/remote/routes';
 import {TRANSCRIPTION_ROUTES} from './transcription/routes';
 import {TRANSLATION_ROUTES} from './translation/routes';
 import {USER_ROUTES} from './users/routes';
@@ -26,6 +27,7 @@ export const ROUTES: readonly Route[] = [
   ...FILE_ROUTES,
   ...CONVERSION_ROUTES,
   ...TRANSCRIPTION_ROUTES,
+  ...WORKER_ROUTES,
   ...LEXICON_ROUTES,
   ...EXPLANATION_ROUTES,
   ...LINK_ROUTES,

@@ -43,6 +43,7 @@ export async function startServer(
       await httpServer.close();
       await dependencies.accountCleaner.close();
       await dependencies.jobQueue.close();
+      await dependencies.transcriber.close?.();
       dependencies.embeddings.close();
       dependencies.lexicon.close();
       dependencies.database.close();

@@ -3,9 +3,16 @@ import {readFile} from 'node:fs/promises';
 
 import type {TimedText} from '@phrasetrail/speech';
 
+import {isHttpUrl} from '../../src/startFfmpeg';
 import type {Transcriber} from '../../src/transcription/transcriber';
 
 const SENTENCE_DURATION_MS = 10_000;
+
+async function readInput(path: string): Promise<Buffer> {
+  return isHttpUrl(path)
+    ? Buffer.from(await (await fetch(path)).arrayBuffer())
+    : readFile(path);
+}
 
 /** Recognizes "Ferry N set off at dawn." in the Nth 10 s of any file. */
 export function createFakeTranscriber() {
@@ -25,11 +32,12 @@ export function createFakeTranscriber() {
 
   const transcribeFile: Transcriber['transcribeFile'] = async (
     {path, durationMs, checkpoint},
-    {signal, onCheckpoint},
+    {signal, onStart, onCheckpoint},
   ) => {
+    onStart();
     const sentences: TimedText[] = [];
     let positionMs = checkpoint?.positionMs ?? 0;
-    transcriber.runs.push({startMs: positionMs, bytes: await readFile(path)});
+    transcriber.runs.push({startMs: positionMs, bytes: await readInput(path)});
     while (positionMs + SENTENCE_DURATION_MS <= durationMs) {
       await waitIfPaused(positionMs, signal);
       signal.throwIfAborted();
@@ -51,6 +59,7 @@ export function createFakeTranscriber() {
   };
 
   const transcriber = {
+    maxConcurrentJobs: 2,
     runs: [] as {startMs: number; bytes: Buffer}[],
     failurePositionMs: null as number | null,
     /** Resolves, with a function that resumes it, when a run has reached `positionMs`. */

@@ -162,7 +162,7 @@ export function createJobQueue({
       handlers: [
         createTranscriptionJobHandler({...handlerOptions, transcriber}),
       ],
-      maxConcurrentUsers: 2,
+      maxConcurrentUsers: transcriber.maxConcurrentJobs,
       pool: EMPTY_POOL,
     }),
   ];

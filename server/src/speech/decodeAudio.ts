@@ -78,7 +78,7 @@ async function* generateLeadingSilence(path: string, signal: AbortSignal) {
   }
 }
 
-/** Yields the audio of a local file as mono samples at `SAMPLE_RATE`, from position 0. */
+/** Yields the audio of a file as mono samples at `SAMPLE_RATE`, from position 0. */
 export async function* decodeAudio(
   path: string,
   signal: AbortSignal,

@@ -6,15 +6,19 @@ import {
 } from '@phrasetrail/speech';
 import {joinCues} from '@phrasetrail/text';
 
+import {isHttpUrl} from '../startFfmpeg';
 import {decodeAudio} from './decodeAudio';
 import {openModel} from './openModel';
 
 /** In audio time. */
 const CHECKPOINT_INTERVAL_MS = 10_000;
+/** Versions of ffmpeg differ in how much encoder padding they remove. */
+const DURATION_TOLERANCE_MS = 250;
 
 export interface RecognitionInput {
+  /** A local path, or an HTTP URL. */
   path: string;
-  /** Audio after this position is ignored. */
+  /** Audio after this position is ignored. A URL must deliver this much. */
   durationMs: number;
   checkpoint?: Checkpoint;
 }
@@ -57,6 +61,11 @@ export async function recognizeFile(
       if (offset >= endIndex) {
         break;
       }
+    }
+    // ffmpeg takes a lost connection for the end of the file, and exits with 0.
+    const minSampleCount = getSampleIndex(durationMs - DURATION_TOLERANCE_MS);
+    if (isHttpUrl(path) && offset < minSampleCount) {
+      throw new Error(`Stream ended at sample ${offset} of ${endIndex}`);
     }
     return [...sentences, ...(await recognizer.finish())];
   } finally {

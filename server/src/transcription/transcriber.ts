@@ -12,12 +12,19 @@ import {MINUTE_MS} from '../time';
 
 const PROGRESS_TIMEOUT_MS = 5 * MINUTE_MS;
 
+export interface TranscriptionControls extends RecognitionControls {
+  /** Called when recognition starts or resumes, which may follow a wait for a worker. */
+  onStart(): void;
+}
+
 export interface Transcriber {
+  maxConcurrentJobs: number;
   /** Resolves with the sentences that follow `input.checkpoint`. */
   transcribeFile(
     input: RecognitionInput,
-    controls: RecognitionControls,
+    controls: TranscriptionControls,
   ): Promise<TimedText[]>;
+  close?(): Promise<void>;
 }
 
 export interface SpeechTask {
@@ -37,7 +44,9 @@ export interface SpeechMessage {
  */
 export function createTranscriber(speechModelDirectory?: string): Transcriber {
   return {
-    transcribeFile(input, {signal, onCheckpoint}) {
+    maxConcurrentJobs: 2,
+    transcribeFile(input, {signal, onStart, onCheckpoint}) {
+      onStart();
       const path = getEntryPointPath('speechProcess');
       const watchdog = startWatchdog('transcribeFile', {
         progressTimeoutMs: PROGRESS_TIMEOUT_MS,

@@ -40,7 +40,7 @@ export function createTranscriptionJobHandler({
   transcriber,
   enqueueExtraction,
 }: TranscriptionJobOptions): JobHandler<{}> {
-  /** Continues from the stored checkpoint. Resolves with null if a checkpoint finds the job cancelled. */
+  /** Continues from the stored checkpoint. Resolves with null if the job is cancelled. */
   async function recognizeSentences(
     context: JobContext,
     {id, sourceId, durationMs}: Transcription,
@@ -54,6 +54,13 @@ export function createTranscriptionJobHandler({
         {path, durationMs, checkpoint: stored.checkpoint},
         {
           signal: AbortSignal.any([context.signal, cancellation.signal]),
+          onStart() {
+            if (listActiveSubjects(context).length > 0) {
+              updateStatus(context, id, 'transcribing');
+            } else {
+              cancellation.abort();
+            }
+          },
           onCheckpoint(state) {
             const sentences = [...stored.sentences, ...state.sentences];
             if (!storeRecognitionState(context, id, {...state, sentences})) {
@@ -96,7 +103,6 @@ export function createTranscriptionJobHandler({
     maxBatchSize: 1,
     async run(context) {
       for (const transcription of listActiveSubjects(context)) {
-        updateStatus(context, transcription.id, 'transcribing');
         const sentences = await recognizeSentences(context, transcription);
         if (sentences) {
           context.database.write(() =>

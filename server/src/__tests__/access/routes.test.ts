@@ -38,6 +38,13 @@ const NOTIFICATION_BODIES = {
   receiveGoogleNotification: {message: {data: ''}},
 };
 
+/** worker.test.ts covers these, which take a task id or a lease token. */
+const WORKER_OPERATION_IDS = [
+  'claimTask',
+  'downloadTaskAudio',
+  'reportTaskProgress',
+];
+
 /** These name nothing of a user. The values are their other parameters. */
 const FIELDS_OF_OPERATIONS_WITHOUT_IDS = {
   getCurrentUser: [],
@@ -110,7 +117,8 @@ const ID_CASES = {
 };
 
 const USER_OPERATIONS = OPERATIONS.filter(
-  ({operationId}) => !PUBLIC_OPERATION_IDS.includes(operationId),
+  ({operationId}) =>
+    ![...PUBLIC_OPERATION_IDS, ...WORKER_OPERATION_IDS].includes(operationId),
 );
 
 const now = Date.now();

@@ -19,12 +19,13 @@ test('the real model continues from a checkpoint without losing or repeating wor
   const input = {path, durationMs: 60_000};
   const {signal} = new AbortController();
   const onCheckpoint = vi.fn();
+  const controls = {signal, onStart: vi.fn(), onCheckpoint};
 
-  await transcriber.transcribeFile(input, {signal, onCheckpoint});
+  await transcriber.transcribeFile(input, controls);
   const [state] = onCheckpoint.mock.calls[0];
   const remainder = await transcriber.transcribeFile(
     {...input, checkpoint: state.checkpoint},
-    {signal, onCheckpoint},
+    controls,
   );
 
   const transcript = [...state.sentences, ...remainder]

@@ -1,0 +1,72 @@
+import {setTimeout} from 'node:timers/promises';
+
+import {type Job, WaitingError, Worker} from 'bullmq';
+import type {Logger} from 'pino';
+
+import {SECOND_MS} from '../../time';
+import type {Transcriber} from '../transcriber';
+import {ApiRequestError, processTask} from './processTask';
+import {connectToRedis, QUEUE_NAME} from './protocol';
+import type {WorkerConfig} from './workerConfig';
+
+const API_RETRY_DELAY_MS = 2 * SECOND_MS;
+
+/** Takes jobs from the queue and runs them on `transcriber`. `close` returns the running ones to the queue. */
+export function startWorker(
+  {redisUrl, apiUrl, concurrency, timeoutMs}: WorkerConfig,
+  transcriber: Transcriber,
+  logger: Logger,
+): {close(): Promise<void>} {
+  async function requeueJob(job: Job): Promise<never> {
+    await job.moveToWait(job.token);
+    throw new WaitingError();
+  }
+
+  async function processJob(job: Job, signal: AbortSignal): Promise<void> {
+    try {
+      await processTask({apiUrl, transcriber, signal}, job.id!);
+      logger.info('Transcription finished');
+    } catch (error) {
+      if (signal.aborted) {
+        return requeueJob(job);
+      }
+      if (!(error instanceof ApiRequestError)) {
+        logger.error({err: error}, 'Transcription failed');
+        // BullMQ stores the message in Redis, and the original may quote text or the URL.
+        throw new Error('Transcription failed');
+      }
+      if (error.code === 401) {
+        return logger.info('Transcription ended by the API');
+      }
+      logger.error({err: error}, 'API request failed');
+      await setTimeout(API_RETRY_DELAY_MS);
+      return requeueJob(job);
+    }
+  }
+
+  const redis = connectToRedis(redisUrl);
+  const worker = new Worker(
+    QUEUE_NAME,
+    (job, _lockToken, signal) => processJob(job, signal!),
+    {
+      connection: redis,
+      concurrency,
+      lockDuration: timeoutMs,
+      stalledInterval: timeoutMs / 2,
+    },
+  );
+  worker.on('ready', () => logger.info({concurrency}, 'Worker ready'));
+  worker.on('error', error =>
+    logger.error({err: error}, 'Transcription queue failed'),
+  );
+
+  return {
+    async close() {
+      const isRedisDown = redis.status !== 'ready';
+      const closing = worker.close(isRedisDown);
+      worker.cancelAllJobs();
+      await closing;
+      redis.disconnect();
+    },
+  };
+}
