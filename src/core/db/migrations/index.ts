@@ -7,6 +7,7 @@ import {CREATE_LINKS} from './006-links';
 import {CREATE_WORD_LISTS} from './007-wordLists';
 import {CREATE_STATS} from './008-stats';
 import {CREATE_SOURCE_CARDS} from './009-sourceCards';
+import {CREATE_LARGE_CORPUS_INDEXES} from './010-largeCorpus';
 
 /** The statements of one schema version. A released migration never changes. */
 export type Migration = readonly string[];
@@ -21,4 +22,5 @@ export const MIGRATIONS: readonly Migration[] = [
   CREATE_WORD_LISTS,
   CREATE_STATS,
   CREATE_SOURCE_CARDS,
+  CREATE_LARGE_CORPUS_INDEXES,
 ];
