@@ -3,9 +3,13 @@ import {z} from 'zod';
 const cursorSchema = z.object({
   epoch: z.string(),
   revisions: z.record(z.string(), z.int().nonnegative()),
+  historyRevision: z.int().nonnegative().optional(),
 });
 
-/** `revisions` maps a stream to the revision up to which a device has it. The default is 0. */
+/**
+ * `revisions` maps a stream to the revision up to which a device has it. The default is 0.
+ * A new device may still lack ReviewLogs up to `historyRevision`, which counts down.
+ */
 export type Cursor = z.output<typeof cursorSchema>;
 
 export function encodeCursor(cursor: Cursor): string {

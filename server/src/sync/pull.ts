@@ -1,28 +1,18 @@
-import {
-  BATCH_SIZE,
-  decodeRow,
-  type EntityName,
-  type PulledChange,
-  type SqlRow,
-  TABLES,
-} from '@phrasetrail/corpus';
+import type {PulledChange, SqlRow} from '@phrasetrail/corpus';
 
 import {getRevision} from '../records/revisions';
 import type {UserScope} from '../records/userScope';
 import type {Cursor} from './cursor';
-import {IS_SUGGESTION} from './suggestions';
+import {readHistoryBatch, startHistory} from './history';
+import {readStreamBatch, type StreamName, STREAMS} from './streams';
 
 const MAX_PAGE_ROW_COUNT = 1000;
 const MAX_PAGE_TEXT_LENGTH = 512 * 1024;
+/** Ends a page whose batches have few rows. It exceeds the number of streams. */
+const MAX_PAGE_BATCH_COUNT = 20;
 
-/** The rows of one table that match `condition`, in the order of their revisions. */
-interface Stream {
-  /** Absent for tombstones, which are of any entity. */
-  entity?: EntityName;
-  tableName: string;
-  condition: string;
-  convertRows(rows: SqlRow[]): PulledChange[];
-}
+/** They fill the Library, and no tombstone affects how a device stores them. */
+const STREAMS_BEFORE_HISTORY: StreamName[] = ['folder', 'source'];
 
 export interface Page {
   changes: PulledChange[];
@@ -30,68 +20,29 @@ export interface Page {
   hasMore: boolean;
 }
 
-function defineStream(entity: EntityName, condition = 'TRUE'): Stream {
-  return {
-    entity,
-    tableName: TABLES[entity].name,
-    condition,
-    convertRows(rows) {
-      const records = rows.map(row => decodeRow(entity, row));
-      return [{operation: 'upsert', entity, records} as PulledChange];
-    },
-  };
-}
-
-function convertTombstones(rows: SqlRow[]): PulledChange[] {
-  const changes: PulledChange[] = [];
+function getTextLength(rows: SqlRow[]): number {
+  let length = 0;
   for (const row of rows) {
-    const entity = row.entity as EntityName;
-    const id = String(row.id);
-    const previous = changes.at(-1);
-    if (entity === 'phrase' && row.cause === 'merged') {
-      changes.push({
-        operation: 'merge',
-        entity,
-        id,
-        targetId: String(row.target_id),
-      });
-    } else if (previous?.operation === 'delete' && previous.entity === entity) {
-      previous.ids.push(id);
-    } else {
-      changes.push({operation: 'delete', entity, ids: [id]});
+    for (const value of Object.values(row)) {
+      length += typeof value === 'string' ? value.length : 0;
     }
   }
-  return changes;
+  return length;
 }
 
-/** Parents come before their children, and what review needs before the bulk. */
-const STREAMS: Record<EntityName | 'tombstone' | 'suggestion', Stream> = {
-  tombstone: {
-    tableName: 'tombstones',
-    condition: 'TRUE',
-    convertRows: convertTombstones,
-  },
-  folder: defineStream('folder'),
-  feed: defineStream('feed'),
-  source: defineStream('source'),
-  phrase: defineStream('phrase', `NOT (${IS_SUGGESTION})`),
-  card: defineStream('card'),
-  reviewLog: defineStream('reviewLog'),
-  archivedReviewLog: defineStream('archivedReviewLog'),
-  activity: defineStream('activity'),
-  suggestion: defineStream('phrase', IS_SUGGESTION),
-  sentence: defineStream('sentence'),
-  occurrence: defineStream('occurrence'),
-};
-
-function getTextLength(rows: SqlRow[]): number {
-  return rows
-    .flatMap(row => Object.values(row))
-    .reduce<number>(
-      (length, value) =>
-        length + (typeof value === 'string' ? value.length : 0),
-      0,
-    );
+/** Returns what the device lacks first, or undefined if it is up to date. */
+function findPendingStream(
+  streamNames: StreamName[],
+  {revisions, historyRevision}: Cursor,
+  latestRevision: number,
+): StreamName | 'history' | undefined {
+  const pendingNames = streamNames.filter(
+    name => (revisions[name] ?? 0) < latestRevision,
+  );
+  return historyRevision
+    ? (pendingNames.find(name => STREAMS_BEFORE_HISTORY.includes(name)) ??
+        'history')
+    : pendingNames[0];
 }
 
 /**
@@ -104,39 +55,35 @@ export function pullPage(
   startCursor: Cursor,
   entityNames: string[],
 ): Page {
-  const streams = Object.entries(STREAMS).filter(
-    ([, {entity}]) => !entity || entityNames.includes(entity),
-  );
+  const streamNames = (Object.keys(STREAMS) as StreamName[]).filter(name => {
+    const {entity} = STREAMS[name];
+    return !entity || entityNames.includes(entity);
+  });
   const latestRevision = getRevision(scope);
-  const revisions = {...startCursor.revisions};
-  const cursor = {...startCursor, revisions};
   const changes: PulledChange[] = [];
+  let cursor = streamNames.includes('reviewLog')
+    ? startHistory(startCursor, latestRevision)
+    : startCursor;
   let rowCount = 0;
   let textLength = 0;
 
-  for (const [name, stream] of streams) {
-    while ((revisions[name] ?? 0) < latestRevision) {
-      if (
-        rowCount >= MAX_PAGE_ROW_COUNT ||
-        textLength >= MAX_PAGE_TEXT_LENGTH
-      ) {
-        return {changes, cursor, hasMore: true};
-      }
-      const rows = scope.database.selectAll(
-        `SELECT * FROM ${stream.tableName}
-         WHERE user_id = ? AND revision > ? AND ${stream.condition}
-         ORDER BY revision LIMIT ${BATCH_SIZE}`,
-        [scope.userId, revisions[name] ?? 0],
-      );
-      revisions[name] = Number(
-        rows[BATCH_SIZE - 1]?.revision ?? latestRevision,
-      );
-      if (rows.length > 0) {
-        changes.push(...stream.convertRows(rows));
-        rowCount += rows.length;
-        textLength += getTextLength(rows);
-      }
+  for (let batchCount = 0; ; batchCount++) {
+    const name = findPendingStream(streamNames, cursor, latestRevision);
+    if (
+      !name ||
+      rowCount >= MAX_PAGE_ROW_COUNT ||
+      textLength >= MAX_PAGE_TEXT_LENGTH ||
+      batchCount >= MAX_PAGE_BATCH_COUNT
+    ) {
+      return {changes, cursor, hasMore: name !== undefined};
     }
+    const batch =
+      name === 'history'
+        ? readHistoryBatch(scope, cursor)
+        : readStreamBatch(scope, name, cursor, latestRevision);
+    changes.push(...batch.changes);
+    cursor = batch.cursor;
+    rowCount += batch.rows.length;
+    textLength += getTextLength(batch.rows);
   }
-  return {changes, cursor, hasMore: false};
 }

@@ -70,7 +70,13 @@ export async function applyPage(
   signal: AbortSignal,
 ): Promise<boolean> {
   const yieldIfDue = createTimeSlicer();
-  for (const group of groupIntoTransactions(changes, BULK_INSERT_ROW_COUNT)) {
+  // ReviewLogs commit with the Cards before them, so that no query sees a partial schedule.
+  const groups = groupIntoTransactions(
+    changes,
+    BULK_INSERT_ROW_COUNT,
+    change => change.entity !== 'reviewLog',
+  );
+  for (const group of groups) {
     if (
       signal.aborted ||
       !(await database.write(transaction => applyChanges(transaction, group)))

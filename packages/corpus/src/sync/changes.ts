@@ -64,12 +64,16 @@ export function getRecordIds(change: Change | PulledChange): string[] {
 export function groupIntoTransactions<Item extends Change | PulledChange>(
   changes: readonly Item[],
   rowCount: number,
+  canStartGroup: (change: Item) => boolean = () => true,
 ): Item[][] {
   const groups: Item[][] = [];
   let group: Item[] = [];
-  let groupRowCount = Infinity;
+  let groupRowCount = 0;
   for (const change of changes) {
-    if (groupRowCount >= rowCount) {
+    if (
+      groups.length === 0 ||
+      (groupRowCount >= rowCount && canStartGroup(change))
+    ) {
       group = [];
       groupRowCount = 0;
       groups.push(group);
