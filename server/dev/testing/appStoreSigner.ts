@@ -1,9 +1,4 @@
-import {
-  generateKeyPairSync,
-  type KeyObject,
-  randomUUID,
-  X509Certificate,
-} from 'node:crypto';
+import {createPrivateKey, randomUUID} from 'node:crypto';
 
 import {
   Environment,
@@ -14,9 +9,9 @@ import {
   Type,
 } from '@apple/app-store-server-library';
 import {CompactSign} from 'jose';
-import jsrsasign from 'jsrsasign';
 
 import type {AppleStoreConfig} from '../../src/billing/apple/appleStore';
+import {issueCertificate} from './issueCertificate';
 
 const BUNDLE_ID = 'test.phrasetrail';
 const APP_APPLE_ID = 1234567890;
@@ -26,62 +21,41 @@ const RECEIPT_SIGNING_OID = '1.2.840.113635.100.6.11.1';
 const AUTHORITY_EXTENSION = {extname: 'basicConstraints', cA: true};
 const DER_NULL = '0500';
 
-interface Identity {
-  name: string;
-  privateKey: KeyObject;
-  certificate: Buffer;
-}
-
-function issueCertificate(
-  name: string,
-  extensions: {extname: string; extn?: string}[],
-  issuer?: Identity,
-): Identity {
-  const {publicKey, privateKey} = generateKeyPairSync('ec', {
-    namedCurve: 'P-256',
-  });
-  const pem = new jsrsasign.KJUR.asn1.x509.Certificate({
-    serial: {int: 1},
-    subject: {str: `/CN=${name}`},
-    issuer: {str: `/CN=${issuer?.name ?? name}`},
-    notbefore: '250101000000Z',
-    notafter: '280101000000Z',
-    sbjpubkey: publicKey.export({type: 'spki', format: 'pem'}).toString(),
-    ext: extensions,
-    sigalg: 'SHA256withECDSA',
-    cakey: (issuer?.privateKey ?? privateKey)
-      .export({type: 'pkcs8', format: 'pem'})
-      .toString(),
-  }).getPEM();
-  return {name, privateKey, certificate: new X509Certificate(pem).raw};
-}
-
-/** Signs App Store data with a new certificate chain, valid from 2025 through 2027. */
-export function createAppStoreSigner() {
+/** Signs App Store data with a new certificate chain. Online checks are on only with `ocspUrl`. */
+export function createAppStoreSigner(ocspUrl?: string) {
+  const ocspExtensions = ocspUrl
+    ? [{extname: 'authorityInfoAccess', array: [{ocsp: ocspUrl}]}]
+    : [];
   const root = issueCertificate('Test Root', [AUTHORITY_EXTENSION]);
   const intermediate = issueCertificate(
     'Test Intermediate',
-    [AUTHORITY_EXTENSION, {extname: INTERMEDIATE_OID, extn: DER_NULL}],
+    [
+      AUTHORITY_EXTENSION,
+      {extname: INTERMEDIATE_OID, extn: DER_NULL},
+      ...ocspExtensions,
+    ],
     root,
   );
   const leaf = issueCertificate(
     'Test Signer',
-    [{extname: RECEIPT_SIGNING_OID, extn: DER_NULL}],
+    [{extname: RECEIPT_SIGNING_OID, extn: DER_NULL}, ...ocspExtensions],
     intermediate,
   );
   const x5c = [leaf, intermediate, root].map(({certificate}) =>
-    certificate.toString('base64'),
+    certificate.raw.toString('base64'),
   );
   const config: AppleStoreConfig = {
     bundleId: BUNDLE_ID,
     appAppleId: APP_APPLE_ID,
-    rootCertificate: root.certificate,
+    rootCertificate: root.certificate.raw,
+    enableOnlineChecks: ocspUrl !== undefined,
   };
+  const signingKey = createPrivateKey(leaf.privateKeyPem);
 
   function signPayload(payload: object): Promise<string> {
     return new CompactSign(Buffer.from(JSON.stringify(payload)))
       .setProtectedHeader({alg: 'ES256', x5c})
-      .sign(leaf.privateKey);
+      .sign(signingKey);
   }
 
   function signTransaction(transaction: JWSTransactionDecodedPayload) {
@@ -127,5 +101,11 @@ export function createAppStoreSigner() {
     } satisfies ResponseBodyV2DecodedPayload);
   }
 
-  return {config, signPayload, signTransaction, signNotification};
+  return {
+    config,
+    chain: {root, intermediate, leaf},
+    signPayload,
+    signTransaction,
+    signNotification,
+  };
 }

@@ -32,6 +32,7 @@ const appStoreSchema = defineVariableGroup({
     bundleId: variables.APP_STORE_BUNDLE_ID,
     appAppleId: variables.APP_STORE_APP_ID,
     rootCertificate: variables.APP_STORE_ROOT_CERTIFICATE_FILE,
+    enableOnlineChecks: true,
   },
 }));
 

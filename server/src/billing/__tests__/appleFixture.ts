@@ -38,9 +38,9 @@ export const buildRefund = (transaction, day) => ({
   revocationDate: getDayTime(day),
 });
 
-export async function startAppleServer() {
+export async function startAppleServer(config = {}) {
   const server = await startBillingServer({
-    config: {appStore: signer.config},
+    config: {appStore: signer.config, ...config},
     stores: undefined,
   });
   return {

@@ -34,15 +34,14 @@ export async function startBillingServer(options = {}) {
   });
   return {
     ...server,
-    async createAccount() {
-      const {accessToken, user} = await server.signIn(
-        `${randomUUID()}@example.com`,
-      );
+    async createAccount(email = `${randomUUID()}@example.com`) {
+      const {accessToken, user} = await server.signIn(email);
       const client = supertest
         .agent(server.url)
         .auth(accessToken, {type: 'bearer'});
       return {
         id: user.id,
+        email,
         client,
         getUser: async () => (await client.get('/me')).body,
         sendReceipt: (store, receipt) =>

@@ -53,7 +53,7 @@ test('no store is required', () => {
 
 test('the settings of both stores are read, with their files', () => {
   expect(parseChanges({})).toMatchObject({
-    appStore,
+    appStore: {...appStore, enableOnlineChecks: true},
     googlePlay: {
       packageName: 'test.phrasetrail',
       serviceAccount: {email: 'play@phrasetrail.test', key},

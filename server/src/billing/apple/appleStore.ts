@@ -5,7 +5,7 @@ import {
   VerificationStatus,
 } from '@apple/app-store-server-library';
 
-import type {ApiError} from '../../http/apiError';
+import {ApiError} from '../../http/apiError';
 import {
   createInvalidNotificationError,
   createInvalidReceiptError,
@@ -17,10 +17,9 @@ export interface AppleStoreConfig {
   bundleId: string;
   appAppleId: number;
   rootCertificate: Buffer;
+  /** Checks the chain as of now and for revocation, by OCSP. Otherwise only as of the signing date. */
+  enableOnlineChecks: boolean;
 }
-
-// Offline, the chain is checked as of the signing date, so a transaction outlives its certificate.
-const ENABLE_ONLINE_CHECKS = false;
 
 // A sandbox notification has no appAppleId, which the library checks before the environment.
 const SANDBOX_STATUSES = [
@@ -61,7 +60,7 @@ export function createAppleStore(config: AppleStoreConfig): Store {
   const createVerifier = (environment: Environment) =>
     new SignedDataVerifier(
       [config.rootCertificate],
-      ENABLE_ONLINE_CHECKS,
+      config.enableOnlineChecks,
       environment,
       config.bundleId,
       config.appAppleId,
@@ -85,9 +84,12 @@ export function createAppleStore(config: AppleStoreConfig): Store {
         throw error;
       });
     } catch (error) {
-      throw error instanceof VerificationException
-        ? createError(VerificationStatus[error.status])
-        : error;
+      if (!(error instanceof VerificationException)) {
+        throw error;
+      }
+      throw error.status === VerificationStatus.RETRYABLE_VERIFICATION_FAILURE
+        ? new ApiError(503, 'store_unavailable', 'OCSP request to Apple failed')
+        : createError(VerificationStatus[error.status]);
     }
   }
 
