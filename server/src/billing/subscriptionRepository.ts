@@ -38,7 +38,7 @@ export function assignToBuyer(
   database.modify(
     `UPDATE subscriptions SET user_id = users.id, owner_purchased_at = ?
      FROM users
-     WHERE users.id = ? AND store = ? AND subscriptions.id = ?
+     WHERE users.id = ? AND NOT users.is_deleted AND store = ? AND subscriptions.id = ?
        AND (owner_purchased_at IS NULL OR owner_purchased_at < ?)`,
     [purchasedAt, accountToken, store, subscriptionId, purchasedAt],
   );

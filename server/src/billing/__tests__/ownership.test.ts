@@ -1,3 +1,4 @@
+import {markUserDeleted} from '../../accountDeletion/repository';
 import {
   buildFirstTransaction,
   buildNextTransaction,
@@ -95,4 +96,15 @@ describe('after the buyer deletes their account', () => {
     );
     expect(JSON.stringify(rows)).not.toContain(buyer.id);
   });
+});
+
+test('a renewal does not return the subscription to a deleted account that awaits its purge', async () => {
+  const transaction = buildFirstTransaction(buyer.id);
+  await server.sendTransaction(buyer, transaction);
+  markUserDeleted({database: server.dependencies.database, userId: buyer.id});
+  const {body} = await server.sendTransaction(
+    otherAccount,
+    buildNextTransaction(transaction, 20, 50),
+  );
+  expect(body.memberUntil).toBe(getDayTime(50));
 });
