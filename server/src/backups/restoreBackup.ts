@@ -78,7 +78,7 @@ export async function restoreBackup(
   try {
     await deleteStagingDirectory();
     await copyVerifiedEntries(files, backupDirectory, stagingDirectory);
-    const {hasKeptDeletions} = prepareDatabase(
+    const keptState = prepareDatabase(
       join(stagingDirectory, DATABASE_FILE_NAME),
       join(dataDirectory, DATABASE_FILE_NAME),
     );
@@ -86,7 +86,7 @@ export async function restoreBackup(
       stagingDirectory,
       dataDirectory,
     );
-    return {createdAt, replacedDirectory, hasKeptDeletions};
+    return {createdAt, replacedDirectory, ...keptState};
   } finally {
     await deleteStagingDirectory();
     releaseLock();

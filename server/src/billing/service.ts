@@ -46,7 +46,7 @@ function findPreviousOwnerId(
  * Stores `transaction` and returns the owner of its subscription: the buyer,
  * or else the owner of the subscription that it replaces, or else `senderId`.
  */
-function recordTransaction(
+export function recordTransaction(
   database: Database,
   transaction: StoreTransaction,
   senderId: string | null,

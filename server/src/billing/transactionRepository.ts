@@ -77,3 +77,31 @@ export function listCurrentTransactions({
     [userId],
   );
 }
+
+/** Lists every stored transaction, with the owner of its subscription as `accountToken`. */
+export function listAllTransactions(database: Database): StoreTransaction[] {
+  const rows = database.selectAll<
+    Omit<StoreTransaction, 'renewal'> &
+      TransactionRow & {renewalReportedAt: number}
+  >(
+    `SELECT stored.store, stored.id, subscription_id AS subscriptionId,
+       previous_id AS previousSubscriptionId, user_id AS accountToken,
+       product_id AS productId, purchased_at AS purchasedAt, expires_at AS expiresAt,
+       refunded_at AS refundedAt, reported_at AS reportedAt,
+       renewal_state AS renewalState, will_renew AS willRenew,
+       grace_until AS graceUntil, renewal_reported_at AS renewalReportedAt
+     FROM subscription_transactions AS stored
+     JOIN subscriptions ON subscriptions.store = stored.store AND subscriptions.id = subscription_id`,
+  );
+  return rows.map(
+    ({renewalState, willRenew, graceUntil, renewalReportedAt, ...fields}) => ({
+      ...fields,
+      renewal: {
+        state: renewalState,
+        willRenew: willRenew === 1,
+        graceUntil,
+        reportedAt: renewalReportedAt,
+      },
+    }),
+  );
+}

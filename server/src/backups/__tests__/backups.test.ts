@@ -16,6 +16,7 @@ import {
   signInClient,
 } from '../../../dev/testing/seededAccount';
 import {startTestServer} from '../../../dev/testing/startTestServer';
+import {listUnrevokedTokens} from '../../accountDeletion/repository';
 import {DATABASE_FILE_NAME, lockDataDirectory} from '../../dataDirectory';
 import {createInitialCursor} from '../../sync/epoch';
 import {createBackup} from '../createBackup';
@@ -111,6 +112,16 @@ describe('with a backup of the running server', () => {
     await restoreAndRestart();
     expect(userId).not.toBe(account.userId);
     expect(await signInClient(server, account.email)).toMatchObject({userId});
+  });
+
+  test('an Apple token that awaits its revocation stays queued', async () => {
+    server.dependencies.database.modify(
+      "INSERT INTO apple_revocations VALUES ('token')",
+    );
+    await restoreAndRestart();
+    expect(listUnrevokedTokens(server.dependencies.database)).toEqual([
+      'token',
+    ]);
   });
 
   test('a restore refuses a locked directory', async () => {
