@@ -5,7 +5,7 @@ import type {Queryable} from '@core/db';
 
 /** SQL on `sources`: where the range ends that counts as seen while none is recorded. */
 const ASSUMED_RANGE_END = `CASE
-  WHEN EXISTS (SELECT 1 FROM activities WHERE source_id = sources.id AND seen_ranges <> '[]') THEN 0
+  WHEN EXISTS (SELECT 1 FROM activity_ranges WHERE source_id = sources.id) THEN 0
   WHEN position ->> 'timeMs' IS NOT NULL THEN position ->> 'timeMs'
   WHEN position ->> 'progress' = 1 THEN sentence_count
   ELSE coalesce(position ->> 'sentenceIndex', 0)
@@ -24,9 +24,8 @@ const OPENED_SOURCE_IDS = `SELECT id FROM sources
 const IS_SEEN = `EXISTS (
   SELECT 1 FROM sources WHERE sources.id = sentences.source_id AND (
     ${SENTENCE_LOCATION} < ${ASSUMED_RANGE_END} OR EXISTS (
-      SELECT 1 FROM activities, json_each(seen_ranges) AS seen
-      WHERE activities.source_id = sources.id
-        AND ${SENTENCE_LOCATION} BETWEEN seen.value ->> 0 AND (seen.value ->> 1) - 1
+      SELECT 1 FROM activity_ranges WHERE activity_ranges.source_id = sources.id
+        AND range_end > ${SENTENCE_LOCATION} AND range_start <= ${SENTENCE_LOCATION}
     )
   )
 )`;

@@ -128,6 +128,7 @@ export {
   listContextOccurrences,
   setContextMeaning,
 } from './phrases/contextMeanings';
+export {countPhrases} from './phrases/count';
 export {
   commitPendingDeletions,
   commitPhraseDeletion,
@@ -154,7 +155,6 @@ export {
 } from './phrases/editing';
 export {markKnown, unmarkKnown} from './phrases/known';
 export {
-  countPhrases,
   listPhraseIds,
   listPhrases,
   PHRASE_SORT_MODES,

@@ -3,6 +3,9 @@ import type {DatabaseDriver} from '@core/platform';
 import {createDatabase, type Database} from './database';
 import {type Migration, MIGRATIONS} from './migrations';
 
+/** It holds the table of 50,000 Phrases. op-sqlite's default is 2,000 KiB. */
+const PAGE_CACHE_KIB = 32_768;
+
 /** Opens the database file `name` and applies the migrations that it lacks. */
 export async function openDatabase(
   driver: DatabaseDriver,
@@ -12,6 +15,7 @@ export async function openDatabase(
   const connection = await driver.open(name);
   await connection.execute('PRAGMA journal_mode = WAL');
   await connection.execute('PRAGMA foreign_keys = ON');
+  await connection.execute(`PRAGMA cache_size = -${PAGE_CACHE_KIB}`);
   const database = createDatabase(connection);
 
   const [row] = await connection.execute('PRAGMA user_version');

@@ -29,6 +29,8 @@ export interface Network {
 const MIN_MASTERED_INTERVAL_DAYS = 21;
 const TERM_COLUMNS =
   'lemma, definition_zh AS definitionZh, definition_en AS definitionEn';
+const SELECT_PHRASE_LEMMAS =
+  "SELECT lemma FROM phrases WHERE is_visible = 1 AND kind != 'snippet'";
 const IS_NOT_DELETED =
   'lemma NOT IN (SELECT lemma FROM phrases WHERE is_pending_deletion = 1)';
 
@@ -106,8 +108,10 @@ export async function findInitialLemma(
       ORDER BY fetched_at DESC LIMIT 1`,
     )) ??
     (await queryable.selectOne<{lemma: string}>(
-      `SELECT lemma FROM phrases WHERE is_visible = 1 AND kind != 'snippet'
-      ORDER BY iif(state = 'saved', updated_at, 0) DESC, occurrence_count DESC LIMIT 1`,
+      `${SELECT_PHRASE_LEMMAS} AND state = 'saved' ORDER BY updated_at DESC, occurrence_count DESC LIMIT 1`,
+    )) ??
+    (await queryable.selectOne<{lemma: string}>(
+      `${SELECT_PHRASE_LEMMAS} ORDER BY occurrence_count DESC LIMIT 1`,
     ));
   return row?.lemma ?? null;
 }

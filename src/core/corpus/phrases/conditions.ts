@@ -53,25 +53,38 @@ export async function createRowidCondition(
   return {sql: isScan ? scanSql : `phrases.rowid IN (${subquery})`, parameters};
 }
 
-const SELECT_FOLDER_ROWIDS = `SELECT phrase_rowid FROM source_phrases
-  WHERE source_id IN (SELECT id FROM sources WHERE folder_id = ?)`;
+export const SELECT_SOURCE_ROWIDS =
+  'SELECT phrase_rowid FROM source_phrases WHERE source_id = ?';
+export const SELECT_FOLDER_ROWIDS =
+  'SELECT phrase_rowid FROM folder_phrases WHERE folder_id = ?';
 
-/** Probes once per Phrase, which suits a page but not a count. */
-const IS_IN_FOLDER = `EXISTS (
-  SELECT 1 FROM source_phrases
-  WHERE phrase_rowid = +phrases.rowid AND +source_id IN (SELECT id FROM sources WHERE folder_id = ?)
-)`;
+/** Returns the conditions for the criteria that are fields of a Phrase. */
+export function createFieldConditions(filter: PhraseFilter): Condition[] {
+  const conditions: Condition[] = [];
+  if (filter.state) {
+    conditions.push({sql: 'state = ?', parameters: [filter.state]});
+  }
+  if (filter.isFavorite) {
+    conditions.push({sql: 'is_favorite = 1'});
+  }
+  if (filter.isSnippet) {
+    conditions.push({sql: "kind = 'snippet'"});
+  }
+  return conditions;
+}
 
 /** Returns the conditions for every criterion except `searchText`. */
 export async function createFilterConditions(
   queryable: Queryable,
   filter: PhraseFilter,
-  resultType: 'page' | 'count',
 ): Promise<Condition[]> {
-  const conditions: Condition[] = [{sql: 'is_visible = 1'}];
+  const conditions = [
+    {sql: 'is_visible = 1'},
+    ...createFieldConditions(filter),
+  ];
   if (filter.sourceId) {
     conditions.push({
-      sql: 'phrases.rowid IN (SELECT phrase_rowid FROM source_phrases WHERE source_id = ?)',
+      sql: `phrases.rowid IN (${SELECT_SOURCE_ROWIDS})`,
       parameters: [filter.sourceId],
     });
   }
@@ -81,18 +94,9 @@ export async function createFilterConditions(
         queryable,
         SELECT_FOLDER_ROWIDS,
         filter.folderId,
-        resultType === 'page' ? IS_IN_FOLDER : undefined,
+        `EXISTS (${SELECT_FOLDER_ROWIDS} AND phrase_rowid = +phrases.rowid)`,
       ),
     );
-  }
-  if (filter.state) {
-    conditions.push({sql: 'state = ?', parameters: [filter.state]});
-  }
-  if (filter.isFavorite) {
-    conditions.push({sql: 'is_favorite = 1'});
-  }
-  if (filter.isSnippet) {
-    conditions.push({sql: "kind = 'snippet'"});
   }
   return conditions;
 }

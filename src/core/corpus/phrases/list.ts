@@ -3,7 +3,6 @@ import type {SqlRow, SqlValue} from '@phrasetrail/corpus';
 import {createRankScoreSql, type Queryable} from '@core/db';
 
 import type {Page} from '../page';
-import {selectCount} from '../selectCount';
 import {
   combineConditions,
   type Condition,
@@ -11,7 +10,7 @@ import {
   type PhraseFilter,
 } from './conditions';
 import {decodePhrase, type Phrase} from './details';
-import {createSearchConditions, createSearchTiers} from './search';
+import {createMatchCondition, createSearchTiers} from './search';
 
 export const PHRASE_SORT_MODES = [
   'usefulness',
@@ -94,11 +93,7 @@ export async function listPhrases(
 ): Promise<Page<PhraseListItem, PhraseCursor>> {
   const items: PhraseListItem[] = [];
   let lastCursor = cursor;
-  const filterConditions = await createFilterConditions(
-    queryable,
-    query,
-    'page',
-  );
+  const filterConditions = await createFilterConditions(queryable, query);
   const tiers = [...createSearchTiers(queryable, query).entries()];
   for (const [tierIndex, createTier] of tiers.slice(cursor?.tierIndex)) {
     const conditions = [...filterConditions, ...(await createTier())];
@@ -120,16 +115,6 @@ export async function listPhrases(
   return {items, nextCursor: null};
 }
 
-async function createMatchCondition(
-  queryable: Queryable,
-  filter: PhraseFilter,
-) {
-  return combineConditions([
-    ...(await createFilterConditions(queryable, filter, 'count')),
-    ...(await createSearchConditions(queryable, filter)),
-  ]);
-}
-
 /** Lists the ids of all matches by `sortMode`, without regard to a search's relevance. */
 export async function listPhraseIds(
   queryable: Queryable,
@@ -143,12 +128,4 @@ export async function listPhraseIds(
     sourceId ? [sourceId, ...parameters] : parameters,
   );
   return rows.map(row => row.id);
-}
-
-export async function countPhrases(
-  queryable: Queryable,
-  filter: PhraseFilter = {},
-): Promise<number> {
-  const {sql, parameters} = await createMatchCondition(queryable, filter);
-  return selectCount(queryable, `phrases WHERE ${sql}`, parameters);
 }

@@ -3,7 +3,9 @@ import {createLemmaKey, MAX_LEMMA_LENGTH} from '@phrasetrail/corpus';
 import type {Queryable} from '@core/db';
 
 import {
+  combineConditions,
   type Condition,
+  createFilterConditions,
   createRowidCondition,
   type PhraseFilter,
 } from './conditions';
@@ -13,6 +15,9 @@ const HAN_CHARACTER = /[\u3400-\u9fff]/g;
 const SEARCHABLE_CHARACTER = /[\p{L}\p{N}]/u;
 /** One or two letters begin a word in nearly every English definition. */
 const SHORT_ENGLISH_PREFIX = /^[a-z]{1,2}$/;
+
+export const SELECT_SEARCH_ROWIDS =
+  'SELECT rowid AS phrase_rowid FROM phrase_search WHERE phrase_search MATCH ?';
 
 /** Quotes each word as an FTS5 prefix phrase, so that no input is read as query syntax. */
 function createFtsQueries(searchKey: string) {
@@ -34,26 +39,29 @@ function createSearchKey({searchText = ''}: PhraseFilter): string {
   return createLemmaKey(searchText).slice(0, MAX_LEMMA_LENGTH);
 }
 
-function createMatchCondition(
+function createFtsCondition(
   queryable: Queryable,
   ftsQuery: string,
 ): Promise<Condition> {
-  return createRowidCondition(
-    queryable,
-    'SELECT rowid FROM phrase_search WHERE phrase_search MATCH ?',
-    ftsQuery,
-  );
+  return createRowidCondition(queryable, SELECT_SEARCH_ROWIDS, ftsQuery);
 }
 
-export async function createSearchConditions(
+/** Returns the FTS5 query for all matches of `searchText`, or null if that is blank. */
+export function createSearchQuery(filter: PhraseFilter): string | null {
+  const searchKey = createSearchKey(filter);
+  return searchKey === '' ? null : createFtsQueries(searchKey).fullQuery;
+}
+
+/** Returns one condition for every criterion, without regard to relevance. */
+export async function createMatchCondition(
   queryable: Queryable,
   filter: PhraseFilter,
-): Promise<Condition[]> {
-  const searchKey = createSearchKey(filter);
-  const {fullQuery} = createFtsQueries(searchKey);
-  return searchKey === ''
-    ? []
-    : [await createMatchCondition(queryable, fullQuery)];
+): Promise<Required<Condition>> {
+  const ftsQuery = createSearchQuery(filter);
+  return combineConditions([
+    ...(await createFilterConditions(queryable, filter)),
+    ...(ftsQuery ? [await createFtsCondition(queryable, ftsQuery)] : []),
+  ]);
 }
 
 /**
@@ -74,9 +82,9 @@ export function createSearchTiers(
   return [
     async () => [{sql: 'lemma = ?', parameters: [searchKey]}],
     async () => [
-      await createMatchCondition(queryable, headwordQuery),
+      await createFtsCondition(queryable, headwordQuery),
       {sql: 'lemma <> ?', parameters: [searchKey]},
     ],
-    async () => [await createMatchCondition(queryable, definitionQuery)],
+    async () => [await createFtsCondition(queryable, definitionQuery)],
   ];
 }

@@ -30,6 +30,12 @@ function createGlobClass(variants: string[]): string {
   return characters === '^' ? characters : `[${characters}]`;
 }
 
+/** LIKE ignores the case of ASCII letters only, so any other set of `variants` becomes a wildcard. */
+function createLikeCharacter(variants: string[]): string {
+  const characters = variants.join('');
+  return /^([a-zA-Z]+|[^%])$/.test(characters) ? characters.charAt(0) : '_';
+}
+
 function createRegExpClass(variants: string[]): string {
   return `[${variants.join('').replace(/[\\\]^]/, '\\$&')}]`;
 }
@@ -46,14 +52,20 @@ export async function searchSentences(
     return {items: [], nextCursor: null};
   }
   const variants = [...searchKey].map(listVariants);
+  // LIKE rejects most Sentences several times faster than the exact GLOB.
   const rows = await queryable.selectAll<{
     sentence_index: number;
     text: string;
   }>(
     `SELECT sentence_index, text FROM sentences
-    WHERE source_id = ? AND sentence_index >= ? AND text GLOB ?
+    WHERE source_id = ? AND sentence_index >= ? AND text LIKE ? AND text GLOB ?
     ORDER BY sentence_index LIMIT ${PAGE_SIZE + 1}`,
-    [sourceId, cursor ?? 0, `*${variants.map(createGlobClass).join('')}*`],
+    [
+      sourceId,
+      cursor ?? 0,
+      `%${variants.map(createLikeCharacter).join('')}%`,
+      `*${variants.map(createGlobClass).join('')}*`,
+    ],
   );
   const pattern = new RegExp(variants.map(createRegExpClass).join(''), 'u');
   return {

@@ -5,7 +5,6 @@ import type {Queryable} from '@core/db';
 import type {ContextMeaning, PhraseContext} from '../phrases/context';
 import {decodePhrase} from '../phrases/details';
 import {listPhrases, type PhraseListItem} from '../phrases/list';
-import {selectCount} from '../selectCount';
 import type {SourceSummary} from './queries';
 
 export interface SourcePhrase extends PhraseListItem {
@@ -28,8 +27,8 @@ const MAX_LIST_LENGTH = 40;
 const SOURCE_PHRASES = `source_phrases CROSS JOIN phrases ON phrases.rowid = phrase_rowid
   WHERE source_id = ? AND kind <> 'snippet' AND is_pending_deletion = 0`;
 
-const RECURRING_PHRASES = `${SOURCE_PHRASES} AND state = 'saved' AND NOT EXISTS (
-  SELECT 1 FROM cards WHERE phrase_id = phrases.id AND context ->> 'sourceId' = source_id
+const RECURRING_PHRASES = `${SOURCE_PHRASES} AND state = 'saved' AND phrases.id NOT IN (
+  SELECT phrase_id FROM cards WHERE context ->> 'sourceId' = ?
 )`;
 
 async function addFirstContexts(
@@ -78,10 +77,16 @@ export async function getSourceVocabulary(
     state: 'suggested',
     sortMode: 'usefulness',
   });
+  // The subquery sorts keys only, so that whole rows are read just for the list.
   const recurringRows = await queryable.selectAll(
-    `SELECT phrases.*, source_phrases.occurrence_count AS filtered_count FROM ${RECURRING_PHRASES}
-    ORDER BY filtered_count DESC, lemma LIMIT ${MAX_LIST_LENGTH}`,
-    [sourceId],
+    `WITH recurring AS MATERIALIZED (
+      SELECT phrase_rowid, lemma, source_phrases.occurrence_count AS filtered_count FROM ${RECURRING_PHRASES}
+    )
+    SELECT phrases.*, filtered_count, (SELECT count(*) FROM recurring) AS recurring_count
+    FROM (SELECT * FROM recurring ORDER BY filtered_count DESC, lemma LIMIT ${MAX_LIST_LENGTH})
+    CROSS JOIN phrases ON phrases.rowid = phrase_rowid
+    ORDER BY filtered_count DESC, phrases.lemma`,
+    [sourceId, sourceId],
   );
   const recurringPhrases = recurringRows.map(row => ({
     ...decodePhrase(row),
@@ -99,6 +104,6 @@ export async function getSourceVocabulary(
       sourceId,
       recurringPhrases,
     ),
-    recurringCount: await selectCount(queryable, RECURRING_PHRASES, [sourceId]),
+    recurringCount: Number(recurringRows[0]?.recurring_count ?? 0),
   };
 }

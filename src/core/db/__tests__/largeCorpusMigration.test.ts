@@ -1,0 +1,57 @@
+import {listSeenOccurrences} from '@core/activity';
+import {countPhrases, createFolder} from '@core/corpus';
+import {seedSource} from '@dev/testing/corpus';
+import {createTestPlatform} from '@dev/testing/platform';
+import {buildActivity} from '@dev/testing/records';
+
+import {insertRecords, openDatabase} from '..';
+import {MIGRATIONS} from '../migrations';
+
+const SEED = {
+  sentences: ['The tide rose.', 'The tide fell.'],
+  phrases: [{lemma: 'tide'}],
+};
+
+let databases;
+let database;
+
+async function openAtVersion(version = MIGRATIONS.length) {
+  await database?.close();
+  database = await openDatabase(
+    databases,
+    'account',
+    MIGRATIONS.slice(0, version),
+  );
+}
+
+beforeEach(() => {
+  databases = createTestPlatform().databases;
+});
+
+afterEach(() => database.close());
+
+test('a Folder of schema version 6 keeps its Phrases', async () => {
+  await openAtVersion(6);
+  const folderId = await createFolder(database, 'Sea', 0);
+  await seedSource(database, {...SEED, folderId});
+
+  await openAtVersion();
+
+  expect(await countPhrases(database, {folderId})).toBe(1);
+});
+
+test('an Activity of schema version 9 keeps its seen ranges', async () => {
+  await openAtVersion(9);
+  const {source, phrases} = await seedSource(database, SEED);
+  await database.write(transaction =>
+    insertRecords(transaction, 'activity', [
+      buildActivity({sourceId: source.id, seenRanges: [[1, 2]]}),
+    ]),
+  );
+
+  await openAtVersion();
+
+  expect(await listSeenOccurrences(database, phrases[0].id)).toMatchObject([
+    {text: 'The tide fell.'},
+  ]);
+});
