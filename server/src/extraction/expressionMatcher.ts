@@ -1,10 +1,11 @@
 import {memoize} from '../lexicon/memoize';
 import type {Lexicon} from '../lexicon/types';
 import {createCandidateFinder} from './matching/candidates';
-import {hasObject, isName} from './matching/grammar';
+import {getPreviousWord, hasObject, isName} from './matching/grammar';
 import {parsePattern} from './matching/pattern';
 import {matchSenseRule, type SenseRule} from './matching/senseRules';
 import type {Word} from './matching/sentenceAnalyzer';
+import {DETERMINERS} from './matching/wordClasses';
 import {FUNCTION_WORDS} from './wordLists';
 
 export interface WordMatch {
@@ -26,6 +27,23 @@ function endsWithName(words: Word[], lastIndex: number): boolean {
   );
 }
 
+/** True for "this kind of" and "a different sort of", unlike the adverb in "it is kind of cold". */
+function isNounWithOf(
+  words: Word[],
+  startIndex: number,
+  lastIndex: number,
+): boolean {
+  if (lastIndex !== startIndex + 1 || words[lastIndex]?.key !== 'of') {
+    return false;
+  }
+  const previousWord = getPreviousWord(words, startIndex);
+  return (
+    previousWord?.tag === 'ADJ' ||
+    previousWord?.tag === 'DET' ||
+    DETERMINERS.has(previousWord?.key ?? '')
+  );
+}
+
 function matchRule(
   rule: SenseRule,
   words: Word[],
@@ -37,7 +55,11 @@ function matchRule(
   }
   const lastIndex = wordIndexes.at(-1) ?? startIndex;
   const {lemma, priority, senseIndex} = rule.record;
-  if (senseIndex === null && endsWithName(words, lastIndex)) {
+  if (
+    senseIndex === null &&
+    (endsWithName(words, lastIndex) ||
+      isNounWithOf(words, startIndex, lastIndex))
+  ) {
     return null;
   }
   return {

@@ -27,6 +27,9 @@ const TRANSPARENT_VARIANTS: [RegExp, string][] = [
   [/-/, ''],
 ];
 
+/** Up to this level, a word's level in the data files overrides a higher one from the lists. */
+const MAX_EVERYDAY_LEVEL = 2;
+
 interface WordDifficulty {
   /** The number of the first level that includes the word, or one more than the last. */
   levelNumber: number;
@@ -64,7 +67,13 @@ export function getWordDifficulty(
       VOCABULARIES[level].examTags.some(tag => examTags.includes(tag)),
   );
   return {
-    levelNumber: firstLevel ? getLevelNumber(firstLevel) : LEVELS.length + 1,
+    // The exam lists predate everyday words such as "update" and "password".
+    levelNumber: Math.min(
+      firstLevel ? getLevelNumber(firstLevel) : LEVELS.length + 1,
+      ...entries.flatMap(({level}) =>
+        level !== null && level <= MAX_EVERYDAY_LEVEL ? level : [],
+      ),
+    ),
     frequencyRank,
   };
 }

@@ -10,12 +10,24 @@ const FIT_POINTS_PER_LEVEL = 4;
 /** The cost of each easier level, whose items may well be known already. */
 const FIT_POINTS_PER_EASIER_LEVEL = 21;
 
+/** Penalties lower a suggestion's rank, but never withdraw it. */
+const MIN_SUGGESTION_POINTS = 1;
+
 const MAX_FREQUENCY_POINTS = 16;
 const COMMON_WORD_RANK = 4000;
 const RARE_WORD_RANK = 30_000;
 const POINTS_PER_EXAM_TAG = 3;
 /** For a headword that is also a form of another word ("editing"). */
 const INFLECTION_PENALTY = 9;
+/** For a word that the learner can guess from a known one ("flexibility"). */
+const DERIVATION_PENALTY = 18;
+/** Regular affixes, each with its replacement. Short stems match by chance ("entity", "banner"). */
+const DERIVATIONS: [RegExp, string][] = [
+  [/(?<=.{5})(ity|ment|er|ful|less|ion|al)$/, ''],
+  [/(?<=.{5})(ity|er|ion|ation|al)$/, 'e'],
+  [/bility$/, 'ble'],
+  [/^(un|non)(?=.{5})/, ''],
+];
 
 const EXPRESSION_POINTS = 28;
 const LITERARY_PENALTY = 10;
@@ -23,6 +35,8 @@ const LITERARY_PENALTY = 10;
 const LONG_TAIL_POINTS = 12;
 
 const LITERAL_USE_PENALTY = 20;
+/** For an idiom with a literal reading that its cues do not always reject ("up in the air"). */
+const AMBIGUITY_PENALTY = 8;
 const MAX_AMBIGUOUS_WORD_RANK = 300;
 const IDIOMATIC_PARTICLE =
   / (up|down|off|out|over|across|through|forward|after|into)\b/;
@@ -40,6 +54,19 @@ function getFrequencyPoints(frequencyRank: number): number {
   return Math.round(MAX_FREQUENCY_POINTS * Math.min(Math.max(share, 0), 1));
 }
 
+function isDerivedFromKnownWord(
+  lexicon: Lexicon,
+  lemma: string,
+  learnerLevelNumber: number,
+): boolean {
+  return DERIVATIONS.some(
+    ([affix, text]) =>
+      affix.test(lemma) &&
+      getWordDifficulty(lexicon, lemma.replace(affix, text)).levelNumber <=
+        learnerLevelNumber,
+  );
+}
+
 function scoreWord(
   lexicon: Lexicon,
   entry: LexiconEntry,
@@ -49,12 +76,15 @@ function scoreWord(
   if (levelNumber <= learnerLevelNumber) {
     return 0;
   }
-  return (
+  const points =
     getFitPoints(levelNumber - learnerLevelNumber) +
     getFrequencyPoints(frequencyRank) +
     POINTS_PER_EXAM_TAG * entry.examTags.length -
-    (lexicon.findBaseForms(entry.lemma).length > 0 ? INFLECTION_PENALTY : 0)
-  );
+    (lexicon.findBaseForms(entry.lemma).length > 0 ? INFLECTION_PENALTY : 0) -
+    (isDerivedFromKnownWord(lexicon, entry.lemma, learnerLevelNumber)
+      ? DERIVATION_PENALTY
+      : 0);
+  return Math.max(points, MIN_SUGGESTION_POINTS);
 }
 
 function listWordDifficulties(lexicon: Lexicon, lemma: string) {
@@ -78,6 +108,16 @@ function isOftenLiteral(lexicon: Lexicon, entry: LexiconEntry): boolean {
   return entry.kind === 'phrasalVerb'
     ? words[0]?.levelNumber === 1
     : words.every(word => word.frequencyRank <= MAX_AMBIGUOUS_WORD_RANK);
+}
+
+function isAmbiguousIdiom(
+  lexicon: Lexicon,
+  {kind, lemma}: LexiconEntry,
+): boolean {
+  return (
+    kind === 'idiom' &&
+    lexicon.findPatterns(lemma).some(({literalCues}) => literalCues !== '')
+  );
 }
 
 function scoreExpression(
@@ -104,6 +144,7 @@ function scoreExpression(
     getFitPoints(levelDistance) +
     EXPRESSION_POINTS -
     (isOftenLiteral(lexicon, entry) ? LITERAL_USE_PENALTY : 0) -
+    (isAmbiguousIdiom(lexicon, entry) ? AMBIGUITY_PENALTY : 0) -
     (register === 'literary' ? LITERARY_PENALTY : 0)
   );
 }

@@ -26,6 +26,22 @@ describe.each([
     'Life is no bed of roses.',
     'The garden had a bed of roses.',
   ],
+  ['kind of', 'It is kind of cold.', 'I hate this kind of music.'],
+  [
+    'go to town',
+    'They went to town with the decorations.',
+    'I must go to town.',
+  ],
+  [
+    'under the table',
+    'He paid them under the table.',
+    'The cat is under the table.',
+  ],
+  [
+    'beggar belief',
+    'The cost beggars belief.',
+    'The scene beggars description.',
+  ],
   ['take to', 'She took to him at once.', 'How long does it take to cook?'],
 ])('"%s"', (lemma, idiomaticText, literalText) => {
   it(`is found in "${idiomaticText}"`, () => {

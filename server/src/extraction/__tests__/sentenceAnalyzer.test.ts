@@ -14,6 +14,10 @@ it.each([
   ['leaves', 'She leaves at noon.', 'VERB', 'leave'],
   ['leaves', 'The leaves are red.', 'NOUN', 'leaf'],
   ['means', 'It means nothing.', 'VERB', 'mean'],
+  ['means', 'This means that we lose.', 'VERB', 'mean'],
+  ['means', 'By this means he escaped.', 'NOUN', 'means'],
+  ['works', 'This works well.', 'VERB', 'work'],
+  ['average', 'It is the average of the two.', 'NOUN', 'average'],
   ['London', 'London is large.', 'PROPN', 'london'],
   [
     're\u00admark\u00adable',

@@ -1,4 +1,5 @@
 import {readTable} from '../wordLists';
+import {type AmbiguousWord, constrainAnalyses} from './constraints';
 import {type Analysis, createAnalysis, getSeparatorTag, TAGS} from './tags';
 
 /** Row by row, how much likelier each tag is after another than on average, as a logarithm. */
@@ -16,11 +17,7 @@ const SEPARATOR_ANALYSES = {
   CD: [createAnalysis('CD', '', 1)],
 };
 
-interface TaggedWord extends Pick<Analysis, 'tag' | 'lemma'> {
-  analyses: Analysis[];
-  /** The punctuation and digits after the word. */
-  separator: string;
-}
+type TaggedWord = AmbiguousWord & Pick<Analysis, 'tag' | 'lemma'>;
 
 interface Path {
   /** Null for a separator. */
@@ -62,8 +59,13 @@ export function tagWords(words: TaggedWord[]): void {
     previous: null,
     sibling: null,
   };
-  words.forEach(word => {
-    paths = extendPaths(paths, word, word.analyses);
+  words.forEach((word, index) => {
+    const previousWord = index > 0 ? words[index - 1] : undefined;
+    paths = extendPaths(
+      paths,
+      word,
+      constrainAnalyses(previousWord, word, words[index + 1]),
+    );
     if (word.separator !== '') {
       const analyses = SEPARATOR_ANALYSES[getSeparatorTag(word.separator)];
       paths = extendPaths(paths, null, analyses);
