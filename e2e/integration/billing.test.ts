@@ -10,11 +10,12 @@ import {createBookFile, startFileFixture} from './support/fileFixture';
 
 const [PLAN_ID] = MEMBERSHIP_PRODUCT_IDS;
 
-async function startBillingFixture() {
+async function startBillingFixture(options = {}) {
   const apple = createFakeStore('apple');
   const fixture = await startFileFixture({
     stores: {apple},
     config: {maxSourcesPerUser: 1, logLevel: 'silent'},
+    ...options,
   });
   const {phone} = fixture;
   const store = phone.platform.storeClient;
@@ -70,6 +71,18 @@ describe('a purchase', () => {
 
     expect(await billing.purchase(PLAN_ID)).toBe('active');
     expect(await store.listTransactions()).toEqual([]);
+  });
+
+  test('charges nothing to a member whose clock is past the expiry', async () => {
+    const {billing, store, addPeriod} = await startBillingFixture({
+      getTime: () => Date.now() - 10 * DAY_MS,
+    });
+    await addPeriod(-1);
+    await billing.restore();
+
+    await billing.purchase(PLAN_ID);
+
+    expect(await store.listTransactions()).toHaveLength(1);
   });
 
   test('charges nothing in a store that the server cannot verify', async () => {

@@ -11,21 +11,24 @@ export interface MembershipScope extends UserScope {
 /** Combines the user's subscriptions with `users.member_until`, a membership granted without a purchase. */
 export function getMembership(
   scope: MembershipScope,
-): Pick<User, 'memberUntil' | 'subscription'> {
+): Pick<User, 'isMember' | 'memberUntil' | 'subscription'> {
   const user = scope.database.selectOne<{grantedUntil: number | null}>(
     'SELECT member_until AS grantedUntil FROM users WHERE id = ?',
     [scope.userId],
   );
   const grantedUntil = user?.grantedUntil ?? null;
-  const entitlement = findEntitlement(scope, scope.getTime());
+  const now = scope.getTime();
+  const entitlement = findEntitlement(scope, now);
+  const memberUntil = entitlement
+    ? Math.max(entitlement.accessUntil, grantedUntil ?? 0)
+    : grantedUntil;
   return {
-    memberUntil: entitlement
-      ? Math.max(entitlement.accessUntil, grantedUntil ?? 0)
-      : grantedUntil,
+    isMember: isMember({memberUntil}, now),
+    memberUntil,
     subscription: entitlement?.subscription ?? null,
   };
 }
 
 export function hasMembership(scope: MembershipScope): boolean {
-  return isMember(getMembership(scope), scope.getTime());
+  return getMembership(scope).isMember;
 }

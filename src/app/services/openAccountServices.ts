@@ -143,7 +143,7 @@ export async function openAccountServices(
     database,
     syncEngine: account.syncEngine,
     sourceFiles,
-    // With a slow clock the phone sees a member whom the server would refuse again.
+    // After a failed sync, the phone may still see a member whom the server would refuse again.
     requestUpgrade: async title =>
       !billing.getEntitlement().active &&
       requireMembership({kind: 'cloudMinutes', title}),

@@ -1,5 +1,3 @@
-import {isMember} from '@phrasetrail/corpus';
-
 import {type ApiClient, SignInRequiredError} from '@core/api';
 import type {Platform} from '@core/platform';
 import type {Session, User} from '@core/session';
@@ -75,20 +73,26 @@ export function createBilling(options: Options): Billing {
   }
 
   /** Keeps the learner from paying twice, or for a purchase that the server cannot verify. */
-  async function preparePurchase(): Promise<void> {
+  async function preparePurchase(): Promise<{isPaid: boolean}> {
     const [{stores}, user] = await Promise.all([
       api.request('get', '/billing/stores', {signal}),
       api.request('get', '/me', {signal}),
     ]).catch(error => {
       throw new BillingError('serverUnavailable', error);
     });
-    if (isMember(user, getTime())) {
-      return saveUser(user);
+    if (user.isMember) {
+      await saveUser(user);
+      return {isPaid: true};
     }
     if (!stores.includes(storeClient.name)) {
       throw new BillingError('storeNotConfigured');
     }
     await verifyUnfinishedPurchases();
+    return {isPaid: readEntitlement().active};
+  }
+
+  function getOutcome(): PurchaseOutcome {
+    return readEntitlement().active ? 'active' : 'inactive';
   }
 
   async function restore(): Promise<Entitlement> {
@@ -107,9 +111,9 @@ export function createBilling(options: Options): Billing {
     if (userId === null) {
       throw new SignInRequiredError();
     }
-    await preparePurchase();
-    if (readEntitlement().active) {
-      return 'active';
+    const {isPaid} = await preparePurchase();
+    if (isPaid) {
+      return getOutcome();
     }
     const result = await store.requestPurchase(planId, userId);
     if (result.status === 'purchased') {
@@ -119,7 +123,7 @@ export function createBilling(options: Options): Billing {
     } else {
       return result.status;
     }
-    return readEntitlement().active ? 'active' : 'inactive';
+    return getOutcome();
   }
 
   const loop = createTaskLoop(async () => {

@@ -21,7 +21,8 @@ export function getEntitlement(
   const user = findUser(session);
   return {
     productId: user?.subscription?.productId ?? null,
-    active: user !== null && isMember(user, now),
+    // The server's verdict corrects a clock that is behind. `now` ends the membership offline.
+    active: user !== null && user.isMember && isMember(user, now),
     expiresAt: user?.memberUntil ?? null,
   };
 }

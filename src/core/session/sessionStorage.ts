@@ -9,7 +9,12 @@ const STATE_KEY = 'session.state';
 const TOKENS_KEY = 'session.tokens';
 
 /** The fields that a user stored by an earlier version lacks until the next sync. */
-const USER_DEFAULTS = {subscription: null, freeLimits: DEFAULT_FREE_LIMITS};
+const USER_DEFAULTS = {
+  // Leaves the decision to `memberUntil`.
+  isMember: true,
+  subscription: null,
+  freeLimits: DEFAULT_FREE_LIMITS,
+};
 
 type StoredTokens = {userId: string; tokens: TokenPair};
 

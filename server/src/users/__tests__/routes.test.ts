@@ -26,6 +26,7 @@ test('a new user has the default settings', async () => {
     transcriptionModel: 'local',
     level: null,
     reminderTime: null,
+    isMember: false,
     memberUntil: null,
     subscription: null,
     freeLimits: {

@@ -51,10 +51,19 @@ describe('plans', () => {
 });
 
 test('a stored membership holds until it expires', () => {
-  const session = {status: 'signedIn', user: {memberUntil: 1000}};
+  const session = {
+    status: 'signedIn',
+    user: {isMember: true, memberUntil: 1000},
+  };
 
   expect(getEntitlement(session, 999).active).toBe(true);
   expect(getEntitlement(session, 1000).active).toBe(false);
+});
+
+test('a clock that is behind does not keep a membership that the server has ended', () => {
+  const user = {isMember: false, memberUntil: 1000};
+
+  expect(getEntitlement({status: 'signedIn', user}, 999).active).toBe(false);
 });
 
 test('a free account has the limit that its server reports', () => {
