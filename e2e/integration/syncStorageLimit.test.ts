@@ -1,5 +1,6 @@
 import {
   getLemmas,
+  gradeLemma,
   importText,
   removeSource,
   saveLemma,
@@ -65,4 +66,54 @@ test('a higher limit lets the queued changes through', async () => {
   const {server, expectConvergence} = await startWithFullAccount();
   server.dependencies.config.maxRowBytesPerUser = 10 * MAX_ROW_BYTES;
   expect(getLemmas(await expectConvergence())).toEqual(['hold on']);
+});
+
+describe('in the last tenth of the limit', () => {
+  /** Leaves the phone with a new Source at the head of its change log. */
+  async function startWithNearlyFullAccount() {
+    const fixture = await startSyncFixture();
+    const {phone, server, expectConvergence} = fixture;
+    const sourceId = await importText(phone, 'The tide went out. '.repeat(400));
+    await saveLemma(phone, 'hold on');
+    await expectConvergence();
+    const {config, database} = server.dependencies;
+    const user = database.selectOne('SELECT row_bytes FROM users');
+    config.maxRowBytesPerUser = Math.round(user.row_bytes / 0.91);
+    const newSourceId = await importText(phone, 'Never give in.');
+    return {...fixture, sourceId, newSourceId};
+  }
+
+  test('a new Source stays on the phone, which reports full storage', async () => {
+    const {phone, readServerRecords} = await startWithNearlyFullAccount();
+    await phone.sync();
+    expect((await readServerRecords()).source).toHaveLength(1);
+    expect(phone.getStatus().isStorageFull).toBe(true);
+  });
+
+  test('a grade behind that Source reaches the server', async () => {
+    const {phone, readServerRecords} = await startWithNearlyFullAccount();
+    await gradeLemma(phone, 'hold on');
+    await phone.sync();
+    expect((await readServerRecords()).reviewLog).toHaveLength(1);
+  });
+
+  test('the phone pulls the Phrases of another device', async () => {
+    const {phone, tablet} = await startWithNearlyFullAccount();
+    await saveLemma(tablet, 'call off');
+    await tablet.sync();
+    await phone.sync();
+    expect(
+      await phone.database.selectAll('SELECT lemma FROM phrases'),
+    ).toContainEqual({lemma: 'call off'});
+  });
+
+  test('deleting a Source lets the new one through', async () => {
+    const {phone, sourceId, newSourceId, expectConvergence} =
+      await startWithNearlyFullAccount();
+    await phone.sync();
+    await removeSource(phone, sourceId);
+    expect((await expectConvergence()).source).toMatchObject([
+      {id: newSourceId},
+    ]);
+  });
 });

@@ -119,6 +119,28 @@ test('import as a guest', async ({page, email, t, captureScreenshot}) => {
   await captureScreenshot('import-paste-unsaved');
 });
 
+test('full storage', async ({page, email, t, captureScreenshot}) => {
+  await signIn(page, email);
+  await page.route(SYNC_URL, async route => {
+    const json = await (await route.fetch()).json();
+    const refusedSourceIds = json.changes
+      .filter(({entity}) => entity === 'source')
+      .flatMap(({records}) => records.map(({id}) => id));
+    await route.fulfill({
+      json: {
+        ...json,
+        refusedSourceIds,
+        remainingSourceCount: 0,
+        isStorageFull: true,
+      },
+    });
+  });
+  await submitText(page, t, {title: SAMPLE_TITLE, text: SAMPLE_TEXT});
+  await expect(page.getByText(t('library:status.storageFull'))).toBeVisible();
+  await captureScreenshot('library-storage-full');
+  await page.unrouteAll({behavior: 'wait'});
+});
+
 test('source statuses', async ({page, email, t, captureScreenshot}) => {
   await signIn(page, email);
   await page.route(SYNC_URL, async route => {

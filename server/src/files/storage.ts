@@ -6,7 +6,7 @@ import {decodeRow, type SourceRecord} from '@phrasetrail/corpus';
 import type {Dependencies} from '../dependencies';
 import {ApiError} from '../http/apiError';
 import {updateRecord} from '../records/repository';
-import {isAtRowLimit} from '../records/rowLimit';
+import {isStorageFull} from '../records/rowLimit';
 import type {UserScope} from '../records/userScope';
 import {
   type FileRole,
@@ -70,7 +70,7 @@ export function getStoredBytes({database, userId}: UserScope): number {
 /** Uploads in progress count with their full size. */
 export function getRemainingBytes(context: FileContext): number {
   // The server derives rows from uploaded files.
-  if (isAtRowLimit(context)) {
+  if (isStorageFull(context)) {
     return 0;
   }
   const {userId, config, activeUploads} = context;

@@ -1,15 +1,28 @@
 import type {Config} from '../config';
 import type {UserScope} from './userScope';
 
-/** True if the user's rows in all tables, cached completions included, fill `maxRowBytesPerUser`. */
-export function isAtRowLimit({
-  config,
-  database,
-  userId,
-}: UserScope & {config: Config}): boolean {
+/** The share of the row limit that new Sources and uploads may fill. The rest is for study data. */
+const SOURCE_SHARE = 0.9;
+
+type LimitScope = UserScope & {config: Config};
+
+function hasRowBytes(
+  {database, userId}: UserScope,
+  byteCount: number,
+): boolean {
   const row = database.selectOne(
     'SELECT 1 FROM users WHERE id = ? AND row_bytes >= ?',
-    [userId, config.maxRowBytesPerUser],
+    [userId, byteCount],
   );
   return row !== null;
+}
+
+/** True if the account takes no new Source or upload. Grades, Phrases and edits still sync. */
+export function isStorageFull(scope: LimitScope): boolean {
+  return hasRowBytes(scope, SOURCE_SHARE * scope.config.maxRowBytesPerUser);
+}
+
+/** True if the user's rows in all tables, cached completions included, fill `maxRowBytesPerUser`. */
+export function isAtRowLimit(scope: LimitScope): boolean {
+  return hasRowBytes(scope, scope.config.maxRowBytesPerUser);
 }

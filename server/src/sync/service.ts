@@ -1,6 +1,6 @@
 import type {Dependencies} from '../dependencies';
 import {ApiError} from '../http/apiError';
-import {isAtRowLimit} from '../records/rowLimit';
+import {isAtRowLimit, isStorageFull} from '../records/rowLimit';
 import {getUser} from '../users/service';
 import {decodeCursor, encodeCursor} from './cursor';
 import {beginRecovery, createInitialCursor, isCursorValid} from './epoch';
@@ -40,6 +40,7 @@ function createResponse(
     rejectedChangeIds: context.rejectedChangeIds,
     refusedSourceIds: context.refusedSourceIds,
     remainingSourceCount: getRemainingSourceCount(context),
+    isStorageFull: isStorageFull(context),
     user: getUser(context),
   };
 }

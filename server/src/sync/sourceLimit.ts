@@ -1,10 +1,14 @@
 import type {Config} from '../config';
+import {isStorageFull} from '../records/rowLimit';
 import {hasMembership, type MembershipScope} from '../users/membership';
 
 /** Returns how many more Sources the user may add. For a member it is the largest safe integer, as JSON has no Infinity. */
 export function getRemainingSourceCount(
   scope: MembershipScope & {config: Config},
 ): number {
+  if (isStorageFull(scope)) {
+    return 0;
+  }
   if (hasMembership(scope)) {
     return Number.MAX_SAFE_INTEGER;
   }

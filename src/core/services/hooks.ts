@@ -32,6 +32,13 @@ export function useRequireMembership() {
   return useServices().membershipGate.requireMembership;
 }
 
+export function useIsStorageFull(): boolean {
+  return useStore(
+    useAccount().syncEngine.store,
+    status => status.isStorageFull,
+  );
+}
+
 export function useSetting<Name extends keyof SettingValues>(
   name: Name,
 ): SettingValues[Name] {

@@ -59,13 +59,16 @@ export async function createSyncEngine(
   const initialStatus = await readStatus();
   const store = createStore<SyncStatus>(() => ({
     phase: 'idle',
+    isStorageFull: false,
     ...initialStatus,
   }));
   const loop = createTaskLoop(runSync);
   let isActive = false;
   let jobsPendingSince: number | null = null;
 
-  async function readStatus(): Promise<Omit<SyncStatus, 'phase'>> {
+  async function readStatus(): Promise<
+    Omit<SyncStatus, 'phase' | 'isStorageFull'>
+  > {
     const status = await readStoredStatus(database);
     return {
       ...status,
@@ -86,7 +89,7 @@ export async function createSyncEngine(
 
   function reportFailure(error: unknown): void {
     if (isStorageLimitError(error)) {
-      store.setState({phase: 'storageFull'});
+      store.setState({phase: 'storageFull', isStorageFull: true});
       return;
     }
     const isOffline = error instanceof NetworkError;
@@ -106,8 +109,11 @@ export async function createSyncEngine(
     }
     store.setState({phase: 'syncing'});
     try {
-      const {hasPendingJobs} = await synchronize({...options, api}, signal);
-      store.setState({phase: 'idle', ...(await readStatus())});
+      const {hasPendingJobs, isStorageFull} = await synchronize(
+        {...options, api},
+        signal,
+      );
+      store.setState({phase: 'idle', isStorageFull, ...(await readStatus())});
       schedulePoll(hasPendingJobs);
     } catch (error) {
       if (!signal.aborted) {

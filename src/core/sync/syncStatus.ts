@@ -3,6 +3,8 @@ import type {Queryable} from '@core/db';
 export interface SyncStatus {
   /** `offline` means that the server could not be reached. It, `storageFull` and `failed` are retried. */
   phase: 'idle' | 'syncing' | 'offline' | 'storageFull' | 'failed';
+  /** True if the account takes no new Source. In phase `storageFull` it takes no change at all. */
+  isStorageFull: boolean;
   /** The entries of the change log. One entry is one edit or one batch of rows. */
   pendingChangeCount: number;
   /** The changes that the server found invalid, which exist only on this device. */
@@ -12,7 +14,10 @@ export interface SyncStatus {
   isFirstDownload: boolean;
 }
 
-type StoredStatus = Omit<SyncStatus, 'phase' | 'isFirstDownload'>;
+type StoredStatus = Omit<
+  SyncStatus,
+  'phase' | 'isStorageFull' | 'isFirstDownload'
+>;
 
 export async function readStoredStatus(
   database: Queryable,

@@ -14,6 +14,7 @@ const REQUEST_TIMEOUT_MS = 60_000;
 const PAYLOAD_TOO_LARGE = 413;
 
 type SyncResponse = ApiSchemas['SyncResponse'];
+type SyncResult = Pick<SyncResponse, 'hasPendingJobs' | 'isStorageFull'>;
 
 export interface SyncDependencies {
   database: Database;
@@ -107,7 +108,7 @@ async function applyResponse(
 async function exchangeAllChanges(
   dependencies: SyncDependencies,
   signal: AbortSignal,
-): Promise<{hasPendingJobs: boolean}> {
+): Promise<SyncResult> {
   const {database, files, onUser} = dependencies;
   while (true) {
     const response = await sendOutboxPage(dependencies, signal);
@@ -130,7 +131,7 @@ async function exchangeAllChanges(
 export async function synchronize(
   dependencies: SyncDependencies,
   signal: AbortSignal,
-): Promise<{hasPendingJobs: boolean}> {
+): Promise<SyncResult> {
   try {
     return await exchangeAllChanges(dependencies, signal);
   } catch (error) {

@@ -20,13 +20,14 @@ jest.mock('@core/export', () => ({
 }));
 
 const TEXT = 'We set off before dawn.';
-const MEMBER = {memberUntil: Date.UTC(2100, 0, 1)};
+const MEMBER = {isMember: true, memberUntil: Date.UTC(2100, 0, 1)};
 let app;
 
 function setUser(fields = {}) {
   const user = {
     id: 'mei',
     email: 'mei@example.com',
+    isMember: false,
     memberUntil: null,
     freeLimits: {...DEFAULT_FREE_LIMITS, sourceCount: 1},
     remainingTranscriptionMs: 0,
@@ -119,17 +120,41 @@ test('closing the Paywall keeps the picked files for a later purchase', async ()
   await waitForSourceCount(3);
 });
 
-test('a Source that sync refuses opens the Paywall', async () => {
-  renderApp(app);
-  await screen.findByTestId('source-row');
+describe('a Source that sync refuses', () => {
+  async function refuseSource() {
+    renderApp(app);
+    await screen.findByTestId('source-row');
+    await act(() =>
+      app.database.write(transaction =>
+        transaction.modify('sources', 'UPDATE sources SET is_refused = 1'),
+      ),
+    );
+  }
 
-  await act(() =>
-    app.database.write(transaction =>
-      transaction.modify('sources', 'UPDATE sources SET is_refused = 1'),
-    ),
-  );
+  test('opens the Paywall', async () => {
+    await refuseSource();
 
-  expect(await findReason()).toHaveTextContent(/only on this phone/);
+    expect(await findReason()).toHaveTextContent(/only on this phone/);
+  });
+
+  test('opens the Paywall once the phone learns of a refund', async () => {
+    setUser(MEMBER);
+    await refuseSource();
+    await screen.findByTestId('source-status-refused');
+
+    await act(async () => setUser());
+
+    expect(await findReason()).toHaveTextContent(/only on this phone/);
+  });
+
+  test('opens no Paywall if storage is the cause', async () => {
+    app.account.syncEngine.store.setState({isStorageFull: true});
+
+    await refuseSource();
+
+    await screen.findByText('Storage full, on this phone only');
+    expect(app.services.membershipGate.store.getState().requests).toEqual([]);
+  });
 });
 
 test('cloud transcription over the allowance starts after the purchase', async () => {

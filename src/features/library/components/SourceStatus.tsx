@@ -20,6 +20,7 @@ import {isMediaSource, type SourceSummary} from '@core/corpus';
 import {
   type ConnectionState,
   useAccount,
+  useIsStorageFull,
   useRequireMembership,
   useServices,
 } from '@core/services';
@@ -59,6 +60,10 @@ function PhraseCount({source}: {source: SourceSummary}) {
 function RefusedMark({title}: {title: string}) {
   const {t} = useTranslation(['library', 'billing']);
   const requireMembership = useRequireMembership();
+  const isStorageFull = useIsStorageFull();
+  if (isStorageFull) {
+    return <Tag tone="coral" icon={CloudOff} label={t('status.storageFull')} />;
+  }
   return (
     <ActionTag
       tone="coral"

@@ -5,7 +5,7 @@ import LogIn from 'lucide-react-native/icons/log-in';
 import {useTranslation} from 'react-i18next';
 
 import {Notice} from '@ui/components';
-import {usePullToSync} from '@core/services';
+import {useIsStorageFull, usePullToSync} from '@core/services';
 
 import type {SyncSummary} from '../logic/useSyncSummary';
 
@@ -14,6 +14,7 @@ export function SyncNotice({connection, hasUnsentChanges}: SyncSummary) {
   const {t} = useTranslation(['library', 'common']);
   const navigation = useNavigation();
   const {refreshing, onRefresh} = usePullToSync();
+  const isStorageFull = useIsStorageFull();
 
   if (connection === 'guest') {
     return (
@@ -28,12 +29,14 @@ export function SyncNotice({connection, hasUnsentChanges}: SyncSummary) {
       />
     );
   }
-  if (connection === 'failed' || connection === 'storageFull') {
+  if (connection === 'failed' || isStorageFull) {
     return (
       <Notice
         tone="coral"
         icon={CloudAlert}
-        message={t(`sync.${connection}`)}
+        message={t(
+          connection === 'failed' ? 'sync.failed' : 'sync.storageFull',
+        )}
         action={{
           label: t(refreshing ? 'sync.retrying' : 'common:retry'),
           onPress: onRefresh,

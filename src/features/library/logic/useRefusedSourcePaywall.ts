@@ -1,9 +1,10 @@
 import {useIsFocused} from '@react-navigation/native';
 import {useEffect, useRef} from 'react';
+import {useStore} from 'zustand';
 
 import {listSourcesWhere} from '@core/corpus';
 import {useDatabaseQuery} from '@core/query';
-import {useRequireMembership} from '@core/services';
+import {useAccount, useIsMember, useRequireMembership} from '@core/services';
 
 /** Opens the Paywall when sync has refused a Source and the Library is in view, once for each launch. */
 export function useRefusedSourcePaywall(): void {
@@ -16,6 +17,16 @@ export function useRefusedSourcePaywall(): void {
     tables: ['sources'],
     read: database => listSourcesWhere(database, 'is_refused'),
   });
+  const isMember = useIsMember();
+  // The cause of a refusal, such as a refund or full storage, is known only when its sync ends.
+  const needsMembership = useStore(
+    useAccount().syncEngine.store,
+    ({phase, isStorageFull}) =>
+      Boolean(sources?.length) &&
+      phase !== 'syncing' &&
+      !isStorageFull &&
+      !isMember,
+  );
 
   useEffect(() => {
     if (!sources || hasOpenedRef.current) {
@@ -24,9 +35,9 @@ export function useRefusedSourcePaywall(): void {
     // The refusals of an earlier launch keep only the action in their rows.
     const knownIds = (knownIdsRef.current ??= sources.map(({id}) => id));
     const newSource = sources.find(({id}) => !knownIds.includes(id));
-    if (newSource && isFocused) {
+    if (newSource && isFocused && needsMembership) {
       hasOpenedRef.current = true;
       void requireMembership({kind: 'refusedSource', title: newSource.title});
     }
-  }, [isFocused, requireMembership, sources]);
+  }, [isFocused, needsMembership, requireMembership, sources]);
 }

@@ -15,6 +15,7 @@ import type {Source} from '@core/corpus';
 import {
   useAccount,
   useConnectionState,
+  useIsStorageFull,
   useRequireMembership,
 } from '@core/services';
 
@@ -36,6 +37,7 @@ export function MissingTextNotice({source}: {source: Source}) {
   const {t} = useTranslation(['pdf', 'common', 'billing']);
   const navigation = useNavigation();
   const requireMembership = useRequireMembership();
+  const isStorageFull = useIsStorageFull();
   const {importer} = useAccount();
   const {retryUpload} = useTransferActions(source.id);
   const reason = getMissingTextReason(source, useConnectionState());
@@ -50,11 +52,13 @@ export function MissingTextNotice({source}: {source: Source}) {
       case 'uploadStopped':
         return {label: t('common:retry'), onPress: retryUpload};
       case 'sourceLimit':
-        return {
-          label: t('billing:upgrade'),
-          onPress: () =>
-            requireMembership({kind: 'refusedSource', title: source.title}),
-        };
+        return isStorageFull
+          ? undefined
+          : {
+              label: t('billing:upgrade'),
+              onPress: () =>
+                requireMembership({kind: 'refusedSource', title: source.title}),
+            };
       case 'guest':
         return {
           label: t('signIn'),

@@ -14,6 +14,7 @@ test.each([
   [{pendingChangeCount: 2}, 'pending'],
   [{lastSyncedAt: null}, 'pending'],
   [{rejectedChangeCount: 1}, 'incomplete'],
+  [{isStorageFull: true}, 'storageFull'],
   [{phase: 'offline', pendingChangeCount: 2}, 'offline'],
 ])('a status with %j is %s', (fields, expected) => {
   expect(getSyncState({...SYNCED_STATUS, ...fields})).toBe(expected);

@@ -10,6 +10,9 @@ export function getSyncState(status: SyncStatus): SyncState {
   if (status.phase !== 'idle') {
     return status.phase;
   }
+  if (status.isStorageFull) {
+    return 'storageFull';
+  }
   if (status.pendingChangeCount > 0 || status.lastSyncedAt === null) {
     return 'pending';
   }
