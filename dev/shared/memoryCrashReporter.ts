@@ -6,6 +6,8 @@ export function createMemoryCrashReporter() {
   return {
     errors,
     jobFailures,
+    // It sends nothing in either state.
+    setEnabled() {},
     captureError(error: unknown) {
       errors.push(error);
     },

@@ -32,30 +32,41 @@ const NATIVE_OPTIONS: Sentry.ReactNativeOptions = {
   attachViewHierarchy: false,
 };
 
-/** Starts Sentry if `SENTRY_DSN` is set. Otherwise the reporter does nothing. */
-export function startCrashReporter(): CrashReporter {
+function startSentry(dsn: string, isEnabled: () => boolean): void {
+  Sentry.init({
+    ...NATIVE_OPTIONS,
+    dsn,
+    sendDefaultPii: false,
+    sendClientReports: false,
+    defaultIntegrations: false,
+    integrations: [
+      Sentry.reactNativeErrorHandlersIntegration(),
+      Sentry.dedupeIntegration(),
+      Sentry.nativeReleaseIntegration(),
+      Sentry.deviceContextIntegration(),
+      Sentry.createReactNativeRewriteFrames(),
+      Sentry.debugMetaIntegration(),
+    ],
+    beforeBreadcrumb: breadcrumb =>
+      isEnabled() && isJobBreadcrumb(breadcrumb) ? breadcrumb : null,
+    beforeSend: (event, hint) =>
+      isEnabled() ? scrubEvent(event, hint.originalException) : null,
+  });
+}
+
+/** Sentry starts when the reporter is first enabled, and never without `SENTRY_DSN`. */
+export function createCrashReporter(): CrashReporter {
   const dsn = Config.SENTRY_DSN?.trim();
-  if (dsn) {
-    Sentry.init({
-      ...NATIVE_OPTIONS,
-      dsn,
-      sendDefaultPii: false,
-      sendClientReports: false,
-      defaultIntegrations: false,
-      integrations: [
-        Sentry.reactNativeErrorHandlersIntegration(),
-        Sentry.dedupeIntegration(),
-        Sentry.nativeReleaseIntegration(),
-        Sentry.deviceContextIntegration(),
-        Sentry.createReactNativeRewriteFrames(),
-        Sentry.debugMetaIntegration(),
-      ],
-      beforeBreadcrumb: breadcrumb =>
-        isJobBreadcrumb(breadcrumb) ? breadcrumb : null,
-      beforeSend: (event, hint) => scrubEvent(event, hint.originalException),
-    });
-  }
+  let isEnabled = false;
+  let hasStarted = false;
   return {
+    setEnabled(value) {
+      isEnabled = value;
+      if (dsn && isEnabled && !hasStarted) {
+        hasStarted = true;
+        startSentry(dsn, () => isEnabled);
+      }
+    },
     captureError: error => Sentry.captureException(error),
     recordJobFailure: (job, cause) =>
       Sentry.addBreadcrumb({

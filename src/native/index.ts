@@ -10,7 +10,7 @@ import {createAppleSignIn} from './appleSignIn';
 import {archiveReader} from './archiveReader';
 import {audioDecoder} from './audioDecoder';
 import {createConnectivity} from './connectivity';
-import {startCrashReporter} from './crashReporter';
+import {createCrashReporter} from './crashReporter';
 import {databaseDriver} from './databaseDriver';
 import {filePicker} from './filePicker';
 import {fileStore} from './fileStore';
@@ -34,8 +34,7 @@ import {storeClient} from './storeClient';
 
 export function createNativePlatform(): Platform {
   return {
-    // It starts first, to report the errors of the others.
-    crashReporter: startCrashReporter(),
+    crashReporter: createCrashReporter(),
     apiBaseUrl: getApiBaseUrl(),
     operator: getOperator(),
     databases: databaseDriver,

@@ -13,6 +13,10 @@ import {createSpeechModelFiles} from '@core/transcription';
 export function createAppServices(platform: Platform): AppServices {
   const {api, session} = createSession(platform);
   const settings = createSettings(platform.storage);
+  // The first update comes from `settings.restore`, so nothing is sent before the stored choice is known.
+  settings.store.subscribe(({sendsErrorReports}) =>
+    platform.crashReporter.setEnabled(sendsErrorReports),
+  );
   const coreLexicon = createCoreLexicon(platform, api);
   const importedLexicon = createImportedLexicon(
     createErrorLogger(platform.crashReporter, 'dictionary'),

@@ -26,6 +26,7 @@ export interface DeviceSettings {
   reviewMode: CardMode;
   playbackRate: number;
   uploadsOnMobileData: boolean;
+  sendsErrorReports: boolean;
   showsTranslation: boolean;
   /** Whether the Reader and the Player mark suggested and saved Phrases. */
   showsMarks: boolean;
@@ -57,6 +58,7 @@ const DEFAULT_DEVICE_SETTINGS: DeviceSettings = {
   reviewMode: 'cloze',
   playbackRate: 1,
   uploadsOnMobileData: false,
+  sendsErrorReports: true,
   showsTranslation: true,
   showsMarks: true,
   readerFontSize: 19,

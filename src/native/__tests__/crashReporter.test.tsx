@@ -199,6 +199,30 @@ describe("the learner's text stays out of", () => {
   });
 });
 
+describe('while reports are switched off', () => {
+  beforeEach(() => crashReporter.setEnabled(false));
+  afterEach(() => crashReporter.setEnabled(true));
+
+  test('an error sends nothing', async () => {
+    const reports = await collectReports(() =>
+      rejectUnhandled(new RangeError('Switched off')),
+    );
+
+    expect(reports).toEqual([]);
+  });
+
+  test('a failed job leaves no breadcrumb for later reports', async () => {
+    crashReporter.recordJobFailure('download', 'diskFull');
+    crashReporter.setEnabled(true);
+
+    const event = await captureCleanEvent(() =>
+      crashReporter.captureError(new Error('Switched on')),
+    );
+
+    expect(event.breadcrumbs).toBeUndefined();
+  });
+});
+
 describe('the native SDK', () => {
   test('does not handle crashes, which repeat the message of a fatal JavaScript error', () => {
     expect(nativeModule.initNativeSdk.mock.calls[0][0]).toMatchObject({
@@ -217,6 +241,12 @@ describe('the native SDK', () => {
       attachScreenshot: false,
       attachViewHierarchy: false,
     });
+  });
+
+  test('is not started if reports are switched off', () => {
+    startReporter('https://key@sentry.invalid/1', false);
+
+    expect(nativeModule.initNativeSdk).toHaveBeenCalledTimes(1);
   });
 
   test('is not started without a DSN', () => {

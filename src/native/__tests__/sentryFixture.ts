@@ -32,9 +32,11 @@ ErrorUtils.setGlobalHandler(() => {});
 
 export const Sentry = require('@sentry/react-native');
 
-export function startReporter(dsn) {
+export function startReporter(dsn, isEnabled = true) {
   Config.SENTRY_DSN = dsn;
-  return require('../crashReporter').startCrashReporter();
+  const crashReporter = require('../crashReporter').createCrashReporter();
+  crashReporter.setEnabled(isEnabled);
+  return crashReporter;
 }
 
 export function throwUncaught(error) {

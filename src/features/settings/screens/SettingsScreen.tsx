@@ -10,6 +10,7 @@ import {useSessionState} from '@core/services';
 
 import {AccountRow} from '../components/AccountRow';
 import {AppearanceGroup} from '../components/AppearanceGroup';
+import {ErrorReportRow} from '../components/ErrorReportRow';
 import {StorageRow} from '../components/StorageRow';
 import {StudySettingsGroup} from '../components/StudySettingsGroup';
 import {SyncRow} from '../components/SyncRow';
@@ -45,6 +46,7 @@ export function SettingsScreen() {
           {isSignedIn && <SyncRow />}
           <StorageRow />
           {isSignedIn && <AccountRow />}
+          <ErrorReportRow />
           <AboutRow />
         </ListGroup>
       </ScreenScrollView>
