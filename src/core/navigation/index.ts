@@ -14,7 +14,7 @@ import {
   type PhraseSortMode,
   type ReviewScope,
 } from '@core/corpus';
-import type {PdfOutlineEntry, PickedFile} from '@core/platform';
+import type {PdfOutlineEntry} from '@core/platform';
 
 export {useBackAction} from './useBackAction';
 
@@ -31,16 +31,16 @@ export type StackRoutes = {
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;
   SignIn: undefined;
   VerifyCode: {email: string; resendAt: number; codeLength: number};
-  /** `files` are imported at once. */
-  Import: {folderId: string | null; files?: PickedFile[]};
+  /** `filesHandle` comes from `shareInbox.registerFiles`. Its files are imported at once. */
+  Import: {folderId: string | null; filesHandle?: number};
   PasteText: {folderId: string | null; text?: string; title?: string};
   VideoLink: {folderId: string | null; text?: string};
-  /** `file` is the subtitle file to attach. */
-  ChooseMedia: {file: PickedFile} | undefined;
+  /** `filesHandle` names the subtitle file to attach. */
+  ChooseMedia: {filesHandle: number} | undefined;
   Podcasts: {folderId: string | null};
   Podcast: {urlKey: string; folderId: string | null};
-  /** `file` opens in the preview. */
-  WordLists: {file: PickedFile} | undefined;
+  /** The file of `filesHandle` opens in the preview. */
+  WordLists: {filesHandle: number} | undefined;
   WordListResult: {listId: string};
   LevelQuestion: undefined;
   SourceDetail: {sourceId: string};
@@ -67,7 +67,7 @@ export type StackRoutes = {
   };
   /** `sentenceId` starts at that Sentence and leaves the stored position alone. */
   Player: {sourceId: string; sentenceId?: string};
-  Subtitles: {sourceId: string; file?: PickedFile};
+  Subtitles: {sourceId: string; filesHandle?: number};
   ReplaceWords: {sourceId: string};
   EditSentence: {sentenceId: string};
   WordDetail: {phraseId: string};

@@ -30,6 +30,7 @@ export function createShareInbox() {
     postponedFiles: [],
     texts: [],
   }));
+  const filesByHandle: PickedFile[][] = [];
 
   function addFiles(newFiles: PickedFile[]): void {
     const otherFiles = store
@@ -53,6 +54,13 @@ export function createShareInbox() {
         addFiles(postponedFiles);
       }
     },
+    /** Returns a handle for a route's params, which cannot hold `files` because they are not serializable. */
+    registerFiles(files: PickedFile[]): number {
+      filesByHandle.push(files);
+      return filesByHandle.length - 1;
+    },
+    findFiles: (filesHandle: number | undefined) =>
+      filesHandle === undefined ? undefined : filesByHandle[filesHandle],
     addText: (sharedText: SharedText) =>
       store.setState(({texts}) => ({
         texts: [

@@ -39,6 +39,10 @@ export function useIsStorageFull(): boolean {
   );
 }
 
+export function useSharedFiles(filesHandle: number | undefined) {
+  return useServices().platform.shareInbox.findFiles(filesHandle);
+}
+
 export function useSetting<Name extends keyof SettingValues>(
   name: Name,
 ): SettingValues[Name] {

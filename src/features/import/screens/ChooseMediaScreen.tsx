@@ -32,7 +32,7 @@ export function ChooseMediaScreen({
 
   function openSubtitles(sourceId: string) {
     if (route.params) {
-      navigation.replace('Subtitles', {sourceId, file: route.params.file});
+      navigation.replace('Subtitles', {sourceId, ...route.params});
     } else {
       navigation.navigate('Subtitles', {sourceId});
     }

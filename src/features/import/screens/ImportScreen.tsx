@@ -19,6 +19,7 @@ import {
 } from '@ui/components';
 import {useTheme} from '@ui/theme';
 import type {ScreenProps} from '@core/navigation';
+import {useSharedFiles} from '@core/services';
 
 import {ConversionDialog} from '../components/ConversionDialog';
 import {FileError, FileProgress} from '../components/FileStatus';
@@ -27,7 +28,8 @@ import {IMPORT_FORMATS, type ImportFormat} from '../logic/importFormats';
 import {useImportFiles} from '../logic/useImportFiles';
 
 export function ImportScreen({navigation, route}: ScreenProps<'Import'>) {
-  const {folderId, files: incomingFiles} = route.params;
+  const {folderId, filesHandle} = route.params;
+  const incomingFiles = useSharedFiles(filesHandle);
   const {tw} = useTheme();
   const {t} = useTranslation(['import', 'billing']);
   const {
@@ -50,7 +52,7 @@ export function ImportScreen({navigation, route}: ScreenProps<'Import'>) {
     if (incomingFiles) {
       importIncomingFiles(incomingFiles);
       // A stack that is restored after sign-in must not import them again.
-      navigation.setParams({files: undefined});
+      navigation.setParams({filesHandle: undefined});
     }
   }, [incomingFiles, navigation]);
 

@@ -113,3 +113,14 @@ test('subtitles attach to the chosen episode', async () => {
   await pressButton(/Night Ferry/);
   expect(await screen.findByTestId('subtitles-done-button')).toBeVisible();
 });
+
+test('a shared file keeps the navigation state serializable', async () => {
+  const logWarning = jest.spyOn(console, 'warn');
+  renderApp(app);
+  await shareFiles(WORDS);
+  await pressButton(/word list/i);
+  await screen.findByText('quay');
+  expect(logWarning).not.toHaveBeenCalledWith(
+    expect.stringContaining('Non-serializable'),
+  );
+});

@@ -20,14 +20,14 @@ export function useOpenDestination(sharedFiles: PickedFile[]) {
   }
 
   function startImport({name, files}: Destination<PickedFile>): void {
-    const [file] = files;
+    const filesHandle = shareInbox.registerFiles(files);
     switch (name) {
       case 'source':
-        return pushScreen('Import', {folderId: null, files});
+        return pushScreen('Import', {folderId: null, filesHandle});
       case 'subtitles':
-        return pushScreen('ChooseMedia', file && {file});
+        return pushScreen('ChooseMedia', {filesHandle});
       case 'wordList':
-        return pushScreen('WordLists', file && {file});
+        return pushScreen('WordLists', {filesHandle});
       case 'dictionary':
         dictionaries.importFiles(files);
         return navigation.navigate('Dictionaries');

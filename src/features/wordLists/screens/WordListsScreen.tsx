@@ -12,6 +12,7 @@ import {
   StackHeader,
 } from '@ui/components';
 import type {ScreenProps} from '@core/navigation';
+import {useSharedFiles} from '@core/services';
 import type {WordListState} from '@core/wordLists';
 
 import {ImportProgress} from '../components/ImportProgress';
@@ -25,6 +26,7 @@ import {useWordListImport} from '../logic/useWordListImport';
 export function WordListsScreen({route}: ScreenProps<'WordLists'>) {
   const {t} = useTranslation('wordLists');
   const [state, setState] = useState<WordListState>('saved');
+  const incomingFile = useSharedFiles(route.params?.filesHandle)?.[0];
   const {
     pickFile,
     isReading,
@@ -34,7 +36,7 @@ export function WordListsScreen({route}: ScreenProps<'WordLists'>) {
     cancelImport,
     progress,
     error,
-  } = useWordListImport(state, route.params?.file);
+  } = useWordListImport(state, incomingFile);
   const isImporting = progress !== null;
   const errorMessage = error ? getErrorMessage(t, error) : undefined;
   const stateChoice = <StateChoice selectedState={state} onSelect={setState} />;

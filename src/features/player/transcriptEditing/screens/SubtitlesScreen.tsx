@@ -7,6 +7,7 @@ import {
   StackHeader,
 } from '@ui/components';
 import type {ScreenProps} from '@core/navigation';
+import {useSharedFiles} from '@core/services';
 
 import {StateMessage} from '../components/StateMessage';
 import {SubtitlePicker} from '../components/SubtitlePicker';
@@ -14,7 +15,8 @@ import {useTranscriptSummary} from '../logic/useSubtitles';
 
 export function SubtitlesScreen({route}: ScreenProps<'Subtitles'>) {
   const {t} = useTranslation('transcript');
-  const {sourceId, file} = route.params;
+  const {sourceId, filesHandle} = route.params;
+  const file = useSharedFiles(filesHandle)?.[0];
   const query = useTranscriptSummary(sourceId);
   const summary = query.data;
   return (
