@@ -9,7 +9,7 @@ import {
   findRecords,
   insertRecords,
 } from '../../../server/src/records/repository';
-import {createDevice, syncInOrder} from './device';
+import {createDevice, EMAIL, syncInOrder} from './device';
 
 async function readRecords(database, condition = 'TRUE', parameters = []) {
   const records = {};
@@ -23,8 +23,9 @@ async function readRecords(database, condition = 'TRUE', parameters = []) {
   return records;
 }
 
-/** Stores `lemma` as extraction would, in each Sentence that contains it. */
+/** Stores `lemma` as extraction would, in each Sentence that contains it, and returns the new Phrases. */
 function suggestPhrase(scope, lemma) {
+  const newPhrases = [];
   for (const sentence of findRecords(scope, 'sentence', {})) {
     const spans = findSpans(sentence.text, lemma);
     const resolution = resolveLemma(scope, lemma);
@@ -34,6 +35,7 @@ function suggestPhrase(scope, lemma) {
     const phrase = buildPhrase({lemma});
     if (resolution.status === 'new') {
       insertRecords(scope, 'phrase', [phrase]);
+      newPhrases.push(phrase);
     }
     const phraseId = resolution.phraseId ?? phrase.id;
     if (
@@ -45,14 +47,17 @@ function suggestPhrase(scope, lemma) {
       ]);
     }
   }
+  return newPhrases;
 }
 
-/** Starts the real server, by default without its jobs, and two devices of one user. */
-export async function createSyncFixture(serverOptions = {}) {
-  const server = await startTestServer({startJobs: false, ...serverOptions});
+/** Signs in two devices of the user `email`. */
+export async function createSyncFixture(
+  server,
+  {email = EMAIL, createPlatformOverrides = () => ({})} = {},
+) {
   const devices = [];
 
-  async function addGuestDevice(platformOverrides?) {
+  async function addGuestDevice(platformOverrides = createPlatformOverrides()) {
     const device = await createDevice(server, platformOverrides);
     devices.push(device);
     return device;
@@ -60,7 +65,7 @@ export async function createSyncFixture(serverOptions = {}) {
 
   async function addDevice(platformOverrides?) {
     const device = await addGuestDevice(platformOverrides);
-    await device.signIn();
+    await device.signIn(email);
     return device;
   }
 
@@ -73,6 +78,7 @@ export async function createSyncFixture(serverOptions = {}) {
 
   return {
     server,
+    userId,
     phone,
     tablet,
     addDevice,
@@ -93,16 +99,17 @@ export async function createSyncFixture(serverOptions = {}) {
       }
       return records;
     },
-    async close() {
-      await Promise.all(devices.map(device => device.close()));
-      await server.close();
-    },
+    closeDevices: () => Promise.all(devices.map(device => device.close())),
   };
 }
 
-/** Creates a fixture that closes when the current test ends. */
+/** Runs the real server, by default without its jobs, and two devices of one user until the test ends. */
 export async function startSyncFixture(serverOptions?) {
-  const fixture = await createSyncFixture(serverOptions);
-  onTestFinished(fixture.close);
+  const server = await startTestServer({startJobs: false, ...serverOptions});
+  const fixture = await createSyncFixture(server);
+  onTestFinished(async () => {
+    await fixture.closeDevices();
+    await server.close();
+  });
   return fixture;
 }
