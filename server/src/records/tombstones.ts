@@ -54,6 +54,18 @@ export function deleteTombstone(
   );
 }
 
+/** True if `id`, or the record that it was merged into, is a pruned suggestion. */
+export function isPruned(
+  scope: UserScope,
+  entity: EntityName,
+  id: string,
+): boolean {
+  const tombstone = findTombstone(scope, entity, id);
+  return tombstone?.cause === 'merged'
+    ? isPruned(scope, entity, tombstone.targetId)
+    : tombstone?.cause === 'pruned';
+}
+
 /** Follows merges from `id` to an existing record. Returns null if there is none. */
 export function resolveId(
   scope: UserScope,

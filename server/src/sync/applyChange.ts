@@ -9,6 +9,7 @@ import {findRecord, insertRecords, updateRecord} from '../records/repository';
 import {
   deleteTombstone,
   findTombstone,
+  isPruned,
   replaceWithTombstone,
   resolveId,
 } from '../records/tombstones';
@@ -63,11 +64,11 @@ function applyInsert<Entity extends EntityName>(
   sentRecord: RecordsByEntity[Entity],
 ): void {
   const {id} = sentRecord;
-  const tombstone = findTombstone(context, entity, id);
-  if (tombstone?.cause === 'pruned') {
+  if (findTombstone(context, entity, id)) {
+    if (!isPruned(context, entity, id)) {
+      return;
+    }
     deleteTombstone(context, entity, id);
-  } else if (tombstone) {
-    return;
   }
 
   const {insert, dropInsert} = ENTITY_RULES[entity];
@@ -127,6 +128,7 @@ function applyDelete<Entity extends EntityName>(
 ): void {
   // This also drops the delete of a merged id, whose target holds another device's work.
   if (findTombstone(context, entity, id)) {
+    ENTITY_RULES[entity].dropDelete?.(context, id);
     return;
   }
   const stored = findRecord(context, entity, id);

@@ -81,7 +81,10 @@ export function pullPage(
       name === 'history'
         ? readHistoryBatch(scope, cursor)
         : readStreamBatch(scope, name, cursor, latestRevision);
-    changes.push(...batch.changes);
+    // Tombstones are of any entity.
+    changes.push(
+      ...batch.changes.filter(({entity}) => entityNames.includes(entity)),
+    );
     cursor = batch.cursor;
     rowCount += batch.rows.length;
     textLength += getTextLength(batch.rows);

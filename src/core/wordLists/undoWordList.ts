@@ -70,7 +70,7 @@ async function resetUpdatedAt(
   {phrase}: StoredPhrase,
   importedAt: number,
 ): Promise<void> {
-  if (phrase.updatedAt > importedAt) {
+  if (phrase.updatedAt !== importedAt) {
     await updateSyncedRecord(transaction, 'phrase', phrase.id, {
       updatedAt: importedAt,
     });
@@ -102,10 +102,13 @@ async function undoEntries(
     } else if (hasOtherWork(stored, entry)) {
       keptCount++;
     } else if (snapshot) {
-      await resetUpdatedAt(transaction, stored, importedAt);
       // The Card goes first, because the server keeps a Phrase with a Card saved.
-      const cardIds = stored.cardId && !snapshot.hasCard ? [stored.cardId] : [];
-      await deleteSyncedRecords(transaction, 'card', cardIds, {isUndo: true});
+      if (stored.cardId && !snapshot.hasCard) {
+        await resetUpdatedAt(transaction, stored, importedAt);
+        await deleteSyncedRecords(transaction, 'card', [stored.cardId], {
+          isUndo: true,
+        });
+      }
       await updateMergedFields(transaction, stored.phrase, snapshot);
     } else {
       await resetUpdatedAt(transaction, stored, importedAt);

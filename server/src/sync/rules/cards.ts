@@ -13,6 +13,7 @@ import {
 } from '../../records/repository';
 import {replaceWithTombstone} from '../../records/tombstones';
 import type {UserScope} from '../../records/userScope';
+import {markFieldsEdited} from '../editedFields';
 import type {EntityRules} from './types';
 
 /** Merges `card` into the Card that the Phrase `phraseId` has. Returns false if it has none. */
@@ -33,6 +34,8 @@ export function mergeIntoExistingCard(
     targetId: target.id,
   });
   updateRecord(scope, 'card', target.id, mergeCardFields(target, card));
+  // This keeps an undo of the target's own save from deleting the merged save.
+  markFieldsEdited(scope, target.id, ['savedDay']);
   return true;
 }
 

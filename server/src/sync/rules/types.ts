@@ -30,6 +30,8 @@ export interface EntityRules<Entity extends EntityName> {
   ): void;
   /** Runs in place of `update` if the record no longer exists. */
   dropUpdate?(context: SyncContext, fields: RecordFields<Entity>): void;
+  /** Runs in place of a delete if `id` already has a tombstone. */
+  dropDelete?(context: SyncContext, id: string): void;
   /** Runs before `stored` is replaced with a tombstone. */
   prepareDelete?(context: SyncContext, stored: RecordsByEntity[Entity]): void;
 }

@@ -4,11 +4,17 @@ import {listSourceIds} from '../../extraction/repository';
 import {findRecord, findRecords} from '../../records/repository';
 import {findTombstone, replaceWithTombstone} from '../../records/tombstones';
 import type {UserScope} from '../../records/userScope';
+import {getEditedFields} from '../editedFields';
 import {deleteDescendants, touchWithDescendants} from './phrases';
 import type {SyncContext} from './types';
 
-function isReviewed(scope: UserScope, card: CardRecord): boolean {
-  return findRecords(scope, 'reviewLog', {cardId: card.id}).length > 0;
+/** Times are compared only for equality, because another device's clock may be behind. */
+
+function isReviewedOrSavedAgain(scope: UserScope, card: CardRecord): boolean {
+  return (
+    findRecords(scope, 'reviewLog', {cardId: card.id}).length > 0 ||
+    getEditedFields(scope, card.id).includes('savedDay')
+  );
 }
 
 /** Unlike a plain delete, this leaves the lemma free to be suggested. */
@@ -17,8 +23,8 @@ function undoPhrase(scope: UserScope, id: string): void {
   const phrase = findRecord(scope, 'phrase', id);
   const isEdited =
     phrase &&
-    (phrase.origin === 'manual' || phrase.updatedAt > phrase.createdAt);
-  if (isEdited || cards.some(card => isReviewed(scope, card))) {
+    (phrase.origin === 'manual' || phrase.updatedAt !== phrase.createdAt);
+  if (isEdited || cards.some(card => isReviewedOrSavedAgain(scope, card))) {
     touchWithDescendants(scope, id);
   } else {
     deleteDescendants(scope, id);
@@ -28,13 +34,16 @@ function undoPhrase(scope: UserScope, id: string): void {
 
 function isEditedSinceImport(scope: UserScope, card: CardRecord): boolean {
   const phrase = findRecord(scope, 'phrase', card.phraseId);
-  return phrase !== null && phrase.updatedAt > card.createdAt;
+  return phrase !== null && phrase.updatedAt !== card.createdAt;
 }
 
 /** Deletes the Card that a list gave to an existing Phrase. */
 function undoCard(scope: UserScope, id: string): void {
   const card = findRecord(scope, 'card', id);
-  if (card && (isReviewed(scope, card) || isEditedSinceImport(scope, card))) {
+  if (
+    card &&
+    (isReviewedOrSavedAgain(scope, card) || isEditedSinceImport(scope, card))
+  ) {
     touchWithDescendants(scope, card.phraseId);
   } else {
     replaceWithTombstone(scope, 'card', id, {cause: 'deleted'});
