@@ -1,3 +1,5 @@
+import {countUnsentSources} from '@core/sourceFiles';
+
 import {
   getLemmas,
   gradeLemma,
@@ -88,6 +90,12 @@ describe('in the last tenth of the limit', () => {
     await phone.sync();
     expect((await readServerRecords()).source).toHaveLength(1);
     expect(phone.getStatus().isStorageFull).toBe(true);
+  });
+
+  test('that Source counts as unsent for the sign-out warning', async () => {
+    const {phone} = await startWithNearlyFullAccount();
+    await phone.sync();
+    expect(await countUnsentSources(phone.database)).toBe(1);
   });
 
   test('a grade behind that Source reaches the server', async () => {

@@ -13,6 +13,6 @@ export {subscribeToReconnection} from './reconnection';
 export {createSourceFiles, type SourceFiles} from './sourceFiles';
 export {
   type CachedSource,
-  countUnsentFiles,
+  countUnsentSources,
   measureStorage,
 } from './storageUsage';

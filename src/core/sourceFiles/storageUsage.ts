@@ -49,11 +49,13 @@ export async function measureStorage(
   };
 }
 
-/** Counts the imported files that only this phone has. */
-export async function countUnsentFiles(queryable: Queryable): Promise<number> {
+/** Counts the Sources that the server refused, or whose file only this phone has. */
+export async function countUnsentSources(
+  queryable: Queryable,
+): Promise<number> {
   const sources = await listSourcesWhere(
     queryable,
-    "cache_state = 'cached' AND file IS NOT NULL AND media_link IS NULL AND NOT is_file_uploaded",
+    "is_refused OR (cache_state = 'cached' AND file IS NOT NULL AND media_link IS NULL AND NOT is_file_uploaded)",
   );
   return sources.length;
 }

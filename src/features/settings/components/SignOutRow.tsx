@@ -9,7 +9,7 @@ import {ListRow, Notice} from '@ui/components';
 import {Dialog} from '@ui/overlays';
 import {useAccount, useServices} from '@core/services';
 
-import {useUnsentFileCount} from '../logic/accountQueries';
+import {useUnsentSourceCount} from '../logic/accountQueries';
 
 function SignOutDialog({onCancel}: {onCancel(): void}) {
   const {t} = useTranslation('settings');
@@ -18,14 +18,14 @@ function SignOutDialog({onCancel}: {onCancel(): void}) {
   const changeCount =
     useStore(syncEngine.store, status => status.pendingChangeCount) +
     requestQueue.listPending('updateUser').length;
-  const {data: fileCount = 0} = useUnsentFileCount();
+  const {data: sourceCount = 0} = useUnsentSourceCount();
   const signOut = useMutation({mutationFn: () => session.signOut()});
   return (
     <Dialog
-      isDestructive={changeCount + fileCount > 0}
+      isDestructive={changeCount + sourceCount > 0}
       title={t('signOut.title')}
       message={t(
-        changeCount + fileCount > 0
+        changeCount + sourceCount > 0
           ? 'signOut.unsentMessage'
           : 'signOut.message',
       )}
@@ -40,10 +40,10 @@ function SignOutDialog({onCancel}: {onCancel(): void}) {
           message={t('signOut.unsentChanges', {count: changeCount})}
         />
       )}
-      {fileCount > 0 && (
+      {sourceCount > 0 && (
         <Notice
           icon={CloudAlert}
-          message={t('signOut.unsentFiles', {count: fileCount})}
+          message={t('signOut.unsentSources', {count: sourceCount})}
         />
       )}
     </Dialog>

@@ -1,6 +1,6 @@
 import {countPhrases, countSources, QUERY_TABLES} from '@core/corpus';
 import {useDatabaseQuery} from '@core/query';
-import {countUnsentFiles} from '@core/sourceFiles';
+import {countUnsentSources} from '@core/sourceFiles';
 
 export function useCorpusCounts() {
   return useDatabaseQuery({
@@ -13,10 +13,10 @@ export function useCorpusCounts() {
   });
 }
 
-export function useUnsentFileCount() {
+export function useUnsentSourceCount() {
   return useDatabaseQuery({
-    queryKey: ['account', 'unsentFileCount'],
+    queryKey: ['account', 'unsentSourceCount'],
     tables: ['sources'],
-    read: countUnsentFiles,
+    read: countUnsentSources,
   });
 }

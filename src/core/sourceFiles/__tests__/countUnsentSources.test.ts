@@ -2,7 +2,7 @@ import {setCacheState} from '@core/corpus';
 import {seedSource} from '@dev/testing/corpus';
 import {openTestDatabase} from '@dev/testing/database';
 
-import {countUnsentFiles} from '../storageUsage';
+import {countUnsentSources} from '../storageUsage';
 
 test.each([
   ['only on this phone', 'cached', false, 1],
@@ -16,6 +16,6 @@ test.each([
     const {source} = await seedSource(database, {file, isFileUploaded});
     await setCacheState(database, source.id, cacheState);
 
-    expect(await countUnsentFiles(database)).toBe(expectedCount);
+    expect(await countUnsentSources(database)).toBe(expectedCount);
   },
 );
