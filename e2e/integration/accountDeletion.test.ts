@@ -2,7 +2,7 @@ import {readdirSync} from 'node:fs';
 
 import {createAccountManager} from '@app/services/accountManager';
 import {createAppServices} from '@app/services/createAppServices';
-import {NetworkError} from '@core/api';
+import {NetworkError, SignInRequiredError} from '@core/api';
 import {createTestPlatform} from '@dev/testing/platform';
 
 import {FAKE_IDENTITY_PROVIDERS} from '../../server/dev/fakes/identityProviders';
@@ -158,6 +158,26 @@ test('a signed-in phone erases the account at its next sync', async () => {
 
   expect(phone.listFiles()).toEqual([]);
   expect(phone.session.store.getState().isAccountDeleted).toBe(true);
+});
+
+test('a phone that missed a deletion sends nothing to the new account of that email', async () => {
+  const phone = await launchApp();
+  const user = await phone.signIn();
+  await importText(phone);
+  await phone.stop();
+  await deleteOnOtherPhone(user);
+  await (await launchApp()).signIn(user.email);
+
+  const relaunchedPhone = await launchApp(phone.platform);
+  await expect(relaunchedPhone.api.request('get', '/me')).rejects.toThrow(
+    SignInRequiredError,
+  );
+  await relaunchedPhone.signIn(user.email);
+  const {database, syncEngine} = relaunchedPhone.getAccount();
+  await syncEngine.syncNow();
+
+  expect(await database.selectAll('SELECT id FROM sources')).toEqual([]);
+  await relaunchedPhone.waitUntilErased(user);
 });
 
 test('a signed-out phone erases the account when it reconnects', async () => {
