@@ -1,4 +1,5 @@
 import type {SortMode} from '@phrasetrail/corpus';
+import {useIsFocused} from '@react-navigation/native';
 
 import {
   countSources,
@@ -42,6 +43,8 @@ export function useLibrary(folderId: string | null) {
   return useDatabaseQuery({
     queryKey: ['library', folderId, librarySortMode],
     tables: QUERY_TABLES.library,
+    // Under the Reader, each page turn and each save would reload every Source.
+    enabled: useIsFocused(),
     keepsPreviousData: true,
     read: database => readLibrary(database, folderId, librarySortMode),
   });

@@ -1,3 +1,5 @@
+import {useIsFocused} from '@react-navigation/native';
+
 import {
   type Folder,
   listFolders,
@@ -17,6 +19,7 @@ export function useLibrary() {
   return useDatabaseQuery<Library>({
     queryKey: ['phrases', 'library'],
     tables: QUERY_TABLES.library,
+    enabled: useIsFocused(),
     read: async database => ({
       folders: await listFolders(database),
       sources: await listSources(database, {sortMode: 'lastOpened'}),

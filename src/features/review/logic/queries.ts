@@ -52,6 +52,7 @@ export function useReviewScopes() {
   return useDatabaseQuery({
     queryKey: ['review', 'scopes'],
     tables: ['folders', ...QUERY_TABLES.phrases],
+    enabled: useIsFocused(),
     read: listReviewScopes,
   });
 }
@@ -60,6 +61,7 @@ export function useSuspendedCount() {
   return useDatabaseQuery({
     queryKey: ['review', 'suspendedCount'],
     tables: QUERY_TABLES.phrases,
+    enabled: useIsFocused(),
     read: countSuspendedPhrases,
   });
 }
