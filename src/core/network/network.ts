@@ -108,7 +108,7 @@ export async function findInitialLemma(
       ORDER BY fetched_at DESC LIMIT 1`,
     )) ??
     (await queryable.selectOne<{lemma: string}>(
-      `${SELECT_PHRASE_LEMMAS} AND state = 'saved' ORDER BY updated_at DESC, occurrence_count DESC LIMIT 1`,
+      `${SELECT_PHRASE_LEMMAS} AND state = 'saved' ORDER BY updated_at DESC LIMIT 1`,
     )) ??
     (await queryable.selectOne<{lemma: string}>(
       `${SELECT_PHRASE_LEMMAS} ORDER BY occurrence_count DESC LIMIT 1`,

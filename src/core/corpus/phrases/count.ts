@@ -2,16 +2,13 @@ import type {Queryable} from '@core/db';
 
 import {selectCount} from '../selectCount';
 import {
+  combineConditions,
   createFieldConditions,
   type PhraseFilter,
   SELECT_FOLDER_ROWIDS,
   SELECT_SOURCE_ROWIDS,
 } from './conditions';
-import {
-  createMatchCondition,
-  createSearchQuery,
-  SELECT_SEARCH_ROWIDS,
-} from './search';
+import {createSearchQuery, SELECT_SEARCH_ROWIDS} from './search';
 
 const HIDDEN_PHRASES = 'phrases WHERE is_visible = 0';
 
@@ -23,37 +20,49 @@ async function countVisiblePhrases(queryable: Queryable): Promise<number> {
   return row?.row_count ?? 0;
 }
 
-/** Intersects the rowids of the search, the Source and the Folder, without reading `phrases`. */
-function countRowids(
-  queryable: Queryable,
-  filter: PhraseFilter,
-): Promise<number> {
+/** Returns a join with one `phrase_rowid` for each Phrase in the search, the Source and the Folder, or null without these. */
+function createRowidJoin(filter: PhraseFilter) {
   // The search is first, because the FTS5 index is slow to probe by rowid.
-  const [first, ...others] = [
+  const subqueries = [
     {sql: SELECT_SEARCH_ROWIDS, parameter: createSearchQuery(filter)},
     {sql: SELECT_SOURCE_ROWIDS, parameter: filter.sourceId ?? null},
     {sql: SELECT_FOLDER_ROWIDS, parameter: filter.folderId ?? null},
   ].filter(({parameter}) => parameter);
-  if (!first) {
-    return countVisiblePhrases(queryable);
+  if (subqueries.length === 0) {
+    return null;
   }
-  const joins = others.map(
-    ({sql}) => `CROSS JOIN (${sql}) USING (phrase_rowid)`,
-  );
-  return selectCount(
-    queryable,
-    `(${first.sql}) ${joins.join(' ')} WHERE phrase_rowid NOT IN (SELECT rowid FROM ${HIDDEN_PHRASES})`,
-    [first, ...others].map(({parameter}) => parameter),
-  );
+  return {
+    sql: subqueries
+      .map(({sql}) => `(${sql})`)
+      .reduce(
+        (left, right) => `${left} CROSS JOIN ${right} USING (phrase_rowid)`,
+      ),
+    parameters: subqueries.map(({parameter}) => parameter),
+  };
 }
 
-export async function countPhrases(
+/** Reads the rows of `phrases` only if `filter` names one of their fields. */
+export function countPhrases(
   queryable: Queryable,
   filter: PhraseFilter = {},
 ): Promise<number> {
-  if (createFieldConditions(filter).length === 0) {
-    return countRowids(queryable, filter);
+  const rowids = createRowidJoin(filter);
+  const fieldConditions = createFieldConditions(filter);
+  if (fieldConditions.length === 0) {
+    return rowids
+      ? selectCount(
+          queryable,
+          `${rowids.sql} WHERE phrase_rowid NOT IN (SELECT rowid FROM ${HIDDEN_PHRASES})`,
+          rowids.parameters,
+        )
+      : countVisiblePhrases(queryable);
   }
-  const {sql, parameters} = await createMatchCondition(queryable, filter);
-  return selectCount(queryable, `phrases WHERE ${sql}`, parameters);
+  const {sql, parameters} = combineConditions(fieldConditions);
+  const table = rowids
+    ? `${rowids.sql} CROSS JOIN phrases ON phrases.rowid = phrase_rowid`
+    : 'phrases';
+  return selectCount(queryable, `${table} WHERE ${sql} AND is_visible = 1`, [
+    ...(rowids?.parameters ?? []),
+    ...parameters,
+  ]);
 }

@@ -110,8 +110,8 @@ function decodeSource(row: SqlRow): Source {
   const downloadedFile: SourceFile | null = JSON.parse(
     String(row.downloaded_file),
   );
-  return {
-    ...record,
+  // Copying `record` with a spread takes longer than the query.
+  return Object.assign(record, {
     errorCode: record.status === 'failed' ? (errorCode ?? 'unknown') : null,
     phraseCount: Number(row.phrase_count),
     progress: record.position?.progress ?? 0,
@@ -127,7 +127,7 @@ function decodeSource(row: SqlRow): Source {
       (record.isTranscriptOutdated ||
         (downloadedFile !== null &&
           downloadedFile.sha256 !== record.file?.sha256)),
-  };
+  } as const);
 }
 
 export async function listSources(
