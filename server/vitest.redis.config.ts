@@ -1,13 +1,11 @@
 import {defineConfig} from 'vitest/config';
 
-import baseConfig, {REDIS_TEST_PATTERN} from './vitest.config';
-
 export default defineConfig({
   test: {
-    ...baseConfig.test,
-    include: [REDIS_TEST_PATTERN],
-    exclude: [],
+    include: ['src/**/__tests__/*.redis.test.ts'],
+    globals: true,
     testTimeout: 120_000,
+    hookTimeout: 30_000,
     expect: {poll: {timeout: 60_000}},
   },
 });

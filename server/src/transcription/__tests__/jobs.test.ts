@@ -1,10 +1,11 @@
 import {v7 as createId} from 'uuid';
 
 import {encodeMedia, encodeSilence} from '../../../dev/testing/mediaFiles';
-import {startTranscriptionFixture} from './transcriptionFixture';
-
-const TEXTS = [0, 1, 2].map(index => `Ferry ${index} set off at dawn.`);
-const listTexts = job => job.sentences.map(({text}) => text);
+import {
+  listTexts,
+  startTranscriptionFixture,
+  TEXTS,
+} from './transcriptionFixture';
 
 let fixture;
 

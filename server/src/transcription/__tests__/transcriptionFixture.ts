@@ -10,15 +10,19 @@ import {createPdfAccount} from '../../../dev/testing/pdfAccount';
 import {startTestServer} from '../../../dev/testing/startTestServer';
 
 export const ALLOWANCE_MS = 30 * 60_000;
+/** The fake transcript of the default audio. */
+export const TEXTS = [0, 1, 2].map(index => `Ferry ${index} set off at dawn.`);
+
+export const listTexts = job => job.sentences.map(({text}) => text);
 
 /** Starts a server with one user. By default it has the fake transcriber. */
 export async function startTranscriptionFixture(serverOptions = {}) {
   const dataDirectory = mkdtempSync(join(tmpdir(), 'phrasetrail-jobs-'));
   const transcriber = createFakeTranscriber();
   const options = {
-    config: {dataDirectory, logLevel: 'silent'},
     transcriber,
     ...serverOptions,
+    config: {dataDirectory, logLevel: 'silent', ...serverOptions.config},
   };
   let server = await startTestServer(options);
   onTestFinished(async () => {

@@ -11,6 +11,15 @@ import type {WorkerConfig} from './workerConfig';
 
 const API_RETRY_DELAY_MS = 2 * SECOND_MS;
 
+/** False for an outage of the API, which must not use up a task's attempts. */
+function isTaskFailure(error: unknown): boolean {
+  return (
+    !(error instanceof ApiRequestError) ||
+    error.code === 400 ||
+    error.code === 413
+  );
+}
+
 /** Takes jobs from the queue and runs them on `transcriber`. `close` returns the running ones to the queue. */
 export function startWorker(
   {redisUrl, apiUrl, concurrency, timeoutMs}: WorkerConfig,
@@ -30,13 +39,13 @@ export function startWorker(
       if (signal.aborted) {
         return requeueJob(job);
       }
-      if (!(error instanceof ApiRequestError)) {
+      if (error instanceof ApiRequestError && error.code === 401) {
+        return logger.info('Transcription ended by the API');
+      }
+      if (isTaskFailure(error)) {
         logger.error({err: error}, 'Transcription failed');
         // BullMQ stores the message in Redis, and the original may quote text or the URL.
         throw new Error('Transcription failed');
-      }
-      if (error.code === 401) {
-        return logger.info('Transcription ended by the API');
       }
       logger.error({err: error}, 'API request failed');
       await setTimeout(API_RETRY_DELAY_MS);

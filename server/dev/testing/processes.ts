@@ -1,0 +1,47 @@
+import {type ChildProcess, spawn} from 'node:child_process';
+import {once} from 'node:events';
+import {type AddressInfo, createServer} from 'node:net';
+import {createInterface} from 'node:readline';
+
+import {getExecArgv} from '../../src/jobs/entryPoints';
+import {SERVER_DIRECTORY} from '../../src/paths';
+
+export async function findFreePort(): Promise<number> {
+  const server = createServer();
+  await once(server.listen(0, '127.0.0.1'), 'listening');
+  const {port} = server.address() as AddressInfo;
+  await once(server.close(), 'close');
+  return port;
+}
+
+/** Its environment has only `PATH` and `variables`. */
+export function spawnEntryPoint(path: string, variables: NodeJS.ProcessEnv) {
+  return spawn(process.execPath, [...getExecArgv(path), path], {
+    cwd: SERVER_DIRECTORY,
+    env: {PATH: process.env.PATH, ...variables},
+    stdio: ['ignore', 'pipe', 'inherit'],
+  });
+}
+
+/** Resolves when `child` prints a line with `text`, and rejects if it ends first. */
+export function waitForOutput(child: ChildProcess, text: string) {
+  return new Promise<void>((resolve, reject) => {
+    createInterface(child.stdout!).on('line', line => {
+      if (line.includes(text)) {
+        resolve();
+      }
+    });
+    child.on('error', reject);
+    child.on('close', code =>
+      reject(
+        new Error(`${child.spawnfile} ended with ${code} before "${text}"`),
+      ),
+    );
+  });
+}
+
+export async function stopProcess(child: ChildProcess, signal: NodeJS.Signals) {
+  if (child.kill(signal)) {
+    await once(child, 'exit');
+  }
+}
