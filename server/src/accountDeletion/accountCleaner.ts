@@ -1,5 +1,4 @@
 import {rm} from 'node:fs/promises';
-import {setImmediate as yieldToEventLoop} from 'node:timers/promises';
 
 import PQueue from 'p-queue';
 
@@ -7,6 +6,7 @@ import {requireProvider} from '../auth/providers/errors';
 import type {Dependencies} from '../dependencies';
 import {getUserDirectory} from '../files/paths';
 import {MINUTE_MS} from '../time';
+import {yieldToRequests} from '../yieldToRequests';
 import {
   deleteRevocation,
   deleteRowBatch,
@@ -61,7 +61,7 @@ export function createAccountCleaner({
     await stopUserWork(userId);
     for (const tableName of listUserTables(database)) {
       while (deleteRowBatch(scope, tableName) > 0) {
-        await yieldToEventLoop();
+        await yieldToRequests();
         if (isClosed) {
           return;
         }

@@ -8,6 +8,7 @@ import {createDatabase, type Database} from './database';
 import {recountRowBytes, trackRowBytes} from './rowBytes';
 
 const MIGRATIONS_DIRECTORY = join(SERVER_DIRECTORY, 'migrations');
+const CACHE_SIZE_KIB = 128 * 1024;
 
 function applyMigrations(connection: Sqlite.Database): void {
   const fileNames = readdirSync(MIGRATIONS_DIRECTORY)
@@ -43,7 +44,10 @@ export function openDatabase(filePath: string): Database {
   connection.pragma('foreign_keys = ON');
   // Otherwise the text of deleted rows stays readable in the file's free pages.
   connection.pragma('secure_delete = ON');
+  connection.pragma(`cache_size = -${CACHE_SIZE_KIB}`);
   applyMigrations(connection);
+  // Otherwise a savepoint journals to a file. It follows the migrations, which sort whole tables.
+  connection.pragma('temp_store = MEMORY');
   const database = createDatabase(connection);
   trackRowBytes(database);
   return database;

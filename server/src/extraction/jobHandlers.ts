@@ -3,6 +3,7 @@ import {type SourceStatus, splitIntoBatches} from '@phrasetrail/corpus';
 import type {JobContext, JobHandler, RunInWorker} from '../jobs/types';
 import {findRecord, updateRecord} from '../records/repository';
 import {resolveId} from '../records/tombstones';
+import {yieldToRequests} from '../yieldToRequests';
 import type {ExtractionFunctions, PageResult} from './jobFunctions';
 import {
   getLevel,
@@ -45,6 +46,7 @@ async function processSources(
       Promise.all(splitIntoBatches(group, PAGE_SIZE).map(processPage)),
       storeProcessedPages(),
     ]);
+    await yieldToRequests();
   }
   await storeProcessedPages();
 }

@@ -1,13 +1,15 @@
-import {setImmediate} from 'node:timers/promises';
-
 import {type OccurrenceRecord, splitIntoBatches} from '@phrasetrail/corpus';
 import {v7 as createId} from 'uuid';
 
 import type {JobContext} from '../jobs/types';
 import {resolveLemma} from '../records/lemmas';
 import {insertRecords} from '../records/repository';
+import {yieldToRequests} from '../yieldToRequests';
 import type {FoundOccurrence, PageResult} from './jobFunctions';
 import {hasOccurrence, isSentenceCurrent, type Sentence} from './repository';
+
+/** Requests wait while a transaction runs. */
+const OCCURRENCES_PER_TRANSACTION = 50;
 
 /** Inserts the Phrase if it is a new suggestion. Returns null if `lemma` is deleted or not in `suggestions`. */
 function ensurePhraseId(
@@ -80,11 +82,14 @@ export async function storeResults(
   sentences: Sentence[],
   result: PageResult,
 ): Promise<void> {
-  for (const occurrences of splitIntoBatches(result.occurrences)) {
-    await setImmediate();
-    context.signal.throwIfAborted();
-    context.database.write(() =>
-      storeBatch(context, sentences, {...result, occurrences}),
-    );
+  for (const occurrences of splitIntoBatches(
+    result.occurrences,
+    OCCURRENCES_PER_TRANSACTION,
+  )) {
+    await yieldToRequests();
+    await context.database.writeInGroup(() => {
+      context.signal.throwIfAborted();
+      storeBatch(context, sentences, {...result, occurrences});
+    });
   }
 }

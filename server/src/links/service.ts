@@ -1,5 +1,3 @@
-import {setImmediate as yieldToEventLoop} from 'node:timers/promises';
-
 import {
   createPhraseFields,
   MAX_NEIGHBOR_COUNT,
@@ -11,6 +9,7 @@ import {findBaseEntry} from '../embeddings/meanings';
 import type {ScoredLemma, Term} from '../embeddings/types';
 import {resolveLemma} from '../records/lemmas';
 import type {UserScope} from '../records/userScope';
+import {yieldToRequests} from '../yieldToRequests';
 import {listTerms} from './repository';
 import type {Links, Neighbor} from './schemas';
 import {getFamilyKey, rankSuggestions, type ScoredTerm} from './suggestions';
@@ -40,7 +39,7 @@ async function findOwnTerms(
         ownTerms.push({...term, score});
       }
     }
-    await yieldToEventLoop();
+    await yieldToRequests();
     page = listTerms(context, previousLemma);
   }
   return ownTerms.sort((left, right) => right.score - left.score);

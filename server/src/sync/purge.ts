@@ -1,10 +1,9 @@
-import {setImmediate as yieldToEventLoop} from 'node:timers/promises';
-
 import {BATCH_SIZE} from '@phrasetrail/corpus';
 
 import {deleteSourceFiles, type FileContext} from '../files/storage';
 import {replaceWithTombstone} from '../records/tombstones';
 import type {UserScope} from '../records/userScope';
+import {yieldToRequests} from '../yieldToRequests';
 import {IS_SUGGESTION} from './suggestions';
 
 /** Deletes those of `phraseIds` that are suggestions without an Occurrence. */
@@ -83,6 +82,6 @@ export async function purgeDeletedSources(scope: FileContext): Promise<void> {
     }
     await deleteSourceFiles(scope, purge.sourceId);
     scope.database.write(() => purgeBatch(scope, purge.sourceId));
-    await yieldToEventLoop();
+    await yieldToRequests();
   }
 }

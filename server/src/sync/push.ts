@@ -1,6 +1,8 @@
-import {setImmediate as yieldToEventLoop} from 'node:timers/promises';
-
-import {type Change, groupIntoTransactions} from '@phrasetrail/corpus';
+import {
+  BATCH_SIZE,
+  type Change,
+  groupIntoTransactions,
+} from '@phrasetrail/corpus';
 import Sqlite from 'better-sqlite3';
 
 import {getRevision} from '../records/revisions';
@@ -10,9 +12,6 @@ import type {Cursor} from './cursor';
 import {startExtractions} from './rules/sources';
 import type {SyncContext} from './rules/types';
 import {changeSchema, type SyncRequest} from './schemas';
-
-/** More than on the phone, because each commit waits for the disk. */
-const TRANSACTION_ROW_COUNT = 400;
 
 type IdentifiedChange = Change & {changeId: string};
 
@@ -107,10 +106,10 @@ export async function pushChanges(
   envelopes: SyncRequest['changes'],
   startCursor: Cursor,
 ): Promise<Cursor> {
-  const cursor = structuredClone(startCursor);
+  const cursor = {...startCursor, revisions: {...startCursor.revisions}};
   const changes = parseChanges(context, envelopes);
-  for (const group of groupIntoTransactions(changes, TRANSACTION_ROW_COUNT)) {
-    context.database.write(() => {
+  for (const group of groupIntoTransactions(changes, BATCH_SIZE)) {
+    await context.database.writeInGroup(() => {
       const canSkipSentences = hasAllSentences(context, cursor);
       group.forEach(change => applyOrReject(context, change));
       startExtractions(context);
@@ -118,7 +117,6 @@ export async function pushChanges(
         cursor.revisions.sentence = getRevision(context);
       }
     });
-    await yieldToEventLoop();
   }
   return cursor;
 }
