@@ -9,13 +9,22 @@ import {createRequestLogger} from './http/requestLogger';
 import {sendError} from './http/sendError';
 import {ROUTES} from './routes';
 
+/** Compressing a smaller response saves at most two packets, and costs more than most handlers. */
+const MIN_COMPRESSED_BYTES = 4096;
+
 export function createApp(
   dependencies: Dependencies,
   routes = ROUTES,
 ): Express {
   const app = express();
   app.set('trust proxy', dependencies.config.trustedProxyCount);
-  app.use(createRequestLogger(dependencies.logger), helmet(), compression());
+  // No JSON is cached, so none is hashed. Files keep their own ETag.
+  app.set('etag', () => undefined);
+  app.use(
+    createRequestLogger(dependencies.logger),
+    helmet(),
+    compression({threshold: MIN_COMPRESSED_BYTES}),
+  );
   app.use((_request, response, next) => {
     // Otherwise iOS writes responses, tokens included, to its cache on disk.
     response.set('Cache-Control', 'no-store');

@@ -9,6 +9,7 @@ import {deleteAbandonedImports} from './dictionaries/service';
 import {startExpiry} from './expiry';
 import {reconcileStorage} from './files/storage';
 import {type HttpServer, startHttpServer} from './http/httpServer';
+import {createMessageClasses} from './http/messageClasses';
 
 export interface RunningServer extends HttpServer {
   dependencies: Dependencies;
@@ -27,7 +28,12 @@ export async function startServer(
   const dependencies = createDependencies(config, overrides);
   await reconcileStorage(dependencies);
   await deleteAbandonedImports(dependencies);
-  const httpServer = await startHttpServer(createApp(dependencies), config);
+  const app = createApp(dependencies);
+  const httpServer = await startHttpServer(
+    app,
+    config,
+    createMessageClasses(app),
+  );
   dependencies.accountCleaner.start();
   const stopExpiry = startExpiry(dependencies);
   if (startJobs) {

@@ -1,5 +1,9 @@
 import {once} from 'node:events';
-import {createServer, type RequestListener} from 'node:http';
+import {
+  createServer,
+  type RequestListener,
+  type ServerOptions,
+} from 'node:http';
 import {type AddressInfo, isIPv6} from 'node:net';
 
 import {HOUR_MS, MINUTE_MS, SECOND_MS} from '../time';
@@ -21,9 +25,11 @@ export interface HttpServer {
 export async function startHttpServer(
   listener: RequestListener,
   {host, port}: {host: string; port: number},
+  options: ServerOptions = {},
 ): Promise<HttpServer> {
   const server = createServer(
     {
+      ...options,
       keepAliveTimeout: KEEP_ALIVE_TIMEOUT_MS,
       requestTimeout: REQUEST_TIMEOUT_MS,
     },

@@ -4,11 +4,14 @@ import type {Database, Queryable} from '@core/db';
 
 /** In UTF-16 code units of JSON. Compressing a request blocks the JavaScript thread. */
 const MAX_REQUEST_LENGTH = 128 * 1024;
+/** A shorter request, such as a grade, fits in about one packet. */
+export const MIN_COMPRESSED_LENGTH = 1024;
 
 export interface OutboxPage {
   changes: {changeId: string; change: Change}[];
   lastSequence: number;
   hasMore: boolean;
+  shouldCompress: boolean;
 }
 
 /** Reads the oldest changes that fit in one request, and at least one. */
@@ -42,6 +45,7 @@ export async function readOutboxPage(database: Queryable): Promise<OutboxPage> {
     })),
     lastSequence,
     hasMore: rows.length < candidates.length,
+    shouldCompress: totalLength >= MIN_COMPRESSED_LENGTH,
   };
 }
 

@@ -41,7 +41,7 @@ async function sendOutboxPage(
         entityNames: ENTITY_NAMES,
         shouldPull: !page.hasMore,
       },
-      compressBody: page.changes.length > 0,
+      compressBody: page.shouldCompress,
       timeoutMs: REQUEST_TIMEOUT_MS,
       signal,
     });
