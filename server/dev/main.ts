@@ -27,6 +27,8 @@ const server = await startServer(
     // Browser tests sign in hundreds of times from one IP address.
     IP_RATE_LIMIT_MULTIPLIER: '1000',
     LOG_LEVEL: 'warn',
+    // Otherwise a busy browser or bundler starves the jobs.
+    WORKER_NICE_INCREMENT: '0',
     ...process.env,
     AUTH_SECRET: loadAuthSecret(
       process.env.DATA_DIRECTORY || DEFAULT_DATA_DIRECTORY,

@@ -34,6 +34,7 @@ const configSchema = z
     MAX_STORAGE_BYTES_PER_USER: integerSchema.default(10 * 1024 ** 3),
     MAX_ROW_BYTES_PER_USER: integerSchema.min(1).default(1024 ** 3),
     MIN_PDF_WORKER_COUNT: integerSchema.max(2).default(1),
+    WORKER_NICE_INCREMENT: integerSchema.max(19).default(10),
     SPEECH_MODEL_DIRECTORY: z.string().optional(),
     REDIS_URL: redisUrlSchema.optional(),
     LANGUAGE_MODEL_URL: z.url({protocol: /^https?$/}).optional(),
@@ -61,6 +62,7 @@ const configSchema = z
     maxStorageBytesPerUser: variables.MAX_STORAGE_BYTES_PER_USER,
     maxRowBytesPerUser: variables.MAX_ROW_BYTES_PER_USER,
     minPdfWorkerCount: variables.MIN_PDF_WORKER_COUNT,
+    workerNiceIncrement: variables.WORKER_NICE_INCREMENT,
     speechModelDirectory: variables.SPEECH_MODEL_DIRECTORY,
     redisUrl: variables.REDIS_URL,
     languageModel: variables.LANGUAGE_MODEL_URL

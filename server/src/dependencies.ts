@@ -115,6 +115,7 @@ export function createDependencies(
       lexiconDirectory: LEXICON_DIRECTORY,
       maxStorageBytesPerUser: config.maxStorageBytesPerUser,
       minPdfWorkerCount: config.minPdfWorkerCount,
+      niceIncrement: config.workerNiceIncrement,
     }),
   } = overrides;
   const activeUploads = createActiveUploads();

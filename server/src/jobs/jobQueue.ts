@@ -46,6 +46,7 @@ export interface JobQueueOptions {
   lexiconDirectory: string;
   maxStorageBytesPerUser: number;
   minPdfWorkerCount?: number;
+  niceIncrement?: number;
   transcriber: Transcriber;
 }
 
@@ -70,10 +71,12 @@ export function createJobQueue({
   lexiconDirectory,
   maxStorageBytesPerUser,
   minPdfWorkerCount,
+  niceIncrement,
   transcriber,
   ...dependencies
 }: JobQueueOptions): JobQueue {
   const {database, logger} = dependencies;
+  const poolOptions = {logger, niceIncrement};
   const handlerOptions = {
     dataDirectory,
     enqueueExtraction: (userId: string, sourceId: string) =>
@@ -81,7 +84,7 @@ export function createJobQueue({
   };
   const pdfHandler = createPdfJobHandler(handlerOptions);
   const articlePool = createWorkerPool<ArticleFunctions>({
-    logger,
+    ...poolOptions,
     entryPointPath: getEntryPointPath('articleWorker'),
     workerData: null,
     threadCount: 2,
@@ -103,7 +106,7 @@ export function createJobQueue({
       // These jobs send each thread one page at a time, so several share the pool evenly.
       maxConcurrentUsers: 4,
       pool: createWorkerPool({
-        logger,
+        ...poolOptions,
         entryPointPath: getEntryPointPath('worker'),
         workerData: {lexiconDirectory},
         threadCount: EXTRACTION_THREAD_COUNT,
@@ -115,7 +118,7 @@ export function createJobQueue({
       handlers: [pdfHandler],
       maxConcurrentUsers: PDF_THREAD_COUNT,
       pool: createWorkerPool({
-        logger,
+        ...poolOptions,
         entryPointPath: getEntryPointPath('pdfWorker'),
         workerData: {lexiconDirectory},
         threadCount: PDF_THREAD_COUNT,
@@ -137,7 +140,7 @@ export function createJobQueue({
       ],
       maxConcurrentUsers: DICTIONARY_THREAD_COUNT,
       pool: createWorkerPool({
-        logger,
+        ...poolOptions,
         entryPointPath: getEntryPointPath('dictionaryWorker'),
         workerData: null,
         threadCount: DICTIONARY_THREAD_COUNT,

@@ -17,6 +17,8 @@ export interface WorkerPoolOptions extends WorkerLimits {
   idleTimeoutMs?: number;
   /** The number of workers that `idleTimeoutMs` does not apply to. */
   minThreadCount?: number;
+  /** Lowers the workers' CPU priority on Linux. */
+  niceIncrement?: number;
 }
 
 export interface WorkerPool<Functions extends JobFunctions> {
@@ -33,6 +35,7 @@ export function createWorkerPool<Functions extends JobFunctions>({
   threadCount,
   idleTimeoutMs,
   minThreadCount = 0,
+  niceIncrement = 0,
   ...limits
 }: WorkerPoolOptions): WorkerPool<Functions> {
   let piscina: Piscina | null = null;
@@ -55,6 +58,7 @@ export function createWorkerPool<Functions extends JobFunctions>({
         minThreads: idleTimeoutMs ? minThreadCount : threadCount,
         maxThreads: threadCount,
         idleTimeout: idleTimeoutMs ?? 0,
+        niceIncrement,
       });
       piscina.on('error', handleError);
     }
