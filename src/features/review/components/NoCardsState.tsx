@@ -1,31 +1,24 @@
 import {useNavigation} from '@react-navigation/native';
 import BookOpen from 'lucide-react-native/icons/book-open';
-import CloudDownload from 'lucide-react-native/icons/cloud-download';
 import Plus from 'lucide-react-native/icons/plus';
 import Quote from 'lucide-react-native/icons/quote';
 import {useTranslation} from 'react-i18next';
-import {useStore} from 'zustand';
 
 import {
   Button,
   EmptyState,
   ErrorState,
   LoadingState,
-  Notice,
   TrailIllustration,
 } from '@ui/components';
-import {useAccount} from '@core/services';
 
 import {useFirstCardStep} from '../logic/queries';
+import {DownloadNotice} from './DownloadNotice';
 
 export function NoCardsState() {
   const {t} = useTranslation(['review', 'common']);
   const navigation = useNavigation();
   const {data: step, isError, refetch} = useFirstCardStep();
-  const isFirstDownload = useStore(
-    useAccount().syncEngine.store,
-    status => status.isFirstDownload,
-  );
   if (!step) {
     return isError ? <ErrorState onRetry={refetch} /> : <LoadingState />;
   }
@@ -54,13 +47,7 @@ export function NoCardsState() {
       message={t(`empty.${step}`)}
     >
       <Button {...buttons[step]} />
-      {isFirstDownload && (
-        <Notice
-          tone="neutral"
-          icon={CloudDownload}
-          message={t('empty.downloading')}
-        />
-      )}
+      <DownloadNotice />
     </EmptyState>
   );
 }

@@ -20,6 +20,7 @@ import type {ReviewScope, ReviewSummary} from '@core/corpus';
 import {formatNextDue} from '../logic/labels';
 import {useReviewResults, useReviewSummary} from '../logic/queries';
 import {DoubleTapGuard} from './DoubleTapGuard';
+import {DownloadNotice} from './DownloadNotice';
 import {MissedPhrases, ResultFigures} from './SessionResults';
 
 /** Offers the Cards outside the finished scope. */
@@ -80,6 +81,7 @@ export function SessionFinished({summary, scope}: Props) {
           illustration={<IconBadge icon={icon} tone="yellow" size="large" />}
         >
           {hasResults && <ResultFigures results={results} />}
+          <DownloadNotice />
           <ListGroup>
             <ListRow
               icon={CalendarClock}

@@ -12,6 +12,7 @@ import type {ReviewSummary} from '@core/corpus';
 import {usePullToSync} from '@core/services';
 
 import {AllDoneCard} from '../components/AllDoneCard';
+import {DownloadNotice} from '../components/DownloadNotice';
 import {NoCardsState} from '../components/NoCardsState';
 import {QueueCard} from '../components/QueueCard';
 import {QueueOptions} from '../components/QueueOptions';
@@ -33,6 +34,7 @@ function ReviewContent({summary, suspendedCount}: ContentProps) {
   }
   return (
     <>
+      <DownloadNotice />
       {summary.remainingCount > 0 ? (
         <QueueCard summary={summary} />
       ) : (
