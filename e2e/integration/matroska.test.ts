@@ -1,4 +1,4 @@
-import {cpSync, mkdtempSync, readdirSync, rmSync} from 'node:fs';
+import {cpSync, mkdtempSync, readdirSync, readFileSync, rmSync} from 'node:fs';
 import {tmpdir} from 'node:os';
 import {join} from 'node:path';
 
@@ -177,6 +177,16 @@ test('a cancellation while ffmpeg runs discards the output', async () => {
     file: {name: 'lesson.mkv'},
   });
   expect(readdirSync(getPartialDirectory(config.dataDirectory))).toEqual([]);
+});
+
+test('the server keeps the Matroska file if it cannot record the conversion', async () => {
+  const {server, phone, getServerPath} = await startFileFixture();
+  const id = await importMatroska(phone, LESSON);
+  server.dependencies.database
+    .modify(`CREATE TEMP TRIGGER fail_write AFTER UPDATE ON sources
+    WHEN new.file ->> 'name' = 'lesson.mp4' BEGIN SELECT raise(ABORT, 'Write failed'); END`);
+  await runJobs(server, phone);
+  expect(readFileSync(getServerPath(id))).toEqual(Buffer.from(LESSON.content));
 });
 
 test('a Matroska file is a duplicate of its conversion', async () => {

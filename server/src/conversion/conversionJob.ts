@@ -78,23 +78,34 @@ export function createConversionJobHandler({
       JSON.stringify(media.subtitleTexts),
       {flush: true},
     );
-    renameSync(
-      media.path,
-      getStoredFilePath(dataDirectory, userId, sourceId, 'file'),
-    );
     const file = {
       name: oldFile.name.replace(/mkv$/, extension),
       size,
       sha256,
       originalSha256: oldFile.sha256,
     };
-    database.write(() =>
-      updateRecord(context, 'source', sourceId, {
-        file,
-        durationSec,
-        conversion: null,
-      }),
+    const storedPath = getStoredFilePath(
+      dataDirectory,
+      userId,
+      sourceId,
+      'file',
     );
+    const originalPath = `${media.path}.original`;
+    renameSync(storedPath, originalPath);
+    try {
+      renameSync(media.path, storedPath);
+      database.write(() =>
+        updateRecord(context, 'source', sourceId, {
+          file,
+          durationSec,
+          conversion: null,
+        }),
+      );
+    } catch (error) {
+      // On a full disk, the record still describes the original.
+      renameSync(originalPath, storedPath);
+      throw error;
+    }
   }
 
   async function convertSource(

@@ -18,8 +18,20 @@ export async function runOnMatroska(
 ): Promise<string> {
   const inputOptions = ['-f', 'matroska'];
   const child = startFfmpeg(program, {...invocation, inputOptions});
-  createInterface(child.output).on('line', onOutputLine);
+  let listenerError: unknown;
+  createInterface(child.output).on('line', line => {
+    try {
+      onOutputLine(line);
+    } catch (error) {
+      // An exception in an event listener would end the process.
+      listenerError ??= error;
+      child.kill();
+    }
+  });
   const {exitCode, log} = await child.waitForExit();
+  if (listenerError) {
+    throw listenerError;
+  }
   if (exitCode !== 0) {
     throw new ConversionError(
       program === 'ffprobe' ? 'damaged' : 'unknown',

@@ -1,3 +1,4 @@
+import {statfsSync, statSync} from 'node:fs';
 import {join, posix} from 'node:path';
 
 import {
@@ -134,6 +135,19 @@ async function writeDictionary(
   return {...writer.commit(name), missingFileNames};
 }
 
+/** SQLite reports a full disk with the same code as its page limit. */
+function isSizeLimitError(
+  error: unknown,
+  path: string,
+  maxBytes: number,
+): boolean {
+  if (!(error instanceof Sqlite.SqliteError && error.code === 'SQLITE_FULL')) {
+    return false;
+  }
+  const {bavail, bsize} = statfsSync(path);
+  return statSync(path).size + bavail * bsize >= maxBytes;
+}
+
 /** Converts the files of one dictionary to an SQLite file in `outputDirectory`. */
 export async function convertDictionary(
   {files, outputDirectory, availableBytes}: ConversionInput,
@@ -157,10 +171,10 @@ export async function convertDictionary(
     const stage = scaleProgress(context, start, 1);
     return {path, ...(await writeDictionary(allFiles, writer, stage))};
   } catch (error) {
-    if (error instanceof Sqlite.SqliteError && error.code === 'SQLITE_FULL') {
+    if (isSizeLimitError(error, path, maxBytes)) {
       throw new DictionaryError(
         maxBytes < MAX_OUTPUT_BYTES ? 'storageLimit' : 'tooLarge',
-        `Converted size exceeds ${maxBytes} bytes or the free disk space`,
+        `Converted size exceeds ${maxBytes} bytes`,
       );
     }
     throw error;

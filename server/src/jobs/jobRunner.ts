@@ -3,6 +3,7 @@ import {setImmediate} from 'node:timers/promises';
 import type {Logger} from 'pino';
 
 import type {Database} from '../database/database';
+import {retryWhileDiskIsFull} from './fullDisk';
 import {
   addToAttemptCounts,
   deleteJobs,
@@ -64,18 +65,22 @@ export function createJobRunner<Functions extends JobFunctions>({
     const jobs = exhaustedJobs.length > 0 ? exhaustedJobs : batch;
     const subjectIds = jobs.map(job => job.subjectId);
     const context = {database, getTime, userId, subjectIds, signal};
+    const runWithDiskSpace = (work: () => unknown) =>
+      retryWhileDiskIsFull(work, {logger, signal});
     if (exhaustedJobs.length > 0) {
-      database.write(() => {
-        handler.recordFailure?.(context);
-        deleteJobs(database, jobs);
-      });
+      await runWithDiskSpace(() =>
+        database.write(() => {
+          handler.recordFailure?.(context);
+          deleteJobs(database, jobs);
+        }),
+      );
       return;
     }
     // Counted first, so that a job that crashes the whole process is bounded too.
-    addToAttemptCounts(database, jobs, 1);
+    await runWithDiskSpace(() => addToAttemptCounts(database, jobs, 1));
     try {
-      await handler.run(context, pool.run);
-      deleteJobs(database, jobs);
+      await runWithDiskSpace(() => handler.run(context, pool.run));
+      await runWithDiskSpace(() => deleteJobs(database, jobs));
     } catch (error) {
       if (signal.aborted) {
         addToAttemptCounts(database, jobs, -1);

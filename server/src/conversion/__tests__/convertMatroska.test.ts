@@ -48,6 +48,15 @@ test('copies H.264 video unchanged', async () => {
   );
 });
 
+test('rejects with the error of reportProgress', async () => {
+  function reportProgress() {
+    throw new Error('Progress not stored');
+  }
+  await expect(
+    convertContent(createContent(), {reportProgress}),
+  ).rejects.toThrow('Progress not stored');
+});
+
 test('tags HEVC as hvc1', async () => {
   const videoOptions = '-c:v libx265 -preset ultrafast -pix_fmt yuv420p';
   const {path} = await convertContent(createContent({videoOptions}));

@@ -97,6 +97,29 @@ test('records one failure after the last attempt', async () => {
   expect(hasJobs(database, userId)).toBe(false);
 });
 
+test('does not count a full disk as an attempt', async () => {
+  insertJobs(userId, 'a');
+  const recordFailure = vi.fn();
+  function run() {
+    if (batches.length <= MAX_ATTEMPTS) {
+      throw new Error('ENOSPC: no space left on device, write');
+    }
+  }
+  await startRunner({run, recordFailure}).waitUntilIdle();
+  expect(batches).toHaveLength(MAX_ATTEMPTS + 1);
+  expect(recordFailure).not.toHaveBeenCalled();
+});
+
+test('keeps a job that waits for disk space at shutdown', async () => {
+  insertJobs(userId, 'a');
+  const runner = startRunner({
+    run: () => Promise.reject({code: 'SQLITE_FULL'}),
+  });
+  await expect.poll(() => batches.length, {timeout: 10_000}).toBeGreaterThan(0);
+  await runner.close();
+  expect(hasJobs(database, userId)).toBe(true);
+});
+
 test('does not rerun a job whose attempts all crashed the process', async () => {
   insertJobs(userId, 'a');
   database.modify('UPDATE jobs SET attempt_count = ?', [MAX_ATTEMPTS]);
