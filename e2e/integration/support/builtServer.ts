@@ -13,7 +13,7 @@ import {SERVER_DIRECTORY} from '../../../server/src/paths';
 const cwd = process.env.BUILT_SERVER_DIRECTORY ?? SERVER_DIRECTORY;
 
 /** Runs `dist/main.js` in a process with production settings, until the test ends. */
-export async function startBuiltServer() {
+export async function startBuiltServer(settings = {}) {
   const rootDirectory = mkdtempSync(join(tmpdir(), 'phrasetrail-built-'));
   const codesByEmail = new Map();
   const inbox = await startInbox({
@@ -30,7 +30,9 @@ export async function startBuiltServer() {
     LANGUAGE_MODEL_NAME: 'unavailable',
     DATA_DIRECTORY: join(rootDirectory, 'data'),
     MIN_PDF_WORKER_COUNT: '0',
+    WORKER_NICE_INCREMENT: '0',
     PORT: '0',
+    ...settings,
   };
   let child;
   let exit;
@@ -40,6 +42,7 @@ export async function startBuiltServer() {
     output: '',
     dataDirectory: env.DATA_DIRECTORY,
     backupDirectory: join(rootDirectory, 'backup'),
+    getProcessId: () => child.pid,
     readCode: email => codesByEmail.get(email),
     runEntryPoint: (name, parameters = [], variables = {}) =>
       promisify(execFile)(
