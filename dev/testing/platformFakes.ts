@@ -9,6 +9,7 @@ import type {
   HapticEffect,
   Haptics,
   KeyValueStore,
+  ScreenWakeLock,
   SpeechSynthesizer,
   Voice,
 } from '@core/platform';
@@ -78,6 +79,18 @@ export function createFakeSpeechSynthesizer(): FakeSpeechSynthesizer {
 export function createFakeHaptics(): Haptics & {effects: HapticEffect[]} {
   const effects: HapticEffect[] = [];
   return {effects, trigger: effect => effects.push(effect)};
+}
+
+export function createFakeScreenWakeLock(): ScreenWakeLock & {isHeld: boolean} {
+  return {
+    isHeld: false,
+    acquire() {
+      this.isHeld = true;
+    },
+    release() {
+      this.isHeld = false;
+    },
+  };
 }
 
 export function createMemoryClipboard(): Clipboard {

@@ -26,6 +26,7 @@ import {getOperator} from './operator';
 import {downloadPublicUrl} from './publicDownload';
 import {readFont} from './readFont';
 import {createReminders} from './reminders';
+import {screenWakeLock} from './screenWakeLock';
 import {secureStorage} from './secureStorage';
 import {deleteSharedFiles, shareFile} from './shareFile';
 import {createNativeShareInbox} from './shareInbox';
@@ -46,6 +47,7 @@ export function createNativePlatform(): Platform {
     connectivity: createConnectivity(),
     speech: createSpeechSynthesizer(),
     haptics,
+    screenWakeLock,
     clipboard: {
       getText: () => Clipboard.getString(),
       setText: text => Clipboard.setString(text),

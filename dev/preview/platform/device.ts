@@ -3,6 +3,7 @@ import type {
   Connectivity,
   Haptics,
   KeyValueStore,
+  ScreenWakeLock,
   SpeechSynthesizer,
 } from '@core/platform';
 
@@ -57,6 +58,11 @@ export const speech: SpeechSynthesizer = {
 
 export const haptics: Haptics = {
   trigger: effect => console.debug(`Haptic effect: ${effect}`),
+};
+
+export const screenWakeLock: ScreenWakeLock = {
+  acquire: () => console.debug('Screen wake lock acquired'),
+  release: () => console.debug('Screen wake lock released'),
 };
 
 export const clipboard: Clipboard = {

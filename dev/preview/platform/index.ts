@@ -20,6 +20,7 @@ import {
   connectivity,
   createLocalStorageStore,
   haptics,
+  screenWakeLock,
   speech,
 } from './device';
 import {HtmlTimePicker} from './HtmlTimePicker';
@@ -42,6 +43,7 @@ export function createPreviewPlatform(): Platform {
     connectivity,
     speech,
     haptics,
+    screenWakeLock,
     clipboard,
     reminders: createBrowserReminders(),
     TimePicker: HtmlTimePicker,

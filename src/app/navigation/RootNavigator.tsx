@@ -47,7 +47,7 @@ import {
 } from '@features/settings';
 import {SourceDetailScreen} from '@features/sourceDetail';
 import {StatsScreen} from '@features/stats';
-import {ModelPickerHost} from '@features/transcription';
+import {ModelPickerHost, TranscriptionWakeLock} from '@features/transcription';
 import {WordListResultScreen, WordListsScreen} from '@features/wordLists';
 import type {StackRoutes} from '@core/navigation';
 import {useSetting} from '@core/services';
@@ -129,6 +129,7 @@ export function RootNavigator({hasAccount}: {hasAccount: boolean}) {
         <Stack.Screen name="PrivacyPolicy" component={LegalDocumentScreen} />
       </Stack.Navigator>
       {hasAccount && <ModelPickerHost />}
+      {hasAccount && <TranscriptionWakeLock />}
       {hasAccount && hasLevel && <PaywallHost />}
       <FileAccessHost />
       {hasAccount && hasLevel && <IncomingShareHost />}

@@ -30,6 +30,12 @@ export interface Haptics {
   trigger(effect: HapticEffect): void;
 }
 
+/** Keeps the screen on while the app is visible. One `release` ends any number of `acquire` calls. */
+export interface ScreenWakeLock {
+  acquire(): void;
+  release(): void;
+}
+
 export interface Clipboard {
   getText(): Promise<string>;
   setText(text: string): void;

@@ -9,6 +9,7 @@ import type {
   Connectivity,
   Haptics,
   KeyValueStore,
+  ScreenWakeLock,
   SpeechSynthesizer,
 } from './device';
 import type {FilePicker, FileStore} from './files';
@@ -59,6 +60,7 @@ export interface Platform {
   connectivity: Connectivity;
   speech: SpeechSynthesizer;
   haptics: Haptics;
+  screenWakeLock: ScreenWakeLock;
   clipboard: Clipboard;
   reminders: Reminders;
   TimePicker: ComponentType<TimePickerProps>;

@@ -144,3 +144,33 @@ test('the model in Settings is sent to the account', async () => {
     ]),
   );
 });
+
+describe('the screen wake lock', () => {
+  async function renderLocalTranscription() {
+    const app = await createSignedInApp();
+    renderApp(app);
+    await screen.findByTestId('source-row');
+    const setPhase = phase =>
+      act(async () =>
+        app.account.localTranscriber.store.setState({
+          [app.source.id]: phase && {phase, progress: 0},
+        }),
+      );
+    await setPhase('transcribing');
+    return {lock: app.platform.screenWakeLock, setPhase};
+  }
+
+  test('is held during a local transcription', async () => {
+    const {lock} = await renderLocalTranscription();
+    expect(lock.isHeld).toBe(true);
+  });
+
+  test.each([
+    ['ends', undefined],
+    ['waits for a connection', 'needsConnection'],
+  ])('is released when the transcription %s', async (_name, phase) => {
+    const {lock, setPhase} = await renderLocalTranscription();
+    await setPhase(phase);
+    expect(lock.isHeld).toBe(false);
+  });
+});

@@ -27,6 +27,10 @@ export function hasTranscriptionMark(source: SourceSummary): boolean {
   );
 }
 
+export function isRunning({phase}: LocalProgress): boolean {
+  return phase !== 'waiting' && phase !== 'needsConnection';
+}
+
 export function useCloudRequest(sourceId: string) {
   const {data: requests} = useDatabaseQuery({
     queryKey: ['transcription', 'cloudRequests'],
@@ -63,8 +67,11 @@ export function useTranscriptionProgress(
 
   if (local) {
     const {phase, progress} = local;
-    const isIdle = phase === 'waiting' || phase === 'needsConnection';
-    return {model: 'local', phase, progress: isIdle ? null : progress};
+    return {
+      model: 'local',
+      phase,
+      progress: isRunning(local) ? progress : null,
+    };
   }
   if (!request) {
     return {model: null, phase: 'transcribing', progress: null};
