@@ -8,6 +8,8 @@ const DETECTION_OPTIONS = {
   includeEncodings: Object.keys(ENCODING_LABELS),
   // The default is 200 KB, and a book's first non-ASCII byte can come later.
   maxBytes: MAX_TEXT_BYTES,
+  // The default is Windows-1252, which garbles all of a UTF-8 file that has one invalid byte.
+  noMatchEncoding: 'utf-8',
 };
 
 export function decodeText(bytes: Uint8Array): string {

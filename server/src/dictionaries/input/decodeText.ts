@@ -7,6 +7,8 @@ export function detectEncoding(bytes: Uint8Array): string | undefined {
   const {encoding} = chardet.detect(bytes, {
     includeEncodings: Object.keys(ENCODING_LABELS),
     maxBytes: Math.max(bytes.length, 1),
+    // The default is Windows-1252, which garbles all of a UTF-8 file that has one invalid byte.
+    noMatchEncoding: 'utf-8',
   });
   return ENCODING_LABELS[encoding ?? 'utf-8'];
 }

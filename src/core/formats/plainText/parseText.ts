@@ -9,18 +9,20 @@ import {createBlocks} from './blocks';
 import {extractGutenbergBook} from './gutenberg';
 import {readLines} from './lines';
 import {readParagraphs} from './paragraphs';
+import {removeTerminalCodes} from './terminalCodes';
 import {chooseTitle} from './title';
 
 /** Parses pasted or decoded text. Rejects with an `ImportError` for bad input. */
 export async function parseText(
-  text: string,
+  content: string,
   {fileName, signal}: {fileName?: string; signal?: AbortSignal} = {},
 ): Promise<ParsedDocument> {
+  assertTextSize(content.length);
+  const text = removeTerminalCodes(content);
   if (detectSubtitleFormat(text)) {
     return parseSubtitles(text, {fileName, signal});
   }
   const yieldIfDue = createTimeSlicer(signal);
-  assertTextSize(text.length);
   assertPlainText(text);
 
   const book = extractGutenbergBook(text);

@@ -10,6 +10,7 @@ import {ImportError} from '../importError';
 import {assertTextSize} from '../limits';
 import {buildWithinLimits, type ParsedDocument} from '../parsedDocument';
 import {assertPlainText} from '../plainText/assertPlainText';
+import {removeTerminalCodes} from '../plainText/terminalCodes';
 import {chooseTitle} from '../plainText/title';
 import {type CleanCue, cleanCue} from './cleanCue';
 import {findGlosses, separateLanguages} from './languages';
@@ -37,11 +38,12 @@ export class ChineseOnlyError extends ImportError {
 
 /** Parses the decoded text of any subtitle format. Rejects with an `ImportError` for bad input. */
 export async function parseSubtitles(
-  text: string,
+  content: string,
   {fileName, signal}: {fileName?: string; signal?: AbortSignal} = {},
 ): Promise<ParsedDocument> {
   const yieldIfDue = createTimeSlicer(signal);
-  assertTextSize(text.length);
+  assertTextSize(content.length);
+  const text = removeTerminalCodes(content);
   assertPlainText(text);
 
   const cleanCues: CleanCue[] = [];

@@ -1,5 +1,6 @@
 import {ImportError} from '../importError';
 import {assertPlainText} from '../plainText/assertPlainText';
+import {removeTerminalCodes} from '../plainText/terminalCodes';
 import {detectDelimiter, readDelimitedRows} from './delimitedRows';
 import {guessColumns, type WordColumns} from './guessColumns';
 import {findHeaderIndex, findNamedColumns} from './header';
@@ -49,7 +50,7 @@ function readRows({body, delimiter: declaredDelimiter}: Preamble): string[][] {
 
 /** Reads a word list of any supported layout. Throws an `ImportError` for bad input. */
 export function readWordTable(content: string): WordTable {
-  const text = content.replace(/\r\n?/g, '\n');
+  const text = removeTerminalCodes(content).replace(/\r\n?/g, '\n');
   assertCount('line', text.split('\n').length, MAX_LINE_COUNT);
   const preamble = readPreamble(text);
   const allRows = readRows(preamble);
