@@ -43,7 +43,10 @@ export function createNodeFileStore(documentDirectory: string): FileStore {
       return bavail * bsize;
     },
     async getSize(path) {
-      const stats = statSync(resolvePath(path), {throwIfNoEntry: false});
+      // As on a phone, a path that is too long or leads through a file does not exist.
+      const stats = existsSync(resolvePath(path))
+        ? statSync(resolvePath(path), {throwIfNoEntry: false})
+        : null;
       return stats?.isFile() ? stats.size : null;
     },
     async computeSha256(path) {

@@ -74,9 +74,10 @@ export const fileStore: FileStore = {
   getFreeBytes: async () => (await getFSInfo()).freeSpace,
   async getSize(path) {
     const absolutePath = getAbsolutePath(path);
-    return (await exists(absolutePath))
-      ? (await stat(absolutePath)).size
+    const stats = (await exists(absolutePath))
+      ? await stat(absolutePath)
       : null;
+    return stats && !stats.isDirectory() ? stats.size : null;
   },
   computeSha256: path => hash(getAbsolutePath(path), 'sha256'),
   async listDirectory(path) {

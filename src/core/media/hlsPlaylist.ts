@@ -1,7 +1,7 @@
 import {LinkError} from '@core/links';
 
 const VARIANT = /^#EXT-X-STREAM-INF:.*[\r\n]+([^#\s].*)/m;
-const SEGMENT_DURATION = /^#EXTINF: *([\d.]+)/gm;
+const SEGMENT_DURATION = /^#EXTINF: *(\d{1,6}(?:\.\d+)?)(?!\d)/gm;
 /** Both players decrypt the key format `identity` themselves. */
 const DRM_KEY = /^#EXT-X-(SESSION-)?KEY:.*KEYFORMAT="(?!identity")/m;
 const COMPLETE_PLAYLIST = /^#EXT-X-(ENDLIST|PLAYLIST-TYPE:VOD)/m;

@@ -1,3 +1,4 @@
+import {normalizeText} from '@phrasetrail/text';
 import {DomUtils, parseDocument} from 'htmlparser2';
 
 import {resolveUrl} from '@core/links';
@@ -60,7 +61,7 @@ export function parseVideoPage(html: string, pageUrl: string) {
       /^(subtitles|captions)$/i.test(kind) && /^en\b/i.test(srclang),
   );
   return {
-    title: title.replace(/\s+/g, ' ').trim(),
+    title: normalizeText(title),
     /** The page's own video comes before any that merely appears on it. */
     mediaUrls: resolveAll([
       ...MEDIA_PROPERTIES.flatMap(listProperty),

@@ -1,5 +1,3 @@
-import {MAX_URI_LENGTH} from '@phrasetrail/corpus';
-
 import {throwIfAborted} from '@core/async';
 import {
   assertFeedLimit,
@@ -37,11 +35,7 @@ function fetchDocument(
 ): Promise<FetchedFeed | string[]> {
   const download = {url, signal, assertAcceptable: assertFeedResponse};
   return readLink(platform, download, async (path, {finalUrl}) => {
-    function resolveHref(href: string): string | null {
-      const resolved = resolveUrl(href, finalUrl ?? url);
-      return resolved && resolved.length <= MAX_URI_LENGTH ? resolved : null;
-    }
-
+    const resolveHref = (href: string) => resolveUrl(href, finalUrl ?? url);
     const file = {files: platform.files, path, signal};
     try {
       return {

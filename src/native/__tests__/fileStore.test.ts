@@ -70,3 +70,8 @@ test('keeps the target when the source of a move is missing', async () => {
 
   expect(await fileStore.readText('target.txt')).toBe('old');
 });
+
+test('a directory has no size, so it does not pass for a file', async () => {
+  await fileStore.writeText('book/chapter.xhtml', 'tide');
+  expect(await fileStore.getSize('book')).toBeNull();
+});

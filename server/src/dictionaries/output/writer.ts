@@ -4,7 +4,7 @@ import {
   MAX_DICTIONARY_ENTRIES,
   MAX_TITLE_LENGTH,
 } from '@phrasetrail/corpus';
-import {truncateText} from '@phrasetrail/text';
+import {normalizeText, truncateText} from '@phrasetrail/text';
 import Sqlite from 'better-sqlite3';
 
 import {createDatabase} from '../../database/database';
@@ -97,7 +97,7 @@ export function openDictionaryWriter(
       skippedRowCount++;
     },
     setTitle(markup = ''): void {
-      title = markup.replace(/(<[^<>]*>|\s)+/g, ' ').trim();
+      title = normalizeText(markup.replace(/<[^<>]*>/g, ' '));
     },
     /** Adds a record that redirects to the entries of the headword `target`. */
     addLink(headword: string, target: string): void {

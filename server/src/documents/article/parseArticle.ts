@@ -41,10 +41,7 @@ function assertDecoded({bytes}: ArticleInput, blocks: Block[]): void {
   }
 }
 
-/** Reduces a web page to its article. Throws DocumentError. */
-export async function parseArticle(
-  input: ArticleInput,
-): Promise<ParsedDocument> {
+async function extractArticle(input: ArticleInput): Promise<ParsedDocument> {
   const document = parsePage(input);
   removeBoilerplate(document);
   const headlines = [...document.querySelectorAll('h1')].flatMap(
@@ -68,4 +65,18 @@ export async function parseArticle(
     author: normalizeMetadata(article.byline?.replace(/^\s*by\s/i, '')),
     ...(await buildContent(blocks)),
   };
+}
+
+/** Reduces a web page to its article. Throws DocumentError. */
+export async function parseArticle(
+  input: ArticleInput,
+): Promise<ParsedDocument> {
+  try {
+    return await extractArticle(input);
+  } catch (error) {
+    // linkedom overflows the stack on a deep or wide tree while it builds the DOM.
+    throw error instanceof RangeError
+      ? new DocumentError('pageTooComplex', error.message)
+      : error;
+  }
 }

@@ -40,6 +40,15 @@ const NCX_SYNTAX: ContentsSyntax = {
   hrefAttribute: 'src',
 };
 
+/** A group without a link of its own starts at its first child. */
+function assignTarget(openItems: ContentsItem[], target: HrefTarget): void {
+  let item = openItems.at(-1);
+  while (item && !item.target) {
+    item.target = target;
+    item = openItems[item.depth - 1];
+  }
+}
+
 async function readEntries(
   book: BookFiles,
   document: MarkupDocument,
@@ -47,9 +56,11 @@ async function readEntries(
   syntax: ContentsSyntax,
 ): Promise<ContentsEntry[]> {
   const items: ContentsItem[] = [];
-  let openItems: ContentsItem[] = [];
+  const openItems: ContentsItem[] = [];
   for (const element of document.elements.slice(root?.index, root?.endIndex)) {
-    openItems = openItems.filter(item => item.element.endIndex > element.index);
+    while ((openItems.at(-1)?.element.endIndex ?? Infinity) <= element.index) {
+      openItems.pop();
+    }
     const currentItem = openItems.at(-1);
     if (element.name === syntax.item) {
       const item = {
@@ -67,9 +78,8 @@ async function readEntries(
     if (element.name === syntax.link) {
       const href = element.attributes[syntax.hrefAttribute];
       const target = resolveHref(document.path, href);
-      // A group without a link of its own starts at its first child.
-      for (const item of openItems) {
-        item.target ??= target;
+      if (target) {
+        assignTarget(openItems, target);
       }
     }
   }

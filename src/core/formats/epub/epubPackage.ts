@@ -43,13 +43,17 @@ interface ManifestItem {
 
 /** What conversion tools write for a missing title or author. */
 const PLACEHOLDER_NAME = /^(?:unknown(?: author)?|untitled|未知)$/i;
+/** Leaves room for indentation. An unclosed label contains the rest of its file. */
+const MAX_RAW_LABEL_LENGTH = 5 * MAX_TITLE_LENGTH;
 
 /** Returns the text of `element` as a title, or null if it has none. */
 export function readLabel(
   document: MarkupDocument,
   element: MarkupElement,
 ): string | null {
-  const text = normalizeText(getElementText(document, element));
+  const text = normalizeText(
+    truncateText(getElementText(document, element), MAX_RAW_LABEL_LENGTH),
+  );
   return truncateText(text, MAX_TITLE_LENGTH) || null;
 }
 

@@ -75,9 +75,9 @@ export async function inspectMp4(
   files: FileStore,
   path: string,
 ): Promise<{hasVideo: boolean}> {
-  const readRange: RangeReader = (offset, length) =>
-    files.readBytes(path, {offset, length});
   const size = (await files.getSize(path)) ?? 0;
+  const readRange: RangeReader = async (offset, length) =>
+    offset < size ? files.readBytes(path, {offset, length}) : new Uint8Array();
   const boxes = await listChildren(readRange, {type: '', start: 0, end: size});
   const movie = boxes.find(({type}) => type === 'moov');
   // Other bytes after the last box, such as a camera's trailer, do no harm.

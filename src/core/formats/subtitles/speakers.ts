@@ -41,6 +41,7 @@ export function createSpeechCues(cues: CleanCue[]): SpeechCue[] {
   for (const {startMs, endMs, lines} of cues) {
     for (const line of lines) {
       boundary ??= line.startsSentence ? 'sentence' : undefined;
+      const timedText = line.words?.map(word => word.text).join(' ');
       for (const turn of line.text.split(INLINE_TURN)) {
         const {text, hasMarker, label} = parseTurn(turn, acceptsNames);
         const speaker = label || line.speaker || currentSpeaker;
@@ -50,7 +51,7 @@ export function createSpeechCues(cues: CleanCue[]): SpeechCue[] {
         currentSpeaker = speaker;
         // The timed parts can be syllables, or include text that was removed since.
         const parts =
-          line.words?.map(word => word.text).join(' ') === text
+          line.words && timedText === text
             ? line.words
             : [{text, startMs, endMs}];
         for (const part of text === '' ? [] : parts) {

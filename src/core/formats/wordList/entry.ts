@@ -35,7 +35,7 @@ const WORD_WITH_VARIANTS = new RegExp(
     // "harbour, harbor", but not "aye, aye".
     ', ?(?!\\1$)\\2[a-z]+',
     // The number of a homograph, but not "Unit 1".
-    '(?<=^[a-z]+) [1-5]',
+    ' (?<=^[a-z]+ )[1-5]',
   ].join('|')})$`,
 );
 const HAN_CHARACTER = /[\u3400-\u9fff]/;

@@ -1,6 +1,7 @@
 import type {Span} from '@phrasetrail/corpus';
 
 import type {ParsedSentence} from '../../parsedDocument';
+import {assertBookLimit, MAX_CLIP_OVERLAP_COUNT} from '../limits';
 import {findSentenceIndex, getBodySpan} from '../locators';
 import type {Clip, LocatedClip} from './overlays';
 
@@ -106,10 +107,18 @@ export async function assignClips(
   yieldIfDue: () => Promise<void>,
 ): Promise<void> {
   let startMs: number | undefined;
+  let overlapCount = 0;
   for (const [index, clip] of clips.entries()) {
     startMs ??= clip.startMs;
     if (!isContinuation(clip, clips[index + 1])) {
-      divideClip({...clip, startMs}, findOverlaps(sentences, clip));
+      const overlaps = findOverlaps(sentences, clip);
+      overlapCount += overlaps.length;
+      assertBookLimit(
+        'The clip overlap count',
+        overlapCount,
+        MAX_CLIP_OVERLAP_COUNT,
+      );
+      divideClip({...clip, startMs}, overlaps);
       startMs = undefined;
     }
     await yieldIfDue();

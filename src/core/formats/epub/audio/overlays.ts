@@ -8,6 +8,9 @@ import {type HrefTarget, resolveHref} from '../href';
 import {readAudioDuration} from './audioDuration';
 import {parseClockValue} from './clockValue';
 
+/** A valid `par` has two children, and an unclosed one contains the rest of its file. */
+const MAX_PAR_CHILD_COUNT = 16;
+
 export interface Clip {
   audioPath: string;
   startMs: number;
@@ -30,7 +33,10 @@ function readClip(
   smil: MarkupDocument,
   par: MarkupElement,
 ): OverlayClip | null {
-  const children = smil.elements.slice(par.index + 1, par.endIndex);
+  const children = smil.elements.slice(
+    par.index + 1,
+    Math.min(par.endIndex, par.index + 1 + MAX_PAR_CHILD_COUNT),
+  );
   const text = children.find(({name}) => name === 'text')?.attributes;
   const audio = children.find(({name}) => name === 'audio')?.attributes;
   const target = resolveHref(smil.path, text?.src);

@@ -9,6 +9,8 @@ import {resolveHref} from '../href';
 /** The `display` value by selector, for selectors such as `.note`, `span.note` and `#note`. */
 export type DisplayRules = Map<string, string>;
 
+/** Of one document. Each costs several native calls. */
+const MAX_STYLE_SHEET_COUNT = 100;
 const COMMENT_OR_STATEMENT =
   /\/\*[^]*?(?:\*\/|$)|@(?:charset|import|namespace)[^;{}]*;?/g;
 const DISPLAY_VALUE = /(?:^|[;\s])display\s*:\s*([a-z-]+)/i;
@@ -49,7 +51,7 @@ export function createStyleLoader(book: BookFiles) {
 
   async function readRules(paths: string[]) {
     let css = '';
-    for (const path of paths) {
+    for (const path of paths.slice(0, MAX_STYLE_SHEET_COUNT)) {
       if (await book.hasFile(path)) {
         css += await book.readText(path);
       }

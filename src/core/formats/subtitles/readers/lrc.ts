@@ -5,6 +5,7 @@ import {
 } from '@phrasetrail/text';
 import {Lrc} from 'lrc-kit';
 
+import {assertTextSize} from '../../limits';
 import {estimateDurationMs, type RawCue} from './cue';
 
 type Line = Pick<RawCue, 'startMs' | 'text'>;
@@ -18,6 +19,7 @@ const MAX_TRANSLATION_LEAD_MS = 100;
 const MIN_CAPITALIZED_RATIO = 0.2;
 const LOWERCASE_START = /^(?:<[\d:.]+> ?)?[a-z]/m;
 const CLAUSE_END = /[,;](?:$| ?\|)/m;
+const TAG_BOUNDARY = /\]\s*\[/;
 
 function isChinese(line: Line | undefined): boolean {
   return detectLanguage(line?.text ?? '') === 'chinese';
@@ -40,7 +42,18 @@ function moveTrailingTranslations(lines: Line[]): Line[] {
   });
 }
 
+/** A line is repeated for each of its adjacent time tags. */
+function estimateExpandedLength(content: string): number {
+  return content
+    .split('\n')
+    .reduce(
+      (sum, line) => sum + line.length * line.split(TAG_BOUNDARY).length,
+      0,
+    );
+}
+
 export function readLrcCues(content: string): RawCue[] {
+  assertTextSize(estimateExpandedLength(content));
   const {info, lyrics} = Lrc.parse(content, {enhanced: false});
   // A positive offset shows the lines earlier.
   const offsetMs = Number(info.offset) || 0;
