@@ -12,6 +12,14 @@ const cursorSchema = z.object({
  */
 export type Cursor = z.output<typeof cursorSchema>;
 
+export function advanceCursor(
+  cursor: Cursor,
+  streamName: string,
+  revision: number,
+): Cursor {
+  return {...cursor, revisions: {...cursor.revisions, [streamName]: revision}};
+}
+
 export function encodeCursor(cursor: Cursor): string {
   return Buffer.from(JSON.stringify(cursor)).toString('base64url');
 }

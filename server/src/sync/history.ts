@@ -37,7 +37,8 @@ function listNextCards(
   const lastLogs = database.selectAll(
     `SELECT card_id, revision FROM review_logs AS logs
      WHERE user_id = ? AND revision > ? AND revision <= ? AND NOT EXISTS (
-       SELECT 1 FROM review_logs WHERE user_id = logs.user_id AND card_id = logs.card_id
+       SELECT 1 FROM review_logs INDEXED BY review_logs_by_card
+       WHERE user_id = logs.user_id AND card_id = logs.card_id
          AND revision > logs.revision AND revision <= ?)
      ORDER BY revision DESC LIMIT ${CARD_COUNT + 1}`,
     [userId, unscannedRevision, historyRevision, revisions.reviewLog ?? 0],

@@ -2,13 +2,18 @@ import type {PulledChange, SqlRow} from '@phrasetrail/corpus';
 
 import {getRevision} from '../records/revisions';
 import type {UserScope} from '../records/userScope';
-import type {Cursor} from './cursor';
+import {advanceCursor, type Cursor} from './cursor';
 import {readHistoryBatch, startHistory} from './history';
-import {readStreamBatch, type StreamName, STREAMS} from './streams';
+import {
+  listUnchangedStreams,
+  readStreamBatch,
+  type StreamName,
+  STREAMS,
+} from './streams';
 
 const MAX_PAGE_ROW_COUNT = 1000;
 const MAX_PAGE_TEXT_LENGTH = 512 * 1024;
-/** Ends a page whose batches have few rows. It exceeds the number of streams. */
+/** Ends a page whose batches have few rows. */
 const MAX_PAGE_BATCH_COUNT = 20;
 
 /** They fill the Library, and no tombstone affects how a device stores them. */
@@ -64,10 +69,12 @@ export function pullPage(
   let cursor = streamNames.includes('reviewLog')
     ? startHistory(startCursor, latestRevision)
     : startCursor;
+  let unchangedNames: string[] | undefined;
+  let batchCount = 0;
   let rowCount = 0;
   let textLength = 0;
 
-  for (let batchCount = 0; ; batchCount++) {
+  while (true) {
     const name = findPendingStream(streamNames, cursor, latestRevision);
     if (
       !name ||
@@ -76,6 +83,11 @@ export function pullPage(
       batchCount >= MAX_PAGE_BATCH_COUNT
     ) {
       return {changes, cursor, hasMore: name !== undefined};
+    }
+    unchangedNames ??= listUnchangedStreams(scope, startCursor);
+    if (unchangedNames.includes(name)) {
+      cursor = advanceCursor(cursor, name, latestRevision);
+      continue;
     }
     const batch =
       name === 'history'
@@ -86,6 +98,7 @@ export function pullPage(
       ...batch.changes.filter(({entity}) => entityNames.includes(entity)),
     );
     cursor = batch.cursor;
+    batchCount += 1;
     rowCount += batch.rows.length;
     textLength += getTextLength(batch.rows);
   }

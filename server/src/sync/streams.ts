@@ -9,7 +9,7 @@ import {
 } from '@phrasetrail/corpus';
 
 import type {UserScope} from '../records/userScope';
-import type {Cursor} from './cursor';
+import {advanceCursor, type Cursor} from './cursor';
 import {IS_SUGGESTION} from './suggestions';
 
 /** Bounds the time of a query whose condition rejects most rows. */
@@ -78,6 +78,29 @@ function convertTombstones(rows: SqlRow[]): PulledChange[] {
   return changes;
 }
 
+function getTableName(entity?: EntityName): string {
+  return entity ? TABLES[entity].name : 'tombstones';
+}
+
+const SELECT_TABLE_REVISIONS = `SELECT ${Object.entries(STREAMS)
+  .map(
+    ([name, {entity}]) =>
+      `(SELECT ifnull(max(revision), 0) FROM ${getTableName(entity)} WHERE user_id = scope.id) AS ${name}`,
+  )
+  .join(', ')} FROM (SELECT ? AS id) AS scope`;
+
+/** Lists the streams whose table has no row after `cursor`. One query is faster than reading each. */
+export function listUnchangedStreams(
+  {database, userId}: UserScope,
+  {revisions}: Cursor,
+): string[] {
+  return Object.entries(
+    database.selectOne(SELECT_TABLE_REVISIONS, [userId]) ?? {},
+  )
+    .filter(([name, revision]) => Number(revision) <= (revisions[name] ?? 0))
+    .map(([name]) => name);
+}
+
 export function readStreamBatch(
   {database, userId}: UserScope,
   name: StreamName,
@@ -85,7 +108,7 @@ export function readStreamBatch(
   latestRevision: number,
 ): Batch {
   const {entity, condition} = STREAMS[name];
-  const newerRows = `${entity ? TABLES[entity].name : 'tombstones'} WHERE user_id = ? AND revision > ?`;
+  const newerRows = `${getTableName(entity)} WHERE user_id = ? AND revision > ?`;
   const parameters = [userId, cursor.revisions[name] ?? 0];
   const lastScannedRow = condition
     ? database.selectOne(
@@ -103,6 +126,6 @@ export function readStreamBatch(
   return {
     rows,
     changes: entity ? convertRows(entity, rows) : convertTombstones(rows),
-    cursor: {...cursor, revisions: {...cursor.revisions, [name]: revision}},
+    cursor: advanceCursor(cursor, name, revision),
   };
 }

@@ -18,7 +18,7 @@ export function listSentenceRange(
     .map(row => decodeRow('sentence', row));
 }
 
-/** Lists the newest first. */
+/** Lists the newest first. A bound `limit` would make SQLite compile the query on every sync. */
 export function listUntranslatedCardIds(
   {database, userId}: UserScope,
   limit: number,
@@ -27,8 +27,8 @@ export function listUntranslatedCardIds(
     .selectAll<{id: string}>(
       `SELECT id FROM cards
        WHERE user_id = ? AND context IS NOT NULL AND context ->> 'translation' IS NULL
-       ORDER BY created_at DESC LIMIT ?`,
-      [userId, limit],
+       ORDER BY created_at DESC LIMIT ${limit}`,
+      [userId],
     )
     .map(({id}) => id);
 }
