@@ -30,7 +30,7 @@ const MIN_MASTERED_INTERVAL_DAYS = 21;
 const TERM_COLUMNS =
   'lemma, definition_zh AS definitionZh, definition_en AS definitionEn';
 const SELECT_PHRASE_LEMMAS =
-  "SELECT lemma FROM phrases WHERE is_visible = 1 AND kind != 'snippet'";
+  "SELECT lemma FROM phrases WHERE kind != 'snippet'";
 const IS_NOT_DELETED =
   'lemma NOT IN (SELECT lemma FROM phrases WHERE is_pending_deletion = 1)';
 
@@ -108,10 +108,10 @@ export async function findInitialLemma(
       ORDER BY fetched_at DESC LIMIT 1`,
     )) ??
     (await queryable.selectOne<{lemma: string}>(
-      `${SELECT_PHRASE_LEMMAS} AND state = 'saved' ORDER BY updated_at DESC LIMIT 1`,
+      `${SELECT_PHRASE_LEMMAS} AND state = 'saved' AND is_pending_deletion = 0 ORDER BY updated_at DESC LIMIT 1`,
     )) ??
     (await queryable.selectOne<{lemma: string}>(
-      `${SELECT_PHRASE_LEMMAS} ORDER BY occurrence_count DESC LIMIT 1`,
+      `${SELECT_PHRASE_LEMMAS} AND is_visible = 1 ORDER BY occurrence_count DESC LIMIT 1`,
     ));
   return row?.lemma ?? null;
 }

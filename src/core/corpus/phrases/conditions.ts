@@ -49,6 +49,9 @@ export async function createRowidCondition(
     `(${subquery} LIMIT ${MAX_SORTED_ROW_COUNT + 1})`,
     parameters,
   );
+  if (rowCount === 0) {
+    return {sql: 'false'};
+  }
   const isScan = rowCount > MAX_SORTED_ROW_COUNT;
   return {sql: isScan ? scanSql : `phrases.rowid IN (${subquery})`, parameters};
 }

@@ -78,13 +78,24 @@ export function createSearchTiers(
     return [async () => []];
   }
   const {headwordQuery, fullQuery} = createFtsQueries(searchKey);
-  const definitionQuery = `${fullQuery} NOT ${headwordQuery}`;
-  return [
+  let headwordCondition: Promise<Condition> | undefined;
+  const getHeadwordCondition = () =>
+    (headwordCondition ??= createFtsCondition(queryable, headwordQuery));
+  const headwordTiers = [
     async () => [{sql: 'lemma = ?', parameters: [searchKey]}],
     async () => [
-      await createFtsCondition(queryable, headwordQuery),
+      await getHeadwordCondition(),
       {sql: 'lemma <> ?', parameters: [searchKey]},
     ],
-    async () => [await createFtsCondition(queryable, definitionQuery)],
   ];
+  async function createDefinitionTier() {
+    const {sql, parameters} = await getHeadwordCondition();
+    return [
+      await createFtsCondition(queryable, fullQuery),
+      {sql: `NOT (${sql})`, parameters},
+    ];
+  }
+  return fullQuery === headwordQuery
+    ? headwordTiers
+    : [...headwordTiers, createDefinitionTier];
 }
