@@ -22,3 +22,5 @@ const worker = startWorker(config, transcriber, logger);
 
 logger.info({signal: await shutdownSignal}, 'Shutting down');
 await worker.close();
+// After a timeout in `close`, a connection may still be retrying.
+process.exit(0);

@@ -2,6 +2,7 @@ import {type ChildProcess, spawn} from 'node:child_process';
 import {once} from 'node:events';
 import {type AddressInfo, createServer} from 'node:net';
 import {createInterface} from 'node:readline';
+import type {Readable} from 'node:stream';
 
 import {getExecArgv} from '../../src/jobs/entryPoints';
 import {SERVER_DIRECTORY} from '../../src/paths';
@@ -24,9 +25,12 @@ export function spawnEntryPoint(path: string, variables: NodeJS.ProcessEnv) {
 }
 
 /** Resolves when `child` prints a line with `text`, and rejects if it ends first. */
-export function waitForOutput(child: ChildProcess, text: string) {
+export function waitForOutput(
+  child: ChildProcess & {stdout: Readable},
+  text: string,
+) {
   return new Promise<void>((resolve, reject) => {
-    createInterface(child.stdout!).on('line', line => {
+    createInterface(child.stdout).on('line', line => {
       if (line.includes(text)) {
         resolve();
       }

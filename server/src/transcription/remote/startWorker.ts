@@ -1,3 +1,4 @@
+import assert from 'node:assert';
 import {setTimeout} from 'node:timers/promises';
 
 import {type Job, WaitingError, Worker} from 'bullmq';
@@ -10,6 +11,7 @@ import {connectToRedis, QUEUE_NAME} from './protocol';
 import type {WorkerConfig} from './workerConfig';
 
 const API_RETRY_DELAY_MS = 2 * SECOND_MS;
+const CLOSE_TIMEOUT_MS = 10 * SECOND_MS;
 
 /** False for an outage of the API, which must not use up a task's attempts. */
 function isTaskFailure(error: unknown): boolean {
@@ -31,9 +33,17 @@ export function startWorker(
     throw new WaitingError();
   }
 
-  async function processJob(job: Job, signal: AbortSignal): Promise<void> {
+  async function processJob(
+    job: Job,
+    _lockToken?: string,
+    signal?: AbortSignal,
+  ): Promise<void> {
+    assert(job.id && signal, 'An active job has an id and a signal');
+    if (worker.closing) {
+      return requeueJob(job);
+    }
     try {
-      await processTask({apiUrl, transcriber, signal}, job.id!);
+      await processTask({apiUrl, transcriber, signal}, job.id);
       logger.info('Transcription finished');
     } catch (error) {
       if (signal.aborted) {
@@ -54,16 +64,12 @@ export function startWorker(
   }
 
   const redis = connectToRedis(redisUrl);
-  const worker = new Worker(
-    QUEUE_NAME,
-    (job, _lockToken, signal) => processJob(job, signal!),
-    {
-      connection: redis,
-      concurrency,
-      lockDuration: timeoutMs,
-      stalledInterval: timeoutMs / 2,
-    },
-  );
+  const worker = new Worker(QUEUE_NAME, processJob, {
+    connection: redis,
+    concurrency,
+    lockDuration: timeoutMs,
+    stalledInterval: timeoutMs / 2,
+  });
   worker.on('ready', () => logger.info({concurrency}, 'Worker ready'));
   worker.on('error', error =>
     logger.error({err: error}, 'Transcription queue failed'),
@@ -74,7 +80,11 @@ export function startWorker(
       const isRedisDown = redis.status !== 'ready';
       const closing = worker.close(isRedisDown);
       worker.cancelAllJobs();
-      await closing;
+      // BullMQ waits without limit if Redis goes down meanwhile.
+      await Promise.race([
+        closing,
+        setTimeout(CLOSE_TIMEOUT_MS, null, {ref: false}),
+      ]);
       redis.disconnect();
     },
   };

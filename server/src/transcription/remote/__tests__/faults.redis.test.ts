@@ -4,7 +4,7 @@ import {stopProcess, waitForOutput} from '../../../../dev/testing/processes';
 import {getEntryPointPath} from '../../../jobs/entryPoints';
 import {SERVER_DIRECTORY} from '../../../paths';
 import {listTexts, TEXTS} from '../../__tests__/transcriptionFixture';
-import {startWorkerFixture} from './workerFixture';
+import {JOB_KEY_PATTERN, startWorkerFixture} from './workerFixture';
 
 let fixture;
 
@@ -94,9 +94,10 @@ describe('while Redis is down', () => {
 });
 
 test('a queued job survives the loss of all data in Redis', async () => {
+  const client = fixture.createRedisClient();
   const {jobId} = await fixture.startJob();
-  await fixture.redis.stop();
-  await fixture.redis.start();
+  await expect.poll(() => client.keys(JOB_KEY_PATTERN)).toHaveLength(1);
+  await client.flushall();
   fixture.addWorker();
   expect(listTexts(await fixture.finishJob(jobId))).toEqual(TEXTS);
 });

@@ -1,9 +1,7 @@
 import {encodeMedia, encodeSilence} from '../../../../dev/testing/mediaFiles';
 import {getEntryPointPath} from '../../../jobs/entryPoints';
 import {listTexts, TEXTS} from '../../__tests__/transcriptionFixture';
-import {startWorkerFixture} from './workerFixture';
-
-const JOB_KEY_PATTERN = 'bull:transcription:*-*';
+import {JOB_KEY_PATTERN, startWorkerFixture} from './workerFixture';
 
 let fixture;
 

@@ -13,6 +13,8 @@ import {startTranscriptionFixture} from '../../__tests__/transcriptionFixture';
 import {startWorker} from '../startWorker';
 import {parseWorkerConfig} from '../workerConfig';
 
+export const JOB_KEY_PATTERN = 'bull:transcription:*-*';
+
 /** Starts Redis and a server that uses it. All workers of `addWorker` share one fake transcriber. */
 export async function startWorkerFixture() {
   const redis = await startRedis();
