@@ -9,8 +9,8 @@ import {createRequestLogger} from './http/requestLogger';
 import {sendError} from './http/sendError';
 import {ROUTES} from './routes';
 
-/** Compressing a smaller response saves at most two packets, and costs more than most handlers. */
-const MIN_COMPRESSED_BYTES = 4096;
+/** Compressing a smaller response saves no round trip, and costs more than most handlers. */
+const MIN_COMPRESSED_BYTES = 8192;
 
 export function createApp(
   dependencies: Dependencies,

@@ -102,7 +102,7 @@ describe('responses', () => {
     const response = await createClient()
       .post('/echo')
       .set('Accept-Encoding', 'gzip')
-      .send({text: 'a'.repeat(5000)});
+      .send({text: 'a'.repeat(10_000)});
     expect(response.headers['content-encoding']).toBe('gzip');
   });
 
