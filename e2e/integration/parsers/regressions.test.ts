@@ -29,6 +29,11 @@ describe('is read within the limits:', () => {
     expect(await phone.parseFiles('wordList', files)).toBeNull();
   });
 
+  test('a word list with 2,000,000 readings on one line', async () => {
+    const files = {'a.txt': `tide 潮水\n${'[abc]'.repeat(2_000_000)}`};
+    expect(await phone.parseFiles('wordList', files)).toBeNull();
+  });
+
   test('a Youdao wordbook with 40,000 unclosed items', async () => {
     const files = {'a.xml': `<wordbook>${'<item><word>tide'.repeat(40_000)}`};
     expect(await phone.parseFiles('wordList', files)).toBeNull();

@@ -21,7 +21,7 @@ const LEADING_LABEL = new RegExp(`^${LABEL}`);
 const LIST_MARKER =
   /^(?:\(?\d+(?:[.,)、，．）]\s*(?!\d)|\s+(?=[^\s\d])))?(?:[*•·★☆△▲]+\s*|-\s+)?/;
 const LEADING_READINGS =
-  /^(?:(?:[英美]|UK|US)?[:： ]*(?:\[[^\]\u3400-\u9fff]{3,}\]+|\/[^/\u3400-\u9fff]+\/)\s*)+/;
+  /^(?:(?:[英美]|UK|US)?[:： ]*(?:\[[^\]\u3400-\u9fff]{3,}\]+|\/[^/\u3400-\u9fff]+\/)\s*){1,9}/;
 const READING = /[[/]([^[\]/\u3400-\u9fff]+)[\]/]/;
 const LEADING_SEPARATORS = /^[\s,;:=|，、：；—–-]+/;
 const TRAILING_SEPARATORS = /[\s,;–-]{1,9}$/;
@@ -31,7 +31,7 @@ const WORD_WITH_VARIANTS = new RegExp(
     // "leeward(s)", "sink (sank, sunk)".
     ' ?\\([a-z, -]+\\)',
     // "harbor/harbour", but not "and/or".
-    '(?:/[a-z-]{3,})+',
+    '(?:/[a-z-]{3,}){1,9}',
     // "harbour, harbor", but not "aye, aye".
     ', ?(?!\\1$)\\2[a-z]+',
     // The number of a homograph, but not "Unit 1".
