@@ -20,11 +20,13 @@ export function isSnippet(scope: UserScope, phraseId: string): boolean {
 export function listSourceCards(
   {database, userId}: UserScope,
   sourceId: string,
+  sentenceId: string | null = null,
 ): CardRecord[] {
   return database
     .selectAll(
-      "SELECT * FROM cards WHERE user_id = ? AND context ->> 'sourceId' = ?",
-      [userId, sourceId],
+      `SELECT * FROM cards WHERE user_id = ? AND context ->> 'sourceId' = ?
+         AND (? IS NULL OR context ->> 'sentenceId' = ?)`,
+      [userId, sourceId, sentenceId, sentenceId],
     )
     .map(row => decodeRow('card', row));
 }
@@ -51,7 +53,10 @@ function moveOccurrences(scope: UserScope, {before, after}: SentenceEdit) {
 }
 
 export function updateCardContexts(scope: UserScope, edit: SentenceEdit): void {
-  for (const card of listSourceCards(scope, edit.before.sourceId)) {
+  const {before, after} = edit;
+  // Other Cards copy a Sentence's text, but not its translation.
+  const sentenceId = before.text === after.text ? before.id : null;
+  for (const card of listSourceCards(scope, before.sourceId, sentenceId)) {
     const context =
       card.context &&
       mapCardContext(card.context, edit, isSnippet(scope, card.phraseId));
