@@ -11,7 +11,7 @@ function createFixture() {
     text TEXT PRIMARY KEY,
     parent TEXT REFERENCES notes DEFERRABLE INITIALLY DEFERRED)`);
   const database = createDatabase(connection);
-  onTestFinished(() => void database.close());
+  onTestFinished(database.close);
   const insertNote = (text, parent = null) =>
     database.modify('INSERT INTO notes VALUES (?, ?)', [text, parent]);
   return {
