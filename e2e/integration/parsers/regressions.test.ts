@@ -117,6 +117,14 @@ test.each([
   expect(errorCode).toBe('pageTooComplex');
 });
 
+test.each([
+  ['an unclosed doctype', '<!doctype html<html>'],
+  ['two doctypes', '<!DOCTYPE html><html><!DOCTYPE html>'],
+])('an article with %s is read', async (_, start) => {
+  const html = `${start}<body><p>${'The tide came in, and we left. '.repeat(20)}`;
+  expect(await server.parseFiles('article', {'a.html': html})).toBeNull();
+});
+
 test('a dictionary name has no control characters', async () => {
   const files = {'a.mdx': buildMdx([['tide', '潮水']], {title: 'Har\x1Ebor'})};
   expect(await server.parseFiles('dictionary', files)).toBeNull();

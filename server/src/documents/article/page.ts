@@ -50,7 +50,8 @@ export function parsePage({bytes, contentType}: ArticleInput): Document {
   }
   // These three tags are optional in HTML, but linkedom does not imply them.
   const {document} = parseHTML('<html><head></head><body></body></html>');
-  document.body.innerHTML = html.replace(/<!doctype[^<>]*>/i, '');
+  // A doctype in a fragment corrupts linkedom's tree. It skips other declarations.
+  document.body.innerHTML = html.replace(/<!doctype/gi, '<!ignored');
   assertNestingDepth(document.body);
   for (const element of document.body.querySelectorAll('html, head, body')) {
     element.replaceWith(...element.childNodes);
