@@ -1,3 +1,5 @@
+import {DEMO_EMAIL} from '../demo/demoEmail';
+import {seedDemoOnce} from '../demo/seedDemoOnce';
 import {
   getLocalUrl,
   startMetro,
@@ -63,9 +65,13 @@ async function startDevelopment() {
   // Metro starts afterwards, so that its banner does not interrupt the lexicon's progress.
   await server.waitUntilReady(`${serverUrl}/health`);
   const metro = superviseService(startMetro(metroPort));
+  const hasDemo = await seedDemoOnce(serverUrl, getLocalUrl(inboxPort));
   await metro.waitUntilReady(`${getLocalUrl(metroPort)}/status`);
   await preview.waitUntilReady(getLocalUrl(previewPort));
 
+  const demoLine = hasDemo
+    ? `Sign in as ${DEMO_EMAIL} for an account with two months of study.`
+    : `${DEMO_EMAIL} is incomplete: see the error above.`;
   console.log(`
 Phrasetrail is running.
 
@@ -74,7 +80,8 @@ Phrasetrail is running.
   Inbox    ${getLocalUrl(inboxPort)}
   Metro    ${getLocalUrl(metroPort)}  (for npm run ios and npm run android)
 
-To sign in, enter any email address. The code appears here and in the inbox.
+${demoLine}
+Any other address starts empty. The code appears here and in the inbox.
 member@example.com is a member, and so is any member*@example.com.
 Press Ctrl-C to stop.
 `);

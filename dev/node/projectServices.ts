@@ -4,7 +4,7 @@ import {join} from 'node:path';
 import {type Service, type ServiceOptions, startService} from './services';
 
 const PROJECT_DIRECTORY = join(__dirname, '../..');
-const SERVER_DIRECTORY = join(PROJECT_DIRECTORY, 'server');
+export const SERVER_DIRECTORY = join(PROJECT_DIRECTORY, 'server');
 
 export function getLocalUrl(port: number): string {
   return `http://127.0.0.1:${port}`;
@@ -54,6 +54,22 @@ export function startReaderBuild(): Service {
   return startService({
     name: "The Reader's build",
     nodeArguments: ['--import', 'tsx', 'scripts/buildReader.ts', '--watch'],
+    workingDirectory: PROJECT_DIRECTORY,
+    standardOutput: 'inherit',
+  });
+}
+
+/** The service exits when the demo account is complete. */
+export function startDemoSeed(serverUrl: string, inboxUrl: string): Service {
+  return startService({
+    name: 'The demo seed',
+    nodeArguments: [
+      '--import',
+      'tsx',
+      'dev/commands/seedDemo.ts',
+      serverUrl,
+      inboxUrl,
+    ],
     workingDirectory: PROJECT_DIRECTORY,
     standardOutput: 'inherit',
   });

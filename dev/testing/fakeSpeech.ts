@@ -33,6 +33,12 @@ class Tensor {
   ) {}
 }
 
+type Tensors = Record<string, {data: unknown; dims: readonly number[]}>;
+
+function getTensorData(tensors: Tensors, name: string): Float32Array {
+  return tensors[name]?.data as Float32Array;
+}
+
 function createFloats(values: ArrayLike<number>) {
   return new Tensor('float32', Float32Array.from(values), [values.length]);
 }
@@ -68,6 +74,25 @@ export function synthesizeFakeSpeech(script: SpeechScript): Float32Array {
   return samples;
 }
 
+function runVoiceDetector(inputs: Tensors): Tensors {
+  const lastSample = getTensorData(inputs, 'input').at(-1) ?? 0;
+  return {
+    output: createFloats(Array(2).fill(Number(lastSample > 0))),
+    stateN: createFloats(getTensorData(inputs, 'state')),
+  };
+}
+
+function runEncoder(inputs: Tensors): Tensors {
+  const samples = getTensorData(inputs, 'input_values');
+  return {
+    last_hidden_state: createFloats(
+      Array.from({length: samples.length / SAMPLES_PER_STEP}, (_, step) =>
+        Math.round((samples[step * SAMPLES_PER_STEP] ?? 0) * PCM_RANGE),
+      ),
+    ),
+  };
+}
+
 /**
  * Recognizes the audio of `synthesizeFakeSpeech(script)` with Moonshine's faults: a
  * full stop at each long pause and at the end of a segment, and text for silence.
@@ -87,7 +112,9 @@ export function createFakeSpeechRuntime(
 
   function listTokens(steps: number[]): {text: string; wordNumber?: number}[] {
     const wordNumbers = [...new Set(steps)].filter(Boolean);
-    const heardWords = wordNumbers.map(wordNumber => words[wordNumber - 1]);
+    const heardWords = wordNumbers.map(
+      wordNumber => words[wordNumber - 1] ?? '',
+    );
     if (heardWords.length === 0 || shouldLoop?.(heardWords)) {
       return HALLUCINATION.map(text => ({text}));
     }
@@ -96,21 +123,23 @@ export function createFakeSpeechRuntime(
       const isBeforePause =
         nextStep < 0 ||
         nextStep - steps.lastIndexOf(wordNumber) > FULL_STOP_PAUSE_STEPS;
-      const [text, mark = isBeforePause ? '.' : ''] = splitIntoTokens(
-        heardWords[index],
+      const [text = '', mark = isBeforePause ? '.' : ''] = splitIntoTokens(
+        heardWords[index] ?? '',
       );
       return mark ? [{text, wordNumber}, {text: mark}] : [{text, wordNumber}];
     });
   }
 
-  function runDecoder(inputs) {
+  function runDecoder(inputs: Tensors): Tensors {
     // Every cache entry holds the number of tokens so far.
-    const cachedCounts = cacheNames.map(
-      name => inputs[`past_key_values.${name}`].data[0],
+    const [cachedCount = 0] = cacheNames.map(
+      name => getTensorData(inputs, `past_key_values.${name}`)[0],
     );
-    const start = inputs.use_cache_branch.data[0] ? cachedCounts[0] : 0;
-    const end = start + inputs.input_ids.data.length;
-    const steps = [...inputs.encoder_hidden_states.data];
+    const start = getTensorData(inputs, 'use_cache_branch')[0]
+      ? cachedCount
+      : 0;
+    const end = start + getTensorData(inputs, 'input_ids').length;
+    const steps = [...getTensorData(inputs, 'encoder_hidden_states')];
     const segmentTokens = listTokens(steps);
     const attention = Array.from({length: end - start}, (_, row) => {
       const wordNumber = segmentTokens[start + row]?.wordNumber;
@@ -134,25 +163,16 @@ export function createFakeSpeechRuntime(
     };
   }
 
-  const graphs = {
-    [MODEL_FILE_NAMES.voiceDetector]: ({input, state}) => ({
-      output: createFloats(Array(2).fill(Number(input.data.at(-1) > 0))),
-      stateN: state,
-    }),
-    [MODEL_FILE_NAMES.encoder]: ({input_values: {data}}) => ({
-      last_hidden_state: createFloats(
-        Array.from({length: data.length / SAMPLES_PER_STEP}, (_, step) =>
-          Math.round(data[step * SAMPLES_PER_STEP] * PCM_RANGE),
-        ),
-      ),
-    }),
+  const graphs: Record<string, (inputs: Tensors) => Tensors> = {
+    [MODEL_FILE_NAMES.voiceDetector]: runVoiceDetector,
+    [MODEL_FILE_NAMES.encoder]: runEncoder,
     [MODEL_FILE_NAMES.decoder]: runDecoder,
   };
 
   return {
     Tensor,
     createSession: async fileName => ({
-      run: async inputs => graphs[fileName](inputs),
+      run: async inputs => graphs[fileName]?.(inputs) ?? {},
       release: async () => {},
     }),
     readText: async () =>

@@ -1,0 +1,2 @@
+/** The development server makes this account a member. */
+export const DEMO_EMAIL = 'demo@example.com';
