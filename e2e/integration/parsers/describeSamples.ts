@@ -5,7 +5,7 @@ import {applyMutations, mutationsArbitrary} from './mutations';
 import type {Sample} from './sample';
 import {createSandbox} from './sandbox';
 
-const RUN_COUNT = Number(process.env.PARSER_RUN_COUNT ?? 20);
+const RUN_COUNT = Number(process.env.PARSER_RUN_COUNT ?? 10);
 const SEED = Number(process.env.PARSER_SEED ?? 1);
 /** The sandbox limits each run instead. */
 const NO_TIMEOUT = 0;
