@@ -9,6 +9,6 @@ export type {LookupTarget} from './logic/candidates';
 export {getLookupText} from './logic/lookupText';
 export {usePronounce} from './logic/pronunciation';
 export {useLookupSheetHeight} from './logic/sheetHeight';
-export {useSaveSnippet} from './logic/useSaveSnippet';
+export {createSentenceSnippet, useSaveSnippet} from './logic/useSaveSnippet';
 export {useStopPronunciationOnBlur} from './logic/useStopPronunciationOnBlur';
 export {DictionaryArticleScreen} from './screens/DictionaryArticleScreen';

@@ -11,6 +11,17 @@ interface Snippet extends SnippetSelection {
   text: string;
 }
 
+export function createSentenceSnippet(
+  sentenceId: string,
+  text: string,
+): Snippet {
+  return {
+    text,
+    start: {sentenceId, charOffset: 0},
+    end: {sentenceId, charOffset: text.length},
+  };
+}
+
 /** Saves a selection and reports the outcome in a snackbar. */
 export function useSaveSnippet(onSaved?: () => void) {
   const {t} = useTranslation(['reader', 'common']);

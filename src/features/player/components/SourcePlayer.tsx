@@ -1,6 +1,6 @@
 import {useMemo, useState} from 'react';
 
-import {useSaveSnippet} from '@features/lookup';
+import {createSentenceSnippet, useSaveSnippet} from '@features/lookup';
 import type {Source, TimedSentence} from '@core/corpus';
 
 import {PlayerContext, type PlayerContextValue} from '../logic/playerContext';
@@ -27,12 +27,8 @@ export function SourcePlayer({source, sentences, linkedSentenceId}: Props) {
       sentences,
       subtitleOffsetMs,
       isTextHidden,
-      saveSentence: ({id: sentenceId, text}) =>
-        saveSnippet({
-          text,
-          start: {sentenceId, charOffset: 0},
-          end: {sentenceId, charOffset: text.length},
-        }),
+      saveSentence: ({id, text}) =>
+        saveSnippet(createSentenceSnippet(id, text)),
     }),
     [isTextHidden, player, saveSnippet, sentences, sourceId, subtitleOffsetMs],
   );

@@ -2,7 +2,12 @@ import {act, fireEvent, screen, waitFor} from '@testing-library/react-native';
 import {useImperativeHandle} from 'react';
 import {Linking, View} from 'react-native';
 
-import {deletePhrase, deleteSource, getSource} from '@core/corpus';
+import {
+  deletePhrase,
+  deleteSource,
+  findPhraseByLemma,
+  getSource,
+} from '@core/corpus';
 import {listActivities} from '@dev/testing/activity';
 import {seedSource} from '@dev/testing/corpus';
 import {createTestApp, renderApp} from '@dev/testing/renderApp';
@@ -47,6 +52,7 @@ async function openReader({isLinked = false, ...sourceFields} = {}) {
   return {
     ...app,
     source,
+    sentences,
     phrase: phrases[0],
     getLastCommand: type => commands.findLast(command => command.type === type),
     // A transaction runs after the writes that have started.
@@ -206,6 +212,22 @@ test('a screen reader looks up a word from the list of Sentences', async () => {
   );
   fireEvent.press(await screen.findByRole('button', {name: 'cried'}));
   expect(await screen.findByTestId('lookup-save-button')).toBeOnTheScreen();
+});
+
+test('a screen reader saves a Sentence as a snippet', async () => {
+  const {database, sentences} = await openReader();
+  const {id: sentenceId, text} = sentences[2];
+  await postEvent({
+    type: 'popupRequested',
+    popup: {kind: 'sentences', sentences: [{sentenceId, text}]},
+  });
+  fireEvent(await screen.findByLabelText(text), 'accessibilityAction', {
+    nativeEvent: {actionName: 'longpress'},
+  });
+  await screen.findByText('Snippet saved');
+  expect(await findPhraseByLemma(database, text)).toMatchObject({
+    kind: 'snippet',
+  });
 });
 
 test('Retry loads a failed page again', async () => {

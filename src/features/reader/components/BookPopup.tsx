@@ -1,7 +1,11 @@
 import {useTranslation} from 'react-i18next';
 import {Linking} from 'react-native';
 
-import {TappableSentence} from '@features/lookup';
+import {
+  createSentenceSnippet,
+  TappableSentence,
+  useSaveSnippet,
+} from '@features/lookup';
 import {Text} from '@ui/components';
 import {Dialog, Overlay, Sheet, showSnackbar} from '@ui/overlays';
 import {useServices} from '@core/services';
@@ -20,6 +24,7 @@ interface Props {
 export function BookPopup({sourceId, popup, onClose}: Props) {
   const {t} = useTranslation('reader');
   const {files} = useServices().platform;
+  const {mutate: saveSnippet} = useSaveSnippet(onClose);
 
   function openUrl(url: string): void {
     onClose();
@@ -40,8 +45,17 @@ export function BookPopup({sourceId, popup, onClose}: Props) {
     case 'sentences':
       return (
         <Sheet title={t('lookUpOnPage')} onClose={onClose}>
-          {popup.sentences.map(sentence => (
-            <TappableSentence key={sentence.sentenceId} {...sentence} />
+          {popup.sentences.map(({sentenceId, text}) => (
+            <TappableSentence
+              key={sentenceId}
+              sentenceId={sentenceId}
+              text={text}
+              longPressAction={{
+                label: t('selection.saveSnippet'),
+                onPress: () =>
+                  saveSnippet(createSentenceSnippet(sentenceId, text)),
+              }}
+            />
           ))}
         </Sheet>
       );
