@@ -17,6 +17,7 @@ import {Definitions} from './Definitions';
 import {EntryTags} from './EntryTags';
 import {Headword} from './Headword';
 import {KnownToggle} from './KnownToggle';
+import {LanguageSwitch} from './LanguageSwitch';
 import {MeaningPicker} from './MeaningPicker';
 import {OccurrenceSummary} from './OccurrenceSummary';
 import {OwnDefinition} from './OwnDefinition';
@@ -27,8 +28,9 @@ interface Props {
   context: PhraseContext | null;
   textQuery: UseQueryResult<LookupResult>;
   language: ExplanationLanguage;
-  /** Shown below the headword. */
-  toolbar: ReactNode;
+  onLanguageChange(language: ExplanationLanguage): void;
+  /** Without them, the Known toggle moves to their row and leaves the headword its full width. */
+  candidatePills: ReactNode;
 }
 
 /** One candidate's entry, which scrolls above its actions. */
@@ -37,7 +39,8 @@ export function EntryView({
   context,
   textQuery,
   language,
-  toolbar,
+  onLanguageChange,
+  candidatePills,
 }: Props) {
   const {tw} = useTheme();
   const scrollViewRef = useRef<ScrollView>(null);
@@ -49,6 +52,13 @@ export function EntryView({
   const meanings = useMeanings(entry, isPickerOpen);
   const {data: articles = []} = useArticles(candidate.lemma);
   const height = useContentHeight();
+  const knownToggle = (
+    <KnownToggle
+      phrase={entry.fields}
+      isKnown={entry.phrase?.state === 'known'}
+      isBesideHeadword={Boolean(candidatePills)}
+    />
+  );
 
   /** An unfolded part takes the header's room. A taller sheet would hide the sentence. */
   function scrollToUnfoldedPart(): void {
@@ -84,12 +94,12 @@ export function EntryView({
             reading={entry.fields.reading}
             kind={entry.fields.kind}
           >
-            <KnownToggle
-              phrase={entry.fields}
-              isKnown={entry.phrase?.state === 'known'}
-            />
+            {candidatePills && knownToggle}
           </Headword>
-          {toolbar}
+          <View style={tw`flex-row items-center justify-between gap-2`}>
+            {candidatePills || knownToggle}
+            <LanguageSwitch value={language} onChange={onLanguageChange} />
+          </View>
         </View>
         {context && (entry.match || meanings.current) && (
           <View style={tw`mb-1`}>

@@ -13,12 +13,13 @@ const MAX_TITLE_LENGTH = 16;
 const TITLE_LETTER_WIDTH = 16;
 /** The margins of a card, and the pronounce button. */
 const RESERVED_WIDTH = 130;
+const ACTION_WIDTH = 48;
 
 /** A word that is wider than its line would break in the middle. */
-function useFitsAsTitle(headword: string): boolean {
+function useFitsAsTitle(headword: string, actionWidth: number): boolean {
   const {width, fontScale} = useWindowDimensions();
   const maxWordLength =
-    (width - RESERVED_WIDTH) / (TITLE_LETTER_WIDTH * fontScale);
+    (width - RESERVED_WIDTH - actionWidth) / (TITLE_LETTER_WIDTH * fontScale);
   return (
     headword.length <= MAX_TITLE_LENGTH &&
     headword.split(' ').every(word => word.length <= maxWordLength)
@@ -41,7 +42,7 @@ export function Headword({
 }: PropsWithChildren<Props>) {
   const {tw} = useTheme();
   const {t} = useTranslation();
-  const fitsAsTitle = useFitsAsTitle(headword);
+  const fitsAsTitle = useFitsAsTitle(headword, children ? ACTION_WIDTH : 0);
   const details = [reading && `/${reading}/`, kind && t(`phraseKind.${kind}`)];
   return (
     <View style={tw`flex-row items-center gap-2`}>

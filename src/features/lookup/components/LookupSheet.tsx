@@ -3,7 +3,6 @@ import {useEffect, useEffectEvent, useState} from 'react';
 import {View} from 'react-native';
 
 import {Sheet} from '@ui/overlays';
-import {useTheme} from '@ui/theme';
 import {useServices, useSetting} from '@core/services';
 
 import {
@@ -16,7 +15,6 @@ import {useContentHeight} from '../logic/sheetHeight';
 import {useCandidates} from '../logic/useCandidates';
 import {CandidatePills} from './CandidatePills';
 import {EntryView} from './EntryView';
-import {LanguageSwitch} from './LanguageSwitch';
 import {MissingDefinition} from './MissingDefinition';
 
 /** Why there is no candidate, by the status of the query for Occurrences. */
@@ -38,7 +36,6 @@ function getLabel({match, lemma}: Candidate): string {
 }
 
 function LookupContent({target, onSpansChange}: Omit<Props, 'onClose'>) {
-  const {tw} = useTheme();
   const height = useContentHeight();
   const [language, setLanguage] = useState(useSetting('explanationLang'));
   const [selectedIndex, setSelectedIndex] = useState(0);
@@ -75,15 +72,15 @@ function LookupContent({target, onSpansChange}: Omit<Props, 'onClose'>) {
       context={createContext(target, candidate.spans)}
       textQuery={textQuery}
       language={language}
-      toolbar={
-        <View style={tw`flex-row items-center gap-2`}>
+      onLanguageChange={setLanguage}
+      candidatePills={
+        candidates.length > 1 && (
           <CandidatePills
             labels={candidates.map(getLabel)}
             selectedIndex={candidates.indexOf(candidate)}
             onSelect={setSelectedIndex}
           />
-          <LanguageSwitch value={language} onChange={setLanguage} />
-        </View>
+        )
       }
     />
   );

@@ -83,7 +83,7 @@ export function PhraseCard({phrase, onEdit}: Props) {
           reading={phrase.reading}
           kind={phrase.kind}
         >
-          <KnownToggle phrase={phrase} isKnown={isKnown} />
+          <KnownToggle phrase={phrase} isKnown={isKnown} isBesideHeadword />
         </Headword>
       )}
       {definition === '' ? (

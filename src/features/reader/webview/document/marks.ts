@@ -6,8 +6,8 @@ import {drawLayer} from './layers';
 import {getSpanRects, type MappedSentence, type VisiblePage} from './textMap';
 
 const MARK_STATES = ['highlight', 'saved', 'suggested'] as const;
-/** The space between looked-up words and the sheet below them. */
-const SHEET_MARGIN = 20;
+/** The space between looked-up words and the sheet below them, which shows the next line. */
+const SHEET_MARGIN = 44;
 
 /** Returns the union of `spans` as ordered, disjoint spans. */
 export function mergeSpans(spans: Span[]): Span[] {
