@@ -16,10 +16,10 @@ import {
 import {getLocalTime, getStudyDay} from '@core/scheduler';
 
 import {findCardOfPhrase} from '../review/cards';
-import {resolveContext, type ResolvedContext} from './context';
+import type {ResolvedContext} from './context';
+import {copyFirstOccurrence} from './copyFirstOccurrence';
 import {setPendingDeletion} from './deletion';
 import {updateContextMeaning} from './editing';
-import {listOccurrences} from './occurrences';
 
 export type PhraseContent = Pick<
   PhraseRecord,
@@ -126,16 +126,6 @@ async function attachOccurrence(
       meaningEn,
     },
   ]);
-}
-
-async function copyFirstOccurrence(
-  transaction: Transaction,
-  phraseId: string,
-): Promise<CardContext | null> {
-  const [occurrence] = (await listOccurrences(transaction, phraseId)).items;
-  return occurrence
-    ? (await resolveContext(transaction, occurrence)).cardContext
-    : null;
 }
 
 /** A Card keeps the first context that it gets. */

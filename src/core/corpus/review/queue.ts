@@ -7,6 +7,7 @@ import {
   MAX_STUDY_DAY_SHIFT,
 } from '@core/scheduler';
 
+import {copyFirstOccurrence} from '../phrases/copyFirstOccurrence';
 import {decodePhrase, type Phrase} from '../phrases/details';
 import {selectCount} from '../selectCount';
 import {type Card, decodeCard} from './cards';
@@ -42,6 +43,7 @@ function createCardSelector(queryable: Queryable, scope?: ReviewScope) {
     );
 }
 
+/** A Card without a stored context, such as a word list's, shows its Phrase's first Occurrence. */
 async function loadReviewCard(
   queryable: Queryable,
   cardRow: SqlRow,
@@ -51,7 +53,14 @@ async function loadReviewCard(
     'SELECT * FROM phrases WHERE id = ?',
     [card.phraseId],
   );
-  return phraseRow && {...card, phrase: decodePhrase(phraseRow)};
+  if (!phraseRow) {
+    return null;
+  }
+  const phrase = decodePhrase(phraseRow);
+  const context = card.context
+    ? null
+    : await copyFirstOccurrence(queryable, phrase.id);
+  return {...card, phrase, ...(context && {context, mode: 'cloze'})};
 }
 
 /** Resolves with the Card of a Phrase, due or not, unless it is suspended, known or deleted. */

@@ -6,6 +6,7 @@ import {
   waitFor,
   within,
 } from '@testing-library/react-native';
+import {Dimensions} from 'react-native';
 
 import {
   addToReviewNow,
@@ -14,6 +15,7 @@ import {
   savePhrase,
   saveSnippet,
 } from '@core/corpus';
+import {createId, insertSyncedRecords} from '@core/db';
 import {getDaysUntilDue, getLocalTime} from '@core/scheduler';
 import {countRows, seedSource} from '@dev/testing/corpus';
 import {createTestApp, renderApp} from '@dev/testing/renderApp';
@@ -110,6 +112,31 @@ describe('the back', () => {
     expect(screen.getByLabelText('Nobody spoke.')).toBeVisible();
   });
 
+  test('shows the first Occurrence if the Card was saved without a sentence', async () => {
+    const phraseId = await savePhrase(database, {lemma: 'moor'}, 1);
+    const {sentences} = await seedSource(database, {
+      sentences: ['We moor here.'],
+    });
+    const [{id: sentenceId, sourceId}] = sentences;
+    await database.write(transaction =>
+      insertSyncedRecords(transaction, 'occurrence', [
+        {
+          id: createId(),
+          phraseId,
+          sentenceId,
+          sourceId,
+          charStart: 3,
+          spans: [[3, 7]],
+          meaningZh: null,
+          meaningEn: null,
+        },
+      ]),
+    );
+    await openSession();
+    await showAnswer();
+    expect(screen.getByLabelText('We moor here.')).toBeVisible();
+  });
+
   test('expands a long previous sentence on request', async () => {
     const previousText = `It was ${'very '.repeat(40)}late.`;
     await saveFromSentence(database, {...RUN, previousText});
@@ -118,6 +145,21 @@ describe('the back', () => {
     expect(screen.queryByLabelText(previousText)).toBeNull();
     fireEvent.press(screen.getByText('Show earlier text'));
     expect(screen.getByLabelText(previousText)).toBeVisible();
+  });
+
+  describe('in a low window', () => {
+    const window = Dimensions.get('window');
+    beforeEach(() => Dimensions.set({window: {...window, height: 667}}));
+    afterAll(() => Dimensions.set({window}));
+
+    test('shows the previous sentence only on request', async () => {
+      await saveFromSentence(database, RUN);
+      await openSession();
+      await showAnswer();
+      expect(screen.queryByLabelText('It was late.')).toBeNull();
+      fireEvent.press(screen.getByText('Show earlier text'));
+      expect(screen.getByLabelText('It was late.')).toBeVisible();
+    });
   });
 
   test('says that the Source was deleted', async () => {

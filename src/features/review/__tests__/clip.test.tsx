@@ -8,7 +8,11 @@ import {
 
 import {savePhrase, setCacheState} from '@core/corpus';
 import {buildContext, seedSource} from '@dev/testing/corpus';
-import {createEpisodeApp, createStaleEpisodeApp} from '@dev/testing/player';
+import {
+  createEpisodeApp,
+  createStaleEpisodeApp,
+  renderPlayer,
+} from '@dev/testing/player';
 import {createTestApp, renderApp} from '@dev/testing/renderApp';
 import {pressCardButton} from '@dev/testing/review';
 
@@ -133,4 +137,15 @@ test('text-to-speech reads a sentence whose timings are stale', async () => {
 
   await waitFor(() => expect(speech.utterances).toHaveLength(1));
   expect(Video.props).toBeNull();
+});
+
+test('a session pauses the episode in the mini player', async () => {
+  const {Video, navigate} = await renderPlayer(await createEpisodeApp());
+  fireEvent.press(screen.getByRole('button', {name: 'Back'}));
+  await screen.findByTestId('mini-player');
+  expect(Video.props.isPaused).toBe(false);
+
+  await navigate('ReviewSession');
+
+  expect(Video.props.isPaused).toBe(true);
 });

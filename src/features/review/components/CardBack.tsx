@@ -95,7 +95,15 @@ export function CardBack({card: {phrase, context}, typedText}: Props) {
             />
           )}
           {Boolean(meaning) && <ContextMeaning meaning={meaning} />}
-          {definition !== '' && !isRedundant && (
+          {definition !== '' && !context && (
+            <Text
+              variant="label"
+              style={tw`overflow-hidden rounded-md bg-yellow-soft px-3.5 py-3 text-study leading-7`}
+            >
+              {definition}
+            </Text>
+          )}
+          {definition !== '' && context && !isRedundant && (
             <CardDefinition definition={definition} />
           )}
           {isUnexplained && <Text color="text-muted">{t('noDefinition')}</Text>}
@@ -103,6 +111,7 @@ export function CardBack({card: {phrase, context}, typedText}: Props) {
           {phrase.kind !== 'snippet' && (
             <OtherOccurrences
               phraseId={phrase.id}
+              cardSentenceId={context?.sentenceId}
               onExpand={y => scrollRef.current?.scrollTo({y})}
             />
           )}

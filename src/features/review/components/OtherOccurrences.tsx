@@ -57,15 +57,20 @@ function OccurrenceRow({occurrence}: {occurrence: PhraseOccurrence}) {
 
 interface Props {
   phraseId: string;
+  /** The Sentence that the Card already shows. */
+  cardSentenceId?: string | null;
   /** Called after the list has expanded, with its top edge in the parent. */
   onExpand(offset: number): void;
 }
 
 /** The other sentences with the Phrase that the learner has already read or heard. */
-export function OtherOccurrences({phraseId, onExpand}: Props) {
+export function OtherOccurrences({phraseId, cardSentenceId, onExpand}: Props) {
   const {tw} = useTheme();
   const {t} = useTranslation('review');
-  const {data: occurrences = []} = useSeenOccurrences(phraseId);
+  const {data = []} = useSeenOccurrences(phraseId);
+  const occurrences = data.filter(
+    ({sentenceId}) => sentenceId !== cardSentenceId,
+  );
   const [isExpanded, setIsExpanded] = useState(false);
   if (occurrences.length === 0) {
     return null;

@@ -10,28 +10,36 @@ import {useTheme} from '@ui/theme';
 const MAX_UNCOLLAPSED_LENGTH = 120;
 const COLLAPSED_LENGTH = 64;
 
+function truncateStart(text: string): string {
+  return text.length > MAX_UNCOLLAPSED_LENGTH
+    ? text.slice(text.indexOf(' ', text.length - COLLAPSED_LENGTH) + 1)
+    : text;
+}
+
 interface Props {
   text: string;
   sentenceId: string | undefined;
+  /** Hides all of `text` until it is expanded. */
+  isCompact: boolean;
 }
 
 /** Shows only the end of a long sentence, so that the original sentence below stays in view. */
-export function PreviousSentence({text, sentenceId}: Props) {
+export function PreviousSentence({text, sentenceId, isCompact}: Props) {
   const {tw} = useTheme();
   const {t} = useTranslation('review');
-  const [isCollapsed, setIsCollapsed] = useState(
-    text.length > MAX_UNCOLLAPSED_LENGTH,
-  );
-  const startIndex = isCollapsed
-    ? text.indexOf(' ', text.length - COLLAPSED_LENGTH) + 1
-    : 0;
+  const [isExpanded, setIsExpanded] = useState(false);
+  const collapsedText = isCompact ? '' : truncateStart(text);
+  const visibleText = isExpanded ? text : collapsedText;
   return (
     <View>
-      {startIndex > 0 && (
+      {visibleText !== text && (
         <Touchable
           role="button"
-          style={tw`-mt-3 min-h-12 flex-row items-center gap-1 self-start`}
-          onPress={() => setIsCollapsed(false)}
+          style={tw.style(
+            '-mt-3 min-h-12 flex-row items-center gap-1 self-start',
+            isCompact && '-mb-3',
+          )}
+          onPress={() => setIsExpanded(true)}
         >
           <Icon icon={ChevronUp} size={16} color="primary" />
           <Text variant="captionStrong" color="primary">
@@ -39,11 +47,13 @@ export function PreviousSentence({text, sentenceId}: Props) {
           </Text>
         </Touchable>
       )}
-      <TappableSentence
-        text={text.slice(startIndex)}
-        sentenceId={sentenceId}
-        color="text-muted"
-      />
+      {visibleText !== '' && (
+        <TappableSentence
+          text={visibleText}
+          sentenceId={sentenceId}
+          color="text-muted"
+        />
+      )}
     </View>
   );
 }

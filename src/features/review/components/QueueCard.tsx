@@ -2,7 +2,7 @@ import {CARD_MODES} from '@phrasetrail/corpus';
 import {useNavigation} from '@react-navigation/native';
 import Play from 'lucide-react-native/icons/play';
 import {useTranslation} from 'react-i18next';
-import {View} from 'react-native';
+import {useWindowDimensions, View} from 'react-native';
 
 import {Button, Card, Pill, Tag, Text} from '@ui/components';
 import {useTheme} from '@ui/theme';
@@ -19,6 +19,8 @@ const COUNT_TAGS = [
 ] as const;
 /** A larger count fits the ring only in the smaller type size. */
 const MAX_TITLE_COUNT = 999;
+/** In a narrower window, the heading fits one line only in the smaller type size. */
+const MIN_WIDTH_FOR_HEADING = 360;
 
 function ModeChoice() {
   const {tw} = useTheme();
@@ -44,7 +46,9 @@ export function QueueCard({summary}: {summary: ReviewSummary}) {
   const {tw} = useTheme();
   const {t} = useTranslation('review');
   const navigation = useNavigation();
+  const isNarrow = useWindowDimensions().width < MIN_WIDTH_FOR_HEADING;
   const {remainingCount, reviewedCount} = summary;
+  const tags = COUNT_TAGS.filter(({name}) => summary[name] > 0);
   return (
     <Card contentStyle={tw`gap-2`}>
       <View style={tw`flex-row items-center gap-4`}>
@@ -59,14 +63,14 @@ export function QueueCard({summary}: {summary: ReviewSummary}) {
           </Text>
         </ProgressRing>
         <View style={tw`flex-1`}>
-          <Text role="heading" variant="heading">
+          <Text role="heading" variant={isNarrow ? 'subheading' : 'heading'}>
             {t('today.remaining', {count: remainingCount})}
           </Text>
           <Text variant="caption" color="text-muted">
             {formatTimeEstimate(t, summary)}
           </Text>
           <View style={tw`mt-2 flex-row flex-wrap gap-1.5`}>
-            {COUNT_TAGS.map(({name, tone}) => (
+            {tags.map(({name, tone}) => (
               <Tag
                 key={name}
                 tone={tone}

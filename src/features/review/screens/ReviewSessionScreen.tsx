@@ -1,9 +1,10 @@
 import Undo2 from 'lucide-react-native/icons/undo-2';
-import {useState} from 'react';
+import {useEffect, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 
 import {QueryFallback, RoundButton, Screen, StackHeader} from '@ui/components';
 import type {ScreenProps} from '@core/navigation';
+import {useServices} from '@core/services';
 
 import {CardMenu} from '../components/CardMenu';
 import {Flashcard} from '../components/Flashcard';
@@ -16,7 +17,11 @@ export function ReviewSessionScreen({route}: ScreenProps<'ReviewSession'>) {
   const scope = route.params?.scope;
   const {stepQuery, isBusy, submitAction, submitUndo} = useReviewSession(scope);
   const [wasAnswerTyped, setWasAnswerTyped] = useState(false);
+  const {playback} = useServices();
   const step = stepQuery.data;
+
+  // This screen covers the mini player, whose episode could not be paused from here.
+  useEffect(() => playback.pause(), [playback]);
 
   if (!step) {
     return (
