@@ -65,6 +65,15 @@ test.each([
   await expectText(expectedState);
 });
 
+test('a new Card can be moved to the front of the queue', async () => {
+  await savePhrase(database, phrase, 1);
+  await openDetail();
+
+  await pressControl('Add to review now');
+
+  await expectText('In today’s review');
+});
+
 test('a reviewed Phrase shows when it is due', async () => {
   await savePhrase(database, phrase, 1);
   const {card} = await getPhrase(database, phrase.id);
@@ -98,10 +107,10 @@ test('the saved sentence outlives its Source, without a link', async () => {
   expect(screen.queryByTestId('occurrence-link')).toBeNull();
 });
 
-test('a Phrase without Occurrences says when it will get some', async () => {
+test('a Phrase without Occurrences says how to get some', async () => {
   await openDetail(await savePhrase(database, {lemma: 'moor'}, 1));
 
-  await expectText(/isn’t in your sources yet/);
+  await expectText(/No sentences collected yet/);
 });
 
 test('Undo works after the deletion has closed the screen', async () => {

@@ -10,7 +10,11 @@ import {useTheme} from '@ui/theme';
 import {addToReviewNow, type Phrase, savePhrase} from '@core/corpus';
 import {useAccount, useServices} from '@core/services';
 
-/** The actions that give a Phrase its Card. */
+export function canAddToReview({card}: Phrase): boolean {
+  return !card || (card.schedule.state === 'new' && !card.isPrioritized);
+}
+
+/** The actions that give a Phrase its Card, or move a new Card to the front of the queue. */
 export function SaveFooter({phrase}: {phrase: Phrase}) {
   const {tw} = useTheme();
   const {t} = useTranslation(['phrases', 'common']);
@@ -29,13 +33,15 @@ export function SaveFooter({phrase}: {phrase: Phrase}) {
   return (
     <ScreenFooter>
       <View style={tw`flex-row flex-wrap gap-2.5`}>
-        <Button
-          variant="outline"
-          icon={BookmarkPlus}
-          label={t('common:save')}
-          style={tw`grow`}
-          onPress={() => saving.mutate({isPrioritized: false})}
-        />
+        {!phrase.card && (
+          <Button
+            variant="outline"
+            icon={BookmarkPlus}
+            label={t('common:save')}
+            style={tw`grow`}
+            onPress={() => saving.mutate({isPrioritized: false})}
+          />
+        )}
         <Button
           icon={Zap}
           label={t('detail.addToReview')}

@@ -11,7 +11,7 @@ import {ContextList} from '../components/ContextList';
 import {FavoriteButton} from '../components/FavoriteButton';
 import {MissingPhrase} from '../components/MissingPhrase';
 import {PhraseCard} from '../components/PhraseCard';
-import {SaveFooter} from '../components/SaveFooter';
+import {canAddToReview, SaveFooter} from '../components/SaveFooter';
 import {useDeletePhrase} from '../logic/useDeletePhrase';
 import {usePhrase} from '../logic/usePhrase';
 
@@ -70,7 +70,7 @@ export function WordDetailScreen({
           </>
         }
       />
-      {!phrase.card && <SaveFooter phrase={phrase} />}
+      {canAddToReview(phrase) && <SaveFooter phrase={phrase} />}
     </Screen>
   );
 }
