@@ -78,6 +78,20 @@ describe('a Source', () => {
     expect(screen.getByTestId('continue-card')).toHaveTextContent(/Harbor/);
   });
 
+  test('has no chapter on the continue card if it is a video', async () => {
+    await renderSource({
+      type: 'video',
+      durationSec: 90,
+      lastOpenedAt: 1,
+      sentences: ['The fog lifted.', 'We set off.'],
+      sections: [0, 1].map(firstSentenceIndex => ({
+        title: null,
+        firstSentenceIndex,
+      })),
+    });
+    expect(screen.getByTestId('continue-card')).toHaveTextContent(/Harbor1:30/);
+  });
+
   test('is renamed from the menu of its accessibility action', async () => {
     await renderSource();
     fireEvent(screen.getByText('Harbor'), 'accessibilityAction', {

@@ -26,14 +26,18 @@ export function ContinueCard({
   const {t} = useTranslation('library');
   const {openContent} = useSourceNavigation(source);
   const lengthLabel = useLengthLabel(source);
+  const activity = getActivity(source.type);
   const hasSections = source.sections.length > 1;
+  // The Player does not show a transcript's Sections.
+  const hasChapters = hasSections && activity === 'reading';
+  const savedInSectionKey = hasChapters ? 'savedInSection' : 'savedNearby';
   const details = [
-    hasSections
+    hasChapters
       ? (source.sections[sectionIndex]?.title ??
         t('continue.section', {number: sectionIndex + 1}))
       : lengthLabel,
     savedPhraseCount > 0 &&
-      t(hasSections ? 'continue.savedInSection' : 'continue.savedInSource', {
+      t(`continue.${hasSections ? savedInSectionKey : 'savedInSource'}`, {
         count: savedPhraseCount,
       }),
   ];
@@ -54,7 +58,7 @@ export function ContinueCard({
       <View style={tw`flex-row items-start gap-5`}>
         <View style={tw`flex-1`}>
           <Text variant="captionStrong" color="on-brand-muted">
-            {t(`activity.${getActivity(source.type)}.continue`)}
+            {t(`activity.${activity}.continue`)}
           </Text>
           <Text variant="heading" color="on-brand" numberOfLines={2}>
             {source.title}

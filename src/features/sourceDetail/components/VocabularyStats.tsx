@@ -12,8 +12,16 @@ export function VocabularyStats({vocabulary, phraseCount}: Props) {
   const {t} = useTranslation('sourceDetail');
   const stats = [
     {name: 'known', value: `${vocabulary.knownPercent}%`, color: 'primary'},
-    {name: 'expressions', value: phraseCount, color: 'text'},
-    {name: 'recurring', value: vocabulary.recurringCount, color: 'coral-text'},
+    {
+      name: 'expressions',
+      value: t('number', {value: phraseCount}),
+      color: 'text',
+    },
+    {
+      name: 'recurring',
+      value: t('number', {value: vocabulary.recurringCount}),
+      color: 'coral-text',
+    },
   ] as const;
   return (
     <StatTiles

@@ -1,5 +1,8 @@
+import {createI18n} from '@core/i18n/createI18n';
+
 import {buildWeeks} from '../logic/calendar';
 import {getAxisMaximum} from '../logic/chart';
+import {formatBarValue} from '../logic/labels';
 
 const MONDAY = Date.UTC(2027, 2, 1) / 86_400_000;
 
@@ -20,6 +23,15 @@ test.each([
   [1234, 1300],
 ])('the axis for a maximum of %d ends at %d', (value, expectedMaximum) => {
   expect(getAxisMaximum(value)).toBe(expectedMaximum);
+});
+
+test.each([
+  [0, '0'],
+  [0.7, '< 1'],
+  [3.9, '3'],
+])('a bar of %d has the label %s', (value, expectedLabel) => {
+  const t = createI18n('en').getFixedT(null, 'stats');
+  expect(formatBarValue(t, value)).toBe(expectedLabel);
 });
 
 test('calendar weeks start on Monday', () => {

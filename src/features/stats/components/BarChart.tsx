@@ -4,6 +4,7 @@ import {Rect} from 'react-native-svg';
 import {useTheme} from '@ui/theme';
 
 import {type Chart, getAxisMaximum, sumValues} from '../logic/chart';
+import {formatBarValue} from '../logic/labels';
 import type {Scale} from './Plot';
 import {PlotCard} from './PlotCard';
 
@@ -51,7 +52,7 @@ export function BarChart({chart}: {chart: Chart}) {
       chart={chart}
       isEmpty={maxTotal === 0}
       domain={[0, getAxisMaximum(maxTotal)]}
-      formatValue={value => t('number', {value: Math.floor(value)})}
+      formatValue={value => formatBarValue(t, value)}
       renderMarks={renderMarks}
     />
   );

@@ -32,3 +32,10 @@ export function formatDuration(t: Translate, durationMs: number): string {
     ? t('duration.underMinute')
     : t('duration.minutes', {minutes});
 }
+
+/** Rounds down, but never labels a visible bar as 0. */
+export function formatBarValue(t: Translate, value: number): string {
+  return value > 0 && value < 1
+    ? t('underOne')
+    : t('number', {value: Math.floor(value)});
+}
