@@ -11,12 +11,12 @@ import {
   Screen,
   ScreenFooter,
   ScreenScrollView,
-  StackHeader,
 } from '@ui/components';
 import {UnsavedChangesGuard} from '@ui/overlays';
 import {useTheme} from '@ui/theme';
 import type {ScreenProps} from '@core/navigation';
 
+import {ImportFormHeader} from '../components/ImportFormHeader';
 import {LinkCard} from '../components/LinkCard';
 import {PastedTextField} from '../components/PastedTextField';
 import {type PastedInput, useImportPasted} from '../logic/useImportPasted';
@@ -30,7 +30,7 @@ function createFormSchema(longTitleMessage: string, blankTextMessage: string) {
 
 export function PasteTextScreen({route}: ScreenProps<'PasteText'>) {
   const {tw} = useTheme();
-  const {t} = useTranslation(['import', 'common']);
+  const {t} = useTranslation('import');
   const {control, handleSubmit, formState, reset} = useForm({
     defaultValues: {
       title: route.params.title ?? '',
@@ -66,15 +66,11 @@ export function PasteTextScreen({route}: ScreenProps<'PasteText'>) {
 
   return (
     <Screen testID="paste-text-screen">
-      <StackHeader title={t('paste.title')}>
-        {isImporting && (
-          <Button
-            variant="text"
-            label={t('common:cancel')}
-            onPress={resetImport}
-          />
-        )}
-      </StackHeader>
+      <ImportFormHeader
+        title={t('paste.title')}
+        isImporting={isImporting}
+        onCancel={resetImport}
+      />
       <ScreenScrollView contentContainerStyle={tw`gap-3 pb-0`}>
         <FormInput
           testID="title-input"

@@ -14,7 +14,6 @@ import {
   Screen,
   ScreenFooter,
   ScreenScrollView,
-  StackHeader,
   SwitchRow,
   Text,
 } from '@ui/components';
@@ -22,6 +21,7 @@ import {useTheme} from '@ui/theme';
 import {findFirstLink, getLinkHost} from '@core/links';
 import type {ScreenProps} from '@core/navigation';
 
+import {ImportFormHeader} from '../components/ImportFormHeader';
 import {PasteButton} from '../components/PasteButton';
 import {SupportedLinks} from '../components/SupportedLinks';
 import {useImportVideoLink} from '../logic/useImportVideoLink';
@@ -33,7 +33,7 @@ interface LinkInput {
 
 export function VideoLinkScreen({route}: ScreenProps<'VideoLink'>) {
   const {tw} = useTheme();
-  const {t} = useTranslation(['import', 'common']);
+  const {t} = useTranslation('import');
   const {control, handleSubmit} = useForm({
     defaultValues: {link: route.params.text ?? ''},
     resolver: zodResolver(
@@ -67,15 +67,11 @@ export function VideoLinkScreen({route}: ScreenProps<'VideoLink'>) {
 
   return (
     <Screen testID="video-link-screen">
-      <StackHeader title={t('formats.videoLink.title')}>
-        {isImporting && (
-          <Button
-            variant="text"
-            label={t('common:cancel')}
-            onPress={resetImport}
-          />
-        )}
-      </StackHeader>
+      <ImportFormHeader
+        title={t('formats.videoLink.title')}
+        isImporting={isImporting}
+        onCancel={resetImport}
+      />
       <ScreenScrollView contentContainerStyle={tw`gap-3`}>
         <View>
           <Input
