@@ -1,18 +1,9 @@
 import type {Cue} from '@core/audio';
 
 import type {PageLocation, TextPosition} from '../bridge';
+import {comparePositions} from '../comparePositions';
 
 type Page = Pick<PageLocation, 'position' | 'start' | 'end'>;
-
-export function comparePositions(
-  first: TextPosition,
-  second: TextPosition,
-): number {
-  return (
-    first.sentenceIndex - second.sentenceIndex ||
-    first.charOffset - second.charOffset
-  );
-}
 
 /** True also for a Sentence that is only partly on the page. */
 export function isSentenceOnPage(

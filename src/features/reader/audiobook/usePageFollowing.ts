@@ -5,7 +5,8 @@ import {type AudiobookPlayer, estimateCharOffset} from '@core/audio';
 import {useServices} from '@core/services';
 
 import type {PageLocation, TextPosition} from '../bridge';
-import {comparePositions, isSentenceOnPage, needsPageTurn} from './pageRules';
+import {comparePositions} from '../comparePositions';
+import {isSentenceOnPage, needsPageTurn} from './pageRules';
 
 export interface PageControls {
   location: PageLocation | null;

@@ -1,6 +1,7 @@
 import type {Span} from '@phrasetrail/corpus';
 
 import type {PageSelection, TextPosition} from '../../bridge';
+import {comparePositions} from '../../comparePositions';
 import type {MappedSentence} from './textMap';
 
 /** The half-open range from `start` to `end` in the Sentences of one Section. */
@@ -17,10 +18,6 @@ interface RangePart {
 interface Expansion {
   unit: NonNullable<PageSelection['expansionUnit']>;
   range: TextRange;
-}
-
-function comparePositions(a: TextPosition, b: TextPosition): number {
-  return a.sentenceIndex - b.sentenceIndex || a.charOffset - b.charOffset;
 }
 
 export function areRangesEqual(a: TextRange, b: TextRange): boolean {
