@@ -85,10 +85,10 @@ function applyMutation(content: string, mutation: Mutation): string {
     Math.floor((value / POSITION_COUNT) * content.length);
   const head = content.slice(0, getOffset(mutation.start));
   const tail = content.slice(head.length);
-  const overwrite = (text: string) => head + text + tail.slice(text.length);
+  const overwriteText = (text: string) => head + text + tail.slice(text.length);
   switch (mutation.kind) {
     case 'flip':
-      return overwrite(
+      return overwriteText(
         String.fromCharCode((tail.charCodeAt(0) + mutation.increment) % 256),
       );
     case 'truncate':
@@ -99,7 +99,7 @@ function applyMutation(content: string, mutation: Mutation): string {
       return head + copy + tail.slice(removedCount);
     }
     case 'binaryField':
-      return overwrite(Buffer.from(mutation.hex, 'hex').toString('latin1'));
+      return overwriteText(Buffer.from(mutation.hex, 'hex').toString('latin1'));
     case 'decimalField':
       return head + tail.replace(/\d+/, mutation.digits);
     case 'nest': {

@@ -99,12 +99,12 @@ export function createSimulatedDevice(device, onDelivery) {
 
   /** Makes one attempt, whose requests go through `interceptors` in turn and then unchanged. */
   async function trySync(interceptors = []) {
-    function intercept(sendRequest) {
-      device.interceptOnce(intercept);
+    function interceptRequest(sendRequest) {
+      device.interceptOnce(interceptRequest);
       const interceptor = interceptors.shift() ?? forwardRequest;
       return interceptor(() => deliverRequest(sendRequest));
     }
-    device.interceptOnce(intercept);
+    device.interceptOnce(interceptRequest);
     await device.trySync();
     expect(device.getStatus().phase).not.toBe('failed');
   }

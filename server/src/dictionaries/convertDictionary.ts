@@ -105,7 +105,7 @@ async function writeDictionary(
   );
   const mdds = dictionary.format === 'mdx' ? dictionary.mdds : [];
   const formatFiles = Object.values(dictionary).flat();
-  const looseFiles = files.filter(
+  const standaloneFiles = files.filter(
     file => !formatFiles.includes(file) && file.size <= MAX_BUFFER_BYTES,
   );
   // StarDict's entries name their files relative to res/.
@@ -116,7 +116,7 @@ async function writeDictionary(
 
   // As in MDict, a loose file takes precedence over its namesake in an MDD.
   await runStages(context, [
-    ...looseFiles.map(file => ({
+    ...standaloneFiles.map(file => ({
       weight: file.size,
       run: () => resources.addFile(getResourcePath(file), readWholeFile(file)),
     })),

@@ -126,7 +126,7 @@ export function createDictionaryJobHandler({
     }
   }
 
-  function deleteUnneededInput(context: JobContext, id: string): void {
+  function deleteUnusedInput(context: JobContext, id: string): void {
     const state = findDictionary(context, id)?.state;
     if (state === 'ready' || state === 'failed') {
       const paths = getDictionaryPaths(dataDirectory, context.userId, id);
@@ -166,7 +166,7 @@ export function createDictionaryJobHandler({
             throw error;
           }
         } finally {
-          deleteUnneededInput(context, dictionary.id);
+          deleteUnusedInput(context, dictionary.id);
           await rm(directory, RECURSIVELY);
         }
       }
@@ -177,7 +177,7 @@ export function createDictionaryJobHandler({
           state: 'failed',
           errorCode: 'conversionFailed',
         });
-        deleteUnneededInput(context, dictionary.id);
+        deleteUnusedInput(context, dictionary.id);
       }
     },
   };

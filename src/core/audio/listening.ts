@@ -147,8 +147,9 @@ export function handleResume(input: ListeningInput): Transition {
     return seekToSentence(input, state.sentenceIndex);
   }
   const nextIndex = state.sentenceIndex + 1;
-  const hasNextBegun = positionMs > (timeline[nextIndex]?.startMs ?? Infinity);
-  return hasNextBegun ? seekToSentence(input, nextIndex) : {};
+  const hasNextStarted =
+    positionMs > (timeline[nextIndex]?.startMs ?? Infinity);
+  return hasNextStarted ? seekToSentence(input, nextIndex) : {};
 }
 
 /** Sets A at the position. B stays only if it is still after A. */

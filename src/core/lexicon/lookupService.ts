@@ -90,9 +90,9 @@ export function createLookupService({
 }: LookupDependencies): LookupService {
   const server = createServerLookup(api);
 
-  const askProviders = (form: string) => findFormHits(getProviders(), form);
+  const queryProviders = (form: string) => findFormHits(getProviders(), form);
 
-  async function askServer(form: string): Promise<LookupHit[]> {
+  async function queryServer(form: string): Promise<LookupHit[]> {
     const entries = await server.fetchEntries(form);
     return entries.map(entry => ({entry, source: 'server'}));
   }
@@ -121,11 +121,11 @@ export function createLookupService({
       return runSteps([
         async () =>
           combineMatches(
-            await collectMatches(wholeForms, askProviders, context),
-            await collectMatches(partForms, askProviders, context),
+            await collectMatches(wholeForms, queryProviders, context),
+            await collectMatches(partForms, queryProviders, context),
           ),
-        () => collectMatches(serverForms, askServer, context),
-        () => collectMatches(partForms, askServer, context),
+        () => collectMatches(serverForms, queryServer, context),
+        () => collectMatches(partForms, queryServer, context),
         () => collectExplainedMatches({text, context}, 0),
       ]);
     },
@@ -141,7 +141,7 @@ export function createLookupService({
         () =>
           collectMatches(forms, () => findLemmaHits(getProviders(), [lemma])),
         async () => {
-          const matches = await collectMatches(forms, askServer);
+          const matches = await collectMatches(forms, queryServer);
           return matches.filter(({entry}) => entry.lemma === lemma);
         },
       ]);

@@ -18,10 +18,10 @@ export function recordOutcome(
   outcome: RowOutcome,
   text: string,
 ): void {
-  const tally = (result[outcome] ??= {count: 0, examples: []});
-  tally.count++;
-  if (tally.examples.length < MAX_EXAMPLE_COUNT) {
-    tally.examples.push(truncateText(text, MAX_EXAMPLE_LENGTH));
+  const outcomeSummary = (result[outcome] ??= {count: 0, examples: []});
+  outcomeSummary.count++;
+  if (outcomeSummary.examples.length < MAX_EXAMPLE_COUNT) {
+    outcomeSummary.examples.push(truncateText(text, MAX_EXAMPLE_LENGTH));
   }
 }
 

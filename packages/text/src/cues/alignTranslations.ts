@@ -16,7 +16,7 @@ const SENTENCE_SEPARATOR = /(?<=[。！？!?])(?![。！？!?”」])/;
 const CLAUSE_SEPARATOR =
   /(?<=[。！？!?，；])(?![。！？!?”」])|(?<=[^ -~] )(?=[^ -~])/;
 
-function sum(values: number[]): number {
+function sumValues(values: number[]): number {
   return values.reduce((total, value) => total + value, 0);
 }
 
@@ -31,7 +31,7 @@ function divideText(text: string, durations: number[]): string[] {
   if (!clauses) {
     return durations.map(() => text);
   }
-  const charactersPerMs = text.length / sum(durations);
+  const charactersPerMs = text.length / sumValues(durations);
   let clauseIndex = 0;
   return durations.map((durationMs, index) => {
     const laterCount = durations.length - index - 1;

@@ -25,7 +25,7 @@ function readSample(lines: Iterable<string>): string[] {
 }
 
 /** Joins the cells from the last column on, whose delimiters were not quoted. */
-function joinSurplusCells(
+function joinExtraCells(
   cells: string[],
   columnCount: number,
   delimiter: string,
@@ -97,7 +97,7 @@ export function readCsv(
 
     function addRow(cells: string[]): void {
       const entry = convertRow(
-        joinSurplusCells(cells, columns.columnCount, delimiter),
+        joinExtraCells(cells, columns.columnCount, delimiter),
         columns,
       );
       if (entry) {

@@ -20,7 +20,7 @@ export function listSenseRules(lexicon: Lexicon, lemma: string): SenseRule[] {
 }
 
 /** Tells whether the match is more likely literal, unless a cue supports it. */
-function isDoubtfulMatch(
+function isAmbiguousMatch(
   pattern: Pattern,
   words: Word[],
   wordIndexes: number[],
@@ -49,7 +49,7 @@ export function matchSenseRule(
   ) {
     return null;
   }
-  return !isDoubtfulMatch(pattern, words, wordIndexes) ||
+  return !isAmbiguousMatch(pattern, words, wordIndexes) ||
     hasCue(record.cues, words, wordIndexes) ||
     (pattern.acceptsInanimateSubject && hasInanimateSubject(words, startIndex))
     ? wordIndexes

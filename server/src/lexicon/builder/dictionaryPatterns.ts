@@ -95,11 +95,11 @@ function isIdiomatic(lexicon: LexiconReader, entry: LexiconEntry): boolean {
     return true;
   }
   // "be ready to" and "in the field" are too short to tell from ordinary grammar.
-  const isLongEnough =
+  const hasMinimumLength =
     words[0] === 'be' ? contentWords.length > 1 : isVerb || words.length > 3;
   const lastWordRank = getRank(words.at(-1) ?? '');
   return (
-    (isLongEnough || lastWordRank >= MIN_DISTINCTIVE_RANK) &&
+    (hasMinimumLength || lastWordRank >= MIN_DISTINCTIVE_RANK) &&
     words.slice(1).filter(isContentWord).some(isFigurative)
   );
 }

@@ -27,7 +27,7 @@ function convertSpeech(options) {
   });
 }
 
-async function transcribe(path, controls = {}) {
+async function transcribeSentences(path, controls = {}) {
   const {sentences} = await transcribeFile(
     path,
     {modelDirectory: model.directory},
@@ -44,7 +44,7 @@ describe('the real model', () => {
       'Nobody wanted to go home before it was dark.',
       'My brother wanted to take the boat across, but the water was too high.',
     ];
-    const sentences = await transcribe(
+    const sentences = await transcribeSentences(
       synthesizeSpeech(texts.join(' '), join(directory, 'story.wav')),
     );
     const getWords = text => text.toLowerCase().match(/\w+/g).join(' ');
@@ -55,7 +55,7 @@ describe('the real model', () => {
   });
 
   test('times the speech that follows 60 s of silence', async () => {
-    const sentences = await transcribe(
+    const sentences = await transcribeSentences(
       saveFile(convertSpeech('-af adelay=60000 -f flac')),
     );
 
@@ -71,7 +71,9 @@ describe('the real model', () => {
     ['noise', 'anoisesrc=color=pink:duration=12:seed=1'],
   ])('returns no text for %s', async (_, source) => {
     expect(
-      await transcribe(saveFile(encodeMedia(`-f lavfi -i ${source} -f wav`))),
+      await transcribeSentences(
+        saveFile(encodeMedia(`-f lavfi -i ${source} -f wav`)),
+      ),
     ).toEqual([]);
   });
 
@@ -81,16 +83,16 @@ describe('the real model', () => {
     ['a very quiet recording', '-af volume=-35dB -f wav'],
     ['speech on the right channel only', '-af pan=stereo|c1=c0 -f wav'],
   ])('transcribes %s', async (_, options) => {
-    expect(await transcribe(saveFile(convertSpeech(options)))).toMatchObject([
-      {text: TEXT},
-    ]);
+    expect(
+      await transcribeSentences(saveFile(convertSpeech(options))),
+    ).toMatchObject([{text: TEXT}]);
   });
 
   test("follows a video's clock when its audio starts late", async () => {
     const video = convertSpeech(
       '-f lavfi -i color=size=32x32:rate=5:duration=8 -af asetpts=PTS+5/TB -f mp4',
     );
-    const [sentence] = await transcribe(saveFile(video));
+    const [sentence] = await transcribeSentences(saveFile(video));
 
     expect(sentence.startMs / 1000).toBeCloseTo(5, 0);
   });
@@ -101,7 +103,7 @@ describe('the real model', () => {
       encodeMedia(`-f lavfi -i sine=duration=6 -ar 48000 -ac 2 ${rawMp3}`),
       convertSpeech(`-ar 44100 ${rawMp3}`),
     ]);
-    const [sentence] = await transcribe(saveFile(episode));
+    const [sentence] = await transcribeSentences(saveFile(episode));
 
     expect(sentence.startMs / 1000).toBeCloseTo(6, 0);
   });
@@ -111,7 +113,9 @@ describe('controls', () => {
   test('reports the fraction of the audio that is done', async () => {
     const values = [];
     const path = saveFile(convertSpeech('-af apad=whole_dur=28 -f flac'));
-    await transcribe(path, {reportProgress: value => values.push(value)});
+    await transcribeSentences(path, {
+      reportProgress: value => values.push(value),
+    });
 
     expect(values[0]).toBeGreaterThan(0);
     expect(values.at(-1)).toBeGreaterThan(values[0]);
@@ -124,7 +128,7 @@ describe('controls', () => {
     const path = saveFile(convertSpeech('-af apad=whole_dur=120 -f flac'));
 
     await expect(
-      transcribe(path, {signal: controller.signal, reportProgress}),
+      transcribeSentences(path, {signal: controller.signal, reportProgress}),
     ).rejects.toMatchObject({name: 'AbortError'});
     expect(reportProgress).toHaveBeenCalledOnce();
   });
@@ -140,7 +144,9 @@ describe('bad input', () => {
       '#EXTM3U\n#EXT-X-TARGETDURATION:3\n#EXTINF:3,\nspeech.wav\n#EXT-X-ENDLIST\n',
     ],
   ])('refuses %s as unreadable', async (name, content) => {
-    await expect(transcribe(saveFile(content, name))).rejects.toMatchObject({
+    await expect(
+      transcribeSentences(saveFile(content, name)),
+    ).rejects.toMatchObject({
       code: 'unreadable',
     });
   });
@@ -148,7 +154,7 @@ describe('bad input', () => {
   test('names a missing audio track', async () => {
     const video = encodeMedia('-f lavfi -i color=size=32x32:duration=1 -f mp4');
 
-    await expect(transcribe(saveFile(video))).rejects.toMatchObject({
+    await expect(transcribeSentences(saveFile(video))).rejects.toMatchObject({
       code: 'noAudio',
     });
   });

@@ -51,7 +51,7 @@ const operation = fc.oneof(
   },
 );
 
-const SELECT_WRONG_COUNTS = `
+const SELECT_MISMATCHED_COUNTS = `
   WITH counted AS (
     SELECT * FROM occurrences WHERE source_id IN (SELECT id FROM sources WHERE is_deleted = 0)
   )
@@ -76,7 +76,7 @@ test('stored counts equal the Occurrences after any sequence of writes', async (
         await database.write(transaction =>
           applyOperation(transaction, ...indexes),
         );
-        expect(await database.selectAll(SELECT_WRONG_COUNTS)).toEqual([]);
+        expect(await database.selectAll(SELECT_MISMATCHED_COUNTS)).toEqual([]);
       }
     }),
     {numRuns: 25},

@@ -40,7 +40,7 @@ function shiftSpans(spans: Span[], offset: number): Span[] {
 }
 
 /** Copies consecutive Sentences, from `first` to `last`, with the Sentence on each side. */
-export async function copySurroundings(
+export async function copySentenceContext(
   queryable: Queryable,
   first: SentenceRecord,
   last: SentenceRecord = first,
@@ -154,7 +154,7 @@ export async function resolveContext(
   const location = anchor && (await findLocation(queryable, context, anchor));
   const copy = location
     ? {
-        ...(await copySurroundings(queryable, location.sentence)),
+        ...(await copySentenceContext(queryable, location.sentence)),
         text: location.sentence.text,
         spans: location.spans,
       }

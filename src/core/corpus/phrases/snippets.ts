@@ -4,7 +4,7 @@ import type {Database, Queryable} from '@core/db';
 
 import {CorpusError, requireFound} from '../corpusError';
 import {findSentence, listSentences} from '../reading/sentences';
-import {copySurroundings} from './context';
+import {copySentenceContext} from './context';
 import {storePhrase} from './storePhrase';
 import {parseLemma, parsePhraseText} from './validation';
 
@@ -92,7 +92,7 @@ export function saveSnippet(
       },
       {
         cardContext: {
-          ...(await copySurroundings(transaction, first, last)),
+          ...(await copySentenceContext(transaction, first, last)),
           text: contextText,
           spans: [span],
           meaningZh: null,

@@ -8,13 +8,13 @@ const CONTROL_CHARACTERS = /[^\s -\uFFFF]/g;
 const GARBLED_CHARACTERS = /\uFFFD|[¡£][¡-¿]|â€/g;
 
 /** Real text has a few stray characters, such as a DOS end-of-file mark. */
-const MAX_STRAY_COUNT = 5;
+const MAX_IGNORED_MATCH_COUNT = 5;
 const MAX_CONTROL_RATIO = 0.01;
 const MAX_GARBLED_RATIO = 0.0002;
 
 function exceedsRatio(text: string, pattern: RegExp, maxRatio: number) {
   const matchCount = text.match(pattern)?.length ?? 0;
-  return matchCount > Math.max(MAX_STRAY_COUNT, text.length * maxRatio);
+  return matchCount > Math.max(MAX_IGNORED_MATCH_COUNT, text.length * maxRatio);
 }
 
 /** Throws an `ImportError` if `text` is another format, binary or garbled. */

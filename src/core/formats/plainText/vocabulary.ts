@@ -14,12 +14,12 @@ export async function createWordPredicate(
   yieldIfDue: () => Promise<void>,
 ): Promise<(word: string) => boolean> {
   const words = new Set<string>();
-  const brokenWords: [left: string, right: string][] = [];
+  const splitWords: [left: string, right: string][] = [];
   let leftPart: string | undefined;
   for (const [index, {text}] of lines.entries()) {
     const lineWords = tokenize(text.toLowerCase()).map(token => token.text);
     if (leftPart) {
-      brokenWords.push([leftPart, lineWords.shift() ?? '']);
+      splitWords.push([leftPart, lineWords.shift() ?? '']);
     }
     leftPart = hasHyphenatedEnd(text) ? lineWords.pop() : undefined;
     lineWords.forEach(word => words.add(word));
@@ -29,7 +29,7 @@ export async function createWordPredicate(
   }
 
   function countKnownWords(separator: string): number {
-    return brokenWords.filter(parts => words.has(parts.join(separator))).length;
+    return splitWords.filter(parts => words.has(parts.join(separator))).length;
   }
   const breaksInCompounds =
     countKnownWords('-') >= Math.max(MIN_COMPOUND_COUNT, countKnownWords(''));

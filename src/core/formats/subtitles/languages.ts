@@ -115,7 +115,7 @@ export function findGlosses(
     while ((english[index]?.endMs ?? Infinity) <= startMs) {
       index++;
     }
-    const isAlone = (english[index]?.startMs ?? Infinity) >= endMs;
-    return isAlone && /\b[a-z]{3}/.test(text);
+    const isUnpaired = (english[index]?.startMs ?? Infinity) >= endMs;
+    return isUnpaired && /\b[a-z]{3}/.test(text);
   });
 }

@@ -12,7 +12,7 @@ import {useTheme} from '@ui/theme';
 import type {ConversionOffer} from '../logic/useConversionOffer';
 
 const MAX_NAME_LENGTH = 40;
-const FACTS = [
+const DETAIL_ROWS = [
   {name: 'quality', icon: Film},
   {name: 'subtitles', icon: Captions},
   {name: 'transfer', icon: CloudUpload},
@@ -37,7 +37,7 @@ export function ConversionDialog({
       onConfirm={() => resolve(true)}
       onCancel={() => resolve(false)}
     >
-      {FACTS.map(({name, icon}) => (
+      {DETAIL_ROWS.map(({name, icon}) => (
         <View key={name} style={tw`flex-row items-center gap-3`}>
           <IconBadge icon={icon} tone="accent" />
           <Text variant="caption" color="text-secondary" style={tw`flex-1`}>

@@ -24,11 +24,11 @@ export function ContextMeaning({
   const {tw} = useTheme();
   const {t} = useTranslation('lookup');
   const likelyMeanings = splitLikelyMeanings(meaning ?? '');
-  const isUnsure = likelyMeanings.length > 1;
+  const isAmbiguous = likelyMeanings.length > 1;
   return (
     <View style={tw`gap-1 rounded-md bg-yellow-soft px-3.5 py-3`}>
       <Text variant="captionStrong" color="yellow-text" style={tw`max-w-[62%]`}>
-        {t(isUnsure ? 'meaning.unsureTitle' : 'meaning.title')}
+        {t(isAmbiguous ? 'meaning.unsureTitle' : 'meaning.title')}
       </Text>
       {meaning ? (
         <Text
@@ -36,7 +36,7 @@ export function ContextMeaning({
           variant="label"
           style={tw`text-study leading-6`}
         >
-          {isUnsure
+          {isAmbiguous
             ? likelyMeanings
                 .map((text, index) => `${index + 1}. ${text}`)
                 .join('\n')

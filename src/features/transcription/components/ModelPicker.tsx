@@ -29,7 +29,7 @@ function ModelPicker({sources}: {sources: SourceSummary[]}) {
   );
   const needsSignIn = model === 'cloud' && !allowance;
 
-  function submit(): void {
+  function submitChoice(): void {
     if (needsSignIn) {
       pushScreen('SignIn', undefined);
     } else {
@@ -58,7 +58,7 @@ function ModelPicker({sources}: {sources: SourceSummary[]}) {
         <Button
           testID="start-transcription-button"
           label={t(needsSignIn ? 'picker.signIn' : 'picker.start')}
-          onPress={() => closeSheet(submit)}
+          onPress={() => closeSheet(submitChoice)}
         />
         <Button
           testID="transcribe-later-button"

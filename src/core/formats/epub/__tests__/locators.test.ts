@@ -69,7 +69,7 @@ describe('offsets', () => {
 });
 
 describe('encodings', () => {
-  const utf16 = () =>
+  const encodeUtf16 = () =>
     Buffer.from(
       `\uFEFF${declareEncoding('UTF-16', '<p>It’s high.</p>')}`,
       'utf16le',
@@ -88,8 +88,8 @@ describe('encodings', () => {
       'UTF-8 with a stale meta charset',
       '<html xmlns="http://www.w3.org/1999/xhtml"><meta charset="gb2312"/><p>It’s high.</p>',
     ],
-    ['UTF-16LE', utf16()],
-    ['UTF-16BE', utf16().swap16()],
+    ['UTF-16LE', encodeUtf16()],
+    ['UTF-16BE', encodeUtf16().swap16()],
     [
       'GBK',
       Buffer.from(

@@ -1,12 +1,12 @@
 import {listWords, MAX_WORD_LIST_ROWS, readWordTable} from '..';
 
-function parse(text: string, columns = {}) {
+function parseWordList(text: string, columns = {}) {
   const table = readWordTable(text);
   return listWords(table, {...table.likelyColumns, ...columns});
 }
 
 async function readPairs(text: string, columns = {}) {
-  const {words} = await parse(text, columns);
+  const {words} = await parseWordList(text, columns);
   return words.map(({word, definition}) => [word, definition]);
 }
 
@@ -215,7 +215,7 @@ describe('a definition', () => {
 });
 
 test('each row without a word has a reason', async () => {
-  const {skippedRows} = await parse(
+  const {skippedRows} = await parseWordList(
     `word,definition\nUnit 2,\n,港口\n${'a'.repeat(101)},长\ntide,潮汐`,
   );
 

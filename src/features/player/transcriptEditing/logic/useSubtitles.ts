@@ -34,9 +34,9 @@ export function useSubtitleFile(
     meta: {isErrorHandled: true},
   });
   const picking = useMutation({
-    async mutationFn(givenFile: PickedFile | null) {
+    async mutationFn(providedFile: PickedFile | null) {
       attaching.reset();
-      const file = givenFile ?? (await filePicker.pickFile('subtitles'));
+      const file = providedFile ?? (await filePicker.pickFile('subtitles'));
       return file && readSubtitleFile(files, sourceId, file);
     },
     onSuccess(subtitles) {

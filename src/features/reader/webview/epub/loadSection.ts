@@ -51,14 +51,14 @@ export async function loadSection(
     const host = appendElement(columns, 'div', 'book');
     const root = host.attachShadow({mode: 'open'});
     appendElement(root, 'style').textContent = BASE_STYLES + bookStyles;
-    const {pieces, leaves} = renderLeaves(root, {
+    const {segments, leaves} = renderLeaves(root, {
       sourceLeaves,
       sentences,
       images,
     });
     const elements = leaves.map(({element}) => element);
     const mappedSentences = sentences.map(sentence =>
-      mapSentence(sentence, bodyText, pieces),
+      mapSentence(sentence, bodyText, segments),
     );
     host.classList.toggle(
       'plate',

@@ -4,7 +4,7 @@ import type {PageSentence} from '../../bridge';
 import type {MappedSentence, TextRun} from '../document/textMap';
 
 /** A rendered text node, which holds the body text from `start` to `end`. */
-export interface TextPiece {
+export interface TextSegment {
   node: Text;
   start: number;
   end: number;
@@ -13,7 +13,7 @@ export interface TextPiece {
 export function mapSentence(
   sentence: PageSentence,
   bodyText: string,
-  pieces: TextPiece[],
+  segments: TextSegment[],
 ): MappedSentence {
   const alignedRuns = alignText(
     sentence.text,
@@ -26,24 +26,24 @@ export function mapSentence(
         rawOffset === rawEnd
           ? textSpan[1]
           : Math.min(textSpan[0] + rawOffset - rawStart, textSpan[1]);
-      return pieces
+      return segments
         .slice(
           searchBinary(
-            pieces.length,
-            index => (pieces[index]?.end ?? 0) > rawStart,
+            segments.length,
+            index => (segments[index]?.end ?? 0) > rawStart,
           ),
           searchBinary(
-            pieces.length,
-            index => (pieces[index]?.start ?? 0) >= rawEnd,
+            segments.length,
+            index => (segments[index]?.start ?? 0) >= rawEnd,
           ),
         )
-        .map((piece): TextRun => {
-          const start = Math.max(rawStart, piece.start);
-          const end = Math.min(rawEnd, piece.end);
+        .map((segment): TextRun => {
+          const start = Math.max(rawStart, segment.start);
+          const end = Math.min(rawEnd, segment.end);
           return {
             span: [getTextOffset(start), getTextOffset(end)],
-            node: piece.node,
-            nodeSpan: [start - piece.start, end - piece.start],
+            node: segment.node,
+            nodeSpan: [start - segment.start, end - segment.start],
           };
         });
     },

@@ -1,7 +1,7 @@
 import type {PageSentence} from '../../bridge';
 import {copyElement} from './copyElement';
 import {findNextOffset} from './findNextOffset';
-import type {TextPiece} from './mapSentence';
+import type {TextSegment} from './mapSentence';
 import {hasContent, type SourceLeaf} from './spineDocument';
 
 /** A tag of its own, so that no selector of a book matches it. */
@@ -21,7 +21,7 @@ export function renderLeaves(
   {sourceLeaves, sentences, images}: Options,
 ) {
   const copies = new Map<Element, HTMLElement>();
-  const pieces: TextPiece[] = [];
+  const segments: TextSegment[] = [];
   /** Each rendered leaf, with the index of its source in `sourceLeaves`. */
   const leaves: {element: HTMLElement; sourceIndex: number}[] = [];
   const sentenceStarts = sentences.flatMap(
@@ -45,7 +45,7 @@ export function renderLeaves(
     for (let start = textOffset; start < textEnd;) {
       const end = Math.min(findNextOffset(sentenceStarts, start), textEnd);
       const node = new Text(data.slice(start - textOffset, end - textOffset));
-      pieces.push({node, start, end});
+      segments.push({node, start, end});
       nodes.push(node);
       start = end;
     }
@@ -89,5 +89,5 @@ export function renderLeaves(
       leaves.push({element: parent.appendChild(element), sourceIndex});
     }
   });
-  return {pieces, leaves};
+  return {segments, leaves};
 }
