@@ -47,7 +47,7 @@ export function MenuSheet({title, items, onClose}: MenuSheetProps) {
   );
 }
 
-interface ChoiceSheetProps<Value> extends Omit<MenuSheetProps, 'items'> {
+export interface ChoiceSheetProps<Value> extends Omit<MenuSheetProps, 'items'> {
   values: readonly Value[];
   selectedValue: Value;
   getLabel(value: Value): string;

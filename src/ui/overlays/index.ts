@@ -5,4 +5,5 @@ export {Overlay, OverlayHost} from './Overlay';
 export {Sheet, useCloseSheet} from './Sheet';
 export {showSnackbar, SnackbarHost} from './Snackbar';
 export {SnackbarAnchor} from './SnackbarAnchor';
+export {SortMenuButton} from './SortMenuButton';
 export {UnsavedChangesGuard} from './UnsavedChangesGuard';

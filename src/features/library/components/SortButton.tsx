@@ -1,11 +1,8 @@
 import {SORT_MODES, type SortMode} from '@phrasetrail/corpus';
 import {useMutation} from '@tanstack/react-query';
-import ArrowDownWideNarrow from 'lucide-react-native/icons/arrow-down-wide-narrow';
-import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 
-import {RoundButton} from '@ui/components';
-import {ChoiceSheet} from '@ui/overlays';
+import {SortMenuButton} from '@ui/overlays';
 import {setFolderSortMode} from '@core/corpus';
 import {useAccount, useServices} from '@core/services';
 
@@ -15,7 +12,6 @@ export function SortButton({library}: {library: Library}) {
   const {t} = useTranslation('library');
   const {database} = useAccount();
   const {settings} = useServices();
-  const [isSheetOpen, setIsSheetOpen] = useState(false);
   const saveSortMode = useMutation({
     mutationFn: (sortMode: SortMode) =>
       library.selectedFolder
@@ -23,22 +19,12 @@ export function SortButton({library}: {library: Library}) {
         : settings.update({librarySortMode: sortMode}),
   });
   return (
-    <>
-      <RoundButton
-        icon={ArrowDownWideNarrow}
-        label={t('sort.label')}
-        onPress={() => setIsSheetOpen(true)}
-      />
-      {isSheetOpen && (
-        <ChoiceSheet
-          title={t('sort.label')}
-          values={SORT_MODES}
-          selectedValue={library.sortMode}
-          getLabel={sortMode => t(`sort.${sortMode}`)}
-          onSelect={saveSortMode.mutate}
-          onClose={() => setIsSheetOpen(false)}
-        />
-      )}
-    </>
+    <SortMenuButton
+      title={t('sort.label')}
+      values={SORT_MODES}
+      selectedValue={library.sortMode}
+      getLabel={sortMode => t(`sort.${sortMode}`)}
+      onSelect={saveSortMode.mutate}
+    />
   );
 }
