@@ -1,3 +1,3 @@
 export {type Account, openAccount} from './openAccount';
-export type {RequestHandlers, RequestQueue} from './requestQueue';
+export type {RequestQueue} from './requestQueue';
 export {getDatabaseName, getRequestQueueKey} from './storageNames';

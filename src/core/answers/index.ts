@@ -1,8 +1,3 @@
-export {
-  checkClozeAnswer,
-  type ClozeAnswer,
-  type ClozeResult,
-  isFormOf,
-} from './checkClozeAnswer';
+export {checkClozeAnswer, type ClozeAnswer, isFormOf} from './checkClozeAnswer';
 export {compareAnswer} from './compareAnswer';
 export {spellCardinal} from './numberSpellings';

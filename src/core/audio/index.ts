@@ -16,4 +16,4 @@ export {
 } from './playback';
 export {createPronouncer, type Pronouncer} from './pronouncer';
 export {formatRate, PLAYBACK_RATES} from './rates';
-export {hasOverlap, type Interval, shiftInterval} from './timeline';
+export {hasOverlap, shiftInterval} from './timeline';

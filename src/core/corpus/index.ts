@@ -1,4 +1,4 @@
-export {CorpusError, type CorpusErrorCode} from './corpusError';
+export {CorpusError} from './corpusError';
 export type {Page} from './page';
 export {QUERY_TABLES} from './queryTables';
 export {resumeInterruptedWork} from './resumeWork';
@@ -79,7 +79,6 @@ export {
   listSectionSentences,
   listSentences,
   type Mark,
-  type MarkedSentence,
   type SentenceDetail,
   type SentenceOccurrence,
 } from './reading/sentences';
@@ -93,7 +92,7 @@ export {findSectionIndex, getSectionRange} from './sources/sections';
 
 // Transcripts
 export {attachSubtitles} from './transcripts/attachSubtitles';
-export {editSentence, type SentenceFields} from './transcripts/editSentences';
+export {editSentence} from './transcripts/editSentences';
 export {readSubtitleFile, type Subtitles} from './transcripts/readSubtitleFile';
 export {
   replaceTranscript,
@@ -183,7 +182,7 @@ export {
 
 // Review
 export {type Card, refreshSchedules} from './review/cards';
-export {type Answer, gradeCard, undoGrade} from './review/grading';
+export {gradeCard, undoGrade} from './review/grading';
 export {getNextCard, getReviewCard, type ReviewCard} from './review/queue';
 export {getReviewResults, type ReviewResults} from './review/results';
 export {listReviewScopes, type ReviewScope} from './review/scope';

@@ -6,11 +6,7 @@ export {assertFeedLimit, FEED_LIMITS} from './feed/limits';
 export {type Episode, type ParsedFeed, parseFeed} from './feed/parseFeed';
 export {readFileHeader} from './fileHeader';
 export {getExtension, removeExtension} from './fileName';
-export {
-  ImportError,
-  type ImportErrorCode,
-  isSourceLimitError,
-} from './importError';
+export {ImportError, isSourceLimitError} from './importError';
 export {assertTextSize, MAX_TEXT_BYTES} from './limits';
 export {
   detectMediaExtension,
@@ -19,7 +15,7 @@ export {
 } from './media/containers';
 export {inspectMatroska} from './media/matroska';
 export {readDurationSec} from './media/mediaFormats';
-export type {ParsedDocument, ParsedSentence} from './parsedDocument';
+export type {ParsedDocument} from './parsedDocument';
 export {assertTextExtension, parseFile} from './parseFile';
 export {parseText} from './plainText/parseText';
 export * from './sourceFormat';

@@ -3,5 +3,4 @@ export {
   type LanguagePreference,
   resolveLanguage,
 } from './createI18n';
-export type {InterfaceLanguage} from './resources';
 export {useInterfaceLanguage} from './useInterfaceLanguage';

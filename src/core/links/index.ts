@@ -6,7 +6,7 @@ export {
 } from './downloadLink';
 export {deleteLinkDownloads, withDownloadPath} from './downloadPaths';
 export {extractLink, findFirstLink} from './extractLink';
-export {importLink, type LinkImportRequest} from './importLink';
+export {importLink} from './importLink';
 export {LinkError} from './linkError';
 export {getLinkFileName, getLinkHost} from './linkNames';
 export {resolveUrl} from './resolveUrl';

@@ -8,4 +8,4 @@ export {
   type Podcast,
 } from './queries';
 export {createEpisodeSearch} from './search';
-export {listTranscriptRequests, type TranscriptRequest} from './transcripts';
+export {listTranscriptRequests} from './transcripts';

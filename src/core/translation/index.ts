@@ -1,5 +1,4 @@
 export {listGlosses, type SentencePart} from './glosses';
-export type {UnavailableCause} from './requests';
 export {
   createTranscriptTranslator,
   type TranscriptTranslationStatus,

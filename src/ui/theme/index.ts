@@ -1,8 +1,3 @@
-export {
-  type ColorName,
-  type Colors,
-  type ColorScheme,
-  getColors,
-} from './tailwindConfig';
+export {type ColorName, type Colors, getColors} from './tailwindConfig';
 export {ThemeProvider, useTheme} from './ThemeProvider';
 export {type Tone, TONES} from './tones';
