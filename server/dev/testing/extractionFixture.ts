@@ -11,6 +11,7 @@ import {findRecords, insertRecords} from '../../src/records/repository';
 import {findOrCreateUser} from '../../src/users/repository';
 import {createFakeTranscriber} from '../fakes/transcriber';
 import {buildSourceRecord} from './buildSourceRecord';
+import {buildPhraseRecord} from './studyRecords';
 
 /** Starts the real job queue on the database at `filePath`, without an HTTP server. */
 export function createExtractionFixture(filePath: string) {
@@ -54,22 +55,7 @@ export function createExtractionFixture(filePath: string) {
     }
 
     function insertPhrase(lemma: string, fields: Partial<PhraseRecord> = {}) {
-      const phrase: PhraseRecord = {
-        id: createId(),
-        text: lemma,
-        lemma,
-        kind: 'word',
-        reading: null,
-        definitionZh: '',
-        definitionEn: '',
-        state: 'saved',
-        origin: 'manual',
-        isFavorite: false,
-        usefulness: 0,
-        createdAt: 0,
-        updatedAt: 0,
-        ...fields,
-      };
+      const phrase = buildPhraseRecord(lemma, fields);
       insertRecords(scope, 'phrase', [phrase]);
       return phrase;
     }

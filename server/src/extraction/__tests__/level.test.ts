@@ -1,7 +1,7 @@
 import {MAX_USEFULNESS} from '@phrasetrail/corpus';
-import {v7 as createId} from 'uuid';
 
 import {createExtractionFixture} from '../../../dev/testing/extractionFixture';
+import {buildCardRecord} from '../../../dev/testing/studyRecords';
 import {findPhraseByLemma} from '../../records/lemmas';
 import {insertRecords, updateRecord} from '../../records/repository';
 import {changeSettings} from '../../users/service';
@@ -90,19 +90,7 @@ test('a level change keeps the score of a saved Phrase that is marked known', as
     state: 'known',
     usefulness: MAX_USEFULNESS,
   });
-  insertRecords(account, 'card', [
-    {
-      id: createId(),
-      phraseId: phrase.id,
-      mode: 'recall',
-      context: null,
-      isSuspended: false,
-      isImported: false,
-      savedDay: null,
-      prioritizedAt: null,
-      createdAt: 0,
-    },
-  ]);
+  insertRecords(account, 'card', [buildCardRecord(phrase.id)]);
   await changeLevel('gre');
   expect(getUsefulness('tide')).toBe(MAX_USEFULNESS);
 });

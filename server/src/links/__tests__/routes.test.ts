@@ -4,6 +4,7 @@ import supertest from 'supertest';
 
 import {createFakeEmbeddings} from '../../../dev/fakes/embeddings';
 import {startTestServer} from '../../../dev/testing/startTestServer';
+import {buildPhraseRecord} from '../../../dev/testing/studyRecords';
 import {enableTestMembers} from '../../../dev/testMembers';
 import {insertRecords} from '../../records/repository';
 import {getRemainingSourceCount} from '../../sync/sourceLimit';
@@ -55,21 +56,9 @@ async function createAccount(prefix = 'member') {
       insertRecords(
         scope,
         'phrase',
-        lemmas.map(lemma => ({
-          id: randomUUID(),
-          text: lemma,
-          lemma,
-          kind: 'word',
-          reading: null,
-          definitionZh: '我的释义',
-          definitionEn: '',
-          state: 'saved',
-          origin: 'manual',
-          isFavorite: false,
-          usefulness: 0,
-          createdAt: 0,
-          updatedAt: 0,
-        })),
+        lemmas.map(lemma =>
+          buildPhraseRecord(lemma, {definitionZh: '我的释义'}),
+        ),
       ),
   };
 }

@@ -2,6 +2,10 @@ import supertest from 'supertest';
 import {v7 as createId} from 'uuid';
 
 import {startTestServer} from '../../../dev/testing/startTestServer';
+import {
+  buildCardRecord,
+  buildPhraseRecord,
+} from '../../../dev/testing/studyRecords';
 
 let server;
 beforeAll(async () => {
@@ -40,36 +44,7 @@ function buildFolder(fields = {}) {
 }
 
 function buildPhrase(fields = {}) {
-  return {
-    id: createId(),
-    text: 'give in',
-    lemma: 'give in',
-    kind: 'phrasalVerb',
-    reading: null,
-    definitionZh: '',
-    definitionEn: '',
-    state: 'saved',
-    origin: 'manual',
-    isFavorite: false,
-    usefulness: 0,
-    createdAt: 0,
-    updatedAt: 0,
-    ...fields,
-  };
-}
-
-function buildCard(phraseId) {
-  return {
-    id: createId(),
-    phraseId,
-    mode: 'recall',
-    context: null,
-    isSuspended: false,
-    isImported: false,
-    savedDay: null,
-    prioritizedAt: null,
-    createdAt: 0,
-  };
+  return buildPhraseRecord('give in', {kind: 'phrasalVerb', ...fields});
 }
 
 function getRecords(response) {
@@ -102,7 +77,7 @@ describe('ownership', () => {
       }),
     ],
     ['delete', ({id}) => ({operation: 'delete', entity: 'phrase', ids: [id]})],
-    ['add a Card to', ({id}) => buildInsert('card', buildCard(id))],
+    ['add a Card to', ({id}) => buildInsert('card', buildCardRecord(id))],
   ])('a user cannot %s the Phrase of another', async (_action, buildChange) => {
     const [owner, otherUser] = [await createClient(), await createClient()];
     const phrase = buildPhrase();
@@ -183,7 +158,7 @@ describe('pull', () => {
 
     const {changes} = await sync([
       buildInsert('phrase', phrase),
-      buildInsert('card', buildCard(phrase.id)),
+      buildInsert('card', buildCardRecord(phrase.id)),
     ]);
 
     expect(changes.map(change => change.entity)).toEqual(['phrase', 'card']);

@@ -14,6 +14,7 @@ import {insertRecords} from '@core/db';
 import {GRADES} from '@core/scheduler';
 import {parseLocalTime, seedSource} from '@dev/testing/corpus';
 import {openTestDatabase} from '@dev/testing/database';
+import {buildCard} from '@dev/testing/records';
 
 const TIME = parseLocalTime('2027-03-04T12:00+08:00');
 const TIDE = {lemma: 'tide'};
@@ -67,19 +68,8 @@ test('a Phrase that was just deleted can be known', async () => {
 test('a Card that arrives for a known Phrase stays out of the queue', async () => {
   await markKnown(database, TIDE, 1);
   const {id: phraseId} = await findPhraseByLemma(database, 'tide');
-  const card = {
-    id: 'card',
-    phraseId,
-    mode: 'recall',
-    context: null,
-    isSuspended: false,
-    isImported: false,
-    savedDay: null,
-    prioritizedAt: null,
-    createdAt: 0,
-  };
   await database.write(transaction =>
-    insertRecords(transaction, 'card', [card]),
+    insertRecords(transaction, 'card', [buildCard({phraseId})]),
   );
   expect(await getCard()).toBeNull();
 });
