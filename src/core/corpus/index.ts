@@ -43,21 +43,25 @@ export {
 export * from './sources/media';
 export * from './sources/paths';
 export {
+  type SourceErrorCode,
+  TRANSCRIPTION_ERROR_CODES,
+  type TranscriptionErrorCode,
+} from './sources/errorCodes';
+export {
   type ContinueReading,
+  getContinueReading,
+} from './sources/continueReading';
+export {
   countSources,
   type FileSource,
-  getContinueReading,
   getSource,
   hasFile,
   listSources,
   listSourcesWhere,
   listSourcesWithFiles,
   type Source,
-  type SourceErrorCode,
   type SourceQuery,
   type SourceSummary,
-  TRANSCRIPTION_ERROR_CODES,
-  type TranscriptionErrorCode,
 } from './sources/queries';
 export {
   getSourceVocabulary,

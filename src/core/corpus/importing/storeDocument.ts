@@ -20,7 +20,7 @@ import type {ParsedDocument} from '@core/formats';
 
 import {selectCount} from '../selectCount';
 import {setConversionRequester} from '../sources/media';
-import type {SourceErrorCode} from '../sources/queries';
+import type {SourceErrorCode} from '../sources/errorCodes';
 import type {StagedSource} from './types';
 
 export type NewSource = StagedSource['fields'] &

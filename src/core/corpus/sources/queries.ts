@@ -11,38 +11,7 @@ import type {Queryable} from '@core/db';
 
 import {selectCount} from '../selectCount';
 import type {CacheState, TransferError} from './cacheState';
-import {findSectionIndex, getSectionRange} from './sections';
-
-export const TRANSCRIPTION_ERROR_CODES = [
-  'noSpeech',
-  'noAudio',
-  'unreadableAudio',
-  'mediaUnavailable',
-  'modelDownloadFailed',
-  'diskFull',
-  'uploadFailed',
-  'storageLimit',
-  'transcriptionLimit',
-  'transcriptionFailed',
-] as const;
-
-export type TranscriptionErrorCode = (typeof TRANSCRIPTION_ERROR_CODES)[number];
-
-const SOURCE_ERROR_CODES = [
-  ...TRANSCRIPTION_ERROR_CODES,
-  'importFailed',
-  'extractionFailed',
-  'parsingFailed',
-  'passwordRequired',
-  'passwordIncorrect',
-  'damaged',
-  'drmProtected',
-  'tooManyPages',
-  'tooManySentences',
-] as const;
-
-/** `unknown` stands for any code that only a newer app or server writes. */
-export type SourceErrorCode = (typeof SOURCE_ERROR_CODES)[number] | 'unknown';
+import {SOURCE_ERROR_CODES, type SourceErrorCode} from './errorCodes';
 
 export interface Source extends SourceRecord {
   /** Null unless `status` is `failed`. */
@@ -79,15 +48,8 @@ export interface SourceQuery {
   sortMode: SortMode;
 }
 
-export interface ContinueReading {
-  source: Source;
-  sectionIndex: number;
-  /** The number of distinct saved Phrases in that Section, without snippets. */
-  savedPhraseCount: number;
-}
-
 /** Sentences are stored in order, so the last one implies the others. */
-const IS_READABLE = `EXISTS (
+export const IS_READABLE = `EXISTS (
   SELECT 1 FROM sentences WHERE source_id = sources.id AND sentence_index = sentence_count - 1
 )`;
 
@@ -181,31 +143,4 @@ export async function getSource(
     [sourceId],
   );
   return row && decodeSource(row);
-}
-
-/** Resolves with the most recently opened Source that is not finished. */
-export async function getContinueReading(
-  queryable: Queryable,
-): Promise<ContinueReading | null> {
-  const row = await queryable.selectOne<{id: string}>(
-    `SELECT id FROM sources
-    WHERE is_deleted = 0 AND last_opened_at IS NOT NULL AND (type IN ('pdf', 'video', 'podcast') OR ${IS_READABLE})
-      AND coalesce(position ->> 'progress', 0) < 1
-    ORDER BY last_opened_at DESC LIMIT 1`,
-  );
-  const source = row && (await getSource(queryable, row.id));
-  if (!source) {
-    return null;
-  }
-  const sentenceIndex = source.position?.sentenceIndex ?? 0;
-  const sectionIndex = findSectionIndex(source.sections, sentenceIndex);
-  const savedPhraseCount = await selectCount(
-    queryable,
-    `phrases WHERE state = 'saved' AND kind <> 'snippet' AND is_pending_deletion = 0 AND id IN (
-      SELECT phrase_id FROM sentences JOIN occurrences ON sentence_id = sentences.id
-      WHERE sentences.source_id = ? AND sentence_index >= ? AND sentence_index < ?
-    )`,
-    [source.id, ...getSectionRange(source, sectionIndex)],
-  );
-  return {source, sectionIndex, savedPhraseCount};
 }
