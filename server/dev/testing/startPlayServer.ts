@@ -9,15 +9,15 @@ import {startHttpServer} from '../../src/http/httpServer';
 const PACKAGE_NAME = 'test.phrasetrail';
 const PURCHASES_PATH = `/androidpublisher.googleapis.com/androidpublisher/v3/applications/${PACKAGE_NAME}/purchases`;
 
-const generateKeys = () => generateKeyPairSync('rsa', {modulusLength: 2048});
+const generateRsaKeys = () => generateKeyPairSync('rsa', {modulusLength: 2048});
 
 /**
  * Starts a loopback server with Google's token endpoint, its signing keys and
  * the subscription methods of the Play Developer API.
  */
 export async function startPlayServer() {
-  const accountKeys = generateKeys();
-  const pushKeys = generateKeys();
+  const accountKeys = generateRsaKeys();
+  const pushKeys = generateRsaKeys();
   const accessToken = randomUUID();
   /** A SubscriptionPurchaseV2, or an error status, for each purchase token. */
   const purchases = new Map<string, object | number>();

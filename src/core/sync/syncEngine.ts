@@ -9,7 +9,7 @@ import {
 import type {Connectivity} from '@core/platform';
 
 import {isStorageLimitError} from './storageLimit';
-import {type SyncDependencies, synchronize} from './synchronize';
+import {type SyncDependencies, synchronizeAccount} from './synchronize';
 import {readStoredStatus, type SyncStatus} from './syncStatus';
 import {createTaskLoop} from './taskLoop';
 
@@ -109,7 +109,7 @@ export async function createSyncEngine(
     }
     store.setState({phase: 'syncing'});
     try {
-      const {hasPendingJobs, isStorageFull} = await synchronize(
+      const {hasPendingJobs, isStorageFull} = await synchronizeAccount(
         {...options, api},
         signal,
       );

@@ -128,7 +128,7 @@ async function exchangeAllChanges(
 }
 
 /** Pushes and pulls until the device is up to date. It can be interrupted at any point. */
-export async function synchronize(
+export async function synchronizeAccount(
   dependencies: SyncDependencies,
   signal: AbortSignal,
 ): Promise<SyncResult> {

@@ -17,7 +17,7 @@ const REPORT = REPORT_SENTENCES.flatMap((text, index) => [
   (index % 4) * 900,
 ]);
 
-async function recognize(
+async function recognizeScript(
   script,
   {chunkLength = SAMPLE_RATE, checkpoint, ...fakeOptions} = {},
 ) {
@@ -47,7 +47,7 @@ function expectTimes({startMs, endMs}, [expectedStartMs, expectedEndMs]) {
 
 describe('sentences', () => {
   it('returns each word once across segment boundaries', async () => {
-    expect((await recognize(REPORT)).texts).toEqual(REPORT_SENTENCES);
+    expect((await recognizeScript(REPORT)).texts).toEqual(REPORT_SENTENCES);
   });
 
   it('keeps a sentence whole when a slow speaker pauses after each word', async () => {
@@ -55,18 +55,21 @@ describe('sentences', () => {
       'The rebels took control of the north in April and held it until the rains came.';
     const script = text.split(' ').flatMap(word => [word, 1500]);
 
-    expect((await recognize(script)).texts).toEqual([text]);
+    expect((await recognizeScript(script)).texts).toEqual([text]);
   });
 
   it('does not end a sentence at an abbreviation', async () => {
-    const {texts} = await recognize(['We met Dr. Chen there.', 'She waved.']);
+    const {texts} = await recognizeScript([
+      'We met Dr. Chen there.',
+      'She waved.',
+    ]);
 
     expect(texts).toEqual(['We met Dr. Chen there.', 'She waved.']);
   });
 
   it('divides unpunctuated speech into short sentences without losing a word', async () => {
     const words = Array.from({length: 200}, (_, index) => `word${index}`);
-    const {texts} = await recognize(words);
+    const {texts} = await recognizeScript(words);
 
     expect(texts.join(' ').toLowerCase()).toBe(`${words.join(' ')}.`);
     expect(
@@ -75,20 +78,22 @@ describe('sentences', () => {
   });
 
   it('capitalizes the first word and the pronoun I', async () => {
-    const {texts} = await recognize(["so i think i'm late."]);
+    const {texts} = await recognizeScript(["so i think i'm late."]);
 
     expect(texts).toEqual(["So I think I'm late."]);
   });
 
   it('joins the letters of an initialism', async () => {
-    const {texts} = await recognize(['The N H K had a plan B I liked.']);
+    const {texts} = await recognizeScript(['The N H K had a plan B I liked.']);
 
     expect(texts).toEqual(['The NHK had a plan B I liked.']);
   });
 
   it('returns the same sentences for any chunk length', async () => {
-    const small = await recognize(REPORT, {chunkLength: 333});
-    const large = await recognize(REPORT, {chunkLength: 100 * SAMPLE_RATE});
+    const small = await recognizeScript(REPORT, {chunkLength: 333});
+    const large = await recognizeScript(REPORT, {
+      chunkLength: 100 * SAMPLE_RATE,
+    });
 
     expect(small.sentences).toEqual(large.sentences);
   });
@@ -96,7 +101,7 @@ describe('sentences', () => {
 
 describe('times', () => {
   it('excludes the pauses around a sentence', async () => {
-    const {sentences} = await recognize([
+    const {sentences} = await recognizeScript([
       1000,
       'We set off.',
       2000,
@@ -109,7 +114,7 @@ describe('times', () => {
   });
 
   it('divides sentences without a pause at the word boundary', async () => {
-    const {sentences} = await recognize([
+    const {sentences} = await recognizeScript([
       'I do it.',
       'Extraordinary circumstances notwithstanding.',
     ]);
@@ -121,19 +126,23 @@ describe('times', () => {
 
 describe('invented text', () => {
   it('returns only the speech that follows 60 s of silence', async () => {
-    const {sentences, texts} = await recognize([60_000, 'Good morning.', 4200]);
+    const {sentences, texts} = await recognizeScript([
+      60_000,
+      'Good morning.',
+      4200,
+    ]);
 
     expect(texts).toEqual(['Good morning.']);
     expectTimes(sentences[0], [60_000, 60_800]);
   });
 
   it('returns no sentences for empty audio', async () => {
-    expect((await recognize([])).sentences).toEqual([]);
+    expect((await recognizeScript([])).sentences).toEqual([]);
   });
 
   it('retries a segment in halves when the decoder loops', async () => {
     const script = ['The first half is here.', 300, 'The second half is here.'];
-    const {texts} = await recognize(script, {
+    const {texts} = await recognizeScript(script, {
       shouldLoop: words => words.length > 5,
     });
 
@@ -141,7 +150,7 @@ describe('invented text', () => {
   });
 
   it('skips audio on which the decoder always loops', async () => {
-    const {texts} = await recognize(
+    const {texts} = await recognizeScript(
       ['Hello there.', 3000, 'la la la', 3000, 'Goodbye.'],
       {
         shouldLoop: words => words.includes('la'),
@@ -152,7 +161,7 @@ describe('invented text', () => {
   });
 
   it('skips audio whose tokens are all uncertain', async () => {
-    const {texts} = await recognize(['la la la', 3000, 'Welcome back.'], {
+    const {texts} = await recognizeScript(['la la la', 3000, 'Welcome back.'], {
       getLogProbability: token => (token === ' la' ? -2 : 0),
     });
 
@@ -162,19 +171,21 @@ describe('invented text', () => {
 
 describe('streaming', () => {
   it('returns the first sentence within 14 s of audio', async () => {
-    const {updates} = await recognize(REPORT);
+    const {updates} = await recognizeScript(REPORT);
     const [first] = updates.slice(0, 14).flatMap(update => update.sentences);
 
     expect(first.text).toBe(REPORT_SENTENCES[0]);
   });
 
   it('continues from every checkpoint without a lost or repeated word', async () => {
-    const {updates} = await recognize(REPORT, {chunkLength: 3 * SAMPLE_RATE});
+    const {updates} = await recognizeScript(REPORT, {
+      chunkLength: 3 * SAMPLE_RATE,
+    });
     const storedTexts = [];
 
     for (const {sentences, checkpoint} of updates) {
       storedTexts.push(...sentences.map(({text}) => text));
-      const {texts} = await recognize(REPORT, {
+      const {texts} = await recognizeScript(REPORT, {
         checkpoint: JSON.parse(JSON.stringify(checkpoint)),
       });
       expect([...storedTexts, ...texts]).toEqual(REPORT_SENTENCES);
@@ -183,20 +194,20 @@ describe('streaming', () => {
 
   it('keeps media times after a checkpoint', async () => {
     const script = ['Hello.', 9600, 'Good morning.'];
-    const {checkpoint} = (await recognize(script)).updates[7];
-    const {sentences} = await recognize(script, {checkpoint});
+    const {checkpoint} = (await recognizeScript(script)).updates[7];
+    const {sentences} = await recognizeScript(script, {checkpoint});
 
     expectTimes(sentences[0], [10_000, 10_800]);
   });
 
   it('advances the checkpoint through silence', async () => {
-    const {updates} = await recognize(['Hello.', 29_600]);
+    const {updates} = await recognizeScript(['Hello.', 29_600]);
 
     expect(updates.at(-1).checkpoint.positionMs).toBeGreaterThan(29_000);
   });
 
   it('holds a bounded amount of audio and words during endless speech', async () => {
-    const {updates} = await recognize(
+    const {updates} = await recognizeScript(
       Array.from({length: 300}, (_, index) => `word${index}`),
     );
 
@@ -209,7 +220,7 @@ describe('streaming', () => {
 
 describe('model', () => {
   it('passes a cache for each layer of a larger model', async () => {
-    const {texts} = await recognize(['Good morning.'], {layerCount: 8});
+    const {texts} = await recognizeScript(['Good morning.'], {layerCount: 8});
 
     expect(texts).toEqual(['Good morning.']);
   });

@@ -60,7 +60,7 @@ function addActivities(dayOffsets, fields = {readingMs: MINUTE_MS}) {
   );
 }
 
-async function summarize(range, time = TIME) {
+async function loadSummary(range, time = TIME) {
   return summarizeRange(await getStats(database, time, DAILY_NEW_LIMIT), range);
 }
 
@@ -79,7 +79,7 @@ describe('totals', () => {
   ])('reviews stay on 10 March in %s', async (_, isoTime) => {
     await addCards(100);
     await gradeCards(20);
-    const {periods} = await summarize('week', parseLocalTime(isoTime));
+    const {periods} = await loadSummary('week', parseLocalTime(isoTime));
     expect(
       periods
         .filter(period => period.reviewCount > 0)
@@ -93,14 +93,14 @@ describe('totals', () => {
     ['year', 6],
   ])('a %s holds only its own days', async (range, expectedDayCount) => {
     await addActivities([0, -6, -7, -29, -30, -343, -344, 400]);
-    expect(await summarize(range)).toMatchObject({
+    expect(await loadSummary(range)).toMatchObject({
       activeDayCount: expectedDayCount,
       totals: {readingMs: expectedDayCount * MINUTE_MS},
     });
   });
 
   test('a year consists of 12 calendar months', async () => {
-    const {periods} = await summarize('year');
+    const {periods} = await loadSummary('year');
     expect([0, 9, 11].map(index => formatDay(periods[index].firstDay))).toEqual(
       ['2026-04-01', '2027-01-01', '2027-03-01'],
     );
@@ -109,7 +109,7 @@ describe('totals', () => {
   test('retention is unknown while all cards are new', async () => {
     await addCards(4);
     await gradeCards(4);
-    expect(getRetentionPercent((await summarize('week')).totals)).toBeNull();
+    expect(getRetentionPercent((await loadSummary('week')).totals)).toBeNull();
   });
 
   test('retention ignores the repeat after Again', async () => {
@@ -117,7 +117,7 @@ describe('totals', () => {
     await gradeCards(4, GRADES.good, parseLocalTime('2027-03-09T07:30+08:00'));
     await gradeCards(1, GRADES.again);
     await gradeCards(4, GRADES.hard);
-    expect(getRetentionPercent((await summarize('week')).totals)).toBe(75);
+    expect(getRetentionPercent((await loadSummary('week')).totals)).toBe(75);
   });
 
   test('time and reviews outlive their Source', async () => {
@@ -132,7 +132,7 @@ describe('totals', () => {
     await gradeCards(1);
     await addActivities([0], {sourceId: source.id, readingMs: 5000});
     await deleteSource(database, createTestPlatform().files, source.id);
-    expect((await summarize('week')).totals).toMatchObject({
+    expect((await loadSummary('week')).totals).toMatchObject({
       reviewCount: 1,
       readingMs: 5000,
       savedCount: 1,
