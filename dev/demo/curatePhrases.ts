@@ -7,29 +7,12 @@ import {
   setPhraseFavorite,
 } from '@core/corpus';
 import type {Database} from '@core/db';
-import {listWords, readWordTable} from '@core/formats';
-import {importWordList} from '@core/wordLists';
-
-import {WORD_LIST} from './material/wordList';
 
 const SNIPPET_TEXT =
   'Nobody was ever offended by a sentence that was easy to understand.';
 const FAVORITE_INTERVAL = 9;
 const KNOWN_INTERVAL = 13;
 const SUSPENDED_INTERVAL = 40;
-
-export async function importDemoWordList(database: Database, now: number) {
-  const table = readWordTable(WORD_LIST.text);
-  // The server adds the readings at the next sync.
-  const emptyLexicon = {findEntries: async () => []};
-  await importWordList(database, emptyLexicon, {
-    ...(await listWords(table, table.likelyColumns)),
-    name: WORD_LIST.name,
-    state: 'saved',
-    explanationLanguage: 'zh',
-    now,
-  });
-}
 
 async function saveDemoSnippet(database: Database, now: number) {
   const sentence = await database.selectOne<{id: string}>(

@@ -1,13 +1,30 @@
 import {attachSubtitles, createFolder, createImporter} from '@core/corpus';
 import type {Database} from '@core/db';
-import {createSourceFormats} from '@core/formats';
+import {createSourceFormats, listWords, readWordTable} from '@core/formats';
 import {DAY_MS} from '@core/scheduler';
+import {importWordList} from '@core/wordLists';
 
 import type {TestPlatform} from '../testing/platform';
 import type {DemoSource} from './library';
+import {WORD_LIST} from './material/wordList';
+
+const WORD_LIST_DAYS_AGO = 60;
 
 export interface ImportedSource extends DemoSource {
   id: string;
+}
+
+export async function importDemoWordList(database: Database, now: number) {
+  const table = readWordTable(WORD_LIST.text);
+  // The server adds the readings at the next sync.
+  const emptyLexicon = {findEntries: async () => []};
+  await importWordList(database, emptyLexicon, {
+    ...(await listWords(table, table.likelyColumns)),
+    name: WORD_LIST.name,
+    state: 'saved',
+    explanationLanguage: 'zh',
+    now: now - WORD_LIST_DAYS_AGO * DAY_MS,
+  });
 }
 
 /** Imports each Source into its Folder, dated to its first day of study. */

@@ -10,14 +10,12 @@ import {
   MINUTE_MS,
 } from '@core/scheduler';
 
-import {importDemoWordList} from './curatePhrases';
 import type {ImportedSource} from './importLibrary';
 import {createStudyPlan, type Learner, studySource} from './studySource';
 
 const SKIPPED_DAYS_AGO = [54, 47, 46, 38, 31, 23];
-const WORD_LIST_DAYS_AGO = 5;
 /** Today's review is unfinished, so that Cards are due. */
-const TODAY_GRADE_COUNT = 4;
+const TODAY_GRADE_COUNT = 3;
 
 /** A Lehmer generator with a fixed seed, so that each run gives the same history. */
 function createRandom(): () => number {
@@ -81,9 +79,6 @@ export async function replayHistory(
         const durationMs = Math.round((3 + 11 * getRandom()) * MINUTE_MS);
         await studySource(learner, plan, {daysAgo, time, durationMs});
       }
-    }
-    if (daysAgo === WORD_LIST_DAYS_AGO) {
-      await importDemoWordList(database, time.now);
     }
   }
 }

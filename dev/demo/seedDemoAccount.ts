@@ -8,7 +8,7 @@ import type {AccountServices} from '@core/services';
 import {createTestPlatform} from '../testing/platform';
 import {curatePhrases} from './curatePhrases';
 import {DEMO_EMAIL} from './demoEmail';
-import {importLibrary} from './importLibrary';
+import {importDemoWordList, importLibrary} from './importLibrary';
 import {createLibrary} from './library';
 import {replayHistory} from './replayHistory';
 
@@ -61,6 +61,7 @@ export async function seedDemoAccount(server: Server, now: number) {
       return;
     }
     await api.request('patch', '/me', {body: {level: 'cet4'}});
+    await importDemoWordList(database, now);
     const sources = await importLibrary(platform, database, library, now);
     await waitForExtraction(account);
     await account.sourceFiles.flush();
