@@ -7,15 +7,15 @@ import {View} from 'react-native';
 import {Button, ScreenFooter} from '@ui/components';
 import {showSnackbar} from '@ui/overlays';
 import {useTheme} from '@ui/theme';
-import {addToReviewNow, type Phrase, savePhrase} from '@core/corpus';
+import {addToReviewNow, type PhraseDetail, savePhrase} from '@core/corpus';
 import {useAccount, useServices} from '@core/services';
 
-export function canAddToReview({card}: Phrase): boolean {
+export function canAddToReview({card}: PhraseDetail): boolean {
   return !card || (card.schedule.state === 'new' && !card.isPrioritized);
 }
 
 /** The actions that give a Phrase its Card, or move a new Card to the front of the queue. */
-export function SaveFooter({phrase}: {phrase: Phrase}) {
+export function SaveFooter({phrase}: {phrase: PhraseDetail}) {
   const {tw} = useTheme();
   const {t} = useTranslation(['phrases', 'common']);
   const {platform} = useServices();
