@@ -56,6 +56,7 @@ export {
   type FileSource,
   getSource,
   hasFile,
+  LIBRARY_PAGE_SIZE,
   listSources,
   listSourcesWhere,
   listSourcesWithFiles,

@@ -46,7 +46,11 @@ export interface SourceQuery {
   /** Without a Folder, the list has every Source. */
   folderId?: string | null;
   sortMode: SortMode;
+  /** The maximum number of Sources. */
+  limit?: number;
 }
+
+export const LIBRARY_PAGE_SIZE = 30;
 
 /** Sentences are stored in order, so the last one implies the others. */
 export const IS_READABLE = `EXISTS (
@@ -92,23 +96,37 @@ function decodeSource(row: SqlRow): Source {
   } as const);
 }
 
-export async function listSources(
+async function listSourceIds(
   queryable: Queryable,
-  {folderId, sortMode}: SourceQuery,
-): Promise<SourceSummary[]> {
-  const rows = await queryable.selectAll(
-    `SELECT ${SUMMARY_COLUMNS} FROM sources
+  {folderId, sortMode, limit}: SourceQuery,
+): Promise<string[]> {
+  const isSortedByTitle = sortMode === 'title';
+  const rows = await queryable.selectAll<{id: string; title: string}>(
+    `SELECT id, title FROM sources
     WHERE is_deleted = 0 ${folderId ? 'AND folder_id = ?' : ''}
-    ORDER BY ${sortMode === 'lastOpened' ? 'last_opened_at DESC,' : ''} created_at DESC, id DESC`,
+    ORDER BY ${sortMode === 'lastOpened' ? 'last_opened_at DESC,' : ''} created_at DESC, id DESC
+    ${limit && !isSortedByTitle ? `LIMIT ${limit}` : ''}`,
     folderId ? [folderId] : [],
   );
-  const sources = rows.map(decodeSource);
-  if (sortMode === 'title') {
+  if (isSortedByTitle) {
     // SQLite has no collation that puts "Lesson 2" before "Lesson 10".
     const collator = new Intl.Collator(undefined, {numeric: true});
-    sources.sort((a, b) => collator.compare(a.title, b.title));
+    rows.sort((a, b) => collator.compare(a.title, b.title));
   }
-  return sources;
+  return rows.slice(0, limit).map(row => row.id);
+}
+
+export async function listSources(
+  queryable: Queryable,
+  query: SourceQuery,
+): Promise<SourceSummary[]> {
+  const rows = await queryable.selectAll(
+    `SELECT ${SUMMARY_COLUMNS} FROM (SELECT key, value FROM json_each(?)) AS ids
+    CROSS JOIN sources ON sources.id = ids.value
+    WHERE is_deleted = 0 ORDER BY ids.key`,
+    [JSON.stringify(await listSourceIds(queryable, query))],
+  );
+  return rows.map(decodeSource);
 }
 
 /** Lists the Sources for which the SQL `condition` holds, the smallest file first. */
