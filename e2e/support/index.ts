@@ -10,4 +10,4 @@ export {
 export {test, type Translate} from './fixtures';
 export {fling, longPress, swipe} from './gestures';
 export {readSignInCode, signIn} from './signIn';
-export {finishUtterances, getUtterances} from './speech';
+export {getUtterances} from './speech';

@@ -3,28 +3,28 @@ import type {BrowserContext, Page} from '@playwright/test';
 interface RecordedUtterance {
   text: string;
   voice: string;
-  status: 'playing' | 'stopped' | 'ended';
+  status: 'playing' | 'stopped';
 }
 
 declare global {
   interface Window {
-    speechRecorder: {utterances: RecordedUtterance[]; finish(): void};
+    recordedUtterances: RecordedUtterance[];
   }
 }
 
 /**
  * Replaces the speech engine, which headless Chromium lacks. An utterance plays
- * until the app stops it or the test calls `finishUtterances`.
+ * until the app stops it.
  */
 export async function recordUtterances(context: BrowserContext) {
   await context.addInitScript(() => {
     const utterances: RecordedUtterance[] = [];
     const playing = new Map<SpeechSynthesisUtterance, RecordedUtterance>();
 
-    function endPlayback(status: RecordedUtterance['status']) {
+    function stopPlayback() {
       for (const [utterance, record] of [...playing]) {
         playing.delete(utterance);
-        record.status = status;
+        record.status = 'stopped';
         utterance.dispatchEvent(new Event('end'));
       }
     }
@@ -35,16 +35,12 @@ export async function recordUtterances(context: BrowserContext) {
       utterances.push(record);
       playing.set(utterance, record);
     };
-    speechSynthesis.cancel = () => endPlayback('stopped');
-    window.speechRecorder = {utterances, finish: () => endPlayback('ended')};
+    speechSynthesis.cancel = stopPlayback;
+    window.recordedUtterances = utterances;
   });
 }
 
 /** Returns the utterances since the page loaded, oldest first. */
 export function getUtterances(page: Page) {
-  return page.evaluate(() => window.speechRecorder.utterances);
-}
-
-export function finishUtterances(page: Page) {
-  return page.evaluate(() => window.speechRecorder.finish());
+  return page.evaluate(() => window.recordedUtterances);
 }
