@@ -47,10 +47,6 @@ export async function tapWord(letters, sentenceIndex = 0) {
   );
 }
 
-export async function pressButton(name) {
-  await userEvent.press(await screen.findByRole('button', {name}));
-}
-
 export function closeSheet() {
   fireEvent(screen.getByTestId('lookup-sheet'), 'accessibilityEscape');
 }

@@ -1,13 +1,8 @@
-import {
-  act,
-  fireEvent,
-  screen,
-  userEvent,
-  waitFor,
-} from '@testing-library/react-native';
+import {act, fireEvent, screen, waitFor} from '@testing-library/react-native';
 
 import {countSources, createFolder, listSources} from '@core/corpus';
 import {MAX_TEXT_BYTES} from '@core/formats';
+import {pressButton} from '@dev/testing/pressButton';
 import {createTestApp, renderApp} from '@dev/testing/renderApp';
 
 const TEXT = 'We set off before dawn.';
@@ -22,10 +17,6 @@ async function openScreen(name: string) {
   const {navigate} = renderApp(app);
   await screen.findByText('Import your first source');
   await navigate(name, {folderId: null});
-}
-
-async function pressButton(name: string | RegExp) {
-  await userEvent.press(await screen.findByRole('button', {name}));
 }
 
 async function listImportedSources() {

@@ -1,8 +1,9 @@
-import {act, screen, userEvent} from '@testing-library/react-native';
+import {act, screen} from '@testing-library/react-native';
 
 import {RootNavigator} from '@app/navigation/RootNavigator';
 import {countSources} from '@core/corpus';
 import {createEpisodeApp} from '@dev/testing/player';
+import {pressButton} from '@dev/testing/pressButton';
 import {createTestApp, renderApp} from '@dev/testing/renderApp';
 import {buildSrt} from '@dev/testing/subtitles';
 
@@ -24,10 +25,6 @@ async function shareFiles(...files) {
 
 function shareText(text: string, title = '') {
   return act(async () => app.platform.shareInbox.addText({text, title}));
-}
-
-async function pressButton(name: string | RegExp) {
-  await userEvent.press(await screen.findByRole('button', {name}));
 }
 
 test('text that launched the app opens in Paste text with its title', async () => {

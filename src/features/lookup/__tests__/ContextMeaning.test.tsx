@@ -2,10 +2,10 @@ import {screen} from '@testing-library/react-native';
 
 import {
   createLookupApp,
-  pressButton,
   renderSentences,
   tapWord,
 } from '@dev/testing/lookupSheet';
+import {pressButton} from '@dev/testing/pressButton';
 
 beforeEach(async () => {
   const app = await createLookupApp(

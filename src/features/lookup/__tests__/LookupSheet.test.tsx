@@ -17,10 +17,10 @@ import {seedSource} from '@dev/testing/corpus';
 import {
   closeSheet,
   createLookupApp,
-  pressButton,
   renderSentences,
   tapWord,
 } from '@dev/testing/lookupSheet';
+import {pressButton} from '@dev/testing/pressButton';
 import {renderApp} from '@dev/testing/renderApp';
 
 import {LookupSheet, TappableSentence} from '..';

@@ -4,10 +4,10 @@ import {showSnackbar} from '@ui/overlays';
 import {
   closeSheet,
   createLookupApp,
-  pressButton,
   renderSentences,
   tapWord,
 } from '@dev/testing/lookupSheet';
+import {pressButton} from '@dev/testing/pressButton';
 
 let app, playingTexts;
 
