@@ -30,8 +30,8 @@ test('the pictures of the README', async ({
   // Puts a Card with a clip and a translation first in the review.
   await getCurrentWord(page, 'eye').tap();
   await expect(page.getByTestId('context-meaning')).toBeVisible();
-  await tapButton(page, t('lookup:addToReview'));
-  await expect(page.getByTestId('lookup-saved')).toBeVisible();
+  await page.getByTestId('lookup-review-button').tap();
+  await expect(page.getByTestId('lookup-added')).toBeVisible();
   await closeLookup(page);
   await tapButton(page, t('back'));
 
