@@ -19,8 +19,8 @@ import {
 import type {ParsedDocument} from '@core/formats';
 
 import {selectCount} from '../selectCount';
-import {setConversionRequester} from '../sources/media';
 import type {SourceErrorCode} from '../sources/errorCodes';
+import {setConversionRequester} from '../sources/media';
 import type {StagedSource} from './types';
 
 export type NewSource = StagedSource['fields'] &
