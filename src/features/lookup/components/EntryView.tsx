@@ -52,7 +52,9 @@ export function EntryView({
   const meanings = useMeanings(entry, isPickerOpen);
   const {data: articles = []} = useArticles(candidate.lemma);
   const height = useContentHeight();
-  const knownToggle = (
+  // Until both queries finish, the toggle's position or state could change under a tap.
+  const isLoading = textQuery.isLoading || entry.isPhraseLoading;
+  const knownToggle = !isLoading && (
     <KnownToggle
       phrase={entry.fields}
       isKnown={entry.phrase?.state === 'known'}
@@ -97,7 +99,7 @@ export function EntryView({
             {candidatePills && knownToggle}
           </Headword>
           <View style={tw`flex-row items-center justify-between gap-2`}>
-            {candidatePills || knownToggle}
+            {candidatePills || <View>{knownToggle}</View>}
             <LanguageSwitch value={language} onChange={onLanguageChange} />
           </View>
         </View>
