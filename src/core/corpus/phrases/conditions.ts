@@ -2,8 +2,6 @@ import type {PhraseState, SqlValue} from '@phrasetrail/corpus';
 
 import type {Queryable} from '@core/db';
 
-import {selectCount} from '../selectCount';
-
 /** The criteria combine with AND. One that is absent, null or false does not filter. */
 export interface PhraseFilter {
   searchText?: string;
@@ -43,17 +41,20 @@ export async function createRowidCondition(
   parameter: string,
   scanSql = `+phrases.rowid IN (${subquery})`,
 ): Promise<Condition> {
-  const parameters = [parameter];
-  const rowCount = await selectCount(
-    queryable,
-    `(${subquery} LIMIT ${MAX_SORTED_ROW_COUNT + 1})`,
-    parameters,
+  const row = await queryable.selectOne<{row_count: number; rowids: string}>(
+    `SELECT count(*) AS row_count, json_group_array(phrase_rowid) AS rowids
+    FROM (${subquery} LIMIT ${MAX_SORTED_ROW_COUNT + 1})`,
+    [parameter],
   );
-  if (rowCount === 0) {
+  if (!row?.row_count) {
     return {sql: 'false'};
   }
-  const isScan = rowCount > MAX_SORTED_ROW_COUNT;
-  return {sql: isScan ? scanSql : `phrases.rowid IN (${subquery})`, parameters};
+  return row.row_count > MAX_SORTED_ROW_COUNT
+    ? {sql: scanSql, parameters: [parameter]}
+    : {
+        sql: 'phrases.rowid IN (SELECT value FROM json_each(?))',
+        parameters: [row.rowids],
+      };
 }
 
 export const SELECT_SOURCE_ROWIDS =

@@ -10,7 +10,13 @@ import {
   type PhraseFilter,
 } from './conditions';
 import {decodePhrase, type Phrase} from './details';
-import {createMatchCondition, createSearchTiers} from './search';
+import {
+  createFtsCondition,
+  createMatchCondition,
+  createSearchTiers,
+  type SearchTier,
+  SELECT_SEARCH_ROWIDS,
+} from './search';
 
 export const PHRASE_SORT_MODES = [
   'usefulness',
@@ -36,6 +42,8 @@ export interface PhraseCursor {
 }
 
 const PAGE_SIZE = 50;
+/** A search first looks for its page among this many Phrases in sort order. */
+const LEADING_ROW_COUNT = 300;
 
 const PHRASES_WITH_SOURCE_COUNT = `phrases CROSS JOIN (
   SELECT phrase_rowid AS counted_rowid, occurrence_count AS source_count
@@ -56,12 +64,13 @@ function getSortSql({sourceId, sortMode}: PhraseQuery) {
   return {table, countColumn, sortColumn, direction, comparison};
 }
 
-function selectRows(
-  queryable: Queryable,
+/** Returns a SELECT of the keys of the first `limit` Phrases after `cursor`. */
+function createKeyQuery(
   query: PhraseQuery,
   rowConditions: Condition[],
   cursor: PhraseCursor | null,
-): Promise<SqlRow[]> {
+  limit: number,
+) {
   const {sourceId} = query;
   const {table, countColumn, sortColumn, direction, comparison} =
     getSortSql(query);
@@ -73,16 +82,61 @@ function selectRows(
     });
   }
   const {sql, parameters} = combineConditions(conditions);
-  // The subquery sorts keys only, so that whole rows are read just for the page.
-  return queryable.selectAll(
-    `SELECT phrases.*, filtered_count, sort_value FROM (
-      SELECT phrases.rowid AS page_rowid, ${countColumn} AS filtered_count, ${sortColumn} AS sort_value
+  return {
+    sql: `SELECT phrases.rowid AS page_rowid, ${countColumn} AS filtered_count, ${sortColumn} AS sort_value
       FROM ${table} WHERE ${sql}
-      ORDER BY sort_value ${direction}, id ${direction} LIMIT ${PAGE_SIZE + 1}
-    ) CROSS JOIN phrases ON phrases.rowid = page_rowid
+      ORDER BY sort_value ${direction}, id ${direction} LIMIT ${limit}`,
+    parameters: sourceId ? [sourceId, ...parameters] : parameters,
+  };
+}
+
+function selectRows(
+  queryable: Queryable,
+  query: PhraseQuery,
+  conditions: Condition[],
+  cursor: PhraseCursor | null,
+): Promise<SqlRow[]> {
+  const {direction} = getSortSql(query);
+  // The subquery sorts keys only, so that whole rows are read just for the page.
+  const keys = createKeyQuery(query, conditions, cursor, PAGE_SIZE + 1);
+  return queryable.selectAll(
+    `SELECT phrases.*, filtered_count, sort_value FROM (${keys.sql})
+    CROSS JOIN phrases ON phrases.rowid = page_rowid
     ORDER BY sort_value ${direction}, id ${direction}`,
-    sourceId ? [sourceId, ...parameters] : parameters,
+    keys.parameters,
   );
+}
+
+async function selectTierRows(
+  queryable: Queryable,
+  query: PhraseQuery,
+  {conditions, ftsQuery}: SearchTier,
+  cursor: PhraseCursor | null,
+): Promise<SqlRow[]> {
+  if (!ftsQuery) {
+    return selectRows(queryable, query, conditions, cursor);
+  }
+  const selectMatches = (condition: Condition) =>
+    selectRows(queryable, query, [...conditions, condition], cursor);
+  const hasSelectiveFilter =
+    query.sourceId || query.folderId || query.isFavorite || query.isSnippet;
+  if (!hasSelectiveFilter) {
+    // A frequent word fills the page from the start of the sort index, so its other matches need no temporary index.
+    const keys = createKeyQuery(
+      query,
+      [{sql: 'is_visible = 1'}],
+      cursor,
+      LEADING_ROW_COUNT,
+    );
+    const rows = await selectMatches({
+      sql: `phrases.rowid IN (${SELECT_SEARCH_ROWIDS} AND +rowid IN (SELECT page_rowid FROM (${keys.sql})))`,
+      parameters: [ftsQuery, ...keys.parameters],
+    });
+    if (rows.length > PAGE_SIZE) {
+      return rows;
+    }
+  }
+  return selectMatches(await createFtsCondition(queryable, ftsQuery));
 }
 
 /** Lists one page of Phrases. A search orders them by relevance first and `sortMode` second. */
@@ -96,9 +150,15 @@ export async function listPhrases(
   const filterConditions = await createFilterConditions(queryable, query);
   const tiers = [...createSearchTiers(queryable, query).entries()];
   for (const [tierIndex, createTier] of tiers.slice(cursor?.tierIndex)) {
-    const conditions = [...filterConditions, ...(await createTier())];
+    const tier = await createTier();
+    const conditions = [...filterConditions, ...tier.conditions];
     const tierCursor = cursor?.tierIndex === tierIndex ? cursor : null;
-    const rows = await selectRows(queryable, query, conditions, tierCursor);
+    const rows = await selectTierRows(
+      queryable,
+      query,
+      {...tier, conditions},
+      tierCursor,
+    );
     for (const row of rows) {
       if (items.length === PAGE_SIZE) {
         return {items, nextCursor: lastCursor};

@@ -18,6 +18,8 @@ const SHORT_ENGLISH_PREFIX = /^[a-z]{1,2}$/;
 
 export const SELECT_SEARCH_ROWIDS =
   'SELECT rowid AS phrase_rowid FROM phrase_search WHERE phrase_search MATCH ?';
+const SELECT_HEADWORD_ROWIDS =
+  'SELECT rowid AS phrase_rowid FROM headword_search WHERE headword_search MATCH ?';
 
 /** Quotes each word as an FTS5 prefix phrase, so that no input is read as query syntax. */
 function createFtsQueries(searchKey: string) {
@@ -39,7 +41,7 @@ function createSearchKey({searchText = ''}: PhraseFilter): string {
   return createLemmaKey(searchText).slice(0, MAX_LEMMA_LENGTH);
 }
 
-function createFtsCondition(
+export function createFtsCondition(
   queryable: Queryable,
   ftsQuery: string,
 ): Promise<Condition> {
@@ -64,6 +66,12 @@ export async function createMatchCondition(
   ]);
 }
 
+export interface SearchTier {
+  conditions: Condition[];
+  /** An FTS5 query that the Phrases must also match. It can match most of the corpus. */
+  ftsQuery?: string;
+}
+
 /**
  * Partitions the matches of `searchText` by relevance: the exact lemma, other
  * matches in the lemma or text, and matches in the definitions. Each tier is a
@@ -72,28 +80,34 @@ export async function createMatchCondition(
 export function createSearchTiers(
   queryable: Queryable,
   filter: PhraseFilter,
-): (() => Promise<Condition[]>)[] {
+): (() => Promise<SearchTier>)[] {
   const searchKey = createSearchKey(filter);
   if (searchKey === '') {
-    return [async () => []];
+    return [async () => ({conditions: []})];
   }
   const {headwordQuery, fullQuery} = createFtsQueries(searchKey);
   let headwordCondition: Promise<Condition> | undefined;
   const getHeadwordCondition = () =>
-    (headwordCondition ??= createFtsCondition(queryable, headwordQuery));
+    (headwordCondition ??= createRowidCondition(
+      queryable,
+      SELECT_HEADWORD_ROWIDS,
+      headwordQuery,
+    ));
   const headwordTiers = [
-    async () => [{sql: 'lemma = ?', parameters: [searchKey]}],
-    async () => [
-      await getHeadwordCondition(),
-      {sql: 'lemma <> ?', parameters: [searchKey]},
-    ],
+    async () => ({conditions: [{sql: 'lemma = ?', parameters: [searchKey]}]}),
+    async () => ({
+      conditions: [
+        await getHeadwordCondition(),
+        {sql: 'lemma <> ?', parameters: [searchKey]},
+      ],
+    }),
   ];
   async function createDefinitionTier() {
     const {sql, parameters} = await getHeadwordCondition();
-    return [
-      await createFtsCondition(queryable, fullQuery),
-      {sql: `NOT (${sql})`, parameters},
-    ];
+    return {
+      conditions: [{sql: `NOT (${sql})`, parameters}],
+      ftsQuery: fullQuery,
+    };
   }
   return fullQuery === headwordQuery
     ? headwordTiers

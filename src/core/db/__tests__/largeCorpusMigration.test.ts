@@ -1,5 +1,5 @@
 import {listSeenOccurrences} from '@core/activity';
-import {countPhrases, createFolder} from '@core/corpus';
+import {countPhrases, createFolder, listPhrases} from '@core/corpus';
 import {seedSource} from '@dev/testing/corpus';
 import {createTestPlatform} from '@dev/testing/platform';
 import {buildActivity} from '@dev/testing/records';
@@ -38,6 +38,19 @@ test('a Folder of schema version 6 keeps its Phrases', async () => {
   await openAtVersion();
 
   expect(await countPhrases(database, {folderId})).toBe(1);
+});
+
+test('a Phrase of schema version 6 is found by its first letters', async () => {
+  await openAtVersion(6);
+  await seedSource(database, SEED);
+
+  await openAtVersion();
+
+  const {items} = await listPhrases(database, {
+    searchText: 'ti',
+    sortMode: 'count',
+  });
+  expect(items).toMatchObject([{lemma: 'tide'}]);
 });
 
 test('an Activity of schema version 9 keeps its seen ranges', async () => {

@@ -80,7 +80,7 @@ const CREATE_PHRASE_LIST = [
 const HAN_CHARACTER_GLOB = '[\u3400-\u9fff]';
 
 /** Returns SQL that puts spaces around each Chinese character of `text`, which makes it a token. */
-function separateHanCharacters(text: string): string {
+export function separateHanCharacters(text: string): string {
   return `CASE WHEN ${text} GLOB '*${HAN_CHARACTER_GLOB}*' THEN (
     WITH RECURSIVE characters (position, value) AS (
       SELECT 1, substr(${text}, 1, 1)

@@ -1,3 +1,5 @@
+import {separateHanCharacters} from './003-derivedData';
+
 /** `rowsSql` selects a Folder's id and the rowid of a Phrase that gains one Source in it. */
 function addToFolder(rowsSql: string): string {
   return `INSERT INTO folder_phrases (folder_id, phrase_rowid) ${rowsSql}
@@ -73,10 +75,37 @@ const CREATE_ACTIVITY_RANGES = [
   BEGIN ${UNINDEX_OLD_ACTIVITY} ${INDEX_NEW_ACTIVITY} END`,
 ];
 
+const INSERT_HEADWORDS = `
+  INSERT INTO headword_search (rowid, lemma, text)
+  SELECT rowid, ${separateHanCharacters('lemma')}, ${separateHanCharacters('text')} FROM phrases`;
+
+const INDEX_NEW_HEADWORD = `${INSERT_HEADWORDS} WHERE rowid = new.rowid;`;
+const UNINDEX_OLD_HEADWORD =
+  'DELETE FROM headword_search WHERE rowid = old.rowid;';
+
+/** `headword_search` is `phrase_search` without the definitions, whose matches a column filter still reads. */
+const CREATE_HEADWORD_SEARCH = [
+  `CREATE VIRTUAL TABLE headword_search USING fts5 (
+    lemma, text,
+    content = '', contentless_delete = 1, prefix = '1 2', tokenize = 'unicode61 remove_diacritics 2'
+  )`,
+  INSERT_HEADWORDS,
+  `CREATE TRIGGER index_inserted_headword AFTER INSERT ON phrases
+  BEGIN ${INDEX_NEW_HEADWORD} END`,
+  `CREATE TRIGGER index_deleted_headword AFTER DELETE ON phrases
+  BEGIN ${UNINDEX_OLD_HEADWORD} END`,
+  `CREATE TRIGGER index_updated_headword AFTER UPDATE OF lemma, text ON phrases
+  WHEN (new.lemma, new.text) <> (old.lemma, old.text)
+  BEGIN ${UNINDEX_OLD_HEADWORD} ${INDEX_NEW_HEADWORD} END`,
+];
+
 /** Tables and indexes that keep queries from scanning the whole corpus. They are never synced. */
 export const CREATE_LARGE_CORPUS_INDEXES = [
   ...CREATE_FOLDER_PHRASES,
   ...CREATE_ACTIVITY_RANGES,
+  ...CREATE_HEADWORD_SEARCH,
+  'CREATE INDEX sources_in_added_order ON sources (created_at, id)',
+  'CREATE INDEX sources_in_opened_order ON sources (last_opened_at, created_at, id)',
   'CREATE INDEX hidden_phrases ON phrases (is_visible) WHERE is_visible = 0',
   'CREATE INDEX favorite_phrases ON phrases (is_favorite) WHERE is_favorite = 1',
   "CREATE INDEX snippet_phrases ON phrases (kind) WHERE kind = 'snippet'",
