@@ -6,7 +6,7 @@ import {
   waitFor,
 } from '@testing-library/react-native';
 
-import {createFolder, listFolders} from '@core/corpus';
+import {createFolder, LIBRARY_PAGE_SIZE, listFolders} from '@core/corpus';
 import {seedSource} from '@dev/testing/corpus';
 import {createTestApp, renderApp} from '@dev/testing/renderApp';
 
@@ -32,6 +32,20 @@ function expectTitles(expectedTitles: string[]) {
     expect(data.map(source => source.title)).toEqual(expectedTitles);
   });
 }
+
+test('the end of the first page loads more Sources', async () => {
+  const titles = Array.from(
+    {length: LIBRARY_PAGE_SIZE + 1},
+    (_, index) => `Lesson ${index}`,
+  );
+  for (const [index, title] of titles.entries()) {
+    await seedSource(app.database, {title, createdAt: 100 - index});
+  }
+  renderApp(app);
+  await screen.findByText('Lesson 0');
+  fireEvent(screen.UNSAFE_getByType(FlashList), 'endReached');
+  await expectTitles(titles);
+});
 
 describe('a Source', () => {
   async function renderSource(fields = {}) {

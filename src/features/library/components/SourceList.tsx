@@ -24,9 +24,10 @@ import {SyncNotice} from './SyncNotice';
 interface Props {
   library: Library;
   onSelectFolder(folderId: string | null): void;
+  onEndReached(): void;
 }
 
-export function SourceList({library, onSelectFolder}: Props) {
+export function SourceList({library, onSelectFolder, onEndReached}: Props) {
   const {sources, folders, selectedFolder, continueReading} = library;
   const {tw} = useTheme();
   const paddingBottom = useBottomPadding();
@@ -62,6 +63,8 @@ export function SourceList({library, onSelectFolder}: Props) {
         ref={listRef}
         data={sources}
         keyExtractor={source => source.id}
+        onEndReached={onEndReached}
+        onEndReachedThreshold={1}
         // The default would scroll a newly imported first row out of view.
         maintainVisibleContentPosition={{disabled: true}}
         contentContainerStyle={tw.style('px-4 pt-2', {paddingBottom})}

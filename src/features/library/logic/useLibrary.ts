@@ -1,9 +1,11 @@
 import type {SortMode} from '@phrasetrail/corpus';
 import {useIsFocused} from '@react-navigation/native';
+import {useState} from 'react';
 
 import {
   countSources,
   getContinueReading,
+  LIBRARY_PAGE_SIZE,
   listFolders,
   listSources,
   QUERY_TABLES,
@@ -18,12 +20,13 @@ async function readLibrary(
   database: Database,
   folderId: string | null,
   librarySortMode: SortMode,
+  limit: number,
 ) {
   const folders = await listFolders(database);
   const selectedFolder = folders.find(({id}) => id === folderId) ?? null;
   const sortMode = selectedFolder?.sortMode ?? librarySortMode;
   const [sources, totalSourceCount, continueReading] = await Promise.all([
-    listSources(database, {folderId: selectedFolder?.id, sortMode}),
+    listSources(database, {folderId: selectedFolder?.id, sortMode, limit}),
     countSources(database),
     getContinueReading(database),
   ]);
@@ -40,12 +43,19 @@ async function readLibrary(
 /** Lists every Source if `folderId` is null or its Folder was deleted. */
 export function useLibrary(folderId: string | null) {
   const librarySortMode = useSetting('librarySortMode');
-  return useDatabaseQuery({
-    queryKey: ['library', folderId, librarySortMode],
+  const [limit, setLimit] = useState(LIBRARY_PAGE_SIZE);
+  const library = useDatabaseQuery({
+    queryKey: ['library', folderId, librarySortMode, limit],
     tables: QUERY_TABLES.library,
-    // Under the Reader, each page turn and each save would reload every Source.
+    // Under the Reader, each page turn and each save would reload the list.
     enabled: useIsFocused(),
     keepsPreviousData: true,
-    read: database => readLibrary(database, folderId, librarySortMode),
+    read: database => readLibrary(database, folderId, librarySortMode, limit),
   });
+  function loadMoreSources() {
+    if (library.data?.sources.length === limit) {
+      setLimit(limit * 2);
+    }
+  }
+  return {library, loadMoreSources};
 }

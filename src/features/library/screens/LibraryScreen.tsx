@@ -15,7 +15,7 @@ export function LibraryScreen() {
   const {t} = useTranslation(['library', 'common']);
   const navigation = useNavigation();
   const [folderId, setFolderId] = useState<string | null>(null);
-  const library = useLibrary(folderId);
+  const {library, loadMoreSources} = useLibrary(folderId);
   useRefusedSourcePaywall();
 
   return (
@@ -41,7 +41,11 @@ export function LibraryScreen() {
         />
       </TabHeader>
       {library.data ? (
-        <SourceList library={library.data} onSelectFolder={setFolderId} />
+        <SourceList
+          library={library.data}
+          onSelectFolder={setFolderId}
+          onEndReached={loadMoreSources}
+        />
       ) : (
         <QueryFallback query={library} />
       )}

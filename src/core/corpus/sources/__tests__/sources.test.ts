@@ -39,6 +39,22 @@ test.each([
   expect(await listTitles({sortMode})).toEqual(expectedTitles);
 });
 
+test.each([
+  ['added', ['Lesson 11', 'Lesson 10']],
+  ['title', ['Lesson 9', 'Lesson 10']],
+])(
+  'a limit keeps the first Sources by %s',
+  async (sortMode, expectedTitles) => {
+    for (const number of [10, 9, 11]) {
+      await seedSource(database, {
+        title: `Lesson ${number}`,
+        createdAt: number,
+      });
+    }
+    expect(await listTitles({sortMode, limit: 2})).toEqual(expectedTitles);
+  },
+);
+
 test('a Folder lists only its own Sources', async () => {
   const folderId = await createFolder(database, 'Novels', 1);
   await seedSource(database, {title: 'Inside', folderId});
