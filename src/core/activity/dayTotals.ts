@@ -32,7 +32,7 @@ export interface DayTotals extends Totals {
 }
 
 /** A day's grades and study time. */
-export type RecordedDay = Omit<DayTotals, 'savedCount'>;
+type RecordedDay = Omit<DayTotals, 'savedCount'>;
 
 export const EMPTY_TOTALS: Totals = {
   reviewCount: 0,
@@ -92,4 +92,36 @@ export async function listRecordedDays(
     GROUP BY study_day ORDER BY study_day`,
     [...range, ...range],
   );
+}
+
+/** Lists the days of the whole history for which `isActiveDay` holds, in order. */
+export async function listActiveDays(
+  queryable: Queryable,
+  today: number,
+): Promise<number[]> {
+  const lastDay = today + MAX_STUDY_DAY_SHIFT;
+  // One JSON array is faster to read than a row for each day.
+  const row = await queryable.selectOne(
+    `SELECT json_group_array(study_day ORDER BY study_day) AS active_days FROM (
+      SELECT study_day FROM review_totals WHERE study_day <= ? AND review_count > 0
+      UNION
+      SELECT study_day FROM activities WHERE study_day <= ?
+      GROUP BY study_day HAVING sum(reading_ms + listening_ms) >= ${MINUTE_MS}
+    )`,
+    [lastDay, lastDay],
+  );
+  return JSON.parse(String(row?.active_days));
+}
+
+export async function hasRecordedDay(
+  queryable: Queryable,
+  today: number,
+): Promise<boolean> {
+  const lastDay = today + MAX_STUDY_DAY_SHIFT;
+  const row = await queryable.selectOne(
+    `SELECT 1 FROM review_totals WHERE study_day <= ? AND review_count > 0
+    UNION ALL SELECT 1 FROM activities WHERE study_day <= ? LIMIT 1`,
+    [lastDay, lastDay],
+  );
+  return row !== null;
 }

@@ -2,10 +2,15 @@ import {countPhrases} from '@core/corpus';
 import type {Queryable} from '@core/db';
 import {getStudyDay, type LocalTime} from '@core/scheduler';
 
-import {type DayTotals, EMPTY_TOTALS, listRecordedDays} from './dayTotals';
+import {
+  type DayTotals,
+  EMPTY_TOTALS,
+  hasRecordedDay,
+  listRecordedDays,
+} from './dayTotals';
 import {type ForecastDay, listForecastDays} from './forecast';
 import {listSavedCounts} from './savedCounts';
-import {computeStreak, type Streak} from './streak';
+import {getStreak, type Streak} from './streak';
 
 /** The calendar's 54 weeks, which cover any 12 months. */
 const HISTORY_DAY_COUNT = 54 * 7;
@@ -28,7 +33,11 @@ export async function getStats(
   dailyNewLimit: number,
 ): Promise<Stats> {
   const today = getStudyDay(time);
-  const recordedDays = await listRecordedDays(queryable, today);
+  const recordedDays = await listRecordedDays(
+    queryable,
+    today,
+    today - HISTORY_DAY_COUNT + 1,
+  );
   const recordsByDay = new Map(recordedDays.map(day => [day.studyDay, day]));
   const lastDay = Math.max(today, recordedDays.at(-1)?.studyDay ?? today);
   const studyDays = Array.from(
@@ -49,11 +58,11 @@ export async function getStats(
       savedCount: savedCounts[index] ?? 0,
     })),
     lastDay,
-    streak: computeStreak(recordedDays, today),
+    streak: await getStreak(queryable, today),
     forecast,
     phraseCount: await countPhrases(queryable, {}),
     hasData:
-      recordedDays.length > 0 ||
+      (await hasRecordedDay(queryable, today)) ||
       forecast.some(day => day.dueCount + day.newCount > 0),
   };
 }

@@ -1,6 +1,6 @@
 import type {Queryable} from '@core/db';
 
-import {isActiveDay, listRecordedDays, type RecordedDay} from './dayTotals';
+import {listActiveDays} from './dayTotals';
 
 export interface Streak {
   /** Consecutive active days up to today, or up to yesterday while today is not active. */
@@ -9,12 +9,14 @@ export interface Streak {
   includesToday: boolean;
 }
 
-/** `days` are in ascending order. */
-export function computeStreak(days: RecordedDay[], today: number): Streak {
+export async function getStreak(
+  queryable: Queryable,
+  today: number,
+): Promise<Streak> {
   let lastActiveDay = -Infinity;
   let dayCount = 0;
   let longestDayCount = 0;
-  for (const {studyDay} of days.filter(isActiveDay)) {
+  for (const studyDay of await listActiveDays(queryable, today)) {
     dayCount = studyDay === lastActiveDay + 1 ? dayCount + 1 : 1;
     longestDayCount = Math.max(longestDayCount, dayCount);
     lastActiveDay = studyDay;
@@ -24,11 +26,4 @@ export function computeStreak(days: RecordedDay[], today: number): Streak {
     longestDayCount,
     includesToday: lastActiveDay >= today,
   };
-}
-
-export async function getStreak(
-  queryable: Queryable,
-  today: number,
-): Promise<Streak> {
-  return computeStreak(await listRecordedDays(queryable, today), today);
 }

@@ -161,6 +161,12 @@ describe('streak', () => {
     expect((await getStreak(database, TODAY)).dayCount).toBe(0);
   });
 
+  test("adds up a day's reading and listening", async () => {
+    await addActivities([0], {readingMs: 30_000, listeningMs: 0});
+    await addActivities([0], {readingMs: 0, listeningMs: 30_000});
+    expect((await getStreak(database, TODAY)).dayCount).toBe(1);
+  });
+
   test('starts with one grade', async () => {
     await addCards(1);
     await gradeCards(1);
@@ -172,6 +178,11 @@ describe('streak', () => {
     await undoGrade(database, await gradeCards(1));
     expect((await getStreak(database, TODAY)).dayCount).toBe(0);
   });
+});
+
+test('a day older than the calendar counts as data', async () => {
+  await addActivities([-500], {readingMs: 1000});
+  expect((await getStats(database, TIME, DAILY_NEW_LIMIT)).hasData).toBe(true);
 });
 
 describe('forecast', () => {
