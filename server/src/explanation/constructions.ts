@@ -114,7 +114,10 @@ function parseVerb(words: Word[], index: number): Construction {
   }
   const grammarCues = [classifyObject(words, index, endIndex)];
   const {key = '', tag} = words[index + 1] ?? {};
-  if (tag === 'PROPN' || (tag !== 'DET' && PERSONAL_OBJECTS.has(key))) {
+  const isPerson =
+    tag === 'PROPN' || (tag !== 'DET' && PERSONAL_OBJECTS.has(key));
+  // "Call me Sam" is no evidence for the sense of "call me".
+  if (isPerson && grammarCues[0] !== '<twoObjects>') {
     grammarCues.push('<person>');
   }
   return {grammarCues, linkedIndex: endIndex};

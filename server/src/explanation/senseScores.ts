@@ -42,8 +42,13 @@ const PARTS_OF_SPEECH_BY_TAG: Partial<
 function listPartsOfSpeech(
   lemma: string,
   {grammarCues}: Construction,
-  tag?: UniversalTag,
+  word?: Word,
 ): (PartOfSpeech | null)[] {
+  // The tagger reads "whale's" as a determiner, but its lemma is a noun.
+  const isPossessive =
+    word && word.key !== word.bareKey && word.key !== "let's";
+  const tag =
+    isPossessive && word.contentLemmas.includes(lemma) ? 'NOUN' : word?.tag;
   // The first word of a compound tells its part of speech only if it is a verb.
   const isTagReliable = tag === 'VERB' || !/[ -]/.test(lemma);
   const partsOfSpeech =
@@ -116,7 +121,7 @@ export function createSenseScorer(
   const partsOfSpeech = listPartsOfSpeech(
     lemma,
     construction,
-    words[startIndex]?.tag,
+    words[startIndex],
   );
   const nextWord = getNextWord(words, Math.max(...wordIndexes));
   const contextWords = weighContext(

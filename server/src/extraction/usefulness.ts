@@ -26,6 +26,8 @@ const DERIVATIONS: [RegExp, string][] = [
   [/(?<=.{5})(ity|ment|er|ful|less|ion|al)$/, ''],
   [/(?<=.{5})(ity|er|ion|ation|al)$/, 'e'],
   [/bility$/, 'ble'],
+  [/(?<=.{5})ication$/, 'y'],
+  [/(?<=.{4})(worthy|like|hood|ship)$/, ''],
   [/^(un|non)(?=.{5})/, ''],
 ];
 

@@ -26,6 +26,7 @@ it.each([
   ['made', 'They made the test easy.', ['<objectAdjective>']],
   ['told', 'I told the boy to wait.', ['<objectInfinitive>']],
   ['gave', 'I gave the dog a bone.', ['<twoObjects>']],
+  ['call', 'They call me Sam.', ['<twoObjects>']],
   ['fired', 'He was fired.', ['<passive>']],
   ['cried', '“Stop!” cried the guard.', ['<quotation>']],
   ['feet', 'It is six feet.', ['<plural>', '<number>']],

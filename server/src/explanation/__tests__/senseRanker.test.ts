@@ -29,6 +29,7 @@ it.each([
   ['cried', '“Look!” she cried.', /^喊叫/],
   ['found', 'I found the test easy.', /^觉得$/],
   ['kept', 'It kept raining.', /^不断/],
+  ['Call', 'Call me Sam.', /^把……叫作/],
   ['Well', 'Well, I agree.', /^嗯/],
 ])(
   'selects the sense of "%s" by its construction in "%s"',
@@ -44,6 +45,10 @@ it.each([
   expect(
     selectGloss('solution', 'Here is the solution.', [otherSentence]),
   ).toMatch(expected);
+});
+
+it('gives a possessive the sense of a noun', () => {
+  expect(selectGloss("whale's", "We saw the whale's back.")).toMatch(/^鲸/);
 });
 
 it('borrows a Chinese gloss if the best sense has none', () => {

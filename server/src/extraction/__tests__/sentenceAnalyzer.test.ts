@@ -18,6 +18,11 @@ it.each([
   ['means', 'By this means he escaped.', 'NOUN', 'means'],
   ['works', 'This works well.', 'VERB', 'work'],
   ['average', 'It is the average of the two.', 'NOUN', 'average'],
+  ['mean', 'What does this mean?', 'VERB', 'mean'],
+  ['queer', 'How queer everybody looks!', 'ADJ', 'queer'],
+  ['lunging', 'The dog kept lunging at us.', 'VERB', 'lunge'],
+  ['resented', 'She resented the question.', 'VERB', 'resent'],
+  ['marks', 'We saw the claw-like marks of a rake.', 'NOUN', 'mark'],
   ['London', 'London is large.', 'PROPN', 'london'],
   [
     're\u00admark\u00adable',

@@ -11,6 +11,8 @@ import {type Analysis, createAnalysis} from './tags';
 const CONTRACTED_BE =
   /'(re|m)$|^(he|she|it|that|there|who|what)'s$|^(is|are|was|were)n't$/;
 
+const REGULAR_VERB_FORM = /(?<=.{3})(ing|ed)$/;
+
 /** A number, an ordinal, a fraction or a compound with one: "eighty-seven", "two-thirds", "five-year". */
 const NUMERAL = new RegExp(
   '^(?:(?:twen|thir|for|fif|six|seven|eigh|nine)t(?:y|ie(?:th|s))|(?:thir|four|fif|six|seven|eigh|nine)teen(?:th)?|eleven(?:th)?|twel(?:ve|fth))(?:-|$)' +
@@ -44,6 +46,31 @@ function listOpenClassAnalyses(
   return analyses.length > 0 ? analyses : guessAnalyses(key, defaultLemma);
 }
 
+function isVerbEntry(entry: LexiconEntry | null): boolean {
+  return !!entry?.sensesEn.some(({partOfSpeech}) => partOfSpeech === 'v');
+}
+
+/** ECDICT gives some regular verb forms a wrong base: "lung" for "lunging", "regard" for "resented". */
+function findCorrectedBaseForms(
+  lexicon: LexiconReader,
+  form: string,
+): string[] {
+  const listedForms = lexicon.findBaseForms(form);
+  if (listedForms.length === 0 || !REGULAR_VERB_FORM.test(form)) {
+    return listedForms;
+  }
+  const isVerb = (lemma: string) => isVerbEntry(lexicon.findEntry(lemma));
+  const guessedVerbs = listLemmaCandidates(form).guessed.filter(isVerb);
+  if (!listedForms.some(isVerb)) {
+    const silentEVerb = form.replace(REGULAR_VERB_FORM, 'e');
+    return guessedVerbs.includes(silentEVerb) ? [silentEVerb] : listedForms;
+  }
+  const regularForms = listedForms.filter(lemma =>
+    guessedVerbs.includes(lemma),
+  );
+  return regularForms.length > 0 ? regularForms : listedForms;
+}
+
 /** The lexicon stores the results for common words, so a change to them needs a new `BUILD_VERSION`. */
 export function createFormRecord(
   lexicon: LexiconReader,
@@ -52,7 +79,7 @@ export function createFormRecord(
   const bareKey = key.replace(/'s$/, '');
   const listedForms = CONTRACTED_BE.test(key)
     ? ['be']
-    : lexicon.findBaseForms(bareKey);
+    : findCorrectedBaseForms(lexicon, bareKey);
   const listedLemma = lexicon.findEntry(bareKey) ? bareKey : listedForms[0];
   const baseForms = listedLemma
     ? listedForms

@@ -37,6 +37,7 @@ const UNINFLECTED_VERBS = createWordSet(
 const SIMPLE_PAST_FORMS = createWordSet(
   'ate bade became began bit blew bore broke came chose drank drew drove fell flew forgot froze gave grew hid knew lay ran rang rode rose sang sank saw shook spoke sprang stole swam swore threw took tore went woke wore wrote',
 );
+const ADJECTIVE_ENDING = /(like|ous|less|-\w+ed|-looking)$/;
 const IRREGULAR_PLURAL = /(men|feet|teeth|geese|mice|children)$/;
 
 /** Added to the count of each part of speech that WordNet lists, or else ECDICT. */
@@ -117,6 +118,9 @@ export function listEntryAnalyses(
 
 /** For a word whose part of speech the lexicon does not give. */
 export function guessAnalyses(form: string, lemma: string): Analysis[] {
+  if (ADJECTIVE_ENDING.test(form)) {
+    return [createAnalysis('JJ', lemma, 1)];
+  }
   const tags: Tag[] = form.endsWith('ly') ? ['RB'] : ['NN', 'JJ'];
   return tags.map(tag => createAnalysis(tag, lemma, tag === 'JJ' ? 0.4 : 1));
 }

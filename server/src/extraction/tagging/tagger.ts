@@ -60,12 +60,7 @@ export function tagWords(words: TaggedWord[]): void {
     sibling: null,
   };
   words.forEach((word, index) => {
-    const previousWord = index > 0 ? words[index - 1] : undefined;
-    paths = extendPaths(
-      paths,
-      word,
-      constrainAnalyses(previousWord, word, words[index + 1]),
-    );
+    paths = extendPaths(paths, word, constrainAnalyses(word, index, words));
     if (word.separator !== '') {
       const analyses = SEPARATOR_ANALYSES[getSeparatorTag(word.separator)];
       paths = extendPaths(paths, null, analyses);
