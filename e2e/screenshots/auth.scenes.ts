@@ -45,15 +45,13 @@ test('sign-in without Google services', async ({
   ).toBeVisible();
   await captureScreenshot('auth-provider-refused');
 
-  await page
-    .context()
-    .route('**/auth/code/request', route =>
-      route.fulfill({
-        status: 429,
-        headers: {'Retry-After': '1500'},
-        json: {code: 'too_many_codes'},
-      }),
-    );
+  await page.context().route('**/auth/code/request', route =>
+    route.fulfill({
+      status: 429,
+      headers: {'Retry-After': '1500'},
+      json: {code: 'too_many_codes'},
+    }),
+  );
   await page.getByTestId('email-input').fill(email);
   await page.getByTestId('request-code-button').tap();
   await page.getByTestId('code-input').fill('20481937');

@@ -43,12 +43,9 @@ export const googleCredentialSchema = z.object({
 
 export const appleCredentialSchema = googleCredentialSchema.extend({
   authorizationCode: z.string().min(1),
-  nonce: z
-    .string()
-    .min(1)
-    .meta({
-      description: 'The value whose hexadecimal SHA-256 is in the token.',
-    }),
+  nonce: z.string().min(1).meta({
+    description: 'The value whose hexadecimal SHA-256 is in the token.',
+  }),
 });
 
 export const refreshTokenSchema = z.object({refreshToken: z.string()});

@@ -119,11 +119,9 @@ export const syncResponseSchema = z
     rejectedChangeIds: z.array(idSchema),
     refusedSourceIds: z.array(idSchema),
     remainingSourceCount: z.int(),
-    isStorageFull: z
-      .boolean()
-      .meta({
-        description: 'True if new Sources are refused even for a member.',
-      }),
+    isStorageFull: z.boolean().meta({
+      description: 'True if new Sources are refused even for a member.',
+    }),
     user: userSchema,
   })
   .meta({id: 'SyncResponse'});

@@ -33,11 +33,9 @@ export const userSchema = z
   .object({
     id: z.string(),
     email: z.string(),
-    isMember: z
-      .boolean()
-      .meta({
-        description: "By the server's clock, at the time of the response.",
-      }),
+    isMember: z.boolean().meta({
+      description: "By the server's clock, at the time of the response.",
+    }),
     memberUntil: z.int().nullable(),
     subscription: z.union([subscriptionSchema, z.null()]),
     freeLimits: z.object({sourceCount: z.int(), transcriptionMs: z.int()}),
