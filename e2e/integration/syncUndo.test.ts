@@ -112,6 +112,56 @@ test('undoing a bulk save keeps a Phrase that an offline device saved earlier', 
   });
 });
 
+async function saveThroughList({database}) {
+  const listId = await importList(database, 'tide');
+  return () => undoWordList(database, listId);
+}
+
+async function saveInBulk(device) {
+  const {id} = await findPhrase(device, 'tide');
+  const change = {action: 'save', phraseIds: [id]};
+  const result = await changePhrases(device.database, change, Date.now());
+  return () => undoBulkSave(device.database, result);
+}
+
+test.each([
+  ['list', saveThroughList],
+  ['bulk save', saveInBulk],
+])(
+  'an offline unmark leaves a suggestion if the undo of a %s has deleted the Card',
+  async (_, saveSuggestion) => {
+    const {phone, tablet, expectConvergence} = await startWithSuggestion();
+    const undoSave = await saveSuggestion(phone);
+    await expectConvergence();
+    await markKnown(tablet.database, {lemma: 'tide'}, 1);
+    await unmarkKnown(tablet.database, 'tide', 2);
+
+    await undoSave();
+    await phone.sync();
+
+    expect(await expectConvergence()).toMatchObject({
+      phrase: [{state: 'suggested'}],
+      card: [],
+    });
+  },
+);
+
+test('a list saves an imported suggestion that another device has since marked known', async () => {
+  const {phone, tablet, expectConvergence} = await startWithSuggestion();
+  await importList(phone.database, 'tide', {state: 'known'});
+  await unmarkKnown(phone.database, 'tide', 1);
+  await expectConvergence();
+  await markKnown(tablet.database, {lemma: 'tide'}, 2);
+  await tablet.sync();
+
+  await importList(phone.database, 'tide');
+
+  expect(await expectConvergence()).toMatchObject({
+    phrase: [{state: 'saved'}],
+    card: [{}],
+  });
+});
+
 test('a save restores a Phrase that was merged into a suggestion before its pruning', async () => {
   const {phone, tablet, sourceId, expectConvergence} =
     await startWithSuggestion();

@@ -4,6 +4,7 @@ import {
   mergeCardFields,
 } from '@phrasetrail/corpus';
 
+import {enqueueLemmaSearch} from '../../jobs';
 import {
   findRecord,
   findRecords,
@@ -14,7 +15,7 @@ import {
 import {replaceWithTombstone} from '../../records/tombstones';
 import type {UserScope} from '../../records/userScope';
 import {markFieldsEdited} from '../editedFields';
-import type {EntityRules} from './types';
+import type {EntityRules, SyncContext} from './types';
 
 /** Merges `card` into the Card that the Phrase `phraseId` has. Returns false if it has none. */
 export function mergeIntoExistingCard(
@@ -54,10 +55,19 @@ function resolveTranslation(
     : incoming;
 }
 
+/** A Phrase with a Card is never a suggestion. */
+function saveSuggestion(context: SyncContext, phraseId: string): void {
+  if (findRecord(context, 'phrase', phraseId)?.state === 'suggested') {
+    updateRecord(context, 'phrase', phraseId, {state: 'saved'});
+    enqueueLemmaSearch(context.jobQueue, context.userId, phraseId);
+  }
+}
+
 export const CARD_RULES: EntityRules<'card'> = {
   parents: {phraseId: 'phrase'},
   insert(context, card) {
     if (!mergeIntoExistingCard(context, card, card.phraseId)) {
+      saveSuggestion(context, card.phraseId);
       // The Card moves a suggestion to the stream that devices pull before Cards.
       touchRecord(context, 'phrase', card.phraseId);
       insertRecords(context, 'card', [card]);

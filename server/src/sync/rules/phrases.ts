@@ -96,6 +96,14 @@ function hasCard(scope: UserScope, {id}: PhraseRecord): boolean {
   return findRecords(scope, 'card', {phraseId: id}).length > 0;
 }
 
+/** A save that keeps `origin` has the same fields. The insert of its Card restores `saved`. */
+function isKnownUnmarked(
+  phrase: PhraseRecord,
+  {state, origin}: RecordFields<'phrase'>,
+): boolean {
+  return phrase.state === 'known' && state === 'saved' && origin === undefined;
+}
+
 function updatePhrase(
   context: SyncContext,
   phrase: PhraseRecord,
@@ -120,6 +128,9 @@ function updatePhrase(
   // A device can undo "known" before it has pulled the Card that another device saved.
   if (newFields.state === 'suggested' && hasCard(context, phrase)) {
     newFields.state = 'saved';
+  } else if (isKnownUnmarked(phrase, fields) && !hasCard(context, phrase)) {
+    // The device has yet to pull the undo that deleted the Card.
+    newFields.state = 'suggested';
   }
   updateRecord(context, 'phrase', phrase.id, newFields);
 
