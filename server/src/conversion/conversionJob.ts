@@ -8,6 +8,7 @@ import type {Logger} from 'pino';
 
 import {
   getPartialDirectory,
+  getReplacedFilePath,
   getStoredFilePath,
   getSubtitlesPath,
 } from '../files/paths';
@@ -90,7 +91,8 @@ export function createConversionJobHandler({
       sourceId,
       'file',
     );
-    const originalPath = `${media.path}.original`;
+    // After a kill, `reconcileStorage` restores or deletes this file.
+    const originalPath = getReplacedFilePath(dataDirectory, userId, sourceId);
     renameSync(storedPath, originalPath);
     try {
       renameSync(media.path, storedPath);
@@ -106,6 +108,8 @@ export function createConversionJobHandler({
       renameSync(originalPath, storedPath);
       throw error;
     }
+    // The output directory is deleted without blocking the event loop.
+    renameSync(originalPath, media.path);
   }
 
   async function convertSource(

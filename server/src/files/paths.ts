@@ -45,3 +45,12 @@ export function getSubtitlesPath(
     'subtitles.json',
   );
 }
+
+/** Holds a conversion's input from the moment it is replaced until the record is committed. */
+export function getReplacedFilePath(
+  dataDirectory: string,
+  userId: string,
+  sourceId: string,
+): string {
+  return join(getSourceDirectory(dataDirectory, userId, sourceId), 'replaced');
+}

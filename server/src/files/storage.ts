@@ -1,4 +1,4 @@
-import {statSync} from 'node:fs';
+import {existsSync, renameSync, rmSync, statSync} from 'node:fs';
 import {rm} from 'node:fs/promises';
 
 import {decodeRow, type SourceRecord} from '@phrasetrail/corpus';
@@ -11,6 +11,7 @@ import type {UserScope} from '../records/userScope';
 import {
   type FileRole,
   getPartialDirectory,
+  getReplacedFilePath,
   getSourceDirectory,
   getStoredFilePath,
 } from './paths';
@@ -104,6 +105,22 @@ export async function deleteSourceFiles(
   });
 }
 
+/** Keeps the file that the record describes, if a kill interrupted its replacement. */
+function recoverReplacedFile(
+  {config: {dataDirectory}, userId}: FileContext,
+  {id, file}: SourceRecord,
+): void {
+  const path = getReplacedFilePath(dataDirectory, userId, id);
+  if (!existsSync(path)) {
+    return;
+  }
+  if (file?.name.endsWith('.mkv')) {
+    renameSync(path, getStoredFilePath(dataDirectory, userId, id, 'file'));
+  } else {
+    rmSync(path);
+  }
+}
+
 /** Deletes partial uploads and detects lost files. Call it before the server accepts requests. */
 export async function reconcileStorage(
   dependencies: Dependencies,
@@ -119,9 +136,9 @@ export async function reconcileStorage(
       [rowId],
     );
   for (let row = findNextRow(0); row; row = findNextRow(Number(row.rowid))) {
-    refreshUploadFlags(
-      {...dependencies, userId: String(row.user_id)},
-      decodeRow('source', row),
-    );
+    const context = {...dependencies, userId: String(row.user_id)};
+    const source = decodeRow('source', row);
+    recoverReplacedFile(context, source);
+    refreshUploadFlags(context, source);
   }
 }
