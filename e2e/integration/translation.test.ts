@@ -15,13 +15,13 @@ import {createFakeTranslator} from '../../server/dev/fakes/translator';
 import {importText} from './support/actions';
 import {startSyncFixture} from './support/syncFixture';
 
-async function startFixture() {
+async function startFixture(modelConfig = {}) {
   const translator = createFakeTranslator();
   const clock = {offsetMs: 0};
   const fixture = await startSyncFixture({
     translator,
-    // The fake replaces the model. The setting only enables the translation of Cards.
-    config: {languageModel: {}},
+    // The fake replaces the model. The setting only enables translation.
+    config: {languageModel: modelConfig},
     languageModel: {close() {}},
     getTime: () => Date.now() + clock.offsetMs,
   });
@@ -216,6 +216,22 @@ describe('a selection', () => {
     expect(translator.requests).toMatchObject([
       {texts: ['has left'], precedingText: 'Ferry 0 ', followingText: '.'},
     ]);
+  });
+
+  it.each([
+    ['disabled', 'no model is configured', null],
+    ['unavailable', 'the model is down', {}],
+  ])('is %s if %s', async (expected, _name, modelConfig) => {
+    const {database, api, sentences, translator} =
+      await startFixture(modelConfig);
+    translator.isAvailable = false;
+    expect(
+      await translateSelection(
+        database,
+        api,
+        selectSpan(sentences[0], [8, 16]),
+      ),
+    ).toEqual({status: expected, translation: null});
   });
 
   it('uses the stored translation of a whole Sentence', async () => {

@@ -18,7 +18,7 @@ const LINES = [
   'Somebody has to look after the counter and keep an eye on the dough.',
   'We can figure out the prices later.',
 ];
-const TRANSLATION = {translation: '主人讲了个故事来活跃气氛'};
+const TRANSLATION = {translation: '主人讲了个故事来活跃气氛', isEnabled: true};
 const EXPLANATION = {
   origin: 'model',
   senses: [
@@ -40,6 +40,9 @@ test('selection and unknown word', async ({
   await openLookupText(page, t, email);
   await selectWords(page, 'host', 'ice');
   await captureScreenshot('translation-selection');
+  await page.route('**/api/translate', route =>
+    route.fulfill({json: {translation: null, isEnabled: true}}),
+  );
   await tapButton(page, t('reader:selection.translate'));
   await expect(page.getByTestId('gloss-list')).toContainText('break the ice');
   await captureScreenshot('translation-unavailable');

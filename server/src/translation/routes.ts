@@ -23,15 +23,21 @@ export const TRANSLATION_ROUTES = [
       translation: z.string().nullable().meta({
         description: 'Null if the language model gave no valid translation.',
       }),
+      isEnabled: z.boolean().meta({
+        description: 'False if the server has no language model configured.',
+      }),
     }),
-    async handle({userId, body: {text, ...context}}, {translator}) {
+    async handle({userId, body: {text, ...context}}, {config, translator}) {
       const translations = await translator.translateTexts({
         ...context,
         userId,
         texts: [text],
         priority: 'interactive',
       });
-      return {translation: translations?.[0] ?? null};
+      return {
+        translation: translations?.[0] ?? null,
+        isEnabled: Boolean(config.languageModel),
+      };
     },
   }),
   defineRoute({

@@ -18,7 +18,7 @@ export interface TextSelection {
 
 type SelectionTranslation =
   | {status: 'stored' | 'generated'; translation: string}
-  | {status: UnavailableCause | 'tooLong'; translation: null};
+  | {status: UnavailableCause | 'disabled' | 'tooLong'; translation: null};
 
 /** Resolves with null unless `parts` are whole Sentences that all have a translation. */
 async function findStoredTranslation(
@@ -50,7 +50,7 @@ export async function translateSelection(
   }
   const [first, last] = [parts[0], parts.at(-1)];
   try {
-    const {translation} = await api.request('post', '/translate', {
+    const {translation, isEnabled} = await api.request('post', '/translate', {
       body: {
         text,
         precedingText: first?.text.slice(0, first.span[0]) ?? '',
@@ -59,7 +59,7 @@ export async function translateSelection(
       timeoutMs: TRANSLATION_TIMEOUT_MS,
     });
     return translation === null
-      ? {status: 'unavailable', translation}
+      ? {status: isEnabled ? 'unavailable' : 'disabled', translation}
       : {status: 'generated', translation};
   } catch (error) {
     return {status: getUnavailableCause(error), translation: null};

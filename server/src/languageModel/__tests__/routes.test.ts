@@ -39,6 +39,7 @@ describe('/translate', () => {
     const {postJson} = await startFixture(replyWithTranslation);
     expect(await postJson('/translate', SELECTION)).toEqual({
       translation: '等一下。',
+      isEnabled: true,
     });
   });
 
@@ -66,13 +67,15 @@ describe('/translate', () => {
     const {postJson} = await startFixture(() => ({content: {1: text}}));
     expect(await postJson('/translate', SELECTION)).toEqual({
       translation: null,
+      isEnabled: true,
     });
   });
 
-  test('returns null without a configured model', async () => {
+  test('is disabled without a configured model', async () => {
     const {postJson} = await startFixture(null);
     expect(await postJson('/translate', SELECTION)).toEqual({
       translation: null,
+      isEnabled: false,
     });
   });
 });

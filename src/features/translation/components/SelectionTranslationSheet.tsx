@@ -17,6 +17,7 @@ const CAUSES = {
   needsSignIn: {icon: LogIn, isRetryable: false},
   needsConnection: {icon: CloudOff, isRetryable: true},
   unavailable: {icon: CircleAlert, isRetryable: true},
+  disabled: {icon: CircleAlert, isRetryable: false},
   tooLong: {icon: CircleAlert, isRetryable: false},
 };
 const BOX_CLASSES = 'min-h-18 rounded-md bg-accent-soft px-3.5 py-3';
