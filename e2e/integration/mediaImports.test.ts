@@ -3,7 +3,7 @@ import {fileURLToPath} from 'node:url';
 
 import {MAX_FILE_BYTES} from '@phrasetrail/corpus';
 
-import {getSourceFilePath} from '@core/corpus';
+import {getSourceFilePath, saveDuration} from '@core/corpus';
 
 import {startFileFixture} from './support/fileFixture';
 import {
@@ -30,6 +30,19 @@ test('a video without subtitles is ready and cached', async () => {
     sentenceCount: 0,
     cacheState: 'cached',
   });
+});
+
+test('an import rounds the duration down, as the Player does', async () => {
+  const phone = await startGuestDevice();
+  const id = await phone.importFile(createVideoFile('Dusk.mp4', 2.6));
+  expect((await phone.getSource(id)).durationSec).toBe(2);
+});
+
+test("the Player's duration is stored rounded down", async () => {
+  const phone = await startGuestDevice();
+  const id = await phone.importFile(VIDEO);
+  await saveDuration(phone.account.database, id, 43.6);
+  expect((await phone.getSource(id)).durationSec).toBe(43);
 });
 
 test.each([

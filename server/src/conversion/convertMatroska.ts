@@ -95,7 +95,7 @@ export async function convertMatroska(
     size,
     sha256,
     extension: video ? 'mp4' : 'm4a',
-    durationSec: durationSec && Math.round(durationSec),
+    durationSec: durationSec && Math.floor(durationSec),
     subtitleTexts: subtitleFiles
       .filter(({length}) => length < MAX_SUBTITLE_BYTES)
       .map(String),

@@ -76,7 +76,7 @@ export function insertSource(
         author: author ? truncateText(author, MAX_TITLE_LENGTH) : null,
         uri: uri && uri.length <= MAX_URI_LENGTH ? uri : null,
         pageCount,
-        durationSec: durationSec ? Math.round(durationSec) : null,
+        durationSec: durationSec ? Math.floor(durationSec) : null,
         subtitleOffsetMs: 0,
         isTranscriptOutdated: false,
         mediaLink,

@@ -35,7 +35,7 @@ export function saveDuration(
   sourceId: string,
   seconds: number,
 ): Promise<void> {
-  const durationSec = Math.round(seconds);
+  const durationSec = Math.floor(seconds);
   return database.write(async transaction => {
     const source = await getSource(transaction, sourceId);
     if (

@@ -21,7 +21,7 @@ export async function readDurationSec(
   const durationMs = await readAudioDuration(size, (offset, length) =>
     files.readBytes(path, {offset, length}),
   );
-  return durationMs && Math.round(durationMs / 1000);
+  return durationMs && Math.floor(durationMs / 1000);
 }
 
 async function detectVideo(
