@@ -8,6 +8,20 @@ async function readTexts(body: string, css = '') {
   return sentences.map(({text}) => text);
 }
 
+describe('license notices', () => {
+  test.each([
+    'class="pg-boilerplate pgheader"',
+    'epub:type="backmatter copyright-page"',
+    'epub:type="imprint"',
+  ])('a section with %s is left out', async attribute => {
+    expect(
+      await readTexts(
+        `<p>We sailed at dawn.</p><section ${attribute}><p>It is in the public domain.</p></section>`,
+      ),
+    ).toEqual(['We sailed at dawn.']);
+  });
+});
+
 describe('blocks', () => {
   test('a heading is its own sentence', async () => {
     const {sentences} = await importEpub({

@@ -18,10 +18,19 @@ const SKIPPED_ELEMENT =
   /^(?:title|rt|rp|rtc|svg|math|audio|video|canvas|iframe|noscript|template|select|textarea)$/;
 const BLOCK_ELEMENT =
   /^(?:h[1-6r]|address|article|aside|blockquote|body|caption|center|d[dlt]|details|fieldset|figcaption|figure|footer|header|hgroup|legend|li|main|nav|[ou]l|pre|section|summary|table|t[dhr])$/;
+const LICENSE_TYPE = /(?:^|\s)(?:copyright-page|imprint)(?:\s|$)/;
+const GUTENBERG_LICENSE_CLASS = /(?:^|\s)pg-boilerplate(?:\s|$)/;
 const STANZA_TYPE = /stanza|line-?group|\blg\b|verse|poem|poetry/i;
 const DROP_CAPITAL = /^\s*["'“‘]?[A-Z]\s*$/;
 const MAX_DROP_CAPITAL_LENGTH = 20;
 const MAX_VERSE_LINE_LENGTH = 300;
+
+function isLicenseNotice({attributes}: MarkupElement): boolean {
+  return (
+    LICENSE_TYPE.test(attributes['epub:type'] ?? '') ||
+    GUTENBERG_LICENSE_CLASS.test(attributes.class ?? '')
+  );
+}
 
 export function isSkipped(
   document: MarkupDocument,
@@ -37,6 +46,7 @@ export function isSkipped(
     SKIPPED_ELEMENT.test(name) ||
     attributes.hidden !== undefined ||
     getDisplay(element, rules) === 'none' ||
+    isLicenseNotice(element) ||
     isMarker(document, element)
   );
 }
