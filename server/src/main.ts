@@ -13,8 +13,14 @@ const {server, releaseLock} = await runCommand(async () => {
   assertRestoreComplete(config.dataDirectory);
   return {server: await startServer(config), releaseLock: release};
 });
-const {logger} = server.dependencies;
+const {embeddings, logger} = server.dependencies;
 exitOnUncaughtError(logger);
+try {
+  embeddings.preload();
+} catch (error) {
+  // Routes that need no embeddings still work.
+  logger.error({err: error}, 'Loading the embeddings failed');
+}
 logger.info({url: server.url}, 'Server ready');
 
 logger.info({signal: await shutdownSignal}, 'Shutting down');

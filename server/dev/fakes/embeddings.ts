@@ -15,7 +15,9 @@ export function createFakeEmbeddings(
         .filter(({score}) => score >= MIN_LINK_SCORE),
     isIndexed: lemma => scoresByLemma.has(lemma),
     scoreTerms: (_, {lemma}) => scoresByLemma.get(lemma) ?? 0,
+    createRelevanceEstimator: () => () => 0,
     areOpposites: (_, lemma) => opposites.includes(lemma),
+    preload() {},
     close() {},
   };
 }

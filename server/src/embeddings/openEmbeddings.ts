@@ -15,11 +15,14 @@ import {
   INDEX_FILE_NAME,
   WORDS_FILE_NAME,
 } from './files';
+import {listTermKeywords, scoreKeywords, weighKeywords} from './keywords';
 import {describeTerm} from './meanings';
 import {areDirectAntonyms, hasContrast} from './opposites';
 import {computeFeatureOverlap, scoreEmbeddings} from './score';
 import type {Embedding, Embeddings, Term} from './types';
 import {createVectorFinder} from './vectorTable';
+
+type LoadedEmbeddings = Omit<Embeddings, 'preload'>;
 
 /** Lemmas whose features overlap this much share a main meaning. */
 const MIN_SYNONYM_OVERLAP = 0.3;
@@ -45,7 +48,7 @@ function computeBestMatch(
   return Math.max(0, ...results);
 }
 
-function loadEmbeddings(lexicon: Lexicon): Embeddings {
+function loadEmbeddings(lexicon: Lexicon): LoadedEmbeddings {
   const buildDirectory = dirname(lexicon.coreFile.filePath);
   const wordsDatabase = openLayerFile(
     getWordsDirectory(dirname(buildDirectory)),
@@ -100,6 +103,13 @@ function loadEmbeddings(lexicon: Lexicon): Embeddings {
     isIndexed: lemma => index.lemmas.has(lemma),
     scoreTerms: (left, right) =>
       computeBestMatch(embedTerm(left), embedTerm(right), scoreEmbeddings),
+    createRelevanceEstimator(center) {
+      const weights = weighKeywords(embedTerm(center), {
+        findWordVector: sources.findWordVector,
+        listCandidates: index.listCandidates,
+      });
+      return term => scoreKeywords(weights, listTermKeywords(lexicon, term));
+    },
     areOpposites: (left, right) =>
       areDirectAntonyms(wordsDatabase, left, right) ||
       (hasContrast(wordsDatabase, left, right) && !areSynonyms(left, right)),
@@ -110,15 +120,18 @@ function loadEmbeddings(lexicon: Lexicon): Embeddings {
   };
 }
 
-/** Returns the embeddings of `lexicon`. No file is read before the first query. */
+/** Returns the embeddings of `lexicon`. No file is read before `preload` or the first query. */
 export function openEmbeddings(lexicon: Lexicon): Embeddings {
-  let loaded: Embeddings | undefined;
+  let loaded: LoadedEmbeddings | undefined;
   const getLoaded = () => (loaded ??= loadEmbeddings(lexicon));
   return {
     findSimilarLemmas: term => getLoaded().findSimilarLemmas(term),
     isIndexed: lemma => getLoaded().isIndexed(lemma),
     scoreTerms: (left, right) => getLoaded().scoreTerms(left, right),
+    createRelevanceEstimator: center =>
+      getLoaded().createRelevanceEstimator(center),
     areOpposites: (left, right) => getLoaded().areOpposites(left, right),
+    preload: getLoaded,
     close: () => loaded?.close(),
   };
 }

@@ -19,7 +19,11 @@ export interface Embeddings {
   isIndexed(lemma: string): boolean;
   /** Returns 0 if the meaning of either term is unknown. */
   scoreTerms(left: Term, right: Term): number;
+  /** Returns a function that orders terms roughly as their scores against `center` would, without embedding them. */
+  createRelevanceEstimator(center: Term): (term: Term) => number;
   areOpposites(leftLemma: string, rightLemma: string): boolean;
+  /** Reads the files now, which the first query otherwise does. */
+  preload(): void;
   close(): void;
 }
 

@@ -1,49 +1,15 @@
-import {
-  createPhraseFields,
-  MAX_NEIGHBOR_COUNT,
-  MIN_LINK_SCORE,
-} from '@phrasetrail/corpus';
+import {createPhraseFields, MAX_NEIGHBOR_COUNT} from '@phrasetrail/corpus';
 
 import type {Dependencies} from '../dependencies';
 import {findBaseEntry} from '../embeddings/meanings';
-import type {ScoredLemma, Term} from '../embeddings/types';
+import type {Term} from '../embeddings/types';
 import {resolveLemma} from '../records/lemmas';
 import type {UserScope} from '../records/userScope';
-import {yieldToRequests} from '../yieldToRequests';
-import {listTerms} from './repository';
+import {findOwnTerms} from './ownTerms';
 import type {Links, Neighbor} from './schemas';
 import {getFamilyKey, rankSuggestions, type ScoredTerm} from './suggestions';
 
 type LinkContext = UserScope & Pick<Dependencies, 'embeddings' | 'lexicon'>;
-
-/** Returns the user's Phrases that link to `center`, the closest first. */
-async function findOwnTerms(
-  context: LinkContext,
-  center: Term,
-  similarLemmas: ScoredLemma[],
-): Promise<ScoredTerm[]> {
-  const {embeddings} = context;
-  const indexedScores = new Map(
-    similarLemmas.map(({lemma, score}) => [lemma, score]),
-  );
-  const ownTerms: ScoredTerm[] = [];
-  let previousLemma = '';
-  let page = listTerms(context, previousLemma);
-  while (page.length > 0) {
-    for (const term of page) {
-      previousLemma = term.lemma;
-      const score = embeddings.isIndexed(term.lemma)
-        ? (indexedScores.get(term.lemma) ?? 0)
-        : embeddings.scoreTerms(center, term);
-      if (score >= MIN_LINK_SCORE && term.lemma !== center.lemma) {
-        ownTerms.push({...term, score});
-      }
-    }
-    await yieldToRequests();
-    page = listTerms(context, previousLemma);
-  }
-  return ownTerms.sort((left, right) => right.score - left.score);
-}
 
 /** Gives the last free slot to the best opposite, which synonyms would otherwise displace. */
 function limitNeighbors(neighbors: Neighbor[], ownCount: number): Neighbor[] {
