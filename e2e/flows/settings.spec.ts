@@ -61,7 +61,7 @@ test.describe('when signed in', () => {
   }) => {
     await goOffline(page);
     await selectSetting(page, t, 'explanationLang', 'en');
-    await page.getByRole('switch').tap();
+    await page.getByRole('switch', {name: t('settings:autoPronounce')}).tap();
     await selectSetting(page, t, 'voice', 'en-GB');
     await submitDailyLimit(page, t, '35');
     await goOnline(page);
@@ -75,7 +75,9 @@ test.describe('when signed in', () => {
       await expect(getRow('explanationLang')).toContainText(
         t('settings:explanationLang.en'),
       );
-      await expect(device.getByRole('switch')).toBeChecked();
+      await expect(
+        device.getByRole('switch', {name: t('settings:autoPronounce')}),
+      ).toBeChecked();
       await expect(getRow('voice')).toContainText(t('settings:voice.en-GB'));
       await expect(getRow('dailyNewLimit')).toContainText('35');
     }
