@@ -12,8 +12,9 @@ test('files', async ({page, openDevice, email, t, captureScreenshot}) => {
   const openBook = (title: string) =>
     getSourceRow(page, title).getByTestId('source-title').tap();
 
+  const memberEmail = `member-${email}`;
   const tablet = await openDevice();
-  await signIn(tablet, email);
+  await signIn(tablet, memberEmail);
   await submitBook(tablet, t, await createBookFile(tablet, 'Night Tides'));
   await expect(tablet.getByText(t('sourceFile:status.cached'))).toBeVisible();
   await tablet.route(FILE_URL, route => route.abort());
@@ -25,7 +26,7 @@ test('files', async ({page, openDevice, email, t, captureScreenshot}) => {
   await expect(tablet.getByTestId('source-status-ready')).toHaveCount(2);
   await tablet.close();
 
-  await signIn(page, email);
+  await signIn(page, memberEmail);
   const pages = [layOutLines(['We came across an old map.'])];
   await submitBook(page, t, {
     name: 'Exam Notes.pdf',
