@@ -57,7 +57,7 @@ export function selectText(
 /** Creates the Explainer that uses only the lexicon. */
 export function createExplainer(lexicon: Lexicon) {
   const {analyzeSentence} = createSentenceAnalyzer(lexicon);
-  const {rankSenses, selectMeaning} = createSenseRanker(lexicon);
+  const {listMeanings, rankSenses} = createSenseRanker(lexicon);
 
   /** The tagger's lemma decides between "saw" and "see". */
   function selectEntry(
@@ -107,10 +107,7 @@ export function createExplainer(lexicon: Lexicon) {
         selectEntry(text, words, start);
       if (entry) {
         const spans: Span[] = [[start, start + text.length]];
-        const query = {lemma: entry.lemma, words, spans};
-        const senses = [
-          ...new Set([selectMeaning(query) ?? [], rankSenses(query)].flat()),
-        ];
+        const senses = listMeanings({lemma: entry.lemma, words, spans});
         const {definitionZh, definitionEn} = createPhraseFields(entry);
         return {
           origin: 'lexicon',

@@ -32,7 +32,16 @@ interface SenseRanker {
   rankSenses(query: SenseQuery): ContextMeaning[];
   /** Returns the best sense, joined with the next if the ranking is unsure. */
   selectMeaning(query: SenseQuery): ContextMeaning | undefined;
+  /** Returns the result of `selectMeaning`, and then the other senses of `rankSenses`. */
+  listMeanings(query: SenseQuery): ContextMeaning[];
   createTopicEmbedder(texts: string[]): (textIndex: number) => Float32Array;
+}
+
+interface ScoredSense {
+  candidate: SenseCandidate;
+  /** By all evidence but word vectors. */
+  baseScore: number;
+  score: number;
 }
 
 /** WordNet's senses are finer than a learner needs, so glosses that share a character count as one. */
@@ -49,6 +58,48 @@ function hasDifferentGloss(
   );
 }
 
+function findWordIndexes({words, spans}: SenseQuery): number[] {
+  const wordIndexes: number[] = [];
+  words.forEach((word, index) => {
+    if (spans.some(span => word.start < span[1] && span[0] < word.end)) {
+      wordIndexes.push(index);
+    }
+  });
+  return wordIndexes;
+}
+
+/** Keeps the senses that word vectors can make the best. */
+function filterLikelySenses(senses: ScoredSense[]): ScoredSense[] {
+  const minScore =
+    Math.max(...senses.map(({baseScore}) => baseScore)) - MAX_SIMILARITY_GAIN;
+  return senses.filter(({baseScore}) => baseScore >= minScore);
+}
+
+/** A best sense without a Chinese gloss takes the next one, from the ranked senses or else from `candidates`. */
+function joinBestSenses(
+  [best, ...others]: ScoredSense[],
+  candidates: SenseCandidate[],
+): ContextMeaning | undefined {
+  if (!best) {
+    return undefined;
+  }
+  const {meaning} = best.candidate;
+  if (meaning.meaningZh === null) {
+    const meaningZh = [...others.map(({candidate}) => candidate), ...candidates]
+      .map(candidate => candidate.meaning.meaningZh)
+      .find(Boolean);
+    return meaningZh ? {...meaning, meaningZh} : meaning;
+  }
+  const alternative = others.find(
+    ({candidate, score}) =>
+      best.score - score < MIN_DECISIVE_MARGIN &&
+      hasDifferentGloss(meaning, candidate.meaning),
+  );
+  return alternative
+    ? joinLikelyMeanings(meaning, alternative.candidate.meaning)
+    : meaning;
+}
+
 export function createSenseRanker(lexicon: Lexicon): SenseRanker {
   const getCandidates = memoize(lemma => {
     const candidates = listSenseCandidates(lexicon, lemma);
@@ -59,77 +110,73 @@ export function createSenseRanker(lexicon: Lexicon): SenseRanker {
   });
   const embedWords = createWordEmbedder(lexicon);
 
-  function scoreSenses(
-    candidates: SenseCandidate[],
-    {lemma, words, spans, topicVector}: SenseQuery,
-    maxScoreGap = Infinity,
-  ) {
-    if (candidates.length <= 1) {
-      return candidates.map(({meaning}) => ({meaning, score: 0}));
-    }
-    const wordIndexes: number[] = [];
-    words.forEach((word, index) => {
-      if (spans.some(span => word.start < span[1] && span[0] < word.end)) {
-        wordIndexes.push(index);
+  /** Returns a function that sorts senses, the best first. It analyzes the context once, and only if senses compete. */
+  function createSenseSorter(query: SenseQuery) {
+    const {lemma, words, topicVector} = query;
+    let scorer: ReturnType<typeof createSenseScorer> | undefined;
+    let scoreSimilarity: ReturnType<typeof createSimilarityScorer> | undefined;
+
+    return function sortSenses(
+      candidates: SenseCandidate[],
+      filterSenses = (senses: ScoredSense[]) => senses,
+    ): ScoredSense[] {
+      if (candidates.length <= 1) {
+        return candidates.map(candidate => ({
+          candidate,
+          baseScore: 0,
+          score: 0,
+        }));
       }
-    });
-    const {contextWords, scoreSense} = createSenseScorer(
-      lemma,
-      words,
-      wordIndexes,
-    );
-    const scored = candidates.map(candidate => ({
-      candidate,
-      score: scoreSense(candidate),
-    }));
-    const minScore = Math.max(...scored.map(({score}) => score)) - maxScoreGap;
-    const remaining = scored.filter(({score}) => score >= minScore);
-    const scoreSimilarity =
-      remaining.length > 1
-        ? createSimilarityScorer(lemma, contextWords, embedWords, topicVector)
-        : () => 0;
-    return remaining
-      .map(({candidate, score}) => ({
-        meaning: candidate.meaning,
-        score: score + scoreSimilarity(candidate),
-      }))
-      .sort((left, right) => right.score - left.score);
+      scorer ??= createSenseScorer(lemma, words, findWordIndexes(query));
+      const {contextWords, scoreSense} = scorer;
+      const senses = filterSenses(
+        candidates.map(candidate => {
+          const baseScore = scoreSense(candidate);
+          return {candidate, baseScore, score: baseScore};
+        }),
+      );
+      if (senses.length === 1) {
+        return senses;
+      }
+      scoreSimilarity ??= createSimilarityScorer(
+        lemma,
+        contextWords,
+        embedWords,
+        topicVector,
+      );
+      for (const sense of senses) {
+        sense.score += scoreSimilarity(sense.candidate);
+      }
+      return senses.sort((left, right) => right.score - left.score);
+    };
   }
 
   return {
     createTopicEmbedder: texts => createTopicEmbedder(texts, embedWords),
     rankSenses(query) {
       const {preferred, superseded} = getCandidates(query.lemma);
-      return [preferred, superseded]
-        .flatMap(candidates => scoreSenses(candidates, query))
-        .map(({meaning}) => meaning);
+      const sortSenses = createSenseSorter(query);
+      return [...sortSenses(preferred), ...sortSenses(superseded)].map(
+        ({candidate}) => candidate.meaning,
+      );
     },
     selectMeaning(query) {
       const {preferred} = getCandidates(query.lemma);
-      const [best, ...others] = scoreSenses(
+      const sortSenses = createSenseSorter(query);
+      return joinBestSenses(
+        sortSenses(preferred, filterLikelySenses),
         preferred,
-        query,
-        MAX_SIMILARITY_GAIN,
       );
-      if (!best) {
-        return undefined;
-      }
-      if (best.meaning.meaningZh === null) {
-        const translated = [...others, ...preferred].find(
-          ({meaning}) => meaning.meaningZh,
-        );
-        return translated
-          ? {...best.meaning, meaningZh: translated.meaning.meaningZh}
-          : best.meaning;
-      }
-      const alternative = others.find(
-        ({meaning, score}) =>
-          best.score - score < MIN_DECISIVE_MARGIN &&
-          hasDifferentGloss(best.meaning, meaning),
-      );
-      return alternative
-        ? joinLikelyMeanings(best.meaning, alternative.meaning)
-        : best.meaning;
+    },
+    listMeanings(query) {
+      const {preferred, superseded} = getCandidates(query.lemma);
+      const sortSenses = createSenseSorter(query);
+      const senses = sortSenses(preferred);
+      const best = joinBestSenses(filterLikelySenses(senses), preferred);
+      const meanings = [...senses, ...sortSenses(superseded)]
+        .map(({candidate}) => candidate.meaning)
+        .filter(meaning => meaning !== best);
+      return best ? [best, ...meanings] : meanings;
     },
   };
 }
