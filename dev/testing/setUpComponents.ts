@@ -6,18 +6,24 @@ import {configure} from '@testing-library/react-native';
 // Screens use real SQLite and files, which exceed the default of 1 s on a busy machine.
 configure({asyncUtilTimeout: 20_000});
 
+// Each file starts at a fixed local noon, so no study day or daylight saving time ends in a test.
+const getSystemTime = Date.now;
+const clockOffsetMs = new Date('2026-06-15T12:00').getTime() - getSystemTime();
+Date.now = () => getSystemTime() + clockOffsetMs;
+
 jest.mock(
   'react-native-safe-area-context',
   () => require('react-native-safe-area-context/jest/mock').default,
 );
 
-// The sheet's animation needs native layout. The library's mock lacks the close event.
-jest.mock('@gorhom/bottom-sheet', () => {
-  const libraryMock = require('@gorhom/bottom-sheet/mock');
-  class BottomSheet extends libraryMock.default {
-    forceClose() {
-      this.props.onClose();
-    }
-  }
-  return {...libraryMock, __esModule: true, default: BottomSheet};
-});
+// Jest loads the CommonJS build, whose gesture callbacks Babel cannot turn into worklets.
+jest.mock(
+  'react-native-gesture-handler/ReanimatedSwipeable',
+  () => 'Swipeable',
+);
+
+// The sheet's animation needs native layout. The mock never reports that it has opened.
+jest.mock('@gorhom/bottom-sheet', () => ({
+  ...require('@gorhom/bottom-sheet/mock'),
+  __esModule: true,
+}));

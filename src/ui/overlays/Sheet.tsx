@@ -8,7 +8,6 @@ import {
   createContext,
   type PropsWithChildren,
   use,
-  useCallback,
   useEffect,
   useRef,
 } from 'react';
@@ -38,6 +37,7 @@ export function useCloseSheet(): CloseSheet {
 function Backdrop(props: BottomSheetBackdropProps) {
   const {colorScheme} = useTheme();
   const {t} = useTranslation();
+  const closeSheet = useCloseSheet();
   return (
     <BottomSheetBackdrop
       {...props}
@@ -46,6 +46,8 @@ function Backdrop(props: BottomSheetBackdropProps) {
       appearsOnIndex={0}
       disappearsOnIndex={-1}
       opacity={BACKDROP_OPACITY[colorScheme]}
+      // The backdrop's own `close` never reports its end if the screen resizes meanwhile.
+      onPress={() => closeSheet()}
     />
   );
 }
@@ -70,62 +72,75 @@ export function Sheet({title, onClose, children}: PropsWithChildren<Props>) {
   const insets = useSafeAreaInsets();
   const sheetRef = useRef<BottomSheet>(null);
   const onClosedRef = useRef<() => void>(undefined);
+  const hasOpenedRef = useRef(false);
 
-  const closeSheet = useCallback<CloseSheet>(onClosed => {
+  function finishClosing(): void {
+    onClose();
+    onClosedRef.current?.();
+  }
+
+  const closeSheet: CloseSheet = onClosed => {
     onClosedRef.current = onClosed;
-    sheetRef.current?.forceClose();
-  }, []);
+    if (hasOpenedRef.current) {
+      sheetRef.current?.forceClose();
+    } else {
+      // Before the first frame, `forceClose` cancels the opening and never calls `onClose`.
+      finishClosing();
+    }
+  };
 
   useEffect(() => Keyboard.dismiss(), []);
 
   return (
     <Overlay onRequestClose={() => closeSheet()}>
-      <BottomSheet
-        ref={sheetRef}
-        accessible={false}
-        enablePanDownToClose
-        animationConfigs={ANIMATION}
-        topInset={insets.top + TOP_MARGIN}
-        backdropComponent={Backdrop}
-        handleComponent={Handle}
-        backgroundStyle={tw`rounded-t-xl rounded-b-none bg-surface`}
-        onClose={() => {
-          onClose();
-          onClosedRef.current?.();
-        }}
-      >
-        <BottomSheetScrollView keyboardShouldPersistTaps="handled">
-          <View
-            style={[
-              tw`gap-3 px-5 pb-3`,
-              {
-                marginBottom: insets.bottom,
-                marginLeft: insets.left,
-                marginRight: insets.right,
-              },
-            ]}
-          >
-            {title !== undefined && (
-              <View style={tw`-mr-2 flex-row items-center gap-2`}>
-                <Text
-                  role="heading"
-                  variant="heading"
-                  numberOfLines={2}
-                  style={tw`flex-1`}
-                >
-                  {title}
-                </Text>
-                <RoundButton
-                  icon={X}
-                  label={t('close')}
-                  onPress={() => closeSheet()}
-                />
-              </View>
-            )}
-            <CloseSheetContext value={closeSheet}>{children}</CloseSheetContext>
-          </View>
-        </BottomSheetScrollView>
-      </BottomSheet>
+      <CloseSheetContext value={closeSheet}>
+        <BottomSheet
+          ref={sheetRef}
+          accessible={false}
+          enablePanDownToClose
+          animationConfigs={ANIMATION}
+          topInset={insets.top + TOP_MARGIN}
+          backdropComponent={Backdrop}
+          handleComponent={Handle}
+          backgroundStyle={tw`rounded-t-xl rounded-b-none bg-surface`}
+          onChange={() => {
+            hasOpenedRef.current = true;
+          }}
+          onClose={finishClosing}
+        >
+          <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+            <View
+              style={[
+                tw`gap-3 px-5 pb-3`,
+                {
+                  marginBottom: insets.bottom,
+                  marginLeft: insets.left,
+                  marginRight: insets.right,
+                },
+              ]}
+            >
+              {title !== undefined && (
+                <View style={tw`-mr-2 flex-row items-center gap-2`}>
+                  <Text
+                    role="heading"
+                    variant="heading"
+                    numberOfLines={2}
+                    style={tw`flex-1`}
+                  >
+                    {title}
+                  </Text>
+                  <RoundButton
+                    icon={X}
+                    label={t('close')}
+                    onPress={() => closeSheet()}
+                  />
+                </View>
+              )}
+              {children}
+            </View>
+          </BottomSheetScrollView>
+        </BottomSheet>
+      </CloseSheetContext>
     </Overlay>
   );
 }
