@@ -1,4 +1,4 @@
-import {expect, goOffline, signIn, swipe, test} from '../support';
+import {expect, goOffline, performSwipe, signIn, test} from '../support';
 import {
   getArticle,
   HARBOR_FILES,
@@ -32,7 +32,7 @@ test('an article shows offline with its styles, picture and links, and runs no s
   );
   expect(await article.locator('body').evaluate(() => document.title)).toBe('');
 
-  await swipe(article.getByText('a heavy hook'), 'up', 200);
+  await performSwipe(article.getByText('a heavy hook'), 'up', 200);
   await article.getByRole('link', {name: 'harbor'}).tap();
   await expect(page.getByTestId('dictionary-article-screen')).toBeVisible();
   await expect(article.getByText('港口')).toBeVisible();

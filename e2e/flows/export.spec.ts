@@ -1,6 +1,6 @@
 import {readFileSync} from 'node:fs';
 
-import {expect, longPress, signIn, test} from '../support';
+import {expect, performLongPress, signIn, test} from '../support';
 import {exportFile, tapSelectionAction} from '../support/export';
 import {importText} from '../support/import';
 import {openPhrasesTab, tapButton} from '../support/phrases';
@@ -10,7 +10,7 @@ test.beforeEach(async ({page, t, email}) => {
   await signIn(page, `member-${email}`);
   await importText(page, t, {text: SAMPLE_TEXT});
   await openPhrasesTab(page, t);
-  await longPress(page.getByTestId('phrase-text').first());
+  await performLongPress(page.getByTestId('phrase-text').first());
 });
 
 test('a member shares the selected Phrases as a PDF', async ({page, t}) => {

@@ -6,7 +6,7 @@ import {
   expect,
   goOffline,
   goOnline,
-  longPress,
+  performLongPress,
   signIn,
   test,
   type Translate,
@@ -84,7 +84,7 @@ test('deleting a source removes its files and the phrases found only there', asy
   await expect(page.getByTestId('phrase-text')).toHaveCount(2);
 
   await openTab(page, t, 'Library');
-  await longPress(getSourceRow(page, 'Deleted'));
+  await performLongPress(getSourceRow(page, 'Deleted'));
   await page.getByRole('button', {name: t('delete')}).tap();
   await expect(page.getByText(t('library:source.deleteMessage'))).toBeVisible();
   await page.getByRole('button', {name: t('delete')}).tap();

@@ -2,9 +2,9 @@ import {
   expect,
   goOffline,
   goOnline,
+  performSwipe,
   pressAndroidBack,
   signIn,
-  swipe,
   test,
 } from '../support';
 import {importText} from '../support/import';
@@ -41,7 +41,7 @@ test('a member explores the network, online and offline', async ({
   await test.step('a drag pans the graph', async () => {
     await center.tap({trial: true});
     const {x} = (await center.boundingBox())!;
-    await swipe(center, 'left', 60);
+    await performSwipe(center, 'left', 60);
     await expect
       .poll(async () => (await center.boundingBox())!.x)
       .toBeLessThan(x - 20);

@@ -1,4 +1,11 @@
-import {expect, goOffline, goOnline, signIn, swipe, test} from '../support';
+import {
+  expect,
+  goOffline,
+  goOnline,
+  performSwipe,
+  signIn,
+  test,
+} from '../support';
 import {buildScanPdf, buildVoyagePdf, DAMAGED_PDF} from '../support/documents';
 import {importFile} from '../support/import';
 import {
@@ -75,7 +82,7 @@ test('a password entered once offline opens the pages, and later the text', asyn
   await expect(page.getByText(t('pdf:password.incorrect'))).toBeVisible();
   await submitPassword(page, t, 'tide');
   await expectPdfPage(page, 1);
-  await swipe(page.getByTestId('pdf-pages'), 'left', 250);
+  await performSwipe(page.getByTestId('pdf-pages'), 'left', 250);
   await expectPdfPage(page, 2);
 
   await page.getByRole('button', {name: t('back')}).tap();

@@ -1,4 +1,4 @@
-import {expect, signIn, swipe, test} from '../support';
+import {expect, performSwipe, signIn, test} from '../support';
 import {importText} from '../support/import';
 import {closeLookup} from '../support/lookup';
 import {
@@ -46,7 +46,7 @@ test.describe('with an imported text', () => {
 
   test('Undo restores a row that was deleted by a swipe', async ({page, t}) => {
     const row = getPhraseRow(page, 'give up');
-    await swipe(row, 'left');
+    await performSwipe(row, 'left');
     await page.getByRole('button', {name: t('common:delete')}).tap();
     await expect(row).toBeHidden();
 
@@ -58,9 +58,9 @@ test.describe('with an imported text', () => {
   test('swiping a second row closes the first', async ({page, t}) => {
     const firstRow = getPhraseRow(page, 'give up');
     const closedBox = await firstRow.boundingBox();
-    await swipe(firstRow, 'left');
+    await performSwipe(firstRow, 'left');
 
-    await swipe(page.getByTestId('phrase-row').nth(2), 'left');
+    await performSwipe(page.getByTestId('phrase-row').nth(2), 'left');
 
     await expect.poll(() => firstRow.boundingBox()).toEqual(closedBox);
     await expect(

@@ -1,11 +1,4 @@
-import {
-  expect,
-  fling,
-  longPress,
-  pressAndroidBack,
-  signIn,
-  test,
-} from '../support';
+import {expect, performSwipe, pressAndroidBack, signIn, test} from '../support';
 import {waitForMediaState} from '../support/audiobook';
 import {closeLookup} from '../support/lookup';
 import {tapButton} from '../support/phrases';
@@ -39,6 +32,16 @@ function observeTwoPasses(video: HTMLVideoElement) {
   });
 }
 
+/** Plays the Sentence at `timeSec` in a loop, so that it stays current under any load. */
+async function openLoopingSentence(page, t, timeSec: number) {
+  await openMedia(page, t, 'audio');
+  await tapButton(page, t('playback:pause'));
+  await seekTo(page, timeSec);
+  await tapButton(page, t('player:loop.title'));
+  await tapButton(page, t('playback:play'));
+  await waitForMediaState(page, {isPlaying: true});
+}
+
 test.beforeEach(({page, email}) => signIn(page, email));
 
 test('a podcast loops between A at 0:10 and B at 0:20', async ({page, t}) => {
@@ -61,31 +64,34 @@ test('a podcast loops between A at 0:10 and B at 0:20', async ({page, t}) => {
   expect(Math.abs(maxSec - 20)).toBeLessThan(TOLERANCE_SEC);
 });
 
-test('a learner studies an episode and listens on in the mini player', async ({
-  page,
-  t,
-}) => {
-  await openMedia(page, t, 'audio');
-  await tapButton(page, t('player:loop.title'));
-  await tapButton(page, t('player:playFrom', {time: '0:10'}));
+test('a lookup pauses playback until its sheet closes', async ({page, t}) => {
+  await openLoopingSentence(page, t, 12);
+
   await getCurrentWord(page, 'bakery').tap();
   await waitForMediaState(page, {isPlaying: false});
   await closeLookup(page);
+
   await waitForMediaState(page, {isPlaying: true});
+});
 
-  await fling(page.getByTestId('transcript'), 'up', 330);
-  await page.getByRole('button', {name: t('player:returnToCurrent')}).click();
+test('a scrolled transcript returns to the current sentence', async ({
+  page,
+  t,
+}) => {
+  await openLoopingSentence(page, t, 2);
+  await performSwipe(page.getByTestId('transcript'), 'up', 330);
+  await expect(page.getByTestId('current-sentence')).not.toBeInViewport();
+
+  await tapButton(page, t('player:returnToCurrent'));
+
   await expect(page.getByTestId('current-sentence')).toBeInViewport();
-  await seekTo(page, 71);
-  await expect(getCurrentWord(page, 'prices')).toBeInViewport();
+});
 
-  // The scroll that follows the seek cancels a press.
-  await expect(async () => {
-    await longPress(getCurrentWord(page, 'prices'));
-    await expect(
-      page.getByText(t('reader:selection.snippetSaved')),
-    ).toBeVisible({timeout: 3000});
-  }).toPass();
+test('playback continues in the mini player and resumes at its position', async ({
+  page,
+  t,
+}) => {
+  await openLoopingSentence(page, t, 72);
 
   await tapButton(page, t('back'));
   await expect(page.getByTestId('mini-player')).toBeVisible();
@@ -93,6 +99,7 @@ test('a learner studies an episode and listens on in the mini player', async ({
   await tapButton(page, t('player:mini.close'));
   await expect(page.locator('video')).toHaveCount(0);
   await openPlayer(page);
+
   expect(await getMediaTimeSec(page)).toBeGreaterThan(69);
   await expect(page.getByTestId('current-sentence')).toBeInViewport();
 });

@@ -3,9 +3,9 @@ import {buildEpub} from '@dev/testing/epub';
 import {
   expect,
   getWebView,
+  performSwipe,
   pressAndroidBack,
   signIn,
-  swipe,
   test,
 } from '../support';
 import {
@@ -44,7 +44,7 @@ test('a book answers taps on its words, notes, pictures and links', async ({
   const tapLink = (name: string) =>
     tapBookElement(page, book.getByRole('link', {name}));
   await expect(book.getByRole('img')).toBeInViewport({ratio: 0.99});
-  await swipe(page.locator('iframe'), 'left');
+  await performSwipe(page.locator('iframe'), 'left');
 
   await test.step('the italics are the book’s, and the font is the Reader’s', async () => {
     const word = book.getByText('turned');

@@ -1,4 +1,4 @@
-import {expect, getWebView, signIn, swipe, test} from '../support';
+import {expect, getWebView, performSwipe, signIn, test} from '../support';
 import {importText} from '../support/import';
 import {tapButton} from '../support/phrases';
 import {
@@ -30,9 +30,9 @@ test.beforeEach(({page, email}) => signIn(page, email));
 
 test('a swipe turns the page in each direction', async ({page, t}) => {
   await openText(page, t, CHAPTERS_TEXT);
-  await swipe(page.locator('iframe'), 'left');
+  await performSwipe(page.locator('iframe'), 'left');
   await expect(getPageNumber(page)).toHaveText('2 / 2');
-  await swipe(page.locator('iframe'), 'right');
+  await performSwipe(page.locator('iframe'), 'right');
   await expect(getPageNumber(page)).toHaveText('1 / 2');
 });
 

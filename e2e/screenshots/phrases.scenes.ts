@@ -1,4 +1,11 @@
-import {expect, goOffline, goOnline, signIn, swipe, test} from '../support';
+import {
+  expect,
+  goOffline,
+  goOnline,
+  performSwipe,
+  signIn,
+  test,
+} from '../support';
 import {getSourceRow, importText, submitText} from '../support/import';
 import {closeLookup} from '../support/lookup';
 import {
@@ -77,7 +84,7 @@ test('phrases and word detail', async ({page, t, captureScreenshot}) => {
   await expect(page.getByTestId('phrase-row').nth(6)).toBeAttached();
   await captureScreenshot('phrases-list');
   await sortPhrasesByCount(page, t);
-  await swipe(getPhraseRow(page, 'give up'), 'left');
+  await performSwipe(getPhraseRow(page, 'give up'), 'left');
   await captureScreenshot('phrases-swipe');
 
   await tapButton(page, t('phrases:filter.source'));

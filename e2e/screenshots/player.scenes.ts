@@ -4,9 +4,9 @@ import {
   expect,
   goOffline,
   goOnline,
-  longPress,
+  performLongPress,
+  performSwipe,
   signIn,
-  swipe,
   test,
 } from '../support';
 import {createAudioFile, importMedia} from '../support/media';
@@ -55,7 +55,7 @@ test('video player', async ({page, email, t, captureScreenshot}) => {
   await captureScreenshot('player-tools');
   await page.getByRole('switch', {name: t('player:hideText')}).tap();
   await closeTools(page, t);
-  await swipe(page.getByTestId('transcript'), 'up', 250);
+  await performSwipe(page.getByTestId('transcript'), 'up', 250);
   await captureScreenshot('player-blind-scrolled');
 
   await openTools(page);
@@ -126,7 +126,7 @@ test('linked episode', async ({page, email, t, captureScreenshot}) => {
   await expect(page.getByText(t('player:notice.staleTimings'))).toBeVisible();
   await captureScreenshot('player-stale-timings');
 
-  await longPress(page.getByText('tide'));
+  await performLongPress(page.getByText('tide'));
   await expect(page.getByTestId('snackbar')).toBeVisible();
   await captureScreenshot('player-sentence-saved');
   host.close();

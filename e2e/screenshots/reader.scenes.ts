@@ -3,7 +3,7 @@ import {
   getWebView,
   goOffline,
   goOnline,
-  longPress,
+  performLongPress,
   pressAndroidBack,
   signIn,
   test,
@@ -72,7 +72,7 @@ test('reader from a link', async ({
   await goOffline(page);
   const otherPage = await openDevice();
   await signIn(otherPage, email);
-  await longPress(getSourceRow(otherPage));
+  await performLongPress(getSourceRow(otherPage));
   await tapButton(otherPage, t('delete'));
   await otherPage.getByText(t('library:source.deleteMessage')).waitFor();
   await Promise.all([

@@ -36,7 +36,7 @@ export async function startTouch(
   };
 }
 
-export async function longPress(locator: Locator) {
+export async function performLongPress(locator: Locator) {
   const page = locator.page();
   const touch = await startTouch(page, await getCenter(locator));
   // A timer in the page fires after the app's long-press timer, under any load.
@@ -47,8 +47,8 @@ export async function longPress(locator: Locator) {
   await touch.end();
 }
 
-/** Drags one finger `distance` points from the center of `locator`, and leaves it down. */
-async function startDrag(
+/** Drags one finger `distance` points from the center of `locator`, and releases it without momentum. */
+export async function performSwipe(
   locator: Locator,
   direction: keyof typeof DIRECTIONS,
   distance = 150,
@@ -62,18 +62,6 @@ async function startDrag(
       y: center.y + DIRECTIONS[direction].y * offset,
     });
   }
-  return touch;
-}
-
-/** Drags and releases without momentum. */
-export async function swipe(...drag: Parameters<typeof startDrag>) {
-  const touch = await startDrag(...drag);
   await new Promise(resolve => setTimeout(resolve, REST_DURATION_MS));
-  await touch.end();
-}
-
-/** Drags and releases with momentum. Chromium discards the next tap, but not a click. */
-export async function fling(...drag: Parameters<typeof startDrag>) {
-  const touch = await startDrag(...drag);
   await touch.end();
 }

@@ -8,6 +8,6 @@ export {
   pressAndroidBack,
 } from './device';
 export {test, type Translate} from './fixtures';
-export {fling, longPress, swipe} from './gestures';
+export {performLongPress, performSwipe} from './gestures';
 export {readSignInCode, signIn} from './signIn';
 export {getUtterances} from './speech';

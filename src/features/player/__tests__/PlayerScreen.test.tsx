@@ -158,6 +158,13 @@ test('an open menu gains the Sentence actions when the transcript arrives', asyn
   expect(await screen.findByText('Edit this sentence')).toBeOnTheScreen();
 });
 
+test('a long press on a word saves its Sentence as a snippet', async () => {
+  await openPlayer({sentenceCount: 1});
+  const [word] = screen.getAllByText(/Ferry/, {includeHiddenElements: true});
+  await act(async () => fireEvent(word, 'longPress'));
+  expect(await screen.findByText('Snippet saved')).toBeOnTheScreen();
+});
+
 test('a snackbar appears above the controls', async () => {
   await openPlayer();
   fireEvent(screen.getByTestId('player-controls'), 'layout', {
