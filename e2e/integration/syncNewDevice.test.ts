@@ -1,9 +1,16 @@
+import {ENTITY_NAMES, getRecordIds} from '@phrasetrail/corpus';
+
 import {getNextCard, gradeCard, undoGrade} from '@core/corpus';
 import {DAY_MS} from '@core/scheduler';
 import {buildCard, buildPhrase} from '@dev/testing/records';
 
 import {insertRecords} from '../../server/src/records/repository';
-import {decodeCursor, encodeCursor} from '../../server/src/sync/cursor';
+import {
+  advanceCursor,
+  decodeCursor,
+  encodeCursor,
+} from '../../server/src/sync/cursor';
+import {pullPage} from '../../server/src/sync/pull';
 import {deleteLemma, editLemma, GOOD} from './support/actions';
 import {dropRequest, forwardRequest} from './support/device';
 import {startSyncFixture} from './support/syncFixture';
@@ -32,7 +39,7 @@ async function startFixture({cardCount = 300, logsPerCard = 4} = {}) {
     insertRecords({database, userId}, 'card', cards);
     insertRecords({database, userId}, 'reviewLog', logs);
   });
-  return {...fixture, logs};
+  return {...fixture, logs, scope: {database, userId}};
 }
 
 async function pullFirstPage(device) {
@@ -69,14 +76,86 @@ test('no commit leaves a Card with a part of its ReviewLogs', async () => {
   expect(new Set(rows.map(row => row.reps))).toEqual(new Set([4]));
 });
 
-test('a new Card waits for those that may have used the daily limit', async () => {
-  const {phone} = await startFixture();
+describe('new Cards', () => {
+  /** On this day, none of the fixture's Cards is due yet. */
+  const FIRST_DAY = {now: 4 * DAY_MS, utcOffsetMinutes: 0};
 
-  await pullFirstPage(phone);
+  /** Stores Cards that precede the fixture's new one, the last of them first. */
+  function storeCards(scope, count) {
+    const phrases = Array.from({length: count}, () =>
+      buildPhrase({
+        lemma: crypto.randomUUID(),
+        state: 'saved',
+        origin: 'manual',
+      }),
+    );
+    const cards = phrases.map(({id}, index) =>
+      buildCard({phraseId: id, createdAt: -1 - index}),
+    );
+    scope.database.write(() => {
+      insertRecords(scope, 'phrase', phrases);
+      insertRecords(scope, 'card', cards);
+    });
+    return cards;
+  }
 
-  expect(
-    await phone.database.selectAll('SELECT DISTINCT queue FROM cards'),
-  ).toEqual([{queue: 'review'}]);
+  test('the first page has the next new Card', async () => {
+    const {phone, scope} = await startFixture();
+    const cards = storeCards(scope, 600);
+
+    await pullFirstPage(phone);
+
+    const card = await getNextCard(phone.database, FIRST_DAY, 20);
+    expect(card.id).toBe(cards.at(-1).id);
+  });
+
+  test('none arrives before the Cards that were started today', async () => {
+    const {phone, scope, server, logs} = await startFixture();
+    const reviewedAt = server.dependencies.getTime();
+    const todaysLogs = storeCards(scope, 250).map(card => ({
+      ...logs[0],
+      id: crypto.randomUUID(),
+      cardId: card.id,
+      reviewedAt,
+    }));
+    scope.database.write(() => insertRecords(scope, 'reviewLog', todaysLogs));
+    const reads = [];
+    phone.database.subscribe(() =>
+      reads.push(
+        phone.database.selectAll(
+          "SELECT sum(last_reviewed_at = ?) AS count FROM cards HAVING sum(queue = 'new') > 0",
+          [reviewedAt],
+        ),
+      ),
+    );
+
+    await pullFirstPage(phone);
+
+    const rows = (await Promise.all(reads)).flat();
+    expect(new Set(rows.map(row => row.count))).toEqual(new Set([250]));
+  });
+});
+
+test('a parent that is written during a page precedes its child', async () => {
+  const {phone, scope, server} = await startFixture();
+  await phone.sync();
+  const cursor = decodeCursor(phone.exchanges.at(-1).response.cursor);
+  const phrase = buildPhrase({lemma: 'tide', state: 'saved', origin: 'manual'});
+  const card = buildCard({phraseId: phrase.id});
+
+  const page = pullPage(
+    {...server.dependencies, ...scope},
+    advanceCursor(cursor, 'card', 0),
+    ENTITY_NAMES,
+  );
+  insertRecords(scope, 'phrase', [phrase]);
+  insertRecords(scope, 'card', [card]);
+
+  const ids = (await page).changes.flatMap(getRecordIds);
+  expect(ids.filter(id => id === phrase.id || id === card.id)).toEqual([
+    phrase.id,
+    card.id,
+  ]);
 });
 
 test('each ReviewLog is sent once', async () => {

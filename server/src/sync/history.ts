@@ -1,7 +1,13 @@
-import {type EntityName, type SqlRow, TABLES} from '@phrasetrail/corpus';
+import {
+  type EntityName,
+  splitIntoBatches,
+  type SqlRow,
+  TABLES,
+} from '@phrasetrail/corpus';
 
 import type {UserScope} from '../records/userScope';
 import type {Cursor} from './cursor';
+import {listFirstCardIds} from './firstCards';
 import {type Batch, convertRows, SCAN_ROW_COUNT} from './streams';
 
 /**
@@ -49,18 +55,33 @@ function listNextCards(
   };
 }
 
+function selectRows(
+  {database, userId}: UserScope,
+  entity: EntityName,
+  column: string,
+  ids: unknown[],
+): SqlRow[] {
+  return database.selectAll(
+    `SELECT * FROM ${TABLES[entity].name}
+     WHERE user_id = ? AND ${column} IN (SELECT value FROM json_each(?)) LIMIT ${MAX_LOG_COUNT}`,
+    [userId, JSON.stringify(ids)],
+  );
+}
+
 /** Reads the next Cards, each with its Phrase and all of its ReviewLogs. */
-export function readHistoryBatch(scope: UserScope, cursor: Cursor): Batch {
-  const selectRows = (entity: EntityName, column: string, ids: unknown[]) =>
-    scope.database.selectAll(
-      `SELECT * FROM ${TABLES[entity].name}
-       WHERE user_id = ? AND ${column} IN (SELECT value FROM json_each(?)) LIMIT ${MAX_LOG_COUNT}`,
-      [scope.userId, JSON.stringify(ids)],
-    );
+export async function readHistoryBatch(
+  scope: UserScope,
+  cursor: Cursor,
+  now: number,
+): Promise<Batch> {
+  const isFirstBatch = cursor.historyRevision === cursor.revisions.reviewLog;
+  const firstCardIds = isFirstBatch ? await listFirstCardIds(scope, now) : [];
   const {lastLogs, nextRevision} = listNextCards(scope, cursor);
-  const cardIds = lastLogs.map(log => log.card_id);
-  const logs = selectRows('reviewLog', 'card_id', cardIds);
-  if (logs.length === MAX_LOG_COUNT) {
+  const cardIds = [
+    ...new Set([...lastLogs.map(log => log.card_id), ...firstCardIds]),
+  ];
+  const allLogs = selectRows(scope, 'reviewLog', 'card_id', cardIds);
+  if (allLogs.length === MAX_LOG_COUNT) {
     // These ReviewLogs exceed a page, so their stream must start from its beginning.
     const revisions = {...cursor.revisions, reviewLog: 0};
     return {
@@ -69,16 +90,23 @@ export function readHistoryBatch(scope: UserScope, cursor: Cursor): Batch {
       cursor: {epoch: cursor.epoch, revisions},
     };
   }
-  const cards = selectRows('card', 'id', cardIds);
-  const phraseIds = cards.map(card => card.phrase_id);
-  const phrases = selectRows('phrase', 'id', phraseIds);
-  return {
-    rows: [...phrases, ...cards, ...logs],
-    changes: [
+  const batch: Batch = {
+    rows: [],
+    changes: [],
+    cursor: {...cursor, historyRevision: nextRevision},
+  };
+  // A phone commits ReviewLogs together with the one change of Cards before them.
+  for (const ids of splitIntoBatches(cardIds)) {
+    const cards = selectRows(scope, 'card', 'id', ids);
+    const phraseIds = cards.map(card => card.phrase_id);
+    const phrases = selectRows(scope, 'phrase', 'id', phraseIds);
+    const logs = allLogs.filter(log => ids.includes(log.card_id));
+    batch.rows.push(...phrases, ...cards, ...logs);
+    batch.changes.push(
       ...convertRows('phrase', phrases),
       ...convertRows('card', cards),
       ...convertRows('reviewLog', logs),
-    ],
-    cursor: {...cursor, historyRevision: nextRevision},
-  };
+    );
+  }
+  return batch;
 }

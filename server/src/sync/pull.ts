@@ -1,7 +1,9 @@
-import type {PulledChange, SqlRow} from '@phrasetrail/corpus';
+import {BATCH_SIZE, type PulledChange, type SqlRow} from '@phrasetrail/corpus';
 
+import type {Dependencies} from '../dependencies';
 import {getRevision} from '../records/revisions';
 import type {UserScope} from '../records/userScope';
+import {yieldToRequests} from '../yieldToRequests';
 import {advanceCursor, type Cursor} from './cursor';
 import {readHistoryBatch, startHistory} from './history';
 import {
@@ -51,20 +53,20 @@ function findPendingStream(
 }
 
 /**
- * Reads the next page after `startCursor`. A stream begins only when the earlier
- * ones are drained, and nothing yields in between, so no row precedes its parent.
+ * Reads the next page after `startCursor`. A batch is read only while the earlier
+ * streams are drained, so no row precedes its parent.
  * The stream of an entity outside `entityNames` keeps its revision.
  */
-export function pullPage(
-  scope: UserScope,
+export async function pullPage(
+  scope: UserScope & Pick<Dependencies, 'getTime'>,
   startCursor: Cursor,
   entityNames: string[],
-): Page {
+): Promise<Page> {
   const streamNames = (Object.keys(STREAMS) as StreamName[]).filter(name => {
     const {entity} = STREAMS[name];
     return !entity || entityNames.includes(entity);
   });
-  const latestRevision = getRevision(scope);
+  let latestRevision = getRevision(scope);
   const changes: PulledChange[] = [];
   let cursor = streamNames.includes('reviewLog')
     ? startHistory(startCursor, latestRevision)
@@ -84,14 +86,14 @@ export function pullPage(
     ) {
       return {changes, cursor, hasMore: name !== undefined};
     }
-    unchangedNames ??= listUnchangedStreams(scope, startCursor);
+    unchangedNames ??= listUnchangedStreams(scope, cursor);
     if (unchangedNames.includes(name)) {
       cursor = advanceCursor(cursor, name, latestRevision);
       continue;
     }
     const batch =
       name === 'history'
-        ? readHistoryBatch(scope, cursor)
+        ? await readHistoryBatch(scope, cursor, scope.getTime())
         : readStreamBatch(scope, name, cursor, latestRevision);
     // Tombstones are of any entity.
     changes.push(
@@ -101,5 +103,11 @@ export function pullPage(
     batchCount += 1;
     rowCount += batch.rows.length;
     textLength += getTextLength(batch.rows);
+    if (name === 'history' || batch.rows.length === BATCH_SIZE) {
+      await yieldToRequests();
+      // Other requests may have written to the earlier streams meanwhile.
+      latestRevision = getRevision(scope);
+      unchangedNames = undefined;
+    }
   }
 }

@@ -1,10 +1,11 @@
-import {BATCH_SIZE} from '@phrasetrail/corpus';
-
 import {deleteSourceFiles, type FileContext} from '../files/storage';
 import {replaceWithTombstone} from '../records/tombstones';
 import type {UserScope} from '../records/userScope';
 import {yieldToRequests} from '../yieldToRequests';
 import {IS_SUGGESTION} from './suggestions';
+
+/** Other requests wait for a batch, which rewrites scattered pages of the Occurrences' indexes. */
+const PURGE_BATCH_SIZE = 40;
 
 /** Deletes those of `phraseIds` that are suggestions without an Occurrence. */
 export function pruneSuggestions(scope: UserScope, phraseIds: string[]): void {
@@ -53,7 +54,7 @@ function purgeBatch(scope: UserScope, sourceId: string): void {
   const {database, userId} = scope;
   const sentenceIds = database
     .selectAll<{id: string}>(
-      `SELECT id FROM sentences WHERE user_id = ? AND source_id = ? LIMIT ${BATCH_SIZE}`,
+      `SELECT id FROM sentences WHERE user_id = ? AND source_id = ? LIMIT ${PURGE_BATCH_SIZE}`,
       [userId, sourceId],
     )
     .map(({id}) => id);
@@ -62,7 +63,7 @@ function purgeBatch(scope: UserScope, sourceId: string): void {
     'DELETE FROM sentences WHERE user_id = ? AND id IN (SELECT value FROM json_each(?))',
     [userId, JSON.stringify(sentenceIds)],
   );
-  if (sentenceIds.length < BATCH_SIZE) {
+  if (sentenceIds.length < PURGE_BATCH_SIZE) {
     database.modify(
       'DELETE FROM source_purges WHERE user_id = ? AND source_id = ?',
       [userId, sourceId],

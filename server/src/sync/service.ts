@@ -80,7 +80,7 @@ export async function exchangeChanges(
   return createResponse(
     context,
     request.shouldPull
-      ? pullPage(context, cursor, request.entityNames)
+      ? await pullPage(context, cursor, request.entityNames)
       : {changes: [], cursor, hasMore: true},
   );
 }

@@ -155,11 +155,15 @@ describe('pull', () => {
   test('returns a suggestion that has a Card before that Card', async () => {
     const {sync} = await createClient();
     const phrase = buildPhrase({state: 'suggested', origin: 'auto'});
+    const {cursor} = await sync([]);
 
-    const {changes} = await sync([
-      buildInsert('phrase', phrase),
-      buildInsert('card', buildCardRecord(phrase.id)),
-    ]);
+    const {changes} = await sync(
+      [
+        buildInsert('phrase', phrase),
+        buildInsert('card', buildCardRecord(phrase.id)),
+      ],
+      cursor,
+    );
 
     expect(changes.map(change => change.entity)).toEqual(['phrase', 'card']);
   });
