@@ -38,6 +38,16 @@ it.each([
   ['with an inanimate subject', 'My insurance went up.', 'go up'],
   ['with "it" as its subject', 'It came out in 2009.', 'come out'],
   ['with a goal among its cues', 'We went out to dinner.', 'go out'],
+  ['with two objects', 'She invested her savings in gold.', 'invest in'],
+  ['with a cue as its object', 'I traded in my truck.', 'trade in'],
+  ['with "back" before its adverb', 'He moved back in.', 'move in'],
+  ['after a place as its subject', 'The store ran out.', 'run out'],
+  ['before a place', 'Look it up at the library.', 'look up'],
+  ['before an uncounted noun', 'We ran out of water.', 'run out of'],
+  ['with a path as its object', 'They shut down the highway.', 'shut down'],
+  ['before a counted noun', 'It took over two rivals.', 'take over'],
+  ['before "the same day"', 'They squeezed me in the same day.', 'squeeze in'],
+  ['after "way"', 'Turn it way up.', 'turn up'],
 ])('finds a phrasal verb %s', (_, text, expected) => {
   expect(listLemmas(text)).toContain(expected);
 });
@@ -76,6 +86,18 @@ it.each([
   ],
   ['a preposition before a time noun', 'We are going on a day trip.', 'go on'],
   ['"in" before a duration', 'I will call in a few days.', 'call in'],
+  ['"in" before a time of day', 'I called in the morning.', 'call in'],
+  ['"over" before a duration', 'The repair took over a month.', 'take over'],
+  ['a preposition without a cue', 'Mix in a large bowl.', 'mix in'],
+  ['a preposition before a place', 'They settled in the hills.', 'settle in'],
+  ['a preposition after "what"', 'What can I put on my resume?', 'put on'],
+  ['the end of a fixed phrase', 'We found the way out.', 'find out'],
+  ['a journey by vehicle', 'We took a cab out to the airport.', 'take out'],
+  ['an adverb of place', 'I bought a cabin up there.', 'buy up'],
+  ['a compound after a verb', 'I will send follow up questions.', 'follow up'],
+  ['an adjective', 'Is it safe to leave dry food out?', 'dry out'],
+  ['a change of posture', 'We sat down and waited.', 'sit down'],
+  ['a rare sense of a common verb', 'He reached up.', 'reach up'],
 ])('does not take %s for a phrasal verb', (_, text, lemma) => {
   expect(listLemmas(text)).not.toContain(lemma);
 });

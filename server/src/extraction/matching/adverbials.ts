@@ -15,7 +15,7 @@ const MODIFIER_TAGS = createWordSet('DET ADJ ADV NUM');
 const OTHER_MODIFIERS = createWordSet('this that all one couple of');
 /** "The day" is an adverbial only with one of these: "the other day", "the day before". */
 const RELATIVE_TIME_WORDS = createWordSet(
-  'next other whole entire before after moment minute',
+  'next other same whole entire before after moment minute',
 );
 
 function isDay({key}: Word): boolean {
@@ -44,7 +44,9 @@ export function startsAdverbial(words: Word[]): boolean {
   if (
     isDay(first) ||
     second?.key === 'ago' ||
-    (first.key === 'one' && second?.key === 'by')
+    first.key === 'mid' ||
+    (first.key === 'one' && second?.key === 'by') ||
+    (first.key === 'first' && second?.key === 'thing')
   ) {
     return true;
   }

@@ -2,7 +2,7 @@ import {hasKeyword} from '../../lexicon/keywordList';
 import {FUNCTION_WORDS} from '../wordLists';
 import {findObjectEnd} from './grammar';
 import type {Word} from './sentenceAnalyzer';
-import {isParticle, PLACE_NOUNS, PREPOSITIONS} from './wordClasses';
+import {ADVERBIAL_PARTICLES, isAdposition, PLACE_NOUNS} from './wordClasses';
 
 const MAX_CUE_DISTANCE = 5;
 
@@ -74,24 +74,25 @@ export function isLiteralUse(
   }
   const lastIndex = Math.max(...wordIndexes);
   const lastKey = words[lastIndex]?.key ?? '';
-  const objectEnd =
-    isParticle(lastKey) || PREPOSITIONS.has(lastKey)
-      ? findObjectEnd(words, lastIndex)
-      : null;
+  const objectEnd = isAdposition(lastKey)
+    ? findObjectEnd(words, lastIndex)
+    : null;
   const range: Range = objectEnd
     ? [lastIndex + 1, objectEnd]
     : getNeighborhood(wordIndexes);
   // These two cues stand for any place.
   const hasPlaceCue =
     hasKeyword(literalCues, 'room') || hasKeyword(literalCues, 'street');
+  // It must follow a preposition and a determiner, unlike in "the store ran out of water".
+  const canHavePlace =
+    objectEnd !== null &&
+    !ADVERBIAL_PARTICLES.has(lastKey) &&
+    words[lastIndex + 1]?.tag === 'DET';
   return (
-    findCueDistance(
-      words,
-      wordIndexes,
-      range,
-      word =>
-        isKeyword(literalCues, word) ||
-        (hasPlaceCue && PLACE_NOUNS.has(word.lemma)),
+    findCueDistance(words, wordIndexes, range, word =>
+      hasPlaceCue && PLACE_NOUNS.has(word.lemma)
+        ? canHavePlace
+        : isKeyword(literalCues, word),
     ) <
     findCueDistance(
       words,

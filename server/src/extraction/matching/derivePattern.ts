@@ -2,7 +2,7 @@ import {tokenize} from '@phrasetrail/text';
 
 import type {LexiconEntry, LexiconReader} from '../../lexicon/types';
 import {FUNCTION_WORDS} from '../wordLists';
-import {isParticle, isSlot, PREPOSITIONS, SLOTS} from './wordClasses';
+import {isAdposition, isParticle, isSlot, SLOTS} from './wordClasses';
 
 /** Returns the words of `lemma` in pattern syntax. A slot at either end is dropped. */
 export function splitLemma(lemma: string): string[] {
@@ -14,7 +14,7 @@ export function splitLemma(lemma: string): string[] {
 }
 
 export function startsWithPreposition([firstWord = '']: string[]): boolean {
-  return isParticle(firstWord) || PREPOSITIONS.has(firstWord);
+  return isAdposition(firstWord);
 }
 
 function hasVerbSense(entry: LexiconEntry | null): boolean {

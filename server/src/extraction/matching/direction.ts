@@ -1,22 +1,41 @@
 import {isKeyword} from './cues';
 import {findObjectEnd, getNextWord} from './grammar';
+import {getParticleType} from './particleType';
+import type {Pattern} from './pattern';
 import type {Word} from './sentenceAnalyzer';
-import {createWordSet, isParticle} from './wordClasses';
+import {
+  AMBIGUOUS_PARTICLES,
+  createWordSet,
+  DIRECTED_MOTION_VERBS,
+  isParticle,
+} from './wordClasses';
 
 const PATH_PREPOSITIONS = createWordSet('up down off');
 /** Nouns after which a particle gives a direction: "look up the street". */
 const PATH_NOUNS = createWordSet(
-  'street road lane path avenue stair stairs steps staircase ladder hill mountain slope river stream hall hallway corridor aisle chimney window door coast highway trail',
-);
-/** Verbs whose particle gives a direction if an object follows: "fell off his bike". */
-const DIRECTED_MOTION_VERBS = createWordSet(
-  'bounce climb come crawl drift drip fall flow fly go hop hurry jump leap march race ride run rush sail slide stroll swim trickle tumble walk wander',
+  'street road lane path avenue stair stairs steps staircase ladder hill mountain slope river stream hall hallway corridor aisle chimney window door coast highway trail block valley drain freeway driveway alley sidewalk ramp',
 );
 /** Verbs of motion that also have transitive senses: "drive up prices". */
 const OTHER_MOTION_VERBS = createWordSet('drive head move spring step');
 /** Verbs that move their object, which only "up" and "down" give a direction. */
 const TRANSPORT_VERBS = createWordSet('bring carry send take');
 const GAZE_VERBS = createWordSet('gaze glance look stare');
+/** Transitive verbs that can also take a path. After the others it is an object: "shut down the highway". */
+const PATH_VERBS = new Set([
+  ...DIRECTED_MOTION_VERBS,
+  ...OTHER_MOTION_VERBS,
+  ...TRANSPORT_VERBS,
+  ...GAZE_VERBS,
+  ...'back call charge cut dash drag hike live pass point pour pull roll shout slip speed start throw toss turn wash work'.split(
+    ' ',
+  ),
+]);
+const GOAL_PARTICLES = createWordSet('up down out over');
+/** Objects that make "take" a verb of motion. */
+const JOURNEY_NOUNS = createWordSet(
+  'bus cab taxi train subway ferry shuttle elevator ride drive walk stroll',
+);
+const LOCATION_WORDS = createWordSet('here there');
 const GOAL_WORDS = createWordSet(
   'to into onto toward towards from through here there',
 );
@@ -29,12 +48,31 @@ function listObjectWords(words: Word[], index: number): Word[] {
   return words.slice(index + 1, findObjectEnd(words, index) ?? 0);
 }
 
+/** Only a preposition takes the objects in "mix in a bowl" and "settled in the valley". */
+function acceptsObject(
+  pattern: Pattern,
+  words: Word[],
+  index: number,
+): boolean {
+  if (pattern.isSeparable) {
+    return !pattern.isIntransitive;
+  }
+  // The matcher has checked an intransitive pattern, which a vocative can follow.
+  return (
+    pattern.isIntransitive ||
+    pattern.elements.length > 2 ||
+    !AMBIGUOUS_PARTICLES.has(words[index]?.key ?? '') ||
+    getParticleType(pattern, words, index) === 'preposition'
+  );
+}
+
 /**
  * Tells whether the match ends with a particle that gives a direction: "look up
- * the street", "run down her cheeks", "pass out of the room". It does not if its
- * object is one of `cues`: "seal off the street", "check out of the hotel".
+ * the street", "run down her cheeks", "pass out of the room", "mix in a bowl". It does
+ * not if its object is one of `cues`: "check out of the hotel", "mix in the flour".
  */
 export function isDirectionalUse(
+  pattern: Pattern,
   cues: string,
   words: Word[],
   wordIndexes: number[],
@@ -45,30 +83,37 @@ export function isDirectionalUse(
     return false;
   }
   const isOutOf =
-    particle === 'out' && getNextWord(words, particleIndex)?.key === 'of';
+    (particle === 'out' || particle === 'off') &&
+    getNextWord(words, particleIndex)?.key === 'of' &&
+    pattern.markedParticleType !== 'preposition';
   if (isOutOf && !wordIndexes.includes(particleIndex - 1)) {
     return true;
   }
   const object = listObjectWords(words, particleIndex + (isOutOf ? 1 : 0));
+  const verb = words[wordIndexes[0] ?? 0];
   const isMotion =
     object.length > 0 &&
     PATH_PREPOSITIONS.has(particle) &&
-    isFormOfAny(DIRECTED_MOTION_VERBS, words[wordIndexes[0] ?? 0]);
+    isFormOfAny(DIRECTED_MOTION_VERBS, verb);
   const isPath =
-    object[0]?.key === 'the' && PATH_NOUNS.has(object[1]?.key ?? '');
+    object[0]?.key === 'the' &&
+    PATH_NOUNS.has(object[1]?.key ?? '') &&
+    (!pattern.isSeparable || isFormOfAny(PATH_VERBS, verb));
+  const hasUnexpectedObject =
+    object.length > 0 && !acceptsObject(pattern, words, particleIndex);
   return (
-    (isOutOf || isMotion || isPath) &&
+    (isOutOf || isMotion || isPath || hasUnexpectedObject) &&
     !object.some(word => word.tag === 'NOUN' && isKeyword(cues, word))
   );
 }
 
-/** Tells whether a verb and its particle point to a place: "drove up to Boston", "bring it down here", "looked up at her". */
+/** Tells whether a verb and its particle point to a place: "drove up to Boston", "took a cab out to the airport", "looked up at her". */
 export function precedesGoal(words: Word[], wordIndexes: number[]): boolean {
   const [verbIndex = 0, particleIndex = 0] = wordIndexes;
   const next = getNextWord(words, particleIndex);
   const verb = words[verbIndex];
   const particle = words[particleIndex]?.key ?? '';
-  if (wordIndexes.length > 2 || !next || !/^(up|down|out)$/.test(particle)) {
+  if (wordIndexes.length > 2 || !next || !GOAL_PARTICLES.has(particle)) {
     return false;
   }
   if (isFormOfAny(GAZE_VERBS, verb)) {
@@ -80,8 +125,31 @@ export function precedesGoal(words: Word[], wordIndexes: number[]): boolean {
   if (!GOAL_WORDS.has(next.key)) {
     return false;
   }
+  if (
+    verb?.lemma === 'take' &&
+    JOURNEY_NOUNS.has(words[particleIndex - 1]?.key ?? '')
+  ) {
+    return true;
+  }
   return isFormOfAny(TRANSPORT_VERBS, verb)
-    ? particle !== 'out' && next.key !== 'from' && next.tag !== 'PART'
+    ? PATH_PREPOSITIONS.has(particle) &&
+        next.key !== 'from' &&
+        next.tag !== 'PART'
     : isFormOfAny(DIRECTED_MOTION_VERBS, verb) ||
         isFormOfAny(OTHER_MOTION_VERBS, verb);
+}
+
+/** Tells whether a particle after a noun can start an adverbial of place: "bought a cabin up there". */
+export function precedesLocation(
+  words: Word[],
+  wordIndexes: number[],
+): boolean {
+  const [verbIndex = 0, particleIndex = 0] = wordIndexes;
+  return (
+    wordIndexes.length === 2 &&
+    particleIndex > verbIndex + 1 &&
+    LOCATION_WORDS.has(getNextWord(words, particleIndex)?.key ?? '') &&
+    GOAL_PARTICLES.has(words[particleIndex]?.key ?? '') &&
+    words[particleIndex - 1]?.tag === 'NOUN'
+  );
 }

@@ -1,14 +1,15 @@
 import {getPreviousWord, isFollowedByObject, isPassive} from './grammar';
 import {isNounPhrase, isPossessorPhrase} from './nounPhrase';
+import {getParticleType} from './particleType';
 import type {GapElement, WordElement} from './pattern';
 import type {Attempt} from './patternEnd';
 import type {Word} from './sentenceAnalyzer';
 import {
   createWordSet,
   DETERMINERS,
+  isAdposition,
   isContentWord,
   isParticle,
-  PREPOSITIONS,
   TIME_NOUNS,
   VERB_GROUP_TAGS,
 } from './wordClasses';
@@ -22,17 +23,25 @@ const PARTICLE_MODIFIERS = createWordSet(
 const RELATIVE_PRONOUN = /^(that|which)$/;
 const PERSONAL_PRONOUN = /^(i|you|he|she|it|we|they)('|$)/;
 
-/** Accepts "rely heavily on", "pick it right up" and "went straight to his head". */
+/** Accepts "rely heavily on", "pick it right up", "moved back in" and "went straight to his head", but not "came slowly up". */
 function canPrecedeAdposition(
-  {pattern}: Attempt,
-  {key, tag}: Word,
+  {pattern, words}: Attempt,
+  index: number,
   adposition: string,
 ): boolean {
+  const {key = '', tag} = words[index] ?? {};
   if (PARTICLE_MODIFIERS.has(key) && isParticle(adposition)) {
-    return key !== 'back' || pattern.isSeparable;
+    return (
+      key !== 'back' ||
+      pattern.isSeparable ||
+      getParticleType(pattern, words, index + 1) === 'adverb'
+    );
   }
   return (
-    (!pattern.isSeparable && tag === 'ADV' && key.endsWith('ly')) ||
+    (!pattern.isSeparable &&
+      tag === 'ADV' &&
+      key.endsWith('ly') &&
+      getParticleType(pattern, words, index + 1) !== 'particle') ||
     (pattern.contentWordCount > 1 && /^(right|straight)$/.test(key))
   );
 }
@@ -52,8 +61,8 @@ export function isModifier(
   if (previous.forms.includes('be')) {
     return word.tag === 'ADV';
   }
-  if (isParticle(nextKey) || PREPOSITIONS.has(nextKey)) {
-    return canPrecedeAdposition(attempt, word, nextKey);
+  if (isAdposition(nextKey)) {
+    return canPrecedeAdposition(attempt, index, nextKey);
   }
   const followsDeterminer =
     DETERMINERS.has(previous.key) || previous.key === 'her';

@@ -26,6 +26,10 @@ export interface GapElement {
 
 type Element = WordElement | GapElement;
 
+/** The function of a verb's second word: "take over", "depend on" and "move in". */
+const PARTICLE_TYPES = ['particle', 'preposition', 'adverb'] as const;
+export type ParticleType = (typeof PARTICLE_TYPES)[number];
+
 export interface Pattern {
   elements: Element[];
   contentWordCount: number;
@@ -34,6 +38,8 @@ export interface Pattern {
   allowsModifiers: boolean;
   /** Whether it ends with a particle that can follow the verb's object. */
   isSeparable: boolean;
+  /** Overrides the default of `getParticleType`. */
+  markedParticleType: ParticleType | undefined;
   mustStartClause: boolean;
   mustEndClause: boolean;
   isIntransitive: boolean;
@@ -48,7 +54,7 @@ export interface Pattern {
 
 const ALTERNATIVES = "[A-Za-z][A-Za-z'-]*[~+]?(?:\\|[A-Za-z][A-Za-z'-]*[~+]?)*";
 const PART = new RegExp(
-  `^(?:!?${ALTERNATIVES}|\\(${ALTERNATIVES}\\)|\\*|<(?:intr|start|end|cue|inanimate|free)>)$`,
+  `^(?:!?${ALTERNATIVES}|\\(${ALTERNATIVES}\\)|\\*|<(?:intr|start|end|cue|inanimate|free|${PARTICLE_TYPES.join('|')})>)$`,
 );
 
 export function isValidPattern(source: string): boolean {
@@ -128,6 +134,9 @@ export function parsePattern(source: string): Pattern {
   const contentWordCount = getRequiredElements({elements}).filter(
     element => element.isContentWord,
   ).length;
+  const markedParticleType = source.includes('<')
+    ? PARTICLE_TYPES.find(type => parts.includes(`<${type}>`))
+    : undefined;
   return {
     elements,
     contentWordCount,
@@ -141,7 +150,10 @@ export function parsePattern(source: string): Pattern {
     isSeparable:
       elements.length === 3 &&
       elements[1]?.type === 'object' &&
-      (elementSources[2] ?? '').split('|').every(isParticle),
+      elements[2]?.type === 'word' &&
+      isParticle(elements[2].keys[0] ?? '') &&
+      markedParticleType !== 'preposition',
+    markedParticleType,
     mustStartClause: parts.includes('<start>'),
     mustEndClause: parts.includes('<end>'),
     isIntransitive: parts.includes('<intr>'),

@@ -1,6 +1,7 @@
 import {FUNCTION_WORDS} from '../wordLists';
+import {endsFixedPhrase, startsFixedAdverb} from './fixedPhrases';
 import {getNextWord, isFollowedByObject} from './grammar';
-import {isPreposition, startsFixedAdverb} from './particleContext';
+import {isPreposition} from './particleContext';
 import type {Pattern} from './pattern';
 import type {Word} from './sentenceAnalyzer';
 import {createWordSet, isParticle} from './wordClasses';
@@ -47,6 +48,7 @@ export function canEndAt(
   }
   if (
     pattern.isIntransitive &&
+    !pattern.isSeparable &&
     isFollowedByObject(words, endIndex) &&
     !VOCATIVES.has(next?.key ?? '')
   ) {
@@ -65,7 +67,12 @@ export function canEndAt(
   if (pattern.startsWithVerb && isParticle(lastKey)) {
     return (
       !isPreposition(pattern, words, startIndex, endIndex) &&
-      !startsFixedAdverb(pattern, words, endIndex)
+      !startsFixedAdverb(pattern, words, endIndex) &&
+      !(
+        pattern.isSeparable &&
+        endIndex > startIndex + 1 &&
+        endsFixedPhrase(words, endIndex)
+      )
     );
   }
   if (

@@ -1,6 +1,6 @@
 import type {Lexicon, PatternRecord} from '../../lexicon/types';
 import {hasCue, isLiteralUse} from './cues';
-import {isDirectionalUse, precedesGoal} from './direction';
+import {isDirectionalUse, precedesGoal, precedesLocation} from './direction';
 import {getNextWord} from './grammar';
 import {matchPattern} from './matchPattern';
 import {parsePattern, type Pattern} from './pattern';
@@ -29,7 +29,9 @@ function isAmbiguousMatch(
   return (
     pattern.needsCue ||
     (pattern.mustEndClause && !endsClause) ||
-    (pattern.startsWithVerb && precedesGoal(words, wordIndexes))
+    (pattern.startsWithVerb &&
+      (precedesGoal(words, wordIndexes) ||
+        precedesLocation(words, wordIndexes)))
   );
 }
 
@@ -45,7 +47,7 @@ export function matchSenseRule(
   }
   if (
     pattern.startsWithVerb &&
-    isDirectionalUse(record.cues, words, wordIndexes)
+    isDirectionalUse(pattern, record.cues, words, wordIndexes)
   ) {
     return null;
   }

@@ -5,7 +5,7 @@ import {createWordSet, NOMINAL_TAGS, VERB_GROUP_TAGS} from './wordClasses';
 const MAX_SUBJECT_DISTANCE = 6;
 
 const INANIMATE_PRONOUNS = createWordSet(
-  "it it's it'll this that that's which everything nothing",
+  "it it's it'll this that that's which everything nothing something anything what whatever",
 );
 const ANIMATE_NOUNS = createWordSet(
   'people person child kid baby boy girl guy lady friend family wife husband son mom mum dad parent aunt uncle cousin boss staff crew team police nurse chef cook maid servant guard guest student fellow crowd king queen captain cat dog bird animal',

@@ -76,7 +76,7 @@ function startsCompoundNoun(words: Word[], index: number): boolean {
   if (previous.tag === 'VERB' || previous.key === 'some') {
     return (
       !BARE_INFINITIVE_VERBS.has(previous.lemma) &&
-      !hasObject &&
+      (!hasObject || getNextWord(words, index + 1)?.tag === 'NOUN') &&
       !isPassive(words, index)
     );
   }
@@ -89,7 +89,7 @@ function startsCompoundNoun(words: Word[], index: number): boolean {
   }
   if (
     previous.tag === 'ADJ' ||
-    getDefaultTag(previous) === 'ADJ' ||
+    (getDefaultTag(previous) === 'ADJ' && !previous.key.endsWith('ly')) ||
     previous.key === 'her'
   ) {
     return (
@@ -172,6 +172,14 @@ export function canBeVerb(
   }
   if (word.tag === 'VERB' || word.tag === 'AUX' || isGerund || isDistinctive) {
     return true;
+  }
+  // An adjective starts the object of "leave dry food out".
+  if (
+    word.tag === 'ADJ' &&
+    previous.tag === 'VERB' &&
+    getNextWord(words, index)?.tag === 'NOUN'
+  ) {
+    return false;
   }
   // A finite verb cannot follow "be": "there were signs up".
   if (previous.forms.includes('be') && isSForm(word)) {

@@ -32,6 +32,11 @@ export const PREPOSITIONS = createWordSet(
   'at to for from of with without into onto upon against after under beyond within between',
 );
 
+/** Verbs whose particle gives a direction if an object follows: "fell off his bike". */
+export const DIRECTED_MOTION_VERBS = createWordSet(
+  'bounce climb come crawl drift drip fall flow fly go hop hurry jump leap march race ride run rush sail slide stroll swim trickle tumble walk wander',
+);
+
 export const TIME_NOUNS = createWordSet(
   'morning afternoon evening night day days week weekend month year years time times while sec second minute minutes hour hours moment summer winter',
 );
@@ -64,4 +69,8 @@ export function isContentWord(word: string): boolean {
 
 export function isParticle(word: string): boolean {
   return ADVERBIAL_PARTICLES.has(word) || AMBIGUOUS_PARTICLES.has(word);
+}
+
+export function isAdposition(word: string): boolean {
+  return isParticle(word) || PREPOSITIONS.has(word);
 }

@@ -6,6 +6,7 @@ import {
 } from '../../extraction/matching/derivePattern';
 import {
   ADVERBIAL_PARTICLES,
+  DIRECTED_MOTION_VERBS,
   isContentWord,
   isParticle,
   isSlot,
@@ -17,6 +18,9 @@ import type {LexiconEntry, LexiconReader} from '../types';
 /** A rarer verb selects its preposition ("dispose of"); a commoner one takes any ("shop at"). */
 const MIN_PREPOSITIONAL_VERB_RANK = 2500;
 
+/** The data files have the particle verbs of a commoner verb. The dictionaries add only rare ones: "want off", "live over". */
+const MIN_UNLISTED_VERB_RANK = 1000;
+
 /** A rarer noun makes a short phrase distinctive: "in the limelight". */
 const MIN_DISTINCTIVE_RANK = 4000;
 /** A noun phrase of commoner words only is free: "a good job". */
@@ -25,9 +29,10 @@ const MIN_SAYING_RANK = 800;
 const MAX_COMPOUND_LENGTH = 4;
 
 /** With these a particle is a direction ("walk in"), except where the data files say otherwise. */
-const MOTION_VERBS = new Set(
-  'come go get walk run drive ride move climb jump stay'.split(' '),
-);
+const MOTION_VERBS = new Set([
+  ...DIRECTED_MOTION_VERBS,
+  ...'get drive move stay step travel look glance'.split(' '),
+]);
 const ASPECTUAL_PARTICLES = new Set(['up', 'out', 'off', 'down']);
 
 function listGlosses(entry: LexiconEntry | null): string[] {
@@ -49,15 +54,20 @@ function deriveTwoWordVerbPattern(
   if (verb === 'be' || (MOTION_VERBS.has(verb) && isParticle(complement))) {
     return null;
   }
-  if (ADVERBIAL_PARTICLES.has(complement)) {
-    return `${verb}~ * ${complement}`;
-  }
   const rank = lexicon.findEntry(verb)?.frequencyRank ?? Infinity;
+  const isListedVerb = rank < MIN_UNLISTED_VERB_RANK;
+  if (ADVERBIAL_PARTICLES.has(complement)) {
+    return isListedVerb && ASPECTUAL_PARTICLES.has(complement)
+      ? null
+      : `${verb}~ * ${complement}`;
+  }
   if (rank >= MIN_PREPOSITIONAL_VERB_RANK) {
     return `${verb}~ ${isParticle(complement) ? '* ' : ''}${complement}`;
   }
   if (isParticle(complement)) {
-    return complement === 'about' ? null : `${verb}~ * ${complement} <intr>`;
+    return complement === 'about' || isListedVerb
+      ? null
+      : `${verb}~ * ${complement} <intr>`;
   }
   return PREPOSITIONS.has(complement) ? null : `${verb}~ ${complement}`;
 }

@@ -1,8 +1,7 @@
 import {
   ADVERBIAL_PARTICLES,
+  isAdposition,
   isContentWord,
-  isParticle,
-  PREPOSITIONS,
 } from '../../extraction/matching/wordClasses';
 
 const ARTICLE = /^(a|an|the)(\||$)/;
@@ -32,8 +31,8 @@ function countContentWords(parts: string[]): number {
     .length;
 }
 
-function isAdposition(part?: string): boolean {
-  return isParticle(getFirstWord(part)) || PREPOSITIONS.has(getFirstWord(part));
+function isAdpositionPart(part?: string): boolean {
+  return isAdposition(getFirstWord(part));
 }
 
 function markInflection(part: string): string {
@@ -117,7 +116,7 @@ function createContractedVariant(parts: string[]) {
 /** "break~ the ice" occurs as "the ice was broken". */
 function createPassiveVariant([verb = '', ...parts]: string[]) {
   const objectEnd = [...parts, '<'].findIndex(
-    part => /^[<!]/.test(part) || isAdposition(part),
+    part => /^[<!]/.test(part) || isAdpositionPart(part),
   );
   const object = parts
     .slice(0, objectEnd)
@@ -137,7 +136,7 @@ function createShiftedVariant([verb = '', ...parts]: string[]) {
   if (
     !verb.endsWith('~') ||
     countContentWords(parts) === 0 ||
-    parts.filter(isAdposition).length > 1
+    parts.filter(isAdpositionPart).length > 1
   ) {
     return null;
   }
@@ -162,7 +161,7 @@ function createHeadlessVariant([first = '', ...parts]: string[]) {
   const isDistinctive =
     countContentWords(remainder.filter(part => part !== 'like')) >= 2 &&
     remainder.filter(getFirstWord).length >= minLength &&
-    !isAdposition(remainder.at(-1));
+    !isAdpositionPart(remainder.at(-1));
   if (!isDistinctive || !(ARTICLE.test(first) || first.endsWith('~'))) {
     return null;
   }
@@ -175,7 +174,7 @@ function createHeadlessVariant([first = '', ...parts]: string[]) {
 /** "turn~ a blind eye to" occurs without its object. */
 function createIntransitiveVariant(parts: string[]) {
   const isPreposition =
-    isAdposition(parts.at(-1)) &&
+    isAdpositionPart(parts.at(-1)) &&
     !ADVERBIAL_PARTICLES.has(getFirstWord(parts.at(-1)));
   return isPreposition && countContentWords(parts) >= MIN_DISTINCTIVE_WORD_COUNT
     ? parts.slice(0, -1)
