@@ -112,6 +112,11 @@ module.exports = {
     },
     // The binary format's decompression and decryption work on bits.
     {files: ['server/src/dictionaries/mdict/**'], rules: {'no-bitwise': 'off'}},
+    // A Bloom filter is an array of bits.
+    {
+      files: ['server/src/embeddings/keyFilter.ts'],
+      rules: {'no-bitwise': 'off'},
+    },
     // A browser prompt stands in for each provider's sheet.
     {files: ['dev/preview/platform/signIn.tsx'], rules: {'no-alert': 'off'}},
     restrictImports(['dev/**'], ['server']),

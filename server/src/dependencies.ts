@@ -28,6 +28,7 @@ import {
 import {LEXICON_DIRECTORY} from './lexicon/files';
 import {openLexicon} from './lexicon/openLexicon';
 import type {Lexicon} from './lexicon/types';
+import {createPhraseIndex, type PhraseIndex} from './links/phraseIndex';
 import {createLogger} from './logger';
 import {createSmtpMailer, type Mailer} from './mail/mailer';
 import {
@@ -56,6 +57,7 @@ export interface Dependencies {
   stores: Stores;
   lexicon: Lexicon;
   embeddings: Embeddings;
+  phraseIndex: PhraseIndex;
   languageModel: LanguageModel;
   explainer: Explainer;
   translator: Translator;
@@ -93,6 +95,7 @@ export function createDependencies(
     stores = createStores({config, logger, getTime}),
     lexicon = openLexicon(LEXICON_DIRECTORY),
     embeddings = openEmbeddings(lexicon),
+    phraseIndex = createPhraseIndex({database, embeddings, logger}),
     languageModel = createLanguageModel(config.languageModel, database, logger),
     explainer = createModelExplainer(createExplainer(lexicon), languageModel),
     translator = createTranslator(languageModel),
@@ -128,6 +131,7 @@ export function createDependencies(
     stores,
     lexicon,
     embeddings,
+    phraseIndex,
     languageModel,
     explainer,
     translator,

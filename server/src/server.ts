@@ -50,6 +50,7 @@ export async function startServer(
       await dependencies.accountCleaner.close();
       await dependencies.jobQueue.close();
       await dependencies.transcriber.close?.();
+      await dependencies.phraseIndex.close();
       dependencies.embeddings.close();
       dependencies.lexicon.close();
       dependencies.database.close();

@@ -9,13 +9,14 @@ export function createFakeEmbeddings(
 ): Embeddings {
   const scoresByLemma = new Map(Object.entries(scores));
   return {
-    findSimilarLemmas: () =>
+    findSimilarLemmas: async () =>
       [...scoresByLemma]
         .map(([lemma, score]) => ({lemma, score}))
         .filter(({score}) => score >= MIN_LINK_SCORE),
     isIndexed: lemma => scoresByLemma.has(lemma),
     scoreTerms: (_, {lemma}) => scoresByLemma.get(lemma) ?? 0,
-    createRelevanceEstimator: () => () => 0,
+    embedTerm: () => [],
+    getVersion: () => 'fake',
     areOpposites: (_, lemma) => opposites.includes(lemma),
     preload() {},
     close() {},

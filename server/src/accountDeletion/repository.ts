@@ -3,7 +3,7 @@ import {createHash} from 'node:crypto';
 import type {Database} from '../database/database';
 import type {UserScope} from '../records/userScope';
 
-export const PURGE_BATCH_SIZE = 500;
+export const PURGE_BATCH_SIZE = 200;
 
 function hashUserId(userId: string): string {
   return createHash('sha256').update(userId).digest('hex');

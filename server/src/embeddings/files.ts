@@ -2,6 +2,7 @@ import {basename, resolve} from 'node:path';
 
 /** Raise these with each change to the output of the layer's builder. */
 const WORDS_VERSION = 1;
+/** Raising it also renews the stored embeddings of Phrases. */
 const INDEX_VERSION = 4;
 
 export const WORDS_DIRECTORY_PREFIX = 'embedding-words-';

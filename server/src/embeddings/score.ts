@@ -1,6 +1,7 @@
 import {MIN_LINK_SCORE} from '@phrasetrail/corpus';
 
-import type {Embedding} from './types';
+import {hashKey, mayHaveKey} from './keyFilter';
+import type {Embedding, EmbeddingMatrix} from './types';
 import {computeDotProduct} from './vectors';
 
 /** The similarity that scores `MIN_LINK_SCORE`. See docs/network.md. */
@@ -48,19 +49,75 @@ export function computeFeatureOverlap(
   return sumSharedWeights(left.features, right.features);
 }
 
-export function scoreEmbeddings(left: Embedding, right: Embedding): number {
-  const mentionWeight = Math.max(
-    getMentionWeight(left, right.lemma),
-    getMentionWeight(right, left.lemma),
-  );
+function computeBonus(
+  featureOverlap: number,
+  characterOverlap: number,
+  mentionWeight: number,
+): number {
   const evidence =
-    computeFeatureOverlap(left, right) +
-    CHARACTER_FACTOR * sumSharedWeights(left.characters, right.characters) +
+    featureOverlap +
+    CHARACTER_FACTOR * characterOverlap +
     MENTION_FACTOR * mentionWeight;
+  return MAX_BONUS * Math.tanh(evidence);
+}
+
+export function scoreEmbeddings(left: Embedding, right: Embedding): number {
+  const bonus = computeBonus(
+    computeFeatureOverlap(left, right),
+    sumSharedWeights(left.characters, right.characters),
+    Math.max(
+      getMentionWeight(left, right.lemma),
+      getMentionWeight(right, left.lemma),
+    ),
+  );
   const penalty = SENSE_INDEX_PENALTY * (left.senseIndex + right.senseIndex);
   return calibrateScore(
-    computeDotProduct(left.vector, right.vector) +
-      MAX_BONUS * Math.tanh(evidence) -
-      penalty,
+    computeDotProduct(left.vector, right.vector) + bonus - penalty,
   );
+}
+
+/** Returns a function that gives an upper bound of a row's score against `center`, without reading the row. */
+export function createScoreBound(center: Embedding) {
+  const hashKeys = (weights: Map<string, number>) =>
+    [...weights].map(([key, weight]) => ({keyBits: hashKey(key), weight}));
+  const features = hashKeys(center.features);
+  const characters = hashKeys(center.characters);
+  const lemmaBits = hashKey(center.lemma);
+
+  return ({summary}: EmbeddingMatrix, rowIndex: number, cosine: number) => {
+    if (!summary) {
+      return calibrateScore(cosine + MAX_BONUS);
+    }
+    const mayShareKey = (keyBits: number[]) =>
+      mayHaveKey(summary.keyFilters, rowIndex, keyBits);
+    // No weight of the row exceeds 1.
+    const sumWeights = (keys: typeof features) =>
+      keys.reduce(
+        (sum, {keyBits, weight}) => (mayShareKey(keyBits) ? sum + weight : sum),
+        0,
+      );
+    const mentionWeight = mayShareKey(lemmaBits)
+      ? 1
+      : getMentionWeight(center, summary.lemmas[rowIndex] ?? '');
+    return calibrateScore(
+      cosine +
+        computeBonus(
+          sumWeights(features),
+          sumWeights(characters),
+          mentionWeight,
+        ),
+    );
+  };
+}
+
+/** Returns the highest result of `compare` over all pairs, or 0 if there is none. */
+export function computeBestMatch(
+  leftEmbeddings: Embedding[],
+  rightEmbeddings: Embedding[],
+  compare: (left: Embedding, right: Embedding) => number,
+): number {
+  const results = leftEmbeddings.flatMap(left =>
+    rightEmbeddings.map(right => compare(left, right)),
+  );
+  return Math.max(0, ...results);
 }

@@ -18,10 +18,33 @@ export function computeDotProduct(
 ): number {
   const start = rowIndex * DIMENSION_COUNT;
   let sum = 0;
-  for (let index = 0; index < DIMENSION_COUNT; index++) {
-    sum += (vector[index] ?? 0) * (matrix[start + index] ?? 0);
+  // Four products a step take half the time of one. 4 divides DIMENSION_COUNT.
+  for (let index = 0; index < DIMENSION_COUNT; index += 4) {
+    const offset = start + index;
+    sum +=
+      (vector[index] ?? 0) * (matrix[offset] ?? 0) +
+      (vector[index + 1] ?? 0) * (matrix[offset + 1] ?? 0) +
+      (vector[index + 2] ?? 0) * (matrix[offset + 2] ?? 0) +
+      (vector[index + 3] ?? 0) * (matrix[offset + 3] ?? 0);
   }
   return sum;
+}
+
+/** Lists the rows of `matrix` whose cosine with `vector` is at least `minCosine`. All have length 1. */
+export function listCloseRows(
+  vector: Float32Array,
+  matrix: Float32Array,
+  minCosine: number,
+) {
+  const rows: {rowIndex: number; cosine: number}[] = [];
+  const rowCount = matrix.length / DIMENSION_COUNT;
+  for (let rowIndex = 0; rowIndex < rowCount; rowIndex++) {
+    const cosine = computeDotProduct(vector, matrix, rowIndex);
+    if (cosine >= minCosine) {
+      rows.push({rowIndex, cosine});
+    }
+  }
+  return rows;
 }
 
 /** Adds `weight` times `vector` to `target`. */

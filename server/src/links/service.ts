@@ -5,11 +5,13 @@ import {findBaseEntry} from '../embeddings/meanings';
 import type {Term} from '../embeddings/types';
 import {resolveLemma} from '../records/lemmas';
 import type {UserScope} from '../records/userScope';
+import {yieldToRequests} from '../yieldToRequests';
 import {findOwnTerms} from './ownTerms';
 import type {Links, Neighbor} from './schemas';
 import {getFamilyKey, rankSuggestions, type ScoredTerm} from './suggestions';
 
-type LinkContext = UserScope & Pick<Dependencies, 'embeddings' | 'lexicon'>;
+type LinkContext = UserScope &
+  Pick<Dependencies, 'embeddings' | 'lexicon' | 'phraseIndex'>;
 
 /** Gives the last free slot to the best opposite, which synonyms would otherwise displace. */
 function limitNeighbors(neighbors: Neighbor[], ownCount: number): Neighbor[] {
@@ -36,9 +38,10 @@ export async function findLinks(
     return {lemma, score, isOpposite, definitionZh, definitionEn};
   }
 
-  const similarLemmas = embeddings.findSimilarLemmas(center);
+  const similarLemmas = await embeddings.findSimilarLemmas(center);
   const ownTerms = await findOwnTerms(context, center, similarLemmas);
-  const neighbors = ownTerms.slice(0, MAX_NEIGHBOR_COUNT).map(createNeighbor);
+  await yieldToRequests();
+  const neighbors = ownTerms.map(createNeighbor);
 
   const newLemmas = similarLemmas.filter(
     ({lemma}) => resolveLemma(context, lemma).status === 'new',

@@ -77,10 +77,11 @@ export async function exchangeChanges(
     dependencies.cardTranslator.startRun(userId);
   }
   await purgeDeletedSources(context);
-  return createResponse(
-    context,
-    request.shouldPull
-      ? await pullPage(context, cursor, request.entityNames)
-      : {changes: [], cursor, hasMore: true},
-  );
+  const page: Page = request.shouldPull
+    ? await pullPage(context, cursor, request.entityNames)
+    : {changes: [], cursor, hasMore: true};
+  if (page.changes.some(({entity}) => entity === 'phrase')) {
+    dependencies.phraseIndex.startUpdate(userId);
+  }
+  return createResponse(context, page);
 }

@@ -73,7 +73,7 @@ export async function translateSentences(
   if (!translations) {
     return false;
   }
-  scope.database.write(() => {
+  await scope.database.writeInGroup(() => {
     for (const [index, sentence] of batch.entries()) {
       const translation = translations[index];
       if (translation) {

@@ -14,10 +14,11 @@ function createTerm(lemma, definitions = {}) {
   return {lemma, definitionZh: '', definitionEn: '', ...definitions};
 }
 
-function listSimilarLemmas(text, definitions?) {
-  return embeddings
-    .findSimilarLemmas(createTerm(text, definitions))
-    .map(({lemma}) => lemma);
+async function listSimilarLemmas(text, definitions?) {
+  const links = await embeddings.findSimilarLemmas(
+    createTerm(text, definitions),
+  );
+  return links.map(({lemma}) => lemma);
 }
 
 test.each([
@@ -26,22 +27,25 @@ test.each([
   ['huge', 'enormous'],
   ['on purpose', 'deliberately'],
   ['salaries', 'wage'],
-])('"%s" links to "%s"', (lemma, expected) => {
-  expect(listSimilarLemmas(lemma)).toContain(expected);
+])('"%s" links to "%s"', async (lemma, expected) => {
+  expect(await listSimilarLemmas(lemma)).toContain(expected);
 });
 
 test.each([
   ['put off', 'put on'],
   ['give up', 'give'],
   ['spill the beans', 'bean'],
-])('"%s" does not link to "%s", which only shares a word', (lemma, other) => {
-  expect(listSimilarLemmas(lemma)).not.toContain(other);
-});
+])(
+  '"%s" does not link to "%s", which only shares a word',
+  async (lemma, other) => {
+    expect(await listSimilarLemmas(lemma)).not.toContain(other);
+  },
+);
 
 test.each([{definitionZh: '把事情推迟'}, {definitionEn: 'to delay or defer'}])(
   'a phrase outside the lexicon links by its definition %j',
-  definitions => {
-    expect(listSimilarLemmas('punt it to friday', definitions)).toContain(
+  async definitions => {
+    expect(await listSimilarLemmas('punt it to friday', definitions)).toContain(
       'postpone',
     );
   },
@@ -49,13 +53,15 @@ test.each([{definitionZh: '把事情推迟'}, {definitionEn: 'to delay or defer'
 
 test.each(['zzqx vvk', 'constructor zz', '😀'])(
   '"%s" without a definition has no links',
-  lemma => {
-    expect(listSimilarLemmas(lemma)).toEqual([]);
+  async lemma => {
+    expect(await listSimilarLemmas(lemma)).toEqual([]);
   },
 );
 
-test('the index and a direct comparison give the same score', () => {
-  const [{lemma, score}] = embeddings.findSimilarLemmas(createTerm('put off'));
+test('the index and a direct comparison give the same score', async () => {
+  const [{lemma, score}] = await embeddings.findSimilarLemmas(
+    createTerm('put off'),
+  );
   expect(
     embeddings.scoreTerms(createTerm(lemma), createTerm('put off')),
   ).toBeCloseTo(score, 5);

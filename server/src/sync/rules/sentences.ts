@@ -22,13 +22,17 @@ export function listSourceCards(
   sourceId: string,
   sentenceId: string | null = null,
 ): CardRecord[] {
-  return database
-    .selectAll(
-      `SELECT * FROM cards WHERE user_id = ? AND context ->> 'sourceId' = ?
-         AND (? IS NULL OR context ->> 'sentenceId' = ?)`,
-      [userId, sourceId, sentenceId, sentenceId],
-    )
-    .map(row => decodeRow('card', row));
+  const sql =
+    "SELECT * FROM cards WHERE user_id = ? AND context ->> 'sourceId' = ?";
+  const rows =
+    sentenceId === null
+      ? database.selectAll(sql, [userId, sourceId])
+      : database.selectAll(`${sql} AND context ->> 'sentenceId' = ?`, [
+          userId,
+          sourceId,
+          sentenceId,
+        ]);
+  return rows.map(row => decodeRow('card', row));
 }
 
 function moveOccurrences(scope: UserScope, {before, after}: SentenceEdit) {

@@ -1,0 +1,131 @@
+import {MAX_NEIGHBOR_COUNT} from '@phrasetrail/corpus';
+import {LRUCache} from 'lru-cache';
+import type {Logger} from 'pino';
+
+import type {Database} from '../database/database';
+import {searchMatrices} from '../embeddings/searchMatrices';
+import type {
+  EmbeddingMatrix,
+  Embeddings,
+  ScoredLemma,
+  Term,
+} from '../embeddings/types';
+import {decodeFloats, getRow} from '../embeddings/vectors';
+import type {UserScope} from '../records/userScope';
+import {createTimeSlicer} from '../yieldToRequests';
+import {embedChangedPhrases} from './embedPhrases';
+import {
+  type EmbeddingKey,
+  findEmbedding,
+  hasEmbeddedRevision,
+  listVectors,
+} from './repository';
+
+/** The embeddings of each user's Phrases that the lexicon's index lacks. */
+export interface PhraseIndex {
+  /** Returns the closest of those that link to `center`. It first embeds the Phrases that have changed. */
+  findSimilarLemmas(userId: string, center: Term): Promise<ScoredLemma[]>;
+  /** Embeds the changed Phrases in the background, if the user has searched before. */
+  startUpdate(userId: string): void;
+  close(): Promise<void>;
+}
+
+interface PhraseIndexDependencies {
+  database: Database;
+  embeddings: Embeddings;
+  logger: Logger;
+}
+
+type PhraseMatrix = EmbeddingMatrix & {keys: EmbeddingKey[]};
+
+/** About 130 MB. */
+const MAX_CACHED_ROW_COUNT = 200_000;
+const INITIAL_KEY: EmbeddingKey = {revision: 0, senseIndex: 0};
+
+/** Appends the next page of stored vectors to `matrices`. Returns false if there is none. */
+function loadNextMatrix(scope: UserScope, matrices: PhraseMatrix[]): boolean {
+  const rows = listVectors(scope, matrices.at(-1)?.keys.at(-1) ?? INITIAL_KEY);
+  if (rows.length === 0) {
+    return false;
+  }
+  const keys = rows.map(({revision, senseIndex}) => ({revision, senseIndex}));
+  const vectors = decodeFloats(Buffer.concat(rows.map(({vector}) => vector)));
+  matrices.push({
+    keys,
+    vectors,
+    summary: {
+      lemmas: rows.map(({baseLemma}) => baseLemma),
+      keyFilters: Buffer.concat(rows.map(({keyFilter}) => keyFilter)),
+    },
+    // The vector of an edited or deleted Phrase stays in memory, but its key no longer has a row.
+    readRow(rowIndex) {
+      const key = keys[rowIndex];
+      return key ? findEmbedding(scope, key, getRow(vectors, rowIndex)) : null;
+    },
+  });
+  return true;
+}
+
+export function createPhraseIndex({
+  database,
+  embeddings,
+  logger,
+}: PhraseIndexDependencies): PhraseIndex {
+  const updatesByUserId = new Map<string, Promise<void>>();
+  const matricesByUserId = new LRUCache<string, PhraseMatrix[]>({
+    maxSize: MAX_CACHED_ROW_COUNT,
+    // A size must be positive.
+    sizeCalculation: matrices =>
+      matrices.reduce((sum, {keys}) => sum + keys.length, 1),
+  });
+  let isClosed = false;
+
+  async function embedAllChanges(userId: string): Promise<void> {
+    let hasChanges = true;
+    while (hasChanges && !isClosed) {
+      hasChanges = await embedChangedPhrases({database, userId}, embeddings);
+    }
+  }
+
+  function updateEmbeddings(userId: string): Promise<void> {
+    const update =
+      updatesByUserId.get(userId) ??
+      embedAllChanges(userId).finally(() => updatesByUserId.delete(userId));
+    updatesByUserId.set(userId, update);
+    return update;
+  }
+
+  async function loadMatrices(userId: string): Promise<PhraseMatrix[]> {
+    const yieldIfDue = createTimeSlicer();
+    const matrices = [...(matricesByUserId.get(userId) ?? [])];
+    while (loadNextMatrix({database, userId}, matrices)) {
+      await yieldIfDue();
+    }
+    matricesByUserId.set(userId, matrices);
+    return matrices;
+  }
+
+  return {
+    async findSimilarLemmas(userId, center) {
+      await updateEmbeddings(userId);
+      const matrices = await loadMatrices(userId);
+      // One of them can be the center itself.
+      return searchMatrices(
+        embeddings.embedTerm(center),
+        matrices,
+        MAX_NEIGHBOR_COUNT + 1,
+      );
+    },
+    startUpdate(userId) {
+      if (hasEmbeddedRevision({database, userId})) {
+        updateEmbeddings(userId).catch((error: unknown) =>
+          logger.error({err: error}, 'Embedding Phrases failed'),
+        );
+      }
+    },
+    async close() {
+      isClosed = true;
+      await Promise.allSettled(updatesByUserId.values());
+    },
+  };
+}
