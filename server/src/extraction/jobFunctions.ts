@@ -17,6 +17,8 @@ import type {WordMatch} from './expressionMatcher';
 import {createExtractor, getSpans} from './extractor';
 import type {SavedLemma} from './lemmaMatcher';
 import type {Word} from './matching/sentenceAnalyzer';
+import {findNames} from './names';
+import {findNoticeIndexes} from './notices';
 import {getUsefulness} from './usefulness';
 
 export type ExtractionFunctions = ReturnType<typeof createExtractionFunctions>;
@@ -52,6 +54,18 @@ export function createExtractionFunctions(lexicon: Lexicon) {
   );
   const getScore = (lemma: string, level: Level) =>
     scorersByLevel.get(level)?.(lemma) ?? 0;
+
+  /** The returned function finds what is above `level`, and neither a name nor in a notice of `texts`. */
+  function createSuggestionMatcher(texts: string[], level: Level) {
+    const names = findNames(texts);
+    const noticeIndexes = findNoticeIndexes(texts);
+    return (words: Word[], textIndex: number) =>
+      (noticeIndexes.has(textIndex) ? [] : extractor.matchPhrases(words))
+        .filter(({lemma}) => getScore(lemma, level) > 0)
+        .filter(({wordIndexes}) =>
+          wordIndexes.some(index => !names.has(words[index]?.bareKey ?? '')),
+        );
+  }
 
   function findInText(
     text: string,
@@ -106,8 +120,7 @@ export function createExtractionFunctions(lexicon: Lexicon) {
       controls: JobControls,
     ): Promise<PageResult> {
       const {matchLemmas} = extractor.createLemmaMatcher(savedLemmas);
-      const isSuggested = ({lemma}: {lemma: string}) =>
-        getScore(lemma, level) > 0;
+      const matchSuggestions = createSuggestionMatcher(texts, level);
       const embedTopic = senseRanker.createTopicEmbedder(texts);
       const occurrences = await findInTexts(
         texts,
@@ -116,7 +129,7 @@ export function createExtractionFunctions(lexicon: Lexicon) {
           findInText(
             text,
             words => [
-              ...extractor.matchPhrases(words).filter(isSuggested),
+              ...matchSuggestions(words, textIndex),
               ...matchLemmas(words),
             ],
             embedTopic(textIndex),

@@ -15,7 +15,7 @@ export function readTable(fileName: string): string[][] {
 }
 
 /** Reads items separated by commas or line breaks. */
-function readList(fileName: string): ReadonlySet<string> {
+export function readList(fileName: string): ReadonlySet<string> {
   const items = readDataFile(fileName).split(/[,\n]/);
   return new Set(items.map(item => item.trim()).filter(Boolean));
 }

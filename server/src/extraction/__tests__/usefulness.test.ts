@@ -5,7 +5,8 @@ import {getUsefulness} from '../usefulness';
 const lexicon = openLexicon(LEXICON_DIRECTORY);
 afterAll(() => lexicon.close());
 
-const getScore = lemma => getUsefulness(lexicon, lemma, 'cet4');
+const getScore = (lemma, level = 'cet4') =>
+  getUsefulness(lexicon, lemma, level);
 
 test('an everyday word that the exam lists rank as hard is not suggested', () => {
   expect(getScore('update')).toBe(0);
@@ -20,9 +21,50 @@ test('a rare derivative stays a suggestion', () => {
 });
 
 test('an idiom with a literal reading ranks below another of its level', () => {
-  expect(getScore('up in the air')).toBeLessThan(getScore('out on a limb'));
+  expect(getScore('across the board')).toBeLessThan(getScore('rule of thumb'));
 });
 
 test('a transparent phrasal verb ranks below an opaque one', () => {
   expect(getScore('type in')).toBeLessThan(getScore('rule out'));
+});
+
+test('a word that every learner knows is not suggested at the lowest level', () => {
+  expect(getScore('pizza', 'gaokao')).toBe(0);
+});
+
+test('a frequent word that CET-4 learners do not know is suggested', () => {
+  expect(getScore('legitimate')).toBeGreaterThan(0);
+});
+
+test('a word that only looks like a variant of a known one is suggested', () => {
+  expect(getScore('portly')).toBeGreaterThan(0);
+});
+
+test.each(['unpredictable', 'farmhouse', 'hallway', 'end up', 'at a glance'])(
+  'the guessable "%s" ranks below a rare word',
+  lemma => {
+    expect(getScore(lemma)).toBeLessThan(getScore('obstreperous'));
+  },
+);
+
+test('an opaque compound ranks above a rare word', () => {
+  expect(getScore('loophole')).toBeGreaterThan(getScore('obstreperous'));
+});
+
+test('a derivative is guessable only at the levels that know its stem', () => {
+  expect(getScore('manipulative', 'cet6')).toBeLessThan(
+    getScore('manipulative', 'cet4'),
+  );
+});
+
+test('a word with a common dated sense ranks below a rarer word', () => {
+  expect(getScore('entail')).toBeLessThan(getScore('meticulous'));
+});
+
+test('an expression that is often literal ranks below another of its level', () => {
+  expect(getScore('bring down')).toBeLessThan(getScore('rule out'));
+});
+
+test('an adverb has the weight of its adjective', () => {
+  expect(getScore('disastrously')).toBeLessThan(getScore('obstreperous'));
 });

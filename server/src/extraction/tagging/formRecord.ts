@@ -25,7 +25,10 @@ function isContentEntry(entry: LexiconEntry): boolean {
     /^\p{L}[\p{L}-]{2,}$/u.test(entry.lemma) &&
     !NUMERAL.test(entry.lemma) &&
     !entry.isProperName &&
-    (entry.isInWordNet || entry.examTags.length > 0 || entry.collinsStars > 0)
+    (entry.isInWordNet ||
+      entry.level !== null ||
+      entry.examTags.length > 0 ||
+      entry.collinsStars > 0)
   );
 }
 
