@@ -128,6 +128,21 @@ describe('a transcript', () => {
     await translateFrom(0);
     expect(statuses).toEqual(['translating', 'unavailable']);
   });
+
+  it('reports a server without a model', async () => {
+    const {translateFrom, translator, statuses} = await startFixture(null);
+    translator.isAvailable = false;
+    await translateFrom(0);
+    expect(statuses).toEqual(['translating', 'disabled']);
+  });
+
+  it('sends one request to a server without a model', async () => {
+    const {translateFrom, translator} = await startFixture(null);
+    translator.isAvailable = false;
+    await translateFrom(0);
+    await translateFrom(30);
+    expect(translator.requests).toHaveLength(1);
+  });
 });
 
 describe("an edit of a Sentence's English", () => {

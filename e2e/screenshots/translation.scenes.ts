@@ -94,7 +94,7 @@ test('glosses in the Player', async ({page, t, email, captureScreenshot}) => {
   await seekTo(page, 7);
   await expect(page.getByTestId('sentence-glosses').first()).toBeVisible();
   await expect(
-    page.getByText(t('translation:transcript.unavailable')),
+    page.getByText(t('translation:transcript.disabled')),
   ).toBeVisible();
   await captureScreenshot('translation-player-glosses');
   await tapButton(page, t('player:hideTranslation'));

@@ -6,6 +6,10 @@ import {defineRoute} from '../http/route';
 import {findRecord} from '../records/repository';
 import {translateSentences} from './translateSentences';
 
+const isEnabledSchema = z.boolean().meta({
+  description: 'False if the server has no language model configured.',
+});
+
 export const TRANSLATION_ROUTES = [
   defineRoute({
     operationId: 'translateText',
@@ -23,9 +27,7 @@ export const TRANSLATION_ROUTES = [
       translation: z.string().nullable().meta({
         description: 'Null if the language model gave no valid translation.',
       }),
-      isEnabled: z.boolean().meta({
-        description: 'False if the server has no language model configured.',
-      }),
+      isEnabled: isEnabledSchema,
     }),
     async handle({userId, body: {text, ...context}}, {config, translator}) {
       const translations = await translator.translateTexts({
@@ -52,9 +54,10 @@ export const TRANSLATION_ROUTES = [
       isAvailable: z
         .boolean()
         .meta({description: 'False if the language model gave no result.'}),
+      isEnabled: isEnabledSchema,
     }),
     errors: {404: 'The user has no Sentence with `firstSentenceId`.'},
-    async handle({userId, body}, {database, translator}) {
+    async handle({userId, body}, {config, database, translator}) {
       const scope = {database, userId};
       const first = findRecord(scope, 'sentence', body.firstSentenceId);
       if (!first) {
@@ -64,7 +67,10 @@ export const TRANSLATION_ROUTES = [
           'No Sentence has the id firstSentenceId',
         );
       }
-      return {isAvailable: await translateSentences(scope, translator, first)};
+      return {
+        isAvailable: await translateSentences(scope, translator, first),
+        isEnabled: Boolean(config.languageModel),
+      };
     },
   }),
 ];

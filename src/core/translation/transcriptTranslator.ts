@@ -12,7 +12,7 @@ import {
 } from './requests';
 
 export type TranscriptTranslationStatus =
-  'idle' | 'translating' | UnavailableCause;
+  'idle' | 'translating' | 'disabled' | UnavailableCause;
 
 interface TranscriptTranslatorOptions {
   database: Queryable;
@@ -29,7 +29,8 @@ const LOOKBEHIND_SENTENCE_COUNT = 4;
 
 /**
  * Returns a loop whose run translates the Sentences around the learner's
- * position. It reads the position again before each batch.
+ * position. It reads the position again before each batch. It sends no more
+ * requests once the server reports that it has no language model.
  */
 export function createTranscriptTranslator({
   database,
@@ -42,6 +43,7 @@ export function createTranscriptTranslator({
   /** By Sentence id. A text without a valid translation starts only one batch. */
   const attemptedTexts = new Map<string, string>();
   let hasFailed = false;
+  let isDisabled = false;
 
   async function findNextSentence(): Promise<SentenceRecord | undefined> {
     const index = getSentenceIndex();
@@ -71,13 +73,17 @@ export function createTranscriptTranslator({
     // The server must have the Sentences and the learner's edits first.
     await syncEngine.syncNow();
     while (sentence) {
-      const {isAvailable} = await api.request('post', '/translate/sentences', {
-        body: {firstSentenceId: sentence.id},
-        timeoutMs: TRANSLATION_TIMEOUT_MS,
-        signal,
-      });
+      const {isAvailable, isEnabled} = await api.request(
+        'post',
+        '/translate/sentences',
+        {
+          body: {firstSentenceId: sentence.id},
+          timeoutMs: TRANSLATION_TIMEOUT_MS,
+          signal,
+        },
+      );
       if (!isAvailable) {
-        return 'unavailable';
+        return isEnabled ? 'unavailable' : 'disabled';
       }
       onStatusChange('translating');
       attemptedTexts.set(sentence.id, sentence.text);
@@ -88,9 +94,13 @@ export function createTranscriptTranslator({
   }
 
   return createTaskLoop(async signal => {
+    if (isDisabled) {
+      return;
+    }
     const status = await translateBatches(signal).catch(getUnavailableCause);
     onStatusChange(status);
-    hasFailed = status !== 'idle';
+    isDisabled = status === 'disabled';
+    hasFailed = status !== 'idle' && !isDisabled;
     if (hasFailed) {
       // The loop retries a rejected run with backoff.
       throw new Error(`Translation ended with status ${status}`);

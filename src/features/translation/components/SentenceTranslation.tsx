@@ -23,7 +23,7 @@ function InlineGlosses({sentence: {id, text}, isCentered}: Props) {
     <View
       testID="sentence-glosses"
       style={tw.style(
-        'mt-0.5 flex-row flex-wrap items-center gap-x-2.5 gap-y-0.5',
+        'mt-1 flex-row items-start gap-2',
         isCentered && 'justify-center',
       )}
     >
@@ -32,16 +32,21 @@ function InlineGlosses({sentence: {id, text}, isCentered}: Props) {
           {t('glosses.label')}
         </Text>
       </View>
-      {glosses.map(({lemma, meaning}) => (
-        <Text
-          key={lemma}
-          variant="caption"
-          color="text-secondary"
-          style={tw`max-w-full`}
-        >
-          {`${lemma} ${meaning}`}
-        </Text>
-      ))}
+      <View style={tw`shrink flex-row flex-wrap gap-x-3 gap-y-0.5`}>
+        {glosses.map(({lemma, meaning}) => (
+          <Text
+            key={lemma}
+            variant="caption"
+            color="text-secondary"
+            style={tw`max-w-full`}
+          >
+            <Text variant="captionStrong" color="text-secondary">
+              {lemma}
+            </Text>
+            {` ${meaning}`}
+          </Text>
+        ))}
+      </View>
     </View>
   );
 }
