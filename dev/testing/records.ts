@@ -11,34 +11,19 @@ import type {
 
 import {createId} from '@core/db';
 
+import {
+  CARD_DEFAULTS,
+  PHRASE_DEFAULTS,
+  SENTENCE_DEFAULTS,
+  SOURCE_DEFAULTS,
+} from '../../packages/corpus/dev/recordDefaults';
+
 /** Builders of valid records. Each takes the fields that matter to a test. */
 
 export function buildSource(fields: Partial<SourceRecord> = {}): SourceRecord {
   return {
     id: createId(),
-    folderId: null,
-    type: 'text',
-    title: 'Harbor Notes',
-    status: 'ready',
-    errorCode: null,
-    sentenceCount: 0,
-    wordCount: 0,
-    sections: [{title: null, firstSentenceIndex: 0}],
-    position: null,
-    createdAt: 0,
-    lastOpenedAt: null,
-    author: null,
-    uri: null,
-    pageCount: null,
-    file: null,
-    cover: null,
-    durationSec: null,
-    subtitleOffsetMs: 0,
-    isTranscriptOutdated: false,
-    mediaLink: null,
-    conversion: null,
-    isFileUploaded: false,
-    isCoverUploaded: false,
+    ...SOURCE_DEFAULTS,
     ...fields,
   };
 }
@@ -48,15 +33,7 @@ export function buildSentence(
 ): SentenceRecord {
   return {
     id: createId(),
-    sentenceIndex: 0,
-    paragraphIndex: 0,
-    isHeading: false,
-    translation: null,
-    startMs: null,
-    endMs: null,
-    audioPath: null,
-    page: null,
-    locator: null,
+    ...SENTENCE_DEFAULTS,
     ...fields,
   };
 }
@@ -69,15 +46,7 @@ export function buildPhrase(
     id: createId(),
     text: fields.lemma,
     kind: fields.lemma.includes(' ') ? 'phrasalVerb' : 'word',
-    reading: null,
-    definitionZh: '',
-    definitionEn: '',
-    state: 'suggested',
-    origin: 'auto',
-    isFavorite: false,
-    usefulness: 0,
-    createdAt: 0,
-    updatedAt: 0,
+    ...PHRASE_DEFAULTS,
     ...fields,
   };
 }
@@ -104,13 +73,7 @@ export function buildCard(
 ): CardRecord {
   return {
     id: createId(),
-    mode: 'recall',
-    context: null,
-    isSuspended: false,
-    isImported: false,
-    savedDay: null,
-    prioritizedAt: null,
-    createdAt: 0,
+    ...CARD_DEFAULTS,
     ...fields,
   };
 }

@@ -1,6 +1,7 @@
-import {createHash, randomUUID} from 'node:crypto';
+import {randomUUID} from 'node:crypto';
 
 import type {Dictionary} from '../../src/dictionaries/schemas';
+import {describeFile} from './libraryRecords';
 
 export type FileContents = Record<string, Buffer | string>;
 
@@ -18,11 +19,9 @@ export function createDictionaryClient(url: string, accessToken: string) {
 
   const declareFiles = (files: FileContents, id: string = randomUUID()) =>
     sendRequest('PUT', `/${id}`, {
-      files: Object.entries(files).map(([name, content]) => ({
-        name,
-        size: Buffer.byteLength(content),
-        sha256: createHash('sha256').update(content).digest('hex'),
-      })),
+      files: Object.entries(files).map(([name, content]) =>
+        describeFile(name, content),
+      ),
     });
 
   const uploadFile = (id: string, index: number, content: Buffer | string) =>

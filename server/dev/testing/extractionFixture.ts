@@ -10,7 +10,7 @@ import {LEXICON_DIRECTORY} from '../../src/lexicon/files';
 import {findRecords, insertRecords} from '../../src/records/repository';
 import {findOrCreateUser} from '../../src/users/repository';
 import {createFakeTranscriber} from '../fakes/transcriber';
-import {buildSourceRecord} from './buildSourceRecord';
+import {buildSentenceRecord, buildSourceRecord} from './libraryRecords';
 import {buildPhraseRecord} from './studyRecords';
 
 /** Starts the real job queue on the database at `filePath`, without an HTTP server. */
@@ -36,20 +36,9 @@ export function createExtractionFixture(filePath: string) {
       insertRecords(scope, 'source', [
         buildSourceRecord({id: sourceId, sentenceCount: texts.length}),
       ]);
-      const sentences = texts.map((text, sentenceIndex) => ({
-        id: createId(),
-        sourceId,
-        sentenceIndex,
-        paragraphIndex: 0,
-        isHeading: false,
-        text,
-        translation: null,
-        startMs: null,
-        endMs: null,
-        audioPath: null,
-        page: null,
-        locator: null,
-      }));
+      const sentences = texts.map((text, sentenceIndex) =>
+        buildSentenceRecord({sourceId, sentenceIndex, text}),
+      );
       database.write(() => insertRecords(scope, 'sentence', sentences));
       return sourceId;
     }

@@ -1,17 +1,14 @@
-import {createHash} from 'node:crypto';
-
 import type {Change, SourceRecord} from '@phrasetrail/corpus';
 import {v7 as createId} from 'uuid';
 
 import type {SyncResponse} from '../../src/sync/schemas';
-import {buildSourceRecord} from './buildSourceRecord';
+import {buildSourceRecord, describeFile} from './libraryRecords';
 import type {TestServer} from './startTestServer';
 
 function buildPdfSource(bytes: Uint8Array): SourceRecord {
-  const sha256 = createHash('sha256').update(bytes).digest('hex');
   return buildSourceRecord({
     type: 'pdf',
-    file: {name: 'Untitled.pdf', size: bytes.length, sha256},
+    file: describeFile('Untitled.pdf', bytes),
   });
 }
 

@@ -1,18 +1,18 @@
-import {createHash, randomUUID} from 'node:crypto';
+import {randomUUID} from 'node:crypto';
 
 import {ENTITY_NAMES} from '@phrasetrail/corpus';
 import supertest from 'supertest';
 
-import {buildSourceRecord} from './buildSourceRecord';
 import {createDictionaryClient} from './dictionaryClient';
+import {
+  buildSentenceRecord,
+  buildSourceRecord,
+  describeFile,
+} from './libraryRecords';
+import {buildCardRecord, buildPhraseRecord} from './studyRecords';
 
 export const SENTENCE_TEXT = 'The tide went out.';
 export const DICTIONARY_TEXT = 'tide,潮';
-
-export function describeFile(name, content) {
-  const sha256 = createHash('sha256').update(content).digest('hex');
-  return {name, size: Buffer.byteLength(content), sha256};
-}
 
 /** Returns one record of each entity, parents first, with `privateText` in their text fields. */
 export function buildRecords(privateText, fileContent) {
@@ -44,39 +44,19 @@ export function buildRecords(privateText, fileContent) {
       file: describeFile('tides.mp3', fileContent),
       cover: describeFile('cover.png', fileContent),
     }),
-    sentence: {
+    sentence: buildSentenceRecord({
       id: sentenceId,
       sourceId,
-      sentenceIndex: 0,
-      paragraphIndex: 0,
-      isHeading: false,
       text: SENTENCE_TEXT,
       translation: privateText,
-      startMs: null,
-      endMs: null,
-      audioPath: null,
-      page: null,
-      locator: null,
-    },
-    phrase: {
+    }),
+    phrase: buildPhraseRecord('tide', {
       id: phraseId,
-      text: 'tide',
-      lemma: 'tide',
-      kind: 'word',
-      reading: null,
       definitionZh: privateText,
-      definitionEn: '',
-      state: 'saved',
       origin: 'auto',
-      isFavorite: false,
-      usefulness: 0,
-      createdAt: 0,
-      updatedAt: 0,
-    },
-    card: {
+    }),
+    card: buildCardRecord(phraseId, {
       id: cardId,
-      phraseId,
-      mode: 'recall',
       context: {
         sourceId,
         sourceTitle: privateText,
@@ -89,12 +69,7 @@ export function buildRecords(privateText, fileContent) {
         spans,
         ...meanings,
       },
-      isSuspended: false,
-      isImported: false,
-      savedDay: null,
-      prioritizedAt: null,
-      createdAt: 0,
-    },
+    }),
     occurrence: {
       id: randomUUID(),
       phraseId,

@@ -1,38 +1,31 @@
 import type {CardRecord, PhraseRecord} from '@phrasetrail/corpus';
 import {v7 as createId} from 'uuid';
 
+import {
+  CARD_DEFAULTS,
+  PHRASE_DEFAULTS,
+} from '../../../packages/corpus/dev/recordDefaults';
+
+/** The default is a word that the learner saved. */
 export function buildPhraseRecord(
   lemma: string,
-  fields: Partial<PhraseRecord>,
+  fields: Partial<PhraseRecord> = {},
 ): PhraseRecord {
   return {
     id: createId(),
+    ...PHRASE_DEFAULTS,
     text: lemma,
     lemma,
     kind: 'word',
-    reading: null,
-    definitionZh: '',
-    definitionEn: '',
     state: 'saved',
     origin: 'manual',
-    isFavorite: false,
-    usefulness: 0,
-    createdAt: 0,
-    updatedAt: 0,
     ...fields,
   };
 }
 
-export function buildCardRecord(phraseId: string): CardRecord {
-  return {
-    id: createId(),
-    phraseId,
-    mode: 'recall',
-    context: null,
-    isSuspended: false,
-    isImported: false,
-    savedDay: null,
-    prioritizedAt: null,
-    createdAt: 0,
-  };
+export function buildCardRecord(
+  phraseId: string,
+  fields: Partial<CardRecord> = {},
+): CardRecord {
+  return {id: createId(), phraseId, ...CARD_DEFAULTS, ...fields};
 }

@@ -2,10 +2,10 @@ import {randomUUID} from 'node:crypto';
 
 import supertest from 'supertest';
 
+import {describeFile} from '../../../dev/testing/libraryRecords';
 import {encodeSilence} from '../../../dev/testing/mediaFiles';
 import {
   createSeededAccount,
-  describeFile,
   DICTIONARY_TEXT,
   signInClient,
 } from '../../../dev/testing/seededAccount';

@@ -1,10 +1,13 @@
-import {createHash, randomUUID} from 'node:crypto';
+import {randomUUID} from 'node:crypto';
 import {once} from 'node:events';
 import {readdirSync, statSync} from 'node:fs';
 import {request as createRequest} from 'node:http';
 import {join} from 'node:path';
 
-import {buildSourceRecord} from '../../../dev/testing/buildSourceRecord';
+import {
+  buildSourceRecord,
+  describeFile,
+} from '../../../dev/testing/libraryRecords';
 import {startTestServer} from '../../../dev/testing/startTestServer';
 import {findRecord} from '../../records/repository';
 import {getStoredFilePath} from '../paths';
@@ -12,12 +15,11 @@ import {getStoredFilePath} from '../paths';
 export const CONTENT = Buffer.from('0123456789'.repeat(500));
 
 function buildSource(id, fields) {
-  const sha256 = createHash('sha256').update(CONTENT).digest('hex');
   return buildSourceRecord({
     id,
     type: 'epub',
     title: 'Tides',
-    file: {name: 'Tides.epub', size: CONTENT.length, sha256},
+    file: describeFile('Tides.epub', CONTENT),
     ...fields,
   });
 }
@@ -102,8 +104,7 @@ export async function startFileFixture(config = {}) {
     addSource,
     listFiles,
     beginUpload,
-    waitForPartialFile: () =>
-      expect.poll(listFiles, {timeout: 10_000}).toHaveLength(1),
+    waitForPartialFile: () => expect.poll(listFiles).toHaveLength(1),
     uploadFile: (body = CONTENT, id = sourceId) =>
       sendRequest('PUT', `/sources/${id}/file`, {body}),
     readSource: (id = sourceId) =>
