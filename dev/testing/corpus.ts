@@ -52,7 +52,10 @@ export function findSpans(text: string, form: string): Span[] {
 }
 
 /** Returns the `context` for `savePhrase` of `form` in a seeded Sentence. */
-export function buildContext({id, text}: SentenceRecord, form: string) {
+export function buildContext(
+  {id, text}: Pick<SentenceRecord, 'id' | 'text'>,
+  form: string,
+) {
   return {sentenceId: id, text, spans: findSpans(text, form)};
 }
 

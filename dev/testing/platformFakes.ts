@@ -103,7 +103,7 @@ export function createMemoryClipboard(): Clipboard {
   };
 }
 
-interface PickableFile {
+export interface PickableFile {
   name: string;
   content: string | Uint8Array;
   /** The size that the picker reports. It defaults to the size of `content`. */

@@ -5,7 +5,7 @@ import type {AddressInfo} from 'node:net';
 /** Serves `routes`, by path, on loopback. Any other path has status 404. */
 export async function startWebSite(routes: Record<string, RequestListener>) {
   const server = createServer((request, response) => {
-    const handleRequest = routes[request.url.split('?')[0]];
+    const handleRequest = routes[request.url?.split('?')[0] ?? '/'];
     return handleRequest
       ? handleRequest(request, response)
       : response.writeHead(404).end();

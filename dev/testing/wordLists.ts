@@ -1,9 +1,10 @@
+import type {Database} from '@core/db';
 import {listWords, readWordTable} from '@core/formats';
 import {importWordList} from '@core/wordLists';
 
 /** Imports `text` with its likely columns, by default to learn and with an empty lexicon. */
 export async function importList(
-  database,
+  database: Database,
   text: string,
   {lexicon = {findEntries: async () => []}, ...request} = {},
 ) {

@@ -1,14 +1,20 @@
 import {getSource, getSourceFilePath} from '@core/corpus';
+import type {FileStore, TransferRequest} from '@core/platform';
+import type {AccountServices} from '@core/services';
 import {getFileStatus} from '@core/sourceFiles';
 import {buildEpub} from '@dev/testing/epub';
 import {createTestPlatform} from '@dev/testing/platform';
+import type {PickableFile} from '@dev/testing/platformFakes';
 
 import {buildPdf, layOutLines} from '../../../server/dev/testing/buildPdf';
 import {startTestServer} from '../../../server/dev/testing/startTestServer';
 import {getStoredFilePath} from '../../../server/src/files/paths';
 import {createAppServices} from '../../../src/app/services/createAppServices';
 import {openAccountServices} from '../../../src/app/services/openAccountServices';
-import {EMAIL} from './device';
+import {EMAIL, getUser, type Server} from './device';
+
+type Direction = 'upload' | 'download';
+type Transfer = FileStore[Direction];
 
 export const COVER = Uint8Array.from([137, 80, 78, 71, 1, 2, 3]);
 
@@ -20,12 +26,15 @@ export function createBookFile(title = 'Tides') {
   };
 }
 
-export async function createPdfFile(name, text = 'The harbor was calm.') {
+export async function createPdfFile(
+  name: string,
+  text = 'The harbor was calm.',
+) {
   return {name, content: await buildPdf({pages: [layOutLines([text])]})};
 }
 
 /** Creates a phone that runs all of the app's services. It starts as a guest. */
-export async function createDevice(server) {
+export async function createDevice(server: Server) {
   const platform = createTestPlatform({apiBaseUrl: server.url});
   const {files, filePicker} = platform;
   const services = createAppServices(platform);
@@ -35,23 +44,22 @@ export async function createDevice(server) {
     platform,
     services,
     files,
-    account: null as any,
-    async restart(whileClosed?) {
+    account: null as unknown as AccountServices,
+    async restart(whileClosed?: () => unknown) {
       await device.account?.close();
       await whileClosed?.();
-      const user = session.store.getState().user ?? null;
-      device.account = await openAccountServices(services, user);
+      device.account = await openAccountServices(services, getUser(session));
     },
     async signIn() {
       await session.requestCode(EMAIL, 'en');
-      await session.verifyCode(EMAIL, server.readCode(EMAIL));
+      await session.verifyCode(EMAIL, await server.readCode(EMAIL));
       await device.restart();
     },
-    pickFile(file) {
+    async pickFile(file: PickableFile) {
       filePicker.setFile(file);
-      return filePicker.pickFile('epub');
+      return (await filePicker.pickFile('epub'))!;
     },
-    async importFile(file = createBookFile()) {
+    async importFile(file: PickableFile = createBookFile()) {
       const {importer} = device.account;
       const id = await importer.importSource({
         input: await device.pickFile(file),
@@ -65,13 +73,20 @@ export async function createDevice(server) {
       await device.sync();
       await device.account.sourceFiles.flush();
     },
-    ensureFile: id => device.account.sourceFiles.ensureFile(id),
-    getSource: id => getSource(device.account.database, id),
-    getFileStatus: async id => getFileStatus(await device.getSource(id), false),
-    readFile: async id =>
-      files.readBytes(getSourceFilePath(await device.getSource(id))),
+    ensureFile: (id: string) => device.account.sourceFiles.ensureFile(id),
+    getSource: (id: string) => getSource(device.account.database, id),
+    getFileStatus: async (id: string) =>
+      getFileStatus((await device.getSource(id))!, false),
+    readFile: async (id: string) =>
+      files.readBytes(getSourceFilePath((await device.getSource(id))!)),
     /** `intercept` replaces the next transfer of a Source's file, and receives the real function. */
-    interceptOnce(direction, intercept) {
+    interceptOnce(
+      direction: Direction,
+      intercept: (
+        request: TransferRequest,
+        transfer: Transfer,
+      ) => ReturnType<Transfer>,
+    ) {
       const transfer = files[direction];
       files[direction] = request => {
         if (!request.url.endsWith('/file')) {
@@ -82,12 +97,12 @@ export async function createDevice(server) {
       };
     },
     /** Makes the next transfer hang until it is aborted, and resolves with its request. */
-    stallOnce: direction =>
-      new Promise<any>(resolve =>
+    stallOnce: (direction: Direction) =>
+      new Promise<TransferRequest>(resolve =>
         device.interceptOnce(direction, request => {
           resolve(request);
           return new Promise((_resolve, reject) =>
-            request.signal.addEventListener('abort', reject),
+            request.signal?.addEventListener('abort', reject),
           );
         }),
       ),
@@ -112,19 +127,19 @@ export async function startFileFixture(serverOptions = {}) {
   await phone.signIn();
   await tablet.signIn();
   const {config, database} = server.dependencies;
-  const userId = database.selectOne('SELECT id FROM users').id;
+  const userId = database.selectOne<{id: string}>('SELECT id FROM users')!.id;
   return {
     server,
     phone,
     tablet,
     addGuestDevice,
-    getServerPath: id =>
+    getServerPath: (id: string) =>
       getStoredFilePath(config.dataDirectory, userId, id, 'file'),
   };
 }
 
 /** Like `startFileFixture`, after the phone has uploaded a book and the tablet has synced. */
-export async function startWithUploadedBook(serverOptions?) {
+export async function startWithUploadedBook(serverOptions = {}) {
   const fixture = await startFileFixture(serverOptions);
   const sourceId = await fixture.phone.importFile();
   await fixture.phone.syncFiles();

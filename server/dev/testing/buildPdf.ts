@@ -6,6 +6,7 @@ import {
   type PDFFont,
   PDFHexString,
   PDFName,
+  type PDFRef,
   StandardFonts,
 } from '@cantoo/pdf-lib';
 
@@ -59,7 +60,7 @@ function addOutline(
   );
   outline.forEach(({title, page}, index) =>
     context.assign(
-      references[index],
+      references[index] as PDFRef,
       context.obj({
         Title: PDFHexString.fromText(title),
         Parent: root,

@@ -8,7 +8,7 @@ const PAGE_CACHE_KIB = 32_768;
 
 /** Opens the database file `name` and applies the migrations that it lacks. */
 export async function openDatabase(
-  driver: DatabaseDriver,
+  driver: Pick<DatabaseDriver, 'open'>,
   name: string,
   migrations: readonly Migration[] = MIGRATIONS,
 ): Promise<Database> {
