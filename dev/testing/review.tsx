@@ -1,11 +1,9 @@
 import {fireEvent, screen, waitFor} from '@testing-library/react-native';
 
 import {getNextCard, gradeCard, savePhrase} from '@core/corpus';
-import {getLocalTime, GRADES} from '@core/scheduler';
+import {DAY_MS, getLocalTime, GRADES} from '@core/scheduler';
 
 import {buildContext, seedSource} from './corpus';
-
-export const DAY_MS = 24 * 60 * 60_000;
 
 /** Saves `lemma` from `form` in `text`, which is the second of three Sentences. */
 export async function saveFromSentence(
@@ -50,3 +48,10 @@ export async function pressCardButton(testID) {
   );
   fireEvent.press(screen.getByTestId(testID));
 }
+
+export async function answerCard(gradeName) {
+  await pressCardButton('show-answer-button');
+  await pressCardButton(`grade-${gradeName}`);
+}
+
+export const findHeading = name => screen.findByRole('heading', {name});

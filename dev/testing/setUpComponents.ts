@@ -1,10 +1,14 @@
 import '@shopify/flash-list/jestSetup';
+import '@testing-library/react-native/dont-cleanup-after-each';
 import 'react-native-gesture-handler/jestSetup';
 
-import {configure} from '@testing-library/react-native';
+import {cleanupAsync, configure} from '@testing-library/react-native';
 
 // Screens use real SQLite and files, which exceed the default of 1 s on a busy machine.
 configure({asyncUtilTimeout: 20_000});
+
+// The library's own hook first yields to the event loop, where timers update the screens outside act().
+afterEach(cleanupAsync);
 
 // Each file starts at a fixed local noon, so no study day or daylight saving time ends in a test.
 const getSystemTime = Date.now;

@@ -42,7 +42,8 @@ const waitForSourceCount = count =>
   waitFor(async () => expect(await countSources(app.database)).toBe(count));
 
 async function pressButton(name) {
-  fireEvent.press(await screen.findByText(name));
+  const button = await screen.findByText(name);
+  await act(async () => fireEvent.press(button));
 }
 
 async function openPaywall() {

@@ -16,12 +16,6 @@ import {
 import {countRows, seedSource} from '@dev/testing/corpus';
 import {createTestApp, renderApp} from '@dev/testing/renderApp';
 
-// Jest loads the CommonJS build, whose gesture callbacks Babel cannot turn into worklets.
-jest.mock(
-  'react-native-gesture-handler/ReanimatedSwipeable',
-  () => 'Swipeable',
-);
-
 let app;
 let database;
 

@@ -9,12 +9,6 @@ import {countPhrases} from '@core/corpus';
 import {seedSource} from '@dev/testing/corpus';
 import {createTestApp, renderApp} from '@dev/testing/renderApp';
 
-// Jest loads the CommonJS build, whose gesture callbacks Babel cannot turn into worklets.
-jest.mock(
-  'react-native-gesture-handler/ReanimatedSwipeable',
-  () => 'Swipeable',
-);
-
 let database;
 
 beforeEach(async () => {

@@ -1,12 +1,11 @@
-import {act, configure, screen} from '@testing-library/react-native';
+import {act, screen} from '@testing-library/react-native';
 import {AppState} from 'react-native';
 
 import {savePhrase} from '@core/corpus';
+import {DAY_MS} from '@core/scheduler';
 import {seedSource} from '@dev/testing/corpus';
 import {createTestApp, renderApp} from '@dev/testing/renderApp';
-import {DAY_MS, seedReviewCards} from '@dev/testing/review';
-
-configure({asyncUtilTimeout: 20_000});
+import {seedReviewCards} from '@dev/testing/review';
 
 let app;
 let clockSpy;

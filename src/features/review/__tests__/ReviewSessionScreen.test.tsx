@@ -1,6 +1,5 @@
 import {
   act,
-  configure,
   fireEvent,
   screen,
   waitFor,
@@ -15,26 +14,25 @@ import {
   savePhrase,
   saveSnippet,
 } from '@core/corpus';
-import {createId, insertSyncedRecords} from '@core/db';
+import {insertSyncedRecords} from '@core/db';
 import {getDaysUntilDue, getLocalTime} from '@core/scheduler';
 import {countRows, seedSource} from '@dev/testing/corpus';
+import {buildOccurrence} from '@dev/testing/records';
 import {createTestApp, renderApp} from '@dev/testing/renderApp';
 import {
+  answerCard,
+  findHeading,
   pressCardButton,
   saveFromSentence,
   seedReviewCards,
 } from '@dev/testing/review';
 
-configure({asyncUtilTimeout: 20_000});
-
 const RUN = {text: '😀 Grant ran past the ranch.', form: 'ran', lemma: 'run'};
 
 let app;
-let database;
 
 beforeEach(async () => {
   app = await createTestApp();
-  database = app.database;
 });
 
 async function openSession() {
@@ -43,18 +41,12 @@ async function openSession() {
 }
 
 const showAnswer = () => pressCardButton('show-answer-button');
-const findHeading = name => screen.findByRole('heading', {name});
 const getSchedule = async lemma =>
-  (await findPhraseByLemma(database, lemma)).card.schedule;
-
-async function answerCard(gradeName) {
-  await showAnswer();
-  await pressCardButton(`grade-${gradeName}`);
-}
+  (await findPhraseByLemma(app.database, lemma)).card.schedule;
 
 describe('a cloze Card', () => {
   test('hides the answer from the screen and from screen readers', async () => {
-    await saveFromSentence(database, {
+    await saveFromSentence(app.database, {
       ...RUN,
       title: 'Run',
       meaningZh: 'run的过去式',
@@ -71,7 +63,7 @@ describe('a cloze Card', () => {
   });
 
   test('highlights the form in the sentence once revealed', async () => {
-    await saveFromSentence(database, RUN);
+    await saveFromSentence(app.database, RUN);
     await openSession();
     await showAnswer();
     expect(
@@ -83,21 +75,21 @@ describe('a cloze Card', () => {
 describe('the front is a recall prompt', () => {
   test('in recall mode', async () => {
     await app.services.settings.update({reviewMode: 'recall'});
-    await saveFromSentence(database, RUN);
+    await saveFromSentence(app.database, RUN);
     await openSession();
     expect(await findHeading('run')).toBeVisible();
   });
 
   test('for a Card with no sentence', async () => {
-    await savePhrase(database, {lemma: 'tide'}, 1);
+    await savePhrase(app.database, {lemma: 'tide'}, 1);
     await openSession();
     expect(await findHeading('tide')).toBeVisible();
   });
 
   test('for a snippet', async () => {
-    const sentenceId = (await seedSource(database)).sentences[0].id;
+    const sentenceId = (await seedSource(app.database)).sentences[0].id;
     const [start, end] = [0, 10].map(charOffset => ({sentenceId, charOffset}));
-    await saveSnippet(database, {start, end}, 1);
+    await saveSnippet(app.database, {start, end}, 1);
     await openSession();
     expect(screen.getByText('The harbor')).toBeVisible();
   });
@@ -105,7 +97,7 @@ describe('the front is a recall prompt', () => {
 
 describe('the back', () => {
   test('shows the sentence on each side', async () => {
-    await saveFromSentence(database, RUN);
+    await saveFromSentence(app.database, RUN);
     await openSession();
     await showAnswer();
     expect(screen.getByLabelText('It was late.')).toBeVisible();
@@ -113,23 +105,13 @@ describe('the back', () => {
   });
 
   test('shows the first Occurrence if the Card was saved without a sentence', async () => {
-    const phraseId = await savePhrase(database, {lemma: 'moor'}, 1);
-    const {sentences} = await seedSource(database, {
+    const phraseId = await savePhrase(app.database, {lemma: 'moor'}, 1);
+    const {sentences} = await seedSource(app.database, {
       sentences: ['We moor here.'],
     });
-    const [{id: sentenceId, sourceId}] = sentences;
-    await database.write(transaction =>
+    await app.database.write(transaction =>
       insertSyncedRecords(transaction, 'occurrence', [
-        {
-          id: createId(),
-          phraseId,
-          sentenceId,
-          sourceId,
-          charStart: 3,
-          spans: [[3, 7]],
-          meaningZh: null,
-          meaningEn: null,
-        },
+        buildOccurrence(phraseId, sentences[0], [[3, 7]]),
       ]),
     );
     await openSession();
@@ -139,7 +121,7 @@ describe('the back', () => {
 
   test('expands a long previous sentence on request', async () => {
     const previousText = `It was ${'very '.repeat(40)}late.`;
-    await saveFromSentence(database, {...RUN, previousText});
+    await saveFromSentence(app.database, {...RUN, previousText});
     await openSession();
     await showAnswer();
     expect(screen.queryByLabelText(previousText)).toBeNull();
@@ -153,7 +135,7 @@ describe('the back', () => {
     afterAll(() => Dimensions.set({window}));
 
     test('shows the previous sentence only on request', async () => {
-      await saveFromSentence(database, RUN);
+      await saveFromSentence(app.database, RUN);
       await openSession();
       await showAnswer();
       expect(screen.queryByLabelText('It was late.')).toBeNull();
@@ -163,16 +145,16 @@ describe('the back', () => {
   });
 
   test('says that the Source was deleted', async () => {
-    const source = await saveFromSentence(database, RUN);
-    await deleteSource(database, app.platform.files, source.id);
+    const source = await saveFromSentence(app.database, RUN);
+    await deleteSource(app.database, app.platform.files, source.id);
     await openSession();
     await showAnswer();
     expect(await screen.findByText(/“Field Notes” was deleted/)).toBeVisible();
   });
 
   test('says that the Sentences are still downloading', async () => {
-    await saveFromSentence(database, RUN);
-    await database.write(transaction =>
+    await saveFromSentence(app.database, RUN);
+    await app.database.write(transaction =>
       transaction.modify('sentences', 'DELETE FROM sentences'),
     );
     await openSession();
@@ -183,7 +165,7 @@ describe('the back', () => {
 
 describe('with two due Cards', () => {
   beforeEach(async () => {
-    await seedReviewCards(database, ['tide', 'reef']);
+    await seedReviewCards(app.database, ['tide', 'reef']);
     await openSession();
   });
 
@@ -210,14 +192,16 @@ describe('with two due Cards', () => {
   test('a double tap on a grade during a slow write grades one Card', async () => {
     let finishWrite;
     const write = new Promise(resolve => (finishWrite = resolve));
-    void database.write(() => write);
+    void app.database.write(() => write);
     await answerCard('good');
     fireEvent.press(screen.getByTestId('grade-good'));
     finishWrite();
 
     await findHeading('reef');
     expect(screen.getByTestId('card-front')).toBeVisible();
-    expect(await countRows(database, 'review_logs WHERE grade = 3')).toBe(1);
+    expect(await countRows(app.database, 'review_logs WHERE grade = 3')).toBe(
+      1,
+    );
     expect((await getSchedule('tide')).intervalDays).toBe(10);
   });
 
@@ -238,7 +222,7 @@ describe('with two due Cards', () => {
   });
 
   test('a Card that is added meanwhile follows the visible one', async () => {
-    await act(() => addToReviewNow(database, {lemma: 'dune'}, Date.now()));
+    await act(() => addToReviewNow(app.database, {lemma: 'dune'}, Date.now()));
     await answerCard('good');
     await findHeading('dune');
     expect((await getSchedule('tide')).intervalDays).toBe(10);

@@ -7,6 +7,8 @@ import {findPhraseByLemma, savePhrase, setCardSuspended} from '@core/corpus';
 import {countRows, seedSource} from '@dev/testing/corpus';
 import {createTestApp, renderApp} from '@dev/testing/renderApp';
 import {
+  answerCard,
+  findHeading,
   pressCardButton,
   saveFromSentence,
   seedReviewCards,
@@ -34,11 +36,9 @@ const TURN_DOWN = {
 const HARBOR = {text: 'The harbor was calm.', lemma: 'harbor', title: 'Port'};
 
 let app;
-let database;
 
 beforeEach(async () => {
   app = await createTestApp();
-  database = app.database;
 });
 
 async function openSession() {
@@ -63,22 +63,15 @@ async function selectMenuItem(name) {
   await pressButton(name);
 }
 
-async function answerCard(gradeName) {
-  await pressCardButton('show-answer-button');
-  await pressCardButton(`grade-${gradeName}`);
-}
-
 function submitAnswer(text) {
   fireEvent.changeText(screen.getByTestId('answer-input'), text);
   fireEvent(screen.getByTestId('answer-input'), 'submitEditing');
 }
 
-const findHeading = name => screen.findByRole('heading', {name});
-
 describe('a cloze Card', () => {
   beforeEach(async () => {
-    await saveFromSentence(database, TURN_DOWN);
-    await saveFromSentence(database, HARBOR);
+    await saveFromSentence(app.database, TURN_DOWN);
+    await saveFromSentence(app.database, HARBOR);
     await openSession();
   });
 
@@ -125,8 +118,8 @@ describe('a cloze Card', () => {
 });
 
 test('the back offers the Occurrences that were read, and no others', async () => {
-  await saveFromSentence(database, HARBOR);
-  await seedSource(database, {
+  await saveFromSentence(app.database, HARBOR);
+  await seedSource(app.database, {
     sentences: [
       'We left the harbor.',
       'Days passed.',
@@ -144,7 +137,7 @@ test('the back offers the Occurrences that were read, and no others', async () =
 
 describe('the menu of a Card', () => {
   beforeEach(async () => {
-    await seedReviewCards(database, ['tide', 'reef']);
+    await seedReviewCards(app.database, ['tide', 'reef']);
     await openSession();
   });
 
@@ -176,7 +169,9 @@ describe('the menu of a Card', () => {
     await editLemma('reef');
     await answerCard('good');
     await screen.findByTestId('session-finished');
-    expect(await countRows(database, 'review_logs WHERE grade = 3')).toBe(1);
+    expect(await countRows(app.database, 'review_logs WHERE grade = 3')).toBe(
+      1,
+    );
   });
 
   test('the next Card replaces one that is deleted in Word detail', async () => {
@@ -190,8 +185,8 @@ describe('the only Card, when it is suspended,', () => {
   let phraseId;
 
   beforeEach(async () => {
-    phraseId = await savePhrase(database, {lemma: 'tide'}, 1);
-    await setCardSuspended(database, phraseId, true);
+    phraseId = await savePhrase(app.database, {lemma: 'tide'}, 1);
+    await setCardSuspended(app.database, phraseId, true);
   });
 
   test('is resumed from the Review tab', async () => {
@@ -206,14 +201,14 @@ describe('the only Card, when it is suspended,', () => {
     await renderApp(app).navigate('WordDetail', {phraseId});
     await pressButton('Resume');
     await waitFor(async () => {
-      const {card} = await findPhraseByLemma(database, 'tide');
+      const {card} = await findPhraseByLemma(app.database, 'tide');
       expect(card.isSuspended).toBe(false);
     });
   });
 });
 
 test('the summary lists a missed Phrase with the share of first tries', async () => {
-  await seedReviewCards(database, ['tide', 'reef']);
+  await seedReviewCards(app.database, ['tide', 'reef']);
   await openSession();
   for (const gradeName of ['again', 'good', 'good']) {
     await answerCard(gradeName);
@@ -224,8 +219,8 @@ test('the summary lists a missed Phrase with the share of first tries', async ()
 });
 
 test("a Source's review ends with an offer of the other Cards", async () => {
-  await seedReviewCards(database, ['tide']);
-  const source = await saveFromSentence(database, HARBOR);
+  await seedReviewCards(app.database, ['tide']);
+  const source = await saveFromSentence(app.database, HARBOR);
   await renderApp(app).navigate('SourceDetail', {sourceId: source.id});
   await pressButton(/^Review this source/);
   await answerCard('good');

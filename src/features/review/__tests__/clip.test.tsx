@@ -1,10 +1,4 @@
-import {
-  act,
-  configure,
-  fireEvent,
-  screen,
-  waitFor,
-} from '@testing-library/react-native';
+import {act, fireEvent, screen, waitFor} from '@testing-library/react-native';
 
 import {savePhrase, setCacheState} from '@core/corpus';
 import {buildContext, seedSource} from '@dev/testing/corpus';
@@ -15,8 +9,6 @@ import {
 } from '@dev/testing/player';
 import {createTestApp, renderApp} from '@dev/testing/renderApp';
 import {pressCardButton} from '@dev/testing/review';
-
-configure({asyncUtilTimeout: 20_000});
 
 const TEXT = 'The ferry left at dawn.';
 
@@ -42,7 +34,8 @@ async function pressClipButton(app, context) {
   const {navigate} = renderApp(app);
   await navigate('ReviewSession');
   await pressCardButton('show-answer-button');
-  fireEvent.press(await screen.findByTestId('clip-button'));
+  const button = await screen.findByTestId('clip-button');
+  await act(async () => fireEvent.press(button));
   return {...app.platform, navigate};
 }
 

@@ -1,11 +1,5 @@
 import {createNativeStackNavigator} from '@react-navigation/native-stack';
-import {
-  act,
-  configure,
-  fireEvent,
-  screen,
-  waitFor,
-} from '@testing-library/react-native';
+import {act, fireEvent, screen, waitFor} from '@testing-library/react-native';
 import {AppState} from 'react-native';
 
 import {getSource} from '@core/corpus';
@@ -14,8 +8,6 @@ import {seedSource} from '@dev/testing/corpus';
 import {createTestApp, renderApp} from '@dev/testing/renderApp';
 
 import {AudiobookBar} from '../AudiobookBar';
-
-configure({asyncUtilTimeout: 20_000});
 
 const Stack = createNativeStackNavigator();
 const BOUNDARIES_MS = [1500, 4500, 9250, 30_000, 40_000];
