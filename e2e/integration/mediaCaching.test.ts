@@ -141,7 +141,7 @@ test('removing a cached file frees its storage and keeps the cover', async () =>
 });
 
 describe('timings', () => {
-  async function downloadAgain(content) {
+  async function redownloadEpisode(content) {
     const episode = await createEpisode();
     await episode.downloadEpisode();
     await attachSubtitles(episode.database, episode.id, SUBTITLES);
@@ -153,12 +153,12 @@ describe('timings', () => {
   }
 
   test('stay valid when the same bytes are downloaded again', async () => {
-    const {source} = await downloadAgain(AUDIO);
+    const {source} = await redownloadEpisode(AUDIO);
     expect(source.areTimingsStale).toBe(false);
   });
 
   test('are stale after other bytes are downloaded, also after a restart', async () => {
-    const {phone, id} = await downloadAgain(AUDIO_WITH_ADVERTISEMENT);
+    const {phone, id} = await redownloadEpisode(AUDIO_WITH_ADVERTISEMENT);
     await phone.restart();
     await phone.account.sourceFiles.flush();
     expect(await phone.getSource(id)).toMatchObject({
@@ -169,7 +169,9 @@ describe('timings', () => {
   });
 
   test('are valid again once they are confirmed', async () => {
-    const {phone, id, database} = await downloadAgain(AUDIO_WITH_ADVERTISEMENT);
+    const {phone, id, database} = await redownloadEpisode(
+      AUDIO_WITH_ADVERTISEMENT,
+    );
     await confirmTimings(database, id);
     expect((await phone.getSource(id)).areTimingsStale).toBe(false);
   });

@@ -35,7 +35,7 @@ export function createAccountDeletion({
   async function recordDeletion(user: UserReference): Promise<void> {
     // On a full disk, the watcher learns of the deletion from the server.
     await markDeleted(user.id).catch(onError);
-    await session.forgetUser(user).catch(onError);
+    await session.removeStoredUser(user).catch(onError);
   }
 
   async function eraseStoredAccount(userId: string): Promise<void> {

@@ -93,7 +93,7 @@ export async function openDictionaries(dependencies: Dependencies) {
     const id = createId();
     const {name} = group;
     const upload = createUpload({api, files}, id, group.files);
-    async function run(controls: TaskControls): Promise<void> {
+    async function runImport(controls: TaskControls): Promise<void> {
       if (userId === null) {
         throw new DictionaryError('needsSignIn');
       }
@@ -116,7 +116,12 @@ export async function openDictionaries(dependencies: Dependencies) {
       await deleteDictionary(id);
       downloadDictionary({id: remoteId, name});
     }
-    tasks.addTask({id, name, run, rollBack: () => deleteDictionary(id)});
+    tasks.addTask({
+      id,
+      name,
+      run: runImport,
+      rollBack: () => deleteDictionary(id),
+    });
   }
 
   for (const {id, name} of catalog.store.getState().pendingImports) {

@@ -10,7 +10,7 @@ export function createSession(platform: Platform): {
 } {
   const sessionStore = createSessionStore(platform);
   const api = createApiClient(platform, sessionStore);
-  const {store, restore, continueAsGuest, updateUser, forgetUser} =
+  const {store, restore, continueAsGuest, updateUser, removeStoredUser} =
     sessionStore;
 
   async function completeProviderSignIn({
@@ -28,7 +28,7 @@ export function createSession(platform: Platform): {
     restore,
     continueAsGuest,
     updateUser,
-    forgetUser,
+    removeStoredUser,
 
     requestCode: (email, lang) =>
       api.requestPublic('post', '/auth/code/request', {body: {email, lang}}),

@@ -146,7 +146,7 @@ export function createSessionStore(
 
     signOut: () => runTransition(() => endSession(false)),
 
-    forgetUser: ({id, email}: UserReference) =>
+    removeStoredUser: ({id, email}: UserReference) =>
       runTransition(async () => {
         const state = store.getState();
         const isLastUser =

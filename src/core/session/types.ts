@@ -37,5 +37,5 @@ export interface Session {
   /** Works offline, and does not wait for the server to revoke the tokens. */
   signOut(): Promise<void>;
   /** Removes the tokens and the email of a deleted `user`, if theirs is the current or the last session. */
-  forgetUser(user: UserReference): Promise<void>;
+  removeStoredUser(user: UserReference): Promise<void>;
 }

@@ -24,9 +24,9 @@ async function createClient() {
         shouldPull: true,
         changes: changes.map(change => ({changeId: createId(), change})),
       });
-  const sync = async (changes?, cursor?) =>
+  const syncChanges = async (changes?, cursor?) =>
     (await postSync(changes, cursor).expect(200)).body;
-  return {postSync, sync};
+  return {postSync, syncChanges};
 }
 
 function buildInsert(entity, ...records) {
@@ -81,12 +81,12 @@ describe('ownership', () => {
   ])('a user cannot %s the Phrase of another', async (_action, buildChange) => {
     const [owner, otherUser] = [await createClient(), await createClient()];
     const phrase = buildPhrase();
-    await owner.sync([buildInsert('phrase', phrase)]);
+    await owner.syncChanges([buildInsert('phrase', phrase)]);
 
-    const response = await otherUser.sync([buildChange(phrase)]);
+    const response = await otherUser.syncChanges([buildChange(phrase)]);
 
     expect(getRecords(response)).not.toContainEqual(phrase);
-    expect((await owner.sync()).changes).toEqual([
+    expect((await owner.syncChanges()).changes).toEqual([
       {operation: 'upsert', entity: 'phrase', records: [phrase]},
     ]);
   });
@@ -107,10 +107,10 @@ describe('validation', () => {
       buildInsert('folder', ...Array.from({length: 101}, () => buildFolder())),
     ],
   ])('a change with %s is rejected alone', async (_description, change) => {
-    const {sync} = await createClient();
+    const {syncChanges} = await createClient();
     const folder = buildFolder();
 
-    const response = await sync([change, buildInsert('folder', folder)]);
+    const response = await syncChanges([change, buildInsert('folder', folder)]);
 
     expect(response.rejectedChangeIds).toHaveLength(1);
     expect(getRecords(response)).toEqual([folder]);
@@ -123,9 +123,9 @@ describe('validation', () => {
   });
 
   test('lemmas are normalized before they are compared', async () => {
-    const {sync} = await createClient();
+    const {syncChanges} = await createClient();
 
-    const response = await sync([
+    const response = await syncChanges([
       buildInsert('phrase', buildPhrase(), buildPhrase({lemma: ' Give  In'})),
     ]);
 
@@ -133,9 +133,9 @@ describe('validation', () => {
   });
 
   test('a malformed cursor starts a recovery that overwrites nothing', async () => {
-    const {sync} = await createClient();
+    const {syncChanges} = await createClient();
 
-    expect(await sync([], 'not a cursor')).toMatchObject({
+    expect(await syncChanges([], 'not a cursor')).toMatchObject({
       recovery: 'insert',
       changes: [],
     });
@@ -144,20 +144,20 @@ describe('validation', () => {
 
 describe('pull', () => {
   test('returns only rows that are newer than the cursor', async () => {
-    const {sync} = await createClient();
-    const {cursor} = await sync([buildInsert('folder', buildFolder())]);
+    const {syncChanges} = await createClient();
+    const {cursor} = await syncChanges([buildInsert('folder', buildFolder())]);
     const folder = buildFolder();
-    await sync([buildInsert('folder', folder)]);
+    await syncChanges([buildInsert('folder', folder)]);
 
-    expect(getRecords(await sync([], cursor))).toEqual([folder]);
+    expect(getRecords(await syncChanges([], cursor))).toEqual([folder]);
   });
 
   test('returns a suggestion that has a Card before that Card', async () => {
-    const {sync} = await createClient();
+    const {syncChanges} = await createClient();
     const phrase = buildPhrase({state: 'suggested', origin: 'auto'});
-    const {cursor} = await sync([]);
+    const {cursor} = await syncChanges([]);
 
-    const {changes} = await sync(
+    const {changes} = await syncChanges(
       [
         buildInsert('phrase', phrase),
         buildInsert('card', buildCardRecord(phrase.id)),
@@ -186,9 +186,11 @@ test.each([
   ['saved', true],
   ['known', false],
 ])('a %s Phrase sets hasPendingJobs to %s', async (state, expected) => {
-  const {sync} = await createClient();
+  const {syncChanges} = await createClient();
 
-  const response = await sync([buildInsert('phrase', buildPhrase({state}))]);
+  const response = await syncChanges([
+    buildInsert('phrase', buildPhrase({state})),
+  ]);
 
   expect(response.hasPendingJobs).toBe(expected);
 });

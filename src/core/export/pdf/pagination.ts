@@ -62,13 +62,13 @@ export function createPaginator({getBodyTop, onPage}: PaginatorOptions) {
     top = getBodyTop(pageIndex);
   }
 
-  function placeCells(
+  function layOutCells(
     headword: string,
     cells: Cell[],
     isContinuation: boolean,
   ): void {
     const parts = cells.map(cell => splitCell(cell, BODY_BOTTOM - top));
-    const placedCells = parts.map(([head]) => head);
+    const fittingCells = parts.map(([head]) => head);
     const remainingCells = parts.map(([, tail]) => tail);
     fragments.push({
       entryNumber,
@@ -76,12 +76,12 @@ export function createPaginator({getBodyTop, onPage}: PaginatorOptions) {
       isContinuation,
       columnIndex,
       top,
-      cells: placedCells,
+      cells: fittingCells,
     });
-    top += measureHeight(placedCells) + ENTRY_GAP;
+    top += measureHeight(fittingCells) + ENTRY_GAP;
     if (measureHeight(remainingCells) > 0) {
       advanceColumns(cells.length);
-      placeCells(headword, remainingCells, true);
+      layOutCells(headword, remainingCells, true);
     }
   }
 
@@ -95,7 +95,7 @@ export function createPaginator({getBodyTop, onPage}: PaginatorOptions) {
         advanceColumns(cells.length);
       }
       entryNumber++;
-      placeCells(headword, cells, false);
+      layOutCells(headword, cells, false);
     },
   };
 }

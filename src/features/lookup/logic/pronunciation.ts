@@ -20,11 +20,11 @@ export function usePronounce() {
 export function useAutoPronounce(text: string | undefined): void {
   const {pronouncer} = useServices();
   const isEnabled = useSetting('autoPronounce');
-  const pronounce = useEffectEvent(usePronounce());
+  const pronounceText = useEffectEvent(usePronounce());
 
   useEffect(() => {
     if (isEnabled && text) {
-      void pronounce(text, !pronouncer.store.getState().isUnavailable);
+      void pronounceText(text, !pronouncer.store.getState().isUnavailable);
     }
   }, [isEnabled, pronouncer, text]);
 

@@ -12,11 +12,11 @@ const REVIEWS_PER_MINUTE = 4;
 
 export interface CalendarCell {
   day: DayTotals;
-  /** 0 for a day without study, and otherwise the tercile of its effort, from 1. */
+  /** 0 for a day without study, and otherwise the tercile of its activity score, from 1. */
   level: number;
 }
 
-function getEffort(day: DayTotals): number {
+function getActivityScore(day: DayTotals): number {
   return getStudyMinutes(day) + day.reviewCount / REVIEWS_PER_MINUTE;
 }
 
@@ -30,15 +30,15 @@ export function buildWeeks(
       getDate(day.studyDay).getUTCDay() === 1 ? [index] : [],
     )
     .slice(-weekCount);
-  const efforts = days
+  const scores = days
     .slice(mondayIndexes[0])
     .filter(isActiveDay)
-    .map(getEffort)
+    .map(getActivityScore)
     .sort((a, b) => a - b);
 
   function getLevel(day: DayTotals): number {
-    const rank = efforts.lastIndexOf(getEffort(day)) + 1;
-    return rank === 0 ? 0 : Math.ceil((MAX_LEVEL * rank) / efforts.length);
+    const rank = scores.lastIndexOf(getActivityScore(day)) + 1;
+    return rank === 0 ? 0 : Math.ceil((MAX_LEVEL * rank) / scores.length);
   }
 
   return mondayIndexes.map(index =>
