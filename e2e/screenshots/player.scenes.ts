@@ -9,10 +9,12 @@ import {
   signIn,
   test,
 } from '../support';
+import {closeLookup} from '../support/lookup';
 import {createAudioFile, importMedia} from '../support/media';
 import {tapButton} from '../support/phrases';
 import {
   closeTools,
+  getCurrentWord,
   openMedia,
   openPlayer,
   openTools,
@@ -40,6 +42,10 @@ test('video player', async ({page, email, t, captureScreenshot}) => {
   await tapButton(page, t('player:repeat.setB'));
   await seekTo(page, 12);
   await captureScreenshot('player-video');
+  await getCurrentWord(page, 'pull').tap();
+  await expect(page.getByTestId('context-meaning')).toBeVisible();
+  await captureScreenshot('player-lookup');
+  await closeLookup(page);
 
   const {width, height} = page.viewportSize()!;
   await page.setViewportSize({width: height, height: width});

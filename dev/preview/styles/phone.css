@@ -17,6 +17,11 @@ body > [style*='safe-area-inset-top'] {
   pointer-events: none;
 }
 
+/* The inverse of a dialog's grey backdrop is the same grey. */
+body:has([data-testid='dialog']) :is(.status-bar, .home-indicator) {
+  mix-blend-mode: normal;
+}
+
 .status-bar {
   inset: 0 0 auto;
   display: flex;

@@ -184,6 +184,7 @@ export {
   saveSnippet,
   type SnippetSelection,
 } from './phrases/snippets';
+export {truncateStart} from './truncateStart';
 
 // Review
 export {type Card, refreshSchedules} from './review/cards';

@@ -8,7 +8,7 @@ export {TappableSentence} from './components/TappableSentence';
 export type {LookupTarget} from './logic/candidates';
 export {getLookupText} from './logic/lookupText';
 export {usePronounce} from './logic/pronunciation';
-export {useLookupSheetHeight} from './logic/sheetHeight';
+export {useLookupSheetHeight} from './logic/sheetLayout';
 export {createSentenceSnippet, useSaveSnippet} from './logic/useSaveSnippet';
 export {useStopPronunciationOnBlur} from './logic/useStopPronunciationOnBlur';
 export {DictionaryArticleScreen} from './screens/DictionaryArticleScreen';

@@ -37,6 +37,7 @@ export function Dialog({
   return (
     <Overlay onRequestClose={onCancel ?? onConfirm}>
       <KeyboardAvoidingView
+        testID="dialog"
         behavior="padding"
         style={[tw`flex-1 bg-scrim/50`, {paddingTop: insets.top}]}
       >
@@ -44,7 +45,10 @@ export function Dialog({
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={tw`grow items-center justify-center p-5`}
         >
-          <Card style={tw`w-full max-w-100`} contentStyle={tw`gap-3 p-5`}>
+          <Card
+            style={[tw`w-full max-w-100`, {marginBottom: insets.bottom}]}
+            contentStyle={tw`gap-3 p-5`}
+          >
             <Text role="heading" variant="heading">
               {title}
             </Text>

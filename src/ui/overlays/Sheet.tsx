@@ -7,12 +7,17 @@ import X from 'lucide-react-native/icons/x';
 import {
   createContext,
   type PropsWithChildren,
+  type ReactNode,
   use,
   useEffect,
   useRef,
 } from 'react';
 import {useTranslation} from 'react-i18next';
 import {Keyboard, View} from 'react-native';
+import Animated, {
+  useAnimatedStyle,
+  useSharedValue,
+} from 'react-native-reanimated';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
 import {RoundButton, Text} from '../components';
@@ -61,18 +66,32 @@ function Handle() {
 
 interface Props {
   title?: string;
+  /** Shown above the Sheet's top edge. It moves with the Sheet and receives no touches. */
+  accessory?: ReactNode;
   /** Called after the Sheet has slid out. The parent then unmounts it. */
   onClose(): void;
 }
 
 /** A bottom sheet that opens when it mounts, fits its content and scrolls if it is too tall. */
-export function Sheet({title, onClose, children}: PropsWithChildren<Props>) {
+export function Sheet({
+  title,
+  accessory,
+  onClose,
+  children,
+}: PropsWithChildren<Props>) {
   const {tw} = useTheme();
   const {t} = useTranslation();
   const insets = useSafeAreaInsets();
   const sheetRef = useRef<BottomSheet>(null);
   const onClosedRef = useRef<() => void>(undefined);
   const hasOpenedRef = useRef(false);
+  const animatedPosition = useSharedValue(0);
+  // From -1 (closed) to 0 (open).
+  const animatedIndex = useSharedValue(-1);
+  const accessoryStyle = useAnimatedStyle(() => ({
+    opacity: animatedIndex.value + 1,
+    transform: [{translateY: animatedPosition.value}],
+  }));
 
   function finishClosing(): void {
     onClose();
@@ -99,6 +118,8 @@ export function Sheet({title, onClose, children}: PropsWithChildren<Props>) {
           accessible={false}
           enablePanDownToClose
           animationConfigs={ANIMATION}
+          animatedIndex={animatedIndex}
+          animatedPosition={animatedPosition}
           topInset={insets.top + TOP_MARGIN}
           backdropComponent={Backdrop}
           handleComponent={Handle}
@@ -140,6 +161,18 @@ export function Sheet({title, onClose, children}: PropsWithChildren<Props>) {
             </View>
           </BottomSheetScrollView>
         </BottomSheet>
+        {accessory && (
+          <Animated.View
+            pointerEvents="none"
+            style={[
+              tw`absolute bottom-full`,
+              {left: insets.left, right: insets.right},
+              accessoryStyle,
+            ]}
+          >
+            {accessory}
+          </Animated.View>
+        )}
       </CloseSheetContext>
     </Overlay>
   );

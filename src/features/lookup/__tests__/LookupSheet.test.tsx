@@ -200,7 +200,7 @@ describe('content', () => {
     await tapWord('ice');
 
     expect(await screen.findByText('活跃气氛')).toBeOnTheScreen();
-    expect(screen.getByText('Occurs once in 1 source')).toBeOnTheScreen();
+    expect(screen.getByText('Appears once in 1 source')).toBeOnTheScreen();
   });
 
   it('prefers the edited definition to the dictionary', async () => {

@@ -10,7 +10,7 @@ import type {PhraseContext} from '@core/corpus';
 import type {LookupResult} from '@core/lexicon';
 
 import type {Candidate} from '../logic/candidates';
-import {useContentHeight} from '../logic/sheetHeight';
+import {useCompactLayout, useContentHeight} from '../logic/sheetLayout';
 import {useEntry} from '../logic/useEntry';
 import {useMeanings} from '../logic/useMeanings';
 import {Definitions} from './Definitions';
@@ -29,7 +29,7 @@ interface Props {
   textQuery: UseQueryResult<LookupResult>;
   language: ExplanationLanguage;
   onLanguageChange(language: ExplanationLanguage): void;
-  /** Without them, the Known toggle moves to their row and leaves the headword its full width. */
+  /** Without them, the Known toggle takes their row. With them, it is beside the headword, or below the definitions if the sheet is narrow. */
   candidatePills: ReactNode;
 }
 
@@ -52,13 +52,13 @@ export function EntryView({
   const meanings = useMeanings(entry, isPickerOpen);
   const {data: articles = []} = useArticles(candidate.lemma);
   const height = useContentHeight();
+  const {isNarrow, isShort} = useCompactLayout();
   // Until both queries finish, the toggle's position or state could change under a tap.
   const isLoading = textQuery.isLoading || entry.isPhraseLoading;
   const knownToggle = !isLoading && (
     <KnownToggle
       phrase={entry.fields}
       isKnown={entry.phrase?.state === 'known'}
-      isBesideHeadword={Boolean(candidatePills)}
     />
   );
 
@@ -81,8 +81,11 @@ export function EntryView({
         ref={scrollViewRef}
         nestedScrollEnabled
         alwaysBounceVertical={false}
-        style={tw`-mx-5 flex-1`}
-        contentContainerStyle={tw`grow gap-2 px-5 pb-3`}
+        style={tw.style(
+          '-mx-5 flex-1',
+          isShort && 'mb-2 border-b border-divider',
+        )}
+        contentContainerStyle={tw.style('grow gap-2 px-5', !isShort && 'pb-3')}
         onContentSizeChange={scrollToUnfoldedPart}
       >
         <View
@@ -96,7 +99,7 @@ export function EntryView({
             reading={entry.fields.reading}
             kind={entry.fields.kind}
           >
-            {candidatePills && knownToggle}
+            {candidatePills && !isNarrow && knownToggle}
           </Headword>
           <View style={tw`flex-row items-center justify-between gap-2`}>
             {candidatePills || <View>{knownToggle}</View>}
@@ -122,8 +125,12 @@ export function EntryView({
         />
         {entry.match && <EntryTags entry={entry.match.entry} />}
         <OwnDefinition entry={entry} language={language} />
+        {candidatePills && isNarrow && (
+          <View style={tw`items-start`}>{knownToggle}</View>
+        )}
+        {isShort && <OccurrenceSummary entry={entry} />}
       </ScrollView>
-      <OccurrenceSummary entry={entry} />
+      {!isShort && <OccurrenceSummary entry={entry} />}
       <SaveButtons entry={entry} meaning={meanings.current} />
     </View>
   );

@@ -13,13 +13,14 @@ const MAX_TITLE_LENGTH = 16;
 const TITLE_LETTER_WIDTH = 16;
 /** The margins of a card, and the pronounce button. */
 const RESERVED_WIDTH = 130;
-const ACTION_WIDTH = 48;
+/** The window width, divided by the font scale, below which the reading and the kind would wrap. */
+const MIN_WIDTH_FOR_BODY_DETAILS = 300;
 
 /** A word that is wider than its line would break in the middle. */
-function useFitsAsTitle(headword: string, actionWidth: number): boolean {
+function useFitsAsTitle(headword: string): boolean {
   const {width, fontScale} = useWindowDimensions();
   const maxWordLength =
-    (width - RESERVED_WIDTH - actionWidth) / (TITLE_LETTER_WIDTH * fontScale);
+    (width - RESERVED_WIDTH) / (TITLE_LETTER_WIDTH * fontScale);
   return (
     headword.length <= MAX_TITLE_LENGTH &&
     headword.split(' ').every(word => word.length <= maxWordLength)
@@ -42,10 +43,11 @@ export function Headword({
 }: PropsWithChildren<Props>) {
   const {tw} = useTheme();
   const {t} = useTranslation();
-  const fitsAsTitle = useFitsAsTitle(headword, children ? ACTION_WIDTH : 0);
+  const fitsAsTitle = useFitsAsTitle(headword);
+  const {width, fontScale} = useWindowDimensions();
   const details = [reading && `/${reading}/`, kind && t(`phraseKind.${kind}`)];
   return (
-    <View style={tw`flex-row items-center gap-2`}>
+    <View style={tw`flex-row items-start gap-2`}>
       <View
         style={tw`flex-1 flex-row flex-wrap items-center justify-between gap-x-2`}
       >
@@ -57,13 +59,23 @@ export function Headword({
           >
             {headword}
           </Text>
-          <Text color="text-secondary" style={tw`min-h-5.5`}>
+          <Text
+            variant={
+              width / fontScale < MIN_WIDTH_FOR_BODY_DETAILS
+                ? 'caption'
+                : 'body'
+            }
+            color="text-secondary"
+            style={tw`min-h-5.5`}
+          >
             {details.filter(Boolean).join(' · ')}
           </Text>
         </View>
         {children}
       </View>
-      <PronounceButton text={headword} />
+      <View style={tw`mt-1.25`}>
+        <PronounceButton text={headword} />
+      </View>
     </View>
   );
 }

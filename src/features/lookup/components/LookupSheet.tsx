@@ -1,5 +1,5 @@
 import type {Span} from '@phrasetrail/corpus';
-import {useEffect, useEffectEvent, useState} from 'react';
+import {type ReactNode, useEffect, useEffectEvent, useState} from 'react';
 import {View} from 'react-native';
 
 import {Sheet} from '@ui/overlays';
@@ -11,7 +11,7 @@ import {
   type LookupTarget,
 } from '../logic/candidates';
 import {useAutoPronounce} from '../logic/pronunciation';
-import {useContentHeight} from '../logic/sheetHeight';
+import {useContentHeight} from '../logic/sheetLayout';
 import {useCandidates} from '../logic/useCandidates';
 import {CandidatePills} from './CandidatePills';
 import {EntryView} from './EntryView';
@@ -26,6 +26,8 @@ const EMPTY_STATUSES = {
 
 interface Props {
   target: LookupTarget;
+  /** Shown above the sheet. */
+  accessory?: ReactNode;
   onClose(): void;
   /** Receives the spans in `target.text` of the entry on show. */
   onSpansChange?(spans: Span[]): void;
@@ -35,7 +37,10 @@ function getLabel({match, lemma}: Candidate): string {
   return match?.entry.headword ?? lemma;
 }
 
-function LookupContent({target, onSpansChange}: Omit<Props, 'onClose'>) {
+function LookupContent({
+  target,
+  onSpansChange,
+}: Pick<Props, 'target' | 'onSpansChange'>) {
   const height = useContentHeight();
   const [language, setLanguage] = useState(useSetting('explanationLang'));
   const [selectedIndex, setSelectedIndex] = useState(0);
@@ -87,12 +92,12 @@ function LookupContent({target, onSpansChange}: Omit<Props, 'onClose'>) {
 }
 
 /** Explains a tapped word, a selection or typed words, and saves them to the corpus. */
-export function LookupSheet({onClose, ...props}: Props) {
+export function LookupSheet({accessory, onClose, ...props}: Props) {
   const {playback} = useServices();
   useEffect(() => playback.suspend(), [playback]);
 
   return (
-    <Sheet onClose={onClose}>
+    <Sheet accessory={accessory} onClose={onClose}>
       <LookupContent key={JSON.stringify(props.target)} {...props} />
     </Sheet>
   );

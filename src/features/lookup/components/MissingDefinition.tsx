@@ -48,7 +48,7 @@ export function MissingDefinition({status, onRetry}: Props) {
     >
       <View style={tw`flex-row items-center gap-2`}>
         <Icon icon={icon} color="text-secondary" />
-        <Text variant="subheading" style={tw`shrink`}>
+        <Text variant="label" style={tw`shrink text-center`}>
           {t(`${cause}.title`)}
         </Text>
       </View>

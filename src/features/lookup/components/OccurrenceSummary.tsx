@@ -20,7 +20,7 @@ export function OccurrenceSummary({entry}: {entry: Entry}) {
   const closeSheet = useCloseSheet();
   const pushScreen = usePushScreen();
   const {phrase, isPhraseLoading} = entry;
-  const rowStyle = tw`min-h-13 flex-row items-center gap-2 border-t border-divider py-1`;
+  const rowStyle = tw`min-h-13 flex-row items-center gap-2 border-t border-divider py-2`;
 
   if (!phrase) {
     return (

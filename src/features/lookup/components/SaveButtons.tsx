@@ -3,17 +3,15 @@ import BookmarkPlus from 'lucide-react-native/icons/bookmark-plus';
 import Check from 'lucide-react-native/icons/check';
 import Zap from 'lucide-react-native/icons/zap';
 import {useTranslation} from 'react-i18next';
-import {useWindowDimensions, View} from 'react-native';
+import {View} from 'react-native';
 
 import {Button, Icon, type IconComponent, Text} from '@ui/components';
 import {type Tone, TONES, useTheme} from '@ui/theme';
 import {addToReviewNow, type ContextMeaning, savePhrase} from '@core/corpus';
 
+import {useCompactLayout} from '../logic/sheetLayout';
 import type {Entry} from '../logic/useEntry';
 import {useSaveEntry} from '../logic/useSaveEntry';
-
-/** The window width, divided by the font scale, below which the labels need the icons' room. */
-const MIN_WIDTH_FOR_ICONS = 370;
 
 interface DoneStatusProps {
   testID: string;
@@ -58,11 +56,11 @@ interface Props {
 export function SaveButtons({entry, meaning}: Props) {
   const {tw} = useTheme();
   const {t} = useTranslation(['lookup', 'common']);
-  const {width, fontScale} = useWindowDimensions();
+  const {isNarrow} = useCompactLayout();
+  const context = isNarrow ? 'short' : undefined;
   const saving = useSaveEntry(savePhrase, entry, meaning);
   const prioritizing = useSaveEntry(addToReviewNow, entry, meaning);
-  const getIcon = (icon: IconComponent) =>
-    width / fontScale >= MIN_WIDTH_FOR_ICONS ? icon : undefined;
+  const getIcon = (icon: IconComponent) => (isNarrow ? undefined : icon);
 
   return (
     <View style={tw`flex-row gap-2.5`}>
@@ -85,7 +83,7 @@ export function SaveButtons({entry, meaning}: Props) {
       {entry.phrase?.card?.isPrioritized ? (
         <DoneStatus
           testID="lookup-added"
-          label={t('addedToReview')}
+          label={t('addedToReview', {context})}
           icon={getIcon(Check)}
           tone="accent"
           classes="flex-1"
@@ -93,9 +91,9 @@ export function SaveButtons({entry, meaning}: Props) {
       ) : (
         <Button
           testID="lookup-review-button"
-          label={t('addToReview')}
+          label={t('addToReview', {context})}
           icon={getIcon(Zap)}
-          style={tw`flex-1 px-3`}
+          style={tw`flex-1 px-2`}
           onPress={() => prioritizing.mutate(t('addedToReview'))}
         />
       )}

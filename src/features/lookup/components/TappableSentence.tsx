@@ -1,6 +1,6 @@
 import type {Span} from '@phrasetrail/corpus';
 import {tokenize} from '@phrasetrail/text';
-import {useMemo, useState} from 'react';
+import {useMemo, useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 
@@ -10,6 +10,7 @@ import {type ColorName, useTheme} from '@ui/theme';
 
 import type {LookupTarget} from '../logic/candidates';
 import {type Mark, splitByMarks, splitIntoChunks} from '../logic/textChunks';
+import {CoveredSentence} from './CoveredSentence';
 import {LookupSheet} from './LookupSheet';
 import {SentenceChunk} from './SentenceChunk';
 
@@ -42,6 +43,8 @@ export function TappableSentence({
   const {tw} = useTheme();
   const {t} = useTranslation('lookup');
   const chunks = useMemo(() => splitIntoChunks(text), [text]);
+  const sentenceRef = useRef<View>(null);
+  const [sentenceBottom, setSentenceBottom] = useState(0);
   const [target, setTarget] = useState<LookupTarget | null>(null);
   const [selectedSpans, setSelectedSpans] = useState<Span[]>([]);
   const [isWordListOpen, setIsWordListOpen] = useState(false);
@@ -49,6 +52,9 @@ export function TappableSentence({
   function openLookup(word: Pick<LookupTarget, 'span' | 'offset'>): void {
     setTarget({text, sentenceId, ...word});
     setSelectedSpans([word.span]);
+    sentenceRef.current?.measure((_x, _y, _width, height, _pageX, pageY) =>
+      setSentenceBottom(pageY + height),
+    );
   }
 
   // A list can recycle this component for another text while the sheet is open.
@@ -67,6 +73,7 @@ export function TappableSentence({
   return (
     <>
       <View
+        ref={sentenceRef}
         accessible
         testID="tappable-sentence"
         aria-label={text}
@@ -117,6 +124,13 @@ export function TappableSentence({
       {target && (
         <LookupSheet
           target={target}
+          accessory={
+            <CoveredSentence
+              target={target}
+              selectedSpans={selectedSpans}
+              sentenceBottom={sentenceBottom}
+            />
+          }
           onSpansChange={setSelectedSpans}
           onClose={() => setTarget(null)}
         />

@@ -1,6 +1,6 @@
 import type {CardContext, Span} from '@phrasetrail/corpus';
 
-import {getDisplayText, type Phrase} from '@core/corpus';
+import {getDisplayText, type Phrase, truncateStart} from '@core/corpus';
 
 const MAX_ADJACENT_LENGTH = 64;
 const MAX_QUOTED_LENGTH = 32;
@@ -18,16 +18,6 @@ export function truncateEnd(text: string, maxLength: number): string {
   }
   const head = characters.slice(0, maxLength).join('');
   return `${head.replace(/[,;:.]?\s+[!-~‘’“”]*$/, '')}…`;
-}
-
-/** Keeps the last `maxLength` code points of `text`, without a partial word. */
-function truncateStart(text: string, maxLength: number): string {
-  const characters = [...text];
-  if (characters.length <= maxLength) {
-    return text;
-  }
-  const tail = characters.slice(-maxLength).join('');
-  return `…${tail.replace(/^\S*\s+/, '')}`;
 }
 
 /** Joins a sentence with the nearest words of the sentences around it. */

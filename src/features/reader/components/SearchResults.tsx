@@ -15,19 +15,18 @@ import {
   useBottomPadding,
 } from '@ui/components';
 import {useTheme} from '@ui/theme';
-import {findSectionIndex, type SentenceMatch, type Source} from '@core/corpus';
+import {
+  findSectionIndex,
+  type SentenceMatch,
+  type Source,
+  truncateStart,
+} from '@core/corpus';
 
 import {findChapterTitle, formatPercent} from '../logic/positions';
 import {useSearchQuery} from '../logic/queries';
 
 /** How many characters before a match are shown, so that it is on the first lines. */
 const MAX_PREFIX_LENGTH = 36;
-
-function getPrefix({text, span: [start]}: SentenceMatch): string {
-  return start > MAX_PREFIX_LENGTH
-    ? `…${text.slice(start - MAX_PREFIX_LENGTH, start).replace(/^\S*\s/, '')}`
-    : text.slice(0, start);
-}
 
 interface Props {
   source: Source;
@@ -101,7 +100,10 @@ export function SearchResults({source, searchText, onSelect}: Props) {
               </Text>
             </View>
             <Text variant="study" numberOfLines={3}>
-              {getPrefix(item)}
+              {truncateStart(
+                item.text.slice(0, item.span[0]),
+                MAX_PREFIX_LENGTH,
+              )}
               <Text variant="study" style={tw`bg-highlight`}>
                 {item.text.slice(...item.span)}
               </Text>
