@@ -51,12 +51,12 @@ export async function getStats(
   );
   const forecast = await listForecastDays(queryable, time, dailyNewLimit);
   return {
-    days: studyDays.map((studyDay, index) => ({
-      ...EMPTY_TOTALS,
-      ...recordsByDay.get(studyDay),
-      studyDay,
-      savedCount: savedCounts[index] ?? 0,
-    })),
+    // Spreads take longer than the queries.
+    days: studyDays.map((studyDay, index) =>
+      Object.assign({studyDay}, EMPTY_TOTALS, recordsByDay.get(studyDay), {
+        savedCount: savedCounts[index] ?? 0,
+      }),
+    ),
     lastDay,
     streak: await getStreak(queryable, today),
     forecast,

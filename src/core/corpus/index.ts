@@ -58,6 +58,7 @@ export {
   hasFile,
   LIBRARY_PAGE_SIZE,
   listSources,
+  listSourcesByIds,
   listSourcesWhere,
   listSourcesWithFiles,
   type Source,

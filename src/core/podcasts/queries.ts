@@ -1,6 +1,6 @@
 import {decodeRow, type FeedRecord, type SqlRow} from '@phrasetrail/corpus';
 
-import {listSources, type SourceSummary} from '@core/corpus';
+import {listSourcesByIds, type SourceSummary} from '@core/corpus';
 import type {Queryable} from '@core/db';
 import type {Episode} from '@core/formats';
 
@@ -62,12 +62,17 @@ export async function listEpisodes(
   return row ? JSON.parse(row.episodes) : [];
 }
 
+/** Lists the last opened first. */
 export async function listEpisodeSources(
   queryable: Queryable,
   urlKey: string,
 ): Promise<SourceSummary[]> {
-  const sources = await listSources(queryable, {sortMode: 'lastOpened'});
-  return sources.filter(
-    ({uri, mediaLink}) => uri && mediaLink && getUrlKey(uri) === urlKey,
+  const rows = await queryable.selectAll<{id: string; uri: string}>(
+    `SELECT id, uri FROM sources WHERE uri <> '' AND media_link IS NOT NULL
+    ORDER BY last_opened_at DESC, created_at DESC, id DESC`,
+  );
+  return listSourcesByIds(
+    queryable,
+    rows.filter(({uri}) => getUrlKey(uri) === urlKey).map(({id}) => id),
   );
 }

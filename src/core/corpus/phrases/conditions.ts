@@ -60,7 +60,7 @@ export async function createRowidCondition(
 export const SELECT_SOURCE_ROWIDS =
   'SELECT phrase_rowid FROM source_phrases WHERE source_id = ?';
 export const SELECT_FOLDER_ROWIDS =
-  'SELECT phrase_rowid FROM folder_phrases WHERE folder_id = ?';
+  'SELECT phrase_rowid FROM folder_phrases WHERE folder_rowid = (SELECT rowid FROM folders WHERE id = ?)';
 
 /** Returns the conditions for the criteria that are fields of a Phrase. */
 export function createFieldConditions(filter: PhraseFilter): Condition[] {

@@ -1,3 +1,5 @@
+import type {PhraseState} from '@phrasetrail/corpus';
+
 import type {Queryable} from '@core/db';
 
 import {selectCount} from '../selectCount';
@@ -11,6 +13,8 @@ import {
 import {createSearchQuery, SELECT_SEARCH_ROWIDS} from './search';
 
 const HIDDEN_PHRASES = 'phrases WHERE is_visible = 0';
+/** The second comparison enables the partial index `phrases_by_state`. */
+const PHRASES_IN_STATE = "phrases WHERE state = ? AND state <> ''";
 
 /** SQLite counts a whole table by its pages, without reading a row. */
 async function countVisiblePhrases(queryable: Queryable): Promise<number> {
@@ -41,7 +45,27 @@ function createRowidJoin(filter: PhraseFilter) {
   };
 }
 
-/** Reads the rows of `phrases` only if `filter` names one of their fields. */
+async function countPhrasesInState(
+  queryable: Queryable,
+  state: PhraseState,
+  rowids: ReturnType<typeof createRowidJoin>,
+): Promise<number> {
+  if (!rowids) {
+    return (
+      (await selectCount(queryable, PHRASES_IN_STATE, [state])) -
+      (await selectCount(queryable, `${HIDDEN_PHRASES} AND state = ?`, [state]))
+    );
+  }
+  // With ORDER BY, SQLite merges the sorted rowids. Without a LIMIT, it would drop that clause.
+  return selectCount(
+    queryable,
+    `(SELECT rowid FROM ${PHRASES_IN_STATE} INTERSECT SELECT phrase_rowid FROM ${rowids.sql}
+      EXCEPT SELECT rowid FROM ${HIDDEN_PHRASES} ORDER BY 1 LIMIT -1)`,
+    [state, ...rowids.parameters],
+  );
+}
+
+/** Reads the rows of `phrases` only for favorites and snippets. */
 export function countPhrases(
   queryable: Queryable,
   filter: PhraseFilter = {},
@@ -56,6 +80,9 @@ export function countPhrases(
           rowids.parameters,
         )
       : countVisiblePhrases(queryable);
+  }
+  if (filter.state && fieldConditions.length === 1) {
+    return countPhrasesInState(queryable, filter.state, rowids);
   }
   const {sql, parameters} = combineConditions(fieldConditions);
   const table = rowids

@@ -14,8 +14,8 @@ export interface ReviewScope {
 const SCOPE_CONDITIONS: Record<ReviewScope['kind'], string> = {
   source:
     '+cards.rowid IN (SELECT card_rowid FROM source_cards WHERE source_id = ?)',
-  folder:
-    'EXISTS (SELECT 1 FROM source_cards WHERE card_rowid = +cards.rowid AND folder_id = ?)',
+  folder: `EXISTS (SELECT 1 FROM folder_cards
+    WHERE folder_rowid = (SELECT rowid FROM folders WHERE id = ?) AND card_rowid = +cards.rowid)`,
 };
 
 const IS_NOT_PENDING_DELETION = `cards.rowid NOT IN (

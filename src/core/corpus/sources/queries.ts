@@ -116,17 +116,25 @@ async function listSourceIds(
   return rows.slice(0, limit).map(row => row.id);
 }
 
-export async function listSources(
+/** Keeps the order of `sourceIds`, and leaves out deleted Sources. */
+export async function listSourcesByIds(
   queryable: Queryable,
-  query: SourceQuery,
+  sourceIds: string[],
 ): Promise<SourceSummary[]> {
   const rows = await queryable.selectAll(
     `SELECT ${SUMMARY_COLUMNS} FROM (SELECT key, value FROM json_each(?)) AS ids
     CROSS JOIN sources ON sources.id = ids.value
     WHERE is_deleted = 0 ORDER BY ids.key`,
-    [JSON.stringify(await listSourceIds(queryable, query))],
+    [JSON.stringify(sourceIds)],
   );
   return rows.map(decodeSource);
+}
+
+export async function listSources(
+  queryable: Queryable,
+  query: SourceQuery,
+): Promise<SourceSummary[]> {
+  return listSourcesByIds(queryable, await listSourceIds(queryable, query));
 }
 
 /** Lists the Sources for which the SQL `condition` holds, the smallest file first. */

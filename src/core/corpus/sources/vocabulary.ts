@@ -1,10 +1,10 @@
-import {decodeRow} from '@phrasetrail/corpus';
+import {decodeRow, type SqlRow} from '@phrasetrail/corpus';
 
-import type {Queryable} from '@core/db';
+import {createRankScoreSql, type Queryable} from '@core/db';
 
 import type {ContextMeaning, PhraseContext} from '../phrases/context';
 import {decodePhrase} from '../phrases/details';
-import {listPhrases, type PhraseListItem} from '../phrases/list';
+import type {PhraseListItem} from '../phrases/list';
 import type {SourceSummary} from './queries';
 
 export interface SourcePhrase extends PhraseListItem {
@@ -23,87 +23,102 @@ export interface SourceVocabulary {
 }
 
 const MAX_LIST_LENGTH = 40;
+const LEADING_SENTENCE_COUNT = 500;
 
-const SOURCE_PHRASES = `source_phrases CROSS JOIN phrases ON phrases.rowid = phrase_rowid
-  WHERE source_id = ? AND kind <> 'snippet' AND is_pending_deletion = 0`;
+/** Reads each of a Source's Phrases once. The lists are JSON arrays of rowids. */
+const SELECT_SUMMARY = `
+  WITH listed AS MATERIALIZED (
+    SELECT phrase_rowid, id, lemma, kind, state, usefulness, source_phrases.occurrence_count AS source_count
+    FROM source_phrases CROSS JOIN phrases ON phrases.rowid = phrase_rowid
+    WHERE source_id = ? AND state <> 'known' AND is_pending_deletion = 0
+  ), recurring AS MATERIALIZED (
+    SELECT phrase_rowid, lemma, source_count FROM listed
+    WHERE state = 'saved' AND kind <> 'snippet'
+      AND id NOT IN (SELECT phrase_id FROM cards WHERE context ->> 'sourceId' = ?)
+  )
+  SELECT
+    (SELECT total(source_count) FROM listed WHERE kind <> 'snippet') AS unknown_count,
+    (SELECT count(*) FROM recurring) AS recurring_count,
+    (SELECT json_group_array(phrase_rowid ORDER BY source_count DESC, lemma) FROM (
+      SELECT * FROM recurring ORDER BY source_count DESC, lemma LIMIT ${MAX_LIST_LENGTH}
+    )) AS recurring_rowids,
+    (SELECT json_group_array(phrase_rowid ORDER BY score DESC, id DESC) FROM (
+      SELECT phrase_rowid, id, ${createRankScoreSql('source_count')} AS score FROM listed
+      WHERE state = 'suggested' ORDER BY score DESC, id DESC LIMIT ${MAX_LIST_LENGTH}
+    )) AS suggestion_rowids`;
 
-const RECURRING_PHRASES = `${SOURCE_PHRASES} AND state = 'saved' AND phrases.id NOT IN (
-  SELECT phrase_id FROM cards WHERE context ->> 'sourceId' = ?
-)`;
+/** With min(), SQLite takes the other columns from the row that has the minimum. */
+const SELECT_FIRST_OCCURRENCE =
+  'SELECT occurrences.*, text, min(sentence_index)';
 
-async function addFirstContexts(
+/** A frequent Phrase is found in the leading Sentences, which spares reading all of its Occurrences. */
+async function listFirstOccurrences(
   queryable: Queryable,
   sourceId: string,
-  phrases: PhraseListItem[],
-): Promise<SourcePhrase[]> {
-  // With min(), SQLite takes the other columns from the row that has the minimum.
-  const rows = await queryable.selectAll(
-    `SELECT occurrences.*, text, min(sentence_index) FROM occurrences
-    CROSS JOIN sentences ON sentences.id = sentence_id
+  phraseIds: unknown[],
+): Promise<SqlRow[]> {
+  const leadingRows = await queryable.selectAll(
+    `${SELECT_FIRST_OCCURRENCE} FROM sentences CROSS JOIN occurrences ON sentence_id = sentences.id
+    WHERE +phrase_id IN (SELECT value FROM json_each(?))
+      AND sentences.source_id = ? AND sentence_index < ${LEADING_SENTENCE_COUNT}
+    GROUP BY phrase_id`,
+    [JSON.stringify(phraseIds), sourceId],
+  );
+  const foundIds = new Set<unknown>(leadingRows.map(row => row.phrase_id));
+  const laterRows = await queryable.selectAll(
+    `${SELECT_FIRST_OCCURRENCE} FROM occurrences CROSS JOIN sentences ON sentences.id = sentence_id
     WHERE phrase_id IN (SELECT value FROM json_each(?)) AND occurrences.source_id = ?
     GROUP BY phrase_id`,
-    [JSON.stringify(phrases.map(({id}) => id)), sourceId],
+    [JSON.stringify(phraseIds.filter(id => !foundIds.has(id))), sourceId],
   );
-  return phrases.map(phrase => {
-    const row = rows.find(candidate => candidate.phrase_id === phrase.id);
-    const context = row
-      ? {...decodeRow('occurrence', row), text: String(row.text)}
-      : null;
-    return {...phrase, context};
-  });
-}
-
-/** Every word above the level has an Occurrence. An expression counts as one word. */
-async function getKnownPercent(
-  queryable: Queryable,
-  {id, wordCount}: SourceSummary,
-): Promise<number> {
-  const row = await queryable.selectOne(
-    `SELECT total(source_phrases.occurrence_count) AS unknown_count
-    FROM ${SOURCE_PHRASES} AND state <> 'known'`,
-    [id],
-  );
-  const knownCount = Math.max(wordCount - Number(row?.unknown_count), 0);
-  return Math.floor((100 * knownCount) / Math.max(wordCount, 1));
+  return [...leadingRows, ...laterRows];
 }
 
 export async function getSourceVocabulary(
   queryable: Queryable,
-  source: SourceSummary,
+  {id: sourceId, wordCount}: SourceSummary,
 ): Promise<SourceVocabulary> {
-  const {id: sourceId} = source;
-  const {items} = await listPhrases(queryable, {
+  const selectPhrases = (rowidsJson: unknown) =>
+    queryable.selectAll(
+      `SELECT phrases.*, source_phrases.occurrence_count AS source_count FROM json_each(?)
+      CROSS JOIN source_phrases ON source_id = ? AND phrase_rowid = value
+      CROSS JOIN phrases ON phrases.rowid = phrase_rowid ORDER BY key`,
+      [String(rowidsJson), sourceId],
+    );
+  const summary = await queryable.selectOne(SELECT_SUMMARY, [
     sourceId,
-    state: 'suggested',
-    sortMode: 'usefulness',
-  });
-  // The subquery sorts keys only, so that whole rows are read just for the list.
-  const recurringRows = await queryable.selectAll(
-    `WITH recurring AS MATERIALIZED (
-      SELECT phrase_rowid, lemma, source_phrases.occurrence_count AS filtered_count FROM ${RECURRING_PHRASES}
-    )
-    SELECT phrases.*, filtered_count, (SELECT count(*) FROM recurring) AS recurring_count
-    FROM (SELECT * FROM recurring ORDER BY filtered_count DESC, lemma LIMIT ${MAX_LIST_LENGTH})
-    CROSS JOIN phrases ON phrases.rowid = phrase_rowid
-    ORDER BY filtered_count DESC, phrases.lemma`,
-    [sourceId, sourceId],
+    sourceId,
+  ]);
+  const suggestionRows = await selectPhrases(summary?.suggestion_rowids);
+  const recurringRows = await selectPhrases(summary?.recurring_rowids);
+  const occurrenceRows = await listFirstOccurrences(
+    queryable,
+    sourceId,
+    [...suggestionRows, ...recurringRows].map(row => row.id),
   );
-  const recurringPhrases = recurringRows.map(row => ({
-    ...decodePhrase(row),
-    filteredOccurrenceCount: Number(row.filtered_count),
-  }));
+
+  function decodeSourcePhrase(row: SqlRow): SourcePhrase {
+    const occurrence = occurrenceRows.find(
+      ({phrase_id}) => phrase_id === row.id,
+    );
+    return {
+      ...decodePhrase(row),
+      filteredOccurrenceCount: Number(row.source_count),
+      context: occurrence
+        ? {
+            ...decodeRow('occurrence', occurrence),
+            text: String(occurrence.text),
+          }
+        : null,
+    };
+  }
+
+  // Every word above the level has an Occurrence. An expression counts as one word.
+  const knownCount = Math.max(wordCount - Number(summary?.unknown_count), 0);
   return {
-    knownPercent: await getKnownPercent(queryable, source),
-    suggestions: await addFirstContexts(
-      queryable,
-      sourceId,
-      items.slice(0, MAX_LIST_LENGTH),
-    ),
-    recurringPhrases: await addFirstContexts(
-      queryable,
-      sourceId,
-      recurringPhrases,
-    ),
-    recurringCount: Number(recurringRows[0]?.recurring_count ?? 0),
+    knownPercent: Math.floor((100 * knownCount) / Math.max(wordCount, 1)),
+    suggestions: suggestionRows.map(decodeSourcePhrase),
+    recurringPhrases: recurringRows.map(decodeSourcePhrase),
+    recurringCount: Number(summary?.recurring_count),
   };
 }

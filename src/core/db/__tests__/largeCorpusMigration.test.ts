@@ -1,5 +1,11 @@
 import {listSeenOccurrences} from '@core/activity';
-import {countPhrases, createFolder, listPhrases} from '@core/corpus';
+import {
+  countPhrases,
+  createFolder,
+  getReviewSummary,
+  listPhrases,
+} from '@core/corpus';
+import {getLocalTime} from '@core/scheduler';
 import {seedSource} from '@dev/testing/corpus';
 import {createTestPlatform} from '@dev/testing/platform';
 import {buildActivity} from '@dev/testing/records';
@@ -38,6 +44,27 @@ test('a Folder of schema version 6 keeps its Phrases', async () => {
   await openAtVersion();
 
   expect(await countPhrases(database, {folderId})).toBe(1);
+});
+
+test('a Folder of schema version 6 keeps its Cards', async () => {
+  await openAtVersion(6);
+  const folderId = await createFolder(database, 'Sea', 0);
+  await seedSource(database, {...SEED, folderId});
+  await database.write(transaction =>
+    transaction.modify(
+      'cards',
+      "INSERT INTO cards (id, phrase_id, mode, is_suspended, created_at) SELECT 'card', id, 'recall', 0, 0 FROM phrases",
+    ),
+  );
+
+  await openAtVersion();
+
+  expect(
+    await getReviewSummary(database, getLocalTime(0), 20, {
+      kind: 'folder',
+      id: folderId,
+    }),
+  ).toMatchObject({newCount: 1});
 });
 
 test('a Phrase of schema version 6 is found by its first letters', async () => {

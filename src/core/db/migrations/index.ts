@@ -8,6 +8,7 @@ import {CREATE_WORD_LISTS} from './007-wordLists';
 import {CREATE_STATS} from './008-stats';
 import {CREATE_SOURCE_CARDS} from './009-sourceCards';
 import {CREATE_LARGE_CORPUS_INDEXES} from './010-largeCorpus';
+import {CREATE_COMPACT_INDEXES} from './011-compactIndexes';
 
 /** The statements of one schema version. A released migration never changes. */
 export type Migration = readonly string[];
@@ -23,4 +24,5 @@ export const MIGRATIONS: readonly Migration[] = [
   CREATE_STATS,
   CREATE_SOURCE_CARDS,
   CREATE_LARGE_CORPUS_INDEXES,
+  CREATE_COMPACT_INDEXES,
 ];

@@ -5,6 +5,7 @@ import {
   deletePhrase,
   editPhrase,
   moveSource,
+  savePhrases,
 } from '@core/corpus';
 import {deleteRecords} from '@core/db';
 import {countRows, seedSource} from '@dev/testing/corpus';
@@ -86,4 +87,32 @@ test('a Phrase that is pending deletion is in no count', async () => {
   expect(await countPhrases(database)).toBe(3);
   expect(await countPhrases(database, {folderId})).toBe(2);
   expect(await countPhrases(database, {searchText: 'ti'})).toBe(2);
+});
+
+describe('a state', () => {
+  beforeEach(() =>
+    savePhrases(
+      database,
+      [{lemma: 'quay'}, {lemma: 'tiller'}, {lemma: 'timber'}],
+      1,
+    ),
+  );
+
+  test.each([
+    ['alone', () => ({}), 3],
+    ['in a Folder', () => ({folderId}), 2],
+    ['in a Source', () => ({sourceId: harbor.source.id}), 1],
+    ['in a search of a Folder', () => ({folderId, searchText: 'ti'}), 1],
+  ])('is counted %s', async (_, getFilter, expected) => {
+    expect(await countPhrases(database, {...getFilter(), state: 'saved'})).toBe(
+      expected,
+    );
+  });
+
+  test('leaves out a Phrase that is pending deletion', async () => {
+    await deletePhrase(database, harbor.phrases[0].id);
+
+    expect(await countPhrases(database, {state: 'saved'})).toBe(2);
+    expect(await countPhrases(database, {folderId, state: 'saved'})).toBe(1);
+  });
 });

@@ -76,6 +76,26 @@ test('a suggestion is saved with its sentence in this Source', async () => {
   });
 });
 
+test('each context is the first, also late in a long Source', async () => {
+  ({source} = await seedSource(database, {
+    sentences: [
+      'A mast rose.',
+      ...Array(600).fill('It rained.'),
+      'The mast hit a reef.',
+      'The reef held.',
+    ],
+    phrases: [
+      {lemma: 'mast', usefulness: 2},
+      {lemma: 'reef', usefulness: 1},
+    ],
+  }));
+  const {suggestions} = await getVocabulary();
+  expect(suggestions.map(({context}) => context.text)).toEqual([
+    'A mast rose.',
+    'The mast hit a reef.',
+  ]);
+});
+
 test('known Phrases come last in the order by usefulness', async () => {
   await markKnown(database, {lemma: 'set off'}, 1);
   const {items} = await listPhrases(database, {sortMode: 'usefulness'});
