@@ -5,15 +5,21 @@ import {
   type SenseRule,
 } from '../extraction/matching/senseRules';
 import type {Lexicon, WordSense} from '../lexicon/types';
+import {type Collocation, parseCollocations} from './collocations';
 
 export interface SenseCandidate {
   meaning: ContextMeaning;
   /** On the scale of the logarithm of the sense's frequency. */
   priorScore: number;
   isWordNetSense: boolean;
+  /** Whether it is the first sense of its part of speech in the data files. */
+  isDefaultSense: boolean;
   /** Whether it follows the senses of the data files whatever the context. */
   isSuperseded: boolean;
   cues: string;
+  /** The number of `cues` that are plain words. */
+  wordCueCount: number;
+  collocations: Collocation[];
   keywords: string;
   relatedKeywords: string;
   complements: string;
@@ -26,10 +32,10 @@ export interface SenseCandidate {
 const DATA_ORDER_PENALTY = 0.3;
 /** For the order among the senses of one part of speech. */
 const DATA_GROUP_ORDER_PENALTY = 1.1;
-const DATA_LEVEL_PENALTY = 0.3;
+const DATA_LEVEL_PENALTY = 0.2;
 const WORDNET_ORDER_PENALTY = 0.5;
 const MISSING_CHINESE_PENALTY = 3;
-const UNALIGNED_GLOSS_SCORE = -1.5;
+const UNALIGNED_GLOSS_SCORE = -2.5;
 /** The weight of a sense's estimated share against its share of WordNet's counts. */
 const ESTIMATED_SHARE_WEIGHT = 0.72;
 /** For a dictionary's sense with a part of speech that the data files omit. */
@@ -139,8 +145,14 @@ export function listSenseCandidates(
       },
       priorScore: priorScores[index] ?? 0,
       isWordNetSense: sense.level === null,
+      isDefaultSense:
+        sense ===
+        dataSenses.find(({synset}) => synset.partOfSpeech === partOfSpeech),
       isSuperseded: false,
       cues: sense.cues,
+      wordCueCount: sense.cues.split('\t').filter(cue => /^[a-z]+$/.test(cue))
+        .length,
+      collocations: parseCollocations(sense.cues),
       keywords,
       relatedKeywords,
       complements,
@@ -152,8 +164,11 @@ export function listSenseCandidates(
       meaning,
       priorScore: UNALIGNED_GLOSS_SCORE,
       isWordNetSense: false,
+      isDefaultSense: false,
       isSuperseded: false,
       cues: '',
+      wordCueCount: 0,
+      collocations: [],
       keywords: '',
       relatedKeywords: '',
       complements: '',

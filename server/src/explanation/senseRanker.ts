@@ -7,10 +7,11 @@ import {
 import type {Word} from '../extraction/matching/sentenceAnalyzer';
 import {memoize} from '../lexicon/memoize';
 import type {Lexicon} from '../lexicon/types';
+import {createPassageAnalyzer, type Passage} from './passage';
 import {listSenseCandidates, type SenseCandidate} from './senseCandidates';
 import {createSenseScorer} from './senseScores';
 import {createSimilarityScorer} from './senseSimilarity';
-import {createTopicEmbedder, createWordEmbedder} from './senseVectors';
+import {createWordEmbedder} from './senseVectors';
 
 /** The ranking is unsure if a different meaning scores within this of the best. */
 const MIN_DECISIVE_MARGIN = 0.6;
@@ -23,8 +24,8 @@ export interface SenseQuery {
   words: Word[];
   /** Where `lemma` occurs in the sentence. */
   spans: readonly Span[];
-  /** From `createTopicEmbedder`, if the surrounding sentences are known. */
-  topicVector?: Float32Array;
+  /** From `createPassageAnalyzer`, if the surrounding sentences are known. */
+  passage?: Passage;
 }
 
 interface SenseRanker {
@@ -34,7 +35,7 @@ interface SenseRanker {
   selectMeaning(query: SenseQuery): ContextMeaning | undefined;
   /** Returns the result of `selectMeaning`, and then the other senses of `rankSenses`. */
   listMeanings(query: SenseQuery): ContextMeaning[];
-  createTopicEmbedder(texts: string[]): (textIndex: number) => Float32Array;
+  createPassageAnalyzer(texts: string[]): (textIndex: number) => Passage;
 }
 
 interface ScoredSense {
@@ -112,7 +113,7 @@ export function createSenseRanker(lexicon: Lexicon): SenseRanker {
 
   /** Returns a function that sorts senses, the best first. It analyzes the context once, and only if senses compete. */
   function createSenseSorter(query: SenseQuery) {
-    const {lemma, words, topicVector} = query;
+    const {lemma, words, passage} = query;
     let scorer: ReturnType<typeof createSenseScorer> | undefined;
     let scoreSimilarity: ReturnType<typeof createSimilarityScorer> | undefined;
 
@@ -127,7 +128,12 @@ export function createSenseRanker(lexicon: Lexicon): SenseRanker {
           score: 0,
         }));
       }
-      scorer ??= createSenseScorer(lemma, words, findWordIndexes(query));
+      scorer ??= createSenseScorer(
+        lemma,
+        words,
+        findWordIndexes(query),
+        passage,
+      );
       const {contextWords, scoreSense} = scorer;
       const senses = filterSenses(
         candidates.map(candidate => {
@@ -142,7 +148,7 @@ export function createSenseRanker(lexicon: Lexicon): SenseRanker {
         lemma,
         contextWords,
         embedWords,
-        topicVector,
+        passage?.vector,
       );
       for (const sense of senses) {
         sense.score += scoreSimilarity(sense.candidate);
@@ -152,7 +158,7 @@ export function createSenseRanker(lexicon: Lexicon): SenseRanker {
   }
 
   return {
-    createTopicEmbedder: texts => createTopicEmbedder(texts, embedWords),
+    createPassageAnalyzer: texts => createPassageAnalyzer(texts, embedWords),
     rankSenses(query) {
       const {preferred, superseded} = getCandidates(query.lemma);
       const sortSenses = createSenseSorter(query);

@@ -6,15 +6,21 @@ import {matchSenseRule} from '../extraction/matching/senseRules';
 import type {Word} from '../extraction/matching/sentenceAnalyzer';
 import type {UniversalTag} from '../extraction/tagging/tags';
 import {hasKeyword} from '../lexicon/keywordList';
-import {type Construction, parseConstruction} from './constructions';
+import {matchCollocation} from './collocations';
+import {parseConstruction} from './constructions';
+import {type Passage, type TopicWeights, weighTopics} from './passage';
 import type {SenseCandidate} from './senseCandidates';
 import {type ContextWord, weighContext} from './senseContext';
+import type {Construction} from './verbConstructions';
 
 /** Scores are on the scale of the logarithm of a sense's frequency. */
 const PART_OF_SPEECH_SCORE = 5;
 const CUE_SCORE = 4;
 const FUNCTION_WORD_CUE_SCORE = 2;
 const GRAMMAR_CUE_SCORE = 2.4;
+/** For each unit of specificity, so that "right back" outweighs a wrong part of speech. */
+const COLLOCATION_SCORE = 3.8;
+const TOPIC_SCORE = 3.6;
 const COMPLEMENT_SCORE = 1.1;
 const KEYWORD_SCORE = 1;
 const RELATED_KEYWORD_SCORE = 0.8;
@@ -53,8 +59,12 @@ function listPartsOfSpeech(
   const isTagReliable = tag === 'VERB' || !/[ -]/.test(lemma);
   const partsOfSpeech =
     (tag && isTagReliable && PARTS_OF_SPEECH_BY_TAG[tag]) || [];
-  return grammarCues.includes('<alone>')
-    ? [...partsOfSpeech, 'interj']
+  if (grammarCues.includes('<alone>')) {
+    return [...partsOfSpeech, 'interj'];
+  }
+  // The tagger reads the adverb of "a pretty strong case" as an adjective.
+  return tag === 'ADJ' && grammarCues.includes('<adjective>')
+    ? [...partsOfSpeech, 'adv']
     : partsOfSpeech;
 }
 
@@ -90,6 +100,30 @@ function scoreConstruction(
   return score;
 }
 
+function scoreCollocation(
+  {collocations}: SenseCandidate,
+  words: Word[],
+  index: number,
+): number {
+  const match = collocations.find(collocation =>
+    matchCollocation(collocation, words, index),
+  );
+  return COLLOCATION_SCORE * (match?.specificity ?? 0);
+}
+
+function scoreTopic(
+  {cues}: SenseCandidate,
+  topicWeights: TopicWeights,
+): number {
+  let maxWeight = 0;
+  for (const [cue, weight] of topicWeights) {
+    if (weight > maxWeight && hasKeyword(cues, cue)) {
+      maxWeight = weight;
+    }
+  }
+  return TOPIC_SCORE * maxWeight;
+}
+
 function scorePattern(
   {rules}: SenseCandidate,
   words: Word[],
@@ -115,6 +149,7 @@ export function createSenseScorer(
   lemma: string,
   words: Word[],
   wordIndexes: number[],
+  passage?: Passage,
 ) {
   const [startIndex = -1] = wordIndexes;
   const construction = parseConstruction(words, wordIndexes);
@@ -130,11 +165,15 @@ export function createSenseScorer(
     wordIndexes,
     construction.linkedIndex,
   );
+  const topicWeights =
+    passage?.topicWeights ?? weighTopics(words.map(({key}) => key).join(' '));
 
   function scoreSense(candidate: SenseCandidate): number {
     let score =
       candidate.priorScore +
       scoreConstruction(candidate, construction, nextWord) +
+      scoreCollocation(candidate, words, startIndex) +
+      scoreTopic(candidate, topicWeights) +
       scorePattern(candidate, words, startIndex);
     if (partsOfSpeech.includes(candidate.meaning.partOfSpeech)) {
       score += PART_OF_SPEECH_SCORE;

@@ -8,10 +8,6 @@ import type {Lexicon} from '../lexicon/types';
 import type {SenseCandidate} from './senseCandidates';
 
 const RELATED_KEYWORDS_WEIGHT = 0.6;
-/** The number of consecutive sentences that share a topic. */
-const PASSAGE_LENGTH = 16;
-/** Shorter words are mostly too common to show a topic. */
-const TOPIC_WORD = /\b[a-z]{6,}/g;
 
 type WeightedWord = [word: string, weight: number];
 
@@ -35,20 +31,6 @@ export function createWordEmbedder(lexicon: Lexicon): EmbedWords {
       }
     }
     return normalizeVector(sum);
-  };
-}
-
-/** Returns a function that embeds the passage around one of `texts`, which are consecutive sentences. */
-export function createTopicEmbedder(texts: string[], embedWords: EmbedWords) {
-  const vectors: Float32Array[] = [];
-  function embedPassage(passageIndex: number): Float32Array {
-    const start = passageIndex * PASSAGE_LENGTH;
-    const passage = texts.slice(start, start + PASSAGE_LENGTH).join(' ');
-    return embedWords(passage.match(TOPIC_WORD)?.map(word => [word, 1]) ?? []);
-  }
-  return function embedTopic(textIndex: number): Float32Array {
-    const passageIndex = Math.floor(textIndex / PASSAGE_LENGTH);
-    return (vectors[passageIndex] ??= embedPassage(passageIndex));
   };
 }
 

@@ -9,6 +9,7 @@ import {
   type PhraseFields,
 } from '@phrasetrail/corpus';
 
+import type {Passage} from '../explanation/passage';
 import {createSenseRanker} from '../explanation/senseRanker';
 import type {JobControls} from '../jobs/types';
 import {memoize} from '../lexicon/memoize';
@@ -70,7 +71,7 @@ export function createExtractionFunctions(lexicon: Lexicon) {
   function findInText(
     text: string,
     matchWords: (words: Word[]) => WordMatch[],
-    topicVector?: Float32Array,
+    passage?: Passage,
   ) {
     const words = extractor.analyzeSentence(text);
     return matchWords(words).map(({lemma, wordIndexes}) => {
@@ -79,7 +80,7 @@ export function createExtractionFunctions(lexicon: Lexicon) {
         lemma,
         words,
         spans,
-        topicVector,
+        passage,
       });
       const {meaningZh = null, meaningEn = null} = meaning ?? {};
       return {lemma, spans, meaningZh, meaningEn};
@@ -121,7 +122,7 @@ export function createExtractionFunctions(lexicon: Lexicon) {
     ): Promise<PageResult> {
       const {matchLemmas} = extractor.createLemmaMatcher(savedLemmas);
       const matchSuggestions = createSuggestionMatcher(texts, level);
-      const embedTopic = senseRanker.createTopicEmbedder(texts);
+      const getPassage = senseRanker.createPassageAnalyzer(texts);
       const occurrences = await findInTexts(
         texts,
         controls,
@@ -132,7 +133,7 @@ export function createExtractionFunctions(lexicon: Lexicon) {
               ...matchSuggestions(words, textIndex),
               ...matchLemmas(words),
             ],
-            embedTopic(textIndex),
+            getPassage(textIndex),
           ),
       );
       const newLemmas = new Set(occurrences.map(({lemma}) => lemma));

@@ -11,12 +11,15 @@ afterAll(() => lexicon.close());
 function selectGloss(word, sentence, otherSentences = []) {
   const words = analyzeSentence(sentence);
   const {lemma, start, end} = words.find(({text}) => text === word);
-  const embedTopic = ranker.createTopicEmbedder([sentence, ...otherSentences]);
+  const getPassage = ranker.createPassageAnalyzer([
+    sentence,
+    ...otherSentences,
+  ]);
   return ranker.selectMeaning({
     lemma,
     words,
     spans: [[start, end]],
-    topicVector: embedTopic(0),
+    passage: getPassage(0),
   }).meaningZh;
 }
 
@@ -45,6 +48,53 @@ it.each([
   expect(
     selectGloss('solution', 'Here is the solution.', [otherSentence]),
   ).toMatch(expected);
+});
+
+it.each([
+  ['time', 'Last time it rained.', /^次/],
+  ['time', 'We had a hard time.', /^时光/],
+  ['case', 'In this case the judge agreed.', /^情况/],
+])(
+  'selects the sense of "%s" by its collocation in "%s"',
+  (word, sentence, expected) => {
+    expect(selectGloss(word, sentence)).toMatch(expected);
+  },
+);
+
+it('does not match a collocation across punctuation', () => {
+  expect(selectGloss('time', 'At last, time was on our side.')).toMatch(
+    /^时间/,
+  );
+});
+
+it('prefers a specific collocation to the part of speech', () => {
+  expect(selectGloss('right', 'We stop and will be right back.')).toMatch(
+    /^马上/,
+  );
+});
+
+it.each([
+  ['Subtract the integer from both polynomials.', /^值/],
+  ['My aunt sold the painting.', /^价值/],
+])(
+  'selects the sense of "value" by the topic of "%s"',
+  (otherSentence, expected) => {
+    expect(selectGloss('value', 'What is its value?', [otherSentence])).toMatch(
+      expected,
+    );
+  },
+);
+
+it('lists the selected meaning before the other ranked senses', () => {
+  const query = {
+    lemma: 'bank',
+    words: analyzeSentence('The river bank is steep.'),
+    spans: [[10, 14]],
+  };
+  expect(ranker.listMeanings(query)).toEqual([
+    ranker.selectMeaning(query),
+    ...ranker.rankSenses(query).slice(1),
+  ]);
 });
 
 it('gives a possessive the sense of a noun', () => {

@@ -2,7 +2,7 @@ import Papa from 'papaparse';
 import {z} from 'zod';
 
 import type {DataFile} from '../files';
-import {GRAMMAR_CUES} from '../grammarCues';
+import {GRAMMAR_CUES, TOPIC_CUES} from '../grammarCues';
 
 const PARTS_OF_SPEECH = {
   noun: 'n',
@@ -23,7 +23,12 @@ export const cueListSchema = z
   .string()
   .transform(text => text.split(' ').filter(Boolean))
   .pipe(
-    z.array(z.union([z.string().regex(/^[a-z'-]+$/), z.enum(GRAMMAR_CUES)])),
+    z.array(
+      z.union([
+        z.string().regex(/^([a-z'-]+|[a-z'+-]*_[a-z'+-]*)$/),
+        z.enum([...GRAMMAR_CUES, ...TOPIC_CUES]),
+      ]),
+    ),
   );
 
 export function parseRows<Row>(
