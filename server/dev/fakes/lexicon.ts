@@ -34,17 +34,21 @@ export function createFakeLexicon(fakeEntries: FakeEntry[] = []): Lexicon {
     findBaseForms: () => [],
     listInflections: () => [],
     findWordSenses: () => [],
-    findFormRecord: () => null,
-    readExpressionIndex: () => ({
-      words: [],
-      firstWordIds: [],
-      anchorIds: [],
-      maxDistances: [],
-      secondAnchorIds: [],
-      patternIds: [],
-    }),
     findPatterns: () => [],
-    findPatternById: () => null,
+    getFormTable: () => ({findFormRecord: () => null, findWordId: () => null}),
+    getRuleTable: () => ({
+      index: {
+        rowStarts: [0],
+        partnerIds: [],
+        maxPartnerOffsets: [],
+        secondAnchorIds: [],
+        maxSecondAnchorDistances: [],
+        patternIds: [],
+      },
+      readRule(patternId) {
+        throw new Error(`The fake lexicon has no patternId ${patternId}`);
+      },
+    }),
     coreFile: {
       filePath: devNull,
       manifest: {

@@ -1,9 +1,8 @@
-import {memoize} from '../lexicon/memoize';
-import type {Lexicon} from '../lexicon/types';
+import type {ExpressionRule, Lexicon} from '../lexicon/types';
 import {createCandidateFinder} from './matching/candidates';
 import {getPreviousWord, hasObject, isName} from './matching/grammar';
-import {parsePattern} from './matching/pattern';
-import {matchSenseRule, type SenseRule} from './matching/senseRules';
+import {matchPattern} from './matching/matchPattern';
+import {canHaveSense} from './matching/senseRules';
 import type {Word} from './matching/sentenceAnalyzer';
 import {DETERMINERS} from './matching/wordClasses';
 import {FUNCTION_WORDS} from './wordLists';
@@ -17,8 +16,7 @@ interface RankedMatch extends WordMatch {
   priority: number;
   /** The number of words in the match's gaps. */
   gapLength: number;
-  /** Whether a transitive verb has no object: "she lay down" as "lay down". */
-  lacksObject: boolean;
+  isSeparable: boolean;
 }
 
 function endsWithName(words: Word[], lastIndex: number): boolean {
@@ -45,16 +43,19 @@ function isNounWithOf(
 }
 
 function matchRule(
-  rule: SenseRule,
+  {pattern, records}: ExpressionRule,
   words: Word[],
   startIndex: number,
 ): RankedMatch | null {
-  const wordIndexes = matchSenseRule(rule, words, startIndex);
-  if (!wordIndexes) {
+  const wordIndexes = matchPattern(pattern, words, startIndex);
+  const matchedRecord =
+    wordIndexes &&
+    records.find(record => canHaveSense({pattern, record}, words, wordIndexes));
+  if (!matchedRecord) {
     return null;
   }
   const lastIndex = wordIndexes.at(-1) ?? startIndex;
-  const {lemma, priority, senseIndex} = rule.record;
+  const {lemma, priority, senseIndex} = matchedRecord;
   if (
     senseIndex === null &&
     (endsWithName(words, lastIndex) ||
@@ -67,77 +68,64 @@ function matchRule(
     wordIndexes,
     priority,
     gapLength: lastIndex + 1 - startIndex - wordIndexes.length,
-    lacksObject:
-      rule.pattern.isSeparable && !hasObject(words, startIndex, lastIndex),
+    isSeparable: pattern.isSeparable,
   };
 }
 
-/** Returns the idiom that `key` spells with hyphens: "off-the-cuff", "jack-of-all-trades". */
-function findHyphenatedIdiom(lexicon: Lexicon, key: string): string | null {
-  const phrase = key.replaceAll('-', ' ');
+/** Tells whether a transitive verb has no object: "she lay down" as "lay down". */
+function lacksObject(
+  words: Word[],
+  {isSeparable, wordIndexes}: RankedMatch,
+): boolean {
   return (
-    [phrase, `a ${phrase}`].find(lemma => {
-      const entry = lexicon.findEntry(lemma);
-      return entry?.kind === 'idiom' && entry.level !== null;
-    }) ?? null
+    isSeparable &&
+    !hasObject(words, wordIndexes[0] ?? 0, wordIndexes.at(-1) ?? 0)
   );
 }
 
 /** The longer match wins, then the one from the better source, then the more compact one, then the one that lacks no object. */
-function removeOverlaps(matches: RankedMatch[]): Map<number, WordMatch> {
-  const matchesByWordIndex = new Map<number, WordMatch>();
-  matches.sort(
-    (left, right) =>
-      right.wordIndexes.length - left.wordIndexes.length ||
-      right.priority - left.priority ||
-      left.gapLength - right.gapLength ||
-      Number(left.lacksObject) - Number(right.lacksObject),
+function compareMatches(
+  words: Word[],
+  left: RankedMatch,
+  right: RankedMatch,
+): number {
+  return (
+    right.wordIndexes.length - left.wordIndexes.length ||
+    right.priority - left.priority ||
+    left.gapLength - right.gapLength ||
+    Number(lacksObject(words, left)) - Number(lacksObject(words, right))
   );
-  for (const match of matches) {
-    if (!match.wordIndexes.some(index => matchesByWordIndex.has(index))) {
-      match.wordIndexes.forEach(index => matchesByWordIndex.set(index, match));
-    }
-  }
-  return matchesByWordIndex;
 }
 
 /** Returns a function that maps the index of each word in an expression to that expression. */
 export function createExpressionMatcher(lexicon: Lexicon) {
-  const getHyphenatedIdiom = memoize(key => findHyphenatedIdiom(lexicon, key));
-  const findCandidates = createCandidateFinder(lexicon.readExpressionIndex());
-  const rulesByPatternId = new Map<number, SenseRule>();
-
-  function loadRule(patternId: number): SenseRule {
-    const record = lexicon.findPatternById(patternId);
-    if (!record) {
-      throw new Error(`The lexicon has no pattern with patternId ${patternId}`);
-    }
-    const rule = {pattern: parsePattern(record.source), record};
-    rulesByPatternId.set(patternId, rule);
-    return rule;
-  }
+  const ruleTable = lexicon.getRuleTable();
+  const findCandidates = createCandidateFinder(ruleTable.index);
+  const rulesByPatternId = new Map<number, ExpressionRule>();
 
   return function matchExpressions(words: Word[]): Map<number, WordMatch> {
     const matches: RankedMatch[] = [];
-    words.forEach(({key}, index) => {
-      const idiom = key.includes('-') && getHyphenatedIdiom(key);
-      if (idiom) {
-        matches.push({
-          lemma: idiom,
-          wordIndexes: [index],
-          priority: 0,
-          gapLength: 0,
-          lacksObject: false,
-        });
+    for (const {patternId, startIndex} of findCandidates(words)) {
+      let rule = rulesByPatternId.get(patternId);
+      if (!rule) {
+        rule = ruleTable.readRule(patternId);
+        rulesByPatternId.set(patternId, rule);
       }
-    });
-    findCandidates(words).forEach(({patternId, startIndex}) => {
-      const rule = rulesByPatternId.get(patternId) ?? loadRule(patternId);
       const match = matchRule(rule, words, startIndex);
       if (match) {
         matches.push(match);
       }
-    });
-    return removeOverlaps(matches);
+    }
+
+    matches.sort((left, right) => compareMatches(words, left, right));
+    const matchesByWordIndex = new Map<number, WordMatch>();
+    for (const match of matches) {
+      if (!match.wordIndexes.some(index => matchesByWordIndex.has(index))) {
+        for (const index of match.wordIndexes) {
+          matchesByWordIndex.set(index, match);
+        }
+      }
+    }
+    return matchesByWordIndex;
   };
 }

@@ -13,15 +13,20 @@ interface PhraseMatch {
   spans: Span[];
 }
 
-/** Returns one span for each run of consecutive words. */
+/** Returns one span for each run of consecutive words. `wordIndexes` must be ascending. */
 export function getSpans(words: Word[], wordIndexes: number[]): Span[] {
-  const spans: Span[] = [];
-  for (const index of wordIndexes) {
-    const {start = 0, end = 0} = words[index] ?? {};
-    const previousSpan = wordIndexes.includes(index - 1) ? spans.pop() : null;
-    spans.push([previousSpan?.[0] ?? start, end]);
+  const firstIndex = wordIndexes[0] ?? 0;
+  let runLength = 1;
+  while (wordIndexes[runLength] === firstIndex + runLength) {
+    runLength++;
   }
-  return spans;
+  const span: Span = [
+    words[firstIndex]?.start ?? 0,
+    words[firstIndex + runLength - 1]?.end ?? 0,
+  ];
+  return runLength < wordIndexes.length
+    ? [span].concat(getSpans(words, wordIndexes.slice(runLength)))
+    : [span];
 }
 
 export function createExtractor(lexicon: Lexicon) {
@@ -32,16 +37,20 @@ export function createExtractor(lexicon: Lexicon) {
   function matchPhrases(words: Word[]): WordMatch[] {
     const expressionsByWordIndex = matchExpressions(words);
     const matches: WordMatch[] = [];
-    words.forEach(({lemma, contentLemmas}, index) => {
+    words.forEach((word, index) => {
       const expression = expressionsByWordIndex.get(index);
       if (expression?.wordIndexes[0] === index) {
         matches.push(expression);
       } else if (
         !expression &&
-        contentLemmas.includes(lemma) &&
-        !isName(words, index)
+        (word.hyphenatedIdiom !== null ||
+          (word.contentLemmas.includes(word.lemma) &&
+            !(word.startsUppercase && isName(words, index))))
       ) {
-        matches.push({lemma, wordIndexes: [index]});
+        matches.push({
+          lemma: word.hyphenatedIdiom ?? word.lemma,
+          wordIndexes: [index],
+        });
       }
     });
     return matches;

@@ -15,13 +15,18 @@ import {
   LEXICON_FILE_NAME,
   MANIFEST_FILE_NAME,
 } from './files';
+import {loadFormTable} from './formTable';
+import {loadKeyFilter} from './keyFilter';
 import {memoize} from './memoize';
 import {openReadOnlyDatabase} from './openReadOnlyDatabase';
+import {loadRuleTable} from './ruleTable';
 import type {
+  FormTable,
   Lexicon,
   LexiconEntry,
   LexiconReader,
   PatternRecord,
+  RuleTable,
   WordSense,
 } from './types';
 
@@ -52,9 +57,8 @@ interface SenseRow {
   complements: string;
 }
 
-const PATTERN_COLUMNS = `lemma, source, sense_index AS senseIndex, priority,
+export const PATTERN_COLUMNS = `lemma, source, sense_index AS senseIndex, priority,
   cues, literal_cues AS literalCues`;
-const SELECT_PATTERN_BY_ID = `SELECT ${PATTERN_COLUMNS} FROM patterns WHERE rowid = ?`;
 
 function splitList(text: string): string[] {
   return text === '' ? [] : text.split('\t');
@@ -93,14 +97,15 @@ function decodeSenseRow(row: SenseRow): WordSense {
   };
 }
 
-export function createLexiconReader(database: Database): LexiconReader {
-  function selectJson(sql: string, parameters?: string[]) {
-    const row = database.selectOne<{json: string}>(sql, parameters);
-    return row && JSON.parse(row.json);
-  }
-
+export function createLexiconReader(
+  database: Database,
+  mayHaveKey: (key: string) => boolean = () => true,
+): LexiconReader {
   return {
     findEntry: memoize(lemma => {
+      if (!mayHaveKey(lemma)) {
+        return null;
+      }
       const row = database.selectOne<LexiconRow>(
         'SELECT * FROM entries WHERE lemma = ?',
         [lemma],
@@ -108,12 +113,14 @@ export function createLexiconReader(database: Database): LexiconReader {
       return row && decodeLexiconRow(row);
     }),
     findBaseForms: memoize(form =>
-      database
-        .selectAll<{lemma: string}>(
-          'SELECT lemma FROM inflections WHERE form = ? ORDER BY position',
-          [form],
-        )
-        .map(row => row.lemma),
+      mayHaveKey(form)
+        ? database
+            .selectAll<{lemma: string}>(
+              'SELECT lemma FROM inflections WHERE form = ? ORDER BY position',
+              [form],
+            )
+            .map(row => row.lemma)
+        : [],
     ),
     listInflections: lemmas =>
       database
@@ -132,15 +139,11 @@ export function createLexiconReader(database: Database): LexiconReader {
           [lemma],
         )
         .map(decodeSenseRow),
-    findFormRecord: form =>
-      selectJson('SELECT json FROM form_records WHERE form = ?', [form]),
-    readExpressionIndex: () => selectJson('SELECT json FROM expression_index'),
     findPatterns: lemma =>
       database.selectAll<PatternRecord>(
         `SELECT ${PATTERN_COLUMNS} FROM patterns WHERE lemma = ? ORDER BY rowid`,
         [lemma],
       ),
-    findPatternById: id => database.selectOne(SELECT_PATTERN_BY_ID, [id]),
   };
 }
 
@@ -155,9 +158,13 @@ export function openLexicon(directory: string): Lexicon {
   const database = openReadOnlyDatabase(
     join(buildDirectory, LEXICON_FILE_NAME),
   );
+  let formTable: FormTable | undefined;
+  let ruleTable: RuleTable | undefined;
 
   return {
-    ...createLexiconReader(database),
+    ...createLexiconReader(database, loadKeyFilter(database)),
+    getFormTable: () => (formTable ??= loadFormTable(database)),
+    getRuleTable: () => (ruleTable ??= loadRuleTable(database)),
     coreFile: {
       filePath: join(buildDirectory, CORE_FILE_NAME),
       manifest: JSON.parse(

@@ -4,6 +4,7 @@ import type {
   Register,
 } from '@phrasetrail/corpus';
 
+import type {Pattern} from '../extraction/matching/pattern';
 import type {Analysis} from '../extraction/tagging/tags';
 
 export interface EntryAttributes {
@@ -43,29 +44,34 @@ export interface FormRecord {
   baseForms: string[];
   /** The key, `bareKey` and `baseForms`, without repeats. */
   forms: string[];
+  /** The IDs of those `forms` that are in the expression index. */
+  formIds: number[];
   /** The likeliest lemma without context. */
   defaultLemma: string;
   /** Its lemmas that can become Phrases, unless a word list excludes them. */
   contentLemmas: string[];
+  /** The idiom that the word spells with hyphens: "off-the-cuff", "jack-of-all-trades". */
+  hyphenatedIdiom: string | null;
   analyses: Analysis[];
   /** Whether none of its entries is an ordinary word. */
   isProperName: boolean;
 }
 
 /**
- * Necessary conditions of the patterns, with one array for each column. Rows
- * are sorted by first word, anchor and lemma.
+ * Necessary conditions of the patterns. Every match has the pattern's first word
+ * and a later word, its anchor. A row belongs to the rarer of the two, and the
+ * other is its partner. All arrays but `rowStarts` are columns of the rows.
  */
 export interface ExpressionIndex {
-  /** A word's ID is its index here. */
-  words: string[];
-  firstWordIds: number[];
-  /** A later word that every match has. */
-  anchorIds: number[];
-  /** In words, from the first word to the anchor. */
-  maxDistances: number[];
+  /** The first row of each word ID, and then the number of rows. */
+  rowStarts: number[];
+  partnerIds: number[];
+  /** In words. Negative if the partner is the first word. */
+  maxPartnerOffsets: number[];
   /** A third word that every match has, or else the anchor again. */
   secondAnchorIds: number[];
+  /** In words, from the first word. */
+  maxSecondAnchorDistances: number[];
   patternIds: number[];
 }
 
@@ -122,7 +128,7 @@ export interface CoreManifest {
  * The bundled dictionary. Every `lemma` and `form` is a result of
  * `createLemmaKey`. Results are cached, so callers must not modify them.
  */
-export interface Lexicon {
+export interface LexiconReader {
   /** A form that is only an inflection, such as "went", has no entry. */
   findEntry(lemma: string): LexiconEntry | null;
   /** Returns the lemmas that `form` is an inflection of, the most frequent first. */
@@ -131,17 +137,35 @@ export interface Lexicon {
   listInflections(lemmas: string[]): string[];
   /** Returns the senses of data/lexicon and then WordNet's, each with the most frequent first. */
   findWordSenses(lemma: string): WordSense[];
-  /** Returns the stored result of `createFormRecord`, or null for a rare word. */
-  findFormRecord(form: string): FormRecord | null;
-  /** Each call parses the whole index. */
-  readExpressionIndex(): ExpressionIndex;
   /** Returns nothing for a word, and for an entry that is a free combination. */
   findPatterns(lemma: string): PatternRecord[];
-  /** `id` is one of the index's `patternIds`. */
-  findPatternById(id: number): PatternRecord | null;
+}
+
+export interface FormTable {
+  /** Returns the stored result of `createFormRecord`, or null for a rare word or a possessive. */
+  findFormRecord(form: string): FormRecord | null;
+  /** Returns the word's ID in the expression index. A rarer word has a higher ID. */
+  findWordId(word: string): number | null;
+}
+
+/** The senses of one expression that have the same pattern and priority. */
+export interface ExpressionRule {
+  pattern: Pattern;
+  records: PatternRecord[];
+}
+
+export interface RuleTable {
+  index: ExpressionIndex;
+  /** `patternId` is one of the index's `patternIds`. The result is not cached. */
+  readRule(patternId: number): ExpressionRule;
+}
+
+export interface Lexicon extends LexiconReader {
+  /** The first call loads the table into memory. */
+  getFormTable(): FormTable;
+  /** The first call loads the table into memory. */
+  getRuleTable(): RuleTable;
   /** The subset that phones download. */
   coreFile: {filePath: string; manifest: CoreManifest};
   close(): void;
 }
-
-export type LexiconReader = Omit<Lexicon, 'coreFile' | 'close'>;

@@ -5,12 +5,13 @@ import {createSentenceAnalyzer} from '../matching/sentenceAnalyzer';
 
 const lexicon = openLexicon(LEXICON_DIRECTORY);
 const {analyzeSentence} = createSentenceAnalyzer(lexicon);
-const findCandidates = createCandidateFinder(lexicon.readExpressionIndex());
+const {index, readRule} = lexicon.getRuleTable();
+const findCandidates = createCandidateFinder(index);
 afterAll(() => lexicon.close());
 
 const listCandidateLemmas = text =>
   findCandidates(analyzeSentence(text)).map(
-    ({patternId}) => lexicon.findPatternById(patternId).lemma,
+    ({patternId}) => readRule(patternId).records[0].lemma,
   );
 
 it.each([
@@ -38,4 +39,10 @@ it.each([
   ['second anchor precedes it', 'a great deal', 'The deal was a great one.'],
 ])('omits an expression whose %s', (_name, lemma, text) => {
   expect(listCandidateLemmas(text)).not.toContain(lemma);
+});
+
+it('ignores the words of a longer previous sentence', () => {
+  listCandidateLemmas('She gave up.');
+
+  expect(listCandidateLemmas('She gave.')).toEqual([]);
 });

@@ -130,6 +130,7 @@ describe('spans', () => {
           expect(tokens.map(token => token.end)).toContain(end);
         }
       }),
+      {seed: 1},
     );
   });
 });

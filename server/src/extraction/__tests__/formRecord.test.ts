@@ -4,6 +4,7 @@ import {createExtractor} from '../extractor';
 import {createFormRecord} from '../tagging/formRecord';
 
 const lexicon = openLexicon(LEXICON_DIRECTORY);
+const {findFormRecord, findWordId} = lexicon.getFormTable();
 afterAll(() => lexicon.close());
 
 // A failure means that the tagger changed without a new `BUILD_VERSION`.
@@ -18,13 +19,15 @@ it.each([
   'london',
   'twenty',
 ])('stores the record that the tagger computes for "%s"', form => {
-  expect(lexicon.findFormRecord(form)).toEqual(createFormRecord(lexicon, form));
+  expect(findFormRecord(form)).toEqual(
+    createFormRecord(lexicon, findWordId, form),
+  );
 });
 
 it('extracts a form that has no stored record', () => {
   const {extractPhrases} = createExtractor(lexicon);
 
-  expect(lexicon.findFormRecord("walrus's")).toBeNull();
+  expect(findFormRecord("walrus's")).toBeNull();
   expect(extractPhrases("The walrus's")).toEqual([
     {lemma: 'walrus', spans: [[4, 12]]},
   ]);

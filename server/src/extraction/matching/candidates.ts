@@ -1,130 +1,111 @@
 import type {ExpressionIndex} from '../../lexicon/types';
 import type {Word} from './sentenceAnalyzer';
 
-/** Keeps the time linear in the length of a sentence. */
-const MAX_SECOND_ANCHOR_DISTANCE = 30;
-
 /** A pattern that is worth trying from `startIndex`. */
 interface Candidate {
   patternId: number;
   startIndex: number;
+  /** Grows with the position of the first word's form, then with that of the anchor's. */
+  order: number;
 }
 
-interface IndexedWord {
-  id: number;
-  /** The first row for each anchor of the patterns that start with this word. */
-  rowsByAnchorId: Map<number, number> | null;
-  maxDistanceAsFirstWord: number;
-  maxDistanceAsAnchor: number;
-}
-
-/** A linked list of the indexed forms of a sentence's words. */
-interface FormNode {
-  word: IndexedWord;
-  wordIndex: number;
-  next: FormNode | null;
-}
-
-function groupRowsByWord(index: ExpressionIndex): Map<string, IndexedWord> {
-  const wordsByText = new Map<string, IndexedWord>();
-  index.words.forEach((text, id) =>
-    wordsByText.set(text, {
-      id,
-      rowsByAnchorId: null,
-      maxDistanceAsFirstWord: 0,
-      maxDistanceAsAnchor: 0,
-    }),
-  );
-  const words = [...wordsByText.values()];
-  index.maxDistances.forEach((distance, row) => {
-    const first = words[index.firstWordIds[row] ?? 0];
-    const anchor = words[index.anchorIds[row] ?? 0];
-    if (first && anchor) {
-      first.rowsByAnchorId ??= new Map();
-      if (!first.rowsByAnchorId.has(anchor.id)) {
-        first.rowsByAnchorId.set(anchor.id, row);
-      }
-      first.maxDistanceAsFirstWord = Math.max(
-        first.maxDistanceAsFirstWord,
-        distance,
-      );
-      anchor.maxDistanceAsAnchor = Math.max(
-        anchor.maxDistanceAsAnchor,
-        distance,
-      );
-    }
-  });
-  return wordsByText;
-}
-
-function precedesWord(first: FormNode, id: number | undefined): boolean {
-  let node = first.next;
-  while (
-    node &&
-    node.word.id !== id &&
-    node.wordIndex - first.wordIndex < MAX_SECOND_ANCHOR_DISTANCE
-  ) {
-    node = node.next;
-  }
-  return node?.word.id === id;
+function compareCandidates(left: Candidate, right: Candidate): number {
+  return left.order - right.order || left.patternId - right.patternId;
 }
 
 /** Returns a function that lists a sentence's candidates by first word, then by anchor. */
 export function createCandidateFinder(index: ExpressionIndex) {
-  const {firstWordIds, anchorIds, maxDistances, secondAnchorIds, patternIds} =
-    index;
-  const wordsByText = groupRowsByWord(index);
+  const rowStarts = Int32Array.from(index.rowStarts);
+  const partnerIds = Int32Array.from(index.partnerIds);
+  const secondAnchorIds = Int32Array.from(index.secondAnchorIds);
 
-  function linkForms(words: Word[]): FormNode | null {
-    return words.reduceRight<FormNode | null>(
-      (laterForms, {forms}, wordIndex) =>
-        forms.reduceRight((next, form) => {
-          const word = wordsByText.get(form);
-          return word ? {word, wordIndex, next} : next;
-        }, laterForms),
-      null,
+  // The indexed forms of the current sentence. All sentences reuse these arrays.
+  const formIds: number[] = [];
+  const wordIndexes: number[] = [];
+  const isInSentence = new Uint8Array(rowStarts.length);
+  let formCount = 0;
+
+  function getDistance(position: number, otherPosition: number): number {
+    return Math.abs(
+      (wordIndexes[position] ?? 0) - (wordIndexes[otherPosition] ?? 0),
     );
   }
 
+  function hasSecondAnchor(row: number, first: number): boolean {
+    const maxDistance = index.maxSecondAnchorDistances[row] ?? 0;
+    for (
+      let later = first + 1;
+      later < formCount && getDistance(first, later) <= maxDistance;
+      later++
+    ) {
+      if (formIds[later] === secondAnchorIds[row]) {
+        return true;
+      }
+    }
+    return false;
+  }
+
   function collectCandidates(
-    first: FormNode,
-    anchor: FormNode,
+    row: number,
+    position: number,
     candidates: Candidate[],
   ): void {
-    let row = first.word.rowsByAnchorId?.get(anchor.word.id);
-    if (row === undefined) {
-      return;
-    }
+    const maxOffset = index.maxPartnerOffsets[row] ?? 0;
+    const step = maxOffset > 0 ? 1 : -1;
     for (
-      ;
-      firstWordIds[row] === first.word.id && anchorIds[row] === anchor.word.id;
-      row++
+      let partner = position + step;
+      partner >= 0 && partner < formCount;
+      partner += step
     ) {
+      const distance = getDistance(position, partner);
+      if (distance > maxOffset * step) {
+        break;
+      }
+      const first = Math.min(position, partner);
       if (
-        anchor.wordIndex - first.wordIndex <= (maxDistances[row] ?? 0) &&
-        precedesWord(first, secondAnchorIds[row])
+        formIds[partner] === partnerIds[row] &&
+        distance > 0 &&
+        hasSecondAnchor(row, first)
       ) {
         candidates.push({
-          patternId: patternIds[row] ?? 0,
-          startIndex: first.wordIndex,
+          patternId: index.patternIds[row] ?? 0,
+          startIndex: wordIndexes[first] ?? 0,
+          order: first * formCount + Math.max(position, partner),
         });
       }
     }
   }
 
   return function findCandidates(words: Word[]): Candidate[] {
+    formCount = 0;
+    let wordIndex = 0;
+    for (const word of words) {
+      for (const formId of word.formIds) {
+        formIds[formCount] = formId;
+        wordIndexes[formCount] = wordIndex;
+        isInSentence[formId] = 1;
+        formCount++;
+      }
+      wordIndex++;
+    }
+
     const candidates: Candidate[] = [];
-    for (let first = linkForms(words); first; first = first.next) {
-      for (let anchor = first.next; anchor; anchor = anchor.next) {
-        const distance = anchor.wordIndex - first.wordIndex;
-        if (distance > first.word.maxDistanceAsFirstWord) {
-          break;
-        }
-        if (distance > 0 && distance <= anchor.word.maxDistanceAsAnchor) {
-          collectCandidates(first, anchor, candidates);
+    for (let position = 0; position < formCount; position++) {
+      const formId = formIds[position] ?? 0;
+      const rowEnd = rowStarts[formId + 1] ?? 0;
+      for (let row = rowStarts[formId] ?? 0; row < rowEnd; row++) {
+        if (
+          isInSentence[secondAnchorIds[row] ?? 0] &&
+          isInSentence[partnerIds[row] ?? 0]
+        ) {
+          collectCandidates(row, position, candidates);
         }
       }
     }
-    return candidates;
+
+    for (let position = 0; position < formCount; position++) {
+      isInSentence[formIds[position] ?? 0] = 0;
+    }
+    return candidates.sort(compareCandidates);
   };
 }

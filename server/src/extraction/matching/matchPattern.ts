@@ -12,12 +12,13 @@ const MIN_LENGTH_WITH_COMMA = 4;
 
 function matchesWord(
   {keys, lemmas, isPossessive}: WordElement,
-  word: Word,
+  {key, bareKey, baseForms, tag}: Word,
 ): boolean {
+  const isPossessiveNoun = tag !== 'PRON' && key !== bareKey;
   return (
-    keys.includes(word.key) ||
-    lemmas.some(lemma => word.baseForms.includes(lemma)) ||
-    (isPossessive && word.key !== word.bareKey && word.tag !== 'PRON')
+    keys.includes(key) ||
+    lemmas.some(lemma => baseForms.includes(lemma)) ||
+    (isPossessive && isPossessiveNoun)
   );
 }
 
@@ -25,38 +26,26 @@ function matchesWord(
  * A match ends at a separator, except for a comma in a long fixed pattern ("so far,
  * so good"), scare quotes, and a number in an object ("laid 400 workers off").
  */
-function getWord({pattern, words, startIndex}: Attempt, index: number) {
-  const separator = words[index - 1]?.separator ?? '';
-  if (index === startIndex || separator === '') {
-    return words[index];
-  }
-  if (precedesQuantity(words[index - 1])) {
-    const isInObject =
+function canSpanSeparator(pattern: Pattern, word: Word): boolean {
+  if (precedesQuantity(word)) {
+    return (
       pattern.isSeparable ||
-      (pattern.startsWithVerb && DETERMINERS.has(words[index - 1]?.key ?? ''));
-    return isInObject ? words[index] : undefined;
+      (pattern.startsWithVerb && DETERMINERS.has(word.key))
+    );
   }
-  const isJoined =
-    separator === ','
-      ? !pattern.startsWithVerb &&
+  return word.separator === ','
+    ? !pattern.startsWithVerb &&
         !pattern.isPassive &&
         pattern.elements.length >= MIN_LENGTH_WITH_COMMA
-      : pattern.contentWordCount > 1 && /^['"‘’“”]$/.test(separator);
-  return isJoined ? words[index] : undefined;
+    : pattern.contentWordCount > 1 && /^['"‘’“”]$/.test(word.separator);
 }
 
-function matchWord(
-  attempt: Attempt,
-  element: WordElement,
-  elementIndex: number,
-  index: number,
-) {
-  const word = getWord(attempt, index);
-  if (!word || !matchesWord(element, word)) {
-    return null;
-  }
-  const laterIndexes = matchElements(attempt, elementIndex + 1, index + 1);
-  return laterIndexes && [index, ...laterIndexes];
+/** Returns the word at `index`, unless a separator ends the match before it. */
+function getWord({pattern, words, startIndex}: Attempt, index: number) {
+  const previous = index > startIndex ? words.at(index - 1) : undefined;
+  return !previous?.separator || canSpanSeparator(pattern, previous)
+    ? words.at(index)
+    : undefined;
 }
 
 function matchModifiedWord(
@@ -65,62 +54,82 @@ function matchModifiedWord(
   elementIndex: number,
   index: number,
 ) {
-  const maxEnd = index + MAX_MODIFIER_COUNT;
-  for (
-    let end = index + 1;
-    end <= maxEnd &&
-    getWord(attempt, end - 1) &&
-    isModifier(attempt, element, end - 1);
-    end++
-  ) {
-    const indexes = matchWord(attempt, element, elementIndex, end);
-    if (indexes) {
-      return indexes;
+  for (let end = index + 1; end <= index + MAX_MODIFIER_COUNT; end++) {
+    const word = getWord(attempt, end);
+    if (!word || !isModifier(attempt, element, end - 1)) {
+      break;
+    }
+    const laterIndexes =
+      matchesWord(element, word) &&
+      matchElements(attempt, elementIndex + 1, end + 1);
+    if (laterIndexes) {
+      return [end].concat(laterIndexes);
     }
   }
   return null;
 }
 
-function matchGap(
-  attempt: Attempt,
-  element: GapElement,
-  elementIndex: number,
-  index: number,
-) {
-  const maxEnd = index + MAX_GAP_LENGTH;
-  for (let end = index + 1; end <= maxEnd && getWord(attempt, end - 1); end++) {
+function matchWord(attempt: Attempt, elementIndex: number, index: number) {
+  const element = attempt.pattern.elements[elementIndex] as WordElement;
+  const word = getWord(attempt, index);
+  const laterIndexes =
+    word &&
+    matchesWord(element, word) &&
+    matchElements(attempt, elementIndex + 1, index + 1);
+  if (laterIndexes) {
+    return [index].concat(laterIndexes);
+  }
+  const matchWithoutWord = element.isOptional
+    ? matchElements(attempt, elementIndex + 1, index)
+    : null;
+  const canSkipWord = word && attempt.pattern.allowsModifiers;
+  return (
+    matchWithoutWord ??
+    (canSkipWord
+      ? matchModifiedWord(attempt, element, elementIndex, index)
+      : null)
+  );
+}
+
+function matchGap(attempt: Attempt, elementIndex: number, index: number) {
+  const element = attempt.pattern.elements[elementIndex] as GapElement;
+  for (let end = index; end <= index + MAX_GAP_LENGTH; end++) {
     const indexes = matchElements(attempt, elementIndex + 1, end);
-    if (indexes && canFillGap(element, attempt.words, index, end)) {
+    if (
+      indexes &&
+      (end === index
+        ? element.isOptional || canOmitGap(attempt, elementIndex, index)
+        : canFillGap(element, attempt.words, index, end))
+    ) {
       return indexes;
+    }
+    if (!getWord(attempt, end)) {
+      break;
     }
   }
   return null;
 }
 
+function matchEnd(attempt: Attempt, _elementIndex: number, index: number) {
+  return canEndAt(attempt, index - 1) ? [] : null;
+}
+
+const MATCHERS_BY_TYPE = {
+  word: matchWord,
+  object: matchGap,
+  possessor: matchGap,
+  auxiliary: matchGap,
+  end: matchEnd,
+};
+
+/** Matches the pattern from `elementIndex` against the words from `index`. */
 function matchElements(
   attempt: Attempt,
   elementIndex: number,
   index: number,
 ): number[] | null {
-  const element = attempt.pattern.elements[elementIndex];
-  if (!element) {
-    return canEndAt(attempt, index - 1) ? [] : null;
-  }
-  const isOptional =
-    element.isOptional || canOmitGap(attempt, elementIndex, index);
-  const matchWithoutElement = isOptional
-    ? matchElements(attempt, elementIndex + 1, index)
-    : null;
-  if (element.type !== 'word') {
-    return (
-      matchWithoutElement ?? matchGap(attempt, element, elementIndex, index)
-    );
-  }
-  return (
-    matchWord(attempt, element, elementIndex, index) ??
-    matchWithoutElement ??
-    matchModifiedWord(attempt, element, elementIndex, index)
-  );
+  const type = attempt.pattern.elements[elementIndex]?.type ?? 'end';
+  return MATCHERS_BY_TYPE[type](attempt, elementIndex, index);
 }
 
 /** Returns the indexes of the words that match `pattern` from `startIndex`, without its gaps. */

@@ -24,7 +24,7 @@ export interface GapElement {
   isOptional: boolean;
 }
 
-type Element = WordElement | GapElement;
+export type Element = WordElement | GapElement;
 
 /** The function of a verb's second word: "take over", "depend on" and "move in". */
 const PARTICLE_TYPES = ['particle', 'preposition', 'adverb'] as const;
@@ -39,7 +39,7 @@ export interface Pattern {
   /** Whether it ends with a particle that can follow the verb's object. */
   isSeparable: boolean;
   /** Overrides the default of `getParticleType`. */
-  markedParticleType: ParticleType | undefined;
+  markedParticleType: ParticleType | null;
   mustStartClause: boolean;
   mustEndClause: boolean;
   isIntransitive: boolean;
@@ -123,7 +123,7 @@ const parseElement = memoize((source): Element => {
   };
 });
 
-/** docs/extraction.md describes the syntax. */
+/** docs/extraction.md describes the syntax. The lexicon stores the results, so a change to them needs a new `BUILD_VERSION`. */
 export function parsePattern(source: string): Pattern {
   const parts = source.split(' ');
   const elementSources = parts.filter(
@@ -134,9 +134,8 @@ export function parsePattern(source: string): Pattern {
   const contentWordCount = getRequiredElements({elements}).filter(
     element => element.isContentWord,
   ).length;
-  const markedParticleType = source.includes('<')
-    ? PARTICLE_TYPES.find(type => parts.includes(`<${type}>`))
-    : undefined;
+  const markedParticleType =
+    PARTICLE_TYPES.find(type => parts.includes(`<${type}>`)) ?? null;
   return {
     elements,
     contentWordCount,

@@ -35,25 +35,37 @@ function isAmbiguousMatch(
   );
 }
 
-/** Matches like `matchPattern`, but rejects the same words in a literal use. */
-export function matchSenseRule(
+/** Tells whether the pattern's match at `wordIndexes` can have this sense, and is no literal use. */
+export function canHaveSense(
   {pattern, record}: SenseRule,
   words: Word[],
-  startIndex: number,
-): number[] | null {
-  const wordIndexes = matchPattern(pattern, words, startIndex);
-  if (!wordIndexes || isLiteralUse(record, words, wordIndexes)) {
-    return null;
+  wordIndexes: number[],
+): boolean {
+  if (isLiteralUse(record, words, wordIndexes)) {
+    return false;
   }
   if (
     pattern.startsWithVerb &&
     isDirectionalUse(pattern, record.cues, words, wordIndexes)
   ) {
-    return null;
+    return false;
   }
-  return !isAmbiguousMatch(pattern, words, wordIndexes) ||
+  return (
+    !isAmbiguousMatch(pattern, words, wordIndexes) ||
     hasCue(record.cues, words, wordIndexes) ||
-    (pattern.acceptsInanimateSubject && hasInanimateSubject(words, startIndex))
+    (pattern.acceptsInanimateSubject &&
+      hasInanimateSubject(words, wordIndexes[0] ?? 0))
+  );
+}
+
+/** Matches like `matchPattern`, but rejects the same words in a literal use. */
+export function matchSenseRule(
+  rule: SenseRule,
+  words: Word[],
+  startIndex: number,
+): number[] | null {
+  const wordIndexes = matchPattern(rule.pattern, words, startIndex);
+  return wordIndexes && canHaveSense(rule, words, wordIndexes)
     ? wordIndexes
     : null;
 }

@@ -3,10 +3,12 @@ import {type Token, tokenize} from '@phrasetrail/text';
 import {memoize} from '../../lexicon/memoize';
 import type {Lexicon} from '../../lexicon/types';
 import {tagWords} from '../tagging/tagger';
-import type {UniversalTag} from '../tagging/tags';
+import type {Analysis, UniversalTag} from '../tagging/tags';
 import {createWordForm, type WordForm} from '../tagging/wordForm';
 
 export interface Word extends Token, WordForm {
+  /** Those of `analyses` that the adjacent words allow. */
+  allowedAnalyses: Analysis[];
   tag: UniversalTag;
   /** The likeliest lemma in this sentence. */
   lemma: string;
@@ -20,46 +22,47 @@ export interface SentenceAnalyzer {
   analyzeSentence(text: string): Word[];
 }
 
-/** The tagger reads capitals as names, so text without lowercase letters is lowercased. */
-function normalizeCase(text: string): string {
-  return /[a-z]/.test(text)
-    ? text
-    : text.replace(/[A-Z]+/g, letters => letters.toLowerCase());
-}
+/** The tagger reads capitals as names, so such a text is lowercased. */
+const WITHOUT_LOWERCASE = /^[^a-z]+$/g;
 
-/** Returns an untagged word. An object literal is faster than spreading `token` and `form`. */
-function createWord(token: Token, form: WordForm, separator: string): Word {
-  return {
-    text: token.text,
-    start: token.start,
-    end: token.end,
-    key: form.key,
-    startsUppercase: form.startsUppercase,
-    bareKey: form.bareKey,
-    baseForms: form.baseForms,
-    forms: form.forms,
-    defaultLemma: form.defaultLemma,
-    contentLemmas: form.contentLemmas,
-    analyses: form.analyses,
-    tag: 'NOUN',
-    lemma: form.defaultLemma,
-    separator,
-  };
+/** Unlike `toLowerCase`, it keeps the length of `text`. */
+function lowercaseAscii(text: string): string {
+  return text.replace(/[A-Z]+/g, letters => letters.toLowerCase());
 }
 
 export function createSentenceAnalyzer(lexicon: Lexicon): SentenceAnalyzer {
-  const getWordForm = memoize(text => createWordForm(lexicon, text));
+  const formTable = lexicon.getFormTable();
+  const getWordForm = memoize(text => createWordForm(lexicon, formTable, text));
 
   function analyzeSentence(originalText: string): Word[] {
-    const text = normalizeCase(originalText);
+    const text = originalText.replace(WITHOUT_LOWERCASE, lowercaseAscii);
     const tokens = tokenize(text);
-    // Not `map`: once optimized it returns another kind of array, which makes V8 recompile every reader of `words`.
     const words: Word[] = [];
-    tokens.forEach((token, index) => {
-      const nextStart = tokens.at(index + 1)?.start;
-      const separator = text.slice(token.end, nextStart).trim();
-      words.push(createWord(token, getWordForm(token.text), separator));
-    });
+    for (const token of tokens) {
+      const form = getWordForm(token.text);
+      const gap = text.slice(token.end, tokens.at(words.length + 1)?.start);
+      // An object literal is faster than spreading `token` and `form`.
+      words.push({
+        text: token.text,
+        start: token.start,
+        end: token.end,
+        key: form.key,
+        startsUppercase: form.startsUppercase,
+        bareKey: form.bareKey,
+        baseForms: form.baseForms,
+        forms: form.forms,
+        formIds: form.formIds,
+        defaultLemma: form.defaultLemma,
+        contentLemmas: form.contentLemmas,
+        hyphenatedIdiom: form.hyphenatedIdiom,
+        analyses: form.analyses,
+        allowedAnalyses: form.analyses,
+        constraint: form.constraint,
+        tag: 'NOUN',
+        lemma: form.defaultLemma,
+        separator: gap === ' ' ? '' : gap.trim(),
+      });
+    }
     tagWords(words);
     return words;
   }

@@ -3,11 +3,19 @@ import {type Analysis, type Tag, TAGS} from './tags';
 export interface AmbiguousWord {
   key: string;
   analyses: Analysis[];
+  /** Those of `analyses` that the adjacent words allow. */
+  allowedAnalyses: Analysis[];
   /** The punctuation and digits after the word. */
   separator: string;
 }
 
-const DEGREE_WORD = /^(how|very|too)$/;
+/** Narrows the `allowedAnalyses` of words near `trigger`, which is at `index` in `words`. */
+export type Constraint = (
+  trigger: AmbiguousWord,
+  index: number,
+  words: AmbiguousWord[],
+) => void;
+
 const QUESTION_AUXILIARY = /^(does|did|will|would|can|could|should)$/;
 
 function hasTag(word: AmbiguousWord, tag: Tag): boolean {
@@ -21,61 +29,69 @@ function isLikeliestTag({analyses}: AmbiguousWord, tag: Tag): boolean {
   );
 }
 
-function excludeTag(word: AmbiguousWord, tag: Tag): Analysis[] {
-  return word.analyses.filter(({tagIndex}) => TAGS[tagIndex] !== tag);
-}
-
-function isDemonstrative({key}: AmbiguousWord): boolean {
-  return key === 'this' || key === 'that';
-}
-
-/** Returns the analyses of `word`, at `index` in `words`, that its neighbors allow by rules that tag bigrams cannot express. */
-export function constrainAnalyses(
+function allowAnalyses(
   word: AmbiguousWord,
-  index: number,
-  words: AmbiguousWord[],
-): Analysis[] {
-  if (word.analyses.length === 1) {
-    return word.analyses;
+  isAllowed: (analysis: Analysis) => boolean,
+): void {
+  if (word.analyses.length > 1) {
+    word.allowedAnalyses = word.analyses.filter(isAllowed);
   }
-  const previousWord = index > 0 ? words[index - 1] : undefined;
-  // "Does this mean" needs a verb.
-  if (
-    previousWord?.separator === '' &&
-    isDemonstrative(previousWord) &&
-    QUESTION_AUXILIARY.test(words[index - 2]?.key ?? '') &&
-    isLikeliestTag(word, 'VB')
-  ) {
-    return word.analyses.filter(({tag}) => tag === 'VERB');
-  }
-  const nextWord = words[index + 1];
-  if (word.separator !== '' || !nextWord) {
-    return word.analyses;
+}
+
+function excludeTag(word: AmbiguousWord, tag: Tag): void {
+  allowAnalyses(word, ({tagIndex}) => TAGS[tagIndex] !== tag);
+}
+
+const constrainDemonstrative: Constraint = (demonstrative, index, words) => {
+  const previousKey = words[index - 1]?.key ?? '';
+  const next = words[index + 1];
+  if (demonstrative.separator !== '' || !next) {
+    return;
   }
   // "This works" has no determiner, because a plural would need "these". "By this means" has one.
-  if (
-    isDemonstrative(word) &&
-    previousWord?.key !== 'by' &&
-    hasTag(nextWord, 'VBZ')
-  ) {
-    return excludeTag(word, 'DT');
+  if (previousKey !== 'by' && hasTag(next, 'VBZ')) {
+    excludeTag(demonstrative, 'DT');
   }
-  // "How calm everything is" has an adjective, not a verb with its object.
-  if (
-    previousWord?.separator === '' &&
-    DEGREE_WORD.test(previousWord.key) &&
-    isLikeliestTag(word, 'JJ')
-  ) {
-    return word.analyses.filter(({tag}) => tag !== 'VERB' && tag !== 'NOUN');
+  // "Does this mean" needs a verb.
+  if (QUESTION_AUXILIARY.test(previousKey) && isLikeliestTag(next, 'VB')) {
+    allowAnalyses(next, ({tag}) => tag === 'VERB');
   }
-  // "The average of" needs a noun.
+};
+
+/** "How calm everything is" has an adjective, not a verb with its object. */
+const constrainAfterDegreeWord: Constraint = (degreeWord, index, words) => {
+  const next = words[index + 1];
   if (
-    nextWord.key === 'of' &&
-    previousWord &&
-    hasTag(previousWord, 'ARTICLE') &&
-    hasTag(word, 'NN')
+    degreeWord.separator === '' &&
+    next?.separator === '' &&
+    index + 2 < words.length &&
+    isLikeliestTag(next, 'JJ')
   ) {
-    return excludeTag(word, 'JJ');
+    allowAnalyses(next, ({tag}) => tag !== 'VERB' && tag !== 'NOUN');
   }
-  return word.analyses;
-}
+};
+
+/** "The average of" needs a noun. */
+const constrainBeforeOf: Constraint = (_of, index, words) => {
+  const article = words[index - 2];
+  const previous = words[index - 1];
+  if (
+    article &&
+    previous?.separator === '' &&
+    previous.analyses.length > 1 &&
+    hasTag(article, 'ARTICLE') &&
+    hasTag(previous, 'NN')
+  ) {
+    excludeTag(previous, 'JJ');
+  }
+};
+
+/** The rules that tag bigrams cannot express, by the key of the word that they start from. */
+export const CONSTRAINTS_BY_TRIGGER = new Map([
+  ['this', constrainDemonstrative],
+  ['that', constrainDemonstrative],
+  ['how', constrainAfterDegreeWord],
+  ['very', constrainAfterDegreeWord],
+  ['too', constrainAfterDegreeWord],
+  ['of', constrainBeforeOf],
+]);

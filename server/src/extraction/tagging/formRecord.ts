@@ -2,6 +2,7 @@ import {listLemmaCandidates} from '@phrasetrail/corpus';
 
 import type {
   FormRecord,
+  FormTable,
   LexiconEntry,
   LexiconReader,
 } from '../../lexicon/types';
@@ -19,6 +20,12 @@ const NUMERAL = new RegExp(
     '|^(?:one|two|three|four|five|six|seven|eight|nine|ten)-(?:half|third|quarter|\\w+th|year|month|week|day|hour|minute|hundred|thousand)',
 );
 
+const POSSESSIVE_ANALYSES = [
+  createAnalysis('PRP$', 1),
+  createAnalysis('JJ', 0.3),
+  createAnalysis('PRP_BE', 0.1),
+];
+
 /** ECDICT also lists misspellings, abbreviations and foreign words, without a rank or tag. */
 function isContentEntry(entry: LexiconEntry): boolean {
   return (
@@ -32,21 +39,19 @@ function isContentEntry(entry: LexiconEntry): boolean {
   );
 }
 
-function listPossessiveAnalyses(lemma: string): Analysis[] {
-  return [
-    createAnalysis('PRP$', lemma, 1),
-    createAnalysis('JJ', lemma, 0.3),
-    createAnalysis('PRP_BE', lemma, 0.1),
-  ];
-}
-
 function listOpenClassAnalyses(
   key: string,
-  defaultLemma: string,
+  baseForms: string[],
   entries: LexiconEntry[],
 ): Analysis[] {
-  const analyses = entries.flatMap(entry => listEntryAnalyses(key, entry));
-  return analyses.length > 0 ? analyses : guessAnalyses(key, defaultLemma);
+  // Not `flatMap`: it returns another kind of array than the stored ones, which makes V8 recompile their readers.
+  const analyses: Analysis[] = [];
+  for (const entry of entries) {
+    analyses.push(
+      ...listEntryAnalyses(key, entry, baseForms.indexOf(entry.lemma)),
+    );
+  }
+  return analyses.length > 0 ? analyses : guessAnalyses(key);
 }
 
 function isVerbEntry(entry: LexiconEntry | null): boolean {
@@ -74,9 +79,23 @@ function findCorrectedBaseForms(
   return regularForms.length > 0 ? regularForms : listedForms;
 }
 
+function findHyphenatedIdiom(
+  lexicon: LexiconReader,
+  key: string,
+): string | null {
+  const phrase = key.replaceAll('-', ' ');
+  return (
+    [phrase, `a ${phrase}`].find(lemma => {
+      const entry = lexicon.findEntry(lemma);
+      return entry?.kind === 'idiom' && entry.level !== null;
+    }) ?? null
+  );
+}
+
 /** The lexicon stores the results for common words, so a change to them needs a new `BUILD_VERSION`. */
 export function createFormRecord(
   lexicon: LexiconReader,
+  findWordId: FormTable['findWordId'],
   key: string,
 ): FormRecord {
   const bareKey = key.replace(/'s$/, '');
@@ -91,16 +110,21 @@ export function createFormRecord(
   const entries = [bareKey, ...baseForms].flatMap(
     lemma => (!lemma.includes(' ') && lexicon.findEntry(lemma)) || [],
   );
+  const forms = [...new Set([key, bareKey, ...baseForms])];
   return {
     bareKey,
+    forms,
+    formIds: forms.flatMap(form => findWordId(form) ?? []),
     baseForms,
-    forms: [...new Set([key, bareKey, ...baseForms])],
-    defaultLemma,
     contentLemmas: entries.filter(isContentEntry).map(entry => entry.lemma),
+    defaultLemma,
     analyses:
       key === bareKey
-        ? listOpenClassAnalyses(key, defaultLemma, entries)
-        : listPossessiveAnalyses(defaultLemma),
+        ? listOpenClassAnalyses(key, baseForms, entries)
+        : POSSESSIVE_ANALYSES,
     isProperName: entries.every(entry => entry.isProperName),
+    hyphenatedIdiom: key.includes('-')
+      ? findHyphenatedIdiom(lexicon, key)
+      : null,
   };
 }

@@ -54,7 +54,7 @@ function readClosedClassAnalyses(): Map<string, Analysis[]> {
   for (const [tag, items = ''] of readTable('closedClassWords.tsv')) {
     for (const item of items.split(' ')) {
       const [word = '', weight = 1] = item.split(':');
-      const analysis = createAnalysis(tag as Tag, word, Number(weight));
+      const analysis = createAnalysis(tag as Tag, Number(weight));
       analyses.set(word, [...(analyses.get(word) ?? []), analysis]);
     }
   }
@@ -105,22 +105,23 @@ function selectParadigm(form: string, lemma: string): Paradigm {
 export function listEntryAnalyses(
   form: string,
   entry: LexiconEntry,
+  baseFormIndex: number,
 ): Analysis[] {
   const analyses: Analysis[] = [];
   for (const [tag, partOfSpeech, share] of selectParadigm(form, entry.lemma)) {
     const weight = share * estimateCount(entry, partOfSpeech) ** COUNT_EXPONENT;
     if (weight > 0) {
-      analyses.push(createAnalysis(tag, entry.lemma, weight));
+      analyses.push(createAnalysis(tag, weight, baseFormIndex));
     }
   }
   return analyses;
 }
 
 /** For a word whose part of speech the lexicon does not give. */
-export function guessAnalyses(form: string, lemma: string): Analysis[] {
+export function guessAnalyses(form: string): Analysis[] {
   if (ADJECTIVE_ENDING.test(form)) {
-    return [createAnalysis('JJ', lemma, 1)];
+    return [createAnalysis('JJ', 1)];
   }
   const tags: Tag[] = form.endsWith('ly') ? ['RB'] : ['NN', 'JJ'];
-  return tags.map(tag => createAnalysis(tag, lemma, tag === 'JJ' ? 0.4 : 1));
+  return tags.map(tag => createAnalysis(tag, tag === 'JJ' ? 0.4 : 1));
 }

@@ -42,25 +42,26 @@ export type UniversalTag = (typeof UNIVERSAL_TAGS)[Tag];
 
 export const TAGS = Object.keys(UNIVERSAL_TAGS) as Tag[];
 
-/** One way to read a word. */
+/** One way to read a word. Words with the same readings share these objects. */
 export interface Analysis {
   /** The index in `TAGS`. */
   tagIndex: number;
   tag: UniversalTag;
-  lemma: string;
+  /** The lemma's index in the word's `baseForms`, or -1 for its `defaultLemma`. */
+  baseFormIndex: number;
   /** The logarithm of how often the word is read this way. */
   score: number;
 }
 
 export function createAnalysis(
   tag: Tag,
-  lemma: string,
   weight: number,
+  baseFormIndex = -1,
 ): Analysis {
   return {
     tagIndex: TAGS.indexOf(tag),
     tag: UNIVERSAL_TAGS[tag],
-    lemma,
+    baseFormIndex,
     score: Math.log(weight),
   };
 }

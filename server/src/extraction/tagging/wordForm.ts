@@ -1,56 +1,55 @@
 import {createLemmaKey} from '@phrasetrail/corpus';
 
-import type {FormRecord, Lexicon} from '../../lexicon/types';
+import type {FormRecord, FormTable, LexiconReader} from '../../lexicon/types';
 import {EXCLUDED_LEMMAS, FUNCTION_WORDS} from '../wordLists';
+import {type Constraint, CONSTRAINTS_BY_TRIGGER} from './constraints';
 import {createFormRecord} from './formRecord';
 import {CLOSED_CLASS_ANALYSES} from './morphology';
-import {type Analysis, createAnalysis} from './tags';
+import {createAnalysis} from './tags';
 
-/** The weights of a capitalized word as a name, on the scale of WordNet's tag counts. */
-const LISTED_NAME_WEIGHT = 1000;
-const NAME_WEIGHT = 2;
+/** A capitalized word as a name. The weights are on the scale of WordNet's tag counts. */
+const LISTED_NAME_ANALYSIS = createAnalysis('NNP', 1000);
+const NAME_ANALYSIS = createAnalysis('NNP', 2);
+
+const UNLISTED_LEMMAS = new Set([...FUNCTION_WORDS, ...EXCLUDED_LEMMAS]);
 
 export interface WordForm extends Omit<FormRecord, 'isProperName'> {
   /** The lemma key of the word as written. */
   key: string;
   startsUppercase: boolean;
-}
-
-function listAnalyses(
-  key: string,
-  startsUppercase: boolean,
-  {bareKey, defaultLemma, analyses, isProperName}: FormRecord,
-): Analysis[] {
-  const closedClassAnalyses = CLOSED_CLASS_ANALYSES.get(key);
-  if (closedClassAnalyses) {
-    return closedClassAnalyses.map(({tagIndex, tag, score}) => ({
-      tagIndex,
-      tag,
-      lemma: defaultLemma,
-      score,
-    }));
-  }
-  const nameWeight = isProperName ? LISTED_NAME_WEIGHT : NAME_WEIGHT;
-  return key === bareKey && startsUppercase
-    ? [...analyses, createAnalysis('NNP', defaultLemma, nameWeight)]
-    : analyses;
+  constraint: Constraint | undefined;
 }
 
 /** Returns everything about a word that does not depend on its sentence. */
-export function createWordForm(lexicon: Lexicon, text: string): WordForm {
+export function createWordForm(
+  lexicon: LexiconReader,
+  {findFormRecord, findWordId}: FormTable,
+  text: string,
+): WordForm {
   const key = createLemmaKey(text);
-  const record = lexicon.findFormRecord(key) ?? createFormRecord(lexicon, key);
-  const startsUppercase = /^\p{Lu}/u.test(text);
+  const record =
+    findFormRecord(key) ?? createFormRecord(lexicon, findWordId, key);
+  const {analyses, bareKey, contentLemmas} = record;
+  const startsUppercase = text !== key && /^\p{Lu}/u.test(text);
+  const nameAnalysis = record.isProperName
+    ? LISTED_NAME_ANALYSIS
+    : NAME_ANALYSIS;
+  const canBeName = startsUppercase && key === bareKey;
   return {
     key,
     startsUppercase,
-    bareKey: record.bareKey,
+    bareKey,
     baseForms: record.baseForms,
     forms: record.forms,
+    formIds: record.formIds,
     defaultLemma: record.defaultLemma,
-    contentLemmas: record.contentLemmas.filter(
-      lemma => !FUNCTION_WORDS.has(lemma) && !EXCLUDED_LEMMAS.has(lemma),
-    ),
-    analyses: listAnalyses(key, startsUppercase, record),
+    contentLemmas: contentLemmas.some(lemma => UNLISTED_LEMMAS.has(lemma))
+      ? contentLemmas.filter(lemma => !UNLISTED_LEMMAS.has(lemma))
+      : contentLemmas,
+    hyphenatedIdiom: record.hyphenatedIdiom,
+    analyses:
+      CLOSED_CLASS_ANALYSES.get(key) ??
+      (canBeName ? [...analyses, nameAnalysis] : analyses),
+    constraint: CONSTRAINTS_BY_TRIGGER.get(key),
   };
 }

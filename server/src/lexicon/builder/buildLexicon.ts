@@ -5,15 +5,16 @@ import Sqlite from 'better-sqlite3';
 
 import {createDatabase} from '../../database/database';
 import {LEXICON_FILE_NAME, readAnnotationFiles, readDataFiles} from '../files';
+import {insertKeyFilter} from '../keyFilter';
 import type {BuildProgress} from './buildBase';
 import {insertComplements} from './complements';
 import {writeCoreLexicon} from './coreLexicon';
 import {parseDataEntries} from './dataEntries';
-import {insertExpressionIndex} from './expressionIndex';
 import {insertFormRecords} from './formRecords';
 import {insertDataEntries} from './insertDataEntries';
 import {BUILD_SCHEMA} from './lexiconTables';
 import {insertDictionaryPatterns} from './patternTables';
+import {insertRuleRows} from './ruleRows';
 import {annotateSenses} from './senseAnnotations';
 import {readWordNet} from './wordNet';
 
@@ -48,8 +49,9 @@ export function buildLexicon(
       insertDataEntries(database, entries, wordNet);
       database.modify(UPDATE_TAG_COUNTS);
       insertDictionaryPatterns(database);
-      insertExpressionIndex(database);
+      insertRuleRows(database);
       insertFormRecords(database);
+      insertKeyFilter(database);
     });
     onProgress({step: 'Writing the core lexicon', fraction: 0.95});
     writeCoreLexicon(outputDirectory, database);

@@ -1,8 +1,13 @@
 import type {Database} from '../../database/database';
 import {createFormRecord} from '../../extraction/tagging/formRecord';
+import type {Analysis} from '../../extraction/tagging/tags';
+import {insertExtractionTable} from '../extractionTables';
+import {type FormRow, loadWordIdFinder} from '../formTable';
 import {createLexiconReader} from '../openLexicon';
+import {packTable} from '../packedTable';
+import {createValuePool} from './valuePool';
 
-/** The order puts the frequent forms on the same pages of the file. */
+/** The order keeps the analyses of the frequent forms together in memory. */
 const SELECT_RANKED_FORMS = `
   WITH ranked AS (
     SELECT lemma, frequency_rank FROM entries WHERE frequency_rank IS NOT NULL
@@ -13,15 +18,36 @@ const SELECT_RANKED_FORMS = `
     SELECT form, frequency_rank FROM inflections JOIN ranked USING (lemma)
   ) GROUP BY form ORDER BY min(frequency_rank)`;
 
-/** Stores the record of each form of a ranked word, so that the tagger reads one row and no entries. */
+/** Stores the record of each form of a ranked word, so that the tagger reads no entries for it. */
 export function insertFormRecords(database: Database): void {
   const lexicon = createLexiconReader(database);
-  for (const {form} of database.selectAll<{form: string}>(
-    SELECT_RANKED_FORMS,
-  )) {
-    database.modify('INSERT INTO form_records VALUES (?, ?)', [
-      form,
-      JSON.stringify(createFormRecord(lexicon, form)),
-    ]);
+  const findWordId = loadWordIdFinder(database);
+  const analysisLists = createValuePool<Analysis[]>();
+
+  function createFormRow(form: string): FormRow {
+    const record = createFormRecord(lexicon, findWordId, form);
+    return [
+      record.forms,
+      record.formIds,
+      record.baseForms,
+      record.contentLemmas,
+      record.forms.indexOf(record.defaultLemma),
+      analysisLists.addValue(record.analyses),
+      record.isProperName ? 1 : 0,
+      record.hyphenatedIdiom,
+    ];
   }
+
+  const table = packTable(
+    database
+      .selectAll<{form: string}>(SELECT_RANKED_FORMS)
+      .filter(({form}) => !form.endsWith("'s"))
+      .map(({form}) => [form, createFormRow(form)]),
+  );
+  insertExtractionTable(database, 'forms', table);
+  insertExtractionTable(
+    database,
+    'analysisLists',
+    JSON.stringify(analysisLists.values),
+  );
 }

@@ -46,8 +46,8 @@ export const BUILD_SCHEMA = `
     literal_cues TEXT
   );
   CREATE INDEX patterns_by_lemma ON patterns (lemma);
-  CREATE TABLE expression_index (json TEXT);
-  CREATE TABLE form_records (form TEXT PRIMARY KEY, json TEXT);`;
+  CREATE TABLE extraction_tables (name TEXT PRIMARY KEY, text TEXT);
+  CREATE TABLE key_filter (bytes BLOB);`;
 
 const MAX_RELATED_KEYWORDS = 60;
 
