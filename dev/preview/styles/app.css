@@ -21,6 +21,11 @@ body {
   scrollbar-width: none;
 }
 
+/* A flex item shrinks by default in CSS, and not in React Native. */
+svg {
+  flex-shrink: 0;
+}
+
 /*
  * The navigators hide a covered screen with `display: none`. A FlashList in it
  * then measures every row as 0 high and mounts them all. On a phone, a covered

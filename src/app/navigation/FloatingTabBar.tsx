@@ -12,7 +12,13 @@ import {View} from 'react-native';
 import Animated, {useAnimatedStyle, withTiming} from 'react-native-reanimated';
 
 import {MiniPlayer} from '@features/player';
-import {Icon, type IconComponent, Text, Touchable} from '@ui/components';
+import {
+  FloatingBar,
+  Icon,
+  type IconComponent,
+  Text,
+  Touchable,
+} from '@ui/components';
 import {SnackbarAnchor} from '@ui/overlays';
 import {useTheme} from '@ui/theme';
 import type {TabRoutes} from '@core/navigation';
@@ -24,9 +30,8 @@ const ICONS: Record<keyof TabRoutes, IconComponent> = {
   Network: Waypoints,
 };
 const SLIDE_DURATION_MS = 200;
-const MIN_BOTTOM_MARGIN = 12;
 
-export function FloatingTabBar({state, navigation, insets}: BottomTabBarProps) {
+export function FloatingTabBar({state, navigation}: BottomTabBarProps) {
   const {tw} = useTheme();
   const {t} = useTranslation();
   const setTabBarHeight = use(BottomTabBarHeightCallbackContext);
@@ -38,19 +43,14 @@ export function FloatingTabBar({state, navigation, insets}: BottomTabBarProps) {
   }));
 
   return (
-    <View
-      pointerEvents="box-none"
-      style={[
-        tw`absolute inset-x-0 bottom-0 items-center px-4`,
-        {paddingBottom: Math.max(insets.bottom, MIN_BOTTOM_MARGIN)},
-      ]}
+    <FloatingBar
       onLayout={event => setTabBarHeight?.(event.nativeEvent.layout.height)}
     >
       <SnackbarAnchor style={tw`w-full items-center`}>
         <MiniPlayer />
         <View
           style={[
-            tw`w-full max-w-110 rounded-full border border-divider bg-surface p-1`,
+            tw`w-full max-w-110 rounded-full border border-text/20 bg-surface p-1`,
             {boxShadow: `0px 6px 20px ${tw.color('scrim/15')}`},
           ]}
         >
@@ -95,6 +95,6 @@ export function FloatingTabBar({state, navigation, insets}: BottomTabBarProps) {
           </View>
         </View>
       </SnackbarAnchor>
-    </View>
+    </FloatingBar>
   );
 }

@@ -14,12 +14,14 @@ interface Props extends ComponentProps<typeof Tag> {
 export function ActionTag({actionLabel, onPress, ...tagProps}: Props) {
   const {tw} = useTheme();
   return (
-    <View style={tw`max-w-full flex-row flex-wrap items-center gap-2`}>
+    <View
+      style={tw`max-w-full flex-row flex-wrap items-center gap-x-3 gap-y-2`}
+    >
       <Tag {...tagProps} />
       <Button
         variant="text"
         label={actionLabel}
-        style={tw`-mx-2 -my-3`}
+        style={tw`-mx-3 -my-3`}
         onPress={() => onPress()}
       />
     </View>

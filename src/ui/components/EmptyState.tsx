@@ -3,6 +3,10 @@ import {View} from 'react-native';
 
 import {useTheme} from '../theme';
 import {Text} from './Text';
+import {useScaledWindowSize} from './useScaledWindowSize';
+
+/** In a lower window, at font scale 1, full-size artwork pushes the first button under the tab bar. */
+export const MIN_FULL_SIZE_HEIGHT = 600;
 
 interface Props {
   illustration: ReactNode;
@@ -18,10 +22,16 @@ export function EmptyState({
   children,
 }: PropsWithChildren<Props>) {
   const {tw} = useTheme();
+  const isCompact = useScaledWindowSize().height < MIN_FULL_SIZE_HEIGHT;
   return (
-    <View style={tw`grow items-center justify-center gap-6 py-6`}>
+    <View
+      style={tw.style(
+        'grow items-center justify-center',
+        isCompact ? 'gap-4 py-2' : 'gap-6 py-6',
+      )}
+    >
       {illustration}
-      <View style={tw`gap-2 px-4`}>
+      <View style={tw.style('gap-2', !isCompact && 'px-4')}>
         <Text role="heading" variant="heading" style={tw`text-center`}>
           {title}
         </Text>

@@ -3,11 +3,16 @@ import ArrowLeft from 'lucide-react-native/icons/arrow-left';
 import X from 'lucide-react-native/icons/x';
 import type {PropsWithChildren} from 'react';
 import {useTranslation} from 'react-i18next';
-import {View} from 'react-native';
+import {useWindowDimensions, View} from 'react-native';
 
 import {useTheme} from '../theme';
 import {RoundButton} from './RoundButton';
 import {Text} from './Text';
+
+/** A title shares one line with up to three buttons, so it scales less than body text. */
+const MAX_TITLE_SCALE = 1.2;
+/** In a narrower window, a tab's title has no room to scale. */
+const MIN_WIDTH_FOR_SCALED_TITLE = 360;
 
 /** The large title of a tab. `children` are its actions. */
 export function TabHeader({
@@ -15,6 +20,7 @@ export function TabHeader({
   children,
 }: PropsWithChildren<{title: string}>) {
   const {tw} = useTheme();
+  const {width} = useWindowDimensions();
   return (
     <View style={tw`min-h-15 flex-row items-center gap-1 pl-4 pr-3.5`}>
       <Text
@@ -22,6 +28,8 @@ export function TabHeader({
         variant="title"
         numberOfLines={1}
         adjustsFontSizeToFit
+        allowFontScaling={width >= MIN_WIDTH_FOR_SCALED_TITLE}
+        maxFontSizeMultiplier={MAX_TITLE_SCALE}
         style={tw`flex-1`}
       >
         {title}
@@ -59,6 +67,7 @@ export function StackHeader({
             role="heading"
             variant="subheading"
             numberOfLines={1}
+            maxFontSizeMultiplier={MAX_TITLE_SCALE}
             style={tw`flex-1 text-[18px] leading-6`}
           >
             {title}

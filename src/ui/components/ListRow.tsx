@@ -36,6 +36,11 @@ export function ListRow({
 }: ListRowProps) {
   const {tw} = useTheme();
   const style = tw`min-h-13 flex-row items-center gap-3 px-3.5 py-2.5`;
+  const valueText = value !== undefined && (
+    <Text variant="caption" color="text-muted" style={tw`shrink`}>
+      {value}
+    </Text>
+  );
   const content = (
     <>
       {icon && <IconBadge icon={icon} tone={tone} />}
@@ -49,11 +54,7 @@ export function ListRow({
           >
             {label}
           </Text>
-          {value !== undefined && (
-            <Text variant="caption" color="text-muted" style={tw`shrink`}>
-              {value}
-            </Text>
-          )}
+          {description === undefined && valueText}
         </View>
         {description !== undefined && (
           <Text variant="caption" color="text-muted">
@@ -61,6 +62,7 @@ export function ListRow({
           </Text>
         )}
       </View>
+      {description !== undefined && valueText}
       {accessory}
     </>
   );

@@ -27,7 +27,7 @@ export function ProgressBar({
       aria-valuemin={0}
       aria-valuemax={100}
       aria-valuenow={percent}
-      style={[tw`h-1.5 overflow-hidden rounded-full bg-surface-muted`, style]}
+      style={[tw`h-1.5 overflow-hidden rounded-full bg-divider`, style]}
     >
       <View
         style={[tw`h-full rounded-full bg-${color}`, {width: `${percent}%`}]}

@@ -1,5 +1,5 @@
 import {BottomTabBarHeightContext} from '@react-navigation/bottom-tabs';
-import {type PropsWithChildren, use} from 'react';
+import {createContext, type PropsWithChildren, use} from 'react';
 import {
   KeyboardAvoidingView,
   ScrollView,
@@ -9,8 +9,11 @@ import {
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
 import {type ColorName, useTheme} from '../theme';
+import {EdgeFade} from './EdgeFade';
 
 const CONTENT_MARGIN = 16;
+
+const BackgroundColorContext = createContext<ColorName>('background');
 
 /** Returns the bottom padding that keeps content clear of the tab bar or the home indicator. */
 export function useBottomPadding(): number {
@@ -41,7 +44,9 @@ export function Screen({
         {paddingTop: top, paddingLeft: left, paddingRight: right},
       ]}
     >
-      {children}
+      <BackgroundColorContext value={backgroundColor}>
+        {children}
+      </BackgroundColorContext>
     </KeyboardAvoidingView>
   );
 }
@@ -69,8 +74,10 @@ export function ScreenScrollView({
 export function ScreenFooter({children}: PropsWithChildren) {
   const {tw} = useTheme();
   const insets = useSafeAreaInsets();
+  const backgroundColor = use(BackgroundColorContext);
   return (
     <View style={[tw`gap-2 px-4 pb-2 pt-3`, {marginBottom: insets.bottom}]}>
+      <EdgeFade edge="bottom" color={backgroundColor} style={tw`-top-3 h-3`} />
       {children}
     </View>
   );

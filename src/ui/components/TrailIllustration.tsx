@@ -2,7 +2,13 @@ import {View} from 'react-native';
 import Svg, {G, Path, Rect} from 'react-native-svg';
 
 import {useTheme} from '../theme';
+import {MIN_FULL_SIZE_HEIGHT} from './EmptyState';
 import {Text} from './Text';
+import {useScaledWindowSize} from './useScaledWindowSize';
+
+const WIDTH = 272;
+const HEIGHT = 204;
+const COMPACT_SCALE = 0.5;
 
 interface TileProps {
   x: number;
@@ -23,8 +29,7 @@ function Tile({fill, ...frame}: TileProps) {
   );
 }
 
-/** A video and a page whose dotted trails lead to one saved expression. */
-export function TrailIllustration() {
+function Drawing() {
   const {tw, colors} = useTheme();
   const stroke = {
     stroke: colors.ink,
@@ -33,8 +38,8 @@ export function TrailIllustration() {
     strokeLinejoin: 'round',
   } as const;
   return (
-    <View aria-hidden>
-      <Svg width={272} height={204} viewBox="0 0 272 204">
+    <>
+      <Svg width={WIDTH} height={HEIGHT}>
         <Path
           d="M8 98C6 44 70 10 134 11c72 1 130 40 130 96 0 54-52 78-124 76C66 181 10 154 8 98Z"
           fill={colors['accent-soft']}
@@ -74,6 +79,20 @@ export function TrailIllustration() {
       >
         come across
       </Text>
+    </>
+  );
+}
+
+/** A video and a page whose dotted trails lead to one saved expression. */
+export function TrailIllustration() {
+  const {tw} = useTheme();
+  const scale =
+    useScaledWindowSize().height < MIN_FULL_SIZE_HEIGHT ? COMPACT_SCALE : 1;
+  return (
+    <View aria-hidden style={[tw`justify-center`, {height: HEIGHT * scale}]}>
+      <View style={{width: WIDTH, height: HEIGHT, transform: [{scale}]}}>
+        <Drawing />
+      </View>
     </View>
   );
 }

@@ -3,9 +3,9 @@ import FolderIcon from 'lucide-react-native/icons/folder';
 import FolderPlus from 'lucide-react-native/icons/folder-plus';
 import {useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {ScrollView, View} from 'react-native';
+import {type ScrollView, View} from 'react-native';
 
-import {Pill, RoundButton} from '@ui/components';
+import {Pill, PillRow, RoundButton} from '@ui/components';
 import {useTheme} from '@ui/theme';
 import {createFolder} from '@core/corpus';
 import {useAccount} from '@core/services';
@@ -34,12 +34,7 @@ export function FolderBar({library, onSelect}: Props) {
 
   return (
     <View style={tw`-ml-4 -mr-2 flex-row items-center`}>
-      <ScrollView
-        ref={scrollViewRef}
-        horizontal
-        showsHorizontalScrollIndicator={false}
-        contentContainerStyle={tw`gap-2 pl-4 pr-2`}
-      >
+      <PillRow ref={scrollViewRef}>
         <Pill
           label={t('folder.all', {sourceCount: totalSourceCount})}
           isSelected={selectedFolder === null}
@@ -75,7 +70,7 @@ export function FolderBar({library, onSelect}: Props) {
             />
           ),
         )}
-      </ScrollView>
+      </PillRow>
       <RoundButton
         icon={FolderPlus}
         label={t('folder.create')}

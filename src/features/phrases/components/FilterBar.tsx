@@ -6,9 +6,9 @@ import LibraryBig from 'lucide-react-native/icons/library-big';
 import X from 'lucide-react-native/icons/x';
 import {type PropsWithChildren, useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {ScrollView, View} from 'react-native';
+import {View} from 'react-native';
 
-import {Icon, Pill, RoundButton, Text} from '@ui/components';
+import {Icon, Pill, PillRow, RoundButton, Text} from '@ui/components';
 import {useTheme} from '@ui/theme';
 
 import type {Library} from '../logic/useLibrary';
@@ -44,12 +44,7 @@ export function FilterBar({
   return (
     <View style={tw`gap-1`}>
       <View style={tw`flex-row items-center pr-3.5`}>
-        <ScrollView
-          horizontal
-          keyboardShouldPersistTaps="handled"
-          showsHorizontalScrollIndicator={false}
-          contentContainerStyle={tw`gap-2 px-4`}
-        >
+        <PillRow>
           <Pill
             label={t('filter.all')}
             isSelected={!hasFilter}
@@ -76,7 +71,7 @@ export function FilterBar({
           />
           {renderStatePill('suggested')}
           {renderStatePill('known')}
-        </ScrollView>
+        </PillRow>
         {children}
       </View>
       {scopeName !== undefined && (

@@ -1,8 +1,5 @@
-import {View} from 'react-native';
-import {useSafeAreaInsets} from 'react-native-safe-area-context';
-
 import {MiniPlayer} from '@features/player';
-import {useBottomPadding} from '@ui/components';
+import {FloatingBar, useBottomPadding} from '@ui/components';
 import {useTheme} from '@ui/theme';
 
 const MINI_PLAYER_HEIGHT = 80;
@@ -15,14 +12,9 @@ export function useListContentStyle() {
 }
 
 export function FloatingMiniPlayer() {
-  const {tw} = useTheme();
-  const {bottom, left, right} = useSafeAreaInsets();
   return (
-    <View
-      pointerEvents="box-none"
-      style={[tw`absolute items-center px-4`, {bottom, left, right}]}
-    >
+    <FloatingBar>
       <MiniPlayer />
-    </View>
+    </FloatingBar>
   );
 }
