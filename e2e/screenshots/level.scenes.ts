@@ -27,6 +27,7 @@ test('the level question, Source detail and known Phrases', async ({
   await importText(page, t, {title: SAMPLE_TITLE, text: SAMPLE_TEXT});
   await getSourceRow(page, SAMPLE_TITLE).getByTestId('phrase-count').tap();
   await expect(page.getByTestId('stat-recurring')).toHaveText('1');
+  await expect(page.getByTestId('snackbar')).toBeHidden();
   await captureScreenshot('source-detail');
   await page.getByTestId('saved-phrase-row').scrollIntoViewIfNeeded();
   await captureScreenshot('source-detail-recurring');

@@ -49,6 +49,7 @@ test('phrases before any extraction', async ({page, t, captureScreenshot}) => {
       name: t('phrases:pending.needsConnection.title'),
     }),
   ).toBeVisible();
+  await expect(page.getByTestId('snackbar')).toBeHidden();
   await captureScreenshot('phrases-offline');
 
   // A sync request that gets no response keeps the Source queued.
@@ -106,6 +107,7 @@ test('phrases with a snippet and a deleted source', async ({
   await tapButton(page, t('common:back'));
   await openPhrasesTab(page, t);
   await tapButton(page, t('phrases:sort.title'));
+  await expect(page.getByTestId('snackbar')).toBeHidden();
   await captureScreenshot('phrases-sort');
   await page.getByRole('radio', {name: t('phrases:sort.recent')}).tap();
   await expect(page.getByRole('dialog')).toBeHidden();

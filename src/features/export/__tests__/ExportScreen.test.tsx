@@ -39,7 +39,7 @@ test('an empty corpus has nothing to export', async () => {
 test('the saved Phrases are exported by default', async () => {
   await openExport();
 
-  await pressText('Export 1 expression');
+  await pressText('Export 1 phrase');
 
   expect(await readSharedWords()).toEqual(['calm']);
 });
@@ -47,7 +47,7 @@ test('the saved Phrases are exported by default', async () => {
 test('the filter of the Phrases tab is exported if there is one', async () => {
   await openExport({filter: {searchText: 'harb'}});
 
-  await pressText('Export 1 expression');
+  await pressText('Export 1 phrase');
 
   expect(await readSharedWords()).toEqual(['harbor']);
 });
@@ -56,7 +56,7 @@ test('a PDF cannot be exported without a membership', async () => {
   await openExport();
 
   await pressText('Vocabulary book');
-  await pressText('Export 1 expression');
+  await pressText('Upgrade to export');
 
   expect(await screen.findByTestId('paywall-screen')).toBeTruthy();
   expect(shareFile).not.toHaveBeenCalled();
@@ -65,7 +65,7 @@ test('a PDF cannot be exported without a membership', async () => {
 test('a file can be shared again after sharing fails', async () => {
   shareFile.mockRejectedValueOnce(new Error('The disk is full'));
   await openExport();
-  await pressText('Export 1 expression');
+  await pressText('Export 1 phrase');
   await screen.findByText(/Couldn’t share/);
 
   await pressText('Share or save');

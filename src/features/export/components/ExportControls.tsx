@@ -1,15 +1,8 @@
-import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Share from 'lucide-react-native/icons/share';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 
-import {
-  Button,
-  Notice,
-  ProgressBar,
-  Text,
-  useAnnouncement,
-} from '@ui/components';
+import {Button, ErrorNotice, ProgressBar, Text} from '@ui/components';
 import {useTheme} from '@ui/theme';
 
 import type {ExportTask} from '../logic/useExport';
@@ -17,13 +10,14 @@ import type {ExportTask} from '../logic/useExport';
 interface Props {
   task: ExportTask;
   count: number;
+  /** The chosen format needs a membership that the learner lacks. */
+  isLocked: boolean;
   onStart(): void;
 }
 
-export function ExportControls({task, count, onStart}: Props) {
+export function ExportControls({task, count, isLocked, onStart}: Props) {
   const {tw} = useTheme();
   const {t} = useTranslation(['export', 'common']);
-  useAnnouncement(task.isError ? t('failed') : undefined);
 
   if (task.isPending) {
     const label = t('progress', {percent: Math.round(task.progress * 100)});
@@ -34,11 +28,7 @@ export function ExportControls({task, count, onStart}: Props) {
       >
         <View style={tw`flex-1 gap-2`}>
           <Text variant="label">{label}</Text>
-          <ProgressBar
-            progress={task.progress}
-            label={label}
-            style={tw`bg-divider`}
-          />
+          <ProgressBar progress={task.progress} label={label} />
         </View>
         <Button
           variant="secondary"
@@ -48,15 +38,14 @@ export function ExportControls({task, count, onStart}: Props) {
       </View>
     );
   }
+  const startLabel = isLocked ? t('locked.start') : t('start', {count});
   return (
     <>
-      {task.isError && (
-        <Notice tone="coral" icon={CircleAlert} message={t('failed')} />
-      )}
+      <ErrorNotice message={task.isError ? t('failed') : undefined} />
       <Button
         testID="export-button"
         icon={Share}
-        label={task.isError ? t('common:retry') : t('start', {count})}
+        label={task.isError ? t('common:retry') : startLabel}
         onPress={onStart}
       />
     </>

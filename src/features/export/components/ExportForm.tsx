@@ -49,6 +49,7 @@ export function ExportForm({
   });
   const {format, sortMode} = choices;
   const scope = getScope(choices);
+  const isLocked = isPdfFormat(format) && !isMember;
 
   function getScope({scopeName}: Choices): Scope {
     return scopes.find(({name}) => name === scopeName) ?? defaultScope;
@@ -114,10 +115,11 @@ export function ExportForm({
         </FormatGroup>
       </ScreenScrollView>
       <ScreenFooter>
-        {isPdfFormat(format) && !isMember && <MembersOnlyNotice />}
+        {isLocked && <MembersOnlyNotice />}
         <ExportControls
           task={task}
           count={scope.count}
+          isLocked={isLocked}
           onStart={() => startExport(choices)}
         />
       </ScreenFooter>

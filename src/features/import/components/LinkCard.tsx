@@ -11,12 +11,19 @@ import {getLinkHost, type LinkProgress} from '@core/links';
 interface Props {
   url: string;
   isImporting: boolean;
+  hasFailed: boolean;
   /** Null until the host answers. */
   progress: LinkProgress | null;
   onDismiss(): void;
 }
 
-export function LinkCard({url, isImporting, progress, onDismiss}: Props) {
+export function LinkCard({
+  url,
+  isImporting,
+  hasFailed,
+  progress,
+  onDismiss,
+}: Props) {
   const {tw} = useTheme();
   const {t} = useTranslation(['import', 'common']);
   const status = progress?.receivedBytes
@@ -33,7 +40,7 @@ export function LinkCard({url, isImporting, progress, onDismiss}: Props) {
           {getLinkHost(url)}
         </Text>
         <Text variant="caption" color="text-secondary">
-          {isImporting ? status : t('link.hint')}
+          {isImporting ? status : t(hasFailed ? 'link.failed' : 'link.hint')}
         </Text>
         {isImporting && progress !== null && progress.totalBytes !== null && (
           <ProgressBar

@@ -15,11 +15,13 @@ const PREVIEW_LENGTH = 2000;
 
 interface Props {
   text: string;
+  /** The link in `text` is imported, so the word count does not apply. */
+  isLink: boolean;
   errorMessage: string | undefined;
   onChange(text: string): void;
 }
 
-export function PastedTextField({text, errorMessage, onChange}: Props) {
+export function PastedTextField({text, isLink, errorMessage, onChange}: Props) {
   const {tw} = useTheme();
   const {t} = useTranslation(['import', 'common']);
   const deferredText = useDeferredValue(text);
@@ -53,7 +55,7 @@ export function PastedTextField({text, errorMessage, onChange}: Props) {
       />
       <View style={tw`flex-row items-center justify-between gap-2 pl-1`}>
         <Text variant="caption" color="text-muted">
-          {t('paste.wordCount', {count: wordCount})}
+          {!isLink && t('paste.wordCount', {count: wordCount})}
         </Text>
         {text === '' ? (
           <PasteButton onPaste={onChange} />

@@ -71,7 +71,7 @@ export function PasteTextScreen({route}: ScreenProps<'PasteText'>) {
         isImporting={isImporting}
         onCancel={resetImport}
       />
-      <ScreenScrollView contentContainerStyle={tw`gap-3 pb-0`}>
+      <ScreenScrollView contentContainerStyle={tw`gap-3 pb-3`}>
         <FormInput
           testID="title-input"
           control={control}
@@ -84,6 +84,7 @@ export function PasteTextScreen({route}: ScreenProps<'PasteText'>) {
         />
         <PastedTextField
           text={field.value}
+          isLink={url !== null}
           errorMessage={fieldState.error?.message ?? errorMessage}
           onChange={text => {
             resetImport();
@@ -94,6 +95,7 @@ export function PasteTextScreen({route}: ScreenProps<'PasteText'>) {
           <LinkCard
             url={url}
             isImporting={isImporting}
+            hasFailed={errorMessage !== undefined}
             progress={linkProgress}
             onDismiss={() => {
               resetImport();

@@ -1,3 +1,4 @@
+import {truncateText} from '@phrasetrail/text';
 import BookA from 'lucide-react-native/icons/book-a';
 import BookOpen from 'lucide-react-native/icons/book-open';
 import Captions from 'lucide-react-native/icons/captions';
@@ -16,6 +17,7 @@ import {type Destination, listDestinations} from '../logic/destinations';
 import {useOpenDestination} from '../logic/useOpenDestination';
 import {SharedItems} from './SharedItems';
 
+const MAX_FILE_NAME_LENGTH = 24;
 const ICONS = {
   source: BookOpen,
   subtitles: Captions,
@@ -50,9 +52,16 @@ export function SharedFilesSheet({files}: {files: PickedFile[]}) {
     if (needsSignIn(destination)) {
       return t('signInRequired');
     }
-    return count < files.length
-      ? t('someFiles', {count, fileName: destination.files[0]?.name})
-      : t(`destinations.${destination.name}.description`);
+    if (count === files.length) {
+      return t(`destinations.${destination.name}.description`);
+    }
+    const fileName = truncateText(
+      destination.files[0]?.name ?? '',
+      MAX_FILE_NAME_LENGTH,
+    );
+    return count === 1
+      ? t('oneFile', {fileName})
+      : t('someFiles', {fileName, otherCount: count - 1});
   }
 
   const items = listDestinations(files, {

@@ -186,13 +186,16 @@ describe('a Folder', () => {
   });
 
   test.each([
-    ['blank', '  '],
-    ['61 characters long', 'a'.repeat(61)],
-  ])('refuses a name that is %s', async (_description, name) => {
-    await pressControl('New folder');
-    await saveName(name);
-    expect(await screen.findByText('Enter 1 to 60 characters.')).toBeVisible();
-  });
+    ['blank', '  ', 'Give the folder a name.'],
+    ['61 characters long', 'a'.repeat(61), 'Use at most 60 characters.'],
+  ])(
+    'refuses a name that is %s',
+    async (_description, name, expectedMessage) => {
+      await pressControl('New folder');
+      await saveName(name);
+      expect(await screen.findByText(expectedMessage)).toBeVisible();
+    },
+  );
 
   test('is deleted without its Sources', async () => {
     await pressControl('Sea');

@@ -28,7 +28,6 @@ export function NameDialog({
 }: Props) {
   const {t} = useTranslation(['library', 'common']);
   const maxLength = MAX_LENGTHS[entity];
-  const lengthMessage = t('invalidNameLength', {maxLength});
   const {control, handleSubmit} = useForm({
     defaultValues: {name: initialName},
     resolver: zodResolver(
@@ -36,8 +35,8 @@ export function NameDialog({
         name: z
           .string()
           .trim()
-          .min(1, lengthMessage)
-          .max(maxLength, lengthMessage),
+          .min(1, t(`${entity}.nameRequired`))
+          .max(maxLength, t('nameTooLong', {maxLength})),
       }),
     ),
   });

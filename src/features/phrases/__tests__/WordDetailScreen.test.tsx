@@ -13,12 +13,6 @@ import {getLocalTime, GRADES} from '@core/scheduler';
 import {buildContext, seedSource} from '@dev/testing/corpus';
 import {createTestApp, renderApp} from '@dev/testing/renderApp';
 
-// Jest loads the CommonJS build, whose gesture callbacks Babel cannot turn into worklets.
-jest.mock(
-  'react-native-gesture-handler/ReanimatedSwipeable',
-  () => 'Swipeable',
-);
-
 let app;
 let database;
 let source;
@@ -55,7 +49,7 @@ async function pressControl(label) {
 }
 
 test.each([
-  ['Save', 'Saved · new card'],
+  ['Save', 'Saved · new'],
   ['Add to review now', 'In today’s review'],
 ])('"%s" gives the Phrase a Card', async (label, expectedState) => {
   await openDetail();
@@ -110,7 +104,7 @@ test('the saved sentence outlives its Source, without a link', async () => {
 test('a Phrase without Occurrences says how to get some', async () => {
   await openDetail(await savePhrase(database, {lemma: 'moor'}, 1));
 
-  await expectText(/No sentences collected yet/);
+  await expectText(/No sentences yet/);
 });
 
 test('Undo works after the deletion has closed the screen', async () => {
@@ -167,7 +161,7 @@ describe('the editor', () => {
 
   test('announces a merge before it happens', async () => {
     await typeText(/Word or phrase/, 'Set Out');
-    await expectText(/“set out” is already in your corpus/);
+    await expectText(/“set out” is already in your phrases/);
 
     await pressControl('Save and merge');
 

@@ -1,6 +1,6 @@
 import {FlashList} from '@shopify/flash-list';
 import Quote from 'lucide-react-native/icons/quote';
-import type {ReactElement} from 'react';
+import type {ReactElement, ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 
@@ -22,10 +22,11 @@ import {ContextRow} from './ContextRow';
 interface Props {
   phrase: PhraseDetail;
   header: ReactElement;
+  footer: ReactNode;
 }
 
-/** Every sentence in which a Phrase occurs, below `header`. */
-export function ContextList({phrase, header}: Props) {
+/** Every sentence in which a Phrase occurs, between `header` and `footer`. */
+export function ContextList({phrase, header, footer}: Props) {
   const {tw} = useTheme();
   const {t} = useTranslation('phrases');
   const paddingBottom = useBottomPadding();
@@ -41,9 +42,18 @@ export function ContextList({phrase, header}: Props) {
     if (query.isPending || query.hasNextPage) {
       return <LoadingState />;
     }
-    return contexts.length === 0 ? (
-      <Notice icon={Quote} tone="neutral" message={t('detail.noOccurrences')} />
-    ) : null;
+    return (
+      <>
+        {contexts.length === 0 && (
+          <Notice
+            icon={Quote}
+            tone="neutral"
+            message={t('detail.noOccurrences')}
+          />
+        )}
+        {footer && <View style={tw`pt-4`}>{footer}</View>}
+      </>
+    );
   }
 
   return (

@@ -82,9 +82,7 @@ export function PhraseCard({phrase, onEdit}: Props) {
           headword={phrase.lemma}
           reading={phrase.reading}
           kind={phrase.kind}
-        >
-          <KnownToggle phrase={phrase} isKnown={isKnown} isBesideHeadword />
-        </Headword>
+        />
       )}
       {definition === '' ? (
         <Button
@@ -97,13 +95,18 @@ export function PhraseCard({phrase, onEdit}: Props) {
       ) : (
         <CollapsibleDefinition definition={definition} />
       )}
-      <View style={tw`flex-row flex-wrap gap-1.5`}>
+      <View style={tw`flex-row flex-wrap items-center gap-1.5`}>
         {!isKnown && <ReviewStateTag card={phrase.card} />}
         {!isSnippet && phrase.occurrenceCount > 0 && (
           <Tag
             tone="yellow"
             label={t('occurrenceCount', {count: phrase.occurrenceCount})}
           />
+        )}
+        {!isSnippet && (
+          <View style={tw`-my-1.5 ml-auto`}>
+            <KnownToggle phrase={phrase} isKnown={isKnown} />
+          </View>
         )}
       </View>
     </Card>

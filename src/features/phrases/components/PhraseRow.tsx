@@ -102,9 +102,7 @@ export function PhraseRow({
             </Text>
           )}
         </View>
-        {isSnippet && (
-          <Tag tone="yellow" label={t('common:phraseKind.snippet')} />
-        )}
+        {isSnippet && <Tag tone="yellow" label={t('detail.snippet')} />}
         {phrase.state === 'known' && (
           <Tag tone="accent" label={t('filter.known')} />
         )}

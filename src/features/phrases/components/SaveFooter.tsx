@@ -4,11 +4,14 @@ import Zap from 'lucide-react-native/icons/zap';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 
-import {Button, ScreenFooter} from '@ui/components';
+import {Button, ScreenFooter, useScaledWindowSize} from '@ui/components';
 import {showSnackbar} from '@ui/overlays';
 import {useTheme} from '@ui/theme';
 import {addToReviewNow, type PhraseDetail, savePhrase} from '@core/corpus';
 import {useAccount, useServices} from '@core/services';
+
+/** In a narrower window, at font scale 1, two labels need the icons' room. */
+const MIN_WIDTH_FOR_ICONS = 370;
 
 export function canAddToReview({card}: PhraseDetail): boolean {
   return !card || (card.schedule.state === 'new' && !card.isPrioritized);
@@ -20,6 +23,7 @@ export function SaveFooter({phrase}: {phrase: PhraseDetail}) {
   const {t} = useTranslation(['phrases', 'common']);
   const {platform} = useServices();
   const {database} = useAccount();
+  const hasIcons = useScaledWindowSize().width >= MIN_WIDTH_FOR_ICONS;
   const saving = useMutation({
     async mutationFn({isPrioritized}: {isPrioritized: boolean}) {
       const storePhrase = isPrioritized ? addToReviewNow : savePhrase;
@@ -32,20 +36,19 @@ export function SaveFooter({phrase}: {phrase: PhraseDetail}) {
   });
   return (
     <ScreenFooter>
-      <View style={tw`flex-row flex-wrap gap-2.5`}>
+      <View style={tw`flex-row gap-2.5`}>
         {!phrase.card && (
           <Button
             variant="outline"
-            icon={BookmarkPlus}
+            icon={hasIcons ? BookmarkPlus : undefined}
             label={t('common:save')}
-            style={tw`grow`}
             onPress={() => saving.mutate({isPrioritized: false})}
           />
         )}
         <Button
-          icon={Zap}
+          icon={hasIcons ? Zap : undefined}
           label={t('detail.addToReview')}
-          style={tw`max-w-full grow-[4]`}
+          style={tw`flex-1 px-3`}
           onPress={() => saving.mutate({isPrioritized: true})}
         />
       </View>

@@ -6,6 +6,7 @@ import {ArticleSection} from '@features/dictionaries';
 import {RelatedPhrases} from '@features/network';
 import {RoundButton, Screen, StackHeader} from '@ui/components';
 import type {ScreenProps} from '@core/navigation';
+import {useIsMember} from '@core/services';
 
 import {ContextList} from '../components/ContextList';
 import {FavoriteButton} from '../components/FavoriteButton';
@@ -20,6 +21,7 @@ export function WordDetailScreen({
   navigation,
 }: ScreenProps<'WordDetail'>) {
   const {t} = useTranslation(['phrases', 'common']);
+  const isMember = useIsMember();
   const deletePhrase = useDeletePhrase();
   const query = usePhrase(route.params.phraseId);
   const phrase = query.data;
@@ -34,6 +36,8 @@ export function WordDetailScreen({
   }
   const openEditor = () =>
     navigation.navigate('EditPhrase', {phraseId: phrase.id});
+  const isSnippet = phrase.kind === 'snippet';
+  const relatedPhrases = !isSnippet && <RelatedPhrases lemma={phrase.lemma} />;
   return (
     <Screen testID="word-detail-screen">
       <StackHeader>
@@ -61,14 +65,12 @@ export function WordDetailScreen({
         header={
           <>
             <PhraseCard phrase={phrase} onEdit={openEditor} />
-            {phrase.kind !== 'snippet' && (
-              <>
-                <ArticleSection word={phrase.lemma} />
-                <RelatedPhrases lemma={phrase.lemma} />
-              </>
-            )}
+            {!isSnippet && <ArticleSection word={phrase.lemma} />}
+            {isMember && relatedPhrases}
           </>
         }
+        // The members-only notice must not push the sentences down.
+        footer={!isMember && relatedPhrases}
       />
       {canAddToReview(phrase) && <SaveFooter phrase={phrase} />}
     </Screen>

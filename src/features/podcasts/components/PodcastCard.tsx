@@ -19,7 +19,7 @@ export function PodcastCard({podcast}: {podcast: Podcast}) {
   return (
     <Card contentStyle={tw`gap-3`}>
       <View style={tw`flex-row items-center gap-4`}>
-        <Artwork path={podcast.artworkPath} size={92} />
+        <Artwork path={podcast.artworkPath} size={76} />
         <PodcastSummary podcast={podcast} />
       </View>
       {podcast.description !== '' && (

@@ -57,7 +57,7 @@ test('the tab reports new Cards behind the daily limit', async () => {
   await savePhrase(app.database, {lemma: 'tide'}, 1);
   await savePhrase(app.database, {lemma: 'reef'}, 2);
   await openReviewTab();
-  expect(await screen.findByText(/1 new card is waiting/)).toBeVisible();
+  expect(await screen.findByText(/1 new card is over/)).toBeVisible();
 });
 
 test('the counts follow the study day on focus', async () => {

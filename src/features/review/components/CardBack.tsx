@@ -1,9 +1,9 @@
 import {useRef} from 'react';
 import {useTranslation} from 'react-i18next';
-import {ScrollView, useWindowDimensions, View} from 'react-native';
+import {ScrollView, View} from 'react-native';
 
 import {ContextMeaning, Headword, PronounceButton} from '@features/lookup';
-import {Text} from '@ui/components';
+import {EdgeFade, Text, useScaledWindowSize} from '@ui/components';
 import {useTheme} from '@ui/theme';
 import {
   type Phrase,
@@ -51,8 +51,7 @@ export function CardBack({card: {phrase, context}, typedText}: Props) {
   const {tw} = useTheme();
   const {t} = useTranslation('review');
   const language = useSetting('explanationLang');
-  const {height, fontScale} = useWindowDimensions();
-  const isLinkFixed = height / fontScale >= MIN_HEIGHT_FOR_FIXED_LINK;
+  const isLinkFixed = useScaledWindowSize().height >= MIN_HEIGHT_FOR_FIXED_LINK;
   const {playback} = useServices();
   const scrollRef = useRef<ScrollView>(null);
 
@@ -69,7 +68,7 @@ export function CardBack({card: {phrase, context}, typedText}: Props) {
   const isUnexplained = !meaning && !definition && phrase.kind !== 'snippet';
   const location = context && getSentenceLocation(context);
   const sourceLink = location && (
-    <View style={tw`px-5 pb-5 pt-2`}>
+    <View style={tw`px-5 pb-5`}>
       <SourceLink
         location={location}
         phraseId={phrase.id}
@@ -80,44 +79,49 @@ export function CardBack({card: {phrase, context}, typedText}: Props) {
 
   return (
     <>
-      <ScrollView
-        ref={scrollRef}
-        onContentSizeChange={revealClip}
-        testID="card-back"
-        contentContainerStyle={tw`grow`}
-      >
-        <View style={tw`grow gap-3 px-5 pb-3 pt-5`}>
-          <BackHeading phrase={phrase} />
-          {context && typedText !== '' && (
-            <AnswerResult
-              answer={{...context, lemma: phrase.lemma}}
-              typedText={typedText}
-            />
-          )}
-          {Boolean(meaning) && <ContextMeaning meaning={meaning} />}
-          {definition !== '' && !context && (
-            <Text
-              variant="label"
-              style={tw`overflow-hidden rounded-md bg-yellow-soft px-3.5 py-3 text-study leading-7`}
-            >
-              {definition}
-            </Text>
-          )}
-          {definition !== '' && context && !isRedundant && (
-            <CardDefinition definition={definition} />
-          )}
-          {isUnexplained && <Text color="text-muted">{t('noDefinition')}</Text>}
-          {context && <CardContextView context={context} />}
-          {phrase.kind !== 'snippet' && (
-            <OtherOccurrences
-              phraseId={phrase.id}
-              cardSentenceId={context?.sentenceId}
-              onExpand={y => scrollRef.current?.scrollTo({y})}
-            />
-          )}
-        </View>
-        {!isLinkFixed && sourceLink}
-      </ScrollView>
+      <View style={tw`flex-1`}>
+        <ScrollView
+          ref={scrollRef}
+          onContentSizeChange={revealClip}
+          testID="card-back"
+          contentContainerStyle={tw`grow`}
+        >
+          <View style={tw`grow gap-3 p-5`}>
+            <BackHeading phrase={phrase} />
+            {context && typedText !== '' && (
+              <AnswerResult
+                answer={{...context, lemma: phrase.lemma}}
+                typedText={typedText}
+              />
+            )}
+            {Boolean(meaning) && <ContextMeaning meaning={meaning} />}
+            {definition !== '' && !context && (
+              <Text
+                variant="label"
+                style={tw`overflow-hidden rounded-md bg-yellow-soft px-3.5 py-3 text-study leading-7`}
+              >
+                {definition}
+              </Text>
+            )}
+            {definition !== '' && context && !isRedundant && (
+              <CardDefinition definition={definition} />
+            )}
+            {isUnexplained && (
+              <Text color="text-muted">{t('noDefinition')}</Text>
+            )}
+            {context && <CardContextView context={context} />}
+            {phrase.kind !== 'snippet' && (
+              <OtherOccurrences
+                phraseId={phrase.id}
+                cardSentenceId={context?.sentenceId}
+                onExpand={y => scrollRef.current?.scrollTo({y})}
+              />
+            )}
+          </View>
+          {!isLinkFixed && sourceLink}
+        </ScrollView>
+        <EdgeFade edge="bottom" color="surface" style={tw`bottom-0 h-5`} />
+      </View>
       {isLinkFixed && sourceLink}
     </>
   );

@@ -4,7 +4,7 @@ import {useMemo, useRef} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ScrollView, View} from 'react-native';
 
-import {Text} from '@ui/components';
+import {EdgeFade, Text} from '@ui/components';
 import {useTheme} from '@ui/theme';
 import {type Phrase, selectDefinition, selectMeaning} from '@core/corpus';
 import {useSetting} from '@core/services';
@@ -69,7 +69,10 @@ export function ClozeFront({phrase, context, input}: Props) {
           )}
         </View>
       </ScrollView>
-      <AnswerInput {...input} />
+      <View>
+        <EdgeFade edge="bottom" color="surface" style={tw`-top-3 h-3`} />
+        <AnswerInput {...input} />
+      </View>
     </>
   );
 }

@@ -51,7 +51,7 @@ export function Flashcard({
 
   return (
     <>
-      <Card style={tw`mx-4 mb-2 mt-2 flex-1`} contentStyle={tw`p-0`}>
+      <Card style={tw`mx-4 mb-3 mt-1 flex-1`} contentStyle={tw`p-0`}>
         {isRevealed ? (
           <CardBack card={card} typedText={typedText} />
         ) : (

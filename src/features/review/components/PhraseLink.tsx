@@ -23,12 +23,15 @@ export function PhraseLink({
         style={tw`min-h-13 flex-1 flex-row items-center gap-3 px-3.5 py-2.5`}
         onPress={() => navigation.navigate('WordDetail', {phraseId: phrase.id})}
       >
-        <View style={tw`flex-1`}>
-          <Text variant="studyStrong" numberOfLines={2}>
+        <View style={tw`flex-1 gap-0.5`}>
+          <Text
+            variant={phrase.kind === 'snippet' ? 'study' : 'subheading'}
+            numberOfLines={2}
+          >
             {getDisplayText(phrase)}
           </Text>
           {definition !== '' && (
-            <Text variant="caption" color="text-muted" numberOfLines={1}>
+            <Text variant="caption" color="text-secondary" numberOfLines={1}>
               {definition}
             </Text>
           )}

@@ -26,7 +26,7 @@ export function ProgressRing({
   return (
     <View aria-hidden>
       <Svg width={SIZE} height={SIZE}>
-        <Circle {...CIRCLE} stroke={colors['surface-muted']} />
+        <Circle {...CIRCLE} stroke={colors.divider} />
         {progress > 0 && (
           <Circle
             {...CIRCLE}

@@ -1,6 +1,4 @@
 import {DEFAULT_LEVEL, LEVELS} from '@phrasetrail/corpus';
-import Circle from 'lucide-react-native/icons/circle';
-import CircleCheck from 'lucide-react-native/icons/circle-check';
 import GraduationCap from 'lucide-react-native/icons/graduation-cap';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
@@ -8,13 +6,13 @@ import {useWindowDimensions, View} from 'react-native';
 
 import {
   Button,
-  Icon,
   IconBadge,
   ListGroup,
   ListRow,
   Screen,
   ScreenFooter,
   ScreenScrollView,
+  SelectionMark,
   Text,
 } from '@ui/components';
 import {useTheme} from '@ui/theme';
@@ -42,7 +40,7 @@ export function LevelQuestionScreen() {
           onPress={() => updateSettings({level: DEFAULT_LEVEL})}
         />
       </View>
-      <ScreenScrollView contentContainerStyle={tw`pb-2 pt-0`}>
+      <ScreenScrollView contentContainerStyle={tw`pb-3 pt-0`}>
         <View style={tw`items-start gap-2 px-1`}>
           {!isCompact && (
             <IconBadge icon={GraduationCap} tone="accent" size="large" />
@@ -63,12 +61,7 @@ export function LevelQuestionScreen() {
                     aria-checked={isSelected}
                     label={t(`names.${level}`)}
                     description={t(`descriptions.${level}`)}
-                    accessory={
-                      <Icon
-                        icon={isSelected ? CircleCheck : Circle}
-                        color={isSelected ? 'primary' : 'text-muted'}
-                      />
-                    }
+                    accessory={<SelectionMark isSelected={isSelected} />}
                     onPress={() => setSelectedLevel(level)}
                   />
                 </View>

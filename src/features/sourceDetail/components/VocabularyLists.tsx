@@ -56,7 +56,7 @@ export function VocabularyLists({source, vocabulary}: Props) {
               testID="add-top-button"
               variant="text"
               label={t('addTop', {count: topSuggestions.length})}
-              style={tw`-my-3 -mr-3 max-w-[62%]`}
+              style={tw`-mx-3 -my-2.5`}
               onPress={() => savePhrases(topSuggestions)}
             />
           </SectionTitle>

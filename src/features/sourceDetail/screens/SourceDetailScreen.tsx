@@ -27,6 +27,9 @@ import {VocabularyLists} from '../components/VocabularyLists';
 import {VocabularyStats} from '../components/VocabularyStats';
 import {useSourceDetail} from '../logic/useSourceDetail';
 
+/** The scroll offset at which the heading's first line is out of view. */
+const HEADING_HIDDEN_OFFSET = 40;
+
 export function SourceDetailScreen({
   route,
   navigation,
@@ -36,6 +39,7 @@ export function SourceDetailScreen({
   const connection = useConnectionState();
   const query = useSourceDetail(route.params.sourceId);
   const [overlay, setOverlay] = useState<SourceOverlayState | null>(null);
+  const [isHeadingHidden, setIsHeadingHidden] = useState(false);
 
   const isDeleted = query.data === null;
   useFocusEffect(
@@ -60,14 +64,22 @@ export function SourceDetailScreen({
     source.status === 'ready' && !source.isDownloading && !source.isRefused;
   return (
     <Screen testID="source-detail-screen">
-      <StackHeader>
+      <StackHeader title={isHeadingHidden ? source.title : undefined}>
         <RoundButton
           icon={EllipsisVertical}
           label={t('source.menu')}
           onPress={() => setOverlay({kind: 'menu', source})}
         />
       </StackHeader>
-      <ScreenScrollView contentContainerStyle={tw`pb-2 pt-1`}>
+      <ScreenScrollView
+        contentContainerStyle={tw`pb-3 pt-1`}
+        scrollEventThrottle={100}
+        onScroll={({nativeEvent}) =>
+          setIsHeadingHidden(
+            nativeEvent.contentOffset.y > HEADING_HIDDEN_OFFSET,
+          )
+        }
+      >
         <SourceHeading source={source} folders={folders} />
         {!isComplete && (
           <SourceStatus source={source} connection={connection} />

@@ -7,17 +7,14 @@ import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import Smartphone from 'lucide-react-native/icons/smartphone';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import {useTranslation} from 'react-i18next';
-import {View} from 'react-native';
 
 import {
   Button,
   EmptyState,
-  ErrorText,
+  ErrorNotice,
   IconBadge,
-  ProgressBar,
-  Text,
+  TaskProgress,
 } from '@ui/components';
-import {useTheme} from '@ui/theme';
 import type {FileSource} from '@core/corpus';
 
 import {formatFileSize} from '../logic/formatFileSize';
@@ -53,7 +50,6 @@ function LargeCover({source}: Props) {
 }
 
 function DownloadingFile({source}: Props) {
-  const {tw} = useTheme();
   const {t} = useTranslation(['sourceFile', 'common']);
   const progress = useTransferProgress(source.id);
   const {cancelTransfer} = useTransferActions(source.id);
@@ -64,23 +60,15 @@ function DownloadingFile({source}: Props) {
       title={t('gate.downloading.title')}
       message={t('gate.downloading.message')}
     >
-      <View style={tw`mb-3 gap-2 px-4`}>
-        <ProgressBar
-          progress={progress}
-          label={t('status.downloading')}
-          style={tw`h-2.5`}
-        />
-        <View style={tw`flex-row justify-between gap-2`}>
-          <Text variant="caption" color="text-muted" style={tw`shrink`}>
-            {progress < 1
-              ? `${formatFileSize(progress * size)} / ${formatFileSize(size)}`
-              : t('gate.verifying')}
-          </Text>
-          <Text variant="captionStrong" color="primary">
-            {Math.round(progress * 100)}%
-          </Text>
-        </View>
-      </View>
+      <TaskProgress
+        progress={progress}
+        label={t('status.downloading')}
+        detail={
+          progress < 1
+            ? `${formatFileSize(progress * size)} / ${formatFileSize(size)}`
+            : t('gate.verifying')
+        }
+      />
       <Button
         variant="secondary"
         label={t('common:cancel')}
@@ -146,6 +134,11 @@ function UnavailableFile({
       title={t(`gate.${status}.title`)}
       message={t(`gate.${status}.message`, {fileName: source.file.name})}
     >
+      <ErrorNotice
+        message={
+          error ? getImportErrorMessage(translateImport, error) : undefined
+        }
+      />
       <Button
         label={t('reimport')}
         icon={FolderOpen}
@@ -159,11 +152,6 @@ function UnavailableFile({
           onPress={cancelReimport}
         />
       )}
-      <ErrorText
-        message={
-          error ? getImportErrorMessage(translateImport, error) : undefined
-        }
-      />
     </EmptyState>
   );
 }

@@ -152,11 +152,16 @@ export function buildCalendarChart(
   summary: RangeSummary,
   longestDayCount: number,
 ): Chart {
-  const {dayCount, activeDayCount} = summary;
+  const {range, dayCount, activeDayCount} = summary;
+  const summaryKey = range === 'year' ? 'yearSummary' : 'summary';
   return {
     name: 'calendar',
     title: t('calendar.title'),
-    summary: t('calendar.summary', {dayCount, activeDayCount, longestDayCount}),
+    summary: t(`calendar.${summaryKey}`, {
+      dayCount,
+      activeDayCount,
+      longestDayCount,
+    }),
     series: [
       {label: t('calendar.reviewCount'), color: 'primary'},
       {label: t('calendar.studyTime'), color: 'primary'},

@@ -40,7 +40,7 @@ function getSample({rows}: WordTable, index: number): string {
   return truncateText(
     normalizeText(cells.filter(Boolean).join(' · ')),
     MAX_SAMPLE_LENGTH,
-  );
+  ).replace(/ ·…$/, ' …');
 }
 
 export function ColumnChoice({table, columns, onChange}: Props) {

@@ -5,8 +5,8 @@ import {
   Button,
   EmptyState,
   IconBadge,
-  ProgressBar,
   ScreenScrollView,
+  TaskProgress,
 } from '@ui/components';
 
 interface Props {
@@ -25,10 +25,10 @@ export function ImportProgress({progress, onCancel}: Props) {
         title={t('progress.title')}
         message={t('progress.message')}
       >
-        <ProgressBar progress={progress} label={t('progress.title')} />
+        <TaskProgress progress={progress} label={t('progress.title')} />
         <Button
           testID="cancel-word-list-button"
-          variant="text"
+          variant="secondary"
           label={t('common:cancel')}
           onPress={onCancel}
         />

@@ -31,10 +31,10 @@ export function PastImports() {
             role="button"
             {...STATE_BADGES[list.state]}
             label={list.name}
-            value={t('addedCount', {
-              count: countOutcomes(list.result, 'added'),
-            })}
-            description={describeWordList(t, list)}
+            description={[
+              t('addedCount', {count: countOutcomes(list.result, 'added')}),
+              describeWordList(t, list),
+            ].join(' · ')}
             onPress={() =>
               navigation.navigate('WordListResult', {listId: list.id})
             }

@@ -1,9 +1,7 @@
-import Circle from 'lucide-react-native/icons/circle';
-import CircleCheck from 'lucide-react-native/icons/circle-check';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 
-import {Icon, ListGroup, ListRow, SectionTitle} from '@ui/components';
+import {ListGroup, ListRow, SectionTitle, SelectionMark} from '@ui/components';
 import {useTheme} from '@ui/theme';
 import {WORD_LIST_STATES, type WordListState} from '@core/wordLists';
 
@@ -30,13 +28,7 @@ export function StateChoice({selectedState, onSelect}: Props) {
             {...STATE_BADGES[state]}
             label={t(`states.${state}.title`)}
             description={t(`states.${state}.description`)}
-            accessory={
-              state === selectedState ? (
-                <Icon icon={CircleCheck} size={24} color="primary" />
-              ) : (
-                <Icon icon={Circle} size={24} color="text-muted" />
-              )
-            }
+            accessory={<SelectionMark isSelected={state === selectedState} />}
             onPress={() => onSelect(state)}
           />
         ))}

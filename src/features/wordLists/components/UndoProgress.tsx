@@ -4,8 +4,8 @@ import {useTranslation} from 'react-i18next';
 import {
   EmptyState,
   IconBadge,
-  ProgressBar,
   ScreenScrollView,
+  TaskProgress,
 } from '@ui/components';
 
 export function UndoProgress({progress}: {progress: number}) {
@@ -17,7 +17,7 @@ export function UndoProgress({progress}: {progress: number}) {
         title={t('undo.running')}
         message={t('undo.runningMessage')}
       >
-        <ProgressBar progress={progress} label={t('undo.running')} />
+        <TaskProgress progress={progress} label={t('undo.running')} />
       </EmptyState>
     </ScreenScrollView>
   );

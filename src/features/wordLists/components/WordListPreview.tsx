@@ -6,7 +6,7 @@ import {View} from 'react-native';
 
 import {
   Button,
-  ErrorText,
+  ErrorNotice,
   ListGroup,
   LoadingState,
   Notice,
@@ -36,12 +36,12 @@ function FirstWords({words}: {words: WordListEntry[]}) {
           key={index}
           accessible
           testID="preview-row"
-          style={tw`px-3.5 py-2`}
+          style={tw`gap-0.5 px-3.5 py-2.5`}
         >
-          <Text variant="studyStrong">{word}</Text>
+          <Text variant="subheading">{word}</Text>
           <Text
             variant="caption"
-            color={definition ? 'text' : 'text-muted'}
+            color={definition ? 'text-secondary' : 'text-muted'}
             numberOfLines={2}
           >
             {definition || t('fromLexicon')}
@@ -81,7 +81,7 @@ export function WordListPreview({
         {children}
       </ScreenScrollView>
       <ScreenFooter>
-        <ErrorText message={errorMessage} />
+        <ErrorNotice message={errorMessage} />
         <Button
           testID="import-word-list-button"
           label={

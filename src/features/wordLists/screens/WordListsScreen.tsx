@@ -5,7 +5,7 @@ import {useTranslation} from 'react-i18next';
 
 import {
   Button,
-  ErrorText,
+  ErrorNotice,
   Screen,
   ScreenFooter,
   ScreenScrollView,
@@ -69,7 +69,7 @@ export function WordListsScreen({route}: ScreenProps<'WordLists'>) {
             <PastImports />
           </ScreenScrollView>
           <ScreenFooter>
-            <ErrorText message={errorMessage} />
+            <ErrorNotice message={errorMessage} />
             <Button
               testID="pick-word-list-button"
               icon={FileUp}
