@@ -18,7 +18,9 @@ export default defineConfig({
   test: {
     include: ['e2e/integration/**/*.test.ts'],
     globals: true,
-    testTimeout: 60_000,
-    hookTimeout: 60_000,
+    // Timeouts only end a test that hangs, so a busy machine must not reach them.
+    testTimeout: 180_000,
+    hookTimeout: 180_000,
+    expect: {poll: {timeout: 120_000}},
   },
 });

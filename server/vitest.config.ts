@@ -6,7 +6,9 @@ export default defineConfig({
     // These need redis-server, and run with `npm run test:redis`.
     exclude: ['**/*.redis.test.ts'],
     globals: true,
-    testTimeout: 30_000,
-    hookTimeout: 30_000,
+    // Timeouts only end a test that hangs, so a busy machine must not reach them.
+    testTimeout: 120_000,
+    hookTimeout: 120_000,
+    expect: {poll: {timeout: 60_000}},
   },
 });

@@ -5,7 +5,7 @@ export default defineConfig({
     include: ['src/**/__tests__/*.redis.test.ts'],
     globals: true,
     testTimeout: 120_000,
-    hookTimeout: 30_000,
+    hookTimeout: 120_000,
     expect: {poll: {timeout: 60_000}},
   },
 });

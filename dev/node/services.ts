@@ -1,6 +1,6 @@
 import {type ChildProcess, spawn} from 'node:child_process';
 import {once} from 'node:events';
-import {type AddressInfo, createServer} from 'node:net';
+import {createServer} from 'node:net';
 import {setTimeout as sleep} from 'node:timers/promises';
 
 const POLL_INTERVAL_MS = 100;
@@ -67,22 +67,13 @@ export function startService(options: ServiceOptions): Service {
   };
 }
 
-/** Binds and releases `port`, and resolves with the port that was bound. */
-async function probePort(port: number): Promise<number> {
+export async function isPortFree(port: number): Promise<boolean> {
   const server = createServer().listen(port, '127.0.0.1');
-  await once(server, 'listening');
-  const address = server.address() as AddressInfo;
+  try {
+    await once(server, 'listening');
+  } catch {
+    return false;
+  }
   await once(server.close(), 'close');
-  return address.port;
-}
-
-export function findFreePort(): Promise<number> {
-  return probePort(0);
-}
-
-export function isPortFree(port: number): Promise<boolean> {
-  return probePort(port).then(
-    () => true,
-    () => false,
-  );
+  return true;
 }

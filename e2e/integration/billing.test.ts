@@ -60,9 +60,7 @@ describe('a purchase', () => {
 
     await store.approvePendingPurchases();
 
-    await expect
-      .poll(() => billing.getEntitlement().active, {timeout: 20_000})
-      .toBe(true);
+    await expect.poll(() => billing.getEntitlement().active).toBe(true);
   });
 
   test('charges nothing if another device has already paid', async () => {

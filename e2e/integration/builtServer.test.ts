@@ -8,8 +8,6 @@ import {startBuiltServer} from './support/builtServer';
 import {EMAIL} from './support/device';
 import {createBookFile, createDevice} from './support/fileFixture';
 
-const POLL_OPTIONS = {timeout: 50_000, interval: 200};
-
 async function addDevice(server) {
   const device = await createDevice(server);
   onTestFinished(() => device.account.close());
@@ -99,7 +97,7 @@ test('a backup holds converted dictionaries', async () => {
     createDictionaryClient(server.url, (await signIn(server)).accessToken);
   const client = await createClient();
   await client.importFiles({'tides.csv': 'tide,潮'});
-  await expect.poll(client.listDictionaries, POLL_OPTIONS).toHaveLength(1);
+  await expect.poll(client.listDictionaries).toHaveLength(1);
   const expectedDictionaries = await client.listDictionaries();
   await createBackup(server);
 
@@ -136,9 +134,7 @@ test('SIGTERM lets an active request finish', async () => {
   });
   await once(request, 'continue');
   const exitCode = server.stop();
-  await expect
-    .poll(() => server.output, POLL_OPTIONS)
-    .toContain('Shutting down');
+  await expect.poll(() => server.output).toContain('Shutting down');
   const [response] = await once(
     request.end(JSON.stringify({email: EMAIL})),
     'response',
@@ -156,9 +152,7 @@ test('the output has no token, address or text, even of a failed job', async () 
   await createDictionaryClient(server.url, accessToken).importFiles({
     'confidential.mdx': 'confidential',
   });
-  await expect
-    .poll(() => server.output, POLL_OPTIONS)
-    .toContain('Dictionary not converted');
+  await expect.poll(() => server.output).toContain('Dictionary not converted');
   await server.stop();
   for (const text of ['confidential', EMAIL, accessToken, refreshToken]) {
     expect(server.output).not.toContain(text);

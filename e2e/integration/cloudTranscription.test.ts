@@ -16,8 +16,6 @@ import {
 const {content: AUDIO} = createAudioFile('', 131);
 const {content: AUDIO_WITH_ADVERTISEMENT} = createAudioFile('', 154);
 
-const poll = read => expect.poll(read, {timeout: 40_000, interval: 100});
-
 /** The host puts an advertisement before every download but the first. */
 async function startWithEpisode(serverOptions = {}) {
   const transcriber = createFakeTranscriber();
@@ -35,10 +33,12 @@ async function startWithEpisode(serverOptions = {}) {
 
   /** Syncs as the app does in the foreground. */
   const waitForSource = (fields, device = phone, sourceId = id) =>
-    poll(async () => {
-      await device.sync();
-      return device.getSource(sourceId);
-    }).toMatchObject(fields);
+    expect
+      .poll(async () => {
+        await device.sync();
+        return device.getSource(sourceId);
+      })
+      .toMatchObject(fields);
 
   return {
     ...fixture,
@@ -100,7 +100,7 @@ test('a request made offline survives a restart', async () => {
     .mockResolvedValue(undefined);
   connectivity.setConnected(false);
   await fixture.requestTranscription();
-  await poll(() => syncNow).toHaveBeenCalled();
+  await expect.poll(() => syncNow).toHaveBeenCalled();
   expect(fixture.host).not.toHaveBeenCalled();
   await phone.restart(() => connectivity.setConnected(true));
   await fixture.waitForSource({sentenceCount: 13});
@@ -126,9 +126,9 @@ test('the phone follows the progress and the remaining minutes', async () => {
   const {phone, transcriber, ...fixture} = await startWithEpisode();
   void transcriber.pauseAt(70_000);
   await fixture.requestTranscription();
-  await poll(() => listCloudRequests(phone.account.database)).toMatchObject([
-    {progress: expect.closeTo(70 / 131)},
-  ]);
+  await expect
+    .poll(() => listCloudRequests(phone.account.database))
+    .toMatchObject([{progress: expect.closeTo(70 / 131)}]);
   const {user} = phone.services.session.store.getState();
   expect(user.remainingTranscriptionMs / 1000).toBeCloseTo(1800 - 131, 0);
 });
@@ -164,16 +164,16 @@ test('a 402 opens the Paywall, and a purchase starts the job', async () => {
     content: encodeSilence(1801),
   });
   await fixture.requestTranscription(phone, id);
-  await poll(() => membershipGate.store.getState().requests).toMatchObject([
-    {reason: {kind: 'cloudMinutes', title: 'Long'}},
-  ]);
+  await expect
+    .poll(() => membershipGate.store.getState().requests)
+    .toMatchObject([{reason: {kind: 'cloudMinutes', title: 'Long'}}]);
 
   await billing.purchase('phrasetrail.membership.yearly');
   membershipGate.settleRequests();
 
-  await poll(() => listCloudRequests(database)).toMatchObject([
-    {jobId: expect.any(String)},
-  ]);
+  await expect
+    .poll(() => listCloudRequests(database))
+    .toMatchObject([{jobId: expect.any(String)}]);
 });
 
 test('a 5xx fails the Source, and Retry transcribes it', async () => {

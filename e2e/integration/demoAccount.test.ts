@@ -12,7 +12,7 @@ test('a new device of the demo account has material, a history and due Cards', a
   const server = await startTestServer({startJobs: true});
   onTestFinished(server.close);
   enableTestMembers(server.dependencies.database);
-  const time = getLocalTime(Date.now());
+  const time = getLocalTime(Date.parse('2026-06-15T12:00'));
   await seedDemoAccount(server, time.now);
 
   const phone = await createDevice(server);
@@ -33,4 +33,4 @@ test('a new device of the demo account has material, a history and due Cards', a
   expect(dueCount).toBeGreaterThan(0);
   const streak = await getStreak(database, getStudyDay(time));
   expect(streak.includesToday).toBe(true);
-}, 180_000);
+});

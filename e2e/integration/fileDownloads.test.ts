@@ -91,9 +91,7 @@ test('a cancelled download leaves no partial file', async () => {
 test('a download that the app exit interrupts completes after the next start', async () => {
   const {tablet, sourceId} = await startWithStalledDownload();
   await tablet.restart();
-  await expect
-    .poll(() => tablet.getFileStatus(sourceId), {timeout: 10_000})
-    .toBe('cached');
+  await expect.poll(() => tablet.getFileStatus(sourceId)).toBe('cached');
 });
 
 test('a start detects a file that the phone lost', async () => {

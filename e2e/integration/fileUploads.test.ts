@@ -57,9 +57,7 @@ test("a PDF does not wait for a book's upload", async () => {
   const {phone} = await startWithStalledUpload();
   const pdfId = await phone.importFile(await createPdfFile('Harbor.pdf'));
   await phone.sync();
-  await expect
-    .poll(() => phone.getFileStatus(pdfId), {timeout: 10_000})
-    .toBe('cached');
+  await expect.poll(() => phone.getFileStatus(pdfId)).toBe('cached');
 });
 
 test('an upload that the app exit interrupts completes after the next start', async () => {

@@ -186,10 +186,7 @@ describe('cancelling on another device', () => {
     const {phone, id} = await cancelOnTablet();
     const {localTranscriber, database} = phone.account;
 
-    await vi.waitFor(
-      () => expect(localTranscriber.store.getState()).toEqual({}),
-      10_000,
-    );
+    await expect.poll(() => localTranscriber.store.getState()).toEqual({});
     expect(await isTranscriptPartial(database, id)).toBe(true);
   });
 

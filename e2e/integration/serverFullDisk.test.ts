@@ -1,12 +1,28 @@
+import {deleteSource} from '@core/corpus';
+
 import {findPhrase, saveLemma} from './support/actions';
 import {
+  countJobs,
   expectLongTextExtracted,
   fillDisk,
   importLongText,
-  POLL_OPTIONS,
   startCrashFixture,
 } from './support/crashFixture';
 import {createBookFile} from './support/fileFixture';
+
+/** Repeats the import if its job ends before the disk is full. */
+async function fillDiskDuringJob(server, phone) {
+  while (true) {
+    const id = await importLongText(phone);
+    await phone.sync();
+    const freeDisk = fillDisk(server);
+    if (countJobs(server) > 0) {
+      return {id, freeDisk};
+    }
+    freeDisk();
+    await deleteSource(phone.account.database, phone.files, id);
+  }
+}
 
 // Only Linux can change the file size limit of a running process.
 describe.runIf(process.platform === 'linux')('on a full disk', () => {
@@ -57,11 +73,9 @@ describe.runIf(process.platform === 'linux')('on a full disk', () => {
 
   test('a job waits, and completes once there is room', async () => {
     const {server, phone, expectNothingLost} = await startCrashFixture();
-    const id = await importLongText(phone);
-    await phone.sync();
-    const freeDisk = fillDisk(server);
+    const {id, freeDisk} = await fillDiskDuringJob(server, phone);
     await expect
-      .poll(() => server.output, POLL_OPTIONS)
+      .poll(() => server.output)
       .toContain('Job waits for disk space');
 
     freeDisk();

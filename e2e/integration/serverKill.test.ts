@@ -7,7 +7,6 @@ import {getPartialDirectory} from '../../server/src/files/paths';
 import {
   expectLongTextExtracted,
   importLongText,
-  POLL_OPTIONS,
   startCrashFixture,
   waitForFirstRow,
 } from './support/crashFixture';
@@ -26,7 +25,7 @@ async function killDuringUpload(server, {url, headers}, firstBytes) {
   const disconnection = once(request, 'error');
   request.write(firstBytes);
   await expect
-    .poll(() => listPartialFileSizes(server), POLL_OPTIONS)
+    .poll(() => listPartialFileSizes(server))
     .toEqual([firstBytes.length]);
   await server.stop('SIGKILL');
   await disconnection;

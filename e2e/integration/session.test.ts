@@ -71,7 +71,7 @@ describe('with a locked keychain', () => {
 describe('signing out', () => {
   test('revokes the session on the server', async () => {
     await fixture.session.signOut();
-    await expect.poll(fixture.countSessions, {timeout: 30_000}).toBe(0);
+    await expect.poll(fixture.countSessions).toBe(0);
   });
 
   test('works offline', async () => {

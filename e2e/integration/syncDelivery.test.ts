@@ -18,8 +18,6 @@ import {
 import {dropRequest, dropResponse, EMAIL, syncInOrder} from './support/device';
 import {startSyncFixture} from './support/syncFixture';
 
-const POLL_OPTIONS = {timeout: 55_000};
-
 describe('delivery', () => {
   test('a lost response duplicates nothing', async () => {
     const {phone, expectConvergence} = await startSyncFixture();
@@ -174,7 +172,7 @@ describe('engine', () => {
     const sourceId = await importText(phone, 'She turned the offer down.');
 
     await expect
-      .poll(() => getSource(phone.database, sourceId), POLL_OPTIONS)
+      .poll(() => getSource(phone.database, sourceId))
       .toMatchObject({status: 'ready', isDownloading: false});
   });
 
@@ -188,9 +186,7 @@ describe('engine', () => {
 
     phone.platform.connectivity.setConnected(true);
 
-    await expect
-      .poll(() => findPhrase(phone, 'give in'), POLL_OPTIONS)
-      .not.toBeNull();
+    await expect.poll(() => findPhrase(phone, 'give in')).not.toBeNull();
   });
 
   test('sends nothing after it is stopped', async () => {

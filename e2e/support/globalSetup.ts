@@ -3,7 +3,9 @@ import {tmpdir} from 'node:os';
 import {join} from 'node:path';
 
 import {getLocalUrl, startServer, startVite} from '@dev/node/projectServices';
-import {findFreePort, type Service} from '@dev/node/services';
+import type {Service} from '@dev/node/services';
+
+import {findFreePort} from '../../server/dev/testing/findFreePort';
 
 async function startServices(runDirectory: string, services: Service[]) {
   const [serverPort, inboxPort, previewPort] = await Promise.all([

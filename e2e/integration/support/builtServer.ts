@@ -7,6 +7,7 @@ import {join} from 'node:path';
 import {promisify} from 'node:util';
 
 import {startInbox} from '../../../server/dev/inbox/inbox';
+import {findFreePort} from '../../../server/dev/testing/findFreePort';
 import {SERVER_DIRECTORY} from '../../../server/src/paths';
 
 /** The variable selects another built copy of `server/`, such as one without dev dependencies. */
@@ -31,14 +32,14 @@ export async function startBuiltServer(settings = {}) {
     DATA_DIRECTORY: join(rootDirectory, 'data'),
     MIN_PDF_WORKER_COUNT: '0',
     WORKER_NICE_INCREMENT: '0',
-    PORT: '0',
+    PORT: String(await findFreePort()),
     ...settings,
   };
   let child;
   let exit;
 
   const server = {
-    url: '',
+    url: `http://127.0.0.1:${env.PORT}`,
     output: '',
     dataDirectory: env.DATA_DIRECTORY,
     backupDirectory: join(rootDirectory, 'backup'),
@@ -60,8 +61,6 @@ export async function startBuiltServer(settings = {}) {
       server.output = '';
       await Promise.race([once(child.stdout, 'data'), exit]);
       expect(server.output).toContain('Server ready');
-      server.url = /"url":"(.+?)"/.exec(server.output)[1];
-      env.PORT = new URL(server.url).port;
     },
     /** Resolves with the exit code. */
     async stop(signal = 'SIGTERM') {

@@ -11,7 +11,6 @@ import {findPhrase, gradeLemma, saveLemma} from './actions';
 import {startBuiltServer} from './builtServer';
 import {createBookFile, createDevice} from './fileFixture';
 
-export const POLL_OPTIONS = {timeout: 50_000, interval: 5};
 /** Enough for several sync requests and several transactions of a job. */
 const SENTENCE_COUNT = 3000;
 
@@ -51,6 +50,10 @@ function selectServerValue({dataDirectory}, sql, parameters = []) {
   }
 }
 
+export function countJobs(server) {
+  return selectServerValue(server, 'SELECT count(*) FROM jobs');
+}
+
 export async function waitForFirstRow(server, tableName, sourceId) {
   await expect
     .poll(
@@ -60,7 +63,7 @@ export async function waitForFirstRow(server, tableName, sourceId) {
           `SELECT 1 FROM ${tableName} WHERE source_id = ?`,
           [sourceId],
         ),
-      POLL_OPTIONS,
+      {interval: 5},
     )
     .toBe(1);
 }
@@ -102,12 +105,7 @@ export async function startCrashFixture() {
   }
 
   async function waitForJobs() {
-    await expect
-      .poll(() => selectServerValue(server, 'SELECT count(*) FROM jobs'), {
-        ...POLL_OPTIONS,
-        interval: 100,
-      })
-      .toBe(0);
+    await expect.poll(() => countJobs(server)).toBe(0);
   }
 
   const phone = await addDevice();

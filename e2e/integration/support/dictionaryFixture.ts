@@ -5,7 +5,7 @@ import {createTestPlatform} from '@dev/testing/platform';
 import {buildMdx} from '../../../server/dev/testing/buildMdict';
 import {startTestServer} from '../../../server/dev/testing/startTestServer';
 
-const WAIT_OPTIONS = {timeout: 30_000, interval: 10};
+const WAIT_OPTIONS = {timeout: 120_000, interval: 10};
 
 export function waitUntil(predicate) {
   return vi.waitUntil(predicate, WAIT_OPTIONS);

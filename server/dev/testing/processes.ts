@@ -1,19 +1,10 @@
 import {type ChildProcess, spawn} from 'node:child_process';
 import {once} from 'node:events';
-import {type AddressInfo, createServer} from 'node:net';
 import {createInterface} from 'node:readline';
 import type {Readable} from 'node:stream';
 
 import {getExecArgv} from '../../src/jobs/entryPoints';
 import {SERVER_DIRECTORY} from '../../src/paths';
-
-export async function findFreePort(): Promise<number> {
-  const server = createServer();
-  await once(server.listen(0, '127.0.0.1'), 'listening');
-  const {port} = server.address() as AddressInfo;
-  await once(server.close(), 'close');
-  return port;
-}
 
 /** Its environment has only `PATH` and `variables`. */
 export function spawnEntryPoint(path: string, variables: NodeJS.ProcessEnv) {

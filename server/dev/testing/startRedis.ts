@@ -3,7 +3,8 @@ import {mkdtempSync, rmSync} from 'node:fs';
 import {tmpdir} from 'node:os';
 import {join} from 'node:path';
 
-import {findFreePort, stopProcess, waitForOutput} from './processes';
+import {findFreePort} from './findFreePort';
+import {stopProcess, waitForOutput} from './processes';
 
 /** Starts `redis-server` on a free loopback port. It loses its data when it stops. */
 export async function startRedis() {

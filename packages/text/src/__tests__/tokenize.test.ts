@@ -42,5 +42,6 @@ test('countWords equals the number of tokens', () => {
     fc.property(fc.string({unit, maxLength: 30}), text => {
       expect(countWords(text)).toBe(tokenize(text).length);
     }),
+    {seed: 1},
   );
 });

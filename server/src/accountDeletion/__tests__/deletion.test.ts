@@ -10,7 +10,6 @@ import {startTranscriptionFixture} from '../../transcription/__tests__/transcrip
 import {listUserTables, markUserDeleted, PURGE_BATCH_SIZE} from '../repository';
 
 const EMAIL = 'mei@example.com';
-const POLL_OPTIONS = {timeout: 10_000};
 /** These outlive an account, and then hold neither its id nor its email. */
 const RETAINED_TABLES = [
   'apple_revocations',
@@ -170,7 +169,7 @@ test('a restart completes the interrupted deletion of an account from schema ver
   const {database} = await startFixture({dataDirectory});
 
   await expect
-    .poll(() => readTables(database), POLL_OPTIONS)
+    .poll(() => readTables(database))
     .toMatchObject({users: [{email: EMAIL}], sentences: []});
 });
 
@@ -199,7 +198,7 @@ test('an upload in progress leaves no file', async () => {
   fixture.beginUpload();
   await fixture.waitForPartialFile();
   await fixture.sendRequest('DELETE', '/me');
-  await expect.poll(fixture.listFiles, POLL_OPTIONS).toEqual([]);
+  await expect.poll(fixture.listFiles).toEqual([]);
 });
 
 test('a running job is aborted and not repeated', async () => {
@@ -208,9 +207,7 @@ test('a running job is aborted and not repeated', async () => {
   const transcribeFile = vi.spyOn(transcriber, 'transcribeFile');
   await startPausedJob();
   await deleteAccount();
-  await expect
-    .poll(() => selectAll('SELECT * FROM users'), POLL_OPTIONS)
-    .toEqual([]);
+  await expect.poll(() => selectAll('SELECT * FROM users')).toEqual([]);
   expect(transcriber.runs).toHaveLength(1);
   expect(transcribeFile.mock.calls[0][1].signal.aborted).toBe(true);
 });

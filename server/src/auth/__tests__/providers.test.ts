@@ -196,9 +196,7 @@ describe('deleting an account that signed in with Apple', () => {
 
     state.isDown = false;
     vi.advanceTimersByTime(RETRY_INTERVAL_MS);
-    await expect
-      .poll(() => state.activeRefreshTokens.size, {timeout: 10_000})
-      .toBe(0);
+    await expect.poll(() => state.activeRefreshTokens.size).toBe(0);
   });
 
   test('lets the same Apple ID start a new account', async () => {

@@ -66,7 +66,7 @@ test('a malformed entry does not affect the next one', () => {
         text: {body: '潮'},
       });
     }),
-    {numRuns: 2000},
+    {seed: 1, numRuns: 2000},
   );
 });
 

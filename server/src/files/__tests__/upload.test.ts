@@ -44,7 +44,7 @@ test('an interrupted upload does not count and leaves no file', async () => {
   const {request} = beginUpload();
   await waitForPartialFile();
   request.destroy();
-  await expect.poll(listFiles, {timeout: 10_000}).toEqual([]);
+  await expect.poll(listFiles).toEqual([]);
   expect(readSource().isFileUploaded).toBe(false);
 });
 

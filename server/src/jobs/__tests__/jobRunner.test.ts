@@ -115,7 +115,7 @@ test('keeps a job that waits for disk space at shutdown', async () => {
   const runner = startRunner({
     run: () => Promise.reject({code: 'SQLITE_FULL'}),
   });
-  await expect.poll(() => batches.length, {timeout: 10_000}).toBeGreaterThan(0);
+  await expect.poll(() => batches.length).toBeGreaterThan(0);
   await runner.close();
   expect(hasJobs(database, userId)).toBe(true);
 });

@@ -67,9 +67,7 @@ test("a running job does not delay the same user's extraction", async () => {
   await fixture.startPausedJob();
   await attachSubtitles(await fixture.uploadAudio(encodeSilence(1)));
   await expect
-    .poll(() => fixture.selectAll('SELECT lemma FROM phrases'), {
-      timeout: 30_000,
-    })
+    .poll(() => fixture.selectAll('SELECT lemma FROM phrases'))
     .toContainEqual({lemma: 'give up'});
 });
 

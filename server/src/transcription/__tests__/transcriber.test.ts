@@ -32,4 +32,4 @@ test('the real model continues from a checkpoint without losing or repeating wor
     .map(sentence => sentence.text)
     .join(' ');
   expect(transcript.match(/\w+day/g)).toEqual(DAYS);
-}, 120_000);
+});

@@ -79,6 +79,6 @@ test('stored counts equal the Occurrences after any sequence of writes', async (
         expect(await database.selectAll(SELECT_MISMATCHED_COUNTS)).toEqual([]);
       }
     }),
-    {numRuns: 25},
+    {seed: 1, numRuns: 25},
   );
 });

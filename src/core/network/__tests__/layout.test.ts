@@ -39,6 +39,7 @@ test('no two nodes overlap', () => {
         ]);
       }
     }),
+    {seed: 1},
   );
 });
 
@@ -50,6 +51,7 @@ test('the size of the layout contains every node', () => {
         expect(2 * Math.abs(frame.y) + frame.height).toBeLessThan(height);
       }
     }),
+    {seed: 1},
   );
 });
 

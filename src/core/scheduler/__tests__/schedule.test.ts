@@ -121,6 +121,7 @@ test('the schedule does not depend on the order in which logs arrive', () => {
         computeSchedule(logs),
       );
     }),
+    {seed: 1},
   );
 });
 

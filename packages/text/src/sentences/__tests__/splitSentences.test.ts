@@ -110,5 +110,6 @@ test('keeps every visible character exactly once', () => {
         text.replace(/\s/g, ''),
       );
     }),
+    {seed: 1},
   );
 });

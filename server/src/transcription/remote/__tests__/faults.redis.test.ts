@@ -18,13 +18,15 @@ async function expectResumedJob(jobId) {
 }
 
 test("another worker continues a killed worker's job", async () => {
+  const variables = {WORKER_TIMEOUT_SECONDS: '3'};
   const child = fixture.spawnWorker(
     join(SERVER_DIRECTORY, 'dev/testing/pausingWorker.ts'),
+    variables,
   );
   const {jobId} = await fixture.startJob();
   await fixture.waitForProgress(jobId);
   await stopProcess(child, 'SIGKILL');
-  fixture.addWorker();
+  fixture.addWorker(variables);
   await expectResumedJob(jobId);
 });
 

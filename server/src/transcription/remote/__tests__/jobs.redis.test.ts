@@ -59,7 +59,9 @@ test('a cancelled job costs the part up to its checkpoint', async () => {
 });
 
 test('a job that is cancelled in the queue never runs', async () => {
+  const client = fixture.createRedisClient();
   const {jobId} = await fixture.startJob();
+  await expect.poll(() => client.keys(JOB_KEY_PATTERN)).toHaveLength(1);
   await fixture.cancelJob(jobId);
   fixture.addWorker();
   await expect.poll(fixture.readLog).toContain('ended by the API');

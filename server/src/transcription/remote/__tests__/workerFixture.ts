@@ -2,11 +2,8 @@ import {Redis} from 'ioredis';
 import {pino} from 'pino';
 
 import {createFakeTranscriber} from '../../../../dev/fakes/transcriber';
-import {
-  findFreePort,
-  spawnEntryPoint,
-  stopProcess,
-} from '../../../../dev/testing/processes';
+import {findFreePort} from '../../../../dev/testing/findFreePort';
+import {spawnEntryPoint, stopProcess} from '../../../../dev/testing/processes';
 import {startRedis} from '../../../../dev/testing/startRedis';
 import {serializeError} from '../../../logger';
 import {startTranscriptionFixture} from '../../__tests__/transcriptionFixture';
@@ -35,12 +32,12 @@ export async function startWorkerFixture() {
     REDIS_URL: redis.url,
     API_URL: `http://127.0.0.1:${port}`,
     WORKER_CONCURRENCY: '1',
-    WORKER_TIMEOUT_SECONDS: '3',
+    WORKER_TIMEOUT_SECONDS: '120',
   };
 
-  function addWorker() {
+  function addWorker(overrides = {}) {
     const worker = startWorker(
-      parseWorkerConfig(variables),
+      parseWorkerConfig({...variables, ...overrides}),
       transcriber,
       logger,
     );
@@ -61,8 +58,11 @@ export async function startWorkerFixture() {
     waitForProgress,
     readLog: () => logLines.join(''),
     listStartPositions: () => transcriber.runs.map(run => run.startMs),
-    spawnWorker(entryPointPath) {
-      const child = spawnEntryPoint(entryPointPath, variables);
+    spawnWorker(entryPointPath, overrides = {}) {
+      const child = spawnEntryPoint(entryPointPath, {
+        ...variables,
+        ...overrides,
+      });
       onTestFinished(() => stopProcess(child, 'SIGKILL'));
       return child;
     },

@@ -185,4 +185,4 @@ test('a grade given during an import survives the failure of that import', async
   expect(card.schedule).toMatchObject({reps: 2, intervalDays: 10});
   expect((await getSource(database, sourceId)).status).toBe('failed');
   expect(await countRows(database, 'sentences')).toBe(0);
-}, 60_000);
+});

@@ -25,7 +25,7 @@ beforeAll(async () => {
   await database.write(transaction =>
     insertRecords(transaction, 'phrase', PHRASES),
   );
-}, 30_000);
+});
 
 afterAll(() => database.close());
 

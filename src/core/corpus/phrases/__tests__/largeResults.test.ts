@@ -22,7 +22,7 @@ beforeAll(async () => {
     await insertRecords(transaction, 'phrase', phrases);
     await insertRecords(transaction, 'occurrence', occurrences);
   });
-}, 30_000);
+});
 
 test.each([
   ['a search', () => ({searchText: 'sail'})],

@@ -168,5 +168,5 @@ describe('errors', () => {
     await expect(
       parseText('Go! '.repeat(MAX_SENTENCES_PER_SOURCE + 1)),
     ).rejects.toMatchObject({code: 'tooManySentences'});
-  }, 60_000);
+  });
 });

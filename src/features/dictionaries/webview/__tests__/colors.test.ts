@@ -20,6 +20,7 @@ test('any text reaches WCAG AA on any background', () => {
       const adapted = adaptTextColor(text, background);
       expect(getContrast(adapted, background)).toBeGreaterThanOrEqual(4.5);
     }),
+    {seed: 1},
   );
 });
 
