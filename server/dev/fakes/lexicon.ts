@@ -1,6 +1,10 @@
 import {createHash} from 'node:crypto';
 import {devNull} from 'node:os';
 
+import {
+  createFormRecord,
+  type FormLexicon,
+} from '../../src/extraction/tagging/formRecord';
 import type {Lexicon, LexiconEntry} from '../../src/lexicon/types';
 
 type FakeEntry = Pick<LexiconEntry, 'lemma'> & Partial<LexiconEntry>;
@@ -29,13 +33,20 @@ function completeEntry(entry: FakeEntry): LexiconEntry {
 /** Has only `fakeEntries`, and a core file of a version that no phone downloads. */
 export function createFakeLexicon(fakeEntries: FakeEntry[] = []): Lexicon {
   const entries = fakeEntries.map(completeEntry);
-  return {
+  const reader: FormLexicon = {
     findEntry: lemma => entries.find(entry => entry.lemma === lemma) ?? null,
     findBaseForms: () => [],
+    findWordId: () => null,
+  };
+  return {
+    ...reader,
     listInflections: () => [],
     findWordSenses: () => [],
     findPatterns: () => [],
-    getFormTable: () => ({findFormRecord: () => null, findWordId: () => null}),
+    getFormTable: () => ({
+      findFormRecord: () => null,
+      computeFormRecord: form => createFormRecord(reader, form),
+    }),
     getRuleTable: () => ({
       index: {
         rowStarts: [0],

@@ -29,6 +29,18 @@ export function getSpans(words: Word[], wordIndexes: number[]): Span[] {
     : [span];
 }
 
+/** Returns the lemma that `word`, at `index` in `words`, has as a phrase by itself. */
+function findWordLemma(
+  word: Word,
+  index: number,
+  words: Word[],
+): string | null {
+  const isContentWord =
+    word.contentLemmas.includes(word.lemma) &&
+    !(word.startsUppercase && isName(words, index));
+  return word.hyphenatedIdiom ?? (isContentWord ? word.lemma : null);
+}
+
 export function createExtractor(lexicon: Lexicon) {
   const analyzer = createSentenceAnalyzer(lexicon);
   const matchExpressions = createExpressionMatcher(lexicon);
@@ -39,18 +51,11 @@ export function createExtractor(lexicon: Lexicon) {
     const matches: WordMatch[] = [];
     words.forEach((word, index) => {
       const expression = expressionsByWordIndex.get(index);
-      if (expression?.wordIndexes[0] === index) {
+      const lemma = expression ? null : findWordLemma(word, index, words);
+      if (lemma !== null) {
+        matches.push({lemma, wordIndexes: [index]});
+      } else if (expression?.wordIndexes[0] === index) {
         matches.push(expression);
-      } else if (
-        !expression &&
-        (word.hyphenatedIdiom !== null ||
-          (word.contentLemmas.includes(word.lemma) &&
-            !(word.startsUppercase && isName(words, index))))
-      ) {
-        matches.push({
-          lemma: word.hyphenatedIdiom ?? word.lemma,
-          wordIndexes: [index],
-        });
       }
     });
     return matches;

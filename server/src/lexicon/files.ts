@@ -7,7 +7,7 @@ import {SERVER_DIRECTORY} from '../paths';
 /** Raise it with each change to `buildBase`'s output or to a data package. */
 const BASE_VERSION = 1;
 /** Raise it with each change to `buildLexicon`'s output, and with `BASE_VERSION`. */
-const BUILD_VERSION = 9;
+const BUILD_VERSION = 10;
 
 const DATA_DIRECTORY = join(SERVER_DIRECTORY, 'data');
 
@@ -82,6 +82,10 @@ export function findBuildDirectory(directory: string): string | null {
     .filter(name => BUILD_NAME.test(name))
     .map(name => resolve(directory, name))
     .sort((left, right) => statSync(right).mtimeMs - statSync(left).mtimeMs);
+  // Hashing the data files takes longer than the rest of opening the lexicon.
+  if (builds.length < 2) {
+    return builds[0] ?? null;
+  }
   const currentBuild = getBuildDirectory(directory);
   return builds.includes(currentBuild) ? currentBuild : (builds[0] ?? null);
 }

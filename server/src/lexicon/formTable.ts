@@ -1,8 +1,13 @@
 import type {Database} from '../database/database';
+import {
+  createFormRecord,
+  type FormLexicon,
+} from '../extraction/tagging/formRecord';
 import type {Analysis} from '../extraction/tagging/tags';
 import {readExtractionTable} from './extractionTables';
+import {loadKeyFilter} from './keyFilter';
 import {openPackedTable} from './packedTable';
-import type {FormTable} from './types';
+import type {FormTable, LexiconReader} from './types';
 
 /** The `FormRecord` of a key that is no possessive. */
 export type FormRow = [
@@ -16,16 +21,28 @@ export type FormRow = [
   hyphenatedIdiom: string | null,
 ];
 
-export function loadFormTable(database: Database): FormTable {
+export function loadFormTable(
+  database: Database,
+  reader: LexiconReader,
+): FormTable {
   const findRow = openPackedTable<FormRow>(
     readExtractionTable(database, 'forms'),
   );
   const analysisLists: Analysis[][] = JSON.parse(
     readExtractionTable(database, 'analysisLists'),
   );
+  // Most lemmas that are guessed for an unknown word do not exist, and need no query.
+  const mayHaveKey = loadKeyFilter(database);
+  const lexicon: FormLexicon = {
+    findEntry: lemma => (mayHaveKey(lemma) ? reader.findEntry(lemma) : null),
+    findBaseForms: form => (mayHaveKey(form) ? reader.findBaseForms(form) : []),
+    findWordId: loadWordIdFinder(database),
+  };
 
   return {
-    findWordId: loadWordIdFinder(database),
+    // The copy has the same kinds of arrays as a stored record. Each new kind makes V8 recompile their readers.
+    computeFormRecord: key =>
+      JSON.parse(JSON.stringify(createFormRecord(lexicon, key))),
     findFormRecord(key) {
       const row = findRow(key);
       return (
@@ -45,7 +62,9 @@ export function loadFormTable(database: Database): FormTable {
   };
 }
 
-export function loadWordIdFinder(database: Database): FormTable['findWordId'] {
+export function loadWordIdFinder(
+  database: Database,
+): FormLexicon['findWordId'] {
   const words: string[] = JSON.parse(
     readExtractionTable(database, 'indexedWords'),
   );

@@ -16,7 +16,6 @@ import {
   MANIFEST_FILE_NAME,
 } from './files';
 import {loadFormTable} from './formTable';
-import {loadKeyFilter} from './keyFilter';
 import {memoize} from './memoize';
 import {openReadOnlyDatabase} from './openReadOnlyDatabase';
 import {loadRuleTable} from './ruleTable';
@@ -97,15 +96,9 @@ function decodeSenseRow(row: SenseRow): WordSense {
   };
 }
 
-export function createLexiconReader(
-  database: Database,
-  mayHaveKey: (key: string) => boolean = () => true,
-): LexiconReader {
+export function createLexiconReader(database: Database): LexiconReader {
   return {
     findEntry: memoize(lemma => {
-      if (!mayHaveKey(lemma)) {
-        return null;
-      }
       const row = database.selectOne<LexiconRow>(
         'SELECT * FROM entries WHERE lemma = ?',
         [lemma],
@@ -113,14 +106,12 @@ export function createLexiconReader(
       return row && decodeLexiconRow(row);
     }),
     findBaseForms: memoize(form =>
-      mayHaveKey(form)
-        ? database
-            .selectAll<{lemma: string}>(
-              'SELECT lemma FROM inflections WHERE form = ? ORDER BY position',
-              [form],
-            )
-            .map(row => row.lemma)
-        : [],
+      database
+        .selectAll<{lemma: string}>(
+          'SELECT lemma FROM inflections WHERE form = ? ORDER BY position',
+          [form],
+        )
+        .map(row => row.lemma),
     ),
     listInflections: lemmas =>
       database
@@ -158,12 +149,13 @@ export function openLexicon(directory: string): Lexicon {
   const database = openReadOnlyDatabase(
     join(buildDirectory, LEXICON_FILE_NAME),
   );
+  const reader = createLexiconReader(database);
   let formTable: FormTable | undefined;
   let ruleTable: RuleTable | undefined;
 
   return {
-    ...createLexiconReader(database, loadKeyFilter(database)),
-    getFormTable: () => (formTable ??= loadFormTable(database)),
+    ...reader,
+    getFormTable: () => (formTable ??= loadFormTable(database, reader)),
     getRuleTable: () => (ruleTable ??= loadRuleTable(database)),
     coreFile: {
       filePath: join(buildDirectory, CORE_FILE_NAME),

@@ -63,7 +63,7 @@ export interface FormRecord {
  * other is its partner. All arrays but `rowStarts` are columns of the rows.
  */
 export interface ExpressionIndex {
-  /** The first row of each word ID, and then the number of rows. */
+  /** The first row of each word ID, and then the number of rows. A rarer word has a higher ID. */
   rowStarts: number[];
   partnerIds: number[];
   /** In words. Negative if the partner is the first word. */
@@ -144,8 +144,8 @@ export interface LexiconReader {
 export interface FormTable {
   /** Returns the stored result of `createFormRecord`, or null for a rare word or a possessive. */
   findFormRecord(form: string): FormRecord | null;
-  /** Returns the word's ID in the expression index. A rarer word has a higher ID. */
-  findWordId(word: string): number | null;
+  /** Works for any form, but reads its entries. */
+  computeFormRecord(form: string): FormRecord;
 }
 
 /** The senses of one expression that have the same pattern and priority. */

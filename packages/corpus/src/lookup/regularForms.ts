@@ -9,6 +9,9 @@ const UNINFLECTED_WORDS = new Set(
 
 const MIN_BASE_LENGTH = 3;
 
+/** Covers `SUFFIX_RULES` and `VOWEL_SUFFIX`, so that other words skip them. */
+const INFLECTION_ENDING = /(?:s|ed|ing|er|est|men)$/;
+
 const SUFFIX_RULES: readonly [suffix: RegExp, replacement: string][] = [
   [/([^su])s$/, '$1'],
   [/i(?:es|ed|er|est)$/, 'y'],
@@ -39,14 +42,13 @@ function listStemSpellings(stem: string, form: string): string[] {
 
 /** Lists what `form` may be a regular inflection of, the most likely first. Some are not words. */
 export function guessRegularBaseForms(form: string): string[] {
-  if (UNINFLECTED_WORDS.has(form)) {
+  if (!INFLECTION_ENDING.test(form) || UNINFLECTED_WORDS.has(form)) {
     return [];
   }
   const stem = VOWEL_SUFFIX.exec(form)?.[1];
-  return [
-    ...SUFFIX_RULES.filter(([suffix]) => suffix.test(form)).map(
-      ([suffix, replacement]) => form.replace(suffix, replacement),
-    ),
-    ...(stem ? listStemSpellings(stem, form) : []),
-  ].filter(baseForm => baseForm.length >= MIN_BASE_LENGTH);
+  return SUFFIX_RULES.flatMap(([suffix, replacement]) =>
+    suffix.test(form) ? form.replace(suffix, replacement) : [],
+  )
+    .concat(stem ? listStemSpellings(stem, form) : [])
+    .filter(baseForm => baseForm.length >= MIN_BASE_LENGTH);
 }

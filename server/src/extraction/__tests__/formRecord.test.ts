@@ -1,10 +1,9 @@
 import {LEXICON_DIRECTORY} from '../../lexicon/files';
 import {openLexicon} from '../../lexicon/openLexicon';
 import {createExtractor} from '../extractor';
-import {createFormRecord} from '../tagging/formRecord';
 
 const lexicon = openLexicon(LEXICON_DIRECTORY);
-const {findFormRecord, findWordId} = lexicon.getFormTable();
+const {findFormRecord, computeFormRecord} = lexicon.getFormTable();
 afterAll(() => lexicon.close());
 
 // A failure means that the tagger changed without a new `BUILD_VERSION`.
@@ -19,9 +18,7 @@ it.each([
   'london',
   'twenty',
 ])('stores the record that the tagger computes for "%s"', form => {
-  expect(findFormRecord(form)).toEqual(
-    createFormRecord(lexicon, findWordId, form),
-  );
+  expect(findFormRecord(form)).toEqual(computeFormRecord(form));
 });
 
 it('extracts a form that has no stored record', () => {
@@ -31,4 +28,8 @@ it('extracts a form that has no stored record', () => {
   expect(extractPhrases("The walrus's")).toEqual([
     {lemma: 'walrus', spans: [[4, 12]]},
   ]);
+});
+
+it('finds the entry of a lemma that is guessed for an unknown form', () => {
+  expect(computeFormRecord('wal-ruses').contentLemmas).toContain('walrus');
 });

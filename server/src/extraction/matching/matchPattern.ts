@@ -114,6 +114,7 @@ function matchEnd(attempt: Attempt, _elementIndex: number, index: number) {
   return canEndAt(attempt, index - 1) ? [] : null;
 }
 
+/** With direct calls V8 would compile each of these functions again inside the others. */
 const MATCHERS_BY_TYPE = {
   word: matchWord,
   object: matchGap,

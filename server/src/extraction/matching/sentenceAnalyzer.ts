@@ -32,7 +32,7 @@ function lowercaseAscii(text: string): string {
 
 export function createSentenceAnalyzer(lexicon: Lexicon): SentenceAnalyzer {
   const formTable = lexicon.getFormTable();
-  const getWordForm = memoize(text => createWordForm(lexicon, formTable, text));
+  const getWordForm = memoize(text => createWordForm(formTable, text));
 
   function analyzeSentence(originalText: string): Word[] {
     const text = originalText.replace(WITHOUT_LOWERCASE, lowercaseAscii);

@@ -2,12 +2,19 @@ import {listLemmaCandidates} from '@phrasetrail/corpus';
 
 import type {
   FormRecord,
-  FormTable,
   LexiconEntry,
   LexiconReader,
 } from '../../lexicon/types';
 import {guessAnalyses, listEntryAnalyses} from './morphology';
 import {type Analysis, createAnalysis} from './tags';
+
+export interface FormLexicon extends Pick<
+  LexiconReader,
+  'findEntry' | 'findBaseForms'
+> {
+  /** Returns the word's ID in the expression index. */
+  findWordId(word: string): number | null;
+}
 
 const CONTRACTED_BE =
   /'(re|m)$|^(he|she|it|that|there|who|what)'s$|^(is|are|was|were)n't$/;
@@ -59,10 +66,7 @@ function isVerbEntry(entry: LexiconEntry | null): boolean {
 }
 
 /** ECDICT gives some regular verb forms a wrong base: "lung" for "lunging", "regard" for "resented". */
-function findCorrectedBaseForms(
-  lexicon: LexiconReader,
-  form: string,
-): string[] {
+function findCorrectedBaseForms(lexicon: FormLexicon, form: string): string[] {
   const listedForms = lexicon.findBaseForms(form);
   if (listedForms.length === 0 || !REGULAR_VERB_FORM.test(form)) {
     return listedForms;
@@ -79,10 +83,7 @@ function findCorrectedBaseForms(
   return regularForms.length > 0 ? regularForms : listedForms;
 }
 
-function findHyphenatedIdiom(
-  lexicon: LexiconReader,
-  key: string,
-): string | null {
+function findHyphenatedIdiom(lexicon: FormLexicon, key: string): string | null {
   const phrase = key.replaceAll('-', ' ');
   return (
     [phrase, `a ${phrase}`].find(lemma => {
@@ -94,8 +95,7 @@ function findHyphenatedIdiom(
 
 /** The lexicon stores the results for common words, so a change to them needs a new `BUILD_VERSION`. */
 export function createFormRecord(
-  lexicon: LexiconReader,
-  findWordId: FormTable['findWordId'],
+  lexicon: FormLexicon,
   key: string,
 ): FormRecord {
   const bareKey = key.replace(/'s$/, '');
@@ -114,9 +114,11 @@ export function createFormRecord(
   return {
     bareKey,
     forms,
-    formIds: forms.flatMap(form => findWordId(form) ?? []),
+    formIds: forms.flatMap(form => lexicon.findWordId(form) ?? []),
     baseForms,
-    contentLemmas: entries.filter(isContentEntry).map(entry => entry.lemma),
+    contentLemmas: entries.flatMap(entry =>
+      isContentEntry(entry) ? entry.lemma : [],
+    ),
     defaultLemma,
     analyses:
       key === bareKey

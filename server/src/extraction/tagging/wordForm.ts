@@ -1,9 +1,8 @@
 import {createLemmaKey} from '@phrasetrail/corpus';
 
-import type {FormRecord, FormTable, LexiconReader} from '../../lexicon/types';
+import type {FormRecord, FormTable} from '../../lexicon/types';
 import {EXCLUDED_LEMMAS, FUNCTION_WORDS} from '../wordLists';
 import {type Constraint, CONSTRAINTS_BY_TRIGGER} from './constraints';
-import {createFormRecord} from './formRecord';
 import {CLOSED_CLASS_ANALYSES} from './morphology';
 import {createAnalysis} from './tags';
 
@@ -17,18 +16,14 @@ export interface WordForm extends Omit<FormRecord, 'isProperName'> {
   /** The lemma key of the word as written. */
   key: string;
   startsUppercase: boolean;
+  /** The tagger's rule that starts from this word. */
   constraint: Constraint | undefined;
 }
 
 /** Returns everything about a word that does not depend on its sentence. */
-export function createWordForm(
-  lexicon: LexiconReader,
-  {findFormRecord, findWordId}: FormTable,
-  text: string,
-): WordForm {
+export function createWordForm(table: FormTable, text: string): WordForm {
   const key = createLemmaKey(text);
-  const record =
-    findFormRecord(key) ?? createFormRecord(lexicon, findWordId, key);
+  const record = table.findFormRecord(key) ?? table.computeFormRecord(key);
   const {analyses, bareKey, contentLemmas} = record;
   const startsUppercase = text !== key && /^\p{Lu}/u.test(text);
   const nameAnalysis = record.isProperName

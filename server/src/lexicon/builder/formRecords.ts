@@ -8,24 +8,27 @@ import {packTable} from '../packedTable';
 import {createValuePool} from './valuePool';
 
 /** The order keeps the analyses of the frequent forms together in memory. */
-const SELECT_RANKED_FORMS = `
-  WITH ranked AS (
-    SELECT lemma, frequency_rank FROM entries WHERE frequency_rank IS NOT NULL
+const SELECT_COMMON_FORMS = `
+  WITH words AS (
+    SELECT lemma, frequency_rank FROM entries
+    WHERE frequency_rank IS NOT NULL OR (is_in_wordnet AND NOT is_proper_name AND kind = 'word')
   )
   SELECT form FROM (
-    SELECT lemma AS form, frequency_rank FROM ranked
+    SELECT lemma AS form, frequency_rank FROM words
     UNION ALL
-    SELECT form, frequency_rank FROM inflections JOIN ranked USING (lemma)
-  ) GROUP BY form ORDER BY min(frequency_rank)`;
+    SELECT form, frequency_rank FROM inflections JOIN words USING (lemma)
+  ) GROUP BY form ORDER BY min(frequency_rank) NULLS LAST`;
 
-/** Stores the record of each form of a ranked word, so that the tagger reads no entries for it. */
+/** Stores the record of each form of a ranked or WordNet word, so that the tagger reads no entries for it. */
 export function insertFormRecords(database: Database): void {
-  const lexicon = createLexiconReader(database);
-  const findWordId = loadWordIdFinder(database);
+  const lexicon = {
+    ...createLexiconReader(database),
+    findWordId: loadWordIdFinder(database),
+  };
   const analysisLists = createValuePool<Analysis[]>();
 
   function createFormRow(form: string): FormRow {
-    const record = createFormRecord(lexicon, findWordId, form);
+    const record = createFormRecord(lexicon, form);
     return [
       record.forms,
       record.formIds,
@@ -40,7 +43,7 @@ export function insertFormRecords(database: Database): void {
 
   const table = packTable(
     database
-      .selectAll<{form: string}>(SELECT_RANKED_FORMS)
+      .selectAll<{form: string}>(SELECT_COMMON_FORMS)
       .filter(({form}) => !form.endsWith("'s"))
       .map(({form}) => [form, createFormRow(form)]),
   );

@@ -47,7 +47,7 @@ export const BUILD_SCHEMA = `
   );
   CREATE INDEX patterns_by_lemma ON patterns (lemma);
   CREATE TABLE extraction_tables (name TEXT PRIMARY KEY, text TEXT);
-  CREATE TABLE key_filter (bytes BLOB);`;
+  CREATE TABLE key_filter (lengths BLOB);`;
 
 const MAX_RELATED_KEYWORDS = 60;
 
