@@ -19,9 +19,16 @@ const MAX_NEGATION_DISTANCE = 3;
 /** Words that can precede the first word of a clause. */
 const DISCOURSE_MARKERS = createWordSet('and but so now then');
 
+/** A comma can follow an adjective: "a tall, thin man". */
+function isModifier(word?: Word): boolean {
+  return word?.separator === ','
+    ? word.tag === 'ADJ'
+    : word?.separator === '' && MODIFIER_TAGS.has(word.tag);
+}
+
 function parseNoun(words: Word[], index: number): Construction {
   let startIndex = index;
-  while (MODIFIER_TAGS.has(getPreviousWord(words, startIndex)?.tag ?? '')) {
+  while (isModifier(words[startIndex - 1])) {
     startIndex--;
   }
   const {key = '', tag} = getPreviousWord(words, startIndex) ?? {};

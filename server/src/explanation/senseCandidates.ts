@@ -6,6 +6,8 @@ import {
 } from '../extraction/matching/senseRules';
 import type {Lexicon, WordSense} from '../lexicon/types';
 import {type Collocation, parseCollocations} from './collocations';
+import {findParticipleVerb} from './participles';
+import {listPriorScores} from './sensePriors';
 
 export interface SenseCandidate {
   meaning: ContextMeaning;
@@ -29,62 +31,9 @@ export interface SenseCandidate {
   rules: SenseRule[];
 }
 
-const DATA_ORDER_PENALTY = 0.3;
-/** For the order among the senses of one part of speech. */
-const DATA_GROUP_ORDER_PENALTY = 1.1;
-const DATA_LEVEL_PENALTY = 0.2;
-const WORDNET_ORDER_PENALTY = 0.5;
-const MISSING_CHINESE_PENALTY = 3;
 const UNALIGNED_GLOSS_SCORE = -2.5;
-/** The weight of a sense's estimated share against its share of WordNet's counts. */
-const ESTIMATED_SHARE_WEIGHT = 0.72;
 /** For a dictionary's sense with a part of speech that the data files omit. */
 const RARE_PART_OF_SPEECH_PENALTY = 4;
-
-/** `earlierSenses` are those before the sense in its own source: the data files or WordNet. */
-function getPriorScore(
-  {level, tagCount, meaningZh, synset}: WordSense,
-  earlierSenses: WordSense[],
-): number {
-  const order = Math.log(earlierSenses.length + 1);
-  if (level !== null) {
-    const groupIndex = earlierSenses.filter(
-      earlier => earlier.synset.partOfSpeech === synset.partOfSpeech,
-    ).length;
-    return (
-      -DATA_ORDER_PENALTY * order -
-      DATA_GROUP_ORDER_PENALTY * Math.log(groupIndex + 1) -
-      DATA_LEVEL_PENALTY * level
-    );
-  }
-  return (
-    Math.log(tagCount + 1) -
-    WORDNET_ORDER_PENALTY * order -
-    (meaningZh ? 0 : MISSING_CHINESE_PENALTY)
-  );
-}
-
-/** Returns the priors of `senses`, after mixing the estimated shares into those of each part of speech that has any. */
-function listPriorScores(senses: WordSense[]): number[] {
-  const weightedSenses = senses.map((sense, index) => ({
-    partOfSpeech: sense.synset.partOfSpeech,
-    share: sense.share ?? 0,
-    frequency: Math.exp(getPriorScore(sense, senses.slice(0, index))),
-  }));
-  return weightedSenses.map(({partOfSpeech, share, frequency}) => {
-    const group = weightedSenses.filter(
-      other => other.partOfSpeech === partOfSpeech,
-    );
-    const weight = group.some(other => other.share > 0)
-      ? ESTIMATED_SHARE_WEIGHT
-      : 0;
-    const totalFrequency = group.reduce(
-      (sum, other) => sum + other.frequency,
-      0,
-    );
-    return Math.log((1 - weight) * frequency + weight * share * totalFrequency);
-  });
-}
 
 /** Lowers a dictionary's `candidate` if the data files have senses of the same lemma. */
 function demoteCandidate(
@@ -123,10 +72,7 @@ function listUnalignedMeanings(
   );
 }
 
-export function listSenseCandidates(
-  lexicon: Lexicon,
-  lemma: string,
-): SenseCandidate[] {
+function listOwnCandidates(lexicon: Lexicon, lemma: string): SenseCandidate[] {
   const senses = lexicon.findWordSenses(lemma);
   const dataSenses = senses.filter(({level}) => level !== null);
   const rules = lemma.includes(' ') ? listSenseRules(lexicon, lemma) : [];
@@ -180,4 +126,22 @@ export function listSenseCandidates(
       ? candidate
       : demoteCandidate(candidate, dataSenses),
   );
+}
+
+/** The senses of a rare participle, such as "planted", follow those of its verb. */
+export function listSenseCandidates(
+  lexicon: Lexicon,
+  lemma: string,
+): SenseCandidate[] {
+  const candidates = listOwnCandidates(lexicon, lemma);
+  const verb = findParticipleVerb(lexicon, lemma);
+  return verb
+    ? [
+        ...listOwnCandidates(lexicon, verb).filter(
+          ({meaning, isSuperseded}) =>
+            meaning.partOfSpeech === 'v' && !isSuperseded,
+        ),
+        ...candidates.map(candidate => ({...candidate, isSuperseded: true})),
+      ]
+    : candidates;
 }

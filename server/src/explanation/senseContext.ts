@@ -6,7 +6,7 @@ import {FUNCTION_WORDS} from '../extraction/wordLists';
 const HALF_WEIGHT_DISTANCE = 2;
 const MAX_CONTEXT_DISTANCE = 25;
 /** These occur near every sense, so they count only as the nearest content word, and with this weight. */
-const GENERAL_WORDS = createWordSet(
+export const GENERAL_WORDS = createWordSet(
   'get go come make take give say tell know think see look want need like find use try feel put keep let ask thing time way day year people lot good great new big little first last next really well always still',
 );
 const GENERAL_WORD_WEIGHT = 0.5;

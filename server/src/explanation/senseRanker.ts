@@ -10,7 +10,10 @@ import type {Lexicon} from '../lexicon/types';
 import {createPassageAnalyzer, type Passage} from './passage';
 import {listSenseCandidates, type SenseCandidate} from './senseCandidates';
 import {createSenseScorer} from './senseScores';
-import {createSimilarityScorer} from './senseSimilarity';
+import {
+  createSimilarityScorerFactory,
+  type ScoreSimilarity,
+} from './senseSimilarity';
 import {createWordEmbedder} from './senseVectors';
 
 /** The ranking is unsure if a different meaning scores within this of the best. */
@@ -110,12 +113,13 @@ export function createSenseRanker(lexicon: Lexicon): SenseRanker {
     };
   });
   const embedWords = createWordEmbedder(lexicon);
+  const createSimilarityScorer = createSimilarityScorerFactory(embedWords);
 
   /** Returns a function that sorts senses, the best first. It analyzes the context once, and only if senses compete. */
   function createSenseSorter(query: SenseQuery) {
     const {lemma, words, passage} = query;
     let scorer: ReturnType<typeof createSenseScorer> | undefined;
-    let scoreSimilarity: ReturnType<typeof createSimilarityScorer> | undefined;
+    let scoreSimilarity: ScoreSimilarity | undefined;
 
     return function sortSenses(
       candidates: SenseCandidate[],
@@ -144,12 +148,7 @@ export function createSenseRanker(lexicon: Lexicon): SenseRanker {
       if (senses.length === 1) {
         return senses;
       }
-      scoreSimilarity ??= createSimilarityScorer(
-        lemma,
-        contextWords,
-        embedWords,
-        passage?.vector,
-      );
+      scoreSimilarity ??= createSimilarityScorer(lemma, contextWords, passage);
       for (const sense of senses) {
         sense.score += scoreSimilarity(sense.candidate);
       }

@@ -21,6 +21,8 @@ const GRAMMAR_CUE_SCORE = 2.4;
 /** For each unit of specificity, so that "right back" outweighs a wrong part of speech. */
 const COLLOCATION_SCORE = 3.8;
 const TOPIC_SCORE = 3.6;
+/** A word between punctuation marks nearly always has its sense for that use. */
+const ALONE_CUE_SCORE = 5;
 const COMPLEMENT_SCORE = 1.1;
 const KEYWORD_SCORE = 1;
 const RELATED_KEYWORD_SCORE = 0.8;
@@ -62,9 +64,12 @@ function listPartsOfSpeech(
   if (grammarCues.includes('<alone>')) {
     return [...partsOfSpeech, 'interj'];
   }
-  // The tagger reads the adverb of "a pretty strong case" as an adjective.
-  return tag === 'ADJ' && grammarCues.includes('<adjective>')
-    ? [...partsOfSpeech, 'adv']
+  // The tagger finds adjectives in "a pretty strong case" and in "add a constant".
+  if (tag === 'ADJ' && grammarCues.includes('<adjective>')) {
+    return [...partsOfSpeech, 'adv'];
+  }
+  return grammarCues.includes('<attributive>') && grammarCues.includes('<end>')
+    ? [...partsOfSpeech, 'n']
     : partsOfSpeech;
 }
 
@@ -94,7 +99,8 @@ function scoreConstruction(
   let score =
     nextWord && hasKeyword(complements, nextWord.key) ? COMPLEMENT_SCORE : 0;
   for (const cue of grammarCues) {
-    score += hasKeyword(cues, cue) ? GRAMMAR_CUE_SCORE : 0;
+    const cueScore = cue === '<alone>' ? ALONE_CUE_SCORE : GRAMMAR_CUE_SCORE;
+    score += hasKeyword(cues, cue) ? cueScore : 0;
     score += hasKeyword(complements, cue) ? COMPLEMENT_SCORE : 0;
   }
   return score;

@@ -103,6 +103,9 @@ function classifyOtherComplement(words: Word[], index: number): GrammarCue {
   if (tag === 'VERB' && key.endsWith('ing')) {
     return '<gerund>';
   }
+  if (tag === 'VERB' && words[index]?.lemma === 'get') {
+    return '<participle>';
+  }
   return tag === 'ADJ' ? '<adjective>' : '<intransitive>';
 }
 

@@ -9,6 +9,7 @@ export const GRAMMAR_CUES = [
   '<passive>',
   '<adjective>',
   '<gerund>',
+  '<participle>',
   '<infinitive>',
   '<clause>',
   '<quotation>',

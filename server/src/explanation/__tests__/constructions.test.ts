@@ -41,6 +41,8 @@ it.each([
   ['certain', 'A certain man came.', ['<attributive>']],
   ['certain', 'I am certain of it.', ['<predicative>']],
   ['fairly', 'It is fairly easy.', ['<adjective>']],
+  ['got', 'We got invited.', ['<participle>']],
+  ['man', 'A tall, thin man came.', []],
   ['Well', 'Well, I agree.', ['<alone>']],
 ])('reads "%s" in "%s" as %j', (word, sentence, expected) => {
   expect(parseWord(word, sentence).grammarCues).toEqual(expected);

@@ -97,6 +97,11 @@ it('lists the selected meaning before the other ranked senses', () => {
   ]);
 });
 
+it('gives a rare participle the senses of its verb', () => {
+  const query = {lemma: 'stopped', words: [], spans: []};
+  expect(ranker.selectMeaning(query).meaningZh).toMatch(/^停止/);
+});
+
 it('gives a possessive the sense of a noun', () => {
   expect(selectGloss("whale's", "We saw the whale's back.")).toMatch(/^鲸/);
 });
