@@ -5,7 +5,8 @@ import {Card, Text, Touchable} from '@ui/components';
 import {useTheme} from '@ui/theme';
 import type {Plan} from '@core/billing';
 
-const MONTHS_PER_YEAR = 12;
+import {formatMonthlyPrice} from '../logic/monthlyPrice';
+
 /** In points at the default text size. Narrower cards are stacked. */
 const MIN_PLAN_WIDTH = 128;
 
@@ -17,13 +18,9 @@ function PlanDetails({plan}: {plan: Plan}) {
     if (period === 'month' || price === null) {
       return t(`plans.${period}.renewal`);
     }
-    const monthlyPrice = price / MONTHS_PER_YEAR;
-    const formatter = new Intl.NumberFormat(i18n.language, {
-      style: 'currency',
-      currency,
-      ...(Number.isInteger(monthlyPrice) && {minimumFractionDigits: 0}),
+    return t('plans.perMonth', {
+      price: formatMonthlyPrice({price, currency, displayPrice}, i18n.language),
     });
-    return t('plans.perMonth', {price: formatter.format(monthlyPrice)});
   }
 
   return (
