@@ -30,7 +30,7 @@ interface Props {
   onCancel(): void;
 }
 
-function TaskProgress({task: {name, phase, progress}, onCancel}: Props) {
+function RunningTask({task: {name, phase, progress}, onCancel}: Props) {
   const {tw} = useTheme();
   const {t} = useTranslation(['dictionaries', 'common']);
   const label = t(`phase.${phase}`, {percent: Math.floor(progress * 100)});
@@ -53,7 +53,47 @@ function TaskProgress({task: {name, phase, progress}, onCancel}: Props) {
   );
 }
 
-function TaskFailure({
+/** A task that continues by itself when the network allows it. */
+function PausedTask({
+  task: {id, name},
+  cause,
+  onCancel,
+}: Props & {cause: 'network' | 'waitingForWifi'}) {
+  const {tw} = useTheme();
+  const {t} = useTranslation(['dictionaries', 'common']);
+  const {dictionaries} = useAccount();
+  const action =
+    cause === 'network'
+      ? {label: t('common:retry'), onPress: () => dictionaries.retryTask(id)}
+      : {
+          label: t('useMobileData'),
+          onPress: () => dictionaries.allowMobileData(id),
+        };
+  return (
+    <View
+      testID="dictionary-paused"
+      style={tw`rounded-md bg-yellow-soft px-4 pt-3`}
+    >
+      <Text
+        variant="label"
+        color="yellow-text"
+        numberOfLines={1}
+        ellipsizeMode="middle"
+      >
+        {name}
+      </Text>
+      <Text role="status" variant="caption" color="yellow-text">
+        {t(`failure.${cause}`)}
+      </Text>
+      <View style={tw`-mr-3 flex-row flex-wrap justify-end`}>
+        <Button variant="text" {...action} />
+        <Button variant="text" label={t('common:cancel')} onPress={onCancel} />
+      </View>
+    </View>
+  );
+}
+
+function FailedTask({
   task: {id, name},
   failure,
   onCancel,
@@ -61,7 +101,6 @@ function TaskFailure({
   const {tw} = useTheme();
   const {t} = useTranslation(['dictionaries', 'common']);
   const {dictionaries} = useAccount();
-  const isWaitingForWifi = failure.code === 'waitingForWifi';
   const message = t(`failure.${failure.code}`, {
     // Only the server sees the names inside a ZIP.
     context: failure.missingFiles.length === 0 ? 'archive' : undefined,
@@ -90,13 +129,9 @@ function TaskFailure({
         {isRetryableFailure(failure) && (
           <Button
             variant="secondary"
-            label={t(isWaitingForWifi ? 'useMobileData' : 'common:retry')}
+            label={t('common:retry')}
             style={tw`mt-2 min-w-28 self-start bg-surface`}
-            onPress={() =>
-              isWaitingForWifi
-                ? dictionaries.allowMobileData(id)
-                : dictionaries.retryTask(id)
-            }
+            onPress={() => dictionaries.retryTask(id)}
           />
         )}
       </View>
@@ -114,9 +149,13 @@ export function TaskCard({task}: {task: DictionaryTask}) {
   const {dictionaries} = useAccount();
   const applyChange = useApplyChange();
   const cancelTask = () => applyChange(() => dictionaries.cancelTask(task.id));
+  const code = task.failure?.code;
+  if (code === 'network' || code === 'waitingForWifi') {
+    return <PausedTask task={task} cause={code} onCancel={cancelTask} />;
+  }
   return task.failure ? (
-    <TaskFailure task={task} failure={task.failure} onCancel={cancelTask} />
+    <FailedTask task={task} failure={task.failure} onCancel={cancelTask} />
   ) : (
-    <TaskProgress task={task} onCancel={cancelTask} />
+    <RunningTask task={task} onCancel={cancelTask} />
   );
 }
