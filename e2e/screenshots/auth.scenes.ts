@@ -32,9 +32,11 @@ test('sign-in without Google services', async ({
   t,
   captureScreenshot,
 }) => {
-  await page.evaluate(() =>
-    history.replaceState(null, '', '?googleServices=missing'),
-  );
+  await page.evaluate(() => {
+    const url = new URL(location.href);
+    url.searchParams.set('googleServices', 'missing');
+    history.replaceState(null, '', url);
+  });
   await page.getByTestId('google-button').tap();
   await expect(page.getByText(t('auth:noGoogleServices'))).toBeVisible();
   await captureScreenshot('auth-no-google');

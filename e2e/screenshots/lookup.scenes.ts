@@ -23,6 +23,7 @@ test('lookup', async ({page, t, email, captureScreenshot}) => {
     .filter({hasText: '弹簧'})
     .first()
     .tap();
+  await expect(page.getByTestId('headword')).toBeInViewport({ratio: 0.9});
   await page.getByTestId('explanation-language-en').tap();
   await captureScreenshot('lookup-english');
   await closeLookup(page);

@@ -63,6 +63,10 @@ test('transcription', async ({page, context, email, t, captureScreenshot}) => {
   ]);
   await expect(page.getByTestId('phrase-count')).toBeVisible();
   await getSourceRow(page, 'Salt').getByLabel(t('library:source.menu')).tap();
+  await expect(
+    page.getByText(t('transcription:transcribeAgain')),
+  ).toBeInViewport();
+  await captureScreenshot('transcription-menu');
   await tapButton(page, t('transcription:transcribeAgain'));
   await expect(page.getByTestId('model-option-local')).toBeInViewport();
   await captureScreenshot('transcription-picker-replace');

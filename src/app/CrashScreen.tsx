@@ -1,4 +1,4 @@
-import RotateCw from 'lucide-react-native/icons/rotate-cw';
+import House from 'lucide-react-native/icons/house';
 import RouteOff from 'lucide-react-native/icons/route-off';
 import type {FallbackProps} from 'react-error-boundary';
 import {useTranslation} from 'react-i18next';
@@ -28,7 +28,7 @@ export function CrashScreen({resetErrorBoundary}: FallbackProps) {
         >
           <Button
             label={t('crash.restart')}
-            icon={RotateCw}
+            icon={House}
             onPress={() => resetErrorBoundary()}
           />
         </EmptyState>

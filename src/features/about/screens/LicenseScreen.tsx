@@ -33,7 +33,7 @@ export function LicenseScreen({route}: ScreenProps<'License'>) {
             {name}
           </Text>
           <Text variant="caption" color="text-muted">
-            {license}
+            {t('licenses.name', {license})}
           </Text>
         </View>
         <ListGroup>

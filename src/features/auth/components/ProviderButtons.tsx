@@ -2,7 +2,7 @@ import Info from 'lucide-react-native/icons/info';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 
-import {Button, ErrorText, Notice, Text} from '@ui/components';
+import {Button, ErrorNotice, Notice, Text} from '@ui/components';
 import {useTheme} from '@ui/theme';
 import type {AppleSignIn, GoogleSignIn} from '@core/platform';
 import {useServices} from '@core/services';
@@ -26,7 +26,7 @@ function ProviderError({
 }) {
   const {t} = useTranslation('auth');
   return (
-    <ErrorText
+    <ErrorNotice
       message={t(`errors.${getProviderErrorKey(error)}`, {provider})}
     />
   );

@@ -68,7 +68,7 @@ export function PaywallScreen({navigation, route}: ScreenProps<'Paywall'>) {
           />
         )}
       </StackHeader>
-      <ScreenScrollView contentContainerStyle={tw`pb-2 pt-1`}>
+      <ScreenScrollView contentContainerStyle={tw`pb-3 pt-1`}>
         <PaywallHeading reason={reason} />
         <Benefits />
         {plansQuery.isPending && <LoadingPlans />}

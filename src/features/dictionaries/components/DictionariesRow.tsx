@@ -19,7 +19,7 @@ export function DictionariesRow() {
       testID="dictionaries-row"
       role="button"
       icon={BookA}
-      tone={state.status === 'failed' ? 'coral' : 'neutral'}
+      tone={state.status === 'failed' ? 'coral' : 'yellow'}
       label={t('title')}
       value={count > 0 ? t('enabledCount', {count}) : coreLabel}
       onPress={() => navigation.navigate('Dictionaries')}

@@ -5,6 +5,7 @@ import {View} from 'react-native';
 import {ScrollView} from 'react-native-gesture-handler';
 
 import {useArticles} from '@features/dictionaries';
+import {EdgeFade} from '@ui/components';
 import {useTheme} from '@ui/theme';
 import type {PhraseContext} from '@core/corpus';
 import type {LookupResult} from '@core/lexicon';
@@ -77,59 +78,58 @@ export function EntryView({
 
   return (
     <View testID="lookup-sheet" style={{height}}>
-      <ScrollView
-        ref={scrollViewRef}
-        nestedScrollEnabled
-        alwaysBounceVertical={false}
-        style={tw.style(
-          '-mx-5 flex-1',
-          isShort && 'mb-2 border-b border-divider',
-        )}
-        contentContainerStyle={tw.style('grow gap-2 px-5', !isShort && 'pb-3')}
-        onContentSizeChange={scrollToUnfoldedPart}
-      >
-        <View
-          style={tw`gap-2`}
-          onLayout={event => {
-            headerHeightRef.current = event.nativeEvent.layout.height;
-          }}
+      <View style={tw.style('-mx-5 flex-1', isShort && 'mb-1')}>
+        <ScrollView
+          ref={scrollViewRef}
+          nestedScrollEnabled
+          alwaysBounceVertical={false}
+          contentContainerStyle={tw`grow gap-2 px-5 pb-3`}
+          onContentSizeChange={scrollToUnfoldedPart}
         >
-          <Headword
-            headword={entry.headword}
-            reading={entry.fields.reading}
-            kind={entry.fields.kind}
+          <View
+            style={tw`gap-2`}
+            onLayout={event => {
+              headerHeightRef.current = event.nativeEvent.layout.height;
+            }}
           >
-            {candidatePills && !isNarrow && knownToggle}
-          </Headword>
-          <View style={tw`flex-row items-center justify-between gap-2`}>
-            {candidatePills || <View>{knownToggle}</View>}
-            <LanguageSwitch value={language} onChange={onLanguageChange} />
+            <Headword
+              headword={entry.headword}
+              reading={entry.fields.reading}
+              kind={entry.fields.kind}
+            >
+              {candidatePills && !isNarrow && knownToggle}
+            </Headword>
+            <View style={tw`flex-row items-center justify-between gap-2`}>
+              {candidatePills || <View>{knownToggle}</View>}
+              <LanguageSwitch value={language} onChange={onLanguageChange} />
+            </View>
           </View>
-        </View>
-        {context && (entry.match || meanings.current) && (
-          <View style={tw`mb-1`}>
-            <MeaningPicker
-              meanings={meanings}
-              language={language}
-              isOpen={isPickerOpen}
-              onOpenChange={setIsPickerOpen}
-            />
-          </View>
-        )}
-        <Definitions
-          entry={entry}
-          articles={articles}
-          language={language}
-          isExpanded={isDefinitionExpanded}
-          onExpandedChange={setIsDefinitionExpanded}
-        />
-        {entry.match && <EntryTags entry={entry.match.entry} />}
-        <OwnDefinition entry={entry} language={language} />
-        {candidatePills && isNarrow && (
-          <View style={tw`items-start`}>{knownToggle}</View>
-        )}
-        {isShort && <OccurrenceSummary entry={entry} />}
-      </ScrollView>
+          {context && (entry.match || meanings.current) && (
+            <View style={tw`mb-1`}>
+              <MeaningPicker
+                meanings={meanings}
+                language={language}
+                isOpen={isPickerOpen}
+                onOpenChange={setIsPickerOpen}
+              />
+            </View>
+          )}
+          <Definitions
+            entry={entry}
+            articles={articles}
+            language={language}
+            isExpanded={isDefinitionExpanded}
+            onExpandedChange={setIsDefinitionExpanded}
+          />
+          {entry.match && <EntryTags entry={entry.match.entry} />}
+          <OwnDefinition entry={entry} language={language} />
+          {candidatePills && isNarrow && (
+            <View style={tw`items-start`}>{knownToggle}</View>
+          )}
+          {isShort && <OccurrenceSummary entry={entry} />}
+        </ScrollView>
+        <EdgeFade edge="bottom" color="surface" style={tw`bottom-0 h-3`} />
+      </View>
       {!isShort && <OccurrenceSummary entry={entry} />}
       <SaveButtons entry={entry} meaning={meanings.current} />
     </View>

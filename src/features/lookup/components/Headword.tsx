@@ -3,7 +3,7 @@ import type {PropsWithChildren} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useWindowDimensions, View} from 'react-native';
 
-import {Text} from '@ui/components';
+import {Text, useScaledWindowSize} from '@ui/components';
 import {useTheme} from '@ui/theme';
 
 import {PronounceButton} from './PronounceButton';
@@ -44,7 +44,7 @@ export function Headword({
   const {tw} = useTheme();
   const {t} = useTranslation();
   const fitsAsTitle = useFitsAsTitle(headword);
-  const {width, fontScale} = useWindowDimensions();
+  const isNarrow = useScaledWindowSize().width < MIN_WIDTH_FOR_BODY_DETAILS;
   const details = [reading && `/${reading}/`, kind && t(`phraseKind.${kind}`)];
   return (
     <View style={tw`flex-row items-start gap-2`}>
@@ -60,11 +60,7 @@ export function Headword({
             {headword}
           </Text>
           <Text
-            variant={
-              width / fontScale < MIN_WIDTH_FOR_BODY_DETAILS
-                ? 'caption'
-                : 'body'
-            }
+            variant={isNarrow ? 'caption' : 'body'}
             color="text-secondary"
             style={tw`min-h-5.5`}
           >

@@ -2,6 +2,7 @@ import {useWindowDimensions} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
 import {useEnabledDictionaries} from '@features/dictionaries';
+import {useScaledWindowSize} from '@ui/components';
 
 /** Fits the meaning in context, a folded definition and one row of tags. */
 const CONTENT_HEIGHT = 440;
@@ -39,9 +40,9 @@ export function useLookupSheetHeight(): number {
 
 /** Returns the dimensions in which a small window or large text needs the compact layout. */
 export function useCompactLayout() {
-  const {width, fontScale} = useWindowDimensions();
+  const {fontScale} = useWindowDimensions();
   return {
-    isNarrow: width / fontScale < MIN_REGULAR_WINDOW_WIDTH,
+    isNarrow: useScaledWindowSize().width < MIN_REGULAR_WINDOW_WIDTH,
     isShort: useContentHeight() / fontScale < MIN_REGULAR_CONTENT_HEIGHT,
   };
 }

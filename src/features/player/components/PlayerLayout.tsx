@@ -56,13 +56,15 @@ export function PlayerLayout({source, hasFile, onOpenTools}: Props) {
   );
   const orientation = isDictating ? 'portrait' : lockedOrientation;
   const transcript = isDictating ? <Dictation /> : <Transcript />;
+  const showsControls =
+    !isDictating || height >= MIN_HEIGHT_FOR_DICTATION_CONTROLS;
   const controls = (
     <SnackbarAnchor>
       <PlayerNotice source={source} hasFile={hasFile} />
       {sentences.length > 0 && !isFullScreen && (
         <TranscriptionBanner source={source} />
       )}
-      {(!isDictating || height >= MIN_HEIGHT_FOR_DICTATION_CONTROLS) && (
+      {showsControls && (
         <Controls hasFile={hasFile} onOpenTools={onOpenTools} />
       )}
     </SnackbarAnchor>
@@ -105,7 +107,10 @@ export function PlayerLayout({source, hasFile, onOpenTools}: Props) {
         <>
           {sentences.length > 0 ? transcript : <NoTranscript source={source} />}
           <View
-            style={[tw`border-t border-divider bg-surface`, {paddingBottom}]}
+            style={[
+              showsControls && tw`border-t border-divider bg-surface`,
+              {paddingBottom},
+            ]}
           >
             {controls}
           </View>

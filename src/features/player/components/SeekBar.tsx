@@ -36,7 +36,7 @@ export function SeekBar({player}: {player: MediaPlayer}) {
   } as const;
 
   return (
-    <View style={tw`-my-1.5 flex-row items-center gap-2.5`}>
+    <View style={tw`-my-1.5 flex-row items-center gap-3.5`}>
       <Text {...textProps} testID="player-time">
         {time}
       </Text>

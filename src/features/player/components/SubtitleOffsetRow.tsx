@@ -1,10 +1,12 @@
 import {useMutation} from '@tanstack/react-query';
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import Timer from 'lucide-react-native/icons/timer';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 
-import {ListRow, Pill, Text} from '@ui/components';
+import {Icon, ListRow, Pill, Text} from '@ui/components';
 import {useTheme} from '@ui/theme';
 import {setSubtitleOffset, type Source} from '@core/corpus';
 import {useAccount} from '@core/services';
@@ -38,6 +40,12 @@ export function SubtitleOffsetRow({source}: {source: Source}) {
         icon={Timer}
         label={t('title')}
         value={t('value', {seconds: formatOffset(source.subtitleOffsetMs)})}
+        accessory={
+          <Icon
+            icon={isExpanded ? ChevronUp : ChevronDown}
+            color="text-muted"
+          />
+        }
         onPress={() => setIsExpanded(!isExpanded)}
       />
       {isExpanded && (

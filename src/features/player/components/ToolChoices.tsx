@@ -2,7 +2,7 @@ import Flag from 'lucide-react-native/icons/flag';
 import FlagTriangleLeft from 'lucide-react-native/icons/flag-triangle-left';
 import type {PropsWithChildren} from 'react';
 import {useTranslation} from 'react-i18next';
-import {View} from 'react-native';
+import {useWindowDimensions, View} from 'react-native';
 import {useStore} from 'zustand';
 
 import {Icon, type IconComponent, Text, Touchable} from '@ui/components';
@@ -16,6 +16,8 @@ import {
 import {usePlaybackRate} from '@core/services';
 
 const LOOP_COUNTS = [1, 2, 3, 5, Infinity];
+/** Of a choice with its gap and its share of the sheet's margins. Below it, the choices form rows of three. */
+const MIN_WINDOW_WIDTH_PER_CHOICE = 59;
 
 function ToolSection({title, children}: PropsWithChildren<{title: string}>) {
   const {tw} = useTheme();
@@ -24,7 +26,7 @@ function ToolSection({title, children}: PropsWithChildren<{title: string}>) {
       <Text role="heading" variant="label">
         {title}
       </Text>
-      <View style={tw`flex-row gap-1.5`}>{children}</View>
+      <View style={tw`flex-row flex-wrap gap-1.5`}>{children}</View>
     </View>
   );
 }
@@ -45,6 +47,8 @@ function Choices({
   onSelect,
 }: ChoicesProps) {
   const {tw} = useTheme();
+  const {width} = useWindowDimensions();
+  const fitsOneRow = width / values.length >= MIN_WINDOW_WIDTH_PER_CHOICE;
   return (
     <ToolSection title={title}>
       {values.map(value => (
@@ -52,7 +56,11 @@ function Choices({
           key={value}
           role="radio"
           aria-checked={value === selectedValue}
-          style={tw`min-h-12 grow items-center justify-center rounded-full border ${value === selectedValue ? 'border-text bg-text' : 'border-outline'} basis-0`}
+          style={tw.style(
+            'min-h-12 grow items-center justify-center rounded-full border',
+            value === selectedValue ? 'border-text bg-text' : 'border-outline',
+            fitsOneRow ? 'basis-0' : 'basis-1/4',
+          )}
           onPress={() => onSelect(value)}
         >
           <Text

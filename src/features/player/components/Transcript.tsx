@@ -19,13 +19,13 @@ export const Transcript = memo(function TranscriptList() {
     useFollowing(player);
 
   return (
-    <View testID="transcript" style={tw`flex-1 pt-2`}>
+    <View testID="transcript" style={tw`flex-1`}>
       <FlashList
         {...listProps}
         ref={listRef}
         data={sentences}
         keyExtractor={sentence => sentence.id}
-        contentContainerStyle={tw`pb-14`}
+        contentContainerStyle={tw`pb-14 pt-2`}
         renderItem={({item, index}) => (
           <TranscriptRow
             sentence={item}

@@ -242,9 +242,7 @@ test('a Source that is deleted while it is open says so', async () => {
   const {database, platform, source} = await openReader();
   await postLocation({isMove: false});
   await act(() => deleteSource(database, platform.files, source.id));
-  expect(
-    await screen.findByText('This material was deleted'),
-  ).toBeOnTheScreen();
+  expect(await screen.findByText('This source was deleted')).toBeOnTheScreen();
 });
 
 test.each([

@@ -41,7 +41,7 @@ function Action({icon, label, onPress}: ActionProps) {
       aria-label={label}
       disabled={!onPress}
       style={tw.style(
-        'min-w-13 items-center gap-1 px-1.5 py-2.5',
+        'min-w-12 items-center gap-1 px-1.25 py-2.5',
         // A label of one word would break inside the word.
         label.includes(' ') && 'shrink',
       )}
@@ -140,7 +140,7 @@ export function SelectionBar({
       testID="selection-bar"
       role="toolbar"
       style={[
-        tw`absolute max-w-full flex-row self-center rounded-md bg-text px-1.5`,
+        tw`absolute max-w-[97%] flex-row self-center rounded-md bg-text px-1`,
         {top: computeBarTop(selection, height, pageHeight)},
       ]}
       onLayout={event => setHeight(event.nativeEvent.layout.height)}

@@ -31,7 +31,7 @@ export function ThemeSwatches({selectedTheme, onSelect}: Props) {
           <Text variant="studyLarge" maxFontSizeMultiplier={1}>
             Aa
           </Text>
-          <Text variant="caption" numberOfLines={1} maxFontSizeMultiplier={1.3}>
+          <Text variant="caption" numberOfLines={1} maxFontSizeMultiplier={1.1}>
             {t(`themes.${theme}`)}
           </Text>
         </Touchable>

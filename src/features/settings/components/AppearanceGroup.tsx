@@ -21,7 +21,7 @@ export function AppearanceGroup() {
       <ChoiceRow
         label={t('interfaceLanguage.label')}
         icon={Globe}
-        tone="yellow"
+        tone="neutral"
         values={LANGUAGES}
         selectedValue={selectedLanguage}
         getLabel={language => t(`interfaceLanguage.${language}`)}
@@ -30,7 +30,7 @@ export function AppearanceGroup() {
       <ChoiceRow
         label={t('theme.label')}
         icon={Palette}
-        tone="yellow"
+        tone="neutral"
         values={THEMES}
         selectedValue={selectedTheme}
         getLabel={theme => t(`theme.${theme}`)}

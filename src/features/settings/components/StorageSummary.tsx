@@ -12,6 +12,9 @@ import {useUpdateDeviceSettings} from '../logic/mutations';
 import {DictionaryStorageRow} from './DictionaryStorageRow';
 import {SpeechModelRow} from './SpeechModelRow';
 
+/** Keeps the bar's fill visible when little storage is used. */
+const MIN_USED_RATIO = 0.02;
+
 interface Props {
   usedBytes: number;
   freeBytes: number;
@@ -22,6 +25,10 @@ export function StorageSummary({usedBytes, freeBytes}: Props) {
   const {t} = useTranslation('settings');
   const isMobileDataAllowed = useSetting('uploadsOnMobileData');
   const {mutate: updateSettings} = useUpdateDeviceSettings();
+  const usedRatio =
+    usedBytes > 0
+      ? Math.max(usedBytes / (usedBytes + freeBytes), MIN_USED_RATIO)
+      : 0;
   return (
     <View style={tw`gap-4 pb-4`}>
       <Card contentStyle={tw`gap-1 bg-brand`}>
@@ -32,7 +39,7 @@ export function StorageSummary({usedBytes, freeBytes}: Props) {
           {formatFileSize(usedBytes)}
         </Text>
         <ProgressBar
-          progress={usedBytes / (usedBytes + freeBytes) || 0}
+          progress={usedRatio}
           label={t('storage.used')}
           color="yellow"
           style={tw`my-1 bg-on-brand/25`}

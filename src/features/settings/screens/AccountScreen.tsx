@@ -33,7 +33,12 @@ export function AccountScreen({navigation}: ScreenProps<'Account'>) {
         <Card contentStyle={tw`items-center gap-3 py-6`}>
           <IconBadge icon={UserRound} tone="accent" size="large" />
           <View style={tw`gap-1 self-stretch`}>
-            <Text selectable variant="subheading" style={tw`text-center`}>
+            <Text
+              selectable
+              variant="subheading"
+              maxFontSizeMultiplier={1.15}
+              style={tw`text-center`}
+            >
               {session.user.email}
             </Text>
             <Text

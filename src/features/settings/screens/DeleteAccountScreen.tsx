@@ -6,7 +6,7 @@ import {View} from 'react-native';
 
 import {
   Button,
-  ErrorText,
+  ErrorNotice,
   ListGroup,
   ListRow,
   Screen,
@@ -44,7 +44,7 @@ export function DeleteAccountScreen({
   return (
     <Screen testID="delete-account-screen">
       <StackHeader title={t('deletion.label')} />
-      <ScreenScrollView contentContainerStyle={tw`pb-2`}>
+      <ScreenScrollView contentContainerStyle={tw`pb-3`}>
         <View style={tw`gap-1`}>
           <Text role="heading" variant="heading">
             {t('deletion.title')}
@@ -65,7 +65,7 @@ export function DeleteAccountScreen({
       </ScreenScrollView>
       <ScreenFooter>
         {deletion.isError && (
-          <ErrorText
+          <ErrorNotice
             message={t(
               deletion.error instanceof NetworkError
                 ? 'deletion.unreachable'

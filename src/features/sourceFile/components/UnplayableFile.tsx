@@ -39,7 +39,7 @@ export function UnplayableFile({source}: {source: SourceSummary}) {
           onPress={requestConversion}
         />
       )}
-      <View style={tw`flex-row justify-center px-4`}>
+      <View style={tw`flex-row justify-center`}>
         {status === 'running' && <ConversionMark source={source} />}
         {status === 'requested' && !source.isFileUploaded && (
           <FileMark source={source} />

@@ -1,6 +1,4 @@
 import type {TranscriptionModel} from '@phrasetrail/corpus';
-import Circle from 'lucide-react-native/icons/circle';
-import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Cloud from 'lucide-react-native/icons/cloud';
 import Smartphone from 'lucide-react-native/icons/smartphone';
 import type {PropsWithChildren} from 'react';
@@ -9,12 +7,13 @@ import {View} from 'react-native';
 import {useStore} from 'zustand';
 
 import {formatFileSize} from '@features/sourceFile';
-import {Icon, IconBadge, Tag, Text, Touchable} from '@ui/components';
+import {IconBadge, SelectionMark, Tag, Text, Touchable} from '@ui/components';
 import {useTheme} from '@ui/theme';
+import {MINUTE_MS} from '@core/scheduler';
 import {useServices} from '@core/services';
 import {SPEECH_MODEL_BYTES} from '@core/transcription';
 
-import {MINUTE_MS, useAllowance} from '../logic/useAllowance';
+import {useAllowance} from '../logic/useAllowance';
 
 const BADGES = {
   local: {icon: Smartphone, tone: 'accent'},
@@ -49,11 +48,7 @@ function ModelOption({
         <Text variant="subheading" style={tw`flex-1`}>
           {t(`${model}.title`)}
         </Text>
-        <Icon
-          icon={isSelected ? CircleCheck : Circle}
-          size={24}
-          color={isSelected ? 'primary' : 'text-muted'}
-        />
+        <SelectionMark isSelected={isSelected} />
       </View>
       <Text variant="caption" color="text-secondary">
         {t(`${model}.description`)}

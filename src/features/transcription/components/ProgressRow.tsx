@@ -12,6 +12,9 @@ import type {SourceSummary} from '@core/corpus';
 import {useCancelTranscription} from '../logic/mutations';
 import {useTranscriptionProgress} from '../logic/useTranscriptionState';
 
+/** A Library row leaves the label little width. */
+const MAX_FONT_SCALE = 1.1;
+
 function PhaseIndicator({source}: {source: SourceSummary}) {
   const {tw, colors} = useTheme();
   const {t} = useTranslation(['transcription', 'sourceFile']);
@@ -33,18 +36,29 @@ function PhaseIndicator({source}: {source: SourceSummary}) {
   }
   if (progress === null) {
     return (
-      <>
+      <View style={tw`flex-1 flex-row items-center gap-2`}>
         <ActivityIndicator aria-hidden color={colors.primary} />
-        <Text variant="caption" color="primary" style={tw`flex-1`}>
+        <Text
+          variant="caption"
+          color="primary"
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
+          style={tw`flex-1`}
+        >
           {label}
         </Text>
-      </>
+      </View>
     );
   }
   return (
     <>
       <ProgressBar progress={progress} label={label} style={tw`w-12 grow`} />
-      <Text aria-hidden variant="caption" color="text-muted" style={tw`shrink`}>
+      <Text
+        aria-hidden
+        variant="caption"
+        color="text-muted"
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
+        style={tw`shrink`}
+      >
         {label} {Math.round(progress * 100)}%
       </Text>
     </>

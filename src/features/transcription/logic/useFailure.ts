@@ -12,7 +12,7 @@ export function useFailure(
   sourceId: string,
   errorCode: TranscriptionErrorCode,
 ) {
-  const {t} = useTranslation(['transcription', 'common', 'billing']);
+  const {t} = useTranslation(['transcription', 'common']);
   const startTranscription = useStartTranscription();
   const allowance = useAllowance();
   const isCloudFailure = useCloudRequest(sourceId) !== undefined;
@@ -29,7 +29,7 @@ export function useFailure(
   }
 
   const needsUpgrade = isOverLimit && allowance?.remainingMs !== Infinity;
-  const retryKey = needsUpgrade ? 'billing:subscribe' : 'common:retry';
+  const retryKey = needsUpgrade ? 'upgrade' : 'common:retry';
   const minutes = allowance?.remainingMinutes ?? 0;
   return {
     title: t(`failure.${errorCode}.title`, {minutes}),

@@ -1,7 +1,6 @@
 import {zodResolver} from '@hookform/resolvers/zod';
 import type {SentenceRecord} from '@phrasetrail/corpus';
 import {useNavigation} from '@react-navigation/native';
-import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Clock from 'lucide-react-native/icons/clock';
 import {useEffect} from 'react';
 import {useForm} from 'react-hook-form';
@@ -10,8 +9,8 @@ import {View} from 'react-native';
 
 import {
   Button,
+  ErrorNotice,
   FormInput,
-  Notice,
   ScreenFooter,
   ScreenScrollView,
   Tag,
@@ -51,11 +50,7 @@ export function SentenceForm({sentence}: {sentence: SentenceRecord}) {
     <>
       <ScreenScrollView contentContainerStyle={tw`pb-4`}>
         {error instanceof CorpusError && error.code === 'notFound' && (
-          <Notice
-            icon={CircleAlert}
-            tone="coral"
-            message={t('states.missingSentence.message')}
-          />
+          <ErrorNotice message={t('states.missingSentence.message')} />
         )}
         {times.length > 0 && (
           <View style={tw`flex-row`}>

@@ -1,10 +1,15 @@
 import {useNavigation} from '@react-navigation/native';
-import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import {useTranslation} from 'react-i18next';
 
 import {getImportErrorMessage} from '@features/sourceFile';
-import {Button, Notice, ScreenFooter, ScreenScrollView} from '@ui/components';
+import {
+  Button,
+  ErrorNotice,
+  Notice,
+  ScreenFooter,
+  ScreenScrollView,
+} from '@ui/components';
 import {Dialog} from '@ui/overlays';
 import {useTheme} from '@ui/theme';
 import type {TranscriptSummary} from '@core/corpus';
@@ -37,9 +42,7 @@ export function SubtitlePicker({sourceId, summary, incomingFile}: Props) {
         contentContainerStyle={tw`pb-4`}
       >
         {error && (
-          <Notice
-            icon={CircleAlert}
-            tone="coral"
+          <ErrorNotice
             message={getImportErrorMessage(translateImport, error)}
           />
         )}

@@ -60,11 +60,13 @@ export function TranscriptOverview({summary}: {summary: TranscriptSummary}) {
           label={t('keepsCards.title')}
           description={t('keepsCards.message')}
         />
-        <ListRow
-          icon={Languages}
-          label={t('addsTranslation.title')}
-          description={t('addsTranslation.message')}
-        />
+        {translatedCount === 0 && (
+          <ListRow
+            icon={Languages}
+            label={t('addsTranslation.title')}
+            description={t('addsTranslation.message')}
+          />
+        )}
       </ListGroup>
     </>
   );
