@@ -48,6 +48,12 @@ it.each([
   ['before a counted noun', 'It took over two rivals.', 'take over'],
   ['before "the same day"', 'They squeezed me in the same day.', 'squeeze in'],
   ['after "way"', 'Turn it way up.', 'turn up'],
+  ['with any object after it', 'They put in a skylight.', 'put in'],
+  ['before an amount', 'Rates went up 50 basis points.', 'go up'],
+  ['in an infinitive after "let"', 'Let the engine warm up.', 'warm up'],
+  ['in a question', 'Why does my screen freeze up?', 'freeze up'],
+  ['after a quantifier', 'Many end up homeless.', 'end up'],
+  ['around a partitive', 'I threw most of it out.', 'throw out'],
 ])('finds a phrasal verb %s', (_, text, expected) => {
   expect(listLemmas(text)).toContain(expected);
 });
@@ -98,6 +104,14 @@ it.each([
   ['an adjective', 'Is it safe to leave dry food out?', 'dry out'],
   ['a change of posture', 'We sat down and waited.', 'sit down'],
   ['a rare sense of a common verb', 'He reached up.', 'reach up'],
+  ['a preposition in an infinitive', 'I need fish to put in a pond.', 'put in'],
+  ['a preposition before a gerund', 'We put the focus on hiring.', 'put on'],
+  ['a preposition before a question', 'Take a view on how it ends.', 'take on'],
+  ['"over" before a period', 'I will think over the weekend.', 'think over'],
+  ['a modifier with "off"', 'They sell off brand batteries.', 'sell off'],
+  ['"up to date"', 'We keep up to date records.', 'keep up'],
+  ['a gaze without a goal', 'He looked up and smiled.', 'look up'],
+  ['the place of an object', 'I called a shop up in Vermont.', 'call up'],
 ])('does not take %s for a phrasal verb', (_, text, lemma) => {
   expect(listLemmas(text)).not.toContain(lemma);
 });

@@ -50,6 +50,9 @@ export function startsAdverbial(words: Word[]): boolean {
   ) {
     return true;
   }
+  if (!isModifier(first)) {
+    return false;
+  }
   const headIndex = words.findLastIndex(
     (word, index) =>
       isAdverbialHead(word) && words.slice(0, index).every(isModifier),

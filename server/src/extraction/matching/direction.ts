@@ -1,5 +1,6 @@
 import {isKeyword} from './cues';
-import {findObjectEnd, getNextWord} from './grammar';
+import {precedesAmount} from './fixedPhrases';
+import {findObjectEnd, getNextWord, isPassive} from './grammar';
 import {getParticleType} from './particleType';
 import type {Pattern} from './pattern';
 import type {Word} from './sentenceAnalyzer';
@@ -35,7 +36,7 @@ const GOAL_PARTICLES = createWordSet('up down out over');
 const JOURNEY_NOUNS = createWordSet(
   'bus cab taxi train subway ferry shuttle elevator ride drive walk stroll',
 );
-const LOCATION_WORDS = createWordSet('here there');
+const PLACE_PREPOSITIONS = createWordSet('at by in near to');
 const GOAL_WORDS = createWordSet(
   'to into onto toward towards from through here there',
 );
@@ -94,6 +95,7 @@ export function isDirectionalUse(
   const isMotion =
     object.length > 0 &&
     PATH_PREPOSITIONS.has(particle) &&
+    !precedesAmount(words, particleIndex) &&
     isFormOfAny(DIRECTED_MOTION_VERBS, verb);
   const isPath =
     object[0]?.key === 'the' &&
@@ -107,7 +109,7 @@ export function isDirectionalUse(
   );
 }
 
-/** Tells whether a verb and its particle point to a place: "drove up to Boston", "took a cab out to the airport", "looked up at her". */
+/** Tells whether a verb and its particle point to a place: "drove up to Boston", "took a cab out to the airport". */
 export function precedesGoal(words: Word[], wordIndexes: number[]): boolean {
   const [verbIndex = 0, particleIndex = 0] = wordIndexes;
   const next = getNextWord(words, particleIndex);
@@ -116,18 +118,13 @@ export function precedesGoal(words: Word[], wordIndexes: number[]): boolean {
   if (wordIndexes.length > 2 || !next || !GOAL_PARTICLES.has(particle)) {
     return false;
   }
-  if (isFormOfAny(GAZE_VERBS, verb)) {
-    return (
-      particleIndex === verbIndex + 1 &&
-      (next.key === 'at' || GOAL_WORDS.has(next.key))
-    );
-  }
   if (!GOAL_WORDS.has(next.key)) {
     return false;
   }
   if (
     verb?.lemma === 'take' &&
-    JOURNEY_NOUNS.has(words[particleIndex - 1]?.key ?? '')
+    (JOURNEY_NOUNS.has(words[particleIndex - 1]?.key ?? '') ||
+      (particle === 'over' && particleIndex > verbIndex + 1))
   ) {
     return true;
   }
@@ -139,17 +136,50 @@ export function precedesGoal(words: Word[], wordIndexes: number[]): boolean {
         isFormOfAny(OTHER_MOTION_VERBS, verb);
 }
 
-/** Tells whether a particle after a noun can start an adverbial of place: "bought a cabin up there". */
+/** Tells whether a particle can start an adverbial of place: "called a shop up in Vermont", "got down here". */
 export function precedesLocation(
   words: Word[],
   wordIndexes: number[],
 ): boolean {
   const [verbIndex = 0, particleIndex = 0] = wordIndexes;
+  const next = getNextWord(words, particleIndex);
+  if (
+    wordIndexes.length > 2 ||
+    !next ||
+    !GOAL_PARTICLES.has(words[particleIndex]?.key ?? '')
+  ) {
+    return false;
+  }
+  const isDeictic = next.key === 'here' || next.key === 'there';
+  if (particleIndex === verbIndex + 1) {
+    return isDeictic && words[verbIndex]?.lemma === 'get';
+  }
+  // An indefinite object usually follows a true particle.
+  const isIndefinite = /^an?$/.test(words[verbIndex + 1]?.key ?? '');
   return (
-    wordIndexes.length === 2 &&
-    particleIndex > verbIndex + 1 &&
-    LOCATION_WORDS.has(getNextWord(words, particleIndex)?.key ?? '') &&
-    GOAL_PARTICLES.has(words[particleIndex]?.key ?? '') &&
-    words[particleIndex - 1]?.tag === 'NOUN'
+    words[particleIndex - 1]?.tag === 'NOUN' &&
+    (isDeictic ||
+      (isIndefinite && next.tag === 'ADP' && PLACE_PREPOSITIONS.has(next.key)))
+  );
+}
+
+/** Accepts "looked down at her" and "looked up and smiled". */
+export function isGaze(words: Word[], wordIndexes: number[]): boolean {
+  const [verbIndex = 0, particleIndex = 0] = wordIndexes;
+  const verb = words[verbIndex];
+  if (
+    wordIndexes.length > 2 ||
+    particleIndex > verbIndex + 1 ||
+    !GOAL_PARTICLES.has(words[particleIndex]?.key ?? '') ||
+    !isFormOfAny(GAZE_VERBS, verb)
+  ) {
+    return false;
+  }
+  const nextKey = getNextWord(words, particleIndex)?.key ?? '';
+  const isInflected = verb?.key !== verb?.lemma;
+  return (
+    nextKey === 'at' ||
+    GOAL_WORDS.has(nextKey) ||
+    (isInflected && /^(and|)$/.test(nextKey) && !isPassive(words, verbIndex))
   );
 }

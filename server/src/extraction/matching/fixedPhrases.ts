@@ -26,11 +26,22 @@ const UNIT_HEADS_BY_PARTICLE = new Map([
   ['up', createWordSet('way thumbs heads trip flight')],
   ['down', createWordSet('way thumbs upside trip flight')],
   ['out', createWordSet('way inside night evening trip flight')],
-  ['over', createWordSet('way trip flight')],
+  ['over', createWordSet('way world times trip flight')],
+  ['on', createWordSet('head spot')],
   ['in', createWordSet('way')],
 ]);
-/** Words that form an adverb of place with a preceding particle: "down south". */
-const DIRECTION_WORDS = createWordSet('north south east west front');
+/** The words that form an adverb with each preceding particle: "down south", "up close". */
+const ADVERB_ENDS_BY_PARTICLE = new Map([
+  ['up', createWordSet('north front close hill stream river')],
+  ['down', createWordSet('south east town hill stream river')],
+  ['out', createWordSet('east west front')],
+  ['back', createWordSet('north south east west')],
+]);
+/** The words that form a modifier with a preceding "off": "off brand batteries". */
+const OFF_COMPLEMENTS = createWordSet(
+  'brand campus color duty guard limits peak road season shore site topic',
+);
+const AMBIGUOUS_MONTHS = createWordSet('March May');
 const APPROXIMATORS = createWordSet('about around over');
 const ESTIMATE_WORDS = createWordSet(
   'about around nearly almost half several twice',
@@ -40,15 +51,15 @@ const UNIT_NOUNS = createWordSet(
 );
 /** Words that form a fixed phrase with a preceding "on". */
 const ON_COMPLEMENTS = createWordSet(
-  'average behalf board display earth fire foot here hold holiday purpose sale schedule site there time top vacation',
+  'average behalf board display earth fire foot here hold holiday line purpose sale schedule site there time top vacation',
 );
 /** Words that form a fixed phrase with a preceding "in" or "in the". */
 const IN_COMPLEMENTS = createWordSet(
   'advance afternoon case common evening fact front future general half meantime middle morning order particular past person place private public time touch vain which',
 );
 
-/** Accepts what follows the "up to" at `index` in "up to ten", "up to half" and "up to an hour". */
-function precedesLimit(words: Word[], index: number): boolean {
+/** Tells whether an amount follows `index`: "ten", "half", "an hour". */
+export function precedesAmount(words: Word[], index: number): boolean {
   const [first, second] = getNextWords(words, index, 2);
   const unit = /^an?$/.test(first?.key ?? '') ? (second?.key ?? '') : '';
   return (
@@ -72,7 +83,11 @@ export function startsFixedAdverb(
     case undefined:
       return false;
     case 'to':
-      return particle === 'up' && precedesLimit(words, index + 1);
+      return (
+        particle === 'up' &&
+        (precedesAmount(words, index + 1) ||
+          /^(date|speed|par|code)$/.test(afterNext?.key ?? ''))
+      );
     case 'until':
     case 'till':
       return (
@@ -82,7 +97,12 @@ export function startsFixedAdverb(
         !isPassive(words, index - 1)
       );
     case 'and':
-      return PAIRED_PARTICLES.get(particle) === (afterNext?.key ?? '');
+      return (
+        PAIRED_PARTICLES.get(particle) === (afterNext?.key ?? '') ||
+        (particle === 'up' &&
+          afterNext?.key === 'running' &&
+          words[index - 1]?.tag !== 'VERB')
+      );
     case 'there':
       return (
         particle === 'out' && pattern.isSeparable && afterNext?.tag !== 'AUX'
@@ -92,9 +112,10 @@ export function startsFixedAdverb(
     default:
       return (
         (particle === 'back' && ADVERBIAL_PARTICLES.has(next?.key ?? '')) ||
-        (particle !== 'off' &&
-          DIRECTION_WORDS.has(next?.key ?? '') &&
-          afterNext?.tag !== 'NOUN')
+        (particle === 'off' && OFF_COMPLEMENTS.has(next?.key ?? '')) ||
+        (afterNext?.tag !== 'NOUN' &&
+          (ADVERB_ENDS_BY_PARTICLE.get(particle)?.has(next?.key ?? '') ??
+            false))
       );
   }
 }
@@ -107,7 +128,7 @@ export function startsEstimate(
 ): boolean {
   if (
     !APPROXIMATORS.has(words[index]?.key ?? '') ||
-    !precedesLimit(words, index)
+    !precedesAmount(words, index)
   ) {
     return false;
   }
@@ -115,7 +136,7 @@ export function startsEstimate(
   return pattern.isIntransitive || TIME_NOUNS.has(unit) || UNIT_NOUNS.has(unit);
 }
 
-/** Accepts the first word of "in 1999", "on Monday", "in a few days" and "on vacation". */
+/** Accepts the first word of "in 1999", "on Monday", "in a few days", "over the weekend" and "on vacation". */
 export function startsFixedPhrase(
   pattern: Pattern,
   words: Word[],
@@ -134,6 +155,11 @@ export function startsFixedPhrase(
   return (
     (/^[\d$£]/.test(separator) && !isCountedObject) ||
     CALENDAR_NOUNS.has(key) ||
+    AMBIGUOUS_MONTHS.has(nextWords[0]?.text ?? '') ||
+    (particle === 'over' &&
+      key === 'the' &&
+      nextWords.slice(1, 4).some(({lemma}) => TIME_NOUNS.has(lemma)) &&
+      (complement?.tag !== 'NOUN' || TIME_NOUNS.has(complement.lemma))) ||
     (particle === 'on' &&
       pattern.isSeparable &&
       ON_COMPLEMENTS.has(key) &&

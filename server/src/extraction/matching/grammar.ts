@@ -110,14 +110,18 @@ export function isFollowedByObject(words: Word[], index: number): boolean {
   if (separator !== '') {
     return !TIME_NOUNS.has(first.lemma);
   }
-  const isGerund = first.key.endsWith('ing') && first.baseForms.length > 0;
-  if (isGerund || startsAdverbial(nextWords) || startsClause(first, second)) {
-    return false;
-  }
-  return first.tag === 'ADJ'
-    ? ['ADJ', 'NOUN', 'PROPN'].includes(second?.tag ?? '') &&
+  const startsNounPhrase =
+    first.tag === 'ADJ'
+      ? ['ADJ', 'NOUN', 'PROPN'].includes(second?.tag ?? '') &&
         second?.key !== 'enough'
-    : NOMINAL_TAGS.has(first.tag);
+      : NOMINAL_TAGS.has(first.tag);
+  const isGerund = first.key.endsWith('ing') && first.baseForms.length > 0;
+  return (
+    startsNounPhrase &&
+    !isGerund &&
+    !startsAdverbial(nextWords) &&
+    !startsClause(first, second)
+  );
 }
 
 /** Tells whether words or digits separate a verb from its particle. */

@@ -23,14 +23,17 @@ function isSimpleNounPhrase(words: Word[]): boolean {
     if (isSubjectPronoun(word) || (isLast && DETERMINERS.has(word.key))) {
       return false;
     }
+    if (previous && word.key === 'of') {
+      return !isLast && !OBJECT_PRONOUNS.has(previous.key);
+    }
     if (!previous || ['of', 'all', 'both'].includes(previous.key)) {
-      return NOMINAL_TAGS.has(word.tag) || (word.tag === 'ADJ' && !isLast);
+      return (
+        NOMINAL_TAGS.has(word.tag) ||
+        ((word.tag === 'ADJ' || word.key === 'most') && !isLast)
+      );
     }
     if (OBJECT_PRONOUNS.has(previous.key)) {
       return word.key === 'all' || word.key === 'both';
-    }
-    if (word.key === 'of') {
-      return !isLast;
     }
     return (
       DETERMINERS.has(previous.key) ||

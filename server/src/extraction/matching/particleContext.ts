@@ -1,6 +1,7 @@
 import {startsEstimate, startsFixedPhrase} from './fixedPhrases';
 import {
   getNextWord,
+  getNextWords,
   getPreviousWord,
   getPreviousWords,
   hasGap,
@@ -9,11 +10,20 @@ import {
 } from './grammar';
 import type {Pattern} from './pattern';
 import type {Word} from './sentenceAnalyzer';
-import {AMBIGUOUS_PARTICLES, OBJECT_PRONOUNS, TIME_NOUNS} from './wordClasses';
+import {
+  AMBIGUOUS_PARTICLES,
+  createWordSet,
+  OBJECT_PRONOUNS,
+  TIME_NOUNS,
+} from './wordClasses';
 
 /** Enough for "what website did you" before a verb. */
 const MAX_FRONTED_OBJECT_DISTANCE = 6;
 
+const QUESTION_WORDS = createWordSet(
+  'what which whose whom who how whether where why',
+);
+const DEGREE_ADVERBS = createWordSet('very more most less really');
 const IRREGULAR_PARTICIPLE = /(en|wn)$/;
 
 /** Tells whether an object precedes the verb's subject: "the trip we went on", "which site did you go on". */
@@ -55,6 +65,53 @@ function isReducedPassive(words: Word[], verbIndex: number): boolean {
   );
 }
 
+/** Accepts the objects of a preposition that start with no noun or determiner: "on building it", "on how", "in very cold water". */
+function precedesClausalObject(words: Word[], index: number): boolean {
+  const [first, second] = getNextWords(words, index, 2);
+  if (!first) {
+    return false;
+  }
+  return (
+    QUESTION_WORDS.has(first.key) ||
+    (first.key.endsWith('ing') &&
+      first.baseForms.length > 0 &&
+      first.key !== 'using') ||
+    (first.tag === 'VERB' &&
+      first.key.endsWith('ed') &&
+      second?.tag === 'NOUN') ||
+    (DEGREE_ADVERBS.has(first.key) && second?.tag === 'ADJ')
+  );
+}
+
+/** Tells whether the noun phrase after a verb and its particle must be the verb's object, unlike in "fish to put in a tank". */
+export function needsFollowingObject(
+  words: Word[],
+  [verbIndex = 0, particleIndex = 0]: number[],
+): boolean {
+  if (
+    particleIndex > verbIndex + 1 ||
+    !isFollowedByObject(words, particleIndex)
+  ) {
+    return false;
+  }
+  const [first, second] = getPreviousWords(
+    words,
+    verbIndex,
+    MAX_FRONTED_OBJECT_DISTANCE,
+  ).filter(({tag, key}) => tag !== 'AUX' && tag !== 'ADV' && key !== 'that');
+  switch (first?.tag) {
+    case 'PART':
+      return second?.tag === 'VERB';
+    case 'PRON':
+      return second?.tag !== 'NOUN';
+    case 'NOUN':
+    case 'PROPN':
+      return true;
+    default:
+      return words[verbIndex]?.key.endsWith('ing') ?? false;
+  }
+}
+
 /** Tells whether the word at `index` belongs to a noun phrase, and not to the verb at `verbIndex`. */
 export function isPreposition(
   pattern: Pattern,
@@ -70,6 +127,14 @@ export function isPreposition(
     isAmbiguous &&
     (startsEstimate(pattern, words, index) ||
       startsFixedPhrase(pattern, words, index))
+  ) {
+    return true;
+  }
+  if (
+    isAmbiguous &&
+    pattern.isSeparable &&
+    (isSeparated || isPassive(words, verbIndex)) &&
+    precedesClausalObject(words, index)
   ) {
     return true;
   }

@@ -48,13 +48,15 @@ export interface Pattern {
   needsCue: boolean;
   /** Whether a subject that is not a person counts as a cue: "the report came out". */
   acceptsInanimateSubject: boolean;
+  /** Whether an object after the particle counts as a cue: "put in a furnace". */
+  acceptsFollowingObject: boolean;
   /** Whether the sense is a free combination, which is explained but not suggested. */
   isFree: boolean;
 }
 
 const ALTERNATIVES = "[A-Za-z][A-Za-z'-]*[~+]?(?:\\|[A-Za-z][A-Za-z'-]*[~+]?)*";
 const PART = new RegExp(
-  `^(?:!?${ALTERNATIVES}|\\(${ALTERNATIVES}\\)|\\*|<(?:intr|start|end|cue|inanimate|free|${PARTICLE_TYPES.join('|')})>)$`,
+  `^(?:!?${ALTERNATIVES}|\\(${ALTERNATIVES}\\)|\\*|<(?:intr|start|end|cue|inanimate|transitive|free|${PARTICLE_TYPES.join('|')})>)$`,
 );
 
 export function isValidPattern(source: string): boolean {
@@ -143,7 +145,11 @@ export function parsePattern(source: string): Pattern {
     isPassive: parts.includes('<passive>'),
     allowsModifiers:
       startsWithVerb || (contentWordCount > 1 && elements.length > 2),
-    needsCue: parts.includes('<cue>') || parts.includes('<inanimate>'),
+    needsCue:
+      parts.includes('<cue>') ||
+      parts.includes('<inanimate>') ||
+      parts.includes('<transitive>'),
+    acceptsFollowingObject: parts.includes('<transitive>'),
     acceptsInanimateSubject: parts.includes('<inanimate>'),
     isFree: parts.includes('<free>'),
     isSeparable:

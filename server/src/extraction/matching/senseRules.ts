@@ -1,8 +1,14 @@
 import type {Lexicon, PatternRecord} from '../../lexicon/types';
 import {hasCue, isLiteralUse} from './cues';
-import {isDirectionalUse, precedesGoal, precedesLocation} from './direction';
+import {
+  isDirectionalUse,
+  isGaze,
+  precedesGoal,
+  precedesLocation,
+} from './direction';
 import {getNextWord} from './grammar';
 import {matchPattern} from './matchPattern';
+import {needsFollowingObject} from './particleContext';
 import {parsePattern, type Pattern} from './pattern';
 import type {Word} from './sentenceAnalyzer';
 import {hasInanimateSubject} from './subject';
@@ -31,7 +37,8 @@ function isAmbiguousMatch(
     (pattern.mustEndClause && !endsClause) ||
     (pattern.startsWithVerb &&
       (precedesGoal(words, wordIndexes) ||
-        precedesLocation(words, wordIndexes)))
+        precedesLocation(words, wordIndexes) ||
+        isGaze(words, wordIndexes)))
   );
 }
 
@@ -54,7 +61,8 @@ export function canHaveSense(
     !isAmbiguousMatch(pattern, words, wordIndexes) ||
     hasCue(record.cues, words, wordIndexes) ||
     (pattern.acceptsInanimateSubject &&
-      hasInanimateSubject(words, wordIndexes[0] ?? 0))
+      hasInanimateSubject(words, wordIndexes[0] ?? 0)) ||
+    (pattern.acceptsFollowingObject && needsFollowingObject(words, wordIndexes))
   );
 }
 

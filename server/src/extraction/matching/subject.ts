@@ -12,6 +12,11 @@ const ANIMATE_NOUNS = createWordSet(
 );
 /** The endings of most other words for people: "driver", "doctor", "dentist". */
 const AGENT_SUFFIX = /(er|or|man|ist|ian|ee|ress)$/;
+const ABSTRACT_SUFFIX = /(ment|[st]ion|ity|ness|ance|ing|ship)$/;
+/** Words whose noun phrase takes an infinitive: "let the engine warm up", "why does my screen freeze up". */
+const INFINITIVE_GOVERNORS = createWordSet(
+  "let lets letting help helps helped does doesn't didn't will won't would can could should",
+);
 const PLURAL_NOUNS = createWordSet('people police children men women');
 /** Verbs that pass their subject to the next verb: "rents keep going up". */
 const RAISING_VERBS = createWordSet('keep start begin continue seem go expect');
@@ -24,9 +29,11 @@ export function hasInanimateSubject(words: Word[], index: number): boolean {
   if (!subject) {
     return false;
   }
-  // The tagger can take a plural for a name at the start of a sentence: "Rates went up".
+  // The tagger can take a noun for a name at the start of a sentence: "Rates went up".
   const isNoun =
-    subject.tag === 'NOUN' || (subject === words[0] && isSForm(subject));
+    subject.tag === 'NOUN' ||
+    (subject === words[0] &&
+      (isSForm(subject) || ABSTRACT_SUFFIX.test(subject.key)));
   return isNoun
     ? !subject.forms.some(
         form => ANIMATE_NOUNS.has(form) || AGENT_SUFFIX.test(form),
@@ -45,6 +52,9 @@ export function followsAgreeingSubject(words: Word[], index: number): boolean {
   const boundary = previousWords.find(
     ({tag}) => !NOMINAL_TAGS.has(tag) && tag !== 'ADJ',
   );
+  if (INFINITIVE_GOVERNORS.has(boundary?.key ?? '')) {
+    return !isSForm(verb);
+  }
   const isPlural = isSForm(head) || PLURAL_NOUNS.has(head.key);
   return (!boundary || boundary.tag === 'SCONJ') && isPlural !== isSForm(verb);
 }

@@ -21,11 +21,11 @@ const NOUN_MODIFIER_TAGS = new Set(['ADJ', 'ADP', 'NUM', 'DET', 'NOUN']);
 const NOUN_MARKERS = createWordSet('at for from of with much any');
 /** Determiners that can also be, or end, a subject. */
 const SUBJECT_DETERMINERS = createWordSet('this that all both each');
+/** Modifiers that can also precede an uninflected verb: "better hurry up", "many end up here". */
+const VERB_MARKERS = createWordSet('first next best better likely many both');
 const BARE_INFINITIVE_VERBS = createWordSet(
   'help dare go come let make have do please pray say try',
 );
-/** Adjectives that can also precede an imperative: "better hurry up". */
-const SENTENCE_ADVERBS = createWordSet('first next best better');
 const SINGULAR_AUXILIARIES = createWordSet(
   "is was has does isn't wasn't hasn't doesn't",
 );
@@ -94,7 +94,7 @@ function startsCompoundNoun(words: Word[], index: number): boolean {
   ) {
     return (
       isSubject ||
-      (!beforePrevious && !hasObject && !SENTENCE_ADVERBS.has(previous.key))
+      (!beforePrevious && !hasObject && !VERB_MARKERS.has(previous.key))
     );
   }
   return isSubject && isSingularNoun(previous);
@@ -187,7 +187,7 @@ export function canBeVerb(
   }
   return (
     previous.key === 'to' ||
-    (SENTENCE_ADVERBS.has(previous.key) && !isInflected) ||
+    (VERB_MARKERS.has(previous.key) && !isInflected) ||
     (precedesParticle(words, index) && followsAgreeingSubject(words, index)) ||
     precedesParticleAndObject(words, index) ||
     (isInflected && SUBJECT_DETERMINERS.has(previous.key)) ||

@@ -16,6 +16,9 @@ export type Constraint = (
   words: AmbiguousWord[],
 ) => void;
 
+const MAX_SUBJECT_LENGTH = 4;
+
+const QUESTION_WORD = /^(what|why|how|where|when|long|much|often)$/;
 const QUESTION_AUXILIARY = /^(does|did|will|would|can|could|should)$/;
 
 function hasTag(word: AmbiguousWord, tag: Tag): boolean {
@@ -86,6 +89,44 @@ const constrainBeforeOf: Constraint = (_of, index, words) => {
   }
 };
 
+/** "The storm left thousands homeless" has a verb, because an adjective would precede the noun. */
+const constrainLeft: Constraint = (left, index, words) => {
+  const previous = words[index - 1];
+  if (
+    previous?.separator === '' &&
+    !hasTag(previous, 'JJ') &&
+    (isLikeliestTag(previous, 'NN') || isLikeliestTag(previous, 'NNS'))
+  ) {
+    allowAnalyses(left, ({tag}) => tag === 'VERB');
+  }
+};
+
+/** "It's not like we knew" has no second verb. */
+const constrainLike: Constraint = (like, index, words) => {
+  const verb = words[index - (words[index - 1]?.key === 'not' ? 2 : 1)];
+  if (verb && (hasTag(verb, 'BE') || hasTag(verb, 'PRP_BE'))) {
+    excludeTag(like, 'VB');
+  }
+};
+
+/** "How long does the trip take" needs a verb after the subject. */
+const constrainQuestion: Constraint = (_auxiliary, index, words) => {
+  if (index > 0 && !QUESTION_WORD.test(words[index - 1]?.key ?? '')) {
+    return;
+  }
+  const verb = words
+    .slice(index + 2, index + 2 + MAX_SUBJECT_LENGTH)
+    .find(word => word.separator !== '' || isLikeliestTag(word, 'VB'));
+  const subject = words[index + 1];
+  const followsDeterminer =
+    subject &&
+    verb === words[index + 2] &&
+    (hasTag(subject, 'ARTICLE') || hasTag(subject, 'PRP$'));
+  if (verb && !followsDeterminer && isLikeliestTag(verb, 'VB')) {
+    allowAnalyses(verb, ({tag}) => tag === 'VERB');
+  }
+};
+
 /** The rules that tag bigrams cannot express, by the key of the word that they start from. */
 export const CONSTRAINTS_BY_TRIGGER = new Map([
   ['this', constrainDemonstrative],
@@ -94,4 +135,8 @@ export const CONSTRAINTS_BY_TRIGGER = new Map([
   ['very', constrainAfterDegreeWord],
   ['too', constrainAfterDegreeWord],
   ['of', constrainBeforeOf],
+  ['left', constrainLeft],
+  ['like', constrainLike],
+  ['does', constrainQuestion],
+  ['did', constrainQuestion],
 ]);

@@ -33,7 +33,7 @@ it.each([
   ['level', '7'],
   ['register', 'posh'],
   ['zh', 'I think'],
-  ['pattern', 'give~ up <transitive>'],
+  ['pattern', 'give~ up <unknown>'],
 ])('names the file and the column for the %s "%s"', (column, value) => {
   expect(() => parseRow({[column]: value})).toThrow(
     new RegExp(`idiom.test.tsv.*${column}`, 's'),
