@@ -43,7 +43,10 @@ const waitForSourceCount = count =>
 
 async function pressButton(name) {
   const button = await screen.findByText(name);
-  await act(async () => fireEvent.press(button));
+  // The handler's promise is not returned, because it can wait for the Paywall.
+  await act(async () => {
+    fireEvent.press(button);
+  });
 }
 
 async function openPaywall() {
