@@ -8,7 +8,7 @@ import {
 /** A string is spoken at `FAKE_WORD_MS` a word, and a number is a silence in ms. */
 export type SpeechScript = (string | number)[];
 
-export const FAKE_WORD_MS = 400;
+const FAKE_WORD_MS = 400;
 
 const PCM_RANGE = 32_768;
 const SAMPLES_PER_STEP = 384;

@@ -3,6 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {getFreeLimits} from '@core/billing';
 import {countSources} from '@core/corpus';
 import {useDatabaseQuery} from '@core/query';
+import {MINUTE_MS} from '@core/scheduler';
 import {
   useIsMember,
   useRequireMembership,
@@ -11,8 +12,6 @@ import {
 
 import {getMembershipStatus, isSuspended} from './membershipStatus';
 import {useManageSubscription} from './useSubscription';
-
-const MINUTE_MS = 60_000;
 
 /** `onPress` is undefined for a membership that no store manages. */
 export function useMembershipSummary() {

@@ -1,7 +1,6 @@
 import type {SourceSummary} from '@core/corpus';
+import {MINUTE_MS} from '@core/scheduler';
 import {useIsMember, useSessionState} from '@core/services';
-
-export const MINUTE_MS = 60_000;
 
 /** An unknown duration counts as 0. */
 export function sumDurationsMs(sources: SourceSummary[]): number {
