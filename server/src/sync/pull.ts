@@ -1,11 +1,11 @@
 import {BATCH_SIZE, type PulledChange, type SqlRow} from '@phrasetrail/corpus';
 
-import type {Dependencies} from '../dependencies';
+import type {FileContext} from '../files/storage';
 import {getRevision} from '../records/revisions';
-import type {UserScope} from '../records/userScope';
 import {yieldToRequests} from '../yieldToRequests';
 import {advanceCursor, type Cursor} from './cursor';
 import {readHistoryBatch, startHistory} from './history';
+import {purgeDeletedSources} from './purge';
 import {
   listUnchangedStreams,
   readStreamBatch,
@@ -58,7 +58,7 @@ function findPendingStream(
  * The stream of an entity outside `entityNames` keeps its revision.
  */
 export async function pullPage(
-  scope: UserScope & Pick<Dependencies, 'getTime'>,
+  scope: FileContext,
   startCursor: Cursor,
   entityNames: string[],
 ): Promise<Page> {
@@ -105,6 +105,8 @@ export async function pullPage(
     textLength += getTextLength(batch.rows);
     if (name === 'history' || batch.rows.length === BATCH_SIZE) {
       await yieldToRequests();
+      // Until its purge ends, a Source that was deleted meanwhile has Sentences without a parent.
+      await purgeDeletedSources(scope);
       // Other requests may have written to the earlier streams meanwhile.
       latestRevision = getRevision(scope);
       unchangedNames = undefined;
