@@ -95,7 +95,7 @@ export function createDependencies(
     stores = createStores({config, logger, getTime}),
     lexicon = openLexicon(LEXICON_DIRECTORY),
     embeddings = openEmbeddings(lexicon),
-    phraseIndex = createPhraseIndex({database, embeddings, logger}),
+    phraseIndex = createPhraseIndex({config, database, embeddings, logger}),
     languageModel = createLanguageModel(config.languageModel, database, logger),
     explainer = createModelExplainer(createExplainer(lexicon), languageModel),
     translator = createTranslator(languageModel),

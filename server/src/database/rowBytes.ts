@@ -15,7 +15,7 @@ function buildSizeExpression(
       [tableName],
     )
     .map(({name, type}) =>
-      type === 'TEXT'
+      type === 'TEXT' || type === 'BLOB'
         ? `ifnull(octet_length(${rowName}.${name}), 0)`
         : NUMBER_BYTES,
     )

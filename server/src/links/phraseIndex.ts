@@ -11,6 +11,7 @@ import type {
   Term,
 } from '../embeddings/types';
 import {decodeFloats, getRow} from '../embeddings/vectors';
+import {isStorageFull, type LimitConfig} from '../records/rowLimit';
 import type {UserScope} from '../records/userScope';
 import {createTimeSlicer} from '../yieldToRequests';
 import {embedChangedPhrases} from './embedPhrases';
@@ -31,6 +32,7 @@ export interface PhraseIndex {
 }
 
 interface PhraseIndexDependencies {
+  config: LimitConfig;
   database: Database;
   embeddings: Embeddings;
   logger: Logger;
@@ -67,6 +69,7 @@ function loadNextMatrix(scope: UserScope, matrices: PhraseMatrix[]): boolean {
 }
 
 export function createPhraseIndex({
+  config,
   database,
   embeddings,
   logger,
@@ -81,9 +84,10 @@ export function createPhraseIndex({
   let isClosed = false;
 
   async function embedAllChanges(userId: string): Promise<void> {
+    const scope = {config, database, userId};
     let hasChanges = true;
-    while (hasChanges && !isClosed) {
-      hasChanges = await embedChangedPhrases({database, userId}, embeddings);
+    while (hasChanges && !isClosed && !isStorageFull(scope)) {
+      hasChanges = await embedChangedPhrases(scope, embeddings);
     }
   }
 

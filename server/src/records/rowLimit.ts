@@ -1,10 +1,11 @@
 import type {Config} from '../config';
 import type {UserScope} from './userScope';
 
-/** The share of the row limit that new Sources and uploads may fill. The rest is for study data. */
+/** The share of the row limit that new Sources, uploads and embeddings may fill. The rest is for study data. */
 const SOURCE_SHARE = 0.9;
 
-type LimitScope = UserScope & {config: Config};
+export type LimitConfig = Pick<Config, 'maxRowBytesPerUser'>;
+type LimitScope = UserScope & {config: LimitConfig};
 
 function hasRowBytes(
   {database, userId}: UserScope,
@@ -17,7 +18,7 @@ function hasRowBytes(
   return row !== null;
 }
 
-/** True if the account takes no new Source or upload. Grades, Phrases and edits still sync. */
+/** True if the account takes no new Source, upload or embedding. Grades, Phrases and edits still sync. */
 export function isStorageFull(scope: LimitScope): boolean {
   return hasRowBytes(scope, SOURCE_SHARE * scope.config.maxRowBytesPerUser);
 }

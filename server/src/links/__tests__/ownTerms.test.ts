@@ -6,6 +6,7 @@ import {LEXICON_DIRECTORY} from '../../lexicon/files';
 import {openLexicon} from '../../lexicon/openLexicon';
 import {createLogger} from '../../logger';
 import {insertRecords, updateRecord} from '../../records/repository';
+import {isAtRowLimit} from '../../records/rowLimit';
 import {findOrCreateUser} from '../../users/repository';
 import {findOwnTerms} from '../ownTerms';
 import {createPhraseIndex} from '../phraseIndex';
@@ -31,7 +32,9 @@ function createAccount(phrases) {
   const database = openDatabase(':memory:');
   onTestFinished(database.close);
   const userId = findOrCreateUser(database, 'member@example.com', 0).id;
-  const context = {database, embeddings, userId, logger: createLogger('error')};
+  const config = {maxRowBytesPerUser: Infinity};
+  const logger = createLogger('error');
+  const context = {config, database, embeddings, logger, userId};
   insertRecords(context, 'phrase', phrases);
   return {...context, phraseIndex: createPhraseIndex(context)};
 }
@@ -185,6 +188,41 @@ describe('a background update', () => {
     await account.phraseIndex.close();
 
     expect(listEmbeddedLemmas(account)).toEqual([]);
+  });
+});
+
+describe('the storage limit', () => {
+  const readRowBytes = ({database}) =>
+    database.selectOne('SELECT row_bytes FROM users').row_bytes;
+
+  test('counts each byte of a vector', async () => {
+    const account = await createEmbeddedAccount([SYNONYM]);
+    const previousBytes = readRowBytes(account);
+
+    account.database.modify(
+      'UPDATE phrase_embeddings SET vector = zeroblob(length(vector) + 100)',
+    );
+
+    expect(readRowBytes(account)).toBe(previousBytes + 100);
+  });
+
+  test('is not reached by embedding a nearly full account', async () => {
+    const account = createAccount([SYNONYM]);
+    account.config.maxRowBytesPerUser = readRowBytes(account) + 1;
+
+    await listLinkedLemmas(account);
+
+    expect(isAtRowLimit(account)).toBe(false);
+  });
+
+  test('defers a Link only until there is room', async () => {
+    const account = createAccount([SYNONYM]);
+    account.config.maxRowBytesPerUser = 1;
+    await listLinkedLemmas(account);
+
+    account.config.maxRowBytesPerUser = Infinity;
+
+    expect(await listLinkedLemmas(account)).toEqual([SYNONYM.lemma]);
   });
 });
 
