@@ -18,8 +18,11 @@ const SCOPE_CONDITIONS: Record<ReviewScope['kind'], string> = {
     WHERE folder_rowid = (SELECT rowid FROM folders WHERE id = ?) AND card_rowid = +cards.rowid)`,
 };
 
-const IS_NOT_PENDING_DELETION = `cards.rowid NOT IN (
-  SELECT rowid FROM cards WHERE phrase_id IN (SELECT id FROM phrases WHERE is_pending_deletion = 1)
+/** SQLite evaluates the first operand once, and it usually spares each Card the second. */
+const IS_NOT_PENDING_DELETION = `(
+  NOT EXISTS (SELECT 1 FROM phrases WHERE is_pending_deletion = 1) OR cards.rowid NOT IN (
+    SELECT rowid FROM cards WHERE phrase_id IN (SELECT id FROM phrases WHERE is_pending_deletion = 1)
+  )
 )`;
 
 /** Returns the condition on `cards` for `scope`, or for the whole corpus without one. */
