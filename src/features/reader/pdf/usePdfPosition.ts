@@ -68,6 +68,15 @@ export function usePdfPosition(
         getPageProgress(target.page, target.pageCount),
       ),
   });
+
+  /** `source.progress` is stale until the last page move has been stored and read again. */
+  function getCurrentProgress(): number {
+    const lastMove = pageMutation.variables;
+    return lastMove && lastMove.page === page
+      ? getPageProgress(lastMove.page, lastMove.pageCount)
+      : source.progress;
+  }
+
   const viewMutation = useMutation({
     async mutationFn() {
       const target =
@@ -76,7 +85,7 @@ export function usePdfPosition(
           : await getTextPosition(page);
       setPosition(target);
       if (isReading) {
-        await storePosition(target, source.progress);
+        await storePosition(target, getCurrentProgress());
       }
     },
   });

@@ -82,6 +82,18 @@ test('a turned page is stored with its first Sentence', async () => {
   );
 });
 
+test('a switch to the text directly after a page turn keeps its progress', async () => {
+  const {readPosition} = await openReader({position: PAGE_POSITION});
+  await callPdfView('onLoad', {pageCount: 5, outline: []});
+  const textRadio = await screen.findByRole('radio', {name: 'Text'});
+
+  fireEvent(screen.getByTestId('pdf-view'), 'pageChange', 4);
+  fireEvent.press(textRadio);
+
+  await screen.findByRole('radio', {name: 'Text', checked: true});
+  expect(await readPosition()).toMatchObject({progress: 0.75});
+});
+
 test('a scan reopens at its page', async () => {
   await openReader({sentences: [], position: PAGE_POSITION});
   expect(await findInitialPage()).toBe(2);
