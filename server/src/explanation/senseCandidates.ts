@@ -33,7 +33,7 @@ export interface SenseCandidate {
 
 const UNALIGNED_GLOSS_SCORE = -2.5;
 /** For a dictionary's sense with a part of speech that the data files omit. */
-const RARE_PART_OF_SPEECH_PENALTY = 4;
+const RARE_PART_OF_SPEECH_PENALTY = 7;
 
 /** Lowers a dictionary's `candidate` if the data files have senses of the same lemma. */
 function demoteCandidate(
