@@ -2,6 +2,7 @@ import {buildPdf, layOutLines} from '../../server/dev/testing/buildPdf';
 import {expect, pickFile, signIn, test} from '../support';
 import {createBookFile, FILE_URL, submitBook} from '../support/bookFiles';
 import {getSourceRow} from '../support/import';
+import {openSource} from '../support/reader';
 
 test('files', async ({page, openDevice, email, t, captureScreenshot}) => {
   test.slow();
@@ -69,7 +70,7 @@ test('files', async ({page, openDevice, email, t, captureScreenshot}) => {
   await captureScreenshot('files-other-device');
   await tapButton(t('back'));
   await tapButton(t('sourceFile:cancelTransfer'));
-  await openBook('The Orchard');
+  await openSource(page, 'The Orchard');
   await tapButton(t('back'));
   await page.getByTestId('continue-card').scrollIntoViewIfNeeded();
   await captureScreenshot('files-library-stopped');
