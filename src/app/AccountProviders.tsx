@@ -3,7 +3,7 @@ import {QueryClientProvider} from '@tanstack/react-query';
 import {type PropsWithChildren, useEffect, useMemo, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 
-import {OverlayHost, showSnackbar, SnackbarHost} from '@ui/overlays';
+import {OverlayHost, showSnackbar} from '@ui/overlays';
 import {useTheme} from '@ui/theme';
 import {
   createQueryClient,
@@ -53,7 +53,6 @@ export function AccountProviders({
       <QueryClientProvider client={queryClient}>
         <NavigationContainer theme={navigationTheme}>
           <OverlayHost>{children}</OverlayHost>
-          <SnackbarHost />
         </NavigationContainer>
       </QueryClientProvider>
     </AccountContext>

@@ -13,6 +13,7 @@ import {
 import {BackHandler, View} from 'react-native';
 
 import {useTheme} from '../theme';
+import {SnackbarHost} from './Snackbar';
 
 /** The keys of the open Overlays, from the bottom to the top. */
 const OverlayKeysContext = createContext<string[]>([]);
@@ -22,7 +23,7 @@ const SetOverlayKeysContext = createContext<Dispatch<SetStateAction<string[]>>>(
   },
 );
 
-/** Renders every open Overlay above `children`, which it hides from screen readers meanwhile. */
+/** Renders the Overlays and the snackbar above `children`, which an open Overlay hides from screen readers. */
 export function OverlayHost({children}: PropsWithChildren) {
   const {tw} = useTheme();
   const [overlayKeys, setOverlayKeys] = useState<string[]>([]);
@@ -38,6 +39,8 @@ export function OverlayHost({children}: PropsWithChildren) {
             {children}
           </View>
         </PortalProvider>
+        {/* At the bottom it would cover a Sheet's actions. */}
+        <SnackbarHost edge={overlayKeys.length > 0 ? 'top' : 'bottom'} />
       </OverlayKeysContext>
     </SetOverlayKeysContext>
   );

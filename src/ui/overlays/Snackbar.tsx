@@ -13,6 +13,7 @@ const ACTION_DURATION_MS = 6000;
 /** Clears a screen's footer. */
 const MIN_BOTTOM_OFFSET = 84;
 const ANCHOR_MARGIN = 20;
+const TOP_OFFSET = 8;
 
 interface Snackbar {
   message: string;
@@ -34,7 +35,7 @@ export function showSnackbar(snackbar: Snackbar): void {
   replaceSnackbar(snackbar);
 }
 
-export function SnackbarHost() {
+export function SnackbarHost({edge}: {edge: 'top' | 'bottom'}) {
   const {tw} = useTheme();
   const insets = useSafeAreaInsets();
   const snackbar = useCurrentSnackbar();
@@ -68,7 +69,9 @@ export function SnackbarHost() {
       pointerEvents={action ? 'box-none' : 'none'}
       style={[
         tw`absolute inset-x-4 items-center`,
-        {bottom: insets.bottom + bottomOffset},
+        edge === 'top'
+          ? {top: insets.top + TOP_OFFSET}
+          : {bottom: insets.bottom + bottomOffset},
       ]}
     >
       <View
