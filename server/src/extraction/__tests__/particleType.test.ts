@@ -22,6 +22,7 @@ it.each([
   ['call~ * back', 'They called back.', 'adverb'],
   ['sit~ around <intr>', 'They sat around.', 'adverb'],
   ['move~ in <intr> <adverb>', 'They moved in.', 'adverb'],
+  ['go~ down in flames', 'They went down in flames.', 'adverb'],
   ['look~ after', 'They look after us.', null],
 ])('types the second word of "%s" in "%s" as %s', (source, text, expected) => {
   expect(getParticleType(parsePattern(source), analyzeSentence(text), 2)).toBe(

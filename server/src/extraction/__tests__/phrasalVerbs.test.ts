@@ -54,6 +54,39 @@ it.each([
   ['in a question', 'Why does my screen freeze up?', 'freeze up'],
   ['after a quantifier', 'Many end up homeless.', 'end up'],
   ['around a partitive', 'I threw most of it out.', 'throw out'],
+  ['after an introductory phrase', 'At the hotel we checked in.', 'check in'],
+  [
+    'after an introductory clause',
+    'When I got the lamp I plugged it in.',
+    'plug in',
+  ],
+  ['before an origin', 'He stepped down from his post.', 'step down'],
+  ['before an emphatic pronoun', 'I can drop it off myself.', 'drop off'],
+  ['between an object and a vocative', 'Turn it off guys.', 'turn off'],
+  ['before "right now"', 'There is a sale going on right now.', 'go on'],
+  ['before "north of"', 'I grew up north of Boston.', 'grow up'],
+  ['before "close to"', 'He showed up close to midnight.', 'show up'],
+  ['before a price', 'I put in $500 last year.', 'put in'],
+  ['in a perfect question', 'Has the firm taken over its rival?', 'take over'],
+  [
+    'in an infinitive of purpose',
+    'I need something to turn on the lights.',
+    'turn on',
+  ],
+  ['after "and"', 'It beeps and locks up.', 'lock up'],
+  [
+    'between "back" and a clause',
+    'Get it turned back on before we leave.',
+    'turn on',
+  ],
+  ['as an imperative', 'Just throw in some slides.', 'throw in'],
+  ['in an idiom before "of"', 'I took time off of work.', 'take time off'],
+  [
+    'with a subject that ends like an agent',
+    'The sticker came off.',
+    'come off',
+  ],
+  ['around an adverb of manner', 'Prices went sharply up.', 'go up'],
 ])('finds a phrasal verb %s', (_, text, expected) => {
   expect(listLemmas(text)).toContain(expected);
 });
@@ -112,6 +145,35 @@ it.each([
   ['"up to date"', 'We keep up to date records.', 'keep up'],
   ['a gaze without a goal', 'He looked up and smiled.', 'look up'],
   ['the place of an object', 'I called a shop up in Vermont.', 'call up'],
+  [
+    'a preposition in a question',
+    'What kind of oil do I put on the chain?',
+    'put on',
+  ],
+  [
+    'a preposition in a relative clause',
+    'The stuff they put on the fries is great.',
+    'put on',
+  ],
+  ['a preposition in an adverbial', 'I tried on several occasions.', 'try on'],
+  ['"out" before an outdoor place', 'We stood out in the rain.', 'stand out'],
+  [
+    'a noun with an adjective after a verb',
+    'They offer free pick up.',
+    'pick up',
+  ],
+  ['a noun after "during"', 'It jammed during set up.', 'set up'],
+  ['a noun with "in"', 'Check in was slow.', 'check in'],
+  [
+    'a noun before a path',
+    'It is a couple of blocks up the street.',
+    'block up',
+  ],
+  [
+    'a motion before an infinitive',
+    'They will come down to feed it.',
+    'come down to',
+  ],
 ])('does not take %s for a phrasal verb', (_, text, lemma) => {
   expect(listLemmas(text)).not.toContain(lemma);
 });

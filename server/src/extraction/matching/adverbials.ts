@@ -45,6 +45,7 @@ export function startsAdverbial(words: Word[]): boolean {
     isDay(first) ||
     second?.key === 'ago' ||
     first.key === 'mid' ||
+    (first.key === 'right' && /^(ADV|ADP)$/.test(second?.tag ?? '')) ||
     (first.key === 'one' && second?.key === 'by') ||
     (first.key === 'first' && second?.key === 'thing')
   ) {

@@ -1,6 +1,6 @@
 import {isKeyword} from './cues';
 import {precedesAmount} from './fixedPhrases';
-import {findObjectEnd, getNextWord, isPassive} from './grammar';
+import {getNextWord, isPassive, listObjectWords} from './grammar';
 import {getParticleType} from './particleType';
 import type {Pattern} from './pattern';
 import type {Word} from './sentenceAnalyzer';
@@ -9,6 +9,7 @@ import {
   createWordSet,
   DIRECTED_MOTION_VERBS,
   isParticle,
+  SPATIAL_PARTICLES,
 } from './wordClasses';
 
 const PATH_PREPOSITIONS = createWordSet('up down off');
@@ -31,22 +32,16 @@ const PATH_VERBS = new Set([
     ' ',
   ),
 ]);
-const GOAL_PARTICLES = createWordSet('up down out over');
 /** Objects that make "take" a verb of motion. */
 const JOURNEY_NOUNS = createWordSet(
   'bus cab taxi train subway ferry shuttle elevator ride drive walk stroll',
 );
-const PLACE_PREPOSITIONS = createWordSet('at by in near to');
 const GOAL_WORDS = createWordSet(
   'to into onto toward towards from through here there',
 );
 
 function isFormOfAny(verbs: ReadonlySet<string>, word?: Word): boolean {
   return word?.forms.some(form => verbs.has(form)) ?? false;
-}
-
-function listObjectWords(words: Word[], index: number): Word[] {
-  return words.slice(index + 1, findObjectEnd(words, index) ?? 0);
 }
 
 /** Only a preposition takes the objects in "mix in a bowl" and "settled in the valley". */
@@ -86,7 +81,8 @@ export function isDirectionalUse(
   const isOutOf =
     (particle === 'out' || particle === 'off') &&
     getNextWord(words, particleIndex)?.key === 'of' &&
-    pattern.markedParticleType !== 'preposition';
+    pattern.markedParticleType !== 'preposition' &&
+    pattern.contentWordCount < 2;
   if (isOutOf && !wordIndexes.includes(particleIndex - 1)) {
     return true;
   }
@@ -100,7 +96,9 @@ export function isDirectionalUse(
   const isPath =
     object[0]?.key === 'the' &&
     PATH_NOUNS.has(object[1]?.key ?? '') &&
-    (!pattern.isSeparable || isFormOfAny(PATH_VERBS, verb));
+    (!pattern.isSeparable ||
+      verb?.tag === 'NOUN' ||
+      isFormOfAny(PATH_VERBS, verb));
   const hasUnexpectedObject =
     object.length > 0 && !acceptsObject(pattern, words, particleIndex);
   return (
@@ -115,7 +113,7 @@ export function precedesGoal(words: Word[], wordIndexes: number[]): boolean {
   const next = getNextWord(words, particleIndex);
   const verb = words[verbIndex];
   const particle = words[particleIndex]?.key ?? '';
-  if (wordIndexes.length > 2 || !next || !GOAL_PARTICLES.has(particle)) {
+  if (wordIndexes.length > 2 || !next || !SPATIAL_PARTICLES.has(particle)) {
     return false;
   }
   if (!GOAL_WORDS.has(next.key)) {
@@ -128,39 +126,16 @@ export function precedesGoal(words: Word[], wordIndexes: number[]): boolean {
   ) {
     return true;
   }
-  return isFormOfAny(TRANSPORT_VERBS, verb)
-    ? PATH_PREPOSITIONS.has(particle) &&
-        next.key !== 'from' &&
-        next.tag !== 'PART'
-    : isFormOfAny(DIRECTED_MOTION_VERBS, verb) ||
-        isFormOfAny(OTHER_MOTION_VERBS, verb);
-}
-
-/** Tells whether a particle can start an adverbial of place: "called a shop up in Vermont", "got down here". */
-export function precedesLocation(
-  words: Word[],
-  wordIndexes: number[],
-): boolean {
-  const [verbIndex = 0, particleIndex = 0] = wordIndexes;
-  const next = getNextWord(words, particleIndex);
-  if (
-    wordIndexes.length > 2 ||
-    !next ||
-    !GOAL_PARTICLES.has(words[particleIndex]?.key ?? '')
-  ) {
+  if (isFormOfAny(DIRECTED_MOTION_VERBS, verb)) {
+    return true;
+  }
+  // The other verbs keep their sense before an origin: "stepped down from his post".
+  if (next.key === 'from') {
     return false;
   }
-  const isDeictic = next.key === 'here' || next.key === 'there';
-  if (particleIndex === verbIndex + 1) {
-    return isDeictic && words[verbIndex]?.lemma === 'get';
-  }
-  // An indefinite object usually follows a true particle.
-  const isIndefinite = /^an?$/.test(words[verbIndex + 1]?.key ?? '');
-  return (
-    words[particleIndex - 1]?.tag === 'NOUN' &&
-    (isDeictic ||
-      (isIndefinite && next.tag === 'ADP' && PLACE_PREPOSITIONS.has(next.key)))
-  );
+  return isFormOfAny(TRANSPORT_VERBS, verb)
+    ? PATH_PREPOSITIONS.has(particle) && next.tag !== 'PART'
+    : isFormOfAny(OTHER_MOTION_VERBS, verb);
 }
 
 /** Accepts "looked down at her" and "looked up and smiled". */
@@ -170,7 +145,7 @@ export function isGaze(words: Word[], wordIndexes: number[]): boolean {
   if (
     wordIndexes.length > 2 ||
     particleIndex > verbIndex + 1 ||
-    !GOAL_PARTICLES.has(words[particleIndex]?.key ?? '') ||
+    !SPATIAL_PARTICLES.has(words[particleIndex]?.key ?? '') ||
     !isFormOfAny(GAZE_VERBS, verb)
   ) {
     return false;

@@ -12,6 +12,7 @@ import {
   ADVERBIAL_PARTICLES,
   CALENDAR_NOUNS,
   createWordSet,
+  PHRASE_BOUNDARY_TAGS,
   TIME_NOUNS,
 } from './wordClasses';
 
@@ -34,7 +35,7 @@ const UNIT_HEADS_BY_PARTICLE = new Map([
 const ADVERB_ENDS_BY_PARTICLE = new Map([
   ['up', createWordSet('north front close hill stream river')],
   ['down', createWordSet('south east town hill stream river')],
-  ['out', createWordSet('east west front')],
+  ['out', createWordSet('east west front loud')],
   ['back', createWordSet('north south east west')],
 ]);
 /** The words that form a modifier with a preceding "off": "off brand batteries". */
@@ -68,6 +69,17 @@ export function precedesAmount(words: Word[], index: number): boolean {
     TIME_NOUNS.has(unit) ||
     UNIT_NOUNS.has(unit)
   );
+}
+
+/** Accepts the first word of "down south" and "up close", but not of "up north of Boston" and "up close to midnight". */
+function startsTwoWordAdverb(words: Word[], index: number): boolean {
+  const adverbEnds = ADVERB_ENDS_BY_PARTICLE.get(words[index]?.key ?? '');
+  const nextKey = getNextWord(words, index)?.key ?? '';
+  if (!adverbEnds?.has(nextKey)) {
+    return false;
+  }
+  const {key, tag} = getNextWord(words, index + 1) ?? {};
+  return tag !== 'NOUN' && key !== (nextKey === 'close' ? 'to' : 'of');
 }
 
 /** Accepts the first word of "up to ten", "up and down", "out there", "back on" and "down south". */
@@ -108,14 +120,16 @@ export function startsFixedAdverb(
         particle === 'out' && pattern.isSeparable && afterNext?.tag !== 'AUX'
       );
     case 'on':
-      return particle === 'back' && pattern.isSeparable && !afterNext;
+      return (
+        particle === 'back' &&
+        pattern.isSeparable &&
+        (!afterNext || PHRASE_BOUNDARY_TAGS.has(afterNext.tag))
+      );
     default:
       return (
         (particle === 'back' && ADVERBIAL_PARTICLES.has(next?.key ?? '')) ||
         (particle === 'off' && OFF_COMPLEMENTS.has(next?.key ?? '')) ||
-        (afterNext?.tag !== 'NOUN' &&
-          (ADVERB_ENDS_BY_PARTICLE.get(particle)?.has(next?.key ?? '') ??
-            false))
+        startsTwoWordAdverb(words, index)
       );
   }
 }
@@ -153,7 +167,8 @@ export function startsFixedPhrase(
     (particle === 'on' || pattern.needsCue) &&
     (tag === 'NUM' || (tag === 'NOUN' && key.endsWith('s')));
   return (
-    (/^[\d$£]/.test(separator) && !isCountedObject) ||
+    (/^\d/.test(separator) && !isCountedObject) ||
+    (/^[$£]/.test(separator) && APPROXIMATORS.has(particle)) ||
     CALENDAR_NOUNS.has(key) ||
     AMBIGUOUS_MONTHS.has(nextWords[0]?.text ?? '') ||
     (particle === 'over' &&

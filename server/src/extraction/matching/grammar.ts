@@ -162,3 +162,8 @@ export function findObjectEnd(words: Word[], index: number): number | null {
   }
   return isFollowedByObject(words, index) ? lastIndex + 1 : null;
 }
+
+/** Returns the noun phrase that follows `index`, which is empty without one. */
+export function listObjectWords(words: Word[], index: number): Word[] {
+  return words.slice(index + 1, findObjectEnd(words, index) ?? 0);
+}

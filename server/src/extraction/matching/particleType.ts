@@ -37,6 +37,15 @@ function governsNoun(pattern: Pattern, words: Word[], index: number): boolean {
   );
 }
 
+/** Accepts "go down in flames" and "come out on top", which are figurative only as a whole. */
+function isMotionIdiom({elements: [verb], contentWordCount}: Pattern): boolean {
+  return (
+    contentWordCount > 1 &&
+    verb?.type === 'word' &&
+    DIRECTED_MOTION_VERBS.has(verb.keys[0] ?? '')
+  );
+}
+
 /** Returns the function of the word at `index` in a match of `pattern`, or null if it is never a particle. */
 export function getParticleType(
   pattern: Pattern,
@@ -57,5 +66,7 @@ export function getParticleType(
   ) {
     return 'preposition';
   }
-  return IDIOMATIC_PARTICLES.has(key) ? 'particle' : 'adverb';
+  return IDIOMATIC_PARTICLES.has(key) && !isMotionIdiom(pattern)
+    ? 'particle'
+    : 'adverb';
 }

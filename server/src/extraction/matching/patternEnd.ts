@@ -4,16 +4,10 @@ import {getNextWord, isFollowedByObject} from './grammar';
 import {isPreposition} from './particleContext';
 import type {Pattern} from './pattern';
 import type {Word} from './sentenceAnalyzer';
-import {createWordSet, isParticle} from './wordClasses';
+import {isParticle, PHRASE_BOUNDARY_TAGS, VOCATIVES} from './wordClasses';
 
 /** A longer pattern is no chance combination, whatever follows it. */
 const MAX_AMBIGUOUS_LENGTH = 3;
-
-const PHRASE_BOUNDARY_TAGS = createWordSet('ADP ADV CCONJ SCONJ');
-/** Informal text omits the comma before these: "come on man". */
-const VOCATIVES = createWordSet(
-  'man dude guys people folks buddy mate baby honey sir',
-);
 
 export interface Attempt {
   pattern: Pattern;

@@ -1,14 +1,10 @@
 import type {Lexicon, PatternRecord} from '../../lexicon/types';
 import {hasCue, isLiteralUse} from './cues';
-import {
-  isDirectionalUse,
-  isGaze,
-  precedesGoal,
-  precedesLocation,
-} from './direction';
+import {isDirectionalUse, isGaze, precedesGoal} from './direction';
+import {needsFollowingObject} from './frontedObject';
 import {getNextWord} from './grammar';
+import {precedesLocation} from './location';
 import {matchPattern} from './matchPattern';
-import {needsFollowingObject} from './particleContext';
 import {parsePattern, type Pattern} from './pattern';
 import type {Word} from './sentenceAnalyzer';
 import {hasInanimateSubject} from './subject';

@@ -12,6 +12,10 @@ const ANIMATE_NOUNS = createWordSet(
 );
 /** The endings of most other words for people: "driver", "doctor", "dentist". */
 const AGENT_SUFFIX = /(er|or|man|ist|ian|ee|ress)$/;
+/** Common words for things that have one of those endings. */
+const INANIMATE_NOUNS = createWordSet(
+  'alternator answer charger coffee color compressor computer cover door dryer error fee filter generator heater letter list matter meter monitor motor number offer order paper poster power printer quarter router sensor server sticker summer timer tower trailer tree water weather winter',
+);
 const ABSTRACT_SUFFIX = /(ment|[st]ion|ity|ness|ance|ing|ship)$/;
 /** Words whose noun phrase takes an infinitive: "let the engine warm up", "why does my screen freeze up". */
 const INFINITIVE_GOVERNORS = createWordSet(
@@ -36,7 +40,9 @@ export function hasInanimateSubject(words: Word[], index: number): boolean {
       (isSForm(subject) || ABSTRACT_SUFFIX.test(subject.key)));
   return isNoun
     ? !subject.forms.some(
-        form => ANIMATE_NOUNS.has(form) || AGENT_SUFFIX.test(form),
+        form =>
+          ANIMATE_NOUNS.has(form) ||
+          (AGENT_SUFFIX.test(form) && !INANIMATE_NOUNS.has(form)),
       )
     : INANIMATE_PRONOUNS.has(subject.key);
 }

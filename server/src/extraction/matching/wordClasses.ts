@@ -5,6 +5,8 @@ export function createWordSet(words: string): ReadonlySet<string> {
 }
 
 export const NOMINAL_TAGS = createWordSet('DET PRON NOUN PROPN NUM');
+/** The tags of words that cannot continue a noun phrase. */
+export const PHRASE_BOUNDARY_TAGS = createWordSet('ADP ADV CCONJ SCONJ');
 /** The tags between a subject and its main verb: "has never had to". */
 export const VERB_GROUP_TAGS = createWordSet('AUX ADV PART');
 
@@ -14,6 +16,10 @@ export const REFLEXIVES = createWordSet(
 );
 export const SUBJECT_PRONOUNS = createWordSet('i he she we they there who');
 export const OBJECT_PRONOUNS = createWordSet('me you him it us them');
+/** Informal text omits the comma before these: "come on man". */
+export const VOCATIVES = createWordSet(
+  'man dude guys people folks buddy mate baby honey sir',
+);
 
 /** Words that only a noun or its modifiers can follow. */
 export const DETERMINERS = createWordSet(
@@ -28,6 +34,8 @@ export const ADVERBIAL_PARTICLES = createWordSet(
 export const AMBIGUOUS_PARTICLES = createWordSet(
   'in on over through around round about along across by behind',
 );
+/** Particles that can point to a place: "up to Boston", "out in the yard". */
+export const SPATIAL_PARTICLES = createWordSet('up down out over');
 export const PREPOSITIONS = createWordSet(
   'at to for from of with without into onto upon against after under beyond within between',
 );
