@@ -25,6 +25,8 @@ it.each([
   ['queer', 'How queer everybody looks!', 'ADJ', 'queer'],
   ['lunging', 'The dog kept lunging at us.', 'VERB', 'lunge'],
   ['resented', 'She resented the question.', 'VERB', 'resent'],
+  ['traveled', 'She traveled far.', 'VERB', 'travel'],
+  ['emails', 'He emails me every day.', 'VERB', 'email'],
   ['marks', 'We saw the claw-like marks of a rake.', 'NOUN', 'mark'],
   ['London', 'London is large.', 'PROPN', 'london'],
   [

@@ -19,6 +19,7 @@ export interface FormLexicon extends Pick<
 const CONTRACTED_BE =
   /'(re|m)$|^(he|she|it|that|there|who|what)'s$|^(is|are|was|were)n't$/;
 
+const REGULAR_FORM = /(?<=.{3})(ing|ed|s)$/;
 const REGULAR_VERB_FORM = /(?<=.{3})(ing|ed)$/;
 
 /** A number, an ordinal, a fraction or a compound with one: "eighty-seven", "two-thirds", "five-year". */
@@ -65,10 +66,28 @@ function isVerbEntry(entry: LexiconEntry | null): boolean {
   return !!entry?.sensesEn.some(({partOfSpeech}) => partOfSpeech === 'v');
 }
 
+/** ECDICT has entries without a base for American spellings ("traveled") and recent forms ("emails"). */
+function findUnlistedBaseForms(lexicon: FormLexicon, form: string): string[] {
+  const entry = REGULAR_FORM.test(form) ? lexicon.findEntry(form) : null;
+  if (!entry || entry.isProperName) {
+    return [];
+  }
+  if (isContentEntry(entry)) {
+    return lexicon.findBaseForms(form.replace(/l(?=ed$|ing$)/, 'll'));
+  }
+  return listLemmaCandidates(form).guessed.filter(lemma => {
+    const baseEntry = lexicon.findEntry(lemma);
+    return baseEntry && isContentEntry(baseEntry);
+  });
+}
+
 /** ECDICT gives some regular verb forms a wrong base: "lung" for "lunging", "regard" for "resented". */
 function findCorrectedBaseForms(lexicon: FormLexicon, form: string): string[] {
   const listedForms = lexicon.findBaseForms(form);
-  if (listedForms.length === 0 || !REGULAR_VERB_FORM.test(form)) {
+  if (listedForms.length === 0) {
+    return findUnlistedBaseForms(lexicon, form);
+  }
+  if (!REGULAR_VERB_FORM.test(form)) {
     return listedForms;
   }
   const isVerb = (lemma: string) => isVerbEntry(lexicon.findEntry(lemma));
