@@ -14,6 +14,7 @@ const WEIGHTED_LISTS = [
   {lemmas: readList('ranking/specialized.txt'), weight: 0.5},
   {lemmas: readList('ranking/oftenLiteral.txt'), weight: 0.55},
   {lemmas: readList('ranking/dated.txt'), weight: 0.6},
+  {lemmas: readList('ranking/textbook.txt'), weight: 0.65},
 ];
 
 /** Returns the factor of `lemma`'s score: that of the first list that has it, or else 1. */

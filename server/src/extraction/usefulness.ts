@@ -28,12 +28,14 @@ const POINTS_PER_EXAM_TAG = 2;
 /** For a headword that is also a form of another word ("editing"). */
 const INFLECTION_PENALTY = 6;
 
-const EXPRESSION_POINTS = 28;
+const EXPRESSION_POINTS = 31;
 const LITERARY_PENALTY = 10;
 /** For an idiom with a literal reading that its cues do not always reject ("break the ice"). */
 const AMBIGUITY_PENALTY = 8;
 /** The whole score of an expression without a level, whose match and gloss are less reliable. */
 const LONG_TAIL_POINTS = 10;
+/** The factor of a part's score that such an expression gets instead, if the result is higher. */
+const LONG_TAIL_PART_WEIGHT = 0.5;
 
 const IDIOMATIC_PARTICLE =
   / (up|down|off|out|over|across|through|forward|after|into)\b/;
@@ -85,11 +87,24 @@ function scoreWord(
   return applyWeight(points, getWordWeight(lexicon, lemma, learnerLevelNumber));
 }
 
-function hasOnlyBasicWords(lexicon: Lexicon, lemma: string): boolean {
-  return lemma
-    .split(' ')
-    .map(word => getWordDifficulty(lexicon, word.replace(/(n't|'s)$/, '')))
-    .every(word => word.levelNumber === 1);
+/** Its match displaces those of its parts: "platter" in "on a platter", "from scratch" in "start from scratch". */
+function scoreLongTailExpression(
+  lexicon: Lexicon,
+  {lemma, kind}: LexiconEntry,
+  learnerLevelNumber: number,
+): number {
+  const words = lemma.split(' ').map(word => word.replace(/(n't|'s)$/, ''));
+  const partScores = [...words, lemma.replace(/^\S+ /, '')].map(part =>
+    scoreLemma(lexicon, part, learnerLevelNumber),
+  );
+  const points = Math.round(Math.max(...partScores) * LONG_TAIL_PART_WEIGHT);
+  if (points > LONG_TAIL_POINTS) {
+    return points;
+  }
+  const hasOnlyBasicWords = words.every(
+    word => getWordDifficulty(lexicon, word).levelNumber === 1,
+  );
+  return kind === 'expression' && hasOnlyBasicWords ? 0 : LONG_TAIL_POINTS;
 }
 
 function isIdiomatic({kind, lemma}: LexiconEntry): boolean {
@@ -113,15 +128,13 @@ function scoreExpression(
   entry: LexiconEntry,
   learnerLevelNumber: number,
 ): number {
-  const {lemma, kind, register} = entry;
+  const {lemma, register} = entry;
   if (BASIC_EXPRESSIONS.has(lemma)) {
     return 0;
   }
   const level = getExpressionLevel(entry);
   if (level === null) {
-    return kind === 'expression' && hasOnlyBasicWords(lexicon, lemma)
-      ? 0
-      : LONG_TAIL_POINTS;
+    return scoreLongTailExpression(lexicon, entry, learnerLevelNumber);
   }
   const levelDistance = level - learnerLevelNumber;
   // Learners master idiomatic expressions later than the words of the same exam.
@@ -136,17 +149,25 @@ function scoreExpression(
   return applyWeight(points, getListWeight(lemma));
 }
 
-/** Returns 0 if `lemma` is not a suggestion at `level`. The phone adds points for its count. */
-export function getUsefulness(
+function scoreLemma(
   lexicon: Lexicon,
   lemma: string,
-  level: Level,
+  learnerLevelNumber: number,
 ): number {
   const entry = lexicon.findEntry(lemma);
   if (!entry) {
     return 0;
   }
   return lemma.includes(' ')
-    ? scoreExpression(lexicon, entry, getLevelNumber(level))
-    : scoreWord(lexicon, entry, getLevelNumber(level));
+    ? scoreExpression(lexicon, entry, learnerLevelNumber)
+    : scoreWord(lexicon, entry, learnerLevelNumber);
+}
+
+/** Returns 0 if `lemma` is not a suggestion at `level`. The phone adds points for its count. */
+export function getUsefulness(
+  lexicon: Lexicon,
+  lemma: string,
+  level: Level,
+): number {
+  return scoreLemma(lexicon, lemma, getLevelNumber(level));
 }

@@ -26,6 +26,14 @@ describe.each([
     'Life is no bed of roses.',
     'The garden had a bed of roses.',
   ],
+  ['north of', 'It costs north of a million.', 'We drove north of the city.'],
+  ['give notice', 'I gave notice today.', 'She gave notice of the meeting.'],
+  [
+    'show notes',
+    'It is in the show notes.',
+    'The show notes that prices rose.',
+  ],
+  ['home run', 'He hit two home runs.', 'She came home running.'],
   ['kind of', 'It is kind of cold.', 'I hate this kind of music.'],
   [
     'go to town',

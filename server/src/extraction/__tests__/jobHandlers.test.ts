@@ -141,7 +141,7 @@ describe('lemma search', () => {
     ['captain', 'The captain’s watch stopped.', ['captain’s']],
     ["o'clock", 'It is six o’clock.', ['o’clock']],
     ['remarkable', 'A re\u00admarkable day.', ['re\u00admarkable']],
-    ['doomscroll', 'He was doomscrolling.', ['doomscrolling']],
+    ['gloomscroll', 'He was gloomscrolling.', ['gloomscrolling']],
     ['turn down', 'She turned the offer down.', ['turned … down']],
     ['send back', 'He sent the soup back.', ['sent … back']],
     ['yellow umbrella', 'Two yellow umbrellas.', ['yellow umbrellas']],

@@ -18,6 +18,12 @@ test('a word that only the data files list is suggested', async () => {
   expect(await listLemmas(['We got some pushback.'])).toEqual(['pushback']);
 });
 
+test('a compound is suggested before a noun', async () => {
+  expect(await listLemmas(['I saw my primary care doctor.'])).toEqual([
+    'primary care',
+  ]);
+});
+
 describe('names', () => {
   test.each(['Thicket’s users are happy.', 'we all use thicket now'])(
     'a word that is mostly capitalized is a name in "%s"',
@@ -66,6 +72,11 @@ describe('notices', () => {
   test('a sentence about copyright is no notice', async () => {
     const texts = ['Old songs enter the public domain.'];
     expect(await listLemmas(texts)).toEqual(['domain']);
+  });
+
+  test('a sentence about work that needs a license is no notice', async () => {
+    const texts = ['For this work you need a license and a meticulous mind.'];
+    expect(await listLemmas(texts)).toContain('meticulous');
   });
 
   test('a saved lemma is found in a notice', async () => {

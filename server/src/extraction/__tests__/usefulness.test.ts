@@ -68,3 +68,23 @@ test('an expression that is often literal ranks below another of its level', () 
 test('an adverb has the weight of its adjective', () => {
   expect(getScore('disastrously')).toBeLessThan(getScore('obstreperous'));
 });
+
+test('a textbook word ranks below a rarer word', () => {
+  expect(getScore('mechanism')).toBeLessThan(getScore('meticulous'));
+});
+
+test('a textbook word ranks above one that is often known', () => {
+  expect(getScore('mechanism')).toBeGreaterThan(getScore('cozy'));
+});
+
+test('a textbook expression ranks below an idiom', () => {
+  expect(getScore('account for')).toBeLessThan(getScore('rule of thumb'));
+});
+
+test('a dictionary expression with a hard word ranks above an often known word', () => {
+  expect(getScore('on a platter')).toBeGreaterThan(getScore('cozy'));
+});
+
+test('a dictionary expression of basic words is suggested if it contains an idiom', () => {
+  expect(getScore('have a sweet tooth')).toBeGreaterThan(0);
+});

@@ -27,6 +27,14 @@ function canFollowClause(pattern: Pattern, {key, tag}: Word): boolean {
   );
 }
 
+/** A compound keeps its meaning before a noun: "a real estate agent". */
+function isCompound(pattern: Pattern): boolean {
+  return (
+    !pattern.startsWithVerb &&
+    pattern.contentWordCount === pattern.elements.length
+  );
+}
+
 /** Checks what follows a match whose last word is at `endIndex`. */
 export function canEndAt(
   {pattern, words, startIndex}: Attempt,
@@ -71,7 +79,8 @@ export function canEndAt(
   }
   if (
     FUNCTION_WORDS.has(lastKey) ||
-    pattern.elements.length > MAX_AMBIGUOUS_LENGTH
+    pattern.elements.length > MAX_AMBIGUOUS_LENGTH ||
+    isCompound(pattern)
   ) {
     return true;
   }
