@@ -8,7 +8,8 @@ import {createDatabase, type Database} from './database';
 import {recountRowBytes, trackRowBytes} from './rowBytes';
 
 const MIGRATIONS_DIRECTORY = join(SERVER_DIRECTORY, 'migrations');
-const CACHE_SIZE_KIB = 128 * 1024;
+/** A commit can scan the whole cache, so a larger one slows writes. */
+const CACHE_SIZE_KIB = 32 * 1024;
 
 function applyMigrations(connection: Sqlite.Database): void {
   const fileNames = readdirSync(MIGRATIONS_DIRECTORY)

@@ -14,7 +14,7 @@ export function createRequestLogger(logger: Logger): RequestHandler {
     _request: Request,
     {locals}: RouteResponse,
     fields: object,
-  ) => ({...fields, ...locals});
+  ) => Object.assign(fields, locals);
 
   return pinoHttp<Request, RouteResponse>({
     logger,

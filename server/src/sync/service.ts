@@ -16,11 +16,11 @@ export function createSyncContext(
   userId: string,
 ): SyncContext {
   return {
-    ...dependencies,
     userId,
     refusedSourceIds: [],
     rejectedChangeIds: [],
     hasAlteredSentences: false,
+    ...dependencies,
   };
 }
 
@@ -51,13 +51,18 @@ export async function exchangeChanges(
   request: SyncRequest,
 ): Promise<SyncResponse> {
   const context = createSyncContext(dependencies, userId);
-  const initialCursor = createInitialCursor(context.database);
   const sentCursor =
-    request.cursor === null ? initialCursor : decodeCursor(request.cursor);
+    request.cursor === null
+      ? createInitialCursor(context.database)
+      : decodeCursor(request.cursor);
   if (!sentCursor || !isCursorValid(context, sentCursor)) {
     return createResponse(
       context,
-      {changes: [], cursor: initialCursor, hasMore: true},
+      {
+        changes: [],
+        cursor: createInitialCursor(context.database),
+        hasMore: true,
+      },
       sentCursor
         ? beginRecovery(context, sentCursor.revisions.phrase ?? 0)
         : 'insert',
