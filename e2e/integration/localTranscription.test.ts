@@ -3,6 +3,7 @@ import {isTranscriptPartial} from '@core/transcription';
 import {buildSrt} from '@dev/testing/subtitles';
 
 import {
+  createRequestBlocker,
   importSpeech,
   interceptDecoding,
   listTexts,
@@ -166,12 +167,15 @@ describe('cancelling on another device', () => {
   async function cancelOnTablet() {
     const fixture = await startLocalFixture({startJobs: true});
     const {phone, tablet} = fixture;
+    const blockRequestsUntil = await createRequestBlocker(phone);
     const id = await importSpeech(phone);
     const pause = new Promise<() => void>(resolve =>
       interceptDecoding(phone, 20_000, () => new Promise<void>(resolve)),
     );
     interceptDecoding(phone, 0, async () => {
       await phone.sync();
+      // Otherwise an automatic sync can stop the run before the pause.
+      blockRequestsUntil(pause);
       await tablet.sync();
       await tablet.account.cloudTranscriber.cancel(id);
       await tablet.sync();

@@ -92,6 +92,27 @@ export function interceptDecoding(device, positionMs, action) {
   };
 }
 
+/** Restarts `device`, and returns a function that delays its requests until a promise resolves. */
+export async function createRequestBlocker(device) {
+  const {api} = device.services;
+  const {forUser} = api;
+  let barrier: Promise<unknown> | undefined;
+  api.forUser = userId => {
+    const userApi = forUser(userId);
+    return {
+      ...userApi,
+      async request(...parameters) {
+        await barrier;
+        return userApi.request(...parameters);
+      },
+    };
+  };
+  await device.restart();
+  return (promise: Promise<unknown>) => {
+    barrier = promise;
+  };
+}
+
 /** Starts a transcription, and resolves at 20 s with the function that lets it continue. */
 export async function transcribeHalfway(device, id) {
   const pause = new Promise<() => void>(resolve =>
