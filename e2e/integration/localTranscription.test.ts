@@ -194,6 +194,26 @@ describe('cancelling on another device', () => {
     expect(await isTranscriptPartial(database, id)).toBe(true);
   });
 
+  test('extracts the stored Sentences that the other device lacks', async () => {
+    const {phone, tablet} = await startLocalFixture();
+    const blockRequestsUntil = await createRequestBlocker(tablet);
+    const id = await importSpeech(phone);
+    let unblockRequests;
+    interceptDecoding(phone, 0, async () => {
+      await phone.sync();
+      await tablet.sync();
+      blockRequestsUntil(new Promise(resolve => (unblockRequests = resolve)));
+    });
+    onTestFinished(await transcribeHalfway(phone, id));
+    await phone.sync();
+
+    await tablet.account.cloudTranscriber.cancel(id);
+    unblockRequests();
+    await tablet.sync();
+
+    expect((await tablet.getSource(id)).status).toBe('extracting');
+  });
+
   test('extracts the Sentences that were recognized meanwhile', async () => {
     const {server, phone} = await cancelOnTablet();
     await server.dependencies.jobQueue.waitUntilIdle();

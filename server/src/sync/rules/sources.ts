@@ -82,6 +82,19 @@ function hasLateSentences(
   );
 }
 
+/** True if a device cancels a transcription before it has pulled any of the stored Sentences. */
+function isStaleCancellation(
+  {status, sentenceCount}: SourceRecord,
+  fields: RecordFields<'source'>,
+): boolean {
+  return (
+    status === 'transcribing' &&
+    sentenceCount > 0 &&
+    fields.status === 'ready' &&
+    fields.sentenceCount === undefined
+  );
+}
+
 /** Starts the next job of each Source whose last Sentence or file has arrived. */
 export function startExtractions(context: SyncContext): void {
   startPdfParsing(context);
@@ -137,7 +150,10 @@ export const SOURCE_RULES: EntityRules<'source'> = {
     if (fields.status && fields.status !== 'transcribing') {
       cancelTranscriptions(context, source.id);
     }
-    if (hasLateSentences(source, fields)) {
+    if (
+      hasLateSentences(source, fields) ||
+      isStaleCancellation(source, fields)
+    ) {
       updateRecord(context, 'source', source.id, {status: 'queued'});
     }
     if (fields.sentenceCount) {
