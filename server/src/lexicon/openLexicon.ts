@@ -47,6 +47,7 @@ interface SenseRow {
   share: number | null;
   meaning_zh: string | null;
   level: number | null;
+  register: Register | null;
   cues: string;
   part_of_speech: PartOfSpeech | null;
   lemmas: string;
@@ -84,6 +85,7 @@ function decodeSenseRow(row: SenseRow): WordSense {
     share: row.share,
     meaningZh: row.meaning_zh,
     level: row.level,
+    register: row.register,
     cues: row.cues,
     synset: {
       partOfSpeech: row.part_of_speech,
@@ -123,7 +125,7 @@ export function createLexiconReader(database: Database): LexiconReader {
     findWordSenses: lemma =>
       database
         .selectAll<SenseRow>(
-          `SELECT tag_count, share, meaning_zh, level, cues, part_of_speech,
+          `SELECT tag_count, share, meaning_zh, level, register, cues, part_of_speech,
              lemmas, definition, keywords, related_keywords, complements
            FROM senses JOIN synsets ON synsets.id = senses.synset_id
            WHERE lemma = ? ORDER BY position`,

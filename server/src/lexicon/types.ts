@@ -110,8 +110,9 @@ export interface WordSense {
   share: number | null;
   /** The one or two Chinese glosses that match the synset best. */
   meaningZh: string | null;
-  /** Null for a sense of WordNet. */
+  /** Like `register`, it is null for a sense of WordNet. */
   level: number | null;
+  register: Register | null;
   /** The tab-separated words and grammar cues that occur near this sense and not near the others. */
   cues: string;
 }

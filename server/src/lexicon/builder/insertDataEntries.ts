@@ -61,18 +61,20 @@ function insertSenses(
       tagCount: 0,
       meaningZh: sense.zh,
     });
+    database.modify(
+      'UPDATE senses SET level = ?, register = ? WHERE lemma = ? AND position = ?',
+      [sense.level, sense.register, lemma, position],
+    );
     const dataRow = {
       position,
-      level: sense.level,
       cues: equivalents.flatMap(({cues}) => cues),
     };
     for (const row of [dataRow, ...equivalents]) {
       database.modify(
-        'UPDATE senses SET meaning_zh = ?, cues = ?, level = ? WHERE lemma = ? AND position = ?',
+        'UPDATE senses SET meaning_zh = ?, cues = ? WHERE lemma = ? AND position = ?',
         [
           sense.zh,
           joinWords(variants.listForms(sense.cues), row.cues),
-          'level' in row ? row.level : null,
           lemma,
           row.position,
         ],
