@@ -51,3 +51,16 @@ export function matchCollocation(
     ) && matchWords(nextWords, getNextWords(words, index, nextWords.length))
   );
 }
+
+/** Tells whether the word at `index` is in a collocation of `cues` that has a content word or two words. */
+export function hasCollocation(
+  cues: string,
+  words: Word[],
+  index: number,
+): boolean {
+  return parseCollocations(cues).some(
+    collocation =>
+      collocation.specificity > 1 &&
+      matchCollocation(collocation, words, index),
+  );
+}

@@ -31,11 +31,14 @@ export interface SenseQuery {
   passage?: Passage;
 }
 
-interface SenseRanker {
+export interface SenseRanker {
   /** Returns every sense of `lemma`, the best fit first. */
   rankSenses(query: SenseQuery): ContextMeaning[];
-  /** Returns the best sense, joined with the next if the ranking is unsure. */
-  selectMeaning(query: SenseQuery): ContextMeaning | undefined;
+  /** Returns the best sense, joined with the next if that scores within `minMargin` of it. */
+  selectMeaning(
+    query: SenseQuery,
+    minMargin?: number,
+  ): ContextMeaning | undefined;
   /** Returns the result of `selectMeaning`, and then the other senses of `rankSenses`. */
   listMeanings(query: SenseQuery): ContextMeaning[];
   createPassageAnalyzer(texts: string[]): (textIndex: number) => Passage;
@@ -83,6 +86,7 @@ function filterLikelySenses(senses: ScoredSense[]): ScoredSense[] {
 function joinBestSenses(
   [best, ...others]: ScoredSense[],
   candidates: SenseCandidate[],
+  minMargin = MIN_DECISIVE_MARGIN,
 ): ContextMeaning | undefined {
   if (!best) {
     return undefined;
@@ -96,7 +100,7 @@ function joinBestSenses(
   }
   const alternative = others.find(
     ({candidate, score}) =>
-      best.score - score < MIN_DECISIVE_MARGIN &&
+      best.score - score < minMargin &&
       hasDifferentGloss(meaning, candidate.meaning),
   );
   return alternative
@@ -165,12 +169,13 @@ export function createSenseRanker(lexicon: Lexicon): SenseRanker {
         ({candidate}) => candidate.meaning,
       );
     },
-    selectMeaning(query) {
+    selectMeaning(query, minMargin) {
       const {preferred} = getCandidates(query.lemma);
       const sortSenses = createSenseSorter(query);
       return joinBestSenses(
         sortSenses(preferred, filterLikelySenses),
         preferred,
+        minMargin,
       );
     },
     listMeanings(query) {

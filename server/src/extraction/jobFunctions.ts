@@ -1,26 +1,23 @@
 import {setImmediate} from 'node:timers/promises';
 
-import {
-  BATCH_SIZE,
-  createPhraseFields,
-  type Level,
-  LEVELS,
-  type OccurrenceRecord,
-  type PhraseFields,
-} from '@phrasetrail/corpus';
+import {BATCH_SIZE, type Level} from '@phrasetrail/corpus';
 
-import type {Passage} from '../explanation/passage';
 import {createSenseRanker} from '../explanation/senseRanker';
 import type {JobControls} from '../jobs/types';
-import {memoize} from '../lexicon/memoize';
 import type {Lexicon} from '../lexicon/types';
 import type {WordMatch} from './expressionMatcher';
-import {createExtractor, getSpans} from './extractor';
+import {createExtractor} from './extractor';
 import type {SavedLemma} from './lemmaMatcher';
 import type {Word} from './matching/sentenceAnalyzer';
 import {findNames} from './names';
 import {findNoticeIndexes} from './notices';
-import {getUsefulness} from './usefulness';
+import {createUsefulnessScorer, type LemmaUse} from './senseUsefulness';
+import {
+  type AnalyzedSentence,
+  createSuggestionFinder,
+  type ExplainedMatch,
+  type Suggestion,
+} from './suggestionFinder';
 
 export type ExtractionFunctions = ReturnType<typeof createExtractionFunctions>;
 
@@ -29,89 +26,91 @@ interface SearchInput {
   savedLemmas: SavedLemma[];
 }
 
-export interface FoundOccurrence extends Pick<
-  OccurrenceRecord,
-  'spans' | 'meaningZh' | 'meaningEn'
-> {
+export interface FoundOccurrence extends ExplainedMatch {
   /** The index of the sentence in the input's `texts`. */
   textIndex: number;
-  lemma: string;
 }
 
 export interface PageResult {
   occurrences: FoundOccurrence[];
   /** The lemmas that may become new Phrases. */
-  suggestions: Map<string, PhraseFields & {usefulness: number}>;
+  suggestions: Map<string, Suggestion>;
+}
+
+async function findInTexts(
+  texts: string[],
+  {signal, reportProgress}: JobControls,
+  findOccurrences: (text: string, textIndex: number) => ExplainedMatch[],
+): Promise<FoundOccurrence[]> {
+  const occurrences: FoundOccurrence[] = [];
+  for (const [textIndex, text] of texts.entries()) {
+    if (textIndex % BATCH_SIZE === 0) {
+      reportProgress(textIndex / texts.length);
+      await setImmediate();
+      signal.throwIfAborted();
+    }
+    for (const occurrence of findOccurrences(text, textIndex)) {
+      occurrences.push({...occurrence, textIndex});
+    }
+  }
+  return occurrences;
 }
 
 export function createExtractionFunctions(lexicon: Lexicon) {
   const extractor = createExtractor(lexicon);
   const senseRanker = createSenseRanker(lexicon);
-  const scorersByLevel = new Map(
-    LEVELS.map(level => [
-      level,
-      memoize(lemma => getUsefulness(lexicon, lemma, level)),
-    ]),
-  );
-  const getScore = (lemma: string, level: Level) =>
-    scorersByLevel.get(level)?.(lemma) ?? 0;
+  const scorer = createUsefulnessScorer(lexicon);
+  const finder = createSuggestionFinder(lexicon, senseRanker, scorer);
 
   /** The returned function finds what is above `level`, and neither a name nor in a notice of `texts`. */
   function createSuggestionMatcher(texts: string[], level: Level) {
     const names = findNames(texts);
     const noticeIndexes = findNoticeIndexes(texts);
-    return (words: Word[], textIndex: number) =>
-      (noticeIndexes.has(textIndex) ? [] : extractor.matchPhrases(words))
-        .filter(({lemma}) => getScore(lemma, level) > 0)
+    return (sentence: AnalyzedSentence, textIndex: number) => {
+      const {words} = sentence;
+      return (noticeIndexes.has(textIndex) ? [] : extractor.matchPhrases(words))
         .filter(({wordIndexes}) =>
           wordIndexes.some(index => !names.has(words[index]?.bareKey ?? '')),
+        )
+        .flatMap(
+          match => finder.explainIfAboveLevel(match, sentence, level) ?? [],
         );
+    };
   }
 
-  function findInText(
-    text: string,
+  function explainMatches(
+    sentence: AnalyzedSentence,
     matchWords: (words: Word[]) => WordMatch[],
-    passage?: Passage,
-  ) {
-    const words = extractor.analyzeSentence(text);
-    return matchWords(words).map(({lemma, wordIndexes}) => {
-      const spans = getSpans(words, wordIndexes);
-      const meaning = senseRanker.selectMeaning({
-        lemma,
-        words,
-        spans,
-        passage,
-      });
-      const {meaningZh = null, meaningEn = null} = meaning ?? {};
-      return {lemma, spans, meaningZh, meaningEn};
-    });
+  ): ExplainedMatch[] {
+    return matchWords(sentence.words).map(match =>
+      finder.explainMatch(match, sentence),
+    );
   }
 
-  async function findInTexts(
-    texts: string[],
-    {signal, reportProgress}: JobControls,
-    findOccurrences: (
-      text: string,
-      textIndex: number,
-    ) => Omit<FoundOccurrence, 'textIndex'>[],
-  ): Promise<FoundOccurrence[]> {
-    const occurrences: FoundOccurrence[] = [];
-    for (const [textIndex, text] of texts.entries()) {
-      if (textIndex % BATCH_SIZE === 0) {
-        reportProgress(textIndex / texts.length);
-        await setImmediate();
-        signal.throwIfAborted();
-      }
-      for (const occurrence of findOccurrences(text, textIndex)) {
-        occurrences.push({...occurrence, textIndex});
+  /** A suggestion has the score of its first Occurrence. */
+  function createSuggestions(
+    occurrences: FoundOccurrence[],
+    savedLemmas: SavedLemma[],
+    level: Level,
+  ): Map<string, Suggestion> {
+    const seenLemmas = new Set(savedLemmas.map(({lemma}) => lemma));
+    const suggestions = new Map<string, Suggestion>();
+    for (const occurrence of occurrences) {
+      const suggestion =
+        !seenLemmas.has(occurrence.lemma) &&
+        finder.createSuggestion(occurrence, level);
+      seenLemmas.add(occurrence.lemma);
+      if (suggestion) {
+        suggestions.set(occurrence.lemma, suggestion);
       }
     }
-    return occurrences;
+    return suggestions;
   }
 
   // Compiles the hot code and caches common words before the first job.
   for (const {synset} of ['go', 'take'].flatMap(lexicon.findWordSenses)) {
-    findInText(`“To ${synset.definition}.”`, extractor.matchPhrases);
+    const words = extractor.analyzeSentence(`“To ${synset.definition}.”`);
+    explainMatches({words}, extractor.matchPhrases);
   }
 
   return {
@@ -126,34 +125,25 @@ export function createExtractionFunctions(lexicon: Lexicon) {
       const occurrences = await findInTexts(
         texts,
         controls,
-        (text, textIndex) =>
-          findInText(
-            text,
-            words => [
-              ...matchSuggestions(words, textIndex),
-              ...matchLemmas(words),
-            ],
-            getPassage(textIndex),
-          ),
+        (text, textIndex) => {
+          const sentence = {
+            words: extractor.analyzeSentence(text),
+            passage: getPassage(textIndex),
+          };
+          return [
+            ...matchSuggestions(sentence, textIndex),
+            ...explainMatches(sentence, matchLemmas),
+          ];
+        },
       );
-      const newLemmas = new Set(occurrences.map(({lemma}) => lemma));
-      savedLemmas.forEach(({lemma}) => newLemmas.delete(lemma));
-      const suggestions = new Map(
-        [...newLemmas]
-          .flatMap(lemma => lexicon.findEntry(lemma) ?? [])
-          .map(entry => [
-            entry.lemma,
-            {
-              ...createPhraseFields(entry),
-              usefulness: getScore(entry.lemma, level),
-            },
-          ]),
-      );
-      return {occurrences, suggestions};
+      return {
+        occurrences,
+        suggestions: createSuggestions(occurrences, savedLemmas, level),
+      };
     },
 
-    scoreLemmas: async ({lemmas, level}: {lemmas: string[]; level: Level}) =>
-      new Map(lemmas.map(lemma => [lemma, getScore(lemma, level)])),
+    scoreUses: async ({uses, level}: {uses: LemmaUse[]; level: Level}) =>
+      new Map(uses.map(use => [use.lemma, scorer.scoreUse(use, level)])),
 
     createPrefilter: async (savedLemmas: SavedLemma[]) =>
       extractor.createLemmaMatcher(savedLemmas).createPrefilter(),
@@ -166,7 +156,10 @@ export function createExtractionFunctions(lexicon: Lexicon) {
       const {canMatch, matchLemmas} = extractor.createLemmaMatcher(savedLemmas);
       const occurrences = await findInTexts(texts, controls, text =>
         prefilter.test(text) && canMatch(text)
-          ? findInText(text, matchLemmas)
+          ? explainMatches(
+              {words: extractor.analyzeSentence(text)},
+              matchLemmas,
+            )
           : [],
       );
       return {occurrences, suggestions: new Map()};

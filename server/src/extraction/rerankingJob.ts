@@ -7,20 +7,26 @@ import type {UserScope} from '../records/userScope';
 import {IS_SUGGESTION} from '../sync/suggestions';
 import type {ExtractionFunctions} from './jobFunctions';
 import {getLevel} from './repository';
+import type {LemmaUse} from './senseUsefulness';
 
-/** A known Phrase with a Card counts as saved, because undoing "known" makes it so. */
-function listUnsavedLemmas(
+/**
+ * Lists each Phrase with the meaning of its first Occurrence. A known Phrase
+ * with a Card counts as saved, because undoing "known" makes it so.
+ */
+function listUnsavedUses(
   {database, userId}: UserScope,
   afterLemma: string,
-): string[] {
-  return database
-    .selectAll<{lemma: string}>(
-      `SELECT lemma FROM phrases WHERE user_id = ? AND lemma > ? AND state != 'saved'
-         AND NOT EXISTS (SELECT 1 FROM cards WHERE user_id = phrases.user_id AND phrase_id = phrases.id)
-       ORDER BY lemma LIMIT ${BATCH_SIZE}`,
-      [userId, afterLemma],
-    )
-    .map(row => row.lemma);
+): LemmaUse[] {
+  return database.selectAll<LemmaUse>(
+    `SELECT lemma,
+       (SELECT meaning_en FROM occurrences
+        WHERE user_id = phrases.user_id AND phrase_id = phrases.id
+        ORDER BY rowid LIMIT 1) AS meaningEn
+     FROM phrases WHERE user_id = ? AND lemma > ? AND state != 'saved'
+       AND NOT EXISTS (SELECT 1 FROM cards WHERE user_id = phrases.user_id AND phrase_id = phrases.id)
+     ORDER BY lemma LIMIT ${BATCH_SIZE}`,
+    [userId, afterLemma],
+  );
 }
 
 /** The Occurrences need their own tombstones, because an offline device may restore the Phrase. */
@@ -61,10 +67,10 @@ export const rerankingHandler: JobHandler<ExtractionFunctions> = {
     const level = getLevel(context);
     let afterLemma: string | undefined = '';
     while (afterLemma !== undefined) {
-      const lemmas = listUnsavedLemmas(context, afterLemma);
+      const uses = listUnsavedUses(context, afterLemma);
       const scores = await runInWorker(
-        'scoreLemmas',
-        {lemmas, level},
+        'scoreUses',
+        {uses, level},
         context.signal,
       );
       context.database.write(() =>
@@ -72,7 +78,7 @@ export const rerankingHandler: JobHandler<ExtractionFunctions> = {
           storeUsefulness(context, lemma, score),
         ),
       );
-      afterLemma = lemmas[BATCH_SIZE - 1];
+      afterLemma = uses[BATCH_SIZE - 1]?.lemma;
     }
   },
 };

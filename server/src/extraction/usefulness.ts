@@ -29,7 +29,6 @@ const POINTS_PER_EXAM_TAG = 2;
 const INFLECTION_PENALTY = 6;
 
 const EXPRESSION_POINTS = 31;
-const LITERARY_PENALTY = 10;
 /** For an idiom with a literal reading that its cues do not always reject ("break the ice"). */
 const AMBIGUITY_PENALTY = 8;
 /** The whole score of an expression without a level, whose match and gloss are less reliable. */
@@ -40,7 +39,7 @@ const LONG_TAIL_PART_WEIGHT = 0.5;
 const IDIOMATIC_PARTICLE =
   / (up|down|off|out|over|across|through|forward|after|into)\b/;
 
-function getFitPoints(levelDistance: number): number {
+export function getFitPoints(levelDistance: number): number {
   const pointsPerLevel =
     levelDistance > 0 ? FIT_POINTS_PER_LEVEL : FIT_POINTS_PER_EASIER_LEVEL;
   return MAX_FIT_POINTS - pointsPerLevel * Math.abs(levelDistance - 1);
@@ -53,7 +52,7 @@ function getFrequencyPoints(frequencyRank: number): number {
   return MAX_FREQUENCY_POINTS * Math.min(Math.max(share, 0), 1);
 }
 
-function applyWeight(points: number, weight: number): number {
+export function applyWeight(points: number, weight: number): number {
   return Math.max(Math.round(points * weight), MIN_SUGGESTION_POINTS);
 }
 
@@ -128,7 +127,7 @@ function scoreExpression(
   entry: LexiconEntry,
   learnerLevelNumber: number,
 ): number {
-  const {lemma, register} = entry;
+  const {lemma} = entry;
   if (BASIC_EXPRESSIONS.has(lemma)) {
     return 0;
   }
@@ -144,8 +143,7 @@ function scoreExpression(
   const points =
     getFitPoints(levelDistance) +
     EXPRESSION_POINTS -
-    (isAmbiguousIdiom(lexicon, entry) ? AMBIGUITY_PENALTY : 0) -
-    (register === 'literary' ? LITERARY_PENALTY : 0);
+    (isAmbiguousIdiom(lexicon, entry) ? AMBIGUITY_PENALTY : 0);
   return applyWeight(points, getListWeight(lemma));
 }
 
@@ -163,7 +161,7 @@ function scoreLemma(
     : scoreWord(lexicon, entry, learnerLevelNumber);
 }
 
-/** Returns 0 if `lemma` is not a suggestion at `level`. The phone adds points for its count. */
+/** Returns 0 if `lemma` in its usual senses is not a suggestion at `level`. */
 export function getUsefulness(
   lexicon: Lexicon,
   lemma: string,

@@ -26,6 +26,7 @@ import type {
   LexiconReader,
   PatternRecord,
   RuleTable,
+  SecondaryCondition,
   WordSense,
 } from './types';
 
@@ -48,6 +49,7 @@ interface SenseRow {
   meaning_zh: string | null;
   level: number | null;
   register: Register | null;
+  secondary: SecondaryCondition | null;
   cues: string;
   part_of_speech: PartOfSpeech | null;
   lemmas: string;
@@ -86,6 +88,7 @@ function decodeSenseRow(row: SenseRow): WordSense {
     meaningZh: row.meaning_zh,
     level: row.level,
     register: row.register,
+    secondary: row.secondary,
     cues: row.cues,
     synset: {
       partOfSpeech: row.part_of_speech,
@@ -125,8 +128,8 @@ export function createLexiconReader(database: Database): LexiconReader {
     findWordSenses: lemma =>
       database
         .selectAll<SenseRow>(
-          `SELECT tag_count, share, meaning_zh, level, register, cues, part_of_speech,
-             lemmas, definition, keywords, related_keywords, complements
+          `SELECT tag_count, share, meaning_zh, level, register, secondary, cues,
+             part_of_speech, lemmas, definition, keywords, related_keywords, complements
            FROM senses JOIN synsets ON synsets.id = senses.synset_id
            WHERE lemma = ? ORDER BY position`,
           [lemma],

@@ -102,6 +102,9 @@ export interface Synset {
   complements: string;
 }
 
+/** A `clear` sense must win the ranking by a wide margin. A `cued` one also needs one of its cues nearby. */
+export type SecondaryCondition = 'clear' | 'cued';
+
 export interface WordSense {
   synset: Synset;
   /** How often the lemma has this sense in WordNet's tagged corpus. */
@@ -113,6 +116,8 @@ export interface WordSense {
   /** Like `register`, it is null for a sense of WordNet. */
   level: number | null;
   register: Register | null;
+  /** When the sense is suggested to a learner who knows its lemma, or null for never. */
+  secondary: SecondaryCondition | null;
   /** The tab-separated words and grammar cues that occur near this sense and not near the others. */
   cues: string;
 }

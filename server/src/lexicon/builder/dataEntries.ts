@@ -21,6 +21,7 @@ const senseSchema = z.strictObject({
   zh: chineseGlossSchema,
   en: z.string().min(1),
   cues: cueListSchema,
+  secondary: z.enum(['clear', 'cued']).optional(),
 });
 const expressionRowSchema = senseSchema.extend({
   pattern: z.string().refine(isValidPattern, 'Invalid pattern syntax'),

@@ -62,8 +62,8 @@ function insertSenses(
       meaningZh: sense.zh,
     });
     database.modify(
-      'UPDATE senses SET level = ?, register = ? WHERE lemma = ? AND position = ?',
-      [sense.level, sense.register, lemma, position],
+      'UPDATE senses SET level = ?, register = ?, secondary = ? WHERE lemma = ? AND position = ?',
+      [sense.level, sense.register, sense.secondary ?? null, lemma, position],
     );
     const dataRow = {
       position,

@@ -39,6 +39,7 @@ export const BUILD_SCHEMA = `
   ALTER TABLE entries ADD COLUMN tag_counts TEXT;
   ALTER TABLE senses ADD COLUMN level INTEGER;
   ALTER TABLE senses ADD COLUMN register TEXT;
+  ALTER TABLE senses ADD COLUMN secondary TEXT;
   ALTER TABLE senses ADD COLUMN cues TEXT DEFAULT '';
   ALTER TABLE senses ADD COLUMN share REAL;
   ALTER TABLE synsets ADD COLUMN complements TEXT DEFAULT '';

@@ -1,0 +1,90 @@
+import {createExtractionFixture} from '../../../dev/testing/extractionFixture';
+import {findPhraseByLemma} from '../../records/lemmas';
+import {changeSettings} from '../../users/service';
+
+const {jobQueue, createAccount, close} = createExtractionFixture(':memory:');
+let account;
+
+beforeEach(() => {
+  account = createAccount();
+});
+afterAll(close);
+
+const findPhrase = lemma => findPhraseByLemma(account, lemma);
+
+async function importTexts(...texts) {
+  jobQueue.enqueue(account.userId, 'extraction', account.insertSource(texts));
+  await jobQueue.waitUntilIdle();
+}
+
+function changeLevel(level) {
+  changeSettings(account, jobQueue, {level});
+  return jobQueue.waitUntilIdle();
+}
+
+describe('a secondary sense of a known word', () => {
+  const SECONDARY_USE = 'She coined the term in her first book.';
+  const BASIC_USE = 'He found a coin in his pocket.';
+
+  it('is suggested', async () => {
+    await importTexts(SECONDARY_USE);
+    expect(findPhrase('coin')).toMatchObject({state: 'suggested'});
+  });
+
+  it('has no Occurrence where the word has its basic sense', async () => {
+    await importTexts(BASIC_USE, SECONDARY_USE);
+    expect(account.listRecords('occurrence')).toMatchObject([
+      {meaningZh: '创造（新词）'},
+    ]);
+  });
+
+  it('starts the definition', async () => {
+    await importTexts(SECONDARY_USE);
+    expect(findPhrase('coin')).toMatchObject({
+      definitionZh: expect.stringMatching(/^v\. 创造（新词）.*硬币/s),
+      definitionEn: expect.stringMatching(/^v\. to invent a word/),
+    });
+  });
+
+  it('is suggested near a cue if it needs one', async () => {
+    await importTexts('Their standard is high, and so is the bar for us.');
+    expect(findPhrase('bar')).not.toBeNull();
+  });
+
+  it('is not suggested where the ranking is unsure', async () => {
+    await importTexts('They drink beer at a quality bar.');
+    expect(findPhrase('bar')).toBeNull();
+  });
+
+  it('stays at a higher level that is still below it', async () => {
+    await importTexts(SECONDARY_USE);
+    await changeLevel('cet6');
+    expect(findPhrase('coin')).toMatchObject({state: 'suggested'});
+  });
+
+  it('is withdrawn at a level that includes it', async () => {
+    await importTexts(SECONDARY_USE);
+    await changeLevel('gre');
+    expect(findPhrase('coin')).toBeNull();
+  });
+});
+
+describe('a literary sense', () => {
+  const LITERARY_USE = 'The estate was entailed on a male heir.';
+
+  it('scores lower than a current sense of the same word', async () => {
+    await importTexts('The job entails some risk.');
+    const currentUsefulness = findPhrase('entail').usefulness;
+    account = createAccount();
+    await importTexts(LITERARY_USE);
+    expect(findPhrase('entail').usefulness).toBeLessThan(currentUsefulness);
+  });
+
+  it('has the same score after a return to the level', async () => {
+    await importTexts(LITERARY_USE);
+    const {usefulness} = findPhrase('entail');
+    await changeLevel('gaokao');
+    await changeLevel('cet4');
+    expect(findPhrase('entail').usefulness).toBe(usefulness);
+  });
+});

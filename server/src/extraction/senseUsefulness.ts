@@ -1,0 +1,77 @@
+import {type Level, LEVELS, splitLikelyMeanings} from '@phrasetrail/corpus';
+
+import {memoize} from '../lexicon/memoize';
+import type {Lexicon, WordSense} from '../lexicon/types';
+import {getLevelNumber} from './level';
+import {applyWeight, getFitPoints, getUsefulness} from './usefulness';
+
+export type UsefulnessScorer = ReturnType<typeof createUsefulnessScorer>;
+
+/** A lemma with the meaning that an Occurrence stores for it. */
+export interface LemmaUse {
+  lemma: string;
+  meaningEn: string | null;
+}
+
+const SECONDARY_SENSE_POINTS = 24;
+const LITERARY_SENSE_WEIGHT = 0.6;
+
+export function createUsefulnessScorer(lexicon: Lexicon) {
+  const lemmaScorers = new Map(
+    LEVELS.map(level => [
+      level,
+      memoize(lemma => getUsefulness(lexicon, lemma, level)),
+    ]),
+  );
+  const listDataSenses = memoize(lemma =>
+    lexicon.findEntry(lemma)?.level
+      ? lexicon.findWordSenses(lemma).filter(({level}) => level !== null)
+      : [],
+  );
+
+  function getLevelDistance(sense: WordSense, level: Level): number {
+    return (sense.level ?? 0) - getLevelNumber(level);
+  }
+
+  function scoreLemma(lemma: string, level: Level): number {
+    return lemmaScorers.get(level)?.(lemma) ?? 0;
+  }
+
+  /** Returns the secondary senses of `lemma` that are above `level`. */
+  function listSecondarySenses(lemma: string, level: Level): WordSense[] {
+    return listDataSenses(lemma).filter(
+      sense => sense.secondary && getLevelDistance(sense, level) > 0,
+    );
+  }
+
+  /** A meaning that joins two likely senses has none. */
+  function findSecondarySense({lemma, meaningEn}: LemmaUse, level: Level) {
+    return listSecondarySenses(lemma, level).find(
+      ({synset}) => synset.definition === meaningEn,
+    );
+  }
+
+  function isLiterary({lemma, meaningEn}: LemmaUse): boolean {
+    const definitions = splitLikelyMeanings(meaningEn ?? '');
+    return listDataSenses(lemma).some(
+      ({register, synset}) =>
+        register === 'literary' && definitions.includes(synset.definition),
+    );
+  }
+
+  /** Returns 0 if `use` is not a suggestion at `level`. The phone adds points for its count. */
+  function scoreUse(use: LemmaUse, level: Level): number {
+    const sense = findSecondarySense(use, level);
+    const points = Math.max(
+      scoreLemma(use.lemma, level),
+      sense
+        ? getFitPoints(getLevelDistance(sense, level)) + SECONDARY_SENSE_POINTS
+        : 0,
+    );
+    return points > 0 && isLiterary(use)
+      ? applyWeight(points, LITERARY_SENSE_WEIGHT)
+      : points;
+  }
+
+  return {scoreLemma, listSecondarySenses, findSecondarySense, scoreUse};
+}
