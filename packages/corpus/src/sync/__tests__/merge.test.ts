@@ -1,3 +1,4 @@
+import {CARD_DEFAULTS} from '../../../dev/recordDefaults';
 import {mergeCardFields, mergePhraseFields} from '..';
 
 const suggestion = {
@@ -60,15 +61,7 @@ describe('mergePhraseFields', () => {
 });
 
 describe('mergeCardFields', () => {
-  const card = {
-    mode: 'recall',
-    context: null,
-    isSuspended: false,
-    isImported: false,
-    savedDay: null,
-    prioritizedAt: null,
-    createdAt: 1,
-  };
+  const card = {...CARD_DEFAULTS, createdAt: 1};
   const clozeCard = {
     ...card,
     mode: 'cloze',
