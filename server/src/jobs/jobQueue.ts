@@ -1,52 +1,33 @@
-import {MAX_FILE_BYTES} from '@phrasetrail/corpus';
-import type {Logger} from 'pino';
-
 import type {ArticleFunctions} from '../articleWorker';
 import {createConversionJobHandler} from '../conversion/conversionJob';
 import type {Database} from '../database/database';
 import {createDictionaryJobHandler} from '../dictionaries/dictionaryJob';
-import type {DictionaryFunctions} from '../dictionaryWorker';
 import {createPdfJobHandler, type PdfJobHandler} from '../documents/pdfJob';
-import type {ExtractionFunctions} from '../extraction/jobFunctions';
 import {
-  EXTRACTION_THREAD_COUNT,
   extractionHandler,
   lemmaSearchHandler,
   reextractionHandler,
   sentenceExtractionHandler,
 } from '../extraction/jobHandlers';
 import {rerankingHandler} from '../extraction/rerankingJob';
-import type {PdfFunctions} from '../pdfWorker';
-import {MINUTE_MS} from '../time';
 import type {Transcriber} from '../transcription/transcriber';
 import {createTranscriptionJobHandler} from '../transcription/transcriptionJob';
-import {getEntryPointPath} from './entryPoints';
+import {
+  createJobPools,
+  DICTIONARY_THREAD_COUNT,
+  EMPTY_POOL,
+  type JobPoolOptions,
+  PDF_THREAD_COUNT,
+} from './jobPools';
 import {createJobRunner} from './jobRunner';
 import {deleteJobsOfUser, hasJobs, insertJob} from './repository';
 import type {JobKind} from './types';
-import {createWorkerPool, type WorkerPool} from './workerPool';
 
-const PARSER_MEMORY_BYTES = 1024 ** 3;
-const PARSER_IDLE_TIMEOUT_MS = 10 * MINUTE_MS;
-const PDF_THREAD_COUNT = 2;
-const DICTIONARY_THREAD_COUNT = 2;
-
-/** For a runner whose jobs start their own processes. */
-const EMPTY_POOL: WorkerPool<{}> = {
-  start: () => undefined,
-  run: name => Promise.reject(new Error(`The pool has no function ${name}`)),
-  close: async () => undefined,
-};
-
-export interface JobQueueOptions {
+export interface JobQueueOptions extends JobPoolOptions {
   database: Database;
-  logger: Logger;
   getTime(): number;
   dataDirectory: string;
-  lexiconDirectory: string;
   maxStorageBytesPerUser: number;
-  minPdfWorkerCount?: number;
-  niceIncrement?: number;
   transcriber: Transcriber;
 }
 
@@ -76,25 +57,20 @@ export function createJobQueue({
   ...dependencies
 }: JobQueueOptions): JobQueue {
   const {database, logger} = dependencies;
-  const poolOptions = {logger, niceIncrement};
+  const pools = createJobPools({
+    logger,
+    lexiconDirectory,
+    minPdfWorkerCount,
+    niceIncrement,
+  });
   const handlerOptions = {
     dataDirectory,
     enqueueExtraction: (userId: string, sourceId: string) =>
       enqueue(userId, 'extraction', sourceId),
   };
   const pdfHandler = createPdfJobHandler(handlerOptions);
-  const articlePool = createWorkerPool<ArticleFunctions>({
-    ...poolOptions,
-    entryPointPath: getEntryPointPath('articleWorker'),
-    workerData: null,
-    threadCount: 2,
-    idleTimeoutMs: PARSER_IDLE_TIMEOUT_MS,
-    progressTimeoutMs: 20_000,
-    maxMemoryGrowthBytes: PARSER_MEMORY_BYTES,
-  });
-  // Each runner has its own pool, so its jobs never delay those of another.
   const runners = [
-    createJobRunner<ExtractionFunctions>({
+    createJobRunner({
       ...dependencies,
       handlers: [
         extractionHandler,
@@ -105,31 +81,15 @@ export function createJobQueue({
       ],
       // These jobs send each thread one page at a time, so several share the pool evenly.
       maxConcurrentUsers: 4,
-      pool: createWorkerPool({
-        ...poolOptions,
-        entryPointPath: getEntryPointPath('worker'),
-        workerData: {lexiconDirectory},
-        threadCount: EXTRACTION_THREAD_COUNT,
-        progressTimeoutMs: 60_000,
-      }),
+      pool: pools.extraction,
     }),
-    createJobRunner<PdfFunctions>({
+    createJobRunner({
       ...dependencies,
       handlers: [pdfHandler],
       maxConcurrentUsers: PDF_THREAD_COUNT,
-      pool: createWorkerPool({
-        ...poolOptions,
-        entryPointPath: getEntryPointPath('pdfWorker'),
-        workerData: {lexiconDirectory},
-        threadCount: PDF_THREAD_COUNT,
-        minThreadCount: minPdfWorkerCount,
-        idleTimeoutMs: PARSER_IDLE_TIMEOUT_MS,
-        progressTimeoutMs: 60_000,
-        // pdf.js holds the whole file in memory.
-        maxMemoryGrowthBytes: MAX_FILE_BYTES + PARSER_MEMORY_BYTES,
-      }),
+      pool: pools.pdf,
     }),
-    createJobRunner<DictionaryFunctions>({
+    createJobRunner({
       ...dependencies,
       handlers: [
         createDictionaryJobHandler({
@@ -139,14 +99,7 @@ export function createJobQueue({
         }),
       ],
       maxConcurrentUsers: DICTIONARY_THREAD_COUNT,
-      pool: createWorkerPool({
-        ...poolOptions,
-        entryPointPath: getEntryPointPath('dictionaryWorker'),
-        workerData: null,
-        threadCount: DICTIONARY_THREAD_COUNT,
-        idleTimeoutMs: PARSER_IDLE_TIMEOUT_MS,
-        progressTimeoutMs: 2 * MINUTE_MS,
-      }),
+      pool: pools.dictionary,
     }),
     createJobRunner({
       ...dependencies,
@@ -179,7 +132,7 @@ export function createJobQueue({
     start: () => runners.forEach(runner => runner.start()),
     enqueue,
     setPdfPassword: pdfHandler.setPassword,
-    parseArticle: input => articlePool.run('parseArticle', input),
+    parseArticle: input => pools.article.run('parseArticle', input),
     hasPendingJobs: userId => hasJobs(database, userId),
     async cancelJobs(userId) {
       deleteJobsOfUser(database, userId);
@@ -193,7 +146,7 @@ export function createJobQueue({
       }
     },
     async close() {
-      await Promise.all([...runners, articlePool].map(({close}) => close()));
+      await Promise.all([...runners, pools.article].map(({close}) => close()));
     },
   };
 }
