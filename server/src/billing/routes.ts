@@ -58,7 +58,11 @@ export const BILLING_ROUTES = [
     },
     async handle({userId, body}, dependencies) {
       await acceptPurchase(dependencies, userId, body);
-      return getUser({...dependencies, userId});
+      const user = getUser({...dependencies, userId});
+      if (user.isMember) {
+        dependencies.phraseIndex.enqueueUpdate(userId);
+      }
+      return user;
     },
   }),
   defineRoute({

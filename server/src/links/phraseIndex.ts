@@ -13,12 +13,12 @@ import type {
 import {decodeFloats, getRow} from '../embeddings/vectors';
 import {isStorageFull, type LimitConfig} from '../records/rowLimit';
 import type {UserScope} from '../records/userScope';
-import {createTimeSlicer} from '../yieldToRequests';
+import {createTimeSlicer, yieldToRequests} from '../yieldToRequests';
 import {embedChangedPhrases} from './embedPhrases';
 import {
   type EmbeddingKey,
   findEmbedding,
-  hasEmbeddedRevision,
+  hasFullPageOfChanges,
   listVectors,
 } from './repository';
 
@@ -26,8 +26,10 @@ import {
 export interface PhraseIndex {
   /** Returns the closest of those that link to `center`. It first embeds the Phrases that have changed. */
   findSimilarLemmas(userId: string, center: Term): Promise<ScoredLemma[]>;
-  /** Embeds the changed Phrases in the background, if the user has searched before. */
-  startUpdate(userId: string): void;
+  /** Embeds the changed Phrases in the background. Less than a page is left to the next search, which spares a commit per save. */
+  enqueueUpdate(userId: string): void;
+  /** Resolves when the enqueued updates have ended. */
+  waitUntilIdle(): Promise<void>;
   close(): Promise<void>;
 }
 
@@ -81,6 +83,8 @@ export function createPhraseIndex({
     sizeCalculation: matrices =>
       matrices.reduce((sum, {keys}) => sum + keys.length, 1),
   });
+  const queuedUserIds = new Set<string>();
+  let lastQueuedUpdate = Promise.resolve();
   let isClosed = false;
 
   async function embedAllChanges(userId: string): Promise<void> {
@@ -97,6 +101,25 @@ export function createPhraseIndex({
       embedAllChanges(userId).finally(() => updatesByUserId.delete(userId));
     updatesByUserId.set(userId, update);
     return update;
+  }
+
+  /** Queued updates run one at a time, because each running one takes time slices from requests. */
+  async function updateInQueue(userId: string): Promise<void> {
+    const scope = {config, database, userId};
+    if (
+      queuedUserIds.has(userId) ||
+      !hasFullPageOfChanges(scope, embeddings.getVersion()) ||
+      isStorageFull(scope)
+    ) {
+      return;
+    }
+    queuedUserIds.add(userId);
+    const update = lastQueuedUpdate
+      .then(yieldToRequests)
+      .then(() => updateEmbeddings(userId))
+      .finally(() => queuedUserIds.delete(userId));
+    lastQueuedUpdate = update.catch(() => undefined);
+    await update;
   }
 
   async function loadMatrices(userId: string): Promise<PhraseMatrix[]> {
@@ -120,16 +143,15 @@ export function createPhraseIndex({
         MAX_NEIGHBOR_COUNT + 1,
       );
     },
-    startUpdate(userId) {
-      if (hasEmbeddedRevision({database, userId})) {
-        updateEmbeddings(userId).catch((error: unknown) =>
-          logger.error({err: error}, 'Embedding Phrases failed'),
-        );
-      }
+    enqueueUpdate(userId) {
+      updateInQueue(userId).catch((error: unknown) =>
+        logger.error({err: error}, 'Embedding Phrases failed'),
+      );
     },
+    waitUntilIdle: () => lastQueuedUpdate,
     async close() {
       isClosed = true;
-      await Promise.allSettled(updatesByUserId.values());
+      await Promise.allSettled([lastQueuedUpdate, ...updatesByUserId.values()]);
     },
   };
 }

@@ -6,6 +6,9 @@ import {encodeFloats} from '../embeddings/vectors';
 import type {UserScope} from '../records/userScope';
 
 const PHRASE_PAGE_SIZE = 100;
+/** Its parameters are the user id, twice, and the version. */
+const CHANGED_PHRASE_CONDITION = `user_id = ? AND revision > ifnull(
+  (SELECT revision FROM embedded_revisions WHERE user_id = ? AND version = ?), 0)`;
 const TERM_COLUMNS =
   'lemma, definition_zh AS definitionZh, definition_en AS definitionEn';
 
@@ -54,16 +57,22 @@ export function listChangedPhrases(
        SELECT input_hash FROM phrase_embeddings INDEXED BY phrase_embeddings_by_phrase
        WHERE user_id = phrases.user_id AND phrase_id = phrases.id
      ) AS storedHash
-     FROM phrases WHERE user_id = ?
-       AND revision > ifnull((SELECT revision FROM embedded_revisions WHERE user_id = ? AND version = ?), 0)
+     FROM phrases WHERE ${CHANGED_PHRASE_CONDITION}
      ORDER BY revision LIMIT ${PHRASE_PAGE_SIZE}`,
     [userId, userId, version],
   );
 }
 
-export function hasEmbeddedRevision({database, userId}: UserScope): boolean {
-  const sql = 'SELECT 1 FROM embedded_revisions WHERE user_id = ?';
-  return database.selectOne(sql, [userId]) !== null;
+/** True if `listChangedPhrases` would return a full page. It reads no Phrase. */
+export function hasFullPageOfChanges(
+  {database, userId}: UserScope,
+  version: string,
+): boolean {
+  const row = database.selectOne(
+    `SELECT 1 FROM phrases WHERE ${CHANGED_PHRASE_CONDITION} LIMIT 1 OFFSET ${PHRASE_PAGE_SIZE - 1}`,
+    [userId, userId, version],
+  );
+  return row !== null;
 }
 
 export function setEmbeddedRevision(

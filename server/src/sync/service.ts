@@ -85,8 +85,9 @@ export async function exchangeChanges(
   const page: Page = request.shouldPull
     ? await pullPage(context, cursor, request.entityNames)
     : {changes: [], cursor, hasMore: true};
-  if (page.changes.some(({entity}) => entity === 'phrase')) {
-    dependencies.phraseIndex.startUpdate(userId);
+  const response = createResponse(context, page);
+  if (response.user.isMember) {
+    dependencies.phraseIndex.enqueueUpdate(userId);
   }
-  return createResponse(context, page);
+  return response;
 }
