@@ -11,38 +11,58 @@ import {
 
 /** The others, such as "back" and "around", usually keep their own meaning. */
 const IDIOMATIC_PARTICLES = createWordSet('up out off down in on over');
+/** Verbs that take the noun after "in", "on" or "over" as their own object. */
+const TRANSITIVE_VERBS = createWordSet(
+  'cash dig draw hand put throw toss turn',
+);
 
-/** Accepts the patterns of "depend on", "walk over someone" and "keep an eye on". */
+/** Accepts the patterns of "depend on", "cut back (on)" and "walk over someone". */
 function expectsObject(pattern: Pattern, key: string): boolean {
-  const {elements, contentWordCount, isSeparable} = pattern;
-  const lastElement = elements.findLast(({isOptional}) => !isOptional);
-  if (contentWordCount > 1 || lastElement?.type !== 'word') {
+  const {elements, isSeparable} = pattern;
+  const lastElement = elements.at(-1);
+  if (lastElement?.type !== 'word') {
     return true;
   }
   return lastElement.keys.includes(key)
-    ? !(isSeparable || pattern.isIntransitive || pattern.mustEndClause)
+    ? lastElement.isOptional ||
+        !(isSeparable || pattern.isIntransitive || pattern.mustEndClause)
     : !isAdposition(lastElement.keys[0] ?? '');
 }
 
-/** Accepts "out of" and, in an idiom, "go off the rails" and "drive him up the wall". */
-function governsNoun(pattern: Pattern, words: Word[], index: number): boolean {
-  if (words[index]?.key === 'out') {
-    return getNextWord(words, index)?.key === 'of';
-  }
+/** Accepts "get off the ground", "drive him up the wall", "sleep on it" and "keep an eye on", but not "throw in the towel". */
+function isPrepositionInIdiom(
+  pattern: Pattern,
+  words: Word[],
+  index: number,
+): boolean {
   const previous = words[index - 1];
-  return (
-    pattern.contentWordCount > 1 &&
-    isFollowedByObject(words, index) &&
-    (previous?.tag !== 'VERB' || DIRECTED_MOTION_VERBS.has(previous.lemma))
-  );
+  const verb = previous?.tag === 'VERB' ? previous.lemma : null;
+  const hasObject = isFollowedByObject(words, index);
+  if (ADVERBIAL_PARTICLES.has(words[index]?.key ?? '')) {
+    return (
+      hasObject && (!verb || verb === 'get' || DIRECTED_MOTION_VERBS.has(verb))
+    );
+  }
+  // The passive "was put on trial" has its object elsewhere.
+  const hasGap = pattern.elements[1]?.type === 'object';
+  return !verb || (hasObject && (hasGap || !TRANSITIVE_VERBS.has(verb)));
 }
 
-/** Accepts "go down in flames" and "come out on top", which are figurative only as a whole. */
-function isMotionIdiom({elements: [verb], contentWordCount}: Pattern): boolean {
+function governsNoun(pattern: Pattern, words: Word[], index: number): boolean {
+  const key = words[index]?.key ?? '';
+  if (key === 'out') {
+    return getNextWord(words, index)?.key === 'of';
+  }
+  return pattern.contentWordCount > 1
+    ? isPrepositionInIdiom(pattern, words, index)
+    : !ADVERBIAL_PARTICLES.has(key) && expectsObject(pattern, key);
+}
+
+/** Accepts "go down in flames", "come out on top" and "be up to", which are figurative only as a whole. */
+function keepsDirection({elements: [first], contentWordCount}: Pattern) {
+  const verb = first?.type === 'word' ? (first.keys[0] ?? '') : '';
   return (
-    contentWordCount > 1 &&
-    verb?.type === 'word' &&
-    DIRECTED_MOTION_VERBS.has(verb.keys[0] ?? '')
+    verb === 'be' || (contentWordCount > 1 && DIRECTED_MOTION_VERBS.has(verb))
   );
 }
 
@@ -59,14 +79,10 @@ export function getParticleType(
   if (pattern.markedParticleType) {
     return pattern.markedParticleType;
   }
-  if (
-    ADVERBIAL_PARTICLES.has(key)
-      ? governsNoun(pattern, words, index)
-      : expectsObject(pattern, key)
-  ) {
+  if (governsNoun(pattern, words, index)) {
     return 'preposition';
   }
-  return IDIOMATIC_PARTICLES.has(key) && !isMotionIdiom(pattern)
+  return IDIOMATIC_PARTICLES.has(key) && !keepsDirection(pattern)
     ? 'particle'
     : 'adverb';
 }
