@@ -15,10 +15,10 @@ import {
 const PATH_PREPOSITIONS = createWordSet('up down off');
 /** Nouns after which a particle gives a direction: "look up the street". */
 const PATH_NOUNS = createWordSet(
-  'street road lane path avenue stair stairs steps staircase ladder hill mountain slope river stream hall hallway corridor aisle chimney window door coast highway trail block valley drain freeway driveway alley sidewalk ramp',
+  'street road lane path avenue stair stairs steps staircase ladder hill mountain slope river stream hall hallway corridor aisle chimney window door coast highway trail block valley drain freeway driveway alley sidewalk ramp toilet loo cliff',
 );
 /** Verbs of motion that also have transitive senses: "drive up prices". */
-const OTHER_MOTION_VERBS = createWordSet('drive head move spring step');
+const OTHER_MOTION_VERBS = createWordSet('drive get head move spring step');
 /** Verbs that move their object, which only "up" and "down" give a direction. */
 const TRANSPORT_VERBS = createWordSet('bring carry send take');
 const GAZE_VERBS = createWordSet('gaze glance look stare');
@@ -28,7 +28,7 @@ const PATH_VERBS = new Set([
   ...OTHER_MOTION_VERBS,
   ...TRANSPORT_VERBS,
   ...GAZE_VERBS,
-  ...'back call charge cut dash drag hike live pass point pour pull roll shout slip speed start throw toss turn wash work'.split(
+  ...'back call charge cut dash drag drop flush hike live pass point pour pull push roll shout slip speed start throw toss turn wash work'.split(
     ' ',
   ),
 ]);
@@ -94,7 +94,7 @@ export function isDirectionalUse(
     !precedesAmount(words, particleIndex) &&
     isFormOfAny(DIRECTED_MOTION_VERBS, verb);
   const isPath =
-    object[0]?.key === 'the' &&
+    object[0]?.tag === 'DET' &&
     PATH_NOUNS.has(object[1]?.key ?? '') &&
     (!pattern.isSeparable ||
       verb?.tag === 'NOUN' ||
@@ -129,12 +129,12 @@ export function precedesGoal(words: Word[], wordIndexes: number[]): boolean {
   if (isFormOfAny(DIRECTED_MOTION_VERBS, verb)) {
     return true;
   }
-  // The other verbs keep their sense before an origin: "stepped down from his post".
-  if (next.key === 'from') {
+  // The other verbs keep their sense before an origin or an infinitive: "stepped down from his post".
+  if (next.key === 'from' || next.tag === 'PART') {
     return false;
   }
   return isFormOfAny(TRANSPORT_VERBS, verb)
-    ? PATH_PREPOSITIONS.has(particle) && next.tag !== 'PART'
+    ? PATH_PREPOSITIONS.has(particle)
     : isFormOfAny(OTHER_MOTION_VERBS, verb);
 }
 

@@ -1,10 +1,5 @@
 import {MAX_ADVERBIAL_LENGTH, startsAdverbial} from './adverbials';
-import {
-  getNextWord,
-  getNextWords,
-  isFollowedByNumber,
-  isPassive,
-} from './grammar';
+import {getNextWord, getNextWords, isFollowedByNumber} from './grammar';
 import {getParticleType} from './particleType';
 import type {Pattern} from './pattern';
 import type {Word} from './sentenceAnalyzer';
@@ -99,14 +94,6 @@ export function startsFixedAdverb(
         particle === 'up' &&
         (precedesAmount(words, index + 1) ||
           /^(date|speed|par|code)$/.test(afterNext?.key ?? ''))
-      );
-    case 'until':
-    case 'till':
-      return (
-        particle === 'up' &&
-        pattern.isSeparable &&
-        words[index - 1]?.tag === 'VERB' &&
-        !isPassive(words, index - 1)
       );
     case 'and':
       return (

@@ -7,7 +7,9 @@ const MAX_FRONTED_OBJECT_DISTANCE = 10;
 
 const PERSONAL_SUBJECTS = createWordSet('i you he she we they');
 const INTERROGATIVE_DETERMINERS = createWordSet('what which many much');
-const FRONTED_PRONOUNS = createWordSet('what something anything nothing');
+const FRONTED_PRONOUNS = createWordSet(
+  'what whatever something anything everything nothing',
+);
 /** Nouns that a clause can follow without lacking its object: "the way we moved on". */
 const ADVERBIAL_NOUNS = createWordSet('way reason fact end');
 const SUBORDINATORS = createWordSet(
@@ -63,7 +65,7 @@ export function hasFrontedPronoun(words: Word[], verbIndex: number): boolean {
   const [first, second] = listEarlierWords(words, verbIndex);
   return first?.key === 'to'
     ? FRONTED_PRONOUNS.has(second?.key ?? '')
-    : first?.tag === 'PRON' && second?.key === 'what';
+    : first?.tag === 'PRON' && FRONTED_PRONOUNS.has(second?.key ?? '');
 }
 
 /** Accepts a passive without its auxiliary ("pictures taken on my phone"), but not "has the firm taken over". */

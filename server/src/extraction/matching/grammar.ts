@@ -51,12 +51,19 @@ export function getPreviousWords(
 }
 
 export function isSubjectPronoun({key}: Word): boolean {
-  return SUBJECT_PRONOUNS.has(key) || /'(m|re|ve|ll|d)$|^it's$/.test(key);
+  return (
+    SUBJECT_PRONOUNS.has(key) ||
+    /'(m|re|ve|ll|d)$|^(it|that|there|he|she)'s$/.test(key)
+  );
 }
 
 /** Accepts a plural noun or a verb in the third person singular. */
 export function isSForm({key, baseForms}: Word): boolean {
   return key.endsWith('s') && baseForms.some(form => form !== key);
+}
+
+export function isGerund({key, baseForms}: Word): boolean {
+  return key.endsWith('ing') && baseForms.length > 0;
 }
 
 export function isCapitalized({text, startsUppercase}: Word): boolean {
@@ -96,7 +103,8 @@ export function isPassive(words: Word[], index: number): boolean {
 function startsClause(first: Word, second?: Word): boolean {
   return (
     isSubjectPronoun(first) ||
-    (/^(it|you|this|that)$/.test(first.key) && second?.tag === 'AUX')
+    (/^(it|you|this|that)$/.test(first.key) && second?.tag === 'AUX') ||
+    (first.key === 'you' && second?.key === 'know')
   );
 }
 
@@ -115,10 +123,9 @@ export function isFollowedByObject(words: Word[], index: number): boolean {
       ? ['ADJ', 'NOUN', 'PROPN'].includes(second?.tag ?? '') &&
         second?.key !== 'enough'
       : NOMINAL_TAGS.has(first.tag);
-  const isGerund = first.key.endsWith('ing') && first.baseForms.length > 0;
   return (
     startsNounPhrase &&
-    !isGerund &&
+    !isGerund(first) &&
     !startsAdverbial(nextWords) &&
     !startsClause(first, second)
   );

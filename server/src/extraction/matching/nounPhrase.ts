@@ -1,11 +1,15 @@
 import {isSubjectPronoun} from './grammar';
 import type {Word} from './sentenceAnalyzer';
 import {
+  createWordSet,
   DETERMINERS,
   NOMINAL_TAGS,
   OBJECT_PRONOUNS,
   POSSESSIVES,
 } from './wordClasses';
+
+/** Words that can end a noun phrase without being nouns: "this one", "each other", "someone else". */
+const NOUN_SUBSTITUTES = createWordSet('one other else all');
 
 /** The apostrophe of "the players' nerves" is a separator. */
 function isPossessive({key, separator}: Word): boolean {
@@ -29,6 +33,7 @@ function isSimpleNounPhrase(words: Word[]): boolean {
     if (!previous || ['of', 'all', 'both'].includes(previous.key)) {
       return (
         NOMINAL_TAGS.has(word.tag) ||
+        word.key === 'that' ||
         ((word.tag === 'ADJ' || word.key === 'most') && !isLast)
       );
     }
@@ -37,7 +42,8 @@ function isSimpleNounPhrase(words: Word[]): boolean {
     }
     return (
       DETERMINERS.has(previous.key) ||
-      word.bareKey === 'else' ||
+      NOUN_SUBSTITUTES.has(word.bareKey) ||
+      word.key !== word.bareKey ||
       ['NOUN', 'PROPN', 'NUM'].includes(word.tag) ||
       (word.tag === 'ADJ' && !isLast)
     );

@@ -16,7 +16,7 @@ const NOUN_MARKERS = createWordSet(
 export const VERB_MARKERS = createWordSet(
   'first next best better least likely many both',
 );
-const BARE_INFINITIVE_VERBS = createWordSet(
+export const BARE_INFINITIVE_VERBS = createWordSet(
   'help dare go come let make have do please pray say try',
 );
 const SINGULAR_AUXILIARIES = createWordSet(
@@ -95,6 +95,16 @@ function startsCompoundNoun(words: Word[], index: number): boolean {
     );
   }
   return isSubject && isSingularNoun(previous);
+}
+
+/** Tells whether an adverb of two words ends at `index`: "we kind of", unlike "this kind of", and "pretty much". */
+export function endsHedge(words: Word[], index: number): boolean {
+  const {key} = getPreviousWord(words, index) ?? {};
+  if (words[index]?.key !== 'of') {
+    return key === 'pretty' && words[index]?.key === 'much';
+  }
+  const {tag} = getPreviousWord(words, index - 1) ?? {};
+  return (key === 'kind' || key === 'sort') && tag !== 'DET' && tag !== 'ADJ';
 }
 
 /** Tells whether the uninflected word at `index` is a noun, alone or with its particle. */

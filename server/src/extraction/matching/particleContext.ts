@@ -9,6 +9,7 @@ import {
   getNextWords,
   hasGap,
   isFollowedByObject,
+  isGerund,
   isPassive,
 } from './grammar';
 import {startsAdjunct} from './location';
@@ -18,6 +19,7 @@ import {
   AMBIGUOUS_PARTICLES,
   createWordSet,
   OBJECT_PRONOUNS,
+  POSSESSIVES,
   REFLEXIVES,
   VOCATIVES,
 } from './wordClasses';
@@ -39,9 +41,7 @@ function precedesClausalObject(words: Word[], index: number): boolean {
   }
   return (
     QUESTION_WORDS.has(first.key) ||
-    (first.key.endsWith('ing') &&
-      first.baseForms.length > 0 &&
-      first.key !== 'using') ||
+    (isGerund(first) && first.key !== 'using') ||
     (first.tag === 'VERB' &&
       first.key.endsWith('ed') &&
       second?.tag === 'NOUN') ||
@@ -107,6 +107,11 @@ export function isPreposition(
       OBJECT_PRONOUNS.has(nextKey)
     );
   }
-  // The particle of "drives a pick up truck" is part of a compound.
-  return isSeparated && nextTag === 'NOUN' && words[index - 1]?.tag === 'NOUN';
+  // It starts a path in "threw it out the window", and continues a compound in "drives a pick up truck".
+  return (
+    isSeparated &&
+    (nextTag === 'NOUN'
+      ? words[index - 1]?.tag === 'NOUN'
+      : nextKey === 'the' || POSSESSIVES.has(nextKey))
+  );
 }

@@ -4,7 +4,12 @@ import {getNextWord, isFollowedByObject} from './grammar';
 import {isPreposition} from './particleContext';
 import type {Pattern} from './pattern';
 import type {Word} from './sentenceAnalyzer';
-import {isParticle, PHRASE_BOUNDARY_TAGS, VOCATIVES} from './wordClasses';
+import {
+  ADVERBIAL_PARTICLES,
+  isParticle,
+  PHRASE_BOUNDARY_TAGS,
+  VOCATIVES,
+} from './wordClasses';
 
 /** A longer pattern is no chance combination, whatever follows it. */
 const MAX_AMBIGUOUS_LENGTH = 3;
@@ -76,6 +81,14 @@ export function canEndAt(
         endsFixedPhrase(words, endIndex)
       )
     );
+  }
+  // An infinitive and its particle follow "going" in "going to work out".
+  if (
+    words[endIndex - 1]?.tag === 'PART' &&
+    ADVERBIAL_PARTICLES.has(next?.key ?? '') &&
+    pattern.startsWithVerb
+  ) {
+    return false;
   }
   if (
     FUNCTION_WORDS.has(lastKey) ||

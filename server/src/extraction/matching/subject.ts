@@ -19,9 +19,11 @@ const INANIMATE_NOUNS = createWordSet(
 const ABSTRACT_SUFFIX = /(ment|[st]ion|ity|ness|ance|ing|ship)$/;
 /** Words whose noun phrase takes an infinitive: "let the engine warm up", "why does my screen freeze up". */
 const INFINITIVE_GOVERNORS = createWordSet(
-  "let lets letting help helps helped does doesn't didn't will won't would can could should",
+  "let lets letting help helps helped see saw watch watching does doesn't didn't will won't would can could should",
 );
 const PLURAL_NOUNS = createWordSet('people police children men women');
+const SUBJECT_HEAD_TAGS = createWordSet('NOUN PROPN ADJ');
+const CLAUSE_BOUNDARY_TAGS = createWordSet('SCONJ CCONJ ADV ADP');
 /** Verbs that pass their subject to the next verb: "rents keep going up". */
 const RAISING_VERBS = createWordSet('keep start begin continue seem go expect');
 
@@ -52,7 +54,12 @@ export function followsAgreeingSubject(words: Word[], index: number): boolean {
   const previousWords = getPreviousWords(words, index, MAX_SUBJECT_DISTANCE);
   const [head] = previousWords;
   const verb = words[index];
-  if (!verb || (head?.tag !== 'NOUN' && head?.tag !== 'PROPN')) {
+  // The tagger takes a rare noun for an adjective if it takes the verb for a noun.
+  if (
+    !verb ||
+    !head ||
+    !(SUBJECT_HEAD_TAGS.has(head.tag) || head.key === 'one')
+  ) {
     return false;
   }
   const boundary = previousWords.find(
@@ -62,5 +69,8 @@ export function followsAgreeingSubject(words: Word[], index: number): boolean {
     return !isSForm(verb);
   }
   const isPlural = isSForm(head) || PLURAL_NOUNS.has(head.key);
-  return (!boundary || boundary.tag === 'SCONJ') && isPlural !== isSForm(verb);
+  return (
+    (!boundary || CLAUSE_BOUNDARY_TAGS.has(boundary.tag)) &&
+    isPlural !== isSForm(verb)
+  );
 }

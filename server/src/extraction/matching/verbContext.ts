@@ -1,5 +1,14 @@
-import {getNextWord, getPreviousWord, isCapitalized, isSForm} from './grammar';
 import {
+  getNextWord,
+  getPreviousWord,
+  isCapitalized,
+  isGerund,
+  isPassive,
+  isSForm,
+} from './grammar';
+import {
+  BARE_INFINITIVE_VERBS,
+  endsHedge,
   getDefaultTag,
   isNounUse,
   isSingularNoun,
@@ -13,25 +22,41 @@ import {createWordSet, DETERMINERS, OBJECT_PRONOUNS} from './wordClasses';
 const NOUN_MODIFIER_TAGS = new Set(['ADJ', 'ADP', 'NUM', 'DET', 'NOUN']);
 /** Determiners that can also be, or end, a subject. */
 const SUBJECT_DETERMINERS = createWordSet('this that all both each');
-/** Only a verb is likely before "up the" or "out a". */
+/** Words that start an object, besides the determiners. */
+const OBJECT_STARTS = createWordSet(
+  'this these those some what how why whether',
+);
+/** Adverbs that are also verbs with a particle: "back up", "even out", "well up". */
+const VERB_LIKE_ADVERBS = createWordSet('back even well');
+
+/** Only a verb is likely before "up the", "out how" or "up being". */
 function precedesParticleAndObject(words: Word[], index: number): boolean {
+  const particle = getNextWord(words, index)?.key;
+  const next = getNextWord(words, index + 1);
   return (
-    /^(up|out)$/.test(getNextWord(words, index)?.key ?? '') &&
-    DETERMINERS.has(getNextWord(words, index + 1)?.key ?? '')
+    (particle === 'up' || particle === 'out') &&
+    next !== undefined &&
+    (DETERMINERS.has(next.key) || OBJECT_STARTS.has(next.key) || isGerund(next))
   );
 }
 
-/** Accepts the "back" of "came back down", "is back up" and "put it back up". */
-function isAdverbBack(words: Word[], index: number): boolean {
+/** Accepts the first word of "even out" in "isn't even out", and the "back" of "came back down" and "put it back up". */
+function isAdverb(words: Word[], index: number): boolean {
+  const key = words[index]?.key ?? '';
   const previous = getPreviousWord(words, index);
-  if (words[index]?.key !== 'back' || !previous) {
+  if (!VERB_LIKE_ADVERBS.has(key) || !previous) {
+    return false;
+  }
+  if (isPassive(words, index)) {
+    return true;
+  }
+  if (key !== 'back') {
     return false;
   }
   const governor = OBJECT_PRONOUNS.has(previous.key)
     ? getPreviousWord(words, index - 1)
     : previous;
   return (
-    previous.forms.includes('be') ||
     isSingularNoun(previous) ||
     /^(right|straight)$/.test(previous.key) ||
     (governor?.tag === 'VERB' &&
@@ -73,29 +98,35 @@ export function canBeVerb(
   const word = words[index];
   const previous = getPreviousWord(words, index);
   const isInflected = word?.baseForms.some(form => form !== word.key);
+  if (previous && endsHedge(words, index - 1)) {
+    return true;
+  }
   if (!isInflected && isNounUse(words, index)) {
     return false;
   }
-  if (isAdverbBack(words, index) || isBarePlural(words, index)) {
+  if (isAdverb(words, index) || isBarePlural(words, index)) {
     return false;
   }
   if (!word || !previous) {
     return true;
   }
-  const isGerund = word.key.endsWith('ing');
+  const isIngForm = word.key.endsWith('ing');
   if (DETERMINERS.has(previous.key)) {
     return (
-      (isDistinctive && isGerund) || isNominalizedOrAttributive(words, index)
+      (isDistinctive && isIngForm) || isNominalizedOrAttributive(words, index)
     );
   }
-  if (word.tag === 'VERB' || word.tag === 'AUX' || isGerund || isDistinctive) {
+  if (word.tag === 'VERB' || word.tag === 'AUX' || isIngForm || isDistinctive) {
     return true;
   }
-  // An adjective starts the object of "leave dry food out".
+  // The word starts an object in "leave dry food out" and "expect cuts in May".
   if (
-    word.tag === 'ADJ' &&
     previous.tag === 'VERB' &&
-    getNextWord(words, index)?.tag === 'NOUN'
+    (word.tag === 'ADJ'
+      ? getNextWord(words, index)?.tag === 'NOUN'
+      : word.tag === 'NOUN' &&
+        !precedesParticle(words, index) &&
+        !BARE_INFINITIVE_VERBS.has(previous.lemma))
   ) {
     return false;
   }

@@ -62,7 +62,9 @@ function deriveTwoWordVerbPattern(
       : `${verb}~ * ${complement}`;
   }
   if (rank >= MIN_PREPOSITIONAL_VERB_RANK) {
-    return `${verb}~ ${isParticle(complement) ? '* ' : ''}${complement}`;
+    // The dictionaries' "in" and "on" are nearly always prepositions: "originate in".
+    const isSeparable = isParticle(complement) && !/^(in|on)$/.test(complement);
+    return `${verb}~ ${isSeparable ? '* ' : ''}${complement}`;
   }
   if (isParticle(complement)) {
     return complement === 'about' || isListedVerb
