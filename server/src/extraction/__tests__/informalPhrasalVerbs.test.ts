@@ -32,6 +32,11 @@ it.each([
 
 it.each([
   ['a noun after "this kind of"', 'I like this kind of set up.', 'set up'],
+  [
+    'a plural after an adjective',
+    'The higher prices out in Utah hurt.',
+    'price out',
+  ],
   ['a noun after a verb', 'We expect cuts in spring.', 'cut in'],
   ['"even" after "be"', "The album isn't even out.", 'even out'],
   ['"back" after "be" and an adverb', 'The site is now back up.', 'back up'],

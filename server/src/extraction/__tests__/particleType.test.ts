@@ -41,3 +41,10 @@ it('types an optional last word as a preposition', () => {
     'preposition',
   );
 });
+
+it('types the stranded preposition of an idiom', () => {
+  const words = analyzeSentence('I need a shoulder to cry on.');
+  expect(getParticleType(parsePattern('a shoulder to cry on'), words, 6)).toBe(
+    'preposition',
+  );
+});

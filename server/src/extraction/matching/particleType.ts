@@ -43,9 +43,13 @@ function isPrepositionInIdiom(
       hasObject && (!verb || verb === 'get' || DIRECTED_MOTION_VERBS.has(verb))
     );
   }
+  // No object follows in "know what's going on".
+  if (verb === 'go') {
+    return hasObject;
+  }
   // The passive "was put on trial" has its object elsewhere.
   const hasGap = pattern.elements[1]?.type === 'object';
-  return !verb || (hasObject && (hasGap || !TRANSITIVE_VERBS.has(verb)));
+  return hasGap || !TRANSITIVE_VERBS.has(verb ?? '');
 }
 
 function governsNoun(pattern: Pattern, words: Word[], index: number): boolean {

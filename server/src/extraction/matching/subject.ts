@@ -22,7 +22,6 @@ const INFINITIVE_GOVERNORS = createWordSet(
   "let lets letting help helps helped see saw watch watching does doesn't didn't will won't would can could should",
 );
 const PLURAL_NOUNS = createWordSet('people police children men women');
-const SUBJECT_HEAD_TAGS = createWordSet('NOUN PROPN ADJ');
 const CLAUSE_BOUNDARY_TAGS = createWordSet('SCONJ CCONJ ADV ADP');
 /** Verbs that pass their subject to the next verb: "rents keep going up". */
 const RAISING_VERBS = createWordSet('keep start begin continue seem go expect');
@@ -49,17 +48,19 @@ export function hasInanimateSubject(words: Word[], index: number): boolean {
     : INANIMATE_PRONOUNS.has(subject.key);
 }
 
+/** The tagger can take a noun for an adjective if it takes the next word for a noun: "an expert points out". */
+function canEndSubject({key, tag, analyses}: Word): boolean {
+  return tag === 'ADJ'
+    ? analyses.some(analysis => analysis.tag === 'NOUN')
+    : tag === 'NOUN' || tag === 'PROPN' || key === 'one';
+}
+
 /** Tells whether a clause starts with a noun phrase that agrees with the word at `index` as its verb. */
 export function followsAgreeingSubject(words: Word[], index: number): boolean {
   const previousWords = getPreviousWords(words, index, MAX_SUBJECT_DISTANCE);
   const [head] = previousWords;
   const verb = words[index];
-  // The tagger takes a rare noun for an adjective if it takes the verb for a noun.
-  if (
-    !verb ||
-    !head ||
-    !(SUBJECT_HEAD_TAGS.has(head.tag) || head.key === 'one')
-  ) {
+  if (!verb || !head || !canEndSubject(head)) {
     return false;
   }
   const boundary = previousWords.find(
