@@ -33,9 +33,9 @@ export interface DataFile {
   text: string;
 }
 
-function readTables(directory: string): DataFile[] {
+function readTables(directory: string, extension = '.tsv'): DataFile[] {
   return readdirSync(directory)
-    .filter(name => name.endsWith('.tsv'))
+    .filter(name => name.endsWith(extension))
     .sort()
     .map(name => ({
       name,
@@ -65,7 +65,8 @@ export function getBaseDirectory(directory: string): string {
 /** Returns the subdirectory of `directory` for that base with the current data files. */
 export function getBuildDirectory(directory: string): string {
   const version = getLayerVersion(BUILD_VERSION, [
-    readGlossLines(),
+    readTables(DATA_DIRECTORY),
+    readTables(DATA_DIRECTORY, '.txt'),
     readDataFiles(),
     readAnnotationFiles(),
   ]);
