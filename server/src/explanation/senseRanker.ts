@@ -18,6 +18,8 @@ import {createWordEmbedder} from './senseVectors';
 
 /** The ranking is unsure if a different meaning scores within this of the best. */
 const MIN_DECISIVE_MARGIN = 0.6;
+/** A false suggestion costs more than a wrong gloss, so it needs a wider margin. */
+const MIN_CLEAR_MARGIN = 3;
 /** Word vectors seldom close a larger gap between two senses, and they are slow to load. */
 const MAX_SIMILARITY_GAIN = 4;
 
@@ -34,11 +36,10 @@ export interface SenseQuery {
 export interface SenseRanker {
   /** Returns every sense of `lemma`, the best fit first. */
   rankSenses(query: SenseQuery): ContextMeaning[];
-  /** Returns the best sense, joined with the next if that scores within `minMargin` of it. */
-  selectMeaning(
-    query: SenseQuery,
-    minMargin?: number,
-  ): ContextMeaning | undefined;
+  /** Returns the best sense, joined with the next if the ranking is unsure. */
+  selectMeaning(query: SenseQuery): ContextMeaning | undefined;
+  /** Returns the best sense only if it leads every other by a wide margin. */
+  selectClearMeaning(query: SenseQuery): ContextMeaning | undefined;
   /** Returns the result of `selectMeaning`, and then the other senses of `rankSenses`. */
   listMeanings(query: SenseQuery): ContextMeaning[];
   createPassageAnalyzer(texts: string[]): (textIndex: number) => Passage;
@@ -86,7 +87,6 @@ function filterLikelySenses(senses: ScoredSense[]): ScoredSense[] {
 function joinBestSenses(
   [best, ...others]: ScoredSense[],
   candidates: SenseCandidate[],
-  minMargin = MIN_DECISIVE_MARGIN,
 ): ContextMeaning | undefined {
   if (!best) {
     return undefined;
@@ -100,7 +100,7 @@ function joinBestSenses(
   }
   const alternative = others.find(
     ({candidate, score}) =>
-      best.score - score < minMargin &&
+      best.score - score < MIN_DECISIVE_MARGIN &&
       hasDifferentGloss(meaning, candidate.meaning),
   );
   return alternative
@@ -169,14 +169,23 @@ export function createSenseRanker(lexicon: Lexicon): SenseRanker {
         ({candidate}) => candidate.meaning,
       );
     },
-    selectMeaning(query, minMargin) {
+    selectMeaning(query) {
       const {preferred} = getCandidates(query.lemma);
       const sortSenses = createSenseSorter(query);
       return joinBestSenses(
         sortSenses(preferred, filterLikelySenses),
         preferred,
-        minMargin,
       );
+    },
+    selectClearMeaning(query) {
+      const {preferred} = getCandidates(query.lemma);
+      const [best, next] = createSenseSorter(query)(
+        preferred,
+        filterLikelySenses,
+      );
+      return best && (!next || best.score - next.score >= MIN_CLEAR_MARGIN)
+        ? best.candidate.meaning
+        : undefined;
     },
     listMeanings(query) {
       const {preferred, superseded} = getCandidates(query.lemma);

@@ -26,9 +26,6 @@ export interface AnalyzedSentence {
   passage?: Passage;
 }
 
-/** A wrong sense of a known lemma would be a false suggestion, so the ranking must be surer than for a gloss. */
-const MIN_SECONDARY_SENSE_MARGIN = 3;
-
 function meetsCondition(
   {secondary, cues}: WordSense,
   words: Word[],
@@ -64,12 +61,11 @@ export function createSuggestionFinder(
   function explainMatch(
     {lemma, wordIndexes}: WordMatch,
     {words, passage}: AnalyzedSentence,
-    minMargin?: number,
+    selectMeaning = senseRanker.selectMeaning,
   ): ExplainedMatch {
     const spans = getSpans(words, wordIndexes);
     const {meaningZh = null, meaningEn = null} =
-      senseRanker.selectMeaning({lemma, words, spans, passage}, minMargin) ??
-      {};
+      selectMeaning({lemma, words, spans, passage}) ?? {};
     return {lemma, spans, meaningZh, meaningEn};
   }
 
@@ -90,7 +86,7 @@ export function createSuggestionFinder(
     if (senses.length === 0) {
       return null;
     }
-    const use = explainMatch(match, sentence, MIN_SECONDARY_SENSE_MARGIN);
+    const use = explainMatch(match, sentence, senseRanker.selectClearMeaning);
     return senses.some(({synset}) => synset.definition === use.meaningEn)
       ? use
       : null;

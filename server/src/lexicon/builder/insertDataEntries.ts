@@ -129,8 +129,15 @@ export function insertDataEntries(
           .map(lemma => ({...entry, lemma, headword: lemma}))
       : entry,
   );
+  const insertedLemmas = new Set<string>();
   for (const entry of spelledEntries) {
     const {lemma, senses} = entry;
+    if (insertedLemmas.has(lemma)) {
+      throw new Error(
+        `data/lexicon has "${lemma}" in two spellings. Keep the American one.`,
+      );
+    }
+    insertedLemmas.add(lemma);
     const {level = null, register = null} =
       senses.find(({pattern}) => !pattern || !parsePattern(pattern).isFree) ??
       senses[0] ??
