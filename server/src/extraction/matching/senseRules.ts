@@ -6,6 +6,10 @@ import {getNextWord} from './grammar';
 import {precedesLocation} from './location';
 import {matchPattern} from './matchPattern';
 import {parsePattern, type Pattern} from './pattern';
+import {
+  endsWithInfinitiveMarker,
+  isPassiveWithObject,
+} from './prepositionalVerb';
 import type {Word} from './sentenceAnalyzer';
 import {hasInanimateSubject} from './subject';
 
@@ -34,7 +38,9 @@ function isAmbiguousMatch(
     (pattern.startsWithVerb &&
       (precedesGoal(words, wordIndexes) ||
         precedesLocation(words, wordIndexes) ||
-        isGaze(words, wordIndexes)))
+        isGaze(words, wordIndexes) ||
+        isPassiveWithObject(pattern, words, wordIndexes) ||
+        endsWithInfinitiveMarker(words, wordIndexes)))
   );
 }
 
