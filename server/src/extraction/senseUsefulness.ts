@@ -15,6 +15,7 @@ export interface LemmaUse {
 
 const SECONDARY_SENSE_POINTS = 24;
 const LITERARY_SENSE_WEIGHT = 0.6;
+const KNOWN_SENSE_WEIGHT = 0.3;
 
 export function createUsefulnessScorer(lexicon: Lexicon) {
   const lemmaScorers = new Map(
@@ -59,6 +60,26 @@ export function createUsefulnessScorer(lexicon: Lexicon) {
     );
   }
 
+  /** Tells whether the likeliest sense of `use` is within `level`, and easier than the sense that gives its entry a level. */
+  function isKnownSense({lemma, meaningEn}: LemmaUse, level: Level): boolean {
+    const [definition] = splitLikelyMeanings(meaningEn ?? '');
+    const sense = listDataSenses(lemma).find(
+      ({synset}) => synset.definition === definition,
+    );
+    return (
+      sense !== undefined &&
+      getLevelDistance(sense, level) <= 0 &&
+      (sense.level ?? 0) < (lexicon.findEntry(lemma)?.level ?? 0)
+    );
+  }
+
+  function getSenseWeight(use: LemmaUse, level: Level): number {
+    if (isKnownSense(use, level)) {
+      return KNOWN_SENSE_WEIGHT;
+    }
+    return isLiterary(use) ? LITERARY_SENSE_WEIGHT : 1;
+  }
+
   /** Returns 0 if `use` is not a suggestion at `level`. The phone adds points for its count. */
   function scoreUse(use: LemmaUse, level: Level): number {
     const sense = findSecondarySense(use, level);
@@ -68,9 +89,7 @@ export function createUsefulnessScorer(lexicon: Lexicon) {
         ? getFitPoints(getLevelDistance(sense, level)) + SECONDARY_SENSE_POINTS
         : 0,
     );
-    return points > 0 && isLiterary(use)
-      ? applyWeight(points, LITERARY_SENSE_WEIGHT)
-      : points;
+    return points > 0 ? applyWeight(points, getSenseWeight(use, level)) : 0;
   }
 
   return {scoreLemma, listSecondarySenses, findSecondarySense, scoreUse};

@@ -88,3 +88,35 @@ describe('a literary sense', () => {
     expect(findPhrase('entail').usefulness).toBe(usefulness);
   });
 });
+
+describe('an easy sense of a harder entry', () => {
+  const HARD_USE = 'The lawyers drew up a contract.';
+  const EASY_USE = 'She drew up a chair.';
+
+  async function importAndScore(lemma, text, level = 'cet4') {
+    account = createAccount();
+    await changeLevel(level);
+    await importTexts(text);
+    return findPhrase(lemma).usefulness;
+  }
+
+  it('scores lower than the usual sense of an expression', async () => {
+    expect(await importAndScore('draw up', EASY_USE)).toBeLessThan(
+      await importAndScore('draw up', HARD_USE),
+    );
+  });
+
+  it('scores lower than the usual sense of a word', async () => {
+    expect(
+      await importAndScore('mummy', 'Kiss my mummy and daddy.', 'cet6'),
+    ).toBeLessThan(
+      await importAndScore('mummy', 'The tomb held a mummy.', 'cet6'),
+    );
+  });
+
+  it('keeps its score at a level below it', async () => {
+    expect(await importAndScore('draw up', EASY_USE, 'gaokao')).toBe(
+      await importAndScore('draw up', HARD_USE, 'gaokao'),
+    );
+  });
+});
