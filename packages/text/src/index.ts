@@ -14,4 +14,4 @@ export {truncateText} from './limitLength';
 export {normalizeText} from './normalizeText';
 export {searchBinary} from './searchBinary';
 export {splitSentences} from './sentences/splitSentences';
-export {countWords, type Token, tokenize} from './tokenize';
+export {countWords, splitAtWords, type Token, tokenize} from './tokenize';

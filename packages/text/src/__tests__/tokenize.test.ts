@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 
-import {countWords, tokenize} from '../tokenize';
+import {countWords, splitAtWords, tokenize} from '../tokenize';
 
 describe('tokenize', () => {
   test.each([
@@ -33,6 +33,16 @@ describe('tokenize', () => {
     expect(tokenize('13rd 3 3rd, 3rd').map(token => token.start)).toEqual([
       0, 7, 12,
     ]);
+  });
+});
+
+describe('splitAtWords', () => {
+  test('alternates gaps and words', () => {
+    expect(splitAtWords('Go on!')).toEqual(['', 'Go', ' ', 'on', '!']);
+  });
+
+  test('leaves numbers in the gaps', () => {
+    expect(splitAtWords('7 or 8, 9')).toEqual(['7 ', 'or', ' 8, 9']);
   });
 });
 

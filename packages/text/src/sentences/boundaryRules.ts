@@ -60,6 +60,10 @@ function hasReportingClause(text: string): boolean {
 }
 
 function isInsideParentheses({before, closers, after}: BoundaryCandidate) {
+  // `includes` is faster than `lastIndexOf`, and few sentences have a parenthesis.
+  if (!before.includes('(')) {
+    return false;
+  }
   // A parenthesis at index 0 encloses whole sentences, which are split.
   const openingIndex = before.lastIndexOf('(');
   return (
@@ -69,8 +73,17 @@ function isInsideParentheses({before, closers, after}: BoundaryCandidate) {
   );
 }
 
-function endsWithListLabel(text: string): boolean {
-  return LIST_LABEL.test(text) || text.endsWith(': 1');
+function precedesContinuation({separator, after}: BoundaryCandidate): boolean {
+  return (
+    CONTINUATION_START.test(after) ||
+    (separator.trim() !== '' && LOWERCASE_START.test(after))
+  );
+}
+
+function followsListLabel({before, terminator}: BoundaryCandidate): boolean {
+  return (
+    terminator === '.' && (LIST_LABEL.test(before) || before.endsWith(': 1'))
+  );
 }
 
 function isAbbreviation(word: string, before: string): boolean {
@@ -116,46 +129,68 @@ function isMissingSpace({before, closers, after}: BoundaryCandidate): boolean {
   );
 }
 
-export function isSentenceBoundary(candidate: BoundaryCandidate): boolean {
-  const {opening, before, terminator, closers, separator, after} = candidate;
-  if (
-    before === '' ||
-    CONTINUATION_START.test(after) ||
-    (separator.trim() !== '' && LOWERCASE_START.test(after)) ||
-    (terminator === '.' && endsWithListLabel(before)) ||
-    isInsideParentheses(candidate)
-  ) {
-    return false;
-  }
-  if (
-    separator === '' &&
-    !CHINESE_TERMINATOR.test(terminator) &&
-    !CHINESE_START.test(after) &&
+function lacksSpace(candidate: BoundaryCandidate): boolean {
+  return (
+    candidate.separator === '' &&
+    !CHINESE_TERMINATOR.test(candidate.terminator) &&
+    !CHINESE_START.test(candidate.after) &&
     !isMissingSpace(candidate)
-  ) {
-    return false;
-  }
-  if (closers !== '') {
-    // "[...]" and "(!)" are editorial marks inside a sentence.
-    const isEditorialMark = before.endsWith('[') || before.endsWith('(');
-    return (
-      !isEditorialMark &&
-      !LOWERCASE_START.test(after) &&
-      (terminator === '.' || !hasReportingClause(after))
-    );
-  }
-  if (terminator === '.') {
-    return isPeriodBoundary(candidate);
-  }
-  if (terminator === '?') {
-    return !CONJUNCTION_START.test(after);
-  }
-  if (terminator === '!') {
-    // "Alas! he was gone" is one sentence, unless the writer uses no capitals.
-    return !LOWERCASE_START.test(after) || LOWERCASE_START.test(opening);
-  }
+  );
+}
+
+function isBoundaryAfterClosers({
+  before,
+  terminator,
+  after,
+}: BoundaryCandidate) {
+  // "[...]" and "(!)" are editorial marks inside a sentence.
+  const isEditorialMark = before.endsWith('[') || before.endsWith('(');
+  return (
+    !isEditorialMark &&
+    !LOWERCASE_START.test(after) &&
+    (terminator === '.' || !hasReportingClause(after))
+  );
+}
+
+function isQuestionBoundary({after}: BoundaryCandidate): boolean {
+  return !CONJUNCTION_START.test(after);
+}
+
+/** "Alas! he was gone" is one sentence, unless the writer uses no capitals. */
+function isExclamationBoundary({opening, after}: BoundaryCandidate): boolean {
+  return !LOWERCASE_START.test(after) || LOWERCASE_START.test(opening);
+}
+
+function isOtherBoundary({terminator, after}: BoundaryCandidate): boolean {
   const isEllipsis = /^[.… ]+$/.test(terminator);
   return (
     !isEllipsis || (UPPERCASE_START.test(after) && !PRONOUN_I_START.test(after))
   );
+}
+
+// V8 compiles a rule in a table by itself, and not again inside each caller.
+const REJECTION_RULES = [
+  precedesContinuation,
+  followsListLabel,
+  isInsideParentheses,
+  lacksSpace,
+];
+const RULES_BY_TERMINATOR = new Map([
+  ['.', isPeriodBoundary],
+  ['?', isQuestionBoundary],
+  ['!', isExclamationBoundary],
+]);
+
+export function isSentenceBoundary(candidate: BoundaryCandidate): boolean {
+  if (
+    candidate.before === '' ||
+    REJECTION_RULES.some(rule => rule(candidate))
+  ) {
+    return false;
+  }
+  const isBoundary =
+    candidate.closers === ''
+      ? (RULES_BY_TERMINATOR.get(candidate.terminator) ?? isOtherBoundary)
+      : isBoundaryAfterClosers;
+  return isBoundary(candidate);
 }

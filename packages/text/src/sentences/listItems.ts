@@ -18,14 +18,15 @@ function getNextLabel(label: string): string {
 
 /** Returns the offsets at which the items of a list on one line start. */
 export function findListItemStarts(paragraph: string): number[] {
-  const [, firstLabel, delimiter] = FIRST_MARKER.exec(paragraph) ?? [];
-  if (firstLabel === undefined) {
+  const firstMarker = FIRST_MARKER.exec(paragraph);
+  if (!firstMarker) {
     // `matchAll` copies its pattern, and few paragraphs have a bullet.
     return paragraph.search(BULLET) < 0
       ? []
       : Array.from(paragraph.matchAll(BULLET), match => match.index);
   }
 
+  const [, firstLabel = '', delimiter] = firstMarker;
   const starts: number[] = [];
   let expectedLabel = getNextLabel(firstLabel);
   for (const match of paragraph.matchAll(LATER_MARKER)) {

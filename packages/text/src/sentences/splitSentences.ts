@@ -31,6 +31,9 @@ function findSentenceStarts(text: string): number[] {
   let match: RegExpExecArray | null;
   while ((match = SENTENCE_ENDING.exec(text)) !== null) {
     const end = SENTENCE_ENDING.lastIndex;
+    if (end === text.length) {
+      continue;
+    }
     const contextStart = Math.max(sentenceStart, match.index - CONTEXT_LENGTH);
     const candidate = {
       opening: text.slice(sentenceStart, sentenceStart + CONTEXT_LENGTH),
@@ -40,7 +43,7 @@ function findSentenceStarts(text: string): number[] {
       separator: match[3] ?? '',
       after: text.slice(end, end + CONTEXT_LENGTH),
     };
-    if (end < text.length && isSentenceBoundary(candidate)) {
+    if (isSentenceBoundary(candidate)) {
       const hasLeadingEllipsis =
         match[0].trimEnd() === PERIOD_AND_ELLIPSIS &&
         !candidate.before.endsWith(' ');
@@ -57,7 +60,7 @@ function findSentenceStarts(text: string): number[] {
  */
 export function splitSentences(paragraph: string): TextRange[] {
   const text = paragraph.replace(OTHER_WHITESPACE, ' ');
-  const itemStarts = [0, ...findListItemStarts(text)];
+  const itemStarts = [0].concat(findListItemStarts(text));
   const ranges: TextRange[] = [];
   itemStarts.forEach((itemStart, itemIndex) => {
     const item = text.slice(itemStart, itemStarts[itemIndex + 1]);
