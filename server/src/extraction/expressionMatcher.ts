@@ -1,4 +1,5 @@
 import type {ExpressionRule, Lexicon} from '../lexicon/types';
+import {preventInlining} from '../preventInlining';
 import {createCandidateFinder} from './matching/candidates';
 import {getPreviousWord, hasObject, isName} from './matching/grammar';
 import {matchPattern} from './matching/matchPattern';
@@ -18,6 +19,8 @@ interface RankedMatch extends WordMatch {
   gapLength: number;
   isSeparable: boolean;
 }
+
+const acceptsSense = preventInlining(canHaveSense);
 
 function endsWithName(words: Word[], lastIndex: number): boolean {
   return (
@@ -50,7 +53,7 @@ function matchRule(
   const wordIndexes = matchPattern(pattern, words, startIndex);
   const matchedRecord =
     wordIndexes &&
-    records.find(record => canHaveSense({pattern, record}, words, wordIndexes));
+    records.find(record => acceptsSense({pattern, record}, words, wordIndexes));
   if (!matchedRecord) {
     return null;
   }
@@ -97,35 +100,35 @@ function compareMatches(
   );
 }
 
+/** Resolves overlaps, and returns the match that each word is in. */
+const selectMatches = preventInlining(
+  (words: Word[], matches: RankedMatch[]) => {
+    const matchesByWordIndex = new Array<WordMatch | undefined>(words.length);
+    matches.sort((left, right) => compareMatches(words, left, right));
+    matches.forEach(match => {
+      if (!match.wordIndexes.some(index => matchesByWordIndex[index])) {
+        match.wordIndexes.forEach(index => {
+          matchesByWordIndex[index] = match;
+        });
+      }
+    });
+    return matchesByWordIndex;
+  },
+);
+
 /** Returns a function that maps the index of each word in an expression to that expression. */
 export function createExpressionMatcher(lexicon: Lexicon) {
-  const ruleTable = lexicon.getRuleTable();
-  const findCandidates = createCandidateFinder(ruleTable.index);
-  const rulesByPatternId = new Map<number, ExpressionRule>();
+  const {index, readRule} = lexicon.getRuleTable();
+  const findCandidates = createCandidateFinder(index);
 
-  return function matchExpressions(words: Word[]): Map<number, WordMatch> {
+  return preventInlining((words: Word[]) => {
     const matches: RankedMatch[] = [];
-    for (const {patternId, startIndex} of findCandidates(words)) {
-      let rule = rulesByPatternId.get(patternId);
-      if (!rule) {
-        rule = ruleTable.readRule(patternId);
-        rulesByPatternId.set(patternId, rule);
-      }
-      const match = matchRule(rule, words, startIndex);
+    findCandidates(words).forEach(({patternId, startIndex}) => {
+      const match = matchRule(readRule(patternId), words, startIndex);
       if (match) {
         matches.push(match);
       }
-    }
-
-    matches.sort((left, right) => compareMatches(words, left, right));
-    const matchesByWordIndex = new Map<number, WordMatch>();
-    for (const match of matches) {
-      if (!match.wordIndexes.some(index => matchesByWordIndex.has(index))) {
-        for (const index of match.wordIndexes) {
-          matchesByWordIndex.set(index, match);
-        }
-      }
-    }
-    return matchesByWordIndex;
-  };
+    });
+    return selectMatches(words, matches);
+  });
 }

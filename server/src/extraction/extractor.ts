@@ -1,6 +1,7 @@
 import type {Span} from '@phrasetrail/corpus';
 
 import type {Lexicon} from '../lexicon/types';
+import {preventInlining} from '../preventInlining';
 import {createExpressionMatcher, type WordMatch} from './expressionMatcher';
 import {createLemmaMatcherFactory} from './lemmaMatcher';
 import {isName} from './matching/grammar';
@@ -13,21 +14,30 @@ interface PhraseMatch {
   spans: Span[];
 }
 
+const mergeSpans = preventInlining((words: Word[], wordIndexes: number[]) => {
+  const spans: Span[] = [];
+  wordIndexes.forEach((index, position) => {
+    const {start, end} = words[index] as Word;
+    if (position > 0 && wordIndexes[position - 1] === index - 1) {
+      (spans[spans.length - 1] as Span)[1] = end;
+    } else {
+      spans.push([start, end]);
+    }
+  });
+  return spans;
+});
+
 /** Returns one span for each run of consecutive words. `wordIndexes` must be ascending. */
 export function getSpans(words: Word[], wordIndexes: number[]): Span[] {
-  const firstIndex = wordIndexes[0] ?? 0;
-  let runLength = 1;
-  while (wordIndexes[runLength] === firstIndex + runLength) {
-    runLength++;
+  if (wordIndexes.length !== 1) {
+    return mergeSpans(words, wordIndexes);
   }
-  const span: Span = [
-    words[firstIndex]?.start ?? 0,
-    words[firstIndex + runLength - 1]?.end ?? 0,
-  ];
-  return runLength < wordIndexes.length
-    ? [span].concat(getSpans(words, wordIndexes.slice(runLength)))
-    : [span];
+  const {start, end} = words[wordIndexes[0] ?? 0] as Word;
+  const span: Span = [start, end];
+  return [span];
 }
+
+const isNameAt = preventInlining(isName);
 
 /** Returns the lemma that `word`, at `index` in `words`, has as a phrase by itself. */
 function findWordLemma(
@@ -37,7 +47,7 @@ function findWordLemma(
 ): string | null {
   const isContentWord =
     word.contentLemmas.includes(word.lemma) &&
-    !(word.startsUppercase && isName(words, index));
+    !(word.startsUppercase && isNameAt(words, index));
   return word.hyphenatedIdiom ?? (isContentWord ? word.lemma : null);
 }
 
@@ -46,28 +56,30 @@ export function createExtractor(lexicon: Lexicon) {
   const matchExpressions = createExpressionMatcher(lexicon);
 
   /** Finds the expressions, and the content words outside them, of every level. */
-  function matchPhrases(words: Word[]): WordMatch[] {
+  const matchPhrases = preventInlining((words: Word[]): WordMatch[] => {
     const expressionsByWordIndex = matchExpressions(words);
     const matches: WordMatch[] = [];
-    words.forEach((word, index) => {
-      const expression = expressionsByWordIndex.get(index);
-      const lemma = expression ? null : findWordLemma(word, index, words);
+    for (let index = 0; index < words.length; index++) {
+      const expression = expressionsByWordIndex[index];
+      const lemma = expression
+        ? null
+        : findWordLemma(words[index] as Word, index, words);
       if (lemma !== null) {
         matches.push({lemma, wordIndexes: [index]});
       } else if (expression?.wordIndexes[0] === index) {
         matches.push(expression);
       }
-    });
+    }
     return matches;
-  }
+  });
 
-  function extractPhrases(text: string): PhraseMatch[] {
+  const extractPhrases = preventInlining((text: string): PhraseMatch[] => {
     const words = analyzer.analyzeSentence(text);
     return matchPhrases(words).map(({lemma, wordIndexes}) => ({
       lemma,
       spans: getSpans(words, wordIndexes),
     }));
-  }
+  });
 
   return {
     analyzeSentence: analyzer.analyzeSentence,

@@ -1,10 +1,11 @@
-const MULTIPLIER = 131;
+/** The 32-bit FNV prime. */
+const MULTIPLIER = 16_777_619;
 
-/** Returns an integer in [0, `modulus`). A `modulus` below 2^23 keeps the arithmetic in 32 bits. */
+/** Returns an integer in [0, `modulus`). */
 export function hashText(text: string, modulus: number): number {
   let hash = 0;
   for (let index = 0; index < text.length; index++) {
-    hash = (hash * MULTIPLIER + text.charCodeAt(index)) % modulus;
+    hash = Math.imul(hash + text.charCodeAt(index), MULTIPLIER);
   }
-  return hash;
+  return Math.abs(hash) % modulus;
 }

@@ -1,27 +1,24 @@
-const MAX_CACHE_SIZE = 30_000;
+import {preventInlining} from '../preventInlining';
 
-/** Returns an object without a prototype. V8 interns its keys, so it finds a recurring string faster than a Map does. */
-export function createStringMap<Value>(): Record<string, Value> {
-  return Object.create(null);
-}
+const MAX_CACHE_SIZE = 30_000;
 
 /** Caches `compute` by its argument. The cache is emptied when it is full. */
 export function memoize<Value>(
   compute: (key: string) => Value,
 ): (key: string) => Value {
-  let cache = createStringMap<Value>();
-  let cacheSize = 0;
-  return key => {
-    let value = cache[key];
-    if (value === undefined) {
-      if (cacheSize >= MAX_CACHE_SIZE) {
-        cache = createStringMap();
-        cacheSize = 0;
-      }
-      value = compute(key);
-      cache[key] = value;
-      cacheSize++;
+  const cache = new Map<string, Value>();
+
+  const addValue = preventInlining((key: string) => {
+    if (cache.size >= MAX_CACHE_SIZE) {
+      cache.clear();
     }
+    const value = compute(key);
+    cache.set(key, value);
     return value;
+  });
+
+  return key => {
+    const value = cache.get(key);
+    return value === undefined ? addValue(key) : value;
   };
 }

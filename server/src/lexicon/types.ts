@@ -42,7 +42,7 @@ export interface FormRecord {
   bareKey: string;
   /** Every lemma that `bareKey` can be an inflection of. */
   baseForms: string[];
-  /** The key, `bareKey` and `baseForms`, without repeats. */
+  /** The key, and then `bareKey` and `baseForms`, without repeats. */
   forms: string[];
   /** The IDs of those `forms` that are in the expression index. */
   formIds: number[];
@@ -162,7 +162,7 @@ export interface ExpressionRule {
 
 export interface RuleTable {
   index: ExpressionIndex;
-  /** `patternId` is one of the index's `patternIds`. The result is not cached. */
+  /** `patternId` is one of the index's `patternIds`. The result is cached, so callers must not modify it. */
   readRule(patternId: number): ExpressionRule;
 }
 

@@ -17,6 +17,7 @@ it.each([
   'mice',
   'london',
   'twenty',
+  "isn't",
 ])('stores the record that the tagger computes for "%s"', form => {
   expect(findFormRecord(form)).toEqual(computeFormRecord(form));
 });
@@ -32,4 +33,12 @@ it('extracts a form that has no stored record', () => {
 
 it('finds the entry of a lemma that is guessed for an unknown form', () => {
   expect(computeFormRecord('wal-ruses').contentLemmas).toContain('walrus');
+});
+
+it('derives a possessive from the stored record of its noun', () => {
+  expect(computeFormRecord("children's")).toMatchObject({
+    bareKey: 'children',
+    forms: ["children's", 'children', 'child'],
+    baseForms: ['child'],
+  });
 });

@@ -1,4 +1,5 @@
 import type {ExpressionIndex} from '../../lexicon/types';
+import {preventInlining} from '../../preventInlining';
 import type {Word} from './sentenceAnalyzer';
 
 /** A pattern that is worth trying from `startIndex`. */
@@ -76,19 +77,22 @@ export function createCandidateFinder(index: ExpressionIndex) {
     }
   }
 
-  return function findCandidates(words: Word[]): Candidate[] {
+  const readForms = preventInlining((words: Word[]): void => {
     formCount = 0;
-    let wordIndex = 0;
-    for (const word of words) {
-      for (const formId of word.formIds) {
+    for (let wordIndex = 0; wordIndex < words.length; wordIndex++) {
+      const wordFormIds = (words[wordIndex] as Word).formIds;
+      for (let formIndex = 0; formIndex < wordFormIds.length; formIndex++) {
+        const formId = wordFormIds[formIndex] ?? 0;
         formIds[formCount] = formId;
         wordIndexes[formCount] = wordIndex;
         isInSentence[formId] = 1;
         formCount++;
       }
-      wordIndex++;
     }
+  });
 
+  return preventInlining((words: Word[]): Candidate[] => {
+    readForms(words);
     const candidates: Candidate[] = [];
     for (let position = 0; position < formCount; position++) {
       const formId = formIds[position] ?? 0;
@@ -107,5 +111,5 @@ export function createCandidateFinder(index: ExpressionIndex) {
       isInSentence[formIds[position] ?? 0] = 0;
     }
     return candidates.sort(compareCandidates);
-  };
+  });
 }

@@ -1,3 +1,4 @@
+import {preventInlining} from '../../preventInlining';
 import {getPreviousWord, precedesQuantity} from './grammar';
 import {canFillGap, canOmitGap, isModifier} from './insertions';
 import type {GapElement, Pattern, WordElement} from './pattern';
@@ -9,6 +10,13 @@ import {DETERMINERS} from './wordClasses';
 export const MAX_GAP_LENGTH = 5;
 export const MAX_MODIFIER_COUNT = 3;
 const MIN_LENGTH_WITH_COMMA = 4;
+
+const GRAMMAR = {
+  canBeVerb: preventInlining(canBeVerb),
+  canFillGap: preventInlining(canFillGap),
+  canOmitGap: preventInlining(canOmitGap),
+  isModifier: preventInlining(isModifier),
+};
 
 function matchesWord(
   {keys, lemmas, isPossessive}: WordElement,
@@ -48,47 +56,46 @@ function getWord({pattern, words, startIndex}: Attempt, index: number) {
     : undefined;
 }
 
-function matchModifiedWord(
+function areModifiers(
   attempt: Attempt,
   element: WordElement,
-  elementIndex: number,
-  index: number,
-) {
-  for (let end = index + 1; end <= index + MAX_MODIFIER_COUNT; end++) {
-    const word = getWord(attempt, end);
-    if (!word || !isModifier(attempt, element, end - 1)) {
-      break;
-    }
-    const laterIndexes =
+  start: number,
+  end: number,
+): boolean {
+  let index = start;
+  while (index < end && GRAMMAR.isModifier(attempt, element, index)) {
+    index++;
+  }
+  return index === end;
+}
+
+/** Matches the element at `index`, or else omits it, or else matches it after modifiers. */
+function matchWord(attempt: Attempt, elementIndex: number, index: number) {
+  const {elements, allowsModifiers} = attempt.pattern;
+  const element = elements[elementIndex] as WordElement;
+  const maxIndex = allowsModifiers ? index + MAX_MODIFIER_COUNT : index;
+  for (let wordIndex = index; wordIndex <= maxIndex; wordIndex++) {
+    const word = getWord(attempt, wordIndex);
+    if (
+      word &&
       matchesWord(element, word) &&
-      matchElements(attempt, elementIndex + 1, end + 1);
-    if (laterIndexes) {
-      return [end].concat(laterIndexes);
+      (wordIndex === index || areModifiers(attempt, element, index, wordIndex))
+    ) {
+      const indexes = matchElements(attempt, elementIndex + 1, wordIndex + 1);
+      if (indexes) {
+        indexes.push(wordIndex);
+        return indexes;
+      }
+    }
+    const indexesWithoutWord =
+      wordIndex === index && element.isOptional
+        ? matchElements(attempt, elementIndex + 1, index)
+        : null;
+    if (indexesWithoutWord || !word) {
+      return indexesWithoutWord;
     }
   }
   return null;
-}
-
-function matchWord(attempt: Attempt, elementIndex: number, index: number) {
-  const element = attempt.pattern.elements[elementIndex] as WordElement;
-  const word = getWord(attempt, index);
-  const laterIndexes =
-    word &&
-    matchesWord(element, word) &&
-    matchElements(attempt, elementIndex + 1, index + 1);
-  if (laterIndexes) {
-    return [index].concat(laterIndexes);
-  }
-  const matchWithoutWord = element.isOptional
-    ? matchElements(attempt, elementIndex + 1, index)
-    : null;
-  const canSkipWord = word && attempt.pattern.allowsModifiers;
-  return (
-    matchWithoutWord ??
-    (canSkipWord
-      ? matchModifiedWord(attempt, element, elementIndex, index)
-      : null)
-  );
 }
 
 function matchGap(attempt: Attempt, elementIndex: number, index: number) {
@@ -98,8 +105,8 @@ function matchGap(attempt: Attempt, elementIndex: number, index: number) {
     if (
       indexes &&
       (end === index
-        ? element.isOptional || canOmitGap(attempt, elementIndex, index)
-        : canFillGap(element, attempt.words, index, end))
+        ? element.isOptional || GRAMMAR.canOmitGap(attempt, elementIndex, index)
+        : GRAMMAR.canFillGap(element, attempt.words, index, end))
     ) {
       return indexes;
     }
@@ -123,7 +130,7 @@ const MATCHERS_BY_TYPE = {
   end: matchEnd,
 };
 
-/** Matches the pattern from `elementIndex` against the words from `index`. */
+/** Matches the pattern from `elementIndex` against the words from `index`. Returns the matched indexes in reverse order. */
 function matchElements(
   attempt: Attempt,
   elementIndex: number,
@@ -134,22 +141,18 @@ function matchElements(
 }
 
 /** Returns the indexes of the words that match `pattern` from `startIndex`, without its gaps. */
-export function matchPattern(
-  pattern: Pattern,
-  words: Word[],
-  startIndex: number,
-): number[] | null {
-  if (pattern.mustStartClause && getPreviousWord(words, startIndex)) {
-    return null;
-  }
-  const wordIndexes = matchElements(
-    {pattern, words, startIndex},
-    0,
-    startIndex,
-  );
-  return wordIndexes &&
-    pattern.startsWithVerb &&
-    !canBeVerb(words, startIndex, pattern.contentWordCount > 1)
-    ? null
-    : wordIndexes;
-}
+export const matchPattern = preventInlining(
+  (pattern: Pattern, words: Word[], startIndex: number): number[] | null => {
+    if (pattern.mustStartClause && getPreviousWord(words, startIndex)) {
+      return null;
+    }
+    const wordIndexes =
+      matchElements({pattern, words, startIndex}, 0, startIndex)?.reverse() ??
+      null;
+    return wordIndexes &&
+      pattern.startsWithVerb &&
+      !GRAMMAR.canBeVerb(words, startIndex, pattern.contentWordCount > 1)
+      ? null
+      : wordIndexes;
+  },
+);

@@ -1,7 +1,8 @@
-import {type Token, tokenize} from '@phrasetrail/text';
+import {splitAtWords, type Token} from '@phrasetrail/text';
 
 import {memoize} from '../../lexicon/memoize';
 import type {Lexicon} from '../../lexicon/types';
+import {preventInlining} from '../../preventInlining';
 import {tagWords} from '../tagging/tagger';
 import type {Analysis, UniversalTag} from '../tagging/tags';
 import {createWordForm, type WordForm} from '../tagging/wordForm';
@@ -22,8 +23,7 @@ export interface SentenceAnalyzer {
   analyzeSentence(text: string): Word[];
 }
 
-/** The tagger reads capitals as names, so such a text is lowercased. */
-const WITHOUT_LOWERCASE = /^[^a-z]+$/g;
+const LOWERCASE_LETTER = /[a-z]/;
 
 /** Unlike `toLowerCase`, it keeps the length of `text`. */
 function lowercaseAscii(text: string): string {
@@ -34,18 +34,22 @@ export function createSentenceAnalyzer(lexicon: Lexicon): SentenceAnalyzer {
   const formTable = lexicon.getFormTable();
   const getWordForm = memoize(text => createWordForm(formTable, text));
 
-  function analyzeSentence(originalText: string): Word[] {
-    const text = originalText.replace(WITHOUT_LOWERCASE, lowercaseAscii);
-    const tokens = tokenize(text);
-    const words: Word[] = [];
-    for (const token of tokens) {
-      const form = getWordForm(token.text);
-      const gap = text.slice(token.end, tokens.at(words.length + 1)?.start);
-      // An object literal is faster than spreading `token` and `form`.
-      words.push({
-        text: token.text,
-        start: token.start,
-        end: token.end,
+  const createWords = preventInlining((text: string): Word[] => {
+    const parts = splitAtWords(text);
+    const words = new Array<Word>((parts.length - 1) / 2);
+    let nextStart = parts[0]?.length ?? 0;
+    for (let index = 0; index < words.length; index++) {
+      const wordText = parts[2 * index + 1] ?? '';
+      const gap = parts[2 * index + 2] ?? '';
+      const form = getWordForm(wordText);
+      const start = nextStart;
+      const end = start + wordText.length;
+      nextStart = end + gap.length;
+      // An object literal is faster than spreading `form`.
+      words[index] = {
+        text: wordText,
+        start,
+        end,
         key: form.key,
         startsUppercase: form.startsUppercase,
         bareKey: form.bareKey,
@@ -61,11 +65,19 @@ export function createSentenceAnalyzer(lexicon: Lexicon): SentenceAnalyzer {
         tag: 'NOUN',
         lemma: form.defaultLemma,
         separator: gap === ' ' ? '' : gap.trim(),
-      });
+      };
     }
+    return words;
+  });
+
+  const analyzeSentence = preventInlining((text: string): Word[] => {
+    // The tagger reads capitals as names, so a text in capitals is lowercased.
+    const words = createWords(
+      LOWERCASE_LETTER.test(text) ? text : lowercaseAscii(text),
+    );
     tagWords(words);
     return words;
-  }
+  });
 
   return {getWordForm, analyzeSentence};
 }

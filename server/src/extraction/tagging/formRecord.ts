@@ -14,6 +14,8 @@ export interface FormLexicon extends Pick<
 > {
   /** Returns the word's ID in the expression index. */
   findWordId(word: string): number | null;
+  /** Returns a stored result of `createFormRecord`, from which its possessive is derived. */
+  findFormRecord?(key: string): FormRecord | null;
 }
 
 const CONTRACTED_BE =
@@ -103,6 +105,9 @@ function findCorrectedBaseForms(lexicon: FormLexicon, form: string): string[] {
 }
 
 function findHyphenatedIdiom(lexicon: FormLexicon, key: string): string | null {
+  if (!key.includes('-')) {
+    return null;
+  }
   const phrase = key.replaceAll('-', ' ');
   return (
     [phrase, `a ${phrase}`].find(lemma => {
@@ -112,40 +117,74 @@ function findHyphenatedIdiom(lexicon: FormLexicon, key: string): string | null {
   );
 }
 
+function listFormIds(lexicon: FormLexicon, forms: string[]): number[] {
+  // Not `filter` or `flatMap`: they return another kind of array than the stored ones, which makes V8 recompile their readers.
+  const formIds: number[] = [];
+  for (const id of forms.map(lexicon.findWordId)) {
+    if (id !== null) {
+      formIds.push(id);
+    }
+  }
+  return formIds;
+}
+
+function createBareRecord(
+  lexicon: FormLexicon,
+  bareKey: string,
+  listedForms: string[],
+): FormRecord {
+  const listedLemma = lexicon.findEntry(bareKey) ? bareKey : listedForms[0];
+  const baseForms = listedLemma
+    ? listedForms
+    : listLemmaCandidates(bareKey).guessed;
+  const entries = [bareKey, ...baseForms]
+    .map(lemma => (lemma.includes(' ') ? null : lexicon.findEntry(lemma)))
+    .filter(entry => entry !== null);
+  const forms = [...new Set([bareKey, ...baseForms])];
+  return {
+    bareKey,
+    forms,
+    formIds: listFormIds(lexicon, forms),
+    baseForms,
+    contentLemmas: entries.filter(isContentEntry).map(({lemma}) => lemma),
+    defaultLemma: listedLemma ?? bareKey,
+    analyses: listOpenClassAnalyses(bareKey, baseForms, entries),
+    isProperName: entries.every(entry => entry.isProperName),
+    hyphenatedIdiom: findHyphenatedIdiom(lexicon, bareKey),
+  };
+}
+
+function createPossessiveRecord(
+  lexicon: FormLexicon,
+  key: string,
+  bareRecord: FormRecord,
+): FormRecord {
+  const forms = [...new Set([key, ...bareRecord.forms])];
+  return {
+    ...bareRecord,
+    forms,
+    formIds: listFormIds(lexicon, forms),
+    analyses: POSSESSIVE_ANALYSES,
+    hyphenatedIdiom: findHyphenatedIdiom(lexicon, key),
+  };
+}
+
 /** The lexicon stores the results for common words, so a change to them needs a new `BUILD_VERSION`. */
 export function createFormRecord(
   lexicon: FormLexicon,
   key: string,
 ): FormRecord {
   const bareKey = key.replace(/'s$/, '');
-  const listedForms = CONTRACTED_BE.test(key)
-    ? ['be']
-    : findCorrectedBaseForms(lexicon, bareKey);
-  const listedLemma = lexicon.findEntry(bareKey) ? bareKey : listedForms[0];
-  const baseForms = listedLemma
-    ? listedForms
-    : listLemmaCandidates(bareKey).guessed;
-  const defaultLemma = listedLemma ?? bareKey;
-  const entries = [bareKey, ...baseForms].flatMap(
-    lemma => (!lemma.includes(' ') && lexicon.findEntry(lemma)) || [],
-  );
-  const forms = [...new Set([key, bareKey, ...baseForms])];
-  return {
-    bareKey,
-    forms,
-    formIds: forms.flatMap(form => lexicon.findWordId(form) ?? []),
-    baseForms,
-    contentLemmas: entries.flatMap(entry =>
-      isContentEntry(entry) ? entry.lemma : [],
-    ),
-    defaultLemma,
-    analyses:
-      key === bareKey
-        ? listOpenClassAnalyses(key, baseForms, entries)
-        : POSSESSIVE_ANALYSES,
-    isProperName: entries.every(entry => entry.isProperName),
-    hyphenatedIdiom: key.includes('-')
-      ? findHyphenatedIdiom(lexicon, key)
-      : null,
-  };
+  const isPossessive = key !== bareKey;
+  const bareRecord = CONTRACTED_BE.test(key)
+    ? createBareRecord(lexicon, bareKey, ['be'])
+    : (isPossessive && lexicon.findFormRecord?.(bareKey)) ||
+      createBareRecord(
+        lexicon,
+        bareKey,
+        findCorrectedBaseForms(lexicon, bareKey),
+      );
+  return isPossessive
+    ? createPossessiveRecord(lexicon, key, bareRecord)
+    : bareRecord;
 }

@@ -1,3 +1,4 @@
+import {preventInlining} from '../../preventInlining';
 import type {AmbiguousWord, Constraint} from './constraints';
 import {
   type Analysis,
@@ -16,35 +17,39 @@ const SEPARATOR_ANALYSES = {
 interface TaggedWord extends AmbiguousWord {
   constraint: Constraint | undefined;
   baseForms: string[];
-  defaultLemma: string;
   tag: UniversalTag;
+  /** Initially the default lemma. */
   lemma: string;
 }
 
-/** Sets each word's `tag` and `lemma` to those of its likeliest analysis. */
-export function tagWords(words: TaggedWord[]): void {
-  for (let index = 0; index < words.length; index++) {
-    const word = words[index];
-    word?.constraint?.(word, index, words);
-  }
+function listColumns(words: TaggedWord[]): Analysis[][] {
   const columns: Analysis[][] = [];
-  for (const {allowedAnalyses, separator} of words) {
+  for (let index = 0; index < words.length; index++) {
+    const {allowedAnalyses, separator} = words[index] as TaggedWord;
     columns.push(allowedAnalyses);
     if (separator !== '') {
       columns.push(SEPARATOR_ANALYSES[getSeparatorTag(separator)]);
     }
   }
   columns.push(SEPARATOR_ANALYSES.BOUNDARY);
-  const reversedPath = findBestPath(columns);
-  for (const word of words) {
-    const {tag, baseFormIndex} = reversedPath.pop() ?? BOUNDARY;
-    word.tag = tag;
-    word.lemma =
-      baseFormIndex < 0
-        ? word.defaultLemma
-        : (word.baseForms[baseFormIndex] ?? '');
-    if (word.separator !== '') {
-      reversedPath.pop();
-    }
-  }
+  return columns;
 }
+
+/** Sets each word's `tag` and `lemma` to those of its likeliest analysis. */
+export const tagWords = preventInlining((words: TaggedWord[]): void => {
+  for (let index = 0; index < words.length; index++) {
+    const word = words[index] as TaggedWord;
+    word.constraint?.(word, index, words);
+  }
+  const path = findBestPath(listColumns(words));
+  let column = 0;
+  for (let index = 0; index < words.length; index++) {
+    const word = words[index] as TaggedWord;
+    const {tag, baseFormIndex} = path[column] as Analysis;
+    word.tag = tag;
+    if (baseFormIndex >= 0) {
+      word.lemma = word.baseForms[baseFormIndex] ?? '';
+    }
+    column += word.separator === '' ? 1 : 2;
+  }
+});

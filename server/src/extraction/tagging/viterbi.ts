@@ -1,3 +1,4 @@
+import {preventInlining} from '../../preventInlining';
 import {readTable} from '../wordLists';
 import {type Analysis, createAnalysis, TAGS} from './tags';
 
@@ -14,42 +15,50 @@ export const BOUNDARY = createAnalysis('BOUNDARY', 1);
 
 // The lattice has one node for each analysis, after node 0 for the start. All
 // calls reuse these arrays, so that a node allocates nothing.
-const nodeAnalyses = [BOUNDARY];
+const nodeTagIndexes = [BOUNDARY.tagIndex];
 const nodeScores = [0];
 const previousNodes = [0];
 
 /**
- * Returns the likeliest analysis of each column in a bigram model, in reverse
- * order. The last column must have only one analysis.
+ * Returns the likeliest analysis of each column in a bigram model. The last
+ * column must have only one analysis.
  */
-export function findBestPath(columns: Analysis[][]): Analysis[] {
-  let previousStart = 0;
-  let nodeCount = 1;
-  for (const analyses of columns) {
-    const previousEnd = nodeCount;
-    for (const analysis of analyses) {
-      let bestNode = previousStart;
-      let bestScore = -Infinity;
-      for (let node = previousStart; node < previousEnd; node++) {
-        const rowStart = (nodeAnalyses[node]?.tagIndex ?? 0) * TAG_COUNT;
-        const score =
-          (nodeScores[node] ?? 0) +
-          (TRANSITION_SCORES[rowStart + analysis.tagIndex] ?? 0);
-        if (score > bestScore) {
-          bestScore = score;
-          bestNode = node;
+export const findBestPath = preventInlining(
+  (columns: Analysis[][]): Analysis[] => {
+    let previousStart = 0;
+    let nodeCount = 1;
+    for (let column = 0; column < columns.length; column++) {
+      const analyses = columns[column] as Analysis[];
+      const previousEnd = nodeCount;
+      for (let index = 0; index < analyses.length; index++) {
+        const analysis = analyses[index] as Analysis;
+        let bestNode = previousStart;
+        let bestScore = -Infinity;
+        for (let node = previousStart; node < previousEnd; node++) {
+          const rowStart = (nodeTagIndexes[node] ?? 0) * TAG_COUNT;
+          const score =
+            (nodeScores[node] ?? 0) +
+            (TRANSITION_SCORES[rowStart + analysis.tagIndex] ?? 0);
+          if (score > bestScore) {
+            bestScore = score;
+            bestNode = node;
+          }
         }
+        nodeTagIndexes[nodeCount] = analysis.tagIndex;
+        nodeScores[nodeCount] = bestScore + analysis.score;
+        previousNodes[nodeCount] = bestNode;
+        nodeCount++;
       }
-      nodeAnalyses[nodeCount] = analysis;
-      nodeScores[nodeCount] = bestScore + analysis.score;
-      previousNodes[nodeCount] = bestNode;
-      nodeCount++;
+      previousStart = previousEnd;
     }
-    previousStart = previousEnd;
-  }
-  const path: Analysis[] = [];
-  for (let node = nodeCount - 1; node > 0; node = previousNodes[node] ?? 0) {
-    path.push(nodeAnalyses[node] ?? BOUNDARY);
-  }
-  return path;
-}
+    const path = new Array<Analysis>(columns.length);
+    let node = nodeCount - 1;
+    for (let column = columns.length - 1; column >= 0; column--) {
+      const analyses = columns[column] as Analysis[];
+      nodeCount -= analyses.length;
+      path[column] = analyses[node - nodeCount] ?? BOUNDARY;
+      node = previousNodes[node] ?? 0;
+    }
+    return path;
+  },
+);

@@ -1,6 +1,7 @@
 import {createLemmaKey} from '@phrasetrail/corpus';
 
 import type {FormRecord, FormTable} from '../../lexicon/types';
+import {preventInlining} from '../../preventInlining';
 import {EXCLUDED_LEMMAS, FUNCTION_WORDS} from '../wordLists';
 import {type Constraint, CONSTRAINTS_BY_TRIGGER} from './constraints';
 import {CLOSED_CLASS_ANALYSES} from './morphology';
@@ -20,31 +21,43 @@ export interface WordForm extends Omit<FormRecord, 'isProperName'> {
   constraint: Constraint | undefined;
 }
 
-/** Returns everything about a word that does not depend on its sentence. */
-export function createWordForm(table: FormTable, text: string): WordForm {
-  const key = createLemmaKey(text);
-  const record = table.findFormRecord(key) ?? table.computeFormRecord(key);
-  const {analyses, bareKey, contentLemmas} = record;
-  const startsUppercase = text !== key && /^\p{Lu}/u.test(text);
-  const nameAnalysis = record.isProperName
-    ? LISTED_NAME_ANALYSIS
-    : NAME_ANALYSIS;
-  const canBeName = startsUppercase && key === bareKey;
-  return {
-    key,
-    startsUppercase,
-    bareKey,
-    baseForms: record.baseForms,
-    forms: record.forms,
-    formIds: record.formIds,
-    defaultLemma: record.defaultLemma,
-    contentLemmas: contentLemmas.some(lemma => UNLISTED_LEMMAS.has(lemma))
-      ? contentLemmas.filter(lemma => !UNLISTED_LEMMAS.has(lemma))
-      : contentLemmas,
-    hyphenatedIdiom: record.hyphenatedIdiom,
-    analyses:
-      CLOSED_CLASS_ANALYSES.get(key) ??
-      (canBeName ? [...analyses, nameAnalysis] : analyses),
-    constraint: CONSTRAINTS_BY_TRIGGER.get(key),
-  };
+function isListedLemma(lemma: string): boolean {
+  return !UNLISTED_LEMMAS.has(lemma);
 }
+
+/** For a word with capitals or typographic characters, or without a stored record. */
+const getRecordByKey = preventInlining((table: FormTable, text: string) => {
+  const key = createLemmaKey(text);
+  return table.findFormRecord(key) ?? table.computeFormRecord(key);
+});
+
+/** Returns everything about a word that does not depend on its sentence. */
+export const createWordForm = preventInlining(
+  (table: FormTable, text: string): WordForm => {
+    const record = table.findFormRecord(text) ?? getRecordByKey(table, text);
+    const {analyses, bareKey, contentLemmas} = record;
+    const key = record.forms[0] ?? text;
+    const startsUppercase = text !== key && /^\p{Lu}/u.test(text);
+    const nameAnalysis = record.isProperName
+      ? LISTED_NAME_ANALYSIS
+      : NAME_ANALYSIS;
+    const canBeName = startsUppercase && key === bareKey;
+    return {
+      key,
+      startsUppercase,
+      bareKey,
+      baseForms: record.baseForms,
+      forms: record.forms,
+      formIds: record.formIds,
+      defaultLemma: record.defaultLemma,
+      contentLemmas: contentLemmas.every(isListedLemma)
+        ? contentLemmas
+        : contentLemmas.filter(isListedLemma),
+      hyphenatedIdiom: record.hyphenatedIdiom,
+      analyses:
+        CLOSED_CLASS_ANALYSES.get(key) ??
+        (canBeName ? analyses.concat(nameAnalysis) : analyses),
+      constraint: CONSTRAINTS_BY_TRIGGER.get(key),
+    };
+  },
+);

@@ -10,6 +10,7 @@ import {
 } from '../../extraction/matching/pattern';
 import {insertExtractionTable} from '../extractionTables';
 import {createLexiconReader} from '../openLexicon';
+import {packTable} from '../packedTable';
 import type {ExpressionIndex, LexiconReader} from '../types';
 
 const MAX_ANCHOR_DISTANCE = 10;
@@ -128,6 +129,10 @@ export function insertExpressionIndex(
       getFrequencyRank(lexicon, left) - getFrequencyRank(lexicon, right),
   );
   const index = buildExpressionIndex(words, rows);
-  insertExtractionTable(database, 'indexedWords', JSON.stringify(words));
+  insertExtractionTable(
+    database,
+    'indexedWords',
+    packTable(words.map((word, id) => [word, [id]])),
+  );
   insertExtractionTable(database, 'expressionIndex', JSON.stringify(index));
 }

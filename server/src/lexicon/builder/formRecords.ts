@@ -1,17 +1,20 @@
+import {isDeepStrictEqual} from 'node:util';
+
 import type {Database} from '../../database/database';
 import {createFormRecord} from '../../extraction/tagging/formRecord';
 import type {Analysis} from '../../extraction/tagging/tags';
 import {insertExtractionTable} from '../extractionTables';
 import {type FormRow, loadWordIdFinder} from '../formTable';
 import {createLexiconReader} from '../openLexicon';
-import {packTable} from '../packedTable';
+import {packList, packTable} from '../packedTable';
 import {createValuePool} from './valuePool';
 
 /** The order keeps the analyses of the frequent forms together in memory. */
 const SELECT_COMMON_FORMS = `
   WITH words AS (
     SELECT lemma, frequency_rank FROM entries
-    WHERE frequency_rank IS NOT NULL OR (is_in_wordnet AND NOT is_proper_name AND kind = 'word')
+    WHERE frequency_rank IS NOT NULL 
+      OR (lemma NOT LIKE '% %' AND (is_in_wordnet OR lemma LIKE '%''%'))
   )
   SELECT form FROM (
     SELECT lemma AS form, frequency_rank FROM words
@@ -19,7 +22,7 @@ const SELECT_COMMON_FORMS = `
     SELECT form, frequency_rank FROM inflections JOIN words USING (lemma)
   ) GROUP BY form ORDER BY min(frequency_rank) NULLS LAST`;
 
-/** Stores the record of each form of a ranked or WordNet word, so that the tagger reads no entries for it. */
+/** Stores the record of each form of a ranked word, a WordNet word or a contraction, so that the tagger reads no entries for it. */
 export function insertFormRecords(database: Database): void {
   const lexicon = {
     ...createLexiconReader(database),
@@ -29,12 +32,16 @@ export function insertFormRecords(database: Database): void {
 
   function createFormRow(form: string): FormRow {
     const record = createFormRecord(lexicon, form);
+    const {forms, formIds, contentLemmas} = record;
+    const baseForms = record.baseForms.length > 0 ? record.baseForms : null;
     return [
-      record.forms,
-      record.formIds,
-      record.baseForms,
-      record.contentLemmas,
-      record.forms.indexOf(record.defaultLemma),
+      forms,
+      formIds.length > 0 ? formIds : null,
+      baseForms,
+      isDeepStrictEqual(contentLemmas, baseForms ?? forms)
+        ? null
+        : contentLemmas,
+      forms.indexOf(record.defaultLemma),
       analysisLists.addValue(record.analyses),
       record.isProperName ? 1 : 0,
       record.hyphenatedIdiom,
@@ -51,6 +58,6 @@ export function insertFormRecords(database: Database): void {
   insertExtractionTable(
     database,
     'analysisLists',
-    JSON.stringify(analysisLists.values),
+    packList(analysisLists.values),
   );
 }

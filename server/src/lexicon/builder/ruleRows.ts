@@ -6,6 +6,7 @@ import {
 } from '../../extraction/matching/pattern';
 import {insertExtractionTable} from '../extractionTables';
 import {PATTERN_COLUMNS} from '../openLexicon';
+import {packList} from '../packedTable';
 import type {RuleRow} from '../ruleTable';
 import type {ExpressionRule, PatternRecord} from '../types';
 import {insertExpressionIndex} from './expressionIndex';
@@ -27,24 +28,22 @@ function listExpressionRules(database: Database): ExpressionRule[] {
   return [...rulesByKey.values()];
 }
 
-/** Stores the parsed patterns as JSON Lines, and their index. A pattern's ID is the index of its line. */
+/** Stores the parsed patterns and their index. A pattern's ID is the index of its row. */
 export function insertRuleRows(database: Database): void {
   const rules = listExpressionRules(database);
   const elements = createValuePool<Element>();
   const emptyPatterns = createValuePool<Pattern>();
-  const lines = rules.map(({pattern, records}) =>
-    JSON.stringify([
-      records,
-      emptyPatterns.addValue({...pattern, elements: []}),
-      pattern.elements.map(elements.addValue),
-    ] satisfies RuleRow),
-  );
-  insertExtractionTable(database, 'rules', lines.join('\n'));
-  insertExtractionTable(database, 'elements', JSON.stringify(elements.values));
+  const rows = rules.map(({pattern, records}): RuleRow => [
+    records,
+    emptyPatterns.addValue({...pattern, elements: []}),
+    pattern.elements.map(elements.addValue),
+  ]);
+  insertExtractionTable(database, 'rules', packList(rows));
+  insertExtractionTable(database, 'elements', packList(elements.values));
   insertExtractionTable(
     database,
     'emptyPatterns',
-    JSON.stringify(emptyPatterns.values),
+    packList(emptyPatterns.values),
   );
   insertExpressionIndex(
     database,

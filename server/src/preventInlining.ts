@@ -1,0 +1,13 @@
+/**
+ * Returns `implementation` as a function that V8 does not inline into its callers.
+ *
+ * In a new process, compiling takes as much CPU time as extracting a novel. V8
+ * compiles an inlined function again inside each hot caller, and recompiles all of
+ * them when it first takes a rare branch. It does not inline through a Proxy.
+ * Use this between stages that run per sentence, per candidate or per new word.
+ */
+export function preventInlining<
+  Implementation extends (...args: never[]) => unknown,
+>(implementation: Implementation): Implementation {
+  return new Proxy(implementation, {});
+}
