@@ -63,6 +63,7 @@ export function loadFormTable(
   const lexicon: FormLexicon = {
     findEntry: lemma => (mayHaveKey(lemma) ? reader.findEntry(lemma) : null),
     findBaseForms: form => (mayHaveKey(form) ? reader.findBaseForms(form) : []),
+    findWordSenses: reader.findWordSenses,
     findWordId: loadWordIdFinder(database),
     findFormRecord,
   };

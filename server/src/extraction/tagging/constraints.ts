@@ -1,13 +1,13 @@
-import {type Analysis, type Tag, TAGS} from './tags';
-
-export interface AmbiguousWord {
-  key: string;
-  analyses: Analysis[];
-  /** Those of `analyses` that the adjacent words allow. */
-  allowedAnalyses: Analysis[];
-  /** The punctuation and digits after the word. */
-  separator: string;
-}
+import {
+  allowAnalyses,
+  type AmbiguousWord,
+  excludeTag,
+  hasTag,
+  isAfterBe,
+  isLikeliestTag,
+  precedesObject,
+} from './ambiguousWord';
+import type {Tag} from './tags';
 
 /** Narrows the `allowedAnalyses` of words near `trigger`, which is at `index` in `words`. */
 export type Constraint = (
@@ -17,33 +17,15 @@ export type Constraint = (
 ) => void;
 
 const MAX_SUBJECT_LENGTH = 4;
+/** A tag whose score is within this of the word's best is about a fifth as frequent, or more. */
+const COMMON_TAG_MARGIN = 1.5;
 
 const QUESTION_WORD = /^(what|why|how|where|when|long|much|often)$/;
 const QUESTION_AUXILIARY = /^(does|did|will|would|can|could|should)$/;
+const PRESENT_SUBJECT = /^(i|we|you|they)$/;
 
-function hasTag(word: AmbiguousWord, tag: Tag): boolean {
-  return word.analyses.some(({tagIndex}) => TAGS[tagIndex] === tag);
-}
-
-function isLikeliestTag({analyses}: AmbiguousWord, tag: Tag): boolean {
-  const maxScore = Math.max(...analyses.map(({score}) => score));
-  return analyses.some(
-    ({tagIndex, score}) => TAGS[tagIndex] === tag && score === maxScore,
-  );
-}
-
-function allowAnalyses(
-  word: AmbiguousWord,
-  isAllowed: (analysis: Analysis) => boolean,
-): void {
-  if (word.analyses.length > 1) {
-    word.allowedAnalyses = word.analyses.filter(isAllowed);
-  }
-}
-
-function excludeTag(word: AmbiguousWord, tag: Tag): void {
-  allowAnalyses(word, ({tagIndex}) => TAGS[tagIndex] !== tag);
-}
+/** "Could not well", "would not have" and "did not Mark". */
+const NON_VERB_TAGS_AFTER_NOT: Tag[] = ['RB', 'HAVE', 'NNP'];
 
 const constrainDemonstrative: Constraint = (demonstrative, index, words) => {
   const previousKey = words[index - 1]?.key ?? '';
@@ -103,8 +85,7 @@ const constrainLeft: Constraint = (left, index, words) => {
 
 /** "It's not like we knew" has no second verb. */
 const constrainLike: Constraint = (like, index, words) => {
-  const verb = words[index - (words[index - 1]?.key === 'not' ? 2 : 1)];
-  if (verb && (hasTag(verb, 'BE') || hasTag(verb, 'PRP_BE'))) {
+  if (isAfterBe(words, index)) {
     excludeTag(like, 'VB');
   }
 };
@@ -127,6 +108,64 @@ const constrainQuestion: Constraint = (_auxiliary, index, words) => {
   }
 };
 
+/** "It did not spread" has a verb, however common the word's other tags are. */
+const constrainAfterNot: Constraint = (not, index, words) => {
+  const auxiliary = words[index - 1];
+  const next = words[index + 1];
+  if (
+    auxiliary &&
+    next &&
+    not.separator === '' &&
+    hasTag(auxiliary, 'MD') &&
+    hasTag(next, 'VB') &&
+    !NON_VERB_TAGS_AFTER_NOT.some(tag => hasTag(next, tag))
+  ) {
+    allowAnalyses(next, ({tag}) => tag === 'VERB');
+  }
+};
+
+/** "To twist and rattle" joins two verbs. */
+const constrainCoordination: Constraint = (conjunction, index, words) => {
+  const marker = words[index - 2];
+  const first = words[index - 1];
+  const second = words[index + 1];
+  if (
+    marker &&
+    (marker.key === 'to' || hasTag(marker, 'MD')) &&
+    first?.separator === '' &&
+    conjunction.separator === '' &&
+    second &&
+    isLikeliestTag(first, 'VB') &&
+    isLikeliestTag(second, 'VB', COMMON_TAG_MARGIN)
+  ) {
+    excludeTag(second, 'NN');
+  }
+};
+
+/** "I am sure he left" has an adjective. */
+const constrainSure: Constraint = (sure, index, words) => {
+  if (isAfterBe(words, index)) {
+    excludeTag(sure, 'RB');
+  }
+};
+
+/** "Half an hour" has no adverb. */
+const constrainHalf: Constraint = (half, index, words) => {
+  if (precedesObject(words, index)) {
+    excludeTag(half, 'RB');
+  }
+};
+
+/** "They lay the table" has no past of "lie", which takes no object. */
+const constrainLay: Constraint = (lay, index, words) => {
+  if (
+    PRESENT_SUBJECT.test(words[index - 1]?.key ?? '') &&
+    precedesObject(words, index)
+  ) {
+    excludeTag(lay, 'VBD');
+  }
+};
+
 /** The rules that tag bigrams cannot express, by the key of the word that they start from. */
 export const CONSTRAINTS_BY_TRIGGER = new Map([
   ['this', constrainDemonstrative],
@@ -139,4 +178,11 @@ export const CONSTRAINTS_BY_TRIGGER = new Map([
   ['like', constrainLike],
   ['does', constrainQuestion],
   ['did', constrainQuestion],
+  ['not', constrainAfterNot],
+  ['and', constrainCoordination],
+  ['or', constrainCoordination],
+  ['half', constrainHalf],
+  ['sure', constrainSure],
+  ['lay', constrainLay],
+  ['overlay', constrainLay],
 ]);

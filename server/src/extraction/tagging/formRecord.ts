@@ -10,7 +10,7 @@ import {type Analysis, createAnalysis} from './tags';
 
 export interface FormLexicon extends Pick<
   LexiconReader,
-  'findEntry' | 'findBaseForms'
+  'findEntry' | 'findBaseForms' | 'findWordSenses'
 > {
   /** Returns the word's ID in the expression index. */
   findWordId(word: string): number | null;
@@ -23,6 +23,7 @@ const CONTRACTED_BE =
 
 const REGULAR_FORM = /(?<=.{3})(ing|ed|s)$/;
 const REGULAR_VERB_FORM = /(?<=.{3})(ing|ed)$/;
+const AMBIGUOUS_PLURAL = /(?<=.{3})(ies|ses)$/;
 
 /** A number, an ordinal, a fraction or a compound with one: "eighty-seven", "two-thirds", "five-year". */
 const NUMERAL = new RegExp(
@@ -50,6 +51,7 @@ function isContentEntry(entry: LexiconEntry): boolean {
 }
 
 function listOpenClassAnalyses(
+  lexicon: FormLexicon,
   key: string,
   baseForms: string[],
   entries: LexiconEntry[],
@@ -57,8 +59,12 @@ function listOpenClassAnalyses(
   // Not `flatMap`: it returns another kind of array than the stored ones, which makes V8 recompile their readers.
   const analyses: Analysis[] = [];
   for (const entry of entries) {
+    const {lemma, level} = entry;
+    const dataSenses = level
+      ? lexicon.findWordSenses(lemma).filter(sense => sense.level !== null)
+      : [];
     analyses.push(
-      ...listEntryAnalyses(key, entry, baseForms.indexOf(entry.lemma)),
+      ...listEntryAnalyses(key, entry, dataSenses, baseForms.indexOf(lemma)),
     );
   }
   return analyses.length > 0 ? analyses : guessAnalyses(key);
@@ -83,6 +89,20 @@ function findUnlistedBaseForms(lexicon: FormLexicon, form: string): string[] {
   });
 }
 
+/** ECDICT lists some plurals under a rare spelling only: "lenses" under "lense", "cookies" under "cooky". */
+function findPluralBaseForms(
+  lexicon: FormLexicon,
+  form: string,
+  listedForms: string[],
+): string[] {
+  const isCommon = (lemma: string) => !!lexicon.findEntry(lemma)?.collinsStars;
+  const commonForms =
+    AMBIGUOUS_PLURAL.test(form) && !listedForms.some(isCommon)
+      ? listLemmaCandidates(form).guessed.filter(isCommon)
+      : [];
+  return commonForms.length > 0 ? commonForms : listedForms;
+}
+
 /** ECDICT gives some regular verb forms a wrong base: "lung" for "lunging", "regard" for "resented". */
 function findCorrectedBaseForms(lexicon: FormLexicon, form: string): string[] {
   const listedForms = lexicon.findBaseForms(form);
@@ -90,7 +110,7 @@ function findCorrectedBaseForms(lexicon: FormLexicon, form: string): string[] {
     return findUnlistedBaseForms(lexicon, form);
   }
   if (!REGULAR_VERB_FORM.test(form)) {
-    return listedForms;
+    return findPluralBaseForms(lexicon, form, listedForms);
   }
   const isVerb = (lemma: string) => isVerbEntry(lexicon.findEntry(lemma));
   const guessedVerbs = listLemmaCandidates(form).guessed.filter(isVerb);
@@ -148,7 +168,7 @@ function createBareRecord(
     baseForms,
     contentLemmas: entries.filter(isContentEntry).map(({lemma}) => lemma),
     defaultLemma: listedLemma ?? bareKey,
-    analyses: listOpenClassAnalyses(bareKey, baseForms, entries),
+    analyses: listOpenClassAnalyses(lexicon, bareKey, baseForms, entries),
     isProperName: entries.every(entry => entry.isProperName),
     hyphenatedIdiom: findHyphenatedIdiom(lexicon, bareKey),
   };

@@ -1,6 +1,6 @@
 import type {PartOfSpeech} from '@phrasetrail/corpus';
 
-import type {LexiconEntry} from '../../lexicon/types';
+import type {LexiconEntry, WordSense} from '../../lexicon/types';
 import {createWordSet} from '../matching/wordClasses';
 import {readTable} from '../wordLists';
 import {type Analysis, createAnalysis, type Tag} from './tags';
@@ -15,7 +15,7 @@ const BASE_FORM: Paradigm = [
   ['RB', 'adv', 1],
 ];
 const S_FORM: Paradigm = [
-  ['NNS', 'n', 0.25],
+  ['NNS', 'n', 0.4],
   ['VBZ', 'v', 0.1],
 ];
 const ING_FORM: Paradigm = [['VBG', 'v', 0.25]];
@@ -42,12 +42,14 @@ const IRREGULAR_PLURAL = /(men|feet|teeth|geese|mice|children)$/;
 
 /** Added to the count of each part of speech that WordNet lists, or else ECDICT. */
 const WORDNET_PSEUDOCOUNT = 2;
-const ECDICT_PSEUDOCOUNT = 0.1;
-/** "Means" and "engaged" have senses in the data files that their base forms lack. */
-const DATA_FILE_PSEUDOCOUNT = 8;
-
-/** Flattens the counts, which come from one small corpus. */
-const COUNT_EXPONENT = 0.85;
+const ECDICT_PSEUDOCOUNT = 0.05;
+/** Added instead if the data files have the part of speech. A word's first row is its commonest sense. */
+const FIRST_ROW_PSEUDOCOUNT = 14;
+const LATER_ROW_PSEUDOCOUNT = 8;
+/** Multiplies the count of a part of speech that the rows of its word omit. */
+const OMITTED_COUNT_WEIGHT = 0.2;
+/** Multiplies the count of a verb if the form has a more frequent base form. */
+const RARER_VERB_WEIGHT = 0.1;
 
 function readClosedClassAnalyses(): Map<string, Analysis[]> {
   const analyses = new Map<string, Analysis[]>();
@@ -63,19 +65,34 @@ function readClosedClassAnalyses(): Map<string, Analysis[]> {
 
 export const CLOSED_CLASS_ANALYSES = readClosedClassAnalyses();
 
-function estimateCount(
+function getDictionaryPseudocount(
   entry: LexiconEntry,
   partOfSpeech: PartOfSpeech,
 ): number {
   const isListed = (group: {partOfSpeech: PartOfSpeech | null}) =>
     group.partOfSpeech === partOfSpeech;
-  if (!entry.sensesEn.some(isListed)) {
-    return entry.sensesZh.some(isListed) ? ECDICT_PSEUDOCOUNT : 0;
+  if (entry.sensesEn.some(isListed)) {
+    return WORDNET_PSEUDOCOUNT;
   }
-  return (
-    (entry.tagCounts[partOfSpeech] ?? 0) +
-    (entry.level ? DATA_FILE_PSEUDOCOUNT : WORDNET_PSEUDOCOUNT)
+  return entry.sensesZh.some(isListed) ? ECDICT_PSEUDOCOUNT : 0;
+}
+
+function estimateCount(
+  entry: LexiconEntry,
+  dataSenses: WordSense[],
+  partOfSpeech: PartOfSpeech,
+): number {
+  const count = entry.tagCounts[partOfSpeech] ?? 0;
+  const rowIndex = dataSenses.findIndex(
+    ({synset}) => synset.partOfSpeech === partOfSpeech,
   );
+  if (rowIndex >= 0) {
+    return (
+      count + (rowIndex === 0 ? FIRST_ROW_PSEUDOCOUNT : LATER_ROW_PSEUDOCOUNT)
+    );
+  }
+  const weight = dataSenses.length > 0 ? OMITTED_COUNT_WEIGHT : 1;
+  return weight * (count + getDictionaryPseudocount(entry, partOfSpeech));
 }
 
 function selectParadigm(form: string, lemma: string): Paradigm {
@@ -101,15 +118,21 @@ function selectParadigm(form: string, lemma: string): Paradigm {
     : IRREGULAR_FORM;
 }
 
-/** Returns the analyses of `form` as the headword of `entry` or as its inflection. */
+/** Returns the analyses of `form` as the headword of `entry` or as its inflection. `dataSenses` are the entry's rows. */
 export function listEntryAnalyses(
   form: string,
   entry: LexiconEntry,
+  dataSenses: WordSense[],
   baseFormIndex: number,
 ): Analysis[] {
   const analyses: Analysis[] = [];
   for (const [tag, partOfSpeech, share] of selectParadigm(form, entry.lemma)) {
-    const weight = share * estimateCount(entry, partOfSpeech) ** COUNT_EXPONENT;
+    // WordNet's counts are too small to tell that "routed" is seldom a form of "rout".
+    const isRarerVerb = partOfSpeech === 'v' && baseFormIndex > 0;
+    const weight =
+      share *
+      estimateCount(entry, dataSenses, partOfSpeech) *
+      (isRarerVerb ? RARER_VERB_WEIGHT : 1);
     if (weight > 0) {
       analyses.push(createAnalysis(tag, weight, baseFormIndex));
     }

@@ -1,5 +1,6 @@
 import {preventInlining} from '../../preventInlining';
-import type {AmbiguousWord, Constraint} from './constraints';
+import type {AmbiguousWord} from './ambiguousWord';
+import type {Constraint} from './constraints';
 import {
   type Analysis,
   createAnalysis,

@@ -15,6 +15,8 @@ const BRITISH_SPELLINGS: [RegExp, string][] = [
   [/(?<=^pract)ice/, 'ise'],
 ];
 
+const REGULAR_ENDING = /(s|ed|ing)$/;
+
 const MAX_HYPERNYM_DEPTH = 3;
 const MAX_HYPONYM_RANK = 15_000;
 /** A cue with more hyponyms, such as "activity", is too general to extend. */
@@ -81,13 +83,22 @@ export function createWordVariants(lexicon: LexiconReader, wordNet: WordNet) {
     return [...new Set([word, ...spellings])];
   });
 
+  /** An irregular form with its own entry means that entry: "crew" is no past of "crow". */
+  function isBaseForm(cue: string): boolean {
+    const entry = lexicon.findEntry(cue);
+    return (
+      FUNCTION_WORDS.has(cue) ||
+      (entry !== null && (entry.isOxfordCore || !REGULAR_ENDING.test(cue)))
+    );
+  }
+
   return {
     listSpellings,
     /** Returns `cues` with their base forms and British spellings. */
     listForms: (cues: string[]) =>
       cues
         .flatMap(cue =>
-          FUNCTION_WORDS.has(cue) || lexicon.findEntry(cue)?.isOxfordCore
+          isBaseForm(cue)
             ? cue
             : [cue, ...lexicon.findBaseForms(cue).slice(0, 1)],
         )
