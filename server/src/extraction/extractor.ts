@@ -16,14 +16,15 @@ interface PhraseMatch {
 
 const mergeSpans = preventInlining((words: Word[], wordIndexes: number[]) => {
   const spans: Span[] = [];
-  wordIndexes.forEach((index, position) => {
+  for (let position = 0; position < wordIndexes.length; position++) {
+    const index = wordIndexes[position] ?? 0;
     const {start, end} = words[index] as Word;
     if (position > 0 && wordIndexes[position - 1] === index - 1) {
       (spans[spans.length - 1] as Span)[1] = end;
     } else {
       spans.push([start, end]);
     }
-  });
+  }
   return spans;
 });
 

@@ -5,6 +5,7 @@ import type {Database} from '../database/database';
  * for each new word and pattern of a Source costs more than tagging it.
  */
 type TableName =
+  | 'analyses'
   | 'analysisLists'
   | 'elements'
   | 'emptyPatterns'

@@ -37,8 +37,14 @@ export function loadFormTable(
   const findRow = openPackedTable<FormRow>(
     readExtractionTable(database, 'forms'),
   );
-  const getAnalyses = openPackedList<Analysis[]>(
+  const analyses: Analysis[] = JSON.parse(
+    readExtractionTable(database, 'analyses'),
+  );
+  const getAnalyses = openPackedList(
     readExtractionTable(database, 'analysisLists'),
+    preventInlining((indexes: number[]) =>
+      indexes.map(index => analyses[index] as Analysis),
+    ),
   );
 
   const findFormRecord = preventInlining((key: string): FormRecord | null => {

@@ -1,5 +1,6 @@
 import type {Database} from '../database/database';
 import type {Element, Pattern} from '../extraction/matching/pattern';
+import {preventInlining} from '../preventInlining';
 import {readExtractionTable} from './extractionTables';
 import {openPackedList} from './packedTable';
 import type {ExpressionRule, PatternRecord, RuleTable} from './types';
@@ -19,13 +20,13 @@ export function loadRuleTable(database: Database): RuleTable {
     readExtractionTable(database, 'emptyPatterns'),
   );
 
-  function decodeRule(row: RuleRow): ExpressionRule {
-    // A spread and `map` return other hidden classes once they are optimized, which makes V8 recompile the matcher.
+  const decodeRule = preventInlining((row: RuleRow): ExpressionRule => {
+    // A spread returns another hidden class once it is optimized, which makes V8 recompile the matcher.
     const pattern = Object.assign({}, getEmptyPattern(row[1]), {
-      elements: Array.from(row[2], getElement),
+      elements: row[2].map(getElement),
     });
     return {pattern, records: row[0]};
-  }
+  });
 
   return {
     readRule: openPackedList(

@@ -28,7 +28,8 @@ export function insertFormRecords(database: Database): void {
     ...createLexiconReader(database),
     findWordId: loadWordIdFinder(database),
   };
-  const analysisLists = createValuePool<Analysis[]>();
+  const analyses = createValuePool<Analysis>();
+  const analysisLists = createValuePool<number[]>();
 
   function createFormRow(form: string): FormRow {
     const record = createFormRecord(lexicon, form);
@@ -42,7 +43,7 @@ export function insertFormRecords(database: Database): void {
         ? null
         : contentLemmas,
       forms.indexOf(record.defaultLemma),
-      analysisLists.addValue(record.analyses),
+      analysisLists.addValue(record.analyses.map(analyses.addValue)),
       record.isProperName ? 1 : 0,
       record.hyphenatedIdiom,
     ];
@@ -55,6 +56,7 @@ export function insertFormRecords(database: Database): void {
       .map(({form}) => [form, createFormRow(form)]),
   );
   insertExtractionTable(database, 'forms', table);
+  insertExtractionTable(database, 'analyses', JSON.stringify(analyses.values));
   insertExtractionTable(
     database,
     'analysisLists',
