@@ -42,9 +42,9 @@ export function loadFormTable(
   );
   const getAnalyses = openPackedList(
     readExtractionTable(database, 'analysisLists'),
-    preventInlining((indexes: number[]) =>
-      indexes.map(index => analyses[index] as Analysis),
-    ),
+    // Not `map`: once optimized, it returns another kind of array, which makes V8 recompile the tagger.
+    (indexes: number[]) =>
+      Array.from(indexes, index => analyses[index] as Analysis),
   );
 
   const findFormRecord = preventInlining((key: string): FormRecord | null => {

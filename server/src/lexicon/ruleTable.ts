@@ -21,9 +21,9 @@ export function loadRuleTable(database: Database): RuleTable {
   );
 
   const decodeRule = preventInlining((row: RuleRow): ExpressionRule => {
-    // A spread returns another hidden class once it is optimized, which makes V8 recompile the matcher.
+    // A spread and `map` return other hidden classes once they are optimized, which makes V8 recompile the matcher.
     const pattern = Object.assign({}, getEmptyPattern(row[1]), {
-      elements: row[2].map(getElement),
+      elements: Array.from(row[2], getElement),
     });
     return {pattern, records: row[0]};
   });
