@@ -7,7 +7,7 @@ import {SERVER_DIRECTORY} from '../paths';
 /** Raise it with each change to `buildBase`'s output or to a data package. */
 const BASE_VERSION = 1;
 /** Raise it with each change to `buildLexicon`'s output, and with `BASE_VERSION`. */
-const BUILD_VERSION = 17;
+const BUILD_VERSION = 18;
 
 const DATA_DIRECTORY = join(SERVER_DIRECTORY, 'data');
 

@@ -148,7 +148,7 @@ export interface LexiconReader {
 }
 
 export interface FormTable {
-  /** Returns the stored result of `createFormRecord`, or null for a rare word or a possessive. */
+  /** Returns the stored result of `createFormRecord`, or null for an unlisted word or a possessive. */
   findFormRecord(form: string): FormRecord | null;
   /** Works for any form, but reads its entries. */
   computeFormRecord(form: string): FormRecord;

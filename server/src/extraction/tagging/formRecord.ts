@@ -189,7 +189,7 @@ function createPossessiveRecord(
   };
 }
 
-/** The lexicon stores the results for common words, so a change to them needs a new `BUILD_VERSION`. */
+/** The lexicon stores the results for the words that it lists, so a change to them needs a new `BUILD_VERSION`. */
 export function createFormRecord(
   lexicon: FormLexicon,
   key: string,

@@ -10,11 +10,10 @@ import {packList, packTable} from '../packedTable';
 import {createValuePool} from './valuePool';
 
 /** The order keeps the analyses of the frequent forms together in memory. */
-const SELECT_COMMON_FORMS = `
+const SELECT_FORMS = `
   WITH words AS (
     SELECT lemma, frequency_rank FROM entries
-    WHERE frequency_rank IS NOT NULL 
-      OR (lemma NOT LIKE '% %' AND (is_in_wordnet OR lemma LIKE '%''%'))
+    WHERE frequency_rank IS NOT NULL  OR lemma NOT LIKE '% %'
   )
   SELECT form FROM (
     SELECT lemma AS form, frequency_rank FROM words
@@ -22,7 +21,7 @@ const SELECT_COMMON_FORMS = `
     SELECT form, frequency_rank FROM inflections JOIN words USING (lemma)
   ) GROUP BY form ORDER BY min(frequency_rank) NULLS LAST`;
 
-/** Stores the record of each form of a ranked word, a WordNet word or a contraction, so that the tagger reads no entries for it. */
+/** Stores the record of each form of a single word or a ranked entry, so that the tagger reads no entries for it. */
 export function insertFormRecords(database: Database): void {
   const lexicon = {
     ...createLexiconReader(database),
@@ -51,7 +50,7 @@ export function insertFormRecords(database: Database): void {
 
   const table = packTable(
     database
-      .selectAll<{form: string}>(SELECT_COMMON_FORMS)
+      .selectAll<{form: string}>(SELECT_FORMS)
       .filter(({form}) => !form.endsWith("'s"))
       .map(({form}) => [form, createFormRow(form)]),
   );
