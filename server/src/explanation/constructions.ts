@@ -37,11 +37,13 @@ function parseNoun(words: Word[], index: number): Construction {
   const previous = words[index - 1];
   const hasNumber =
     previous?.tag === 'NUM' || /\d$/.test(previous?.separator ?? '');
+  const hasPossessor =
+    POSSESSIVES.has(key) || (tag !== 'PRON' && key.endsWith("'s"));
   const grammarCues: (GrammarCue | null)[] = [
     isPlural ? '<plural>' : null,
     hasNumber ? '<number>' : null,
-    isPlural || hasDeterminer ? null : '<noDeterminer>',
-    POSSESSIVES.has(key) || key.endsWith("'s") ? '<possessive>' : null,
+    isPlural || hasDeterminer || hasNumber ? null : '<noDeterminer>',
+    hasPossessor ? '<possessive>' : null,
     findClausalComplement(words, index),
   ];
   return {

@@ -7,15 +7,13 @@ import {
 import type {Lexicon, WordSense} from '../lexicon/types';
 import {type Collocation, parseCollocations} from './collocations';
 import {findParticipleVerb} from './participles';
-import {listPriorScores} from './sensePriors';
+import {listDataPriorScores, listWordNetPriorScores} from './sensePriors';
 
 export interface SenseCandidate {
   meaning: ContextMeaning;
   /** On the scale of the logarithm of the sense's frequency. */
   priorScore: number;
   isWordNetSense: boolean;
-  /** Whether it is the first sense of its part of speech in the data files. */
-  isDefaultSense: boolean;
   /** Whether it follows the senses of the data files whatever the context. */
   isSuperseded: boolean;
   cues: string;
@@ -76,9 +74,10 @@ function listOwnCandidates(lexicon: Lexicon, lemma: string): SenseCandidate[] {
   const senses = lexicon.findWordSenses(lemma);
   const dataSenses = senses.filter(({level}) => level !== null);
   const rules = lemma.includes(' ') ? listSenseRules(lexicon, lemma) : [];
+  const wordNetSenses = senses.slice(dataSenses.length);
   const priorScores = [
-    ...listPriorScores(dataSenses),
-    ...listPriorScores(senses.slice(dataSenses.length)),
+    ...listDataPriorScores(lemma, dataSenses, wordNetSenses),
+    ...listWordNetPriorScores(wordNetSenses),
   ];
   const aligned = senses.map((sense, index): SenseCandidate => {
     const {partOfSpeech, definition, keywords, relatedKeywords, complements} =
@@ -91,9 +90,6 @@ function listOwnCandidates(lexicon: Lexicon, lemma: string): SenseCandidate[] {
       },
       priorScore: priorScores[index] ?? 0,
       isWordNetSense: sense.level === null,
-      isDefaultSense:
-        sense ===
-        dataSenses.find(({synset}) => synset.partOfSpeech === partOfSpeech),
       isSuperseded: false,
       cues: sense.cues,
       wordCueCount: sense.cues.split('\t').filter(cue => /^[a-z]+$/.test(cue))
@@ -110,7 +106,6 @@ function listOwnCandidates(lexicon: Lexicon, lemma: string): SenseCandidate[] {
       meaning,
       priorScore: UNALIGNED_GLOSS_SCORE,
       isWordNetSense: false,
-      isDefaultSense: false,
       isSuperseded: false,
       cues: '',
       wordCueCount: 0,

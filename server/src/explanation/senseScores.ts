@@ -1,26 +1,21 @@
-import type {PartOfSpeech} from '@phrasetrail/corpus';
-
 import {isKeyword} from '../extraction/matching/cues';
 import {getNextWord, hasObject} from '../extraction/matching/grammar';
 import {matchSenseRule} from '../extraction/matching/senseRules';
 import type {Word} from '../extraction/matching/sentenceAnalyzer';
-import type {UniversalTag} from '../extraction/tagging/tags';
 import {hasKeyword} from '../lexicon/keywordList';
 import {matchCollocation} from './collocations';
 import {parseConstruction} from './constructions';
-import {type Passage, type TopicWeights, weighTopics} from './passage';
+import {createPartOfSpeechScorer} from './partOfSpeechScores';
+import type {Passage} from './passage';
 import type {SenseCandidate} from './senseCandidates';
 import {type ContextWord, weighContext} from './senseContext';
+import {sampleTopics, type TopicWeights, weighTopics} from './topics';
 import type {Construction} from './verbConstructions';
 
 /** Scores are on the scale of the logarithm of a sense's frequency. */
-const PART_OF_SPEECH_SCORE = 5;
 const CUE_SCORE = 4;
-const FUNCTION_WORD_CUE_SCORE = 2;
-const GRAMMAR_CUE_SCORE = 2.4;
 /** For each unit of specificity, so that "right back" outweighs a wrong part of speech. */
 const COLLOCATION_SCORE = 3.8;
-const TOPIC_SCORE = 3.6;
 /** A word between punctuation marks nearly always has its sense for that use. */
 const ALONE_CUE_SCORE = 5;
 const COMPLEMENT_SCORE = 1.1;
@@ -28,49 +23,15 @@ const KEYWORD_SCORE = 1;
 const RELATED_KEYWORD_SCORE = 0.8;
 const MATCHED_PATTERN_SCORE = 20;
 const MISSING_OBJECT_PENALTY = 2;
+/** Older fiction uses the current senses too, so its period is weaker evidence than a subject. */
+const CLASSIC_TOPIC_WEIGHT = 0.6;
 
-const PARTS_OF_SPEECH_BY_TAG: Partial<
-  Record<UniversalTag, (PartOfSpeech | null)[]>
-> = {
-  NOUN: ['n'],
-  PROPN: ['n'],
-  VERB: ['v'],
-  AUX: ['aux', 'v'],
-  ADJ: ['adj'],
-  ADV: ['adv'],
-  PRON: ['pron'],
-  DET: ['art', 'pron', 'adj'],
-  ADP: ['prep', 'adv'],
-  CCONJ: ['conj'],
-  SCONJ: ['conj', 'pron'],
-  NUM: ['num'],
-  INTJ: ['interj'],
-};
+/** A word has few rows and many WordNet senses, so the same cue is different evidence for each. */
+const DATA_CUE_SCORES = {functionWord: 0.5, grammar: 3.5, topic: 7};
+const WORDNET_CUE_SCORES = {functionWord: 2, grammar: 2.4, topic: 6};
 
-function listPartsOfSpeech(
-  lemma: string,
-  {grammarCues}: Construction,
-  word?: Word,
-): (PartOfSpeech | null)[] {
-  // The tagger reads "whale's" as a determiner, but its lemma is a noun.
-  const isPossessive =
-    word && word.key !== word.bareKey && word.key !== "let's";
-  const tag =
-    isPossessive && word.contentLemmas.includes(lemma) ? 'NOUN' : word?.tag;
-  // The first word of a compound tells its part of speech only if it is a verb.
-  const isTagReliable = tag === 'VERB' || !/[ -]/.test(lemma);
-  const partsOfSpeech =
-    (tag && isTagReliable && PARTS_OF_SPEECH_BY_TAG[tag]) || [];
-  if (grammarCues.includes('<alone>')) {
-    return [...partsOfSpeech, 'interj'];
-  }
-  // The tagger finds adjectives in "a pretty strong case" and in "add a constant".
-  if (tag === 'ADJ' && grammarCues.includes('<adjective>')) {
-    return [...partsOfSpeech, 'adv'];
-  }
-  return grammarCues.includes('<attributive>') && grammarCues.includes('<end>')
-    ? [...partsOfSpeech, 'n']
-    : partsOfSpeech;
+function getCueScores({isWordNetSense}: SenseCandidate) {
+  return isWordNetSense ? WORDNET_CUE_SCORES : DATA_CUE_SCORES;
 }
 
 function scoreWord(
@@ -78,7 +39,7 @@ function scoreWord(
   {word, isFunctionWord}: ContextWord,
 ): number {
   if (isKeyword(candidate.cues, word)) {
-    return isFunctionWord ? FUNCTION_WORD_CUE_SCORE : CUE_SCORE;
+    return isFunctionWord ? getCueScores(candidate).functionWord : CUE_SCORE;
   }
   if (isFunctionWord) {
     return 0;
@@ -92,14 +53,16 @@ function scoreWord(
 }
 
 function scoreConstruction(
-  {cues, complements}: SenseCandidate,
+  candidate: SenseCandidate,
   {grammarCues}: Construction,
   nextWord?: Word,
 ): number {
+  const {cues, complements} = candidate;
   let score =
     nextWord && hasKeyword(complements, nextWord.key) ? COMPLEMENT_SCORE : 0;
   for (const cue of grammarCues) {
-    const cueScore = cue === '<alone>' ? ALONE_CUE_SCORE : GRAMMAR_CUE_SCORE;
+    const cueScore =
+      cue === '<alone>' ? ALONE_CUE_SCORE : getCueScores(candidate).grammar;
     score += hasKeyword(cues, cue) ? cueScore : 0;
     score += hasKeyword(complements, cue) ? COMPLEMENT_SCORE : 0;
   }
@@ -118,16 +81,17 @@ function scoreCollocation(
 }
 
 function scoreTopic(
-  {cues}: SenseCandidate,
+  candidate: SenseCandidate,
   topicWeights: TopicWeights,
 ): number {
   let maxWeight = 0;
   for (const [cue, weight] of topicWeights) {
-    if (weight > maxWeight && hasKeyword(cues, cue)) {
-      maxWeight = weight;
+    if (hasKeyword(candidate.cues, cue)) {
+      const cueWeight = cue === '@classic' ? CLASSIC_TOPIC_WEIGHT : 1;
+      maxWeight = Math.max(maxWeight, cueWeight * weight);
     }
   }
-  return TOPIC_SCORE * maxWeight;
+  return getCueScores(candidate).topic * maxWeight;
 }
 
 function scorePattern(
@@ -159,10 +123,11 @@ export function createSenseScorer(
 ) {
   const [startIndex = -1] = wordIndexes;
   const construction = parseConstruction(words, wordIndexes);
-  const partsOfSpeech = listPartsOfSpeech(
+  const scorePartOfSpeech = createPartOfSpeechScorer(
     lemma,
+    words,
+    startIndex,
     construction,
-    words[startIndex],
   );
   const nextWord = getNextWord(words, Math.max(...wordIndexes));
   const contextWords = weighContext(
@@ -172,18 +137,17 @@ export function createSenseScorer(
     construction.linkedIndex,
   );
   const topicWeights =
-    passage?.topicWeights ?? weighTopics(words.map(({key}) => key).join(' '));
+    passage?.topicWeights ??
+    weighTopics([sampleTopics(words.map(({key}) => key).join(' '))]);
 
   function scoreSense(candidate: SenseCandidate): number {
     let score =
       candidate.priorScore +
+      scorePartOfSpeech(candidate.meaning.partOfSpeech) +
       scoreConstruction(candidate, construction, nextWord) +
       scoreCollocation(candidate, words, startIndex) +
       scoreTopic(candidate, topicWeights) +
       scorePattern(candidate, words, startIndex);
-    if (partsOfSpeech.includes(candidate.meaning.partOfSpeech)) {
-      score += PART_OF_SPEECH_SCORE;
-    }
     for (const contextWord of contextWords) {
       score += contextWord.weight * scoreWord(candidate, contextWord);
     }

@@ -11,7 +11,7 @@ const PASSAGE_WEIGHT = 0.75;
 /** A word's own vector is closest to its commonest senses, which WordNet's small counts often miss. */
 const TYPICALITY_SCORE = 3.5;
 /** The similarity of a sense without cues, as a fraction of the word's own. */
-const BASELINE_WEIGHT = 0.8;
+const BASELINE_WEIGHT = 0.6;
 /** With this many words among its cues, a sense's vector is half noise. */
 const HALF_RELIABLE_CUE_COUNT = 1.5;
 
@@ -19,14 +19,12 @@ export type ScoreSimilarity = (candidate: SenseCandidate) => number;
 
 /** Moves the `similarity` of a sense of the data files toward `baseline`, as far as its vector is unreliable. */
 function smoothSimilarity(
-  {wordCueCount, isDefaultSense}: SenseCandidate,
+  {wordCueCount}: SenseCandidate,
   similarity: number,
   baseline: number,
 ): number {
   const reliability = wordCueCount / (wordCueCount + HALF_RELIABLE_CUE_COUNT);
-  const gain = reliability * (similarity - baseline);
-  // A default sense also fits the contexts that its cues do not describe.
-  return baseline + (isDefaultSense ? Math.max(gain, 0) : gain);
+  return baseline + reliability * (similarity - baseline);
 }
 
 export function createSimilarityScorerFactory(embedWords: EmbedWords) {

@@ -78,7 +78,8 @@ function classifyObject(
   ) {
     return '<objectInfinitive>';
   }
-  if (others.at(-1)?.tag === 'ADJ') {
+  // The tagger finds an adjective in "found the quiet".
+  if (others.at(-1)?.tag === 'ADJ' && words[endIndex - 2]?.tag !== 'DET') {
     return '<objectAdjective>';
   }
   return others.some(({key}) => isPronoun || /^an?$/.test(key)) ||
@@ -122,9 +123,15 @@ export function parseVerb(words: Word[], index: number): Construction {
   }
   const endIndex = findObjectEnd(words, index);
   if (endIndex === null || findClausalComplement(words, index)) {
+    const lastIndex = skipAdverbs(words, index);
+    const cue = classifyOtherComplement(words, index);
+    // "Was told to wait" is the passive of "told him to wait".
+    const hasObjectInfinitive =
+      cue === '<passive>' &&
+      findClausalComplement(words, lastIndex) === '<infinitive>';
     return {
-      grammarCues: [classifyOtherComplement(words, index)],
-      linkedIndex: skipAdverbs(words, index) + 1,
+      grammarCues: hasObjectInfinitive ? [cue, '<objectInfinitive>'] : [cue],
+      linkedIndex: lastIndex + 1,
     };
   }
   const grammarCues = [classifyObject(words, index, endIndex)];

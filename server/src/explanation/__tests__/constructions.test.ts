@@ -43,6 +43,10 @@ it.each([
   ['fairly', 'It is fairly easy.', ['<adjective>']],
   ['got', 'We got invited.', ['<participle>']],
   ['man', 'A tall, thin man came.', []],
+  ['told', 'We were told to wait.', ['<passive>', '<objectInfinitive>']],
+  ['found', 'We found the quiet and slept.', ['<object>']],
+  ['sense', 'In one sense it works.', ['<number>']],
+  ['luck', "It's luck at best.", []],
   ['Well', 'Well, I agree.', ['<alone>']],
 ])('reads "%s" in "%s" as %j', (word, sentence, expected) => {
   expect(parseWord(word, sentence).grammarCues).toEqual(expected);

@@ -106,6 +106,18 @@ it('gives a possessive the sense of a noun', () => {
   expect(selectGloss("whale's", "We saw the whale's back.")).toMatch(/^鲸/);
 });
 
+it('gives a verb form no sense of a noun', () => {
+  expect(
+    selectGloss('fringed', 'She had fringed the shawl with silk tassels.'),
+  ).toMatch(/镶边/);
+});
+
+it('selects a cued verb that the tagger reads as a noun', () => {
+  expect(selectGloss('hinges', 'The case hinges on one letter.')).toMatch(
+    /^取决于/,
+  );
+});
+
 it('borrows a Chinese gloss if the best sense has none', () => {
   expect(selectGloss('bridle', 'He tried to bridle his anger.')).toMatch(
     /\p{Script=Han}/u,

@@ -1,0 +1,104 @@
+import type {PartOfSpeech} from '@phrasetrail/corpus';
+
+import {getNextWord, getPreviousWord} from '../extraction/matching/grammar';
+import type {Word} from '../extraction/matching/sentenceAnalyzer';
+import type {UniversalTag} from '../extraction/tagging/tags';
+import type {Construction} from './verbConstructions';
+
+/** Scores are on the scale of the logarithm of a sense's frequency. */
+const TAGGED_SCORE = 5;
+/** High enough that one cue selects a sense of that part of speech. */
+const CONFUSABLE_SCORE = 3;
+const IMPOSSIBLE_SCORE = -15;
+
+const PARTS_OF_SPEECH_BY_TAG: Partial<
+  Record<UniversalTag, (PartOfSpeech | null)[]>
+> = {
+  NOUN: ['n'],
+  PROPN: ['n'],
+  VERB: ['v'],
+  AUX: ['aux', 'v'],
+  ADJ: ['adj'],
+  ADV: ['adv'],
+  PRON: ['pron'],
+  DET: ['art', 'pron', 'adj'],
+  ADP: ['prep', 'adv'],
+  CCONJ: ['conj'],
+  SCONJ: ['conj', 'pron'],
+  NUM: ['num'],
+  INTJ: ['interj'],
+};
+
+function listTaggedPartsOfSpeech(
+  lemma: string,
+  {grammarCues}: Construction,
+  word?: Word,
+): (PartOfSpeech | null)[] {
+  // The tagger reads "whale's" as a determiner, but its lemma is a noun.
+  const isPossessive =
+    word && word.key !== word.bareKey && word.key !== "let's";
+  const tag =
+    isPossessive && word.contentLemmas.includes(lemma) ? 'NOUN' : word?.tag;
+  // The first word of a compound tells its part of speech only if it is a verb.
+  const isTagReliable = tag === 'VERB' || !/[ -]/.test(lemma);
+  const partsOfSpeech =
+    (tag && isTagReliable && PARTS_OF_SPEECH_BY_TAG[tag]) || [];
+  if (grammarCues.includes('<alone>')) {
+    return [...partsOfSpeech, 'interj'];
+  }
+  // The tagger finds adjectives in "a pretty strong case" and in "add a constant".
+  if (tag === 'ADJ' && grammarCues.includes('<adjective>')) {
+    return [...partsOfSpeech, 'adv'];
+  }
+  return grammarCues.includes('<attributive>') && grammarCues.includes('<end>')
+    ? [...partsOfSpeech, 'n']
+    : partsOfSpeech;
+}
+
+/** The tagger often reads the verb of "the case hinges on it" or of "Copy data" as a noun. */
+function canBeVerb(words: Word[], index: number): boolean {
+  const word = words[index];
+  const previous = getPreviousWord(words, index);
+  const next = getNextWord(words, index);
+  if (word?.tag !== 'NOUN' || !next || next.key === 'of') {
+    return false;
+  }
+  return previous
+    ? previous.tag === 'NOUN' && next.tag === 'ADP'
+    : word.key === word.lemma && next.tag !== 'AUX';
+}
+
+/** Lists the parts of speech in which `word` is an inflection of `lemma`: "fringed" is no noun. */
+function listInflectedPartsOfSpeech(
+  lemma: string,
+  word?: Word,
+): (PartOfSpeech | null)[] {
+  return (word?.analyses ?? []).flatMap(({tag, baseFormIndex}) =>
+    word?.baseForms[baseFormIndex] === lemma
+      ? (PARTS_OF_SPEECH_BY_TAG[tag] ?? [])
+      : [],
+  );
+}
+
+/** Returns a function that scores a part of speech for `lemma`, which starts at `index` in `words`. */
+export function createPartOfSpeechScorer(
+  lemma: string,
+  words: Word[],
+  index: number,
+  construction: Construction,
+) {
+  const tagged = listTaggedPartsOfSpeech(lemma, construction, words[index]);
+  const inflected = listInflectedPartsOfSpeech(lemma, words[index]);
+
+  return function scorePartOfSpeech(partOfSpeech: PartOfSpeech | null): number {
+    if (inflected.length > 0 && !inflected.includes(partOfSpeech)) {
+      return IMPOSSIBLE_SCORE;
+    }
+    if (tagged.includes(partOfSpeech)) {
+      return TAGGED_SCORE;
+    }
+    return partOfSpeech === 'v' && canBeVerb(words, index)
+      ? CONFUSABLE_SCORE
+      : 0;
+  };
+}
