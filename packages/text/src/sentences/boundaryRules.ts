@@ -30,6 +30,8 @@ const UPPERCASE_START = /^["'“‘([]*[A-ZÀ-ÖØ-Þ]/;
 const CONJUNCTION_START = /^(?:and|but|for|n?or) /;
 const PRONOUN_I_START = /^I\b/;
 const FIRST_WORD = new RegExp(`^["'“‘([]*([${LATIN_LETTERS}]+)(['’]t)?(.?)`);
+/** Most words match, and skip `WORD_PREFIX`, which backtracks. */
+const PLAIN_WORD = /^[A-Za-z]+$/;
 const WORD_PREFIX = /^.*["“‘([\-–—/,;:]|^'/;
 const LIST_LABEL =
   /^(?:Chapter|Figure|Step|Table|[^\w\s])?\s?(?:\d{1,3}(?:\.\d+)*|[A-Za-z]|[IVX]+)$/;
@@ -39,7 +41,8 @@ const INTRODUCTORY_PHRASE =
 const CAPITALIZED_SUBJECT = /^(?:[A-Z][A-Za-z.]*\s){1,3}([a-z]+)/;
 
 function getLastWord(text: string): string {
-  return text.slice(text.lastIndexOf(' ') + 1).replace(WORD_PREFIX, '');
+  const word = text.slice(text.lastIndexOf(' ') + 1);
+  return PLAIN_WORD.test(word) ? word : word.replace(WORD_PREFIX, '');
 }
 
 /** Whether the first word of `text` is capitalized without being a name. */
@@ -76,7 +79,9 @@ function isInsideParentheses({before, closers, after}: BoundaryCandidate) {
 function precedesContinuation({separator, after}: BoundaryCandidate): boolean {
   return (
     CONTINUATION_START.test(after) ||
-    (separator.trim() !== '' && LOWERCASE_START.test(after))
+    (separator !== ' ' &&
+      separator.trim() !== '' &&
+      LOWERCASE_START.test(after))
   );
 }
 
@@ -86,14 +91,18 @@ function followsListLabel({before, terminator}: BoundaryCandidate): boolean {
   );
 }
 
-function isAbbreviation(word: string, before: string): boolean {
+function isAbbreviation(
+  word: string,
+  lowercaseWord: string,
+  before: string,
+): boolean {
   if (word === 'I') {
     // An initial follows a name or a title; the pronoun follows other words.
     return UPPERCASE_START.test(getLastWord(before.slice(0, -2)));
   }
   return (
     ABBREVIATIONS.has(word) ||
-    ABBREVIATIONS.has(word.toLowerCase()) ||
+    ABBREVIATIONS.has(lowercaseWord) ||
     INITIALS.test(word)
   );
 }
@@ -109,7 +118,7 @@ function isPeriodBoundary({before, after}: BoundaryCandidate): boolean {
   ) {
     return false;
   }
-  if (isAbbreviation(word, before)) {
+  if (isAbbreviation(word, lowercaseWord, before)) {
     return CHINESE_START.test(after)
       ? CHINESE_TERMINATOR.test(after)
       : hasSentenceStarter(after) && !INTRODUCTORY_PHRASE.test(before);
