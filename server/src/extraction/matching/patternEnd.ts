@@ -1,3 +1,4 @@
+import {preventInlining} from '../../preventInlining';
 import {FUNCTION_WORDS} from '../wordLists';
 import {endsFixedPhrase, startsFixedAdverb} from './fixedPhrases';
 import {getNextWord, isFollowedByObject} from './grammar';
@@ -13,6 +14,13 @@ import {
 
 /** A longer pattern is no chance combination, whatever follows it. */
 const MAX_AMBIGUOUS_LENGTH = 3;
+
+const GRAMMAR = {
+  endsFixedPhrase: preventInlining(endsFixedPhrase),
+  isFollowedByObject: preventInlining(isFollowedByObject),
+  isPreposition: preventInlining(isPreposition),
+  startsFixedAdverb: preventInlining(startsFixedAdverb),
+};
 
 export interface Attempt {
   pattern: Pattern;
@@ -56,7 +64,7 @@ export function canEndAt(
   if (
     pattern.isIntransitive &&
     !pattern.isSeparable &&
-    isFollowedByObject(words, endIndex) &&
+    GRAMMAR.isFollowedByObject(words, endIndex) &&
     !VOCATIVES.has(next?.key ?? '')
   ) {
     return false;
@@ -73,12 +81,12 @@ export function canEndAt(
   }
   if (pattern.startsWithVerb && isParticle(lastKey)) {
     return (
-      !isPreposition(pattern, words, startIndex, endIndex) &&
-      !startsFixedAdverb(pattern, words, endIndex) &&
+      !GRAMMAR.isPreposition(pattern, words, startIndex, endIndex) &&
+      !GRAMMAR.startsFixedAdverb(pattern, words, endIndex) &&
       !(
         pattern.isSeparable &&
         endIndex > startIndex + 1 &&
-        endsFixedPhrase(words, endIndex)
+        GRAMMAR.endsFixedPhrase(words, endIndex)
       )
     );
   }
@@ -98,5 +106,5 @@ export function canEndAt(
     return true;
   }
   // The last word must not modify a noun, as in "in public schools".
-  return next?.tag !== 'NOUN' || !isFollowedByObject(words, endIndex);
+  return next?.tag !== 'NOUN' || !GRAMMAR.isFollowedByObject(words, endIndex);
 }

@@ -21,9 +21,9 @@ const PARTICLES_BEFORE_PREPOSITION = createWordSet('up down through');
  * verb has one object, which is the subject of its passive: "was seen to".
  */
 export function isPassiveWithObject(
-  pattern: Pattern,
   words: Word[],
   [verbIndex = 0, lastIndex = 0]: number[],
+  pattern: Pattern,
 ): boolean {
   const {key = '', lemma} = words[verbIndex] ?? {};
   return (

@@ -25,6 +25,18 @@ export function listSenseRules(lexicon: Lexicon, lemma: string): SenseRule[] {
     .map(record => ({pattern: parsePattern(record.source), record}));
 }
 
+const AMBIGUOUS_VERB_RULES: ((
+  words: Word[],
+  wordIndexes: number[],
+  pattern: Pattern,
+) => boolean)[] = [
+  precedesGoal,
+  precedesLocation,
+  isGaze,
+  isPassiveWithObject,
+  endsWithInfinitiveMarker,
+];
+
 /** Tells whether the match is more likely literal, unless a cue supports it. */
 function isAmbiguousMatch(
   pattern: Pattern,
@@ -36,11 +48,7 @@ function isAmbiguousMatch(
     pattern.needsCue ||
     (pattern.mustEndClause && !endsClause) ||
     (pattern.startsWithVerb &&
-      (precedesGoal(words, wordIndexes) ||
-        precedesLocation(words, wordIndexes) ||
-        isGaze(words, wordIndexes) ||
-        isPassiveWithObject(pattern, words, wordIndexes) ||
-        endsWithInfinitiveMarker(words, wordIndexes)))
+      AMBIGUOUS_VERB_RULES.some(rule => rule(words, wordIndexes, pattern)))
   );
 }
 
