@@ -36,12 +36,12 @@ export function createFakeLexicon(fakeEntries: FakeEntry[] = []): Lexicon {
   const reader: FormLexicon = {
     findEntry: lemma => entries.find(entry => entry.lemma === lemma) ?? null,
     findBaseForms: () => [],
+    findWordSenses: () => [],
     findWordId: () => null,
   };
   return {
     ...reader,
     listInflections: () => [],
-    findWordSenses: () => [],
     findPatterns: () => [],
     getFormTable: () => ({
       findFormRecord: () => null,
