@@ -1,7 +1,16 @@
 import type {PartOfSpeech} from '@phrasetrail/corpus';
 
-import {getNextWord, getPreviousWord} from '../extraction/matching/grammar';
+import {
+  getNextWord,
+  getPreviousWord,
+  isFollowedByObject,
+} from '../extraction/matching/grammar';
 import type {Word} from '../extraction/matching/sentenceAnalyzer';
+import {
+  createWordSet,
+  isParticle,
+  POSSESSIVES,
+} from '../extraction/matching/wordClasses';
 import type {UniversalTag} from '../extraction/tagging/tags';
 import type {Construction} from './verbConstructions';
 
@@ -9,7 +18,11 @@ import type {Construction} from './verbConstructions';
 const TAGGED_SCORE = 5;
 /** High enough that one cue selects a sense of that part of speech. */
 const CONFUSABLE_SCORE = 3;
+/** Low enough that cues seldom select a sense of that part of speech. */
+const UNLIKELY_SCORE = -3;
 const IMPOSSIBLE_SCORE = -15;
+
+const ARTICLES = createWordSet('a an the');
 
 const PARTS_OF_SPEECH_BY_TAG: Partial<
   Record<UniversalTag, (PartOfSpeech | null)[]>
@@ -31,9 +44,11 @@ const PARTS_OF_SPEECH_BY_TAG: Partial<
 
 function listTaggedPartsOfSpeech(
   lemma: string,
+  words: Word[],
+  index: number,
   {grammarCues}: Construction,
-  word?: Word,
 ): (PartOfSpeech | null)[] {
+  const word = words[index];
   // The tagger reads "whale's" as a determiner, but its lemma is a noun.
   const isPossessive =
     word && word.key !== word.bareKey && word.key !== "let's";
@@ -43,6 +58,13 @@ function listTaggedPartsOfSpeech(
   const isTagReliable = tag === 'VERB' || !/[ -]/.test(lemma);
   const partsOfSpeech =
     (tag && isTagReliable && PARTS_OF_SPEECH_BY_TAG[tag]) || [];
+  if (
+    word?.tag === 'ADP' &&
+    !isParticle(word.key) &&
+    isFollowedByObject(words, index)
+  ) {
+    return ['prep'];
+  }
   if (grammarCues.includes('<alone>')) {
     return [...partsOfSpeech, 'interj'];
   }
@@ -68,6 +90,14 @@ function canBeVerb(words: Word[], index: number): boolean {
     : word.key === word.lemma && next.tag !== 'AUX';
 }
 
+/** After an article or a possessive, the tagger is seldom wrong about a noun. */
+function isCertainNoun(words: Word[], index: number): boolean {
+  const key = getPreviousWord(words, index)?.key ?? '';
+  return (
+    words[index]?.tag === 'NOUN' && (ARTICLES.has(key) || POSSESSIVES.has(key))
+  );
+}
+
 /** Lists the parts of speech in which `word` is an inflection of `lemma`: "fringed" is no noun. */
 function listInflectedPartsOfSpeech(
   lemma: string,
@@ -87,7 +117,7 @@ export function createPartOfSpeechScorer(
   index: number,
   construction: Construction,
 ) {
-  const tagged = listTaggedPartsOfSpeech(lemma, construction, words[index]);
+  const tagged = listTaggedPartsOfSpeech(lemma, words, index, construction);
   const inflected = listInflectedPartsOfSpeech(lemma, words[index]);
 
   return function scorePartOfSpeech(partOfSpeech: PartOfSpeech | null): number {
@@ -97,8 +127,12 @@ export function createPartOfSpeechScorer(
     if (tagged.includes(partOfSpeech)) {
       return TAGGED_SCORE;
     }
-    return partOfSpeech === 'v' && canBeVerb(words, index)
-      ? CONFUSABLE_SCORE
-      : 0;
+    if (partOfSpeech !== 'v') {
+      return 0;
+    }
+    if (isCertainNoun(words, index)) {
+      return UNLIKELY_SCORE;
+    }
+    return canBeVerb(words, index) ? CONFUSABLE_SCORE : 0;
   };
 }

@@ -2,6 +2,7 @@ import {
   findObjectEnd,
   getNextWord,
   isPassive,
+  isSForm,
 } from '../extraction/matching/grammar';
 import type {Word} from '../extraction/matching/sentenceAnalyzer';
 import {
@@ -20,6 +21,8 @@ export interface Construction {
 }
 
 const CLAUSE_OPENERS = createWordSet('whether if why how what where');
+/** These start a clause whose subject precedes the verb: "which he thought would help". */
+const MODALS = createWordSet('would should could might must will');
 const PERSONAL_OBJECTS = createWordSet(
   'me you him her us someone anyone everyone people',
 );
@@ -69,7 +72,7 @@ function classifyObject(
   const [first, ...others] = words.slice(verbIndex + 1, endIndex);
   const next = getNextWord(words, endIndex - 1);
   const isPronoun = OBJECT_PRONOUNS.has(first?.key ?? '');
-  if (next?.tag === 'AUX') {
+  if (next?.tag === 'AUX' || (next?.tag === 'VERB' && isSForm(next))) {
     return '<clause>';
   }
   if (
@@ -98,7 +101,12 @@ function classifyOtherComplement(words: Word[], index: number): GrammarCue {
   if (clausalComplement) {
     return clausalComplement;
   }
-  if (CLAUSE_OPENERS.has(key) || SUBJECT_PRONOUNS.has(key) || tag === 'PRON') {
+  if (
+    CLAUSE_OPENERS.has(key) ||
+    SUBJECT_PRONOUNS.has(key) ||
+    tag === 'PRON' ||
+    MODALS.has(key)
+  ) {
     return '<clause>';
   }
   if (tag === 'VERB' && key.endsWith('ing')) {

@@ -47,6 +47,8 @@ it.each([
   ['found', 'We found the quiet and slept.', ['<object>']],
   ['sense', 'In one sense it works.', ['<number>']],
   ['luck', "It's luck at best.", []],
+  ['believe', 'I believe the plan depends on you.', ['<clause>']],
+  ['thought', 'She took what she thought would help.', ['<clause>']],
   ['Well', 'Well, I agree.', ['<alone>']],
 ])('reads "%s" in "%s" as %j', (word, sentence, expected) => {
   expect(parseWord(word, sentence).grammarCues).toEqual(expected);

@@ -118,6 +118,16 @@ it('selects a cued verb that the tagger reads as a noun', () => {
   );
 });
 
+it('gives a noun after an article no sense of a cued verb', () => {
+  expect(selectGloss('book', 'She read the book at the table.')).toBe('书');
+});
+
+it('gives a preposition with an object no sense of an adverb', () => {
+  expect(selectGloss('near', 'We sat in a corner near the window.')).toMatch(
+    /^在……附近/,
+  );
+});
+
 it('borrows a Chinese gloss if the best sense has none', () => {
   expect(selectGloss('bridle', 'He tried to bridle his anger.')).toMatch(
     /\p{Script=Han}/u,

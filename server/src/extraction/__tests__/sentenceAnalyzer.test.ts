@@ -42,6 +42,12 @@ it.each([
   ['throughout', 'It rained throughout the night.', 'ADP', 'throughout'],
   ['past', 'A bus went past the house.', 'ADP', 'past'],
   ['past', 'Forget the past.', 'NOUN', 'past'],
+  ['matters', 'Pick the part that matters.', 'VERB', 'matter'],
+  ['trying', 'The wait was very trying to us.', 'ADJ', 'trying'],
+  ['excited', 'We are so excited about the trip.', 'ADJ', 'excited'],
+  ['like', "I don't quite like my room.", 'VERB', 'like'],
+  ['like', 'So like we had no choice.', 'ADP', 'like'],
+  ['right', 'All right.', 'ADJ', 'right'],
   ['London', 'London is large.', 'PROPN', 'london'],
   [
     're\u00admark\u00adable',

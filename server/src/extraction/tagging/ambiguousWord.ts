@@ -9,6 +9,13 @@ export interface AmbiguousWord {
   separator: string;
 }
 
+/** Narrows the `allowedAnalyses` of words near `trigger`, which is at `index` in `words`. */
+export type Constraint = (
+  trigger: AmbiguousWord,
+  index: number,
+  words: AmbiguousWord[],
+) => void;
+
 const OBJECT_START_TAGS: Tag[] = ['ARTICLE', 'PRP$', 'PRP_OBJECT'];
 
 export function hasTag(word: AmbiguousWord, tag: Tag): boolean {

@@ -1,6 +1,5 @@
 import {preventInlining} from '../../preventInlining';
-import type {AmbiguousWord} from './ambiguousWord';
-import type {Constraint} from './constraints';
+import type {AmbiguousWord, Constraint} from './ambiguousWord';
 import {
   type Analysis,
   createAnalysis,

@@ -3,7 +3,8 @@ import {createLemmaKey} from '@phrasetrail/corpus';
 import type {FormRecord, FormTable} from '../../lexicon/types';
 import {preventInlining} from '../../preventInlining';
 import {EXCLUDED_LEMMAS, FUNCTION_WORDS} from '../wordLists';
-import {type Constraint, CONSTRAINTS_BY_TRIGGER} from './constraints';
+import type {Constraint} from './ambiguousWord';
+import {CONSTRAINTS_BY_TRIGGER} from './constraints';
 import {CLOSED_CLASS_ANALYSES} from './morphology';
 import {createAnalysis} from './tags';
 
