@@ -16,6 +16,8 @@ export interface LemmaUse {
 const SECONDARY_SENSE_POINTS = 24;
 const LITERARY_SENSE_WEIGHT = 0.6;
 const KNOWN_SENSE_WEIGHT = 0.3;
+/** Enough to favor surer entries in a long text, and not weaker ones in a short text. */
+const UNCERTAIN_SENSE_WEIGHT = 0.85;
 
 export function createUsefulnessScorer(lexicon: Lexicon) {
   const lemmaScorers = new Map(
@@ -73,11 +75,22 @@ export function createUsefulnessScorer(lexicon: Lexicon) {
     );
   }
 
+  /** The ranker can miss a literary sense, because it is rare and has few cues. */
+  function isUncertain({lemma, meaningEn}: LemmaUse): boolean {
+    return (
+      splitLikelyMeanings(meaningEn ?? '').length > 1 ||
+      listDataSenses(lemma).some(({register}) => register === 'literary')
+    );
+  }
+
   function getSenseWeight(use: LemmaUse, level: Level): number {
     if (isKnownSense(use, level)) {
       return KNOWN_SENSE_WEIGHT;
     }
-    return isLiterary(use) ? LITERARY_SENSE_WEIGHT : 1;
+    if (isLiterary(use)) {
+      return LITERARY_SENSE_WEIGHT;
+    }
+    return isUncertain(use) ? UNCERTAIN_SENSE_WEIGHT : 1;
   }
 
   /** Returns 0 if `use` is not a suggestion at `level`. The phone adds points for its count. */

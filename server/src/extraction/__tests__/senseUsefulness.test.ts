@@ -1,6 +1,9 @@
 import {createExtractionFixture} from '../../../dev/testing/extractionFixture';
+import {LEXICON_DIRECTORY} from '../../lexicon/files';
+import {openLexicon} from '../../lexicon/openLexicon';
 import {findPhraseByLemma} from '../../records/lemmas';
 import {changeSettings} from '../../users/service';
+import {createUsefulnessScorer} from '../senseUsefulness';
 
 const {jobQueue, createAccount, close} = createExtractionFixture(':memory:');
 let account;
@@ -118,5 +121,21 @@ describe('an easy sense of a harder entry', () => {
     expect(await importAndScore('draw up', EASY_USE, 'gaokao')).toBe(
       await importAndScore('draw up', HARD_USE, 'gaokao'),
     );
+  });
+});
+
+describe('an uncertain sense', () => {
+  const lexicon = openLexicon(LEXICON_DIRECTORY);
+  const {scoreLemma, scoreUse} = createUsefulnessScorer(lexicon);
+  afterAll(() => lexicon.close());
+
+  it('scores lower if the meaning joins two senses', () => {
+    const use = {lemma: 'linger', meaningEn: 'to stay / to last'};
+    expect(scoreUse(use, 'cet4')).toBeLessThan(scoreLemma('linger', 'cet4'));
+  });
+
+  it('scores lower if its lemma also has a literary sense', () => {
+    const use = {lemma: 'entail', meaningEn: 'to involve necessarily'};
+    expect(scoreUse(use, 'cet4')).toBeLessThan(scoreLemma('entail', 'cet4'));
   });
 });
