@@ -31,6 +31,8 @@ export interface FoundOccurrence extends ExplainedMatch {
   textIndex: number;
 }
 
+export type ScoredUse = LemmaUse & {score: number};
+
 export interface PageResult {
   occurrences: FoundOccurrence[];
   /** The lemmas that may become new Phrases. */
@@ -143,7 +145,10 @@ export function createExtractionFunctions(lexicon: Lexicon) {
     },
 
     scoreUses: async ({uses, level}: {uses: LemmaUse[]; level: Level}) =>
-      new Map(uses.map(use => [use.lemma, scorer.scoreUse(use, level)])),
+      uses.map((use): ScoredUse => ({
+        ...use,
+        score: scorer.scoreUse(use, level),
+      })),
 
     createPrefilter: async (savedLemmas: SavedLemma[]) =>
       extractor.createLemmaMatcher(savedLemmas).createPrefilter(),

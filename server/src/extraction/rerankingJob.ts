@@ -5,44 +5,47 @@ import {findRecords, updateRecord} from '../records/repository';
 import {replaceWithTombstone} from '../records/tombstones';
 import type {UserScope} from '../records/userScope';
 import {IS_SUGGESTION} from '../sync/suggestions';
-import type {ExtractionFunctions} from './jobFunctions';
+import type {ExtractionFunctions, ScoredUse} from './jobFunctions';
 import {getLevel} from './repository';
 import type {LemmaUse} from './senseUsefulness';
 
 /**
- * Lists each Phrase with the meaning of its first Occurrence. A known Phrase
- * with a Card counts as saved, because undoing "known" makes it so.
+ * Lists each distinct meaning of a batch of Phrases, in the order of their first
+ * Occurrences. A known Phrase with a Card counts as saved, because undoing
+ * "known" makes it so.
  */
 function listUnsavedUses(
   {database, userId}: UserScope,
   afterLemma: string,
 ): LemmaUse[] {
   return database.selectAll<LemmaUse>(
-    `SELECT lemma,
-       (SELECT meaning_en FROM occurrences
-        WHERE user_id = phrases.user_id AND phrase_id = phrases.id
-        ORDER BY rowid LIMIT 1) AS meaningEn
-     FROM phrases WHERE user_id = ? AND lemma > ? AND state != 'saved'
-       AND NOT EXISTS (SELECT 1 FROM cards WHERE user_id = phrases.user_id AND phrase_id = phrases.id)
-     ORDER BY lemma LIMIT ${BATCH_SIZE}`,
+    `SELECT lemma, meaning_en AS meaningEn FROM (
+       SELECT user_id, id, lemma FROM phrases
+       WHERE user_id = ? AND lemma > ? AND state != 'saved'
+         AND NOT EXISTS (SELECT 1 FROM cards WHERE user_id = phrases.user_id AND phrase_id = phrases.id)
+       ORDER BY lemma LIMIT ${BATCH_SIZE}
+     ) AS batch
+     LEFT JOIN occurrences ON occurrences.user_id = batch.user_id AND phrase_id = batch.id
+     GROUP BY lemma, meaning_en ORDER BY lemma, min(occurrences.rowid)`,
     [userId, afterLemma],
   );
 }
 
-/** The Occurrences need their own tombstones, because an offline device may restore the Phrase. */
-function withdrawSuggestion(scope: UserScope, phraseId: string): void {
-  for (const {id} of findRecords(scope, 'occurrence', {phraseId})) {
-    replaceWithTombstone(scope, 'occurrence', id, {cause: 'pruned'});
+/** Keeps the meanings of `keptUses`. Each other Occurrence needs its own tombstone, because an offline device may restore its Phrase. */
+function pruneOccurrences(
+  scope: UserScope,
+  phraseId: string,
+  keptUses: LemmaUse[],
+): void {
+  for (const {id, meaningEn} of findRecords(scope, 'occurrence', {phraseId})) {
+    if (!keptUses.some(use => use.meaningEn === meaningEn)) {
+      replaceWithTombstone(scope, 'occurrence', id, {cause: 'pruned'});
+    }
   }
-  replaceWithTombstone(scope, 'phrase', phraseId, {cause: 'pruned'});
 }
 
 /** Reads the Phrase again, because the learner may have saved it since it was listed. */
-function storeUsefulness(
-  scope: UserScope,
-  lemma: string,
-  usefulness: number,
-): void {
+function storeScores(scope: UserScope, lemma: string, uses: ScoredUse[]): void {
   const phrase = scope.database.selectOne<{
     id: string;
     usefulness: number;
@@ -52,14 +55,22 @@ function storeUsefulness(
      FROM phrases WHERE user_id = ? AND lemma = ?`,
     [scope.userId, lemma],
   );
-  if (phrase?.isSuggestion && usefulness === 0) {
-    withdrawSuggestion(scope, phrase.id);
-  } else if (phrase && phrase.usefulness !== usefulness) {
+  if (!phrase) {
+    return;
+  }
+  const usesAboveLevel = uses.filter(({score}) => score > 0);
+  const usefulness = usesAboveLevel[0]?.score ?? 0;
+  if (phrase.isSuggestion && usesAboveLevel.length < uses.length) {
+    pruneOccurrences(scope, phrase.id, usesAboveLevel);
+  }
+  if (phrase.isSuggestion && usefulness === 0) {
+    replaceWithTombstone(scope, 'phrase', phrase.id, {cause: 'pruned'});
+  } else if (phrase.usefulness !== usefulness) {
     updateRecord(scope, 'phrase', phrase.id, {usefulness});
   }
 }
 
-/** Scores the unsaved Phrases at the current level, and withdraws the suggestions within it. */
+/** Scores each unsaved Phrase by its first meaning above the current level, and withdraws the suggestions and their Occurrences within it. */
 export const rerankingHandler: JobHandler<ExtractionFunctions> = {
   kind: 'reranking',
   maxBatchSize: 1,
@@ -68,17 +79,19 @@ export const rerankingHandler: JobHandler<ExtractionFunctions> = {
     let afterLemma: string | undefined = '';
     while (afterLemma !== undefined) {
       const uses = listUnsavedUses(context, afterLemma);
-      const scores = await runInWorker(
+      const scoredUses = await runInWorker(
         'scoreUses',
         {uses, level},
         context.signal,
       );
-      context.database.write(() =>
-        scores.forEach((score, lemma) =>
-          storeUsefulness(context, lemma, score),
-        ),
-      );
-      afterLemma = uses[BATCH_SIZE - 1]?.lemma;
+      const lemmas = [...new Set(uses.map(({lemma}) => lemma))];
+      context.database.write(() => {
+        for (const lemma of lemmas) {
+          const lemmaUses = scoredUses.filter(use => use.lemma === lemma);
+          storeScores(context, lemma, lemmaUses);
+        }
+      });
+      afterLemma = lemmas[BATCH_SIZE - 1];
     }
   },
 };

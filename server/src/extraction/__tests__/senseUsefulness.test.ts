@@ -2,6 +2,7 @@ import {createExtractionFixture} from '../../../dev/testing/extractionFixture';
 import {LEXICON_DIRECTORY} from '../../lexicon/files';
 import {openLexicon} from '../../lexicon/openLexicon';
 import {findPhraseByLemma} from '../../records/lemmas';
+import {updateRecord} from '../../records/repository';
 import {changeSettings} from '../../users/service';
 import {createUsefulnessScorer} from '../senseUsefulness';
 
@@ -65,11 +66,65 @@ describe('a secondary sense of a known word', () => {
     expect(findPhrase('coin')).toMatchObject({state: 'suggested'});
   });
 
+  it('stays at a level that includes it once it is saved', async () => {
+    await importTexts(SECONDARY_USE);
+    updateRecord(account, 'phrase', findPhrase('coin').id, {state: 'saved'});
+    await changeLevel('gre');
+    expect(account.listRecords('occurrence')).toHaveLength(1);
+  });
+
   it('is withdrawn at a level that includes it', async () => {
     await importTexts(SECONDARY_USE);
     await changeLevel('gre');
     expect(findPhrase('coin')).toBeNull();
   });
+});
+
+describe('a word with an easier and then a harder sense', () => {
+  const EASIER_USE = 'Congress passed the bill after a long vote.';
+  const HARDER_USE = 'The bird has a long curved bill and black feathers.';
+
+  const listBillMeanings = () =>
+    account
+      .listRecords('occurrence')
+      .filter(({phraseId}) => phraseId === findPhrase('bill').id)
+      .map(({meaningZh}) => meaningZh)
+      .sort();
+
+  beforeEach(async () => {
+    await importTexts(EASIER_USE);
+    await importTexts(HARDER_USE);
+  });
+
+  it('stays at a level between them', async () => {
+    await changeLevel('cet6');
+    expect(findPhrase('bill')).toMatchObject({state: 'suggested'});
+  });
+
+  it('loses the Occurrence of the easier sense at that level', async () => {
+    await changeLevel('cet6');
+    expect(listBillMeanings()).toEqual(['鸟嘴；喙']);
+  });
+
+  it('has both Occurrences after a return to the lower level', async () => {
+    await changeLevel('cet6');
+    await changeLevel('cet4');
+    expect(listBillMeanings()).toEqual(['法案', '鸟嘴；喙']);
+  });
+
+  it('keeps both Occurrences if it is known', async () => {
+    updateRecord(account, 'phrase', findPhrase('bill').id, {state: 'known'});
+    await changeLevel('cet6');
+    expect(listBillMeanings()).toEqual(['法案', '鸟嘴；喙']);
+  });
+});
+
+it('keeps an Occurrence whose stored meaning matches no sense', async () => {
+  await importTexts('They linger.');
+  const [{id}] = account.listRecords('occurrence');
+  updateRecord(account, 'occurrence', id, {meaningEn: 'a replaced definition'});
+  await changeLevel('gaokao');
+  expect(account.listRecords('occurrence')).toMatchObject([{id}]);
 });
 
 describe('a literary sense', () => {
