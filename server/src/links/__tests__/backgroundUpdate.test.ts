@@ -7,6 +7,7 @@ import {signInClient} from '../../../dev/testing/seededAccount';
 import {startTestServer} from '../../../dev/testing/startTestServer';
 import {buildPhraseRecord} from '../../../dev/testing/studyRecords';
 import {enableTestMembers} from '../../../dev/testMembers';
+import {markUserDeleted} from '../../accountDeletion/repository';
 import {insertRecords} from '../../records/repository';
 import {DAY_MS} from '../../time';
 import {createPhraseIndex} from '../phraseIndex';
@@ -117,6 +118,24 @@ test('a sync succeeds if the embeddings are missing', async () => {
   });
 
   expect((await account.syncChanges([])).status).toBe(200);
+});
+
+test('an account that is deleted during an update keeps no embedding', async () => {
+  const account = await createAccount('member', 5 * PAGE_SIZE);
+  const {embedTerm} = dependencies.embeddings;
+  let cleanup;
+  vi.spyOn(dependencies.embeddings, 'embedTerm').mockImplementationOnce(
+    term => {
+      markUserDeleted({...dependencies, userId: account.userId});
+      cleanup = dependencies.accountCleaner.runCleanup();
+      return embedTerm(term);
+    },
+  );
+
+  await syncAndWait(account);
+  await expect(cleanup).resolves.toBeUndefined();
+
+  expect(countEmbeddings(account)).toBe(0);
 });
 
 describe('with two queued accounts', () => {
