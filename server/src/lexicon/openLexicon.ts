@@ -148,7 +148,7 @@ export function openLexicon(directory: string): Lexicon {
   const buildDirectory = findBuildDirectory(directory);
   if (!buildDirectory) {
     throw new Error(
-      `No lexicon in ${directory}. Run "npm run build:lexicon" in server/.`,
+      `No lexicon for this server version in ${directory}. Run "npm run build:lexicon" in server/.`,
     );
   }
   const database = openReadOnlyDatabase(
