@@ -1,5 +1,6 @@
 import {type Level, LEVELS, splitLikelyMeanings} from '@phrasetrail/corpus';
 
+import {findDataSenses} from '../lexicon/dataSenses';
 import {memoize} from '../lexicon/memoize';
 import type {Lexicon, WordSense} from '../lexicon/types';
 import {getLevelNumber} from './level';
@@ -26,11 +27,7 @@ export function createUsefulnessScorer(lexicon: Lexicon) {
       memoize(lemma => getUsefulness(lexicon, lemma, level)),
     ]),
   );
-  const listDataSenses = memoize(lemma =>
-    lexicon.findEntry(lemma)?.level
-      ? lexicon.findWordSenses(lemma).filter(({level}) => level !== null)
-      : [],
-  );
+  const listDataSenses = memoize(lemma => findDataSenses(lexicon, lemma));
 
   function getLevelDistance(sense: WordSense, level: Level): number {
     return (sense.level ?? 0) - getLevelNumber(level);

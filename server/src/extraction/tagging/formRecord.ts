@@ -1,5 +1,6 @@
 import {listLemmaCandidates} from '@phrasetrail/corpus';
 
+import {findDataSenses} from '../../lexicon/dataSenses';
 import type {
   FormRecord,
   LexiconEntry,
@@ -59,10 +60,8 @@ function listOpenClassAnalyses(
   // Not `flatMap`: it returns another kind of array than the stored ones, which makes V8 recompile their readers.
   const analyses: Analysis[] = [];
   for (const entry of entries) {
-    const {lemma, level} = entry;
-    const dataSenses = level
-      ? lexicon.findWordSenses(lemma).filter(sense => sense.level !== null)
-      : [];
+    const {lemma} = entry;
+    const dataSenses = findDataSenses(lexicon, lemma);
     analyses.push(
       ...listEntryAnalyses(key, entry, dataSenses, baseForms.indexOf(lemma)),
     );
