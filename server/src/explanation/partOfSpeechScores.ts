@@ -78,7 +78,7 @@ function listTaggedPartsOfSpeech(
 }
 
 /** The tagger often reads the verb of "the case hinges on it" or of "Copy data" as a noun. */
-function canBeVerb(words: Word[], index: number): boolean {
+function isConfusableWithVerb(words: Word[], index: number): boolean {
   const word = words[index];
   const previous = getPreviousWord(words, index);
   const next = getNextWord(words, index);
@@ -133,6 +133,6 @@ export function createPartOfSpeechScorer(
     if (isCertainNoun(words, index)) {
       return UNLIKELY_SCORE;
     }
-    return canBeVerb(words, index) ? CONFUSABLE_SCORE : 0;
+    return isConfusableWithVerb(words, index) ? CONFUSABLE_SCORE : 0;
   };
 }
