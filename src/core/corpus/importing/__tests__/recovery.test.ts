@@ -40,8 +40,15 @@ async function importWithFailure(input) {
   return sourceId;
 }
 
-const waitForProgress = () =>
-  new Promise(resolve => importer.progressStore.subscribe(resolve));
+/** Call it before `importSource`, which can resolve after the last batch. */
+const waitForFirstBatch = () =>
+  new Promise(resolve =>
+    importer.progressStore.subscribe(progress => {
+      if (Object.values(progress).some(fraction => fraction > 0)) {
+        resolve();
+      }
+    }),
+  );
 
 async function restartApp() {
   await importer.close();
@@ -90,9 +97,10 @@ test('the next start completes a failed import', async () => {
 });
 
 test('the next start completes an interrupted import', async () => {
-  const sourceId = await importer.importSource({input: buildText(3600)});
-  await waitForProgress();
-  await importer.close();
+  const [, sourceId] = await Promise.all([
+    waitForFirstBatch().then(importer.close),
+    importer.importSource({input: buildText(3600)}),
+  ]);
   expect((await getSource(database, sourceId)).isReadable).toBe(false);
   await restartApp();
   await expectComplete(sourceId, 3600);
@@ -155,8 +163,10 @@ test('Retry of a failed extraction queues the Source with its Sentences', async 
 });
 
 test('deleting the Source cancels its import', async () => {
-  const sourceId = await importer.importSource({input: buildText(8000)});
-  await waitForProgress();
+  const [, sourceId] = await Promise.all([
+    waitForFirstBatch(),
+    importer.importSource({input: buildText(8000)}),
+  ]);
   await deleteSource(database, files, sourceId);
   const changeCount = await countRows(database, 'changes');
   await importer.waitUntilIdle();
