@@ -1,12 +1,7 @@
-import {LEXICON_DIRECTORY} from '../../lexicon/files';
-import {openLexicon} from '../../lexicon/openLexicon';
-import {createExtractor} from '../extractor';
+import {createExtractorFixture} from '../../../dev/testing/extractorFixture';
 
-const lexicon = openLexicon(LEXICON_DIRECTORY);
-const {extractPhrases} = createExtractor(lexicon);
-afterAll(() => lexicon.close());
-
-const listLemmas = text => extractPhrases(text).map(({lemma}) => lemma);
+const {listLemmas, close} = createExtractorFixture();
+afterAll(close);
 
 it.each([
   ['ruffle feathers', 'a quantifier', 'She ruffled a lot of feathers.'],

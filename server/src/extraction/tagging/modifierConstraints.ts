@@ -48,6 +48,7 @@ export const constrainAfterVery: Constraint = (very, index, words) => {
   constrainAfterDegreeWord(very, index, words);
   constrainAfterIntensifier(very, index, words);
 };
+
 /** "The average of" needs a noun. */
 export const constrainBeforeOf: Constraint = (_of, index, words) => {
   const article = words[index - 2];
